@@ -1,0 +1,41 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// A zone with DST and a negative offset exposes code that confuses UTC with local time.
+process.env.TZ = 'America/New_York';
+
+const UNTRANSPILED_PACKAGES = ['@shopify/flash-list', '@formatjs'];
+const [allowListPattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+const sharedConfig = {
+	...expoPreset,
+	roots: ['<rootDir>/test'],
+	transformIgnorePatterns: [
+		allowListPattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
+		...otherIgnorePatterns,
+	],
+};
+delete sharedConfig.passWithNoTests;
+delete sharedConfig.maxWorkers;
+
+const REACT_NATIVE_DIRECTORIES = '{app,components,hooks,adapters}';
+
+module.exports = {
+	testTimeout: 60_000,
+	workerIdleMemoryLimit: '1500MB',
+	projects: [
+		{
+			...sharedConfig,
+			displayName: 'logic',
+			testMatch: ['<rootDir>/test/**/*.test.ts', `!<rootDir>/test/${REACT_NATIVE_DIRECTORIES}/**`],
+			testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
+			setupFiles: [],
+		},
+		{
+			...sharedConfig,
+			displayName: 'native',
+			testMatch: [`<rootDir>/test/${REACT_NATIVE_DIRECTORIES}/**/*.test.{ts,tsx}`],
+			resolver: 'react-native-reanimated/jest/resolver',
+			setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
+		},
+	],
+};
