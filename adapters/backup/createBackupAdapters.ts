@@ -1,0 +1,5 @@
+import type { BackupAdapters } from '@/types/adapters/backup';
+
+export function createBackupAdapters(): BackupAdapters {
+	return {};
+}

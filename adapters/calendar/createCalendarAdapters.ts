@@ -1,0 +1,5 @@
+import type { CalendarAdapters } from '@/types/adapters/calendar';
+
+export function createCalendarAdapters(): CalendarAdapters {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { CaptureAdapters } from '@/types/adapters/capture';
+
+export function createCaptureAdapters(): CaptureAdapters {
+	return {};
+}

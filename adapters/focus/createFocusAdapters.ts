@@ -1,0 +1,5 @@
+import type { FocusAdapters } from '@/types/adapters/focus';
+
+export function createFocusAdapters(): FocusAdapters {
+	return {};
+}

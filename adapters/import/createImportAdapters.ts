@@ -1,0 +1,5 @@
+import type { ImportAdapters } from '@/types/adapters/import';
+
+export function createImportAdapters(): ImportAdapters {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { RemindersAdapters } from '@/types/adapters/reminders';
+
+export function createRemindersAdapters(): RemindersAdapters {
+	return {};
+}

@@ -1,0 +1,18 @@
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 100_000;
+export const MAX_STEP_COUNT = 500;
+export const MAX_ESTIMATE_MIN = 24 * 60;
+export const MAX_LOCATION_REMINDER_COUNT = 20;
+export const MAX_IMPORT_FILE_BYTES = 100 * 1024 * 1024;
+export const MAX_SCHEDULED_REMINDER_COUNT = 60;
+
+export const MIN_DEAL_SIZE = 1;
+export const MAX_DEAL_SIZE = 9;
+export const MIN_BUDGET_MIN = 5;
+export const MAX_BUDGET_MIN = 24 * 60;
+export const MIN_FOCUS_MIN = 5;
+export const MAX_FOCUS_MIN = 90;
+export const MIN_RADIUS_M = 100;
+export const MAX_RADIUS_M = 1000;
+export const MIN_CLOSING_TIME = '18:00';
+export const MAX_CLOSING_TIME = '24:00';

@@ -1,0 +1,26 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import '@formatjs/intl-pluralrules/polyfill.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/zh.js';
+
+import { createInstance } from 'i18next';
+
+import { messages as englishMessages } from './en';
+import { messages as chineseMessages } from './zh-Hans';
+
+declare module 'i18next' {
+	interface CustomTypeOptions {
+		resources: { translation: typeof englishMessages };
+	}
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+	lng: 'en',
+	fallbackLng: 'en',
+	initAsync: false,
+	resources: { en: { translation: englishMessages }, 'zh-Hans': { translation: chineseMessages } },
+	// Values are rendered as text, never as HTML.
+	interpolation: { escapeValue: false },
+});

@@ -1,0 +1,3 @@
+import type { actions as english } from '../en/actions';
+
+export const actions: typeof english = {};

@@ -1,0 +1,3 @@
+import type { recurrence as english } from '../en/recurrence';
+
+export const recurrence: typeof english = {};

@@ -1,0 +1,5 @@
+import type { CoreFakes } from '@/test/fakes/core/createCoreFakes';
+
+export function createRemindersFakes(core: CoreFakes) {
+	return {};
+}
