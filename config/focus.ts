@@ -1,0 +1,3 @@
+/** The identifier of the end-of-focus notification. Reminder reconciliation leaves it alone. */
+export const FOCUS_ALERT_ID = 'focus-end';
+export const FOCUS_LENGTH_STEP_MIN = 5;
