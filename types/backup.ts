@@ -1,0 +1,28 @@
+import type { Instant, LocalDate } from './dates';
+import type { Settings } from './settings';
+import type { RowSet } from './tables';
+
+/** Every row of the database. */
+export interface DatabaseContents extends RowSet {
+	settings: Settings;
+}
+
+export interface Backup extends DatabaseContents {
+	exportedAt: Instant;
+}
+
+export const EXPORT_FORMATS = ['json', 'markdown', 'csv', 'ical'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export const SNAPSHOT_REASONS = ['daily', 'import', 'restore', 'migration'] as const;
+export type SnapshotReason = (typeof SNAPSHOT_REASONS)[number];
+
+/** A stored copy of the database file. The user knows it as a restore point. */
+export interface DatabaseSnapshot {
+	fileName: string;
+	createdAt: Instant;
+	/** The local date at `createdAt`. */
+	localDate: LocalDate;
+	reason: SnapshotReason;
+	cardCount: number;
+}
