@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishStrings from './locales/native/en.json';
+
+const APPLICATION_ID = 'app.handful.planner';
+const BACKGROUND_COLOR = '#000000';
+
+/** Optional. With a key the Android build offers the map, and keeps INTERNET to load its tiles. */
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+	name: 'Handful',
+	slug: 'handful',
+	scheme: 'handful',
+	version: '1.0.0',
+	platforms: ['ios', 'android'],
+	orientation: 'portrait',
+	userInterfaceStyle: 'dark',
+	backgroundColor: BACKGROUND_COLOR,
+	locales: { en: './locales/native/en.json', 'zh-Hans': './locales/native/zh-Hans.json' },
+	ios: {
+		bundleIdentifier: APPLICATION_ID,
+		supportsTablet: false,
+		config: { usesNonExemptEncryption: false },
+		infoPlist: { ...englishStrings.ios },
+	},
+	android: {
+		package: APPLICATION_ID,
+		allowBackup: false,
+		permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+	},
+	extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+	plugins: [
+		// Mods run in reverse order, so the privacy plugins come first to see what the others add.
+		'./plugins/withIosPrivacy',
+		['./plugins/withAndroidPrivacy', { isInternetAllowed: Boolean(googleMapsApiKey) }],
+		'expo-router',
+		'expo-font',
+		'expo-sqlite',
+		'expo-system-ui',
+		'expo-task-manager',
+		'expo-calendar',
+		'expo-speech-recognition',
+		['expo-status-bar', { style: 'light' }],
+		['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],
+		['expo-splash-screen', { backgroundColor: BACKGROUND_COLOR }],
+		['expo-notifications', { enableRemoteNotifications: false, color: '#7566ea' }],
+		[
+			'expo-location',
+			{
+				isAndroidBackgroundLocationEnabled: true,
+				isAndroidForegroundServiceEnabled: false,
+				locationAlwaysPermission: false,
+				locationFullAccuracyPermission: false,
+				motionUsagePermission: false,
+			},
+		],
+		['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+	],
+};
+
+export default config;
