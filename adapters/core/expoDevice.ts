@@ -1,0 +1,15 @@
+import { reloadAppAsync } from 'expo';
+import { getCalendars, getLocales } from 'expo-localization';
+import { hide } from 'expo-splash-screen';
+
+import type { Device } from '@/types/adapters/core';
+
+export const expoDevice: Device = {
+	getLocale: () => ({
+		languageTags: getLocales().map(locale => locale.languageTag),
+		uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
+	}),
+	getTimeZone: () => getCalendars()[0].timeZone,
+	reloadApp: () => reloadAppAsync(),
+	hideSplashScreen: () => hide(),
+};
