@@ -1,5 +1,10 @@
 import type { BackupAdapters } from '@/types/adapters/backup';
 
+import { createFileSharer } from './fileSharer';
+import { installCryptoPolyfill } from './installCryptoPolyfill';
+import { createSnapshotStorage } from './snapshotStorage';
+
 export function createBackupAdapters(): BackupAdapters {
-	return {};
+	installCryptoPolyfill();
+	return { fileSharer: createFileSharer(), snapshotStorage: createSnapshotStorage() };
 }

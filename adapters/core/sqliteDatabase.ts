@@ -1,11 +1,19 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import {
+	defaultDatabaseDirectory,
+	deserializeDatabaseAsync,
+	openDatabaseAsync,
+	type SQLiteDatabase,
+} from 'expo-sqlite';
 
+import { excludeFromBackup } from '@/modules/handful-platform';
 import type { Database, DatabaseProvider } from '@/types/adapters/database';
 
-const DATABASE_NAME = 'handful.db';
+export const DATABASE_NAME = 'handful.db';
 
-async function openSqliteDatabase(): Promise<Database> {
-	const connection = await openDatabaseAsync(DATABASE_NAME);
+/** The offset of the header's two file format bytes, which are 2 in WAL mode and 1 otherwise. */
+const FILE_FORMAT_OFFSET = 18;
+
+function wrapConnection(connection: SQLiteDatabase): Database {
 	return {
 		execute: sql => connection.execAsync(sql),
 		run: async (sql, parameters = []) => {
@@ -14,8 +22,17 @@ async function openSqliteDatabase(): Promise<Database> {
 		query: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
 		// The exclusive variant opens a second connection, which would lack the pragmas.
 		runTransaction: work => connection.withTransactionAsync(work),
+		// SQLite cannot deserialize a file that is marked as WAL; its documentation prescribes clearing the mark.
+		serialize: async () => (await connection.serializeAsync()).fill(1, FILE_FORMAT_OFFSET, FILE_FORMAT_OFFSET + 2),
 		close: () => connection.closeAsync(),
 	};
 }
 
-export const sqliteDatabaseProvider: DatabaseProvider = { open: openSqliteDatabase };
+export const sqliteDatabaseProvider: DatabaseProvider = {
+	async open() {
+		// The restore points are in the same directory.
+		excludeFromBackup(defaultDatabaseDirectory);
+		return wrapConnection(await openDatabaseAsync(DATABASE_NAME));
+	},
+	openInMemory: async bytes => wrapConnection(await deserializeDatabaseAsync(bytes, { useNewConnection: true })),
+};

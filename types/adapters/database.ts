@@ -12,9 +12,13 @@ export interface SqlExecutor {
 export interface Database extends SqlExecutor {
 	/** Commits when `work` resolves and rolls back when it rejects. */
 	runTransaction(work: () => Promise<void>): Promise<void>;
+	/** Returns the bytes of the database file. Call it outside a transaction. */
+	serialize(): Promise<Uint8Array>;
 	close(): Promise<void>;
 }
 
 export interface DatabaseProvider {
 	open(): Promise<Database>;
+	/** Opens the output of `serialize` as a separate database that is discarded on `close`. */
+	openInMemory(bytes: Uint8Array): Promise<Database>;
 }

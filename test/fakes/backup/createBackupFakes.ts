@@ -1,5 +1,8 @@
 import type { CoreFakes } from '@/test/fakes/core/createCoreFakes';
 
-export function createBackupFakes(core: CoreFakes) {
-	return {};
+import { FakeFileSharer } from './FakeFileSharer';
+import { FakeSnapshotStorage } from './FakeSnapshotStorage';
+
+export function createBackupFakes(_core: CoreFakes) {
+	return { fileSharer: new FakeFileSharer(), snapshotStorage: new FakeSnapshotStorage() };
 }

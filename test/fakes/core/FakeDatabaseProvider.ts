@@ -13,27 +13,44 @@ function queryRows<Row>(connection: SqlJsDatabase, sql: string, parameters: SqlV
 	}
 }
 
+function wrapConnection(connection: SqlJsDatabase): Omit<Database, 'close'> {
+	return {
+		execute: async sql => void connection.exec(sql),
+		run: async (sql, parameters = []) => void connection.run(sql, parameters),
+		query: async (sql, parameters = []) => queryRows(connection, sql, parameters),
+		async runTransaction(work) {
+			connection.run('BEGIN');
+			try {
+				await work();
+				connection.run('COMMIT');
+			} catch (error) {
+				connection.run('ROLLBACK');
+				throw error;
+			}
+		},
+		async serialize() {
+			// sql.js reopens the connection to export it, which resets the pragmas.
+			const [pragmas] = queryRows<{ foreign_keys: number }>(connection, 'PRAGMA foreign_keys', []);
+			const bytes = connection.export();
+			connection.run(`PRAGMA foreign_keys = ${pragmas?.foreign_keys}`);
+			return bytes;
+		},
+	};
+}
+
 /** Real SQLite in memory. The data outlives `close`, as a file does. */
 export class FakeDatabaseProvider implements DatabaseProvider {
 	private connection: SqlJsDatabase | null = null;
 
+	constructor(private readonly initialBytes: Uint8Array | null = null) {}
+
 	async open(): Promise<Database> {
-		const connection = (this.connection ??= new (await initSqlJs()).Database());
-		return {
-			execute: async sql => void connection.exec(sql),
-			run: async (sql, parameters = []) => void connection.run(sql, parameters),
-			query: async (sql, parameters = []) => queryRows(connection, sql, parameters),
-			async runTransaction(work) {
-				connection.run('BEGIN');
-				try {
-					await work();
-					connection.run('COMMIT');
-				} catch (error) {
-					connection.run('ROLLBACK');
-					throw error;
-				}
-			},
-			close: async () => undefined,
-		};
+		this.connection ??= new (await initSqlJs()).Database(this.initialBytes?.slice());
+		return { ...wrapConnection(this.connection), close: async () => undefined };
+	}
+
+	async openInMemory(bytes: Uint8Array): Promise<Database> {
+		const connection = new (await initSqlJs()).Database(bytes.slice());
+		return { ...wrapConnection(connection), close: async () => connection.close() };
 	}
 }

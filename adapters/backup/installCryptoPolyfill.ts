@@ -1,0 +1,6 @@
+import { getRandomValues, randomUUID } from 'expo-crypto';
+
+/** Hermes has no global `crypto`, and ical-generator calls `crypto.randomUUID` for every event. */
+export function installCryptoPolyfill(): void {
+	Object.defineProperty(globalThis, 'crypto', { configurable: true, value: { getRandomValues, randomUUID } });
+}

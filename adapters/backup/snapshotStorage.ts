@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { DATABASE_NAME } from '@/adapters/core/sqliteDatabase';
+import type { SnapshotStorage } from '@/types/adapters/backup';
+
+const TEMPORARY_FILE_NAME = 'incomplete.tmp';
+
+/** SQLite would apply a leftover journal to the new database file and corrupt it. */
+const JOURNAL_SUFFIXES = ['-wal', '-shm', '-journal'];
+
+export function createSnapshotStorage(): SnapshotStorage {
+	// The directory of expo-sqlite, whose contents are excluded from the phone's cloud backup.
+	const databaseDirectory = new Directory(Paths.document, 'SQLite');
+	const snapshotDirectory = new Directory(databaseDirectory, 'snapshots');
+
+	async function writeTemporaryFile(bytes: Uint8Array): Promise<File> {
+		snapshotDirectory.create({ intermediates: true, idempotent: true });
+		const file = new File(snapshotDirectory, TEMPORARY_FILE_NAME);
+		await file.write(bytes);
+		return file;
+	}
+
+	return {
+		async listFileNames() {
+			return snapshotDirectory.exists ? snapshotDirectory.list().map(entry => entry.name) : [];
+		},
+		readFile: fileName => new File(snapshotDirectory, fileName).bytes(),
+		async writeFile(fileName, bytes) {
+			const temporaryFile = await writeTemporaryFile(bytes);
+			await temporaryFile.move(new File(snapshotDirectory, fileName), { overwrite: true });
+		},
+		async deleteFile(fileName) {
+			new File(snapshotDirectory, fileName).delete();
+		},
+		async replaceDatabaseFile(bytes, archiveFileName) {
+			const temporaryFile = await writeTemporaryFile(bytes);
+			for (const suffix of [...JOURNAL_SUFFIXES, '']) {
+				const file = new File(databaseDirectory, DATABASE_NAME + suffix);
+				if (file.exists) await file.move(new File(snapshotDirectory, archiveFileName + suffix));
+			}
+			await temporaryFile.move(new File(databaseDirectory, DATABASE_NAME));
+		},
+	};
+}

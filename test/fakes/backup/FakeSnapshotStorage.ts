@@ -1,0 +1,31 @@
+import type { SnapshotStorage } from '@/types/adapters/backup';
+
+export class FakeSnapshotStorage implements SnapshotStorage {
+	readonly files = new Map<string, Uint8Array>();
+	/** The arguments of the last `replaceDatabaseFile` call. */
+	replacement: { bytes: Uint8Array; archiveFileName: string } | null = null;
+	isWriteFailing = false;
+
+	async listFileNames(): Promise<string[]> {
+		return [...this.files.keys()];
+	}
+
+	async readFile(fileName: string): Promise<Uint8Array> {
+		const bytes = this.files.get(fileName);
+		if (!bytes) throw new Error(`File "${fileName}" does not exist.`);
+		return bytes;
+	}
+
+	async writeFile(fileName: string, bytes: Uint8Array): Promise<void> {
+		if (this.isWriteFailing) throw new Error('Injected failure: no space left on device');
+		this.files.set(fileName, bytes);
+	}
+
+	async deleteFile(fileName: string): Promise<void> {
+		this.files.delete(fileName);
+	}
+
+	async replaceDatabaseFile(bytes: Uint8Array, archiveFileName: string): Promise<void> {
+		this.replacement = { bytes, archiveFileName };
+	}
+}

@@ -1,0 +1,126 @@
+import { mergeRows } from '@/lib/backup/mergeRows';
+import { buildRule } from '@/lib/series/buildRule';
+
+import {
+	createCard,
+	createLinkedRows,
+	createLocation,
+	createRows,
+	createSession,
+	createStep,
+	EARLIER_INSTANT,
+	LATER_INSTANT,
+} from './backupFixtures';
+
+const olderCard = createCard('card', { title: 'Older', updatedAt: EARLIER_INSTANT });
+const newerCard = createCard('card', { title: 'Newer', updatedAt: LATER_INSTANT });
+const rule = buildRule('rule', { freq: 'daily', startDate: '2027-01-04' }, EARLIER_INSTANT);
+
+function mergePartialRows(local, incoming) {
+	return mergeRows(createRows(local), createRows(incoming)).rows;
+}
+
+function createDeletedException(occurrenceDate) {
+	return { ruleId: 'rule', occurrenceDate, kind: 'deleted', movedTo: null, recordedDate: '2027-01-11' };
+}
+
+test('merging rows with themselves changes nothing', () => {
+	expect(mergePartialRows(createLinkedRows(), createLinkedRows())).toEqual(createLinkedRows());
+});
+
+test('merging into an empty database yields the incoming rows', () => {
+	expect(mergePartialRows({}, createLinkedRows())).toEqual(createLinkedRows());
+});
+
+test('a newer incoming card replaces the local card', () => {
+	expect(mergePartialRows({ cards: [olderCard] }, { cards: [newerCard] }).cards).toEqual([newerCard]);
+});
+
+test('an older incoming card is ignored', () => {
+	expect(mergePartialRows({ cards: [newerCard] }, { cards: [olderCard] }).cards).toEqual([newerCard]);
+});
+
+test('a tie keeps the local card', () => {
+	const incomingCard = { ...olderCard, title: 'Incoming' };
+	expect(mergePartialRows({ cards: [olderCard] }, { cards: [incomingCard] }).cards).toEqual([olderCard]);
+});
+
+test('a newer incoming rule replaces the local rule', () => {
+	const newerRule = { ...rule, interval: 2, updatedAt: LATER_INSTANT };
+	expect(mergePartialRows({ rules: [rule] }, { rules: [newerRule] }).rules).toEqual([newerRule]);
+});
+
+describe('steps and location reminders follow the newer card', () => {
+	const olderRows = {
+		cards: [{ ...olderCard, locationId: 'home' }],
+		steps: [createStep('first', 'card'), createStep('second', 'card', { order: 1 })],
+		locationReminders: [createLocation('home', 'card')],
+	};
+	const newerRows = { cards: [newerCard], steps: [createStep('first', 'card', { done: true })] };
+
+	test('when it is incoming', () => {
+		expect(mergePartialRows(olderRows, newerRows)).toEqual(createRows(newerRows));
+	});
+
+	test('when it is local', () => {
+		expect(mergePartialRows(newerRows, olderRows)).toEqual(createRows(newerRows));
+	});
+});
+
+test('exceptions are united', () => {
+	const [first, second] = ['2027-01-05', '2027-01-06'].map(createDeletedException);
+	expect(mergePartialRows({ exceptions: [first] }, { exceptions: [first, second] }).exceptions).toEqual([
+		first,
+		second,
+	]);
+});
+
+test('sessions are united', () => {
+	const [first, second] = [createSession('first'), createSession('second')];
+	const merged = mergePartialRows({ focusSessions: [first] }, { focusSessions: [second, first] });
+	expect(merged.focusSessions).toEqual([first, second]);
+});
+
+test('an ended session replaces its running local version', () => {
+	const local = { focusSessions: [createSession('session', { endedAt: null })] };
+	const incoming = { focusSessions: [createSession('session')] };
+	expect(mergePartialRows(local, incoming).focusSessions).toEqual(incoming.focusSessions);
+});
+
+test('at most one session runs after a merge', () => {
+	const local = { focusSessions: [createSession('local', { endedAt: null })] };
+	const incoming = { focusSessions: [createSession('incoming', { endedAt: null })] };
+	expect(mergePartialRows(local, incoming).focusSessions).toEqual(local.focusSessions);
+});
+
+test('a date that has a local hand keeps it', () => {
+	const createHand = cardIds => ({ date: '2027-01-04', cardIds, dealtAt: EARLIER_INSTANT });
+	const merged = mergePartialRows({ hands: [createHand([])] }, { cards: [olderCard], hands: [createHand(['card'])] });
+	expect(merged.hands).toEqual([createHand([])]);
+});
+
+test('a purged occurrence does not reappear, and nothing refers to it', () => {
+	const occurrence = createCard('rule_2027-01-05', { ruleId: 'rule', occurrenceDate: '2027-01-05' });
+	const merged = mergePartialRows(
+		{ rules: [rule], exceptions: [createDeletedException('2027-01-05')] },
+		{
+			rules: [rule],
+			cards: [occurrence],
+			steps: [createStep('step', occurrence.id)],
+			hands: [{ date: '2027-01-05', cardIds: [occurrence.id], dealtAt: EARLIER_INSTANT }],
+			focusSessions: [createSession('session', { cardId: occurrence.id })],
+		},
+	);
+	expect(merged).toMatchObject({ cards: [], steps: [], hands: [{ cardIds: [] }], focusSessions: [{ cardId: null }] });
+});
+
+test('the counts tell added, updated and unchanged cards apart', () => {
+	const local = createRows({ cards: [olderCard, createCard('same'), createCard('local')] });
+	const incoming = createRows({ cards: [newerCard, createCard('same'), createCard('new-1'), createCard('new-2')] });
+	expect(mergeRows(local, incoming).counts).toEqual({
+		addedCount: 2,
+		updatedCount: 1,
+		unchangedCount: 1,
+		localCardCount: 3,
+	});
+});

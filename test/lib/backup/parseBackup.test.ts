@@ -1,0 +1,115 @@
+import { MAX_NOTES_LENGTH, MAX_STEP_COUNT } from '@/config/limits';
+import { parseBackup } from '@/lib/backup/parseBackup';
+import { serializeBackup } from '@/lib/backup/serializeBackup';
+
+import { createBackup, createCard, createLinkedRows, createStep } from './backupFixtures';
+
+const backup = createBackup(createLinkedRows());
+const text = serializeBackup(backup);
+
+function editBackup(edit) {
+	const document = JSON.parse(text);
+	edit(document);
+	return JSON.stringify(document);
+}
+
+function expectRejection(input, details) {
+	expect(() => parseBackup(input)).toThrow(expect.objectContaining({ name: 'ImportError', ...details }));
+}
+
+test('a serialized backup parses to the same contents', () => {
+	expect(parseBackup(text)).toEqual(backup);
+});
+
+test('an empty backup parses', () => {
+	expect(parseBackup(serializeBackup(createBackup()))).toEqual(createBackup());
+});
+
+test('a backup that an editor reformatted with CRLF line endings parses', () => {
+	expect(parseBackup(JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n'))).toEqual(backup);
+});
+
+test('a backup truncated at any length is rejected as invalid JSON', () => {
+	for (let length = 1; length < text.trimEnd().length; length += 7) {
+		expectRejection(text.slice(0, length), { code: 'invalidJson' });
+	}
+});
+
+test.each(['[]', '{}', 'null', '{"format":"other","version":1}'])('%s is rejected as not a backup', input => {
+	expectRejection(input, { code: 'notBackup' });
+});
+
+test('a newer version is rejected whatever its structure', () => {
+	expectRejection('{"format":"handful-backup","version":2}', { code: 'newerBackupVersion', value: '2' });
+});
+
+test('a missing table is rejected instead of being read as empty', () => {
+	const input = editBackup(document => delete document.steps);
+	expectRejection(input, { code: 'invalidBackupField', column: 'steps', value: null });
+});
+
+test.each([
+	['cards', 'title', ''],
+	['cards', 'title', 'x'.repeat(201)],
+	['cards', 'priority', 4],
+	['cards', 'plannedDate', '2027-02-29'],
+	['cards', 'plannedTime', '24:30'],
+	['cards', 'dueAt', '2027-01-15T17:00Z'],
+	['cards', 'createdAt', '2027-01-04'],
+	['rules', 'interval', 0],
+	['rules', 'byMonthDay', 0],
+	['locationReminders', 'lat', 91],
+])('%s.%s with an invalid value is rejected with its path (%#)', (tableName, field, value) => {
+	const input = editBackup(document => (document[tableName][0][field] = value));
+	expectRejection(input, { code: 'invalidBackupField', column: `${tableName}[0].${field}`, value: String(value) });
+});
+
+test('a setting out of range is rejected with its path', () => {
+	const input = editBackup(document => (document.settings.closingTime = '17:00'));
+	expectRejection(input, { code: 'invalidBackupField', column: 'settings.closingTime', value: '17:00' });
+});
+
+test('a done card without a completion date is rejected', () => {
+	const input = editBackup(document => (document.cards[2].doneDate = null));
+	expectRejection(input, { code: 'invalidBackupField', column: 'cards[2].doneDate' });
+});
+
+test.each(['cards', 'steps', 'rules', 'exceptions', 'hands', 'focusSessions', 'locationReminders'])(
+	'a duplicate row in %s is rejected',
+	tableName => {
+		const input = editBackup(document => document[tableName].push(document[tableName][0]));
+		expectRejection(input, { code: 'duplicateId', column: tableName });
+	},
+);
+
+test.each([
+	['cards', 'ruleId', 'missing'],
+	['cards', 'locationId', 'missing'],
+	['steps', 'cardId', 'missing'],
+	['exceptions', 'ruleId', 'missing'],
+	['hands', 'cardIds', ['missing']],
+	['focusSessions', 'cardId', 'missing'],
+	['locationReminders', 'cardId', 'missing'],
+])('a dangling reference in %s.%s is rejected', (tableName, field, reference) => {
+	const input = editBackup(document => (document[tableName][0][field] = reference));
+	expectRejection(input, { code: 'danglingReference', column: `${tableName}[0].${field}`, value: 'missing' });
+});
+
+describe('limits', () => {
+	function serializeCard(notesLength, stepCount) {
+		const steps = Array.from({ length: stepCount }, (_, order) => createStep(`step-${order}`, 'card', { order }));
+		return serializeBackup(createBackup({ cards: [createCard('card', { notes: 'x'.repeat(notesLength) })], steps }));
+	}
+
+	test('a card at both limits parses', () => {
+		expect(parseBackup(serializeCard(MAX_NOTES_LENGTH, MAX_STEP_COUNT)).steps).toHaveLength(MAX_STEP_COUNT);
+	});
+
+	test('notes over the limit are rejected', () => {
+		expectRejection(serializeCard(MAX_NOTES_LENGTH + 1, 0), { code: 'notesTooLong', column: 'cards[0].notes' });
+	});
+
+	test('steps over the limit are rejected', () => {
+		expectRejection(serializeCard(0, MAX_STEP_COUNT + 1), { code: 'tooManySteps', value: 'card' });
+	});
+});
