@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/styles/palettes';
+import { SPACING } from '@/styles/tokens';
+
+import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { CardFan } from './CardFan';
+import { SegmentBar } from './SegmentBar';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+	title: string;
+	message: string;
+	/** The color on the illustration's cards. */
+	color?: ColorName;
+	action?: ActionButtonProps;
+	/** Shown under the message. */
+	children?: ReactNode;
+}
+
+/** Fills the remaining height, with its action at the bottom. */
+export function EmptyState({ title, message, color, action, children }: EmptyStateProps) {
+	return (
+		<View style={styles.container}>
+			<View style={styles.content}>
+				<CardFan color={color} />
+				<Text role="heading" variant="headline" maxFontSizeMultiplier={1} style={styles.centered}>
+					{title}
+				</Text>
+				<Text color="textMuted" style={[styles.centered, styles.message]}>
+					{message}
+				</Text>
+				{children}
+			</View>
+			{action && (
+				<SegmentBar roundEdge="bottom">
+					<ActionButton variant="outline" {...action} />
+				</SegmentBar>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: { flex: 1, gap: SPACING.groupGap },
+	content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.screenMargin },
+	centered: { textAlign: 'center' },
+	message: { maxWidth: 310, paddingHorizontal: SPACING.groupGap },
+});

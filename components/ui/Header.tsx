@@ -1,0 +1,79 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useGoBack } from '@/hooks/useGoBack';
+import { SPACING } from '@/styles/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Segment } from './Segment';
+import { SegmentBar } from './SegmentBar';
+import { Text } from './Text';
+
+interface TabHeaderProps {
+	title: string;
+	detail?: string;
+	detailIcon?: IconName;
+}
+
+export function TabHeader({ title, detail, detailIcon }: TabHeaderProps) {
+	const { t } = useTranslation();
+	const router = useRouter();
+	return (
+		<SegmentBar roundEdge="top">
+			<Segment fill="surface" style={styles.titleSegment}>
+				<Text role="heading" variant="label" numberOfLines={1}>
+					{title}
+				</Text>
+				{detailIcon && <Icon name={detailIcon} color="textMuted" />}
+				<Text variant="label" color="textMuted" numberOfLines={1} adjustsFontSizeToFit style={styles.shrinkable}>
+					{detail}
+				</Text>
+			</Segment>
+			<IconButton icon="magnifying-glass" label={t('common.search')} onPress={() => router.navigate('/search')} />
+			<IconButton icon="gear" label={t('common.settings')} onPress={() => router.navigate('/settings')} />
+		</SegmentBar>
+	);
+}
+
+interface BackHeaderProps {
+	title?: string;
+	/** Right-aligned status text. */
+	detail?: string;
+	backIcon?: IconName;
+	backLabel?: string;
+	/** Defaults to leaving the route. */
+	onBack?: () => void;
+	/** Replaces the title and the detail, for example with an input. */
+	children?: ReactNode;
+}
+
+export function BackHeader({ title, detail, backIcon = 'chevron-left', backLabel, onBack, children }: BackHeaderProps) {
+	const { t } = useTranslation();
+	const goBack = useGoBack();
+	return (
+		<SegmentBar roundEdge="top">
+			<IconButton icon={backIcon} label={backLabel ?? t('common.back')} onPress={() => (onBack ?? goBack)()} />
+			<Segment fill="surface" style={styles.titleSegment}>
+				{children ?? (
+					<>
+						<Text role="heading" variant="label" numberOfLines={1} style={styles.backTitle}>
+							{title}
+						</Text>
+						<Text variant="label" color="textMuted" numberOfLines={1}>
+							{detail}
+						</Text>
+					</>
+				)}
+			</Segment>
+		</SegmentBar>
+	);
+}
+
+const styles = StyleSheet.create({
+	titleSegment: { justifyContent: 'flex-start', paddingHorizontal: SPACING.inset },
+	shrinkable: { flexShrink: 1 },
+	backTitle: { flex: 1 },
+});

@@ -1,0 +1,105 @@
+import { createContext, use, useEffect, useId, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DURATIONS_MS } from '@/styles/tokens';
+
+// Overlays are plain views instead of native modals: iOS cannot present two sibling modals, and a native
+// modal would cover the toast.
+
+interface Overlay {
+	id: string;
+	content: ReactNode;
+	isClosing: boolean;
+}
+
+interface OverlayRegistry {
+	show(id: string, content: ReactNode): void;
+	close(id: string): void;
+	remove(id: string): void;
+}
+
+interface OverlayStatus {
+	/** True while the exit animation runs, after the overlay's `Portal` has unmounted. */
+	isClosing: boolean;
+	/** True for the top overlay of the focused screen. */
+	isActive: boolean;
+}
+
+const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);
+const OverlayStatusContext = createContext<OverlayStatus>({ isClosing: false, isActive: true });
+
+export function useOverlayStatus(): OverlayStatus {
+	return use(OverlayStatusContext);
+}
+
+function useOverlayRegistry(): OverlayRegistry {
+	const registry = use(OverlayRegistryContext);
+	if (registry === null) throw new Error('Portal requires an OverlayHost ancestor.');
+	return registry;
+}
+
+/** Renders `children` in the nearest `OverlayHost`. They see the host's React contexts, not the caller's. */
+export function Portal({ children }: { children: ReactNode }) {
+	const registry = useOverlayRegistry();
+	const id = useId();
+	useLayoutEffect(() => registry.show(id, children), [registry, id, children]);
+	useLayoutEffect(() => () => registry.close(id), [registry, id]);
+	return null;
+}
+
+function OverlayLayer({ overlay, isActive }: { overlay: Overlay; isActive: boolean }) {
+	const { id, content, isClosing } = overlay;
+	const registry = useOverlayRegistry();
+	const status = useMemo(() => ({ isClosing, isActive }), [isClosing, isActive]);
+
+	useEffect(() => {
+		if (!isClosing) return;
+		const timer = setTimeout(() => registry.remove(id), DURATIONS_MS.fast);
+		return () => clearTimeout(timer);
+	}, [registry, id, isClosing]);
+
+	return (
+		<View aria-hidden={!isActive} style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
+			<OverlayStatusContext value={status}>{content}</OverlayStatusContext>
+		</View>
+	);
+}
+
+export function OverlayHost({ isFocused = true, children }: { isFocused?: boolean; children: ReactNode }) {
+	const [overlays, setOverlays] = useState<Overlay[]>([]);
+	const registry = useMemo<OverlayRegistry>(
+		() => ({
+			show(id, content) {
+				const overlay = { id, content, isClosing: false };
+				setOverlays(current =>
+					current.some(other => other.id === id)
+						? current.map(other => (other.id === id ? overlay : other))
+						: [...current, overlay],
+				);
+			},
+			close: id =>
+				setOverlays(current => current.map(other => (other.id === id ? { ...other, isClosing: true } : other))),
+			remove: id => setOverlays(current => current.filter(other => other.id !== id)),
+		}),
+		[],
+	);
+	const topOverlay = overlays.findLast(overlay => !overlay.isClosing);
+
+	return (
+		<OverlayRegistryContext value={registry}>
+			<View style={styles.host}>
+				<View aria-hidden={topOverlay !== undefined} collapsable={false} style={styles.host}>
+					{children}
+				</View>
+				{overlays.map(overlay => (
+					<OverlayLayer key={overlay.id} overlay={overlay} isActive={isFocused && overlay === topOverlay} />
+				))}
+			</View>
+		</OverlayRegistryContext>
+	);
+}
+
+const styles = StyleSheet.create({
+	host: { flex: 1, overflow: 'hidden' },
+	closing: { pointerEvents: 'none' },
+});

@@ -1,0 +1,68 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/styles/tokens';
+
+import { Portal } from './OverlayHost';
+import { SegmentBar } from './SegmentBar';
+import { SheetFrame } from './SheetFrame';
+import { Text } from './Text';
+
+interface SheetProps {
+	title: string;
+	/** Keeps `title` as the accessible name only. */
+	isTitleHidden?: boolean;
+	message?: string;
+	/** False when the content is a list or a wheel, which scrolls itself. */
+	isScrollable?: boolean;
+	/** Buttons for the bar that stays at the bottom, as one element or an array. */
+	actions?: ReactNode;
+	onClose: () => void;
+	children?: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. It stays above the keyboard, and sheets can stack. */
+export function Sheet({ title, isTitleHidden, message, isScrollable = true, actions, onClose, children }: SheetProps) {
+	// The keyboard of an input underneath would stay open. An input in the sheet mounts, and can focus, afterwards.
+	useLayoutEffect(() => Keyboard.dismiss(), []);
+
+	const header = !isTitleHidden && (
+		<View style={styles.header}>
+			<Text role="heading" variant="title" size={24} numberOfLines={3}>
+				{title}
+			</Text>
+			{message !== undefined && <Text color="textMuted">{message}</Text>}
+		</View>
+	);
+	return (
+		<Portal>
+			<SheetFrame label={title} header={header} onClose={onClose}>
+				{isScrollable ? (
+					<ScrollView
+						alwaysBounceVertical={false}
+						keyboardShouldPersistTaps="handled"
+						indicatorStyle="white"
+						style={styles.body}
+						contentContainerStyle={styles.content}
+					>
+						{children}
+					</ScrollView>
+				) : (
+					<View style={[styles.body, styles.content]}>{children}</View>
+				)}
+				{actions ? (
+					<SegmentBar roundEdge="bottom" style={styles.actions}>
+						{actions}
+					</SegmentBar>
+				) : null}
+			</SheetFrame>
+		</Portal>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: SPACING.segmentGap, paddingHorizontal: SPACING.groupGap, paddingBottom: SPACING.screenMargin },
+	body: { flexGrow: 0, flexShrink: 1 },
+	content: { gap: SPACING.groupGap },
+	actions: { marginTop: SPACING.groupGap },
+});
