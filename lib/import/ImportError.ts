@@ -3,7 +3,7 @@ export type ImportErrorCode =
 	| 'fileTooLarge'
 	| 'emptyFile'
 	| 'notUtf8'
-	| 'unknownFormat'
+	| 'archiveFile'
 	// CSV
 	| 'unclosedQuote'
 	| 'misplacedQuote'
@@ -19,14 +19,13 @@ export type ImportErrorCode =
 	// CSV and backup
 	| 'duplicateId'
 	| 'notesTooLong'
-	| 'tooManySteps'
 	// Backup
+	| 'tooManySteps'
 	| 'invalidJson'
 	| 'notBackup'
 	| 'newerBackupVersion'
 	| 'invalidBackupField'
-	| 'danglingReference'
-	| 'tooManyLocations';
+	| 'danglingReference';
 
 export interface ImportErrorDetails {
 	/** The 1-based physical line of the file. */

@@ -1,1 +1,46 @@
-export interface ImportAdapters {}
+import type { Instant } from '../dates';
+
+export interface PickedFile {
+	name: string;
+	byteCount: number;
+	readBytes(): Promise<Uint8Array>;
+	/** Deletes the temporary copy that the picker made. */
+	release(): void;
+}
+
+export interface FilePicker {
+	/** Resolves to null when the user cancels. */
+	pickFile(): Promise<PickedFile | null>;
+}
+
+export interface SystemReminder {
+	id: string;
+	title: string;
+	notes: string;
+	url: string;
+	location: string;
+	createdAt: Instant | null;
+	/** Local midnight for a reminder that has a date and no time. */
+	dueAt: Instant | null;
+	/** An RFC 5545 RRULE value. */
+	recurrence: string | null;
+}
+
+export interface SystemReminderList {
+	id: string;
+	title: string;
+	/** The reminders that are not completed. */
+	reminders: SystemReminder[];
+}
+
+export interface SystemReminderStore {
+	/** False on Android, which has no system reminders store. */
+	isAvailable(): boolean;
+	/** Requires the `systemReminders` permission. */
+	readLists(): Promise<SystemReminderList[]>;
+}
+
+export interface ImportAdapters {
+	filePicker: FilePicker;
+	systemReminderStore: SystemReminderStore;
+}

@@ -1,0 +1,43 @@
+import { isValidLocalDate } from '@/lib/dates/localDate';
+import { createOccurrenceId, getSeriesId, parseOccurrenceId } from '@/lib/series/occurrenceId';
+import type { Card } from '@/types/card';
+import type { CardImport } from '@/types/import';
+import type { RecurrenceRule } from '@/types/recurrence';
+
+const INHERITED_FIELDS = ['title', 'notes', 'priority', 'estimateMin', 'plannedTime', 'tags', 'people'] as const;
+
+function groupRulesBySeries(rules: RecurrenceRule[]): Map<string, RecurrenceRule[]> {
+	const rulesBySeriesId = new Map<string, RecurrenceRule[]>();
+	for (const rule of [...rules].sort((first, second) => (first.startDate < second.startDate ? -1 : 1))) {
+		const seriesRules = rulesBySeriesId.get(getSeriesId(rule.id)) ?? [];
+		seriesRules.push(rule);
+		rulesBySeriesId.set(getSeriesId(rule.id), seriesRules);
+	}
+	return rulesBySeriesId;
+}
+
+function differsFromTemplate(card: Card, template: Card | undefined): boolean {
+	return INHERITED_FIELDS.some(field => String(card[field]) !== String(template?.[field]));
+}
+
+/**
+ * Attaches each exported occurrence, which its id identifies, to its rule. As a card of its own it would appear
+ * beside the rule's virtual occurrence of the same date.
+ */
+export function linkOccurrences(rows: CardImport): CardImport {
+	const rulesBySeriesId = groupRulesBySeries(rows.rules);
+	const templatesByRuleId = new Map(rows.cards.map(card => [card.ruleId, card]));
+	const cards = rows.cards.map(card => {
+		const occurrence = card.ruleId === null ? parseOccurrenceId(card.id) : null;
+		if (occurrence === null || !isValidLocalDate(occurrence.occurrenceDate)) return card;
+		const { seriesId, occurrenceDate } = occurrence;
+		const seriesRules = rulesBySeriesId.get(seriesId);
+		const rule = seriesRules?.findLast(({ startDate }) => startDate <= occurrenceDate) ?? seriesRules?.[0];
+		if (rule === undefined) return card;
+		const isCustomized = differsFromTemplate(card, templatesByRuleId.get(rule.id));
+		return { ...card, ruleId: rule.id, occurrenceDate, isCustomized };
+	});
+	// Rules of one series share their occurrence ids, and an exception is stored under that id.
+	const exceptionsById = new Map(rows.exceptions.map(row => [createOccurrenceId(row.ruleId, row.occurrenceDate), row]));
+	return { ...rows, cards, exceptions: [...exceptionsById.values()] };
+}

@@ -1,0 +1,43 @@
+import type { LocalDate } from '@/types/dates';
+
+import type { ImportError } from '../ImportError';
+import { YEAR_LAST_PATTERN, type DateOrder } from './parseDateCell';
+import { createCellError, getCell } from './parseRecord';
+import type { CsvTable } from './readCsvTable';
+
+const MONTH_COUNT = 12;
+const NEAR_YEAR_COUNT = 3;
+
+/** Returns `ambiguous` when both orders give different dates, and null when the order does not matter. */
+function getOrderOfCell(text: string, today: LocalDate): DateOrder | 'ambiguous' | null {
+	const [, firstText, secondText, yearText] = YEAR_LAST_PATTERN.exec(text) ?? [];
+	const first = Number(firstText);
+	const second = Number(secondText);
+	if (yearText === undefined || first === second) return null;
+	// In 2027, 27/1/13 may be written year first.
+	if (yearText.length === 2 && Math.abs(first - Number(today.slice(2, 4))) <= NEAR_YEAR_COUNT) return 'ambiguous';
+	if (first > MONTH_COUNT) return second > MONTH_COUNT ? null : 'dayFirst';
+	return second > MONTH_COUNT ? 'monthFirst' : 'ambiguous';
+}
+
+/**
+ * Returns the order of day and month that the values in `columns` prove, or null when none depends on it.
+ * Throws an `ImportError` when values prove both orders, or when one depends on the order and none proves it.
+ */
+export function detectDateOrder(table: CsvTable, columns: readonly string[], today: LocalDate): DateOrder | null {
+	let order: DateOrder | null = null;
+	let ambiguityError: ImportError | undefined;
+	for (const record of table.records) {
+		for (const column of columns) {
+			const cellOrder = getOrderOfCell(getCell(table, record, column), today);
+			if (cellOrder === 'ambiguous') {
+				ambiguityError ??= createCellError('ambiguousDate', table, record, column);
+			} else if (cellOrder !== null) {
+				if (order !== null && order !== cellOrder) throw createCellError('conflictingDates', table, record, column);
+				order = cellOrder;
+			}
+		}
+	}
+	if (order === null && ambiguityError) throw ambiguityError;
+	return order;
+}

@@ -1,0 +1,33 @@
+import { createMoment } from '@/lib/dates/localTime';
+import type { SystemReminder, SystemReminderList } from '@/types/adapters/import';
+import type { CardImport } from '@/types/import';
+
+import { buildCardImport } from '../buildCardImport';
+import { createIdFactory } from '../createIdFactory';
+import { appendNotes, createImportedTask, keepInNotes, setRrule, type ImportedTask } from '../importedTask';
+
+function createTask(id: string, reminder: SystemReminder, listTitle: string): ImportedTask {
+	const due = reminder.dueAt === null ? null : createMoment(new Date(reminder.dueAt));
+	const task = createImportedTask(null, {
+		id,
+		title: reminder.title,
+		notes: reminder.notes.trim(),
+		tags: [listTitle],
+		createdAt: reminder.createdAt ?? undefined,
+		plannedDate: due?.date ?? null,
+		plannedTime: due === null || due.time === '00:00' ? null : due.time,
+	});
+	appendNotes(task, reminder.url);
+	setRrule(task, reminder.recurrence ?? '');
+	if (reminder.location !== '') keepInNotes(task, 'location', reminder.location);
+	return task;
+}
+
+/** A reminder's date is the time at which the phone alerts, so it becomes the plan. The list becomes a tag. */
+export function convertReminderLists(lists: SystemReminderList[], now: Date): CardImport {
+	const createId = createIdFactory('reminder');
+	const tasks = lists.flatMap(list =>
+		list.reminders.map(reminder => createTask(createId([reminder.id]), reminder, list.title)),
+	);
+	return buildCardImport('reminders', tasks, createMoment(now));
+}

@@ -1,0 +1,87 @@
+import * as z from 'zod';
+
+import type { LocalDate } from '@/types/dates';
+
+import { booleanCell, createDateCell, createKeywordCell } from '../csv/cellSchemas';
+import { detectDateOrder } from '../csv/detectDateOrder';
+import type { DateOrder } from '../csv/parseDateCell';
+import { parseRecord } from '../csv/parseRecord';
+import type { CsvTable } from '../csv/readCsvTable';
+import { createDateReader, type WallClock } from './ticktickDates';
+
+const DATE_COLUMNS = ['Start Date', 'Due Date', 'Created Time', 'Completed Time'];
+
+function createRowSchema(dateOrder: DateOrder | null) {
+	const date = createDateCell(dateOrder);
+	// A spreadsheet may save 12 as 12.0.
+	const taskId = z.string().transform(text => text.replace(/\.0+$/, ''));
+	return z.object({
+		'Folder Name': z.string(),
+		'List Name': z.string(),
+		'Column Name': z.string(),
+		Title: z.string(),
+		Tags: z.string(),
+		Content: z.string(),
+		'Start Date': date,
+		'Due Date': date,
+		Reminder: z.string(),
+		Repeat: z.string(),
+		Priority: createKeywordCell({ 0: 0, 1: 1, 3: 2, 5: 3, p3: 1, p2: 2, p1: 3 }),
+		// 1 is completed and 2 is archived in version 7.1; 2 is completed and -1 is abandoned in version 7.2.
+		Status: createKeywordCell({ 0: 'open', 1: 'done', 2: 'done', '-1': 'burned' }).pipe(
+			z.enum(['open', 'done', 'burned']),
+		),
+		'Created Time': date,
+		'Completed Time': date,
+		Timezone: z.string(),
+		'Is All Day': booleanCell,
+		'Is Floating': booleanCell,
+		taskId,
+		parentId: taskId,
+	});
+}
+
+export type TickTickRow = z.output<ReturnType<typeof createRowSchema>> & {
+	lineNumber: number;
+	start: WallClock | null;
+	due: WallClock | null;
+};
+
+export const TICKTICK_COLUMNS = Object.keys(createRowSchema(null).shape);
+
+export function parseTickTickRows(table: CsvTable, today: LocalDate): TickTickRow[] {
+	const rowSchema = createRowSchema(detectDateOrder(table, DATE_COLUMNS, today));
+	const readDate = createDateReader();
+	return table.records.map(record => {
+		const row = parseRecord(rowSchema, table, record);
+		const settings = { timeZone: row.Timezone, isAllDay: row['Is All Day'], isFloating: row['Is Floating'] };
+		const start = readDate(row['Start Date'], settings);
+		const isSingleDate = row['Start Date']?.instant === row['Due Date']?.instant;
+		const due = isSingleDate ? start : readDate(row['Due Date'], settings);
+		return Object.assign(row, { lineNumber: record.lineNumber, start, due });
+	});
+}
+
+/**
+ * Returns, for each row that becomes a step, the row of its card: the topmost ancestor. A row stays a card when its
+ * parent is missing, when it is open under a closed parent, or when following its parents leads back to it.
+ */
+export function findRootRows(rows: TickTickRow[]): Map<TickTickRow, TickTickRow> {
+	const rowsByTaskId = new Map(rows.filter(row => row.taskId !== '').map(row => [row.taskId, row]));
+	const getParent = (row: TickTickRow) => {
+		const parent = rowsByTaskId.get(row.parentId);
+		return row.Status === 'open' && parent?.Status !== 'open' ? undefined : parent;
+	};
+	const rootsByRow = new Map<TickTickRow, TickTickRow>();
+	for (const row of rows) {
+		const path = new Set([row]);
+		let top = row;
+		for (let next = getParent(top); next && !path.has(next) && !rootsByRow.has(top); next = getParent(top)) {
+			top = next;
+			path.add(top);
+		}
+		const root = rootsByRow.get(top) ?? top;
+		for (const member of path) rootsByRow.set(member, root);
+	}
+	return new Map([...rootsByRow].filter(([row, root]) => row !== root));
+}
