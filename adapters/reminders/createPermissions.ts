@@ -16,9 +16,9 @@ interface PermissionApi {
 
 const UNAVAILABLE_RESULT: PermissionResult = { granted: false, canAskAgain: false };
 
-/** Android 13 also reports `granted` while the app's notifications are switched off; `status` covers both. */
-function toNotificationResult({ status, canAskAgain }: PermissionResponse): PermissionResult {
-	return { granted: status === 'granted', canAskAgain };
+/** Android 13 reports `granted: true` with a denied `status` while the app's notifications are switched off. */
+function requireEnabledNotifications(response: PermissionResponse): PermissionResult {
+	return response.granted && response.status !== 'granted' ? UNAVAILABLE_RESULT : response;
 }
 
 /** Geofences do not trigger with an approximate position, and only the phone's settings can make it precise. */
@@ -40,9 +40,9 @@ function waitUntilActive(): Promise<void> {
 
 const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
 	notifications: {
-		get: async () => toNotificationResult(await Notifications.getPermissionsAsync()),
+		get: async () => requireEnabledNotifications(await Notifications.getPermissionsAsync()),
 		request: async () =>
-			toNotificationResult(
+			requireEnabledNotifications(
 				await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
 			),
 	},

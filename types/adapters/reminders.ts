@@ -1,1 +1,90 @@
-export interface RemindersAdapters {}
+import type { ComponentType } from 'react';
+
+import type { Instant } from '../dates';
+import type { LocationReminder } from '../location';
+
+import type { Unsubscribe } from './core';
+
+export interface NotificationBody {
+	title: string;
+	text: string;
+	cardId: string;
+	/** The route that a tap opens. */
+	url: string;
+}
+
+export interface CardNotification {
+	id: string;
+	fireAt: Instant;
+	body: NotificationBody;
+}
+
+export const NOTIFICATION_ACTIONS = ['complete', 'postpone'] as const;
+export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
+
+export interface NotificationActionEvent {
+	action: NotificationAction;
+	notificationId: string;
+	cardId: string;
+}
+
+export type NotificationLabels = Record<NotificationAction | 'channelName', string>;
+
+/** Local notifications about cards. The lists omit notifications that were not created through this interface. */
+export interface Notifier {
+	/** Creates or renames the Android channel and the action buttons. Call it before scheduling. */
+	configure(labels: NotificationLabels): Promise<void>;
+	/** Replaces any pending notification with the same `id`. `fireAt` must be in the future. */
+	schedule(id: string, fireAt: Instant, body: NotificationBody): Promise<void>;
+	cancel(id: string): Promise<void>;
+	/** Rejects when no notification with `id` is pending. */
+	reschedule(id: string, fireAt: Instant): Promise<void>;
+	/** Shows a notification immediately. */
+	present(id: string, body: NotificationBody): Promise<void>;
+	/** Removes a delivered notification from the notification centre. */
+	dismiss(id: string): Promise<void>;
+	listPending(): Promise<CardNotification[]>;
+	listDelivered(): Promise<CardNotification[]>;
+	/** Reports presses of an action button, including the press that launched the app. */
+	subscribeToActions(listener: (event: NotificationActionEvent) => void): Unsubscribe;
+	/** Reports the route of any tapped notification of the app, including the tap that launched it. */
+	subscribeToTaps(listener: (url: string) => void): Unsubscribe;
+}
+
+/** WGS-84. */
+export type Coordinates = Pick<LocationReminder, 'lat' | 'lng'>;
+
+export type GeofenceRegion = Pick<LocationReminder, 'id' | 'lat' | 'lng' | 'radiusM'>;
+
+/** The system also sends one event per region on registration, and on iOS at every launch. */
+export interface GeofenceEvent {
+	regionId: string;
+	isInside: boolean;
+}
+
+/** `unsupported` is an Android phone without Google Play Services; `disabled` is the phone's location switch. */
+export type LocationAvailability = 'available' | 'disabled' | 'unsupported';
+
+export interface LocationMonitor {
+	getAvailability(): Promise<LocationAvailability>;
+	/** Rejects when the phone cannot determine its position. */
+	getCurrentPosition(): Promise<Coordinates>;
+	/** Replaces all monitored regions. An empty list stops monitoring. */
+	setRegions(regions: GeofenceRegion[]): Promise<void>;
+}
+
+export interface LocationMapProps {
+	pin: Coordinates | null;
+	radiusM: number;
+	/** `#rrggbb`. */
+	color: string;
+	accessibilityLabel: string;
+	onPinChange(pin: Coordinates): void;
+}
+
+export interface RemindersAdapters {
+	notifier: Notifier;
+	locationMonitor: LocationMonitor;
+	/** Loads tiles when mounted, and may suspend. Null when this build or phone has no map. */
+	LocationMap: ComponentType<LocationMapProps> | null;
+}
