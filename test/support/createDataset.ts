@@ -10,6 +10,7 @@ import type { RecurrencePattern } from '@/types/recurrence';
 import type { RowSet } from '@/types/tables';
 
 import { createRandom, type Random } from './createRandom';
+import { createRowSet } from './createRowSet';
 
 /** The default date from which the plans, deadlines and history of a dataset are measured. A Wednesday. */
 export const DATASET_DATE = '2027-01-13';
@@ -69,15 +70,14 @@ function addOpenCard(rows: RowSet, random: Random, id: string, today: LocalDate)
 	}
 }
 
-function addCompletedCard(rows: RowSet, random: Random, id: string, today: LocalDate): void {
-	const doneDate = addDays(today, -random.getInteger(1, HISTORY_DAY_COUNT));
+/** Adds `card` as completed on `doneDate`, optionally after a 25-minute focus session. */
+export function addCompletedCard(rows: RowSet, card: Card, doneDate: LocalDate, hasSession: boolean): void {
 	const doneAt = `${doneDate}T14:25:00.000Z`;
-	const card = createCard(random, id, addDays(doneDate, -random.getInteger(0, 30)));
 	rows.cards.push({ ...card, status: 'done', doneAt, doneDate, updatedAt: doneAt, lastTouchedAt: doneAt });
-	if (!random.getBoolean(0.2)) return;
+	if (!hasSession) return;
 	rows.focusSessions.push({
-		id: `${id}-session`,
-		cardId: id,
+		id: `${card.id}-session`,
+		cardId: card.id,
 		startedAt: `${doneDate}T14:00:00.000Z`,
 		localDate: doneDate,
 		endedAt: doneAt,
@@ -115,17 +115,13 @@ export function createDataset({
 	seed = 1,
 }: DatasetOptions = {}): RowSet {
 	const random = createRandom(seed);
-	const rows: RowSet = {
-		cards: [],
-		steps: [],
-		rules: [],
-		exceptions: [],
-		hands: [],
-		focusSessions: [],
-		locationReminders: [],
-	};
+	const rows = createRowSet();
 	for (let index = 0; index < openCount; index++) addOpenCard(rows, random, `open-${index}`, today);
 	for (let index = 0; index < ruleCount; index++) addSeries(rows, random, `rule-${index}`, today);
-	for (let index = 0; index < completedCount; index++) addCompletedCard(rows, random, `done-${index}`, today);
+	for (let index = 0; index < completedCount; index++) {
+		const doneDate = addDays(today, -random.getInteger(1, HISTORY_DAY_COUNT));
+		const card = createCard(random, `done-${index}`, addDays(doneDate, -random.getInteger(0, 30)));
+		addCompletedCard(rows, card, doneDate, random.getBoolean(0.2));
+	}
 	return rows;
 }
