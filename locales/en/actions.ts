@@ -1,1 +1,15 @@
-export const actions = {};
+export const actions = {
+	completed: 'Done: {{title}}',
+	reopened: 'Reopened: {{title}}',
+	postponed: 'Tomorrow: {{title}}',
+	rescheduled: 'Moved: {{title}}',
+	snoozed: 'Snoozed: {{title}}',
+	unsnoozed: 'Back in the deck: {{title}}',
+	deleted: 'Burned: {{title}}',
+	restored: 'Restored: {{title}}',
+	addedToHand: 'In your hand: {{title}}',
+	plannedToday: 'Planned for today: {{title}}',
+	delegated: 'With {{person}}: {{title}}',
+	stepsAdded_one: '{{count}} step added',
+	stepsAdded_other: '{{count}} steps added',
+};

@@ -1,3 +1,18 @@
 import type { errors as english } from '../en/errors';
 
-export const errors: typeof english = {};
+export const errors: typeof english = {
+	writeFailed: '没能保存，内容未改动。',
+	readFailed: '没能读取卡片，请重试。',
+	validation: {
+		titleEmpty: '卡片需要一个标题。',
+		titleTooLong: '标题最多 {{limit}} 个字。',
+		notesTooLong: '备注最多 {{limit}} 个字。',
+		tooManySteps: '一张卡片最多 {{limit}} 个步骤。',
+		tooManyLocations: '最多同时启用 {{limit}} 个地点。',
+		estimateOutOfRange: '预计用时可以是 1 到 {{limit}} 分钟。',
+		dateInvalid: '{{value}} 不是可用的日期。',
+		ruleNeverMatches: '这个重复规则没有任何日期。',
+		settingOutOfRange: '这项设置的范围是 {{minimum}} 到 {{maximum}}。',
+		handClosed: '已收工，今晚不再发牌。',
+	},
+};

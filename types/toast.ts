@@ -1,0 +1,16 @@
+import type { ChangeSet } from './tables';
+
+/** The kind of action that a toast reports, which decides its colour and icon. */
+export type ToastTone = 'complete' | 'schedule' | 'snooze' | 'delete' | 'split' | 'primary' | 'info' | 'error';
+
+export interface ToastContent {
+	message: string;
+	tone: ToastTone;
+}
+
+export interface Toast extends ToastContent {
+	/** Differs between consecutive toasts, even when their messages are equal. */
+	id: number;
+	/** The rows that reverse the reported action, or null if it has no undo. */
+	undoChanges: ChangeSet | null;
+}
