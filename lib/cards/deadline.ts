@@ -1,4 +1,5 @@
 import { ALL_DAY_DUE_TIME } from '@/config/defaults';
+import { addDays } from '@/lib/dates/localDate';
 import { createLocalDateTime, getDatePart, getTimePart } from '@/lib/dates/localTime';
 import type { CardFields } from '@/types/card';
 import type { LocalDate, LocalTime } from '@/types/dates';
@@ -18,4 +19,9 @@ export function getDueDate({ dueAt }: Deadline): LocalDate | null {
 /** Returns null for an all-day deadline. */
 export function getDueTime({ dueAt, isDueAllDay }: Deadline): LocalTime | null {
 	return dueAt === null || isDueAllDay ? null : getTimePart(dueAt);
+}
+
+export function shiftDeadline(deadline: Deadline, dayCount: number): Deadline {
+	const dueDate = getDueDate(deadline);
+	return buildDeadline(dueDate === null ? null : addDays(dueDate, dayCount), getDueTime(deadline));
 }

@@ -1,0 +1,20 @@
+import type { Card } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+
+export type Occurrence = Card & { ruleId: string; occurrenceDate: LocalDate };
+
+export function isOccurrence(card: Card): card is Occurrence {
+	return card.ruleId !== null && card.occurrenceDate !== null;
+}
+
+export function isTemplate(card: Card): card is Card & { ruleId: string } {
+	return card.ruleId !== null && card.occurrenceDate === null;
+}
+
+export function isSnoozed(card: Card, today: LocalDate): boolean {
+	return card.snoozeUntil !== null && card.snoozeUntil > today;
+}
+
+export function isPlannedLater(card: Card, today: LocalDate): boolean {
+	return card.plannedDate !== null && card.plannedDate > today;
+}

@@ -1,0 +1,48 @@
+import { findSegment, findSeries, indexSeries } from '@/lib/series/listSeries';
+import { parseOccurrenceId } from '@/lib/series/occurrenceId';
+import { copySteps, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
+import { isValidLocalDate } from '@/lib/dates/localDate';
+import type { Card, Step } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+import type { LocationReminder } from '@/types/location';
+import type { RecurrenceRule } from '@/types/recurrence';
+import type { Tables } from '@/types/tables';
+
+const NO_STEPS: readonly Step[] = [];
+
+/** Returns the card in `tables`, or the virtual occurrence, that has the id `cardId`. */
+export function findCard(tables: Tables, today: LocalDate, cardId: string): Card | undefined {
+	const storedCard = tables.cards.get(cardId);
+	if (storedCard) return storedCard;
+
+	const parsedId = parseOccurrenceId(cardId);
+	const series = parsedId && indexSeries(tables, today).get(parsedId.seriesId);
+	if (!series || !isValidLocalDate(parsedId.occurrenceDate)) return undefined;
+	return listVirtualOccurrences(tables, series, parsedId.occurrenceDate, parsedId.occurrenceDate)[0];
+}
+
+/** Returns whether `card` is an occurrence that exists only through its rule. */
+export function isVirtual(tables: Tables, card: Card): boolean {
+	return card.status === 'open' && card.occurrenceDate !== null && !tables.cards.has(card.id);
+}
+
+export function listSteps(tables: Tables, today: LocalDate, card: Card): readonly Step[] {
+	if (!isVirtual(tables, card)) return tables.steps.get(card.id) ?? NO_STEPS;
+	const template = findSegment(tables, today, card)?.template;
+	const templateSteps = template && tables.steps.get(template.id);
+	return templateSteps ? copySteps(templateSteps, card) : NO_STEPS;
+}
+
+export function findRule(tables: Tables, card: Card): RecurrenceRule | undefined {
+	return card.ruleId === null ? undefined : tables.rules.get(card.ruleId);
+}
+
+/** Returns the card that holds the location reminder of `card`: itself, or the original template of its series. */
+export function findLocationOwner(tables: Tables, today: LocalDate, card: Card): Card {
+	const series = findSeries(tables, today, card);
+	return series?.segments.find(({ rule }) => rule.id === series.id)?.template ?? card;
+}
+
+export function findLocationReminder(tables: Tables, today: LocalDate, card: Card): LocationReminder | undefined {
+	return tables.locationReminders.get(findLocationOwner(tables, today, card).id);
+}

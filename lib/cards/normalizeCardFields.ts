@@ -1,0 +1,60 @@
+import { MAX_ESTIMATE_MIN, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/config/limits';
+import { isValidLocalDate } from '@/lib/dates/localDate';
+import { getDatePart, getTimePart, isValidLocalTime } from '@/lib/dates/localTime';
+import { ValidationError } from '@/lib/errors';
+import type { CardFields } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+
+/** Removes NUL characters, at which SQLite would cut the text off. */
+export function cleanText(text: string): string {
+	return text.replaceAll('\0', '');
+}
+
+/** Trims `labels`, strips their `#` or `@`, and drops empty ones and those that differ only in letter case. */
+export function normalizeLabels(labels: readonly string[]): string[] {
+	const labelsByKey = new Map<string, string>();
+	for (const rawLabel of labels) {
+		const label = cleanText(rawLabel)
+			.replace(/^[\s#＃@＠]+/, '')
+			.trim();
+		if (label !== '' && !labelsByKey.has(label.toLowerCase())) labelsByKey.set(label.toLowerCase(), label);
+	}
+	return [...labelsByKey.values()];
+}
+
+export function validateDate(date: LocalDate): void {
+	if (!isValidLocalDate(date)) throw new ValidationError('dateInvalid', { value: date });
+}
+
+function validateCardFields({ title, notes, estimateMin, plannedDate, plannedTime, dueAt }: CardFields): void {
+	if (title === '') throw new ValidationError('titleEmpty');
+	if (title.length > MAX_TITLE_LENGTH) throw new ValidationError('titleTooLong', { limit: MAX_TITLE_LENGTH });
+	if (notes.length > MAX_NOTES_LENGTH) throw new ValidationError('notesTooLong', { limit: MAX_NOTES_LENGTH });
+	if (estimateMin !== null && !(Number.isInteger(estimateMin) && estimateMin >= 1 && estimateMin <= MAX_ESTIMATE_MIN)) {
+		throw new ValidationError('estimateOutOfRange', { limit: MAX_ESTIMATE_MIN });
+	}
+	for (const date of [plannedDate, dueAt && getDatePart(dueAt)]) {
+		if (date !== null) validateDate(date);
+	}
+	for (const time of [plannedTime, dueAt && getTimePart(dueAt)]) {
+		if (time !== null && !isValidLocalTime(time)) throw new ValidationError('dateInvalid', { value: time });
+	}
+}
+
+/** Returns the stored form of `fields`, or throws a `ValidationError`. */
+export function normalizeCardFields(fields: CardFields): CardFields {
+	const normalizedFields = {
+		title: cleanText(fields.title).trim(),
+		notes: cleanText(fields.notes),
+		dueAt: fields.dueAt,
+		isDueAllDay: fields.dueAt !== null && fields.isDueAllDay,
+		plannedDate: fields.plannedDate,
+		plannedTime: fields.plannedDate === null ? null : fields.plannedTime,
+		priority: fields.priority,
+		estimateMin: fields.estimateMin,
+		tags: normalizeLabels(fields.tags),
+		people: normalizeLabels(fields.people),
+	};
+	validateCardFields(normalizedFields);
+	return normalizedFields;
+}

@@ -1,0 +1,50 @@
+import { isPlannedLater } from '@/lib/cards/cardState';
+import { getDueDate } from '@/lib/cards/deadline';
+import { compareNullLast } from '@/lib/compare';
+import { listDeckCards, listOpenCards } from '@/lib/deck/listOpenCards';
+import { memoizeSelector } from '@/lib/tables/memoizeSelector';
+import type { Card } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+import type { Tables } from '@/types/tables';
+
+import { getHandCardIds, summarizeHand } from './hand';
+import { getBudgetCost } from './pickCards';
+
+/** Whether "Deal more" can deal, or the reason why it cannot. */
+export type DealAvailability = 'available' | 'closed' | 'deckEmpty' | 'allPlannedLater' | 'budgetSpent';
+
+function listCardsOutsideHand(tables: Tables, today: LocalDate): Card[] {
+	const handCardIds = new Set(getHandCardIds(tables, today));
+	return listDeckCards(tables, today).filter(card => !handCardIds.has(card.id));
+}
+
+export const listDealCandidates = memoizeSelector((tables, today) =>
+	listCardsOutsideHand(tables, today).filter(card => !isPlannedLater(card, today)),
+);
+
+/** Returns the cards outside the hand that are due, planned or recurring today, and outstanding missed occurrences. */
+export const listUndealtTodayCards = memoizeSelector((tables, today): readonly Card[] => {
+	const isOutstandingOccurrence = (card: Card) =>
+		card.occurrenceDate !== null && (card.plannedDate ?? card.occurrenceDate) <= today;
+	return listCardsOutsideHand(tables, today)
+		.filter(card => card.plannedDate === today || getDueDate(card) === today || isOutstandingOccurrence(card))
+		.sort(
+			(first, second) => compareNullLast(first.plannedTime, second.plannedTime) || second.priority - first.priority,
+		);
+});
+
+/** Returns `Infinity` without a budget, and a negative number when the hand exceeds it. */
+export function getRemainingBudget(tables: Tables, today: LocalDate): number {
+	return (tables.settings.budgetMin ?? Infinity) - summarizeHand(tables, today).usedMin;
+}
+
+export function getDealAvailability(tables: Tables, today: LocalDate, isClosed: boolean): DealAvailability {
+	if (isClosed) return 'closed';
+	const candidates = listDealCandidates(tables, today);
+	if (candidates.length === 0) {
+		const isDeckEmpty = listOpenCards(tables, today).length === summarizeHand(tables, today).openCards.length;
+		return isDeckEmpty ? 'deckEmpty' : 'allPlannedLater';
+	}
+	const remainingMin = getRemainingBudget(tables, today);
+	return candidates.some(card => getBudgetCost(card) <= remainingMin) ? 'available' : 'budgetSpent';
+}
