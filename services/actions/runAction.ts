@@ -1,0 +1,60 @@
+import { writeChanges } from '@/db/writeChanges';
+import { haveCommonRow, isChangeSetEmpty } from '@/lib/tables/changeSet';
+import { Draft } from '@/lib/tables/Draft';
+import type { Toast, ToastContent } from '@/types/toast';
+
+import type { AppContext } from '../app/AppContext';
+import { syncClock } from './syncClock';
+import { createToast, showWriteError } from './toasts';
+
+export type ActionResult<Value = void> = { isSaved: true; value: Value } | { isSaved: false };
+
+export interface ActionOptions<Value> {
+	/** Loads rows that the store may lack. It runs inside the queue, before `compute`. */
+	loadRows?: () => Promise<void>;
+	/** Describes the action in a toast that offers undo. An action that changes nothing shows none. */
+	describeForUndo?: (value: Value) => ToastContent | null;
+}
+
+/** Returns `toast` unless `draft` changes a row that its undo would overwrite. */
+function keepValidToast(toast: Toast | null, draft: Draft): Toast | null {
+	return toast?.undoChanges && haveCommonRow(toast.undoChanges, draft.changes) ? null : toast;
+}
+
+async function commitDraft({ database, store }: AppContext, draft: Draft, content: ToastContent | null) {
+	const { tables, toast } = store.getState();
+	store.setState({
+		tables: draft.tables,
+		toast: content ? createToast(content, draft.inverse) : keepValidToast(toast, draft),
+	});
+	try {
+		await database.runTransaction(() => writeChanges(database, draft.changes, draft.inverse));
+	} catch (error) {
+		store.setState({ tables });
+		throw error;
+	}
+}
+
+/**
+ * The single write path. `compute` records its writes in the draft; they reach the store at once and the database
+ * in one transaction. If anything throws, nothing changes and a toast says why. The promise never rejects.
+ */
+export function runAction<Value = void>(
+	context: AppContext,
+	compute: (draft: Draft) => Value,
+	{ loadRows, describeForUndo }: ActionOptions<Value> = {},
+): Promise<ActionResult<Value>> {
+	return context.databaseQueue.enqueue(async () => {
+		try {
+			const now = await syncClock(context);
+			await loadRows?.();
+			const draft = new Draft(context.store.getState().tables, now, () => context.adapters.idGenerator.createId());
+			const value = compute(draft);
+			if (!isChangeSetEmpty(draft.changes)) await commitDraft(context, draft, describeForUndo?.(value) ?? null);
+			return { isSaved: true, value };
+		} catch (error) {
+			showWriteError(context, error);
+			return { isSaved: false };
+		}
+	});
+}

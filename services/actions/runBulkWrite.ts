@@ -1,0 +1,24 @@
+import { loadTables } from '@/db/loadTables';
+import { createMoment } from '@/lib/dates/localTime';
+import type { SqlExecutor } from '@/types/adapters/database';
+
+import type { AppContext } from '../app/AppContext';
+import { refreshDay } from '../hand/refreshDay';
+
+/** Replaces the store's rows with the database's, and drops the pending undo. Call it inside the queue. */
+export async function reloadStore({ adapters, database, store }: AppContext): Promise<void> {
+	const { date, time } = createMoment(adapters.clock.getNow());
+	store.setState({ tables: await loadTables(database, date), date, time, toast: null });
+}
+
+/**
+ * Runs `write` in one transaction, then reloads the store. It is for changes that reach rows outside the store,
+ * and has no undo. It rejects, with nothing changed, if `write` or the commit fails.
+ */
+export async function runBulkWrite(context: AppContext, write: (sql: SqlExecutor) => Promise<void>): Promise<void> {
+	await context.databaseQueue.enqueue(async () => {
+		await context.database.runTransaction(() => write(context.database));
+		await reloadStore(context);
+	});
+	await refreshDay(context);
+}

@@ -1,0 +1,19 @@
+import type { AppStore } from '@/store/appStore';
+import type { Adapters } from '@/types/adapters';
+import type { Unsubscribe } from '@/types/adapters/core';
+import type { Database } from '@/types/adapters/database';
+
+import type { TaskQueue } from './TaskQueue';
+
+/** The running app: one connection, one store and one set of subscribers. Every service takes it first. */
+export interface AppContext {
+	adapters: Adapters;
+	store: AppStore;
+	/** Use it only from a task of `databaseQueue`, normally through `runAction`, `runQuery` or `runBulkWrite`. */
+	database: Database;
+	databaseQueue: TaskQueue;
+	/** Work that follows from state or from system events, and that may itself use the database. */
+	backgroundQueue: TaskQueue;
+	/** What `stopApp` must call. */
+	subscriptions: Unsubscribe[];
+}

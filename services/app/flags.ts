@@ -1,0 +1,16 @@
+import type { AppContext } from './AppContext';
+import { showWriteError } from '../actions/toasts';
+
+/** Sets a flag in the store at once and then persists it. A null `value` removes it. */
+export async function setFlag(context: AppContext, name: string, value: string | null): Promise<void> {
+	const flags = { ...context.store.getState().flags };
+	if (value === null) delete flags[name];
+	else flags[name] = value;
+	context.store.setState({ flags });
+
+	try {
+		await context.adapters.flagStorage.write(name, value);
+	} catch (error) {
+		showWriteError(context, error);
+	}
+}

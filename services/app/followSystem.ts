@@ -1,0 +1,43 @@
+import { i18n } from '@/locales/i18n';
+import type { AppState } from '@/store/appStore';
+import { selectLocale } from '@/store/selectors';
+
+import { refreshDay } from '../hand/refreshDay';
+import type { AppContext } from './AppContext';
+import { runInBackground } from './backgroundTasks';
+import { refreshPermissions } from './permissions';
+
+/** Keeps the language of `i18n` equal to the store's. */
+export function followLanguage({ store, subscriptions }: AppContext): void {
+	function applyLanguage(state: AppState) {
+		const { language } = selectLocale(state);
+		if (i18n.language !== language) void i18n.changeLanguage(language);
+	}
+	applyLanguage(store.getState());
+	subscriptions.push(store.subscribe(applyLanguage));
+}
+
+/** Follows the clock, and on each return to the foreground re-reads what may have changed meanwhile. */
+export function followSystemEvents(context: AppContext): void {
+	const { clock, device, lifecycle } = context.adapters;
+	const launchTimeZone = device.getTimeZone();
+
+	function handleLifecycleChange(isForeground: boolean) {
+		context.store.setState({ isForeground });
+		if (!isForeground) return;
+
+		if (device.getTimeZone() !== launchTimeZone) {
+			// `Date` on Hermes keeps the launch zone until a reload. Drafts were saved on leaving the foreground.
+			runInBackground(context, () => context.databaseQueue.enqueue(() => device.reloadApp()));
+			return;
+		}
+		context.store.setState({ deviceLocale: device.getLocale() });
+		void refreshDay(context);
+		runInBackground(context, () => refreshPermissions(context));
+	}
+
+	context.subscriptions.push(
+		clock.subscribe(() => void refreshDay(context)),
+		lifecycle.subscribe(handleLifecycleChange),
+	);
+}

@@ -1,0 +1,29 @@
+import { isTemplate } from '@/lib/cards/cardState';
+import { markDone, markOpen } from '@/lib/cards/transitions';
+
+import { describeCardAction } from '../actions/describeCardAction';
+import { runCardAction } from '../actions/runCardAction';
+import type { AppContext } from '../app/AppContext';
+
+/** Completes an open card, or one occurrence of a series. A second call does nothing. */
+export function completeCard(context: AppContext, cardId: string) {
+	return runCardAction(
+		context,
+		cardId,
+		(draft, card) => {
+			if (card.status === 'open' && !isTemplate(card)) markDone(draft, card);
+		},
+		{ describeForUndo: describeCardAction('completed') },
+	);
+}
+
+export function reopenCard(context: AppContext, cardId: string) {
+	return runCardAction(
+		context,
+		cardId,
+		(draft, card) => {
+			if (card.status === 'done') markOpen(draft, card);
+		},
+		{ describeForUndo: describeCardAction('reopened') },
+	);
+}

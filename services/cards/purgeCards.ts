@@ -1,0 +1,37 @@
+import { selectDeletedCards } from '@/db/cards';
+import { purgeCardRows, selectExpiredCardIds } from '@/db/purge';
+import { isTemplate } from '@/lib/cards/cardState';
+import { getPurgeCutoff } from '@/lib/cards/retention';
+import { wasBurnedWithSeries } from '@/lib/series/deleteOccurrences';
+
+import { runBulkWrite } from '../actions/runBulkWrite';
+import { runQuery } from '../actions/runQuery';
+import { showWriteError } from '../actions/toasts';
+import type { AppContext } from '../app/AppContext';
+
+/** Deletes a burned card for good or, given its template, a burned series. A failure shows a toast. */
+export async function purgeCard(context: AppContext, cardId: string): Promise<void> {
+	try {
+		await runBulkWrite(context, async sql => {
+			const deletedCards = await selectDeletedCards(sql);
+			const target = deletedCards.find(card => card.id === cardId);
+			if (!target) return;
+			const cards = isTemplate(target) ? deletedCards.filter(card => wasBurnedWithSeries(card, target)) : [target];
+			const cardIds = cards.map(card => card.id);
+			await purgeCardRows(sql, cardIds);
+		});
+	} catch (error) {
+		showWriteError(context, error);
+	}
+}
+
+/** Deletes the cards whose time in the ash heap is over. A failure shows a toast, and the next launch tries again. */
+export async function purgeExpiredCards(context: AppContext): Promise<void> {
+	const cutoff = getPurgeCutoff(context.adapters.clock.getNow());
+	try {
+		const cardIds = await runQuery(context, sql => selectExpiredCardIds(sql, cutoff));
+		if (cardIds.length > 0) await runBulkWrite(context, sql => purgeCardRows(sql, cardIds));
+	} catch (error) {
+		showWriteError(context, error);
+	}
+}

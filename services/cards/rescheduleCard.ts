@@ -1,0 +1,37 @@
+import { isTemplate } from '@/lib/cards/cardState';
+import { planCard } from '@/lib/cards/transitions';
+import { addDays } from '@/lib/dates/localDate';
+import { getHandCardIds } from '@/lib/deal/hand';
+import type { LocalDate, LocalTime } from '@/types/dates';
+
+import { describeCardAction } from '../actions/describeCardAction';
+import { runCardAction } from '../actions/runCardAction';
+import type { AppContext } from '../app/AppContext';
+
+/** Plans an open card for tomorrow, at the same time of day. A second call does nothing. */
+export function postponeCard(context: AppContext, cardId: string) {
+	return runCardAction(
+		context,
+		cardId,
+		(draft, card) => {
+			const tomorrow = addDays(draft.now.date, 1);
+			const isInHand = getHandCardIds(draft.tables, draft.now.date).includes(cardId);
+			if (card.status !== 'open' || isTemplate(card) || (card.plannedDate === tomorrow && !isInHand)) return;
+			planCard(draft, card, tomorrow, card.plannedTime);
+		},
+		{ describeForUndo: describeCardAction('postponed') },
+	);
+}
+
+/** Plans one open card or occurrence for `date` and `time`. The deadline never changes. */
+export function rescheduleCard(context: AppContext, cardId: string, date: LocalDate, time: LocalTime | null) {
+	return runCardAction(
+		context,
+		cardId,
+		(draft, card) => {
+			if (card.status !== 'open' || (card.plannedDate === date && card.plannedTime === time)) return;
+			planCard(draft, card, date, time);
+		},
+		{ describeForUndo: describeCardAction('rescheduled') },
+	);
+}

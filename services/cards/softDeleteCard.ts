@@ -1,0 +1,44 @@
+import { selectDeletedCards } from '@/db/cards';
+import { isOccurrence, isTemplate } from '@/lib/cards/cardState';
+import { markBurned, markRestored } from '@/lib/cards/transitions';
+import { burnOccurrences, collapseBurnedSeries, restoreSeries } from '@/lib/series/deleteOccurrences';
+import type { Card } from '@/types/card';
+import type { DeleteScope } from '@/types/recurrence';
+
+import { describeCardAction } from '../actions/describeCardAction';
+import { runCardAction } from '../actions/runCardAction';
+import { runQuery } from '../actions/runQuery';
+import type { AppContext } from '../app/AppContext';
+
+/** Burns a card. `scope` applies only to an occurrence. */
+export function softDeleteCard(context: AppContext, cardId: string, scope: DeleteScope = 'single') {
+	return runCardAction(
+		context,
+		cardId,
+		(draft, card) => {
+			if (card.status === 'burned' || isTemplate(card)) return;
+			if (isOccurrence(card)) burnOccurrences(draft, card, scope);
+			else markBurned(draft, card);
+		},
+		{ describeForUndo: describeCardAction('deleted') },
+	);
+}
+
+/** Restores a burned card or, given its template, a burned series. */
+export function restoreCard(context: AppContext, cardId: string) {
+	return runCardAction(
+		context,
+		cardId,
+		(draft, card) => {
+			if (card.status !== 'burned') return;
+			if (isTemplate(card)) restoreSeries(draft, card);
+			else markRestored(draft, card);
+		},
+		{ describeForUndo: describeCardAction('restored'), loadsSeries: true },
+	);
+}
+
+/** Returns the ash heap, most recently burned first. A template in it stands for its whole series. */
+export async function listDeletedCards(context: AppContext): Promise<Card[]> {
+	return collapseBurnedSeries(await runQuery(context, selectDeletedCards));
+}

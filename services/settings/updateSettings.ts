@@ -1,0 +1,17 @@
+import { validateSettings } from '@/lib/validateSettings';
+import type { Settings } from '@/types/settings';
+
+import { type ActionResult, runAction } from '../actions/runAction';
+import type { AppContext } from '../app/AppContext';
+import { refreshDay } from '../hand/refreshDay';
+
+export async function updateSettings(context: AppContext, changes: Partial<Settings>): Promise<ActionResult> {
+	const result = await runAction(context, draft => {
+		const settings = { ...draft.tables.settings, ...changes };
+		validateSettings(settings);
+		draft.setSettings(settings);
+	});
+	// A later closing time can reopen a date that has no hand yet.
+	if (result.isSaved && 'closingTime' in changes) await refreshDay(context);
+	return result;
+}
