@@ -1,5 +1,7 @@
 import type { CalendarAdapters } from '@/types/adapters/calendar';
 
+import { createCalendarStore } from './createCalendarStore';
+
 export function createCalendarAdapters(): CalendarAdapters {
-	return {};
+	return { calendarStore: createCalendarStore() };
 }

@@ -1,5 +1,7 @@
 import type { CoreFakes } from '@/test/fakes/core/createCoreFakes';
 
+import { FakeCalendarStore } from './FakeCalendarStore';
+
 export function createCalendarFakes(core: CoreFakes) {
-	return {};
+	return { calendarStore: new FakeCalendarStore(core.permissions) };
 }
