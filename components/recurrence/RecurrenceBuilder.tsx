@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { BackHeader } from '@/components/ui/Header';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useFormatter } from '@/hooks/useFormatter';
+import { listNumbers } from '@/lib/format/wheelValues';
+import { findLunarDate } from '@/lib/lunar/lunarDate';
+import { buildPattern, createRuleForm, listUpcomingDates, type RuleForm } from '@/lib/recurrence/ruleForm';
+import type { LocalDate } from '@/types/dates';
+import { FREQUENCIES, type RecurrencePattern } from '@/types/recurrence';
+
+import { DayFields } from './DayFields';
+import { EndFields } from './EndFields';
+import { DateRow, NumberRow } from './FormRows';
+import { RulePreview } from './RulePreview';
+
+const INTERVALS = listNumbers(1, 365);
+const PREVIEW_DATE_COUNT = 4;
+
+interface RecurrenceBuilderProps {
+	/** Null for a card that does not repeat yet. */
+	pattern: RecurrencePattern | null;
+	/** The start of a new rule: the card's planned date, else its due date, else today. */
+	defaultStartDate: LocalDate;
+	/** Receives null when the user removes the rule. */
+	onConfirm: (pattern: RecurrencePattern | null) => void;
+	onClose: () => void;
+}
+
+/** A full screen that edits a pattern. It writes nothing itself. */
+export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClose }: RecurrenceBuilderProps) {
+	const { t } = useTranslation();
+	const { today } = useFormatter();
+	const [form, setForm] = useState(() => createRuleForm(pattern, defaultStartDate));
+	const updateForm = (changes: Partial<RuleForm>) => setForm(current => ({ ...current, ...changes }));
+
+	const editedPattern = buildPattern(form);
+	const upcomingDates = listUpcomingDates(editedPattern, today, PREVIEW_DATE_COUNT);
+
+	function getError(): string | null {
+		if (form.freq === 'lunarYearly' && !findLunarDate(form.startDate)) return t('recurrence.builder.outsideLunarRange');
+		return upcomingDates.length === 0 ? t('recurrence.builder.noDates') : null;
+	}
+	const error = getError();
+
+	return (
+		<Screen>
+			<BackHeader title={t('recurrence.builder.title')} onBack={onClose} />
+			<ScreenScrollView>
+				<SegmentedChoice
+					label={t('recurrence.builder.frequency')}
+					choices={FREQUENCIES.map(value => ({ value, label: t(`recurrence.builder.frequencies.${value}`) }))}
+					value={form.freq}
+					onSelect={freq => updateForm({ freq })}
+				/>
+				<Section>
+					<NumberRow
+						icon="repeat"
+						label={t('recurrence.builder.interval')}
+						values={INTERVALS}
+						value={form.interval}
+						formatValue={count => t(`recurrence.duration.${form.freq}`, { count })}
+						onChange={interval => updateForm({ interval })}
+					/>
+					<DateRow
+						icon="calendar"
+						label={t('recurrence.builder.startDate')}
+						value={form.startDate}
+						onChange={startDate => updateForm({ startDate })}
+					/>
+					<SwitchRow
+						icon="check"
+						label={t('recurrence.builder.completionBased')}
+						value={form.isCompletionBased}
+						onChange={isCompletionBased => updateForm({ isCompletionBased })}
+					/>
+				</Section>
+				{!form.isCompletionBased && <DayFields form={form} onChange={updateForm} />}
+				<EndFields form={form} onChange={updateForm} />
+			</ScreenScrollView>
+			<RulePreview pattern={editedPattern} dates={upcomingDates} error={error} />
+			<SegmentBar roundEdge="bottom">
+				{pattern && (
+					<ActionButton
+						label={t('recurrence.builder.remove')}
+						variant="outline"
+						color="textMuted"
+						onPress={() => onConfirm(null)}
+					/>
+				)}
+				<ActionButton
+					label={t('recurrence.builder.confirm')}
+					disabledReason={error}
+					onPress={() => onConfirm(editedPattern)}
+				/>
+			</SegmentBar>
+		</Screen>
+	);
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Note } from '@/components/ui/Note';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { getIsoWeekday } from '@/lib/dates/localDate';
+import { describeRule } from '@/lib/recurrence/describeRule';
+import { SHAPES } from '@/styles/shapes';
+import { SPACING } from '@/styles/tokens';
+import type { LocalDate } from '@/types/dates';
+import type { RecurrencePattern } from '@/types/recurrence';
+
+function DateCard({ date }: { date: LocalDate }) {
+	const { colors, isCompact } = useTheme();
+	const { today, formatLongDate, formatMonthName, formatMonthYear, formatWeekdayName } = useFormatter();
+	const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+	return (
+		<View
+			accessible
+			role="listitem"
+			aria-label={formatLongDate(date)}
+			style={[styles.card, { borderColor: colors.textMuted }, isCompact && styles.compactCard]}
+		>
+			<View style={styles.dayRow}>
+				<Text variant="action" size={isCompact ? 19 : 26} maxFontSizeMultiplier={1}>
+					{Number(date.slice(8))}
+				</Text>
+				<Text variant="labelTiny" color="textMuted" maxFontSizeMultiplier={1}>
+					{formatWeekdayName(getIsoWeekday(date))}
+				</Text>
+			</View>
+			<Text variant="label" size={isCompact ? 11 : 13} color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+				{isThisYear ? formatMonthName(Number(date.slice(5, 7)), 'short') : formatMonthYear(date, 'short')}
+			</Text>
+		</View>
+	);
+}
+
+interface RulePreviewProps {
+	pattern: RecurrencePattern;
+	dates: LocalDate[];
+	/** Replaces the dates. */
+	error: string | null;
+}
+
+export function RulePreview({ pattern, dates, error }: RulePreviewProps) {
+	const { t } = useTranslation();
+	const { isCompact } = useTheme();
+	const { locale } = useFormatter();
+	return (
+		<View style={styles.preview}>
+			<Text variant="title" size={isCompact ? 17 : 24} aria-live="polite" numberOfLines={3} style={styles.sentence}>
+				{describeRule(pattern, locale)}
+			</Text>
+			{error ? (
+				<Note icon="triangle-exclamation" color="actionDelete">
+					{error}
+				</Note>
+			) : (
+				<View role="list" aria-label={t('recurrence.builder.nextDates')} style={styles.dates}>
+					{dates.map(date => (
+						<DateCard key={date} date={date} />
+					))}
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	preview: { gap: SPACING.groupGap, paddingVertical: SPACING.segmentGap },
+	sentence: { paddingHorizontal: SPACING.segmentGap },
+	dates: { flexDirection: 'row', gap: SPACING.segmentGap },
+	card: { ...SHAPES.card, width: '24%', padding: SPACING.groupGap, borderWidth: 1, borderStyle: 'dashed' },
+	compactCard: { paddingVertical: SPACING.rowGap, paddingHorizontal: SPACING.segmentGap },
+	dayRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.segmentGap },
+});
