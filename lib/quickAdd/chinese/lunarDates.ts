@@ -1,0 +1,91 @@
+import { createLocalDate } from '@/lib/dates/localDate';
+import { fromLunarDate, isLunarYearInRange } from '@/lib/lunar/lunarDate';
+import type { LocalDate } from '@/types/dates';
+
+import { FESTIVALS } from '../common/festivals';
+import { createMatcher, createWordTable, type MatchGroups } from '../createMatcher';
+import { extendSchedule, selectLunarDay, selectNextDate } from '../dateValues';
+import { readYear, YEAR } from './calendarDates';
+import { NUMBER, NUMBER_START, parseChineseNumber } from './numbers';
+
+const MONTH_NAMES = createWordTable({ 正: 1, 冬: 11, 腊: 12 });
+
+const FESTIVAL_NAMES = createWordTable({
+	春节: FESTIVALS.lunarNewYear,
+	农历新年: FESTIVALS.lunarNewYear,
+	元宵: FESTIVALS.lantern,
+	龙抬头: FESTIVALS.dragonHead,
+	端午: FESTIVALS.dragonBoat,
+	七夕: FESTIVALS.qixi,
+	中元: FESTIVALS.ghost,
+	中秋: FESTIVALS.midAutumn,
+	重阳: FESTIVALS.doubleNinth,
+	腊八: FESTIVALS.laba,
+	小年: FESTIVALS.kitchenGod,
+	除夕: FESTIVALS.lunarNewYearsEve,
+	大年三十: FESTIVALS.lunarNewYearsEve,
+	年三十: FESTIVALS.lunarNewYearsEve,
+	元旦: FESTIVALS.newYear,
+	情人节: FESTIVALS.valentine,
+	妇女节: FESTIVALS.women,
+	劳动节: FESTIVALS.labour,
+	母亲节: FESTIVALS.mother,
+	儿童节: FESTIVALS.children,
+	父亲节: FESTIVALS.father,
+	教师节: FESTIVALS.teacher,
+	国庆: FESTIVALS.chineseNational,
+	万圣节: FESTIVALS.halloween,
+	感恩节: FESTIVALS.thanksgiving,
+	平安夜: FESTIVALS.christmasEve,
+	圣诞节: FESTIVALS.christmas,
+});
+
+const LUNAR_PREFIX = '(?<prefix>[农阴旧]历的? ?)';
+
+function getSearchStart(groups: MatchGroups, today: LocalDate, isLunarYear: boolean): LocalDate {
+	const year = readYear(groups, today);
+	if (year === undefined || !isLunarYearInRange(year)) return today;
+	return isLunarYear ? fromLunarDate({ year, month: 1, day: 1, isLeapMonth: false }) : createLocalDate(year, 1, 1);
+}
+
+/** 八月十五 without 号 is the traditional name of a festival, where 三月十五 is a Gregorian date. */
+function isFestivalName({ month = '', day = '', unit }: MatchGroups): boolean {
+	return (
+		!unit &&
+		!/\d/.test(month + day) &&
+		Object.values(FESTIVALS).some(
+			({ lunarMonth, lunarDay }) => lunarMonth === parseChineseNumber(month) && lunarDay === parseChineseNumber(day),
+		)
+	);
+}
+
+export const CHINESE_LUNAR_MATCHERS = [
+	createMatcher(
+		`${YEAR}?${LUNAR_PREFIX}?(?<leap>闰)?${NUMBER_START}(?<month>${MONTH_NAMES.pattern}|${NUMBER})月` +
+			'(?<early>初)?(?<day>' +
+			`(?<=初)(?:[一二三四五六七八九十]|10|[1-9])|(?<!初)${NUMBER})(?<unit>[日号])?`,
+		(groups, { now }) => {
+			const namedMonth = MONTH_NAMES.getValue(groups.month);
+			const hasLunarWording = groups.prefix ?? groups.leap ?? groups.early ?? namedMonth;
+			if (!hasLunarWording && !groups.day?.startsWith('廿') && !isFestivalName(groups)) return null;
+			const month = namedMonth ?? parseChineseNumber(groups.month);
+			const startDate = getSearchStart(groups, now.date, true);
+			return selectLunarDay(startDate, month, parseChineseNumber(groups.day), Boolean(groups.leap));
+		},
+	),
+	createMatcher(String.raw`${LUNAR_PREFIX}(?<month>\d{1,2})[/.-](?<day>\d{1,2})`, ({ month, day }, { now }) =>
+		selectLunarDay(now.date, Number(month), Number(day)),
+	),
+	createMatcher(`${YEAR}?(?:大|(?<![今明去每]))年初(?<day>[一二三四五六七八九十])(?![个些下起定])`, (groups, { now }) =>
+		selectLunarDay(getSearchStart(groups, now.date, true), 1, parseChineseNumber(groups.day)),
+	),
+	// A festival after a verb or before a noun is the topic of the task: 买元宵, 中秋月饼.
+	createMatcher(
+		`${YEAR}?(?<![买煮吃包做过聊讲写解绍备祝])${LUNAR_PREFIX}?(?<name>${FESTIVAL_NAMES.pattern})(?:节|夜)?(?<day>[当那]天)?`,
+		(groups, { now }) => {
+			const selector = FESTIVAL_NAMES.getValue(groups.name);
+			const value = selector ? selectNextDate(selector, getSearchStart(groups, now.date, false)) : null;
+			return extendSchedule(value, { position: groups.day ? 'anywhere' : 'clauseEnd' });
+		},
+	),
+];

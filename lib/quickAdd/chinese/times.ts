@@ -1,0 +1,62 @@
+import { createMatcher, createWordTable, joinWords, type MatchGroups } from '../createMatcher';
+import { createSchedule } from '../dateValues';
+import type { StandalonePosition } from '../phrase';
+import { createClock, shiftClock } from '../resolveTime';
+import { NUMBER, NUMBER_START, parseChineseNumber, TENS_NUMERAL } from './numbers';
+import { CLASSIFIER, DAY_PERIODS } from './words';
+
+const MINUTE_WORDS = createWordTable({ 半: 30, 一刻: 15, 三刻: 45 });
+
+/** 点 before one of these nouns means "points" or "a little". */
+const COUNTED_NOUN = joinWords(
+	'点 儿 建议 意见 要求 想法 看法 体会 感想 心得 原因 理由 问题 内容 不足 启示 思考 注意 一线 之间 水 式 半径'.split(
+		' ',
+	),
+);
+
+/** Without 分, a single numeral starts the next word, as in 三点一起吃饭. */
+const MINUTE = String.raw`(?:半(?!个?小时)|[一三]刻|过?零?${NUMBER}分(?!钟|享|析|配)|(?:零[一二三四五六七八九]|${TENS_NUMERAL}|[0-5]\d)(?![\d分]|${CLASSIFIER}))`;
+
+function readMinute(text = ''): number {
+	return MINUTE_WORDS.getValue(text) ?? parseChineseNumber(text.replace(/[过分]/g, '') || undefined);
+}
+
+function readClock(hour?: string, minute?: string) {
+	return createClock(parseChineseNumber(hour), readMinute(minute), hour);
+}
+
+function getPosition({ hour = '', unit, minute, suffix, endHour }: MatchGroups): StandalonePosition {
+	if (minute || suffix || endHour) return 'anywhere';
+	// 一点 alone is "a little", and 一时 is "for a moment".
+	if (hour === '一' || (unit === '时' && !/^\d/.test(hour))) return 'none';
+	return 'edge';
+}
+
+export const CHINESE_TIME_MATCHERS = [
+	createMatcher(
+		`${NUMBER_START}(?<hour>${NUMBER}) ?(?<unit>[点时])(?!${COUNTED_NOUN}(?<!之间)|之间(?<![到至].*)|间|代|期|区)(?<minute>${MINUTE})?(?<suffix>钟|整(?![理合改顿]))?` +
+			`(?:差(?<minutesBefore>一刻|${NUMBER}分))?` +
+			`(?: ?[到至~-] ?${DAY_PERIODS.pattern}?(?<endHour>${NUMBER})[点时](?<endMinute>${MINUTE})?)?(?:左右|多(?!吃|喝|买))?`,
+		groups => {
+			const clock = readClock(groups.hour, groups.minute);
+			const endClock = groups.endHour ? readClock(groups.endHour, groups.endMinute) : null;
+			return (
+				clock &&
+				createSchedule({
+					clock: shiftClock(clock, -readMinute(groups.minutesBefore)),
+					...(endClock && { endClock }),
+					position: getPosition(groups),
+				})
+			);
+		},
+	),
+	createMatcher(`(?<period>${DAY_PERIODS.pattern})(?!茶|好)`, ({ period = '' }) =>
+		period.length > 1 ? createSchedule({ period: DAY_PERIODS.getValue(period), position: 'edge' }) : null,
+	),
+];
+
+/** 早 and 晚 are periods only directly before a time. 早一点 and 晚一点 mean "a little earlier" and "a little later". */
+export const CHINESE_SHORT_PERIOD_MATCHER = createMatcher(
+	`(?<![每一大傍最])(?<period>[早晚])(?=(?!一点)${NUMBER}[点时:])`,
+	({ period }) => createSchedule({ period: DAY_PERIODS.getValue(period), position: 'none' }),
+);

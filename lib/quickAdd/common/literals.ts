@@ -1,0 +1,33 @@
+import { createMatcher, HAN, joinWords } from '../createMatcher';
+import type { PhraseValue } from '../phrase';
+
+const FILE_EXTENSIONS = 'pdf docx? xlsx? pptx? csv txt md zip png jpe?g mp[34] json com org net io cn'.split(' ');
+const WEEKDAY_NAME_PREFIXES = 'black good cyber ash palm easter shrove maundy giving taco casual'.split(' ');
+const WEEKDAY = '(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day';
+
+const readLiteral = (): PhraseValue => ({ kind: 'literal' });
+
+/** Text that stays in the title even when it contains a date. */
+export const LITERAL_MATCHERS = [
+	createMatcher(String.raw`\b(?:[a-z]{2,12}://|www\.)[^\s${HAN}]+`, readLiteral),
+	createMatcher(String.raw`\b[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+`, readLiteral),
+	createMatcher(String.raw`\b[\w-]{1,64}\.${joinWords(FILE_EXTENSIONS)}\b(?:/[^\s${HAN}]*)?`, readLiteral),
+	createMatcher(String.raw`《[^》]*》?|“[^”]*”|「[^」]*」|"[^"]*"|\x60[^\x60]*\x60|(?<!\S)'[^']+'(?!\w)`, readLiteral),
+	createMatcher(String.raw`\b${joinWords(WEEKDAY_NAME_PREFIXES)} ${WEEKDAY}\b|\b24/7\b|黑色星期五`, readLiteral),
+	// Capitals mark the name of a work or a publication, unless the whole text is in title case.
+	createMatcher(
+		[
+			String.raw`\b${WEEKDAY} (?:Night|Morning) [A-Z][a-z]+`,
+			String.raw`(?<=\b[a-z]+ (?:\S+ )*)(?:The Day After|[A-Z]\w+(?: of)?) (?:Today|Tomorrow|Tonight|Daily|Weekly|Monthly)\b`,
+			String.raw`\b(?:Today|Tomorrow|Tonight)(?: [A-Z][a-z]+)+(?= [a-z]|$)(?<=\b[a-z]+ .*)`,
+			String.raw`\b(?:\d+|[A-Z][a-z]+) (?:Minutes|Hours|Days|Weeks|Years)\b(?<=\b[a-z]{3,} .*)`,
+		].join('|'),
+		readLiteral,
+		'',
+	),
+	// A past week or month describes the task and does not schedule it.
+	createMatcher(
+		String.raw`(?<![早晚马网线路])上+个?(?:(?:周|星期|礼拜)[一二三四五六日天末]|月(?:\d+[号日]|[底末初]))`,
+		readLiteral,
+	),
+];

@@ -1,0 +1,55 @@
+import { FESTIVALS } from '../common/festivals';
+import { createWordMatcher, createWordTable } from '../createMatcher';
+import { extendSchedule, selectLunarDay, selectNextDate } from '../dateValues';
+import { ORDINAL, parseEnglishNumber } from './numbers';
+
+const FESTIVAL_NAMES = createWordTable({
+	'lunar new year': FESTIVALS.lunarNewYear,
+	'chinese new year': FESTIVALS.lunarNewYear,
+	'spring festival': FESTIVALS.lunarNewYear,
+	'lunar new year eve': FESTIVALS.lunarNewYearsEve,
+	'chinese new year eve': FESTIVALS.lunarNewYearsEve,
+	'spring festival eve': FESTIVALS.lunarNewYearsEve,
+	'lantern festival': FESTIVALS.lantern,
+	'dragon boat festival': FESTIVALS.dragonBoat,
+	duanwu: FESTIVALS.dragonBoat,
+	qixi: FESTIVALS.qixi,
+	'ghost festival': FESTIVALS.ghost,
+	'hungry ghost festival': FESTIVALS.ghost,
+	'mid autumn': FESTIVALS.midAutumn,
+	'moon festival': FESTIVALS.midAutumn,
+	'double ninth': FESTIVALS.doubleNinth,
+	chongyang: FESTIVALS.doubleNinth,
+	laba: FESTIVALS.laba,
+	'new year day': FESTIVALS.newYear,
+	'new year eve': FESTIVALS.newYearsEve,
+	valentine: FESTIVALS.valentine,
+	'mother day': FESTIVALS.mother,
+	'father day': FESTIVALS.father,
+	halloween: FESTIVALS.halloween,
+	thanksgiving: FESTIVALS.thanksgiving,
+	christmas: FESTIVALS.christmas,
+	'christmas eve': FESTIVALS.christmasEve,
+});
+
+/** The table omits possessives, which may follow any word of a name. */
+const POSSESSIVE = "(?:'?s)?";
+const FESTIVAL_NAME = FESTIVAL_NAMES.pattern.replaceAll('[ -]+', `${POSSESSIVE}[ -]+`);
+
+export const ENGLISH_FESTIVAL_MATCHERS = [
+	createWordMatcher(
+		`(?:the )?(?<name>${FESTIVAL_NAME})${POSSESSIVE}(?: festival)?(?: day)?(?! (?:cards?|gifts?|party|tree|lights|plans|presents|shopping|decorations|costumes?)\\b)`,
+		({ name = '' }, { now }) => {
+			const selector =
+				FESTIVAL_NAMES.getValue(name) ?? FESTIVAL_NAMES.getValue(name.replace(/'?s(?= (?:day|eve)$)/i, ''));
+			return selector ? extendSchedule(selectNextDate(selector, now.date), { position: 'none' }) : null;
+		},
+	),
+	createWordMatcher(
+		`(?:the )?(?<day>${ORDINAL})(?: day)? of the (?<month>${ORDINAL}) lunar month`,
+		({ day, month }, { now }) => selectLunarDay(now.date, parseEnglishNumber(month), parseEnglishNumber(day)),
+	),
+	createWordMatcher(String.raw`lunar (?<month>\d{1,2})[/-](?<day>\d{1,2})`, ({ day, month }, { now }) =>
+		selectLunarDay(now.date, Number(month), Number(day)),
+	),
+];

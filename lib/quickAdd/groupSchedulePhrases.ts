@@ -1,0 +1,57 @@
+import { getIsoWeekday } from '@/lib/dates/localDate';
+
+import { applyMarkers, type MarkedSpan } from './markers';
+import type { ScheduleParts, SchedulePhrase } from './phrase';
+import { isDescriptive, isInPosition } from './position';
+
+/** Adjacent phrases that state one schedule together, such as "every" + "Friday" + "at 9". */
+export interface ScheduleGroup extends MarkedSpan {
+	parts: ScheduleParts;
+	phrases: SchedulePhrase[];
+}
+
+const CONNECTOR_PATTERN = /^[\s,.(]*(?:(?:on|at|of|in|@|的|T)\s*)?$/i;
+
+function isWeekdayOf(weekday: ScheduleParts, day: ScheduleParts): boolean {
+	const weekdays = weekday.selector?.freq === 'weekly' ? weekday.selector.byWeekday : undefined;
+	return (
+		weekdays?.length === 1 && day.selector?.freq !== 'weekly' && !!day.date && getIsoWeekday(day.date) === weekdays[0]
+	);
+}
+
+/** Returns null when both state the same part. A weekday may accompany its own date: "Friday, Jan 15". */
+function mergeParts(first: ScheduleParts, second: ScheduleParts): ScheduleParts | null {
+	if ((first.clock && second.clock) || (first.period && second.period && first.period !== second.period)) return null;
+	if (first.repetition?.freq && second.repetition?.freq) return null;
+	const repetition = first.repetition?.freq || !second.repetition ? first.repetition : second.repetition;
+	const merged = { ...first, ...second, repetition };
+
+	const hasTwoDays = (first.date ?? first.selector) && (second.date ?? second.selector);
+	if (!hasTwoDays || isWeekdayOf(first, second)) return merged;
+	return isWeekdayOf(second, first) ? { ...merged, date: first.date, selector: first.selector } : null;
+}
+
+function mergeAdjacentPhrases(text: string, phrases: SchedulePhrase[]) {
+	const runs: { start: number; end: number; parts: ScheduleParts; phrases: SchedulePhrase[] }[] = [];
+	for (const phrase of phrases) {
+		const run = runs.at(-1);
+		const parts = run && CONNECTOR_PATTERN.test(text.slice(run.end, phrase.start)) && mergeParts(run.parts, phrase);
+		if (run && parts) Object.assign(run, { end: phrase.end, parts, phrases: [...run.phrases, phrase] });
+		else runs.push({ start: phrase.start, end: phrase.end, parts: phrase, phrases: [phrase] });
+	}
+	return runs;
+}
+
+/** Returns the groups that schedule the task. The other phrases are part of the title. */
+export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase[]): ScheduleGroup[] {
+	const runs = mergeAdjacentPhrases(maskedText, phrases);
+	const hasRule = runs.some(run => run.parts.repetition);
+	return runs.flatMap(run => {
+		const markedSpan = applyMarkers(maskedText, run, run.parts, hasRule);
+		const isScheduling =
+			markedSpan.hasMarker || run.phrases.length > 1 || run.phrases.some(phrase => isInPosition(maskedText, phrase));
+		const canDescribe = !markedSpan.hasMarker || maskedText[markedSpan.end] === '的';
+		if (!isScheduling || (canDescribe && isDescriptive(maskedText, markedSpan, Boolean(run.parts.clock)))) return [];
+		return [{ ...run, ...markedSpan }];
+	});
+}
