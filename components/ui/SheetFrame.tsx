@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, {
@@ -13,6 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useTheme } from '@/hooks/useTheme';
 import { DURATIONS_MS, OPACITY, RADII, SIZES, SPACING } from '@/styles/tokens';
 
@@ -48,14 +49,7 @@ export function SheetFrame({ label, header, onClose, children }: SheetFrameProps
 		progress.set(withTiming(isClosing ? 0 : 1, { duration, easing, reduceMotion: ReduceMotion.Never }));
 	}, [progress, isClosing]);
 
-	useEffect(() => {
-		if (!isActive || Platform.OS !== 'android') return;
-		const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-			onClose();
-			return true;
-		});
-		return () => subscription.remove();
-	}, [isActive, onClose]);
+	useAndroidBackButton(isActive, onClose);
 
 	const dragGesture = usePanGesture({
 		activeOffsetY: 6,

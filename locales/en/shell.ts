@@ -1,1 +1,41 @@
-export const shell = {};
+export const shell = {
+	tabs: { today: 'Today', deck: 'Deck', calendar: 'Calendar', review: 'Review', add: 'Add a card' },
+	dismissToast: 'Dismisses the message.',
+	goToToday: 'Go to Today',
+	onboarding: {
+		dealSizeLine1: 'How many',
+		dealSizeLine2: 'cards a day?',
+		dealSizeMessage: 'Everything goes into the deck. Each morning you are dealt a few, and the rest stay out of sight.',
+		closingLine1: 'When does',
+		closingLine2: 'your day end?',
+		closingMessage: 'After closing time no new cards are dealt, the screen dims, and reminders wait until morning.',
+		start: 'Start',
+	},
+	settings: {
+		dailyHand: 'Daily hand',
+		dealSize: 'Cards a day',
+		budget: 'Minute budget',
+		budgetMessage: 'The deal skips a card that would go over. A card without an estimate counts as {{duration}}.',
+		closingTime: 'Closing time',
+		neverCloses: 'Never',
+		decay: 'Fade long-overdue cards',
+		autoComplete: 'Last step finishes the card',
+		general: 'General',
+		language: 'Language',
+		systemLanguage: 'Same as phone',
+		privacy: 'No account, no ads, no tracking. Your cards stay on this phone.',
+	},
+	databaseError: {
+		title: 'Can’t open your deck',
+		message: 'Nothing has been changed or deleted. If the phone is out of storage, free some space and try again.',
+		retryFailed: 'That didn’t work. The deck is still untouched.',
+	},
+	renderError: {
+		title: 'Something went wrong',
+		message: 'This screen couldn’t be shown. Your cards are safe.',
+	},
+	notFound: {
+		title: 'Nothing here',
+		message: 'That link doesn’t lead anywhere in Handful.',
+	},
+};

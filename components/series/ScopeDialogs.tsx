@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceDialog } from '@/components/ui/Dialog';
+import type { DeleteScope, EditScope } from '@/types/recurrence';
+
+interface ScopeDialogProps<Scope> {
+	onSelect: (scope: Scope) => void;
+	onClose: () => void;
+}
+
+export function EditScopeDialog(props: ScopeDialogProps<EditScope>) {
+	const { t } = useTranslation();
+	return (
+		<ChoiceDialog<EditScope>
+			title={t('editor.scope.editTitle')}
+			message={t('editor.scope.editMessage')}
+			choices={[
+				{ value: 'single', icon: 'calendar-day', label: t('editor.scope.single') },
+				{ value: 'following', icon: 'forward', label: t('editor.scope.following') },
+			]}
+			{...props}
+		/>
+	);
+}
+
+export function DeleteScopeDialog(props: ScopeDialogProps<DeleteScope>) {
+	const { t } = useTranslation();
+	return (
+		<ChoiceDialog<DeleteScope>
+			title={t('editor.scope.deleteTitle')}
+			message={t('editor.scope.deleteMessage')}
+			choices={[
+				{ value: 'single', icon: 'calendar-day', label: t('editor.scope.single') },
+				{ value: 'following', icon: 'forward', label: t('editor.scope.following') },
+				{ value: 'series', icon: 'repeat', label: t('editor.scope.series') },
+			]}
+			{...props}
+		/>
+	);
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BackHeader } from '@/components/ui/Header';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/styles/tokens';
+
+import { DailyHandSection } from './DailyHandSection';
+import { LanguageRow } from './LanguageRow';
+
+export function SettingsScreen() {
+	const { t } = useTranslation();
+	return (
+		<Screen>
+			<BackHeader title={t('common.settings')} />
+			<ScreenScrollView>
+				<DailyHandSection />
+				<Section title={t('shell.settings.general')}>
+					<LanguageRow />
+				</Section>
+				<Text variant="caption" color="textMuted" style={styles.footer}>
+					{t('shell.settings.privacy')}
+				</Text>
+			</ScreenScrollView>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	footer: { padding: SPACING.inset, textAlign: 'center' },
+});

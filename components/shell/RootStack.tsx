@@ -1,0 +1,33 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { DAY_PALETTE } from '@/styles/palettes';
+import { DURATIONS_MS } from '@/styles/tokens';
+
+import { ScreenLayers } from './ScreenLayers';
+
+const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: DAY_PALETTE.background } };
+
+/** For a route that renders only a sheet over the previous screen. */
+const SHEET_ROUTE_OPTIONS = {
+	presentation: 'transparentModal',
+	animation: 'fade',
+	animationDuration: DURATIONS_MS.fast,
+	contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export function RootStack() {
+	const isMotionReduced = useReducedMotion();
+	return (
+		<ThemeProvider value={NAVIGATION_THEME}>
+			<Stack
+				screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+				screenLayout={({ children }) => <ScreenLayers>{children}</ScreenLayers>}
+			>
+				<Stack.Screen name="(tabs)" />
+				<Stack.Screen name="add" options={SHEET_ROUTE_OPTIONS} />
+				<Stack.Screen name="focus" options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }} />
+			</Stack>
+		</ThemeProvider>
+	);
+}
