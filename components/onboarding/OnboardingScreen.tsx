@@ -94,7 +94,12 @@ export function OnboardingScreen() {
 				onSelect={setClosingTime}
 			/>
 			<SegmentBar roundEdge="bottom">
-				<IconButton icon="arrow-left" label={t('common.back')} onPress={() => setStep('dealSize')} style={styles.back} />
+				<IconButton
+					icon="arrow-left"
+					label={t('common.back')}
+					onPress={() => setStep('dealSize')}
+					style={styles.back}
+				/>
 				<ActionButton label={t('shell.onboarding.start')} onPress={() => void finishOnboarding()} />
 			</SegmentBar>
 		</Screen>

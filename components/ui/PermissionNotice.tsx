@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAdapters } from '@/hooks/useAdapters';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
+import { requestPermission } from '@/services/app/permissions';
 import { SIZES } from '@/styles/tokens';
 import type { PermissionName } from '@/types/adapters/permissions';
 
@@ -14,17 +16,20 @@ interface PermissionNoticeProps {
 	explanation: string;
 }
 
-/** Explains a denied permission and opens its page in the phone's settings. It fits a row's `note`. */
+/** Explains a missing permission and offers the system prompt or the phone's settings. It fits a row's `note`. */
 export function PermissionNotice({ permission, explanation }: PermissionNoticeProps) {
 	const { t } = useTranslation();
-	const { permissions } = useAdapters();
-	const actionLabel = t('common.openPhoneSettings');
+	const context = useAppContext();
+	const canPrompt = useAppStore(state => state.permissions[permission] === 'undetermined');
+	const actionLabel = t(canPrompt ? 'common.allow' : 'common.openPhoneSettings');
+
+	function askForPermission() {
+		if (canPrompt) void requestPermission(context, permission);
+		else void context.adapters.permissions.openSettings(permission);
+	}
+
 	return (
-		<Touchable
-			label={`${explanation} ${actionLabel}`}
-			onPress={() => void permissions.openSettings(permission)}
-			style={styles.notice}
-		>
+		<Touchable label={`${explanation} ${actionLabel}`} onPress={askForPermission} style={styles.notice}>
 			<Text variant="caption" color="textMuted">
 				{explanation}
 			</Text>

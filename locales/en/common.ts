@@ -1,4 +1,5 @@
 export const common = {
+	allow: 'Allow',
 	back: 'Back',
 	cancel: 'Cancel',
 	clear: 'Clear',

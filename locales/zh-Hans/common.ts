@@ -1,6 +1,7 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
+	allow: '允许',
 	back: '返回',
 	cancel: '取消',
 	clear: '清除',
