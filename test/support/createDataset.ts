@@ -10,7 +10,7 @@ import type { RecurrencePattern } from '@/types/recurrence';
 import type { RowSet } from '@/types/tables';
 
 import { createRandom, type Random } from './createRandom';
-import { createRowSet } from './createRowSet';
+import { buildRowSet } from './builders';
 
 /** The default date from which the plans, deadlines and history of a dataset are measured. A Wednesday. */
 export const DATASET_DATE = '2027-01-13';
@@ -115,7 +115,7 @@ export function createDataset({
 	seed = 1,
 }: DatasetOptions = {}): RowSet {
 	const random = createRandom(seed);
-	const rows = createRowSet();
+	const rows = buildRowSet({});
 	for (let index = 0; index < openCount; index++) addOpenCard(rows, random, `open-${index}`, today);
 	for (let index = 0; index < ruleCount; index++) addSeries(rows, random, `rule-${index}`, today);
 	for (let index = 0; index < completedCount; index++) {

@@ -1,0 +1,1 @@
+export { DeletedCardsScreen as default } from '@/components/deck/DeletedCardsScreen';

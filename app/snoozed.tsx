@@ -1,0 +1,1 @@
+export { SnoozedCardsScreen as default } from '@/components/deck/SnoozedCardsScreen';

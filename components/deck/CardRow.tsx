@@ -1,0 +1,124 @@
+import { useRouter } from 'expo-router';
+import { Fragment, memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { PRIORITY_LABEL_KEYS, PriorityDots } from '@/components/ui/PriorityDots';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useCardRelations } from '@/hooks/useCardRelations';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { type CardRelations, describeDeadline, listDetailParts } from '@/lib/format/describeCard';
+import type { ColorName } from '@/styles/palettes';
+import { SHAPES } from '@/styles/shapes';
+import { SIZES, SPACING } from '@/styles/tokens';
+import type { Card } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+
+import { CardCheckbox } from './CardCheckbox';
+import { HighlightedText } from './HighlightedText';
+
+const NO_WORDS: readonly string[] = [];
+const URGENCY_FILLS: Record<string, ColorName> = { overdue: 'actionDelete', soon: 'actionPrimary' };
+
+interface CardRowProps {
+	card: Card;
+	/** Replaces the detail line. */
+	detail?: string;
+	/** Replaces the steps, rule and place from the store, for a card that is not in it. */
+	relations?: Partial<CardRelations>;
+	/** The planned date that the list already states. Defaults to today. */
+	impliedDate?: LocalDate;
+	highlightedWords?: readonly string[];
+	/** Replaces the checkbox. Null leaves it out. */
+	leading?: ReactNode;
+	/** Replaces the due chip and the priority dots, and may hold controls. */
+	trailing?: ReactNode;
+	/** Use `surface` in a sheet. */
+	fill?: 'surface' | 'surfaceLow';
+	/** Defaults to opening the editor. Null makes the row plain text. */
+	onPress?: (() => void) | null;
+}
+
+export const CardRow = memo(function CardRow(props: CardRowProps) {
+	const { card, detail, highlightedWords = NO_WORDS, leading, trailing, fill = 'surfaceLow', onPress } = props;
+	const { t } = useTranslation();
+	const { colors } = useTheme();
+	const router = useRouter();
+	const formatter = useFormatter();
+	const relations = { ...useCardRelations(card), ...props.relations };
+
+	const parts =
+		detail === undefined ? listDetailParts(card, relations, formatter, props.impliedDate) : [{ text: detail }];
+	const deadline = describeDeadline(card, formatter);
+	const neutralFill = fill === 'surface' ? 'surfaceLow' : 'surface';
+	const summary = [...parts.map(part => part.text), deadline?.accessibleText, t(PRIORITY_LABEL_KEYS[card.priority])];
+	const openEditor = () => router.navigate({ pathname: '/card/[id]', params: { id: card.id } });
+
+	const content = (
+		<>
+			<View style={styles.text}>
+				<Text variant="rowTitle" numberOfLines={2}>
+					<HighlightedText words={highlightedWords}>{card.title}</HighlightedText>
+				</Text>
+				{parts[0]?.text ? (
+					<Text variant="caption" color="textMuted" numberOfLines={trailing ? 2 : 1}>
+						{parts.map(({ text, icon }, index) => (
+							<Fragment key={index}>
+								{index > 0 && ' · '}
+								{icon && <Icon name={icon} size={11} color="textMuted" />}
+								{icon && '\u00a0'}
+								<HighlightedText words={highlightedWords}>{text}</HighlightedText>
+							</Fragment>
+						))}
+					</Text>
+				) : null}
+			</View>
+			{!trailing && deadline && (
+				<View style={styles.deadline}>
+					<Chip isUpperCase label={deadline.text} fill={URGENCY_FILLS[deadline.urgency] ?? neutralFill} />
+				</View>
+			)}
+			{!trailing && <PriorityDots priority={card.priority} />}
+		</>
+	);
+
+	return (
+		<View style={[styles.row, leading === null && styles.insetRow, { backgroundColor: colors[fill] }]}>
+			{leading === undefined ? <CardCheckbox card={card} /> : leading}
+			{onPress === null ? (
+				<View style={styles.content}>{content}</View>
+			) : (
+				<Touchable
+					label={card.title}
+					aria-valuetext={summary.filter(Boolean).join(', ')}
+					onPress={() => (onPress ?? openEditor)()}
+					style={styles.content}
+				>
+					{content}
+				</Touchable>
+			)}
+			{trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+		</View>
+	);
+});
+
+const styles = StyleSheet.create({
+	row: { ...SHAPES.segment, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.rowGap },
+	insetRow: { paddingLeft: SPACING.inset },
+	content: {
+		flex: 1,
+		minHeight: SIZES.action,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 10,
+		paddingVertical: SPACING.groupGap,
+		paddingRight: SPACING.screenMargin,
+	},
+	text: { flex: 1 },
+	deadline: { maxWidth: '42%' },
+	trailing: { flexDirection: 'row', gap: SPACING.segmentGap, paddingVertical: 6, paddingRight: SPACING.groupGap },
+});

@@ -1,0 +1,37 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { SegmentButton } from '@/components/ui/Segment';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/hooks/useTheme';
+
+const LINKS = [
+	{ href: '/snoozed', labelKey: 'deck.snoozed.title', icon: 'moon' },
+	{ href: '/triage', labelKey: 'deck.triage', icon: 'inbox' },
+	{ href: '/deleted', labelKey: 'deck.deleted.title', icon: 'fire' },
+] as const;
+
+export function DeckLinks() {
+	const { t } = useTranslation();
+	const { isCompact } = useTheme();
+	const router = useRouter();
+	return (
+		<SegmentBar>
+			{LINKS.map(({ href, labelKey, icon }) => (
+				<SegmentButton key={href} label={t(labelKey)} onPress={() => router.navigate(href)} style={styles.link}>
+					<Icon name={icon} size={13} color="textMuted" />
+					<Text variant="label" size={isCompact ? 13 : 15} color="textMuted" numberOfLines={1}>
+						{t(labelKey)}
+					</Text>
+				</SegmentButton>
+			))}
+		</SegmentBar>
+	);
+}
+
+const styles = StyleSheet.create({
+	link: { gap: 6 },
+});

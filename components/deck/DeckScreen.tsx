@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TabHeader } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { useTables } from '@/hooks/useTables';
+import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
+
+import { BucketList } from './BucketList';
+import { DeckLinks } from './DeckLinks';
+
+export function DeckScreen() {
+	const { t } = useTranslation();
+	const router = useRouter();
+	const cardsByBucket = useTables(groupDeckCards);
+	const cardCount = BUCKETS.reduce((sum, bucket) => sum + cardsByBucket[bucket].length, 0);
+	return (
+		<Screen isTab>
+			<TabHeader title={t('deck.title')} detail={t('deck.cardCount', { count: cardCount })} />
+			{cardCount > 0 ? (
+				<BucketList cardsByBucket={cardsByBucket} />
+			) : (
+				<EmptyState
+					title={t('deck.emptyTitle')}
+					message={t('deck.emptyMessage')}
+					action={{ label: t('deck.addCard'), icon: 'plus', onPress: () => router.navigate('/add') }}
+				/>
+			)}
+			<DeckLinks />
+		</Screen>
+	);
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRowAction } from '@/hooks/useRowAction';
+import { isTemplate } from '@/lib/cards/cardState';
+import { countRetentionDaysLeft } from '@/lib/cards/retention';
+import { restoreCard } from '@/services/cards/softDeleteCard';
+import type { Card } from '@/types/card';
+
+import { CardRow } from './CardRow';
+
+const EXPIRY_WARNING_DAYS = 7;
+
+function DaysLeft({ dayCount }: { dayCount: number }) {
+	const { t } = useTranslation();
+	const color = dayCount <= EXPIRY_WARNING_DAYS ? 'actionDelete' : 'textMuted';
+	return (
+		<View accessible role="img" aria-label={t('deck.deleted.daysLeft', { count: dayCount })} style={styles.daysLeft}>
+			<Text variant="action" size={25} color={color}>
+				{dayCount}
+			</Text>
+			<Text variant="labelTiny" color={color}>
+				{t('deck.deleted.dayUnit', { count: dayCount })}
+			</Text>
+		</View>
+	);
+}
+
+export function DeletedCardRow({ card, onPurge }: { card: Card; onPurge: () => void }) {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const { formatDate } = useFormatter();
+	const { isPending, startAction } = useRowAction(card.id, () => restoreCard(context, card.id));
+	const dayCount = countRetentionDaysLeft(card.burnedAt ?? card.updatedAt, context.adapters.clock.getNow());
+	const occurrenceText = card.occurrenceDate === null ? '' : formatDate(card.occurrenceDate);
+	return (
+		<CardRow
+			card={card}
+			detail={isTemplate(card) ? t('deck.deleted.series') : occurrenceText}
+			onPress={null}
+			leading={<DaysLeft dayCount={dayCount} />}
+			trailing={
+				<>
+					<IconButton
+						label={t('deck.deleted.restoreCard', { title: card.title })}
+						icon="rotate-left"
+						color={isPending ? 'onAccent' : 'actionComplete'}
+						fill={isPending ? 'actionComplete' : 'surface'}
+						onPress={startAction}
+					/>
+					<IconButton
+						label={t('deck.deleted.purgeCard', { title: card.title })}
+						icon="trash"
+						color="actionDelete"
+						onPress={onPurge}
+					/>
+				</>
+			}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	daysLeft: { width: 60, alignItems: 'center', paddingVertical: 10 },
+});

@@ -1,0 +1,57 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { BackHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { TextInput } from '@/components/ui/TextInput';
+import { MAX_TITLE_LENGTH } from '@/config/limits';
+import { SIZES, SPACING } from '@/styles/tokens';
+
+import { SearchResults } from './SearchResults';
+
+export function SearchScreen() {
+	const { t } = useTranslation();
+	const [query, setQuery] = useState('');
+	// The input answers each keystroke first; the results render at a lower priority.
+	const deferredQuery = useDeferredValue(query);
+	return (
+		<Screen>
+			<BackHeader>
+				<TextInput
+					label={t('deck.search.label')}
+					placeholder={t('deck.search.placeholder')}
+					variant="rowTitle"
+					value={query}
+					onChangeText={setQuery}
+					maxLength={MAX_TITLE_LENGTH}
+					autoFocus
+					autoCapitalize="none"
+					enterKeyHint="search"
+					style={styles.input}
+				/>
+				{query !== '' && (
+					<IconButton
+						label={t('common.clear')}
+						icon="circle-xmark"
+						color="textMuted"
+						fill={null}
+						onPress={() => setQuery('')}
+						style={styles.clearButton}
+					/>
+				)}
+			</BackHeader>
+			<KeyboardAvoidingView behavior="padding" style={styles.results}>
+				<SearchResults query={deferredQuery} onChangeQuery={setQuery} />
+			</KeyboardAvoidingView>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	input: { flex: 1, minHeight: SIZES.touchTarget },
+	clearButton: { marginRight: -SPACING.screenMargin },
+	results: { flex: 1, gap: SPACING.groupGap },
+});

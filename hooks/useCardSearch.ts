@@ -1,0 +1,38 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import { listOpenCards } from '@/lib/deck/listOpenCards';
+import { countLabels } from '@/lib/search/countLabels';
+import { filterCards, rankCards } from '@/lib/search/filterCards';
+import { parseSearchWords } from '@/lib/search/matchText';
+import type { AppContext } from '@/services/app/AppContext';
+import { searchDoneCards } from '@/services/search/searchDoneCards';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useTables } from './useTables';
+
+const DONE_PAGE_SIZE = 30;
+
+/** Open cards come from the store at once. Done cards follow from the database, a page at a time. */
+export function useCardSearch(query: string) {
+	const words = useMemo(() => parseSearchWords(query), [query]);
+	const allOpenCards = useTables(listOpenCards);
+	const openCards = useMemo(() => rankCards(filterCards(allOpenCards, words), words), [allOpenCards, words]);
+	const labelCounts = useMemo(() => countLabels(openCards, words.at(-1)), [openCards, words]);
+
+	const [page, setPage] = useState({ query, limit: DONE_PAGE_SIZE });
+	const limit = page.query === query ? page.limit : DONE_PAGE_SIZE;
+	const doneResult = useDatabaseQuery(
+		useCallback(
+			async (context: AppContext) => ({ words, cards: await searchDoneCards(context, words, limit) }),
+			[words, limit],
+		),
+	);
+	// Until the database answers, the previous result stays, without the cards that no longer belong in it.
+	const doneCards = useMemo(() => filterCards(doneResult?.cards ?? [], words), [doneResult, words]);
+
+	function loadMoreDoneCards() {
+		if (doneCards.length === limit) setPage({ query, limit: limit * 2 });
+	}
+
+	return { words, openCards, doneCards, labelCounts, isLoading: doneResult?.words !== words, loadMoreDoneCards };
+}
