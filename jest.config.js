@@ -17,7 +17,7 @@ const sharedConfig = {
 delete sharedConfig.passWithNoTests;
 delete sharedConfig.maxWorkers;
 
-const REACT_NATIVE_DIRECTORIES = '{app,components,hooks,adapters}';
+const REACT_NATIVE_DIRECTORIES = ['app', 'components', 'hooks', 'adapters'].map(name => `<rootDir>/test/${name}/`);
 
 module.exports = {
 	testTimeout: 60_000,
@@ -26,14 +26,15 @@ module.exports = {
 		{
 			...sharedConfig,
 			displayName: 'logic',
-			testMatch: ['<rootDir>/test/**/*.test.ts', `!<rootDir>/test/${REACT_NATIVE_DIRECTORIES}/**`],
+			testMatch: ['<rootDir>/test/**/*.test.ts'],
+			testPathIgnorePatterns: REACT_NATIVE_DIRECTORIES,
 			testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
 			setupFiles: [],
 		},
 		{
 			...sharedConfig,
 			displayName: 'native',
-			testMatch: [`<rootDir>/test/${REACT_NATIVE_DIRECTORIES}/**/*.test.{ts,tsx}`],
+			testMatch: REACT_NATIVE_DIRECTORIES.map(directory => `${directory}**/*.test.{ts,tsx}`),
 			resolver: 'react-native-reanimated/jest/resolver',
 			setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
 		},
