@@ -61,3 +61,8 @@ export function resolveSession(session: FocusSession, card: Card | undefined, in
 	if (card?.status !== 'open') return endSession(session, card?.doneAt ?? card?.burnedAt ?? instant);
 	return getRemainingMs(session, Date.parse(instant)) === 0 ? endSession(session, instant) : session;
 }
+
+/** Returns the active session or, without one, the last session that ended since launch. */
+export function findLatestSession(tables: Pick<Tables, 'focusSessions'>): FocusSession | undefined {
+	return findActiveSession(tables) ?? [...tables.focusSessions.values()].at(-1);
+}

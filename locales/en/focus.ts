@@ -46,6 +46,7 @@ export const focus = {
 		eventNotes: '{{count}} min of focus',
 		failed: 'The session is logged here, but not in your calendar.',
 		unavailable: 'Your calendars could not be read. Try again.',
+		turnedOff: 'Calendar logging is now off, because it would sync to {{account}}. You can allow that in Settings.',
 	},
 	settings: {
 		length: 'Length',

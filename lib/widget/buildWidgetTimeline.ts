@@ -1,0 +1,90 @@
+import { WIDGET_URL } from '@/config/focus';
+import { MAX_CLOSING_TIME } from '@/config/limits';
+import { addDays, listDates } from '@/lib/dates/localDate';
+import { createLocalDateTime, isAfterClosing } from '@/lib/dates/localTime';
+import type { HandSummary } from '@/lib/deal/hand';
+import type { Formatter } from '@/lib/format/createFormatter';
+import { i18n } from '@/locales/i18n';
+import { DAY_PALETTE, NIGHT_PALETTE, type Palette, PRIORITY_COLORS } from '@/styles/palettes';
+import type { Card } from '@/types/card';
+import type { LocalDate, LocalTime, Moment } from '@/types/dates';
+import type { WidgetContent, WidgetEntry, WidgetTimeline } from '@/types/widget';
+
+/** The days after today that have dated entries. One undated entry follows them. */
+const DATED_DAY_COUNT = 7;
+const UNDEALT_HAND: HandSummary = { isDealt: false, openCards: [], doneCards: [], usedMin: 0 };
+
+type MessageName = 'newDay' | 'empty' | 'allDone' | 'closed';
+
+function selectMessage(hand: HandSummary, isClosed: boolean): MessageName {
+	if (isClosed) return 'closed';
+	if (!hand.isDealt) return 'newDay';
+	return hand.doneCards.length > 0 ? 'allDone' : 'empty';
+}
+
+function buildMessageContent(name: MessageName, palette: Palette, dateLabel: string): WidgetContent {
+	return {
+		kind: 'message',
+		url: WIDGET_URL,
+		dateLabel,
+		firstLine: i18n.t(`widget.${name}.firstLine`),
+		secondLine: i18n.t(`widget.${name}.secondLine`),
+		backgroundColor: palette.surface,
+		textColor: palette.text,
+		mutedColor: palette.textMuted,
+		accentColor: name === 'allDone' ? palette.actionComplete : palette.actionPrimary,
+	};
+}
+
+function buildCardContent(card: Card, openCount: number, palette: Palette, dateLabel: string): WidgetContent {
+	return {
+		kind: 'card',
+		url: WIDGET_URL,
+		dateLabel,
+		title: card.title,
+		countLabel: i18n.t('widget.cardsLeft', { count: openCount }),
+		priority: card.priority,
+		estimateLabel: String(card.estimateMin ?? ''),
+		backgroundColor: palette.card,
+		textColor: palette.cardText,
+		mutedColor: palette.cardTextMuted,
+		accentColor: palette[PRIORITY_COLORS[card.priority]],
+		accentTextColor: palette.onAccent,
+	};
+}
+
+function buildContent(hand: HandSummary, isClosed: boolean, dateLabel: string): WidgetContent {
+	const palette = isClosed ? NIGHT_PALETTE : DAY_PALETTE;
+	const [topCard] = hand.openCards;
+	if (topCard) return buildCardContent(topCard, hand.openCards.length, palette, dateLabel);
+	return buildMessageContent(selectMessage(hand, isClosed), palette, dateLabel);
+}
+
+function buildEntry(date: LocalDate, time: LocalTime, content: WidgetContent): WidgetEntry {
+	return { startsAt: new Date(createLocalDateTime(date, time)).toISOString(), content };
+}
+
+/** Returns what the widget shows from `now` on if the app stays closed. No entry after midnight has a card. */
+export function buildWidgetTimeline(
+	hand: HandSummary,
+	closingTime: LocalTime,
+	now: Moment,
+	formatter: Formatter,
+): WidgetTimeline {
+	function listClosingEntries(date: LocalDate, dateHand: HandSummary): WidgetEntry[] {
+		if (closingTime === MAX_CLOSING_TIME) return [];
+		return [buildEntry(date, closingTime, buildContent(dateHand, true, formatter.formatDate(date)))];
+	}
+
+	const isClosed = isAfterClosing(now.time, closingTime);
+	const lastDate = addDays(now.date, DATED_DAY_COUNT);
+	return [
+		{ startsAt: now.instant, content: buildContent(hand, isClosed, formatter.formatDate(now.date)) },
+		...(isClosed ? [] : listClosingEntries(now.date, hand)),
+		...listDates(addDays(now.date, 1), lastDate).flatMap(date => [
+			buildEntry(date, '00:00', buildContent(UNDEALT_HAND, false, formatter.formatDate(date))),
+			...listClosingEntries(date, UNDEALT_HAND),
+		]),
+		buildEntry(addDays(lastDate, 1), '00:00', buildContent(UNDEALT_HAND, false, i18n.t('widget.appName'))),
+	];
+}

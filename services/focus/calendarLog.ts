@@ -1,0 +1,68 @@
+import { buildCalendarEvent } from '@/lib/focus/describeSession';
+import { findSessionCard } from '@/lib/focus/sessionState';
+import { i18n } from '@/locales/i18n';
+import type { FocusSession } from '@/types/focus';
+
+import { runAction } from '../actions/runAction';
+import { showToast } from '../actions/toasts';
+import type { AppContext } from '../app/AppContext';
+import { setFlag } from '../app/flags';
+import { requestPermission } from '../app/permissions';
+import { updateSettings } from '../settings/updateSettings';
+
+/** The name of the synchronized account to which the user has agreed to send events. */
+const CONSENT_FLAG = 'focusCalendarAccount';
+
+/** Resolves to the name of the account that would receive events without the user's consent, or null. */
+async function findAccountWithoutConsent({ adapters, store }: AppContext): Promise<string | null> {
+	const accountName = await adapters.focusCalendar.getSyncedAccountName();
+	return accountName === store.getState().flags[CONSENT_FLAG] ? null : accountName;
+}
+
+/**
+ * Asks for the calendar permission and turns logging on. If the events would be synchronized, logging stays off
+ * and the promise resolves to the account's name, for `enableSyncedCalendarLog`.
+ */
+export async function enableCalendarLog(context: AppContext): Promise<string | null> {
+	if (!(await requestPermission(context, 'calendar'))) return null;
+	try {
+		const accountName = await findAccountWithoutConsent(context);
+		if (accountName === null) await updateSettings(context, { focusCalendarOn: true });
+		return accountName;
+	} catch {
+		showToast(context, { tone: 'error', message: i18n.t('focus.calendar.unavailable') });
+		return null;
+	}
+}
+
+export async function enableSyncedCalendarLog(context: AppContext, accountName: string): Promise<void> {
+	await setFlag(context, CONSENT_FLAG, accountName);
+	await updateSettings(context, { focusCalendarOn: true });
+}
+
+function saveEventId(context: AppContext, sessionId: string, calendarEventId: string) {
+	return runAction(context, draft => {
+		const session = draft.tables.focusSessions.get(sessionId);
+		if (session) draft.set('focusSessions', sessionId, { ...session, calendarEventId });
+	});
+}
+
+/** Records a session that has just ended, if logging is on. A failure shows a toast and is not retried. */
+export async function writeCalendarEvent(context: AppContext, session: FocusSession): Promise<void> {
+	const { tables, permissions } = context.store.getState();
+	const event = buildCalendarEvent(session, findSessionCard(tables, session)?.title);
+	if (!event || !tables.settings.focusCalendarOn || permissions.calendar !== 'granted') return;
+
+	try {
+		const account = await findAccountWithoutConsent(context);
+		if (account === null) {
+			await saveEventId(context, session.id, await context.adapters.focusCalendar.createEvent(event));
+		} else {
+			// The phone's accounts changed, or a backup from another phone turned the setting on.
+			await updateSettings(context, { focusCalendarOn: false });
+			showToast(context, { tone: 'info', message: i18n.t('focus.calendar.turnedOff', { account }) });
+		}
+	} catch {
+		showToast(context, { tone: 'error', message: i18n.t('focus.calendar.failed') });
+	}
+}

@@ -1,0 +1,8 @@
+import type { AppContext } from '../app/AppContext';
+import { startLockScreenSync } from './startLockScreenSync';
+import { startSessionLogging } from './startSessionLogging';
+
+export function startFocusSync(context: AppContext): void {
+	startSessionLogging(context);
+	startLockScreenSync(context);
+}
