@@ -1,3 +1,4 @@
+import type { Card } from './card';
 import type { LocalDate } from './dates';
 
 export interface ActivityTotals {
@@ -12,4 +13,24 @@ export type ActivityByDate = ReadonlyMap<LocalDate, ActivityTotals>;
 export interface Streak {
 	start: LocalDate;
 	end: LocalDate;
+}
+
+export interface DayReview extends ActivityTotals {
+	date: LocalDate;
+	/** Latest first. It may hold fewer cards than `doneCount`. */
+	cards: Card[];
+}
+
+export interface YearReview {
+	year: number;
+	activity: ActivityByDate;
+	longestStreakLength: number;
+	currentStreakLength: number;
+	/** The earliest date with any activity in any year; null without history. */
+	firstDate: LocalDate | null;
+}
+
+export interface MonthReview extends Pick<YearReview, 'activity' | 'firstDate'> {
+	/** The selected date, which is in the month. */
+	day: DayReview;
 }

@@ -1,3 +1,5 @@
+import { listDates } from '@/lib/dates/localDate';
+import { getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 import type { ActivityByDate, ActivityTotals } from '@/types/review';
 
@@ -26,4 +28,17 @@ export function summarizeActivity(activity: ActivityByDate, start: LocalDate, en
 		if (doneCount > 0) summary.activeDayCount += 1;
 	}
 	return summary;
+}
+
+/** Returns the date to select when the month of `month` opens: today, else its last active date, else its first date. */
+export function getInitialDate(activity: ActivityByDate, month: LocalDate, today: LocalDate): LocalDate {
+	const monthStart = getMonthStart(month);
+	if (monthStart === getMonthStart(today)) return today;
+	return listDates(monthStart, getMonthEnd(month)).findLast(date => activity.has(date)) ?? monthStart;
+}
+
+/** Returns hours with one decimal place below 100, and whole hours from there on. */
+export function toRoundedHours(minutes: number): number {
+	const hours = minutes / 60;
+	return Number(hours.toFixed(hours < 100 ? 1 : 0));
 }

@@ -1,1 +1,104 @@
-export const backup = {};
+export const backup = {
+	cardCount_one: '{{count}} card',
+	cardCount_other: '{{count}} cards',
+	settings: {
+		title: 'Your data',
+		export: 'Export',
+		lastBackup: 'Last backup {{date}}',
+		noBackup: 'No backup yet',
+		import: 'Import',
+		importFormats: 'CSV, JSON, other apps',
+	},
+	export: {
+		title: 'Export',
+		lastBackup: 'Last backup',
+		noBackupFirstLine: 'No backup',
+		noBackupSecondLine: 'yet',
+		noBackupMessage: 'Your cards live only on this phone. Save a backup somewhere else, in case you lose it.',
+		lastBackupMessage:
+			'Exported at {{time}}. Handful can’t see where it went, so check that the file is somewhere safe.',
+		format: 'Format',
+		preparing: 'Preparing the file',
+		formats: {
+			json: { name: 'Full backup', description: 'JSON. Everything, ready to import again.', action: 'Export backup' },
+			markdown: {
+				name: 'Markdown',
+				description: 'A list to read, with steps as checklists.',
+				action: 'Export Markdown',
+			},
+			csv: { name: 'Spreadsheet', description: 'CSV. One row a card; it imports again.', action: 'Export CSV' },
+			ical: { name: 'Deadlines', description: 'iCal. Open cards, for any calendar app.', action: 'Export iCal' },
+		},
+		problems: {
+			noDeadlines: 'No open card has a deadline, so there is nothing to export.',
+			tooLarge:
+				'This file would be over {{limit}} MB, the most that Handful can import. Empty the ash heap or shorten very long notes, then try again.',
+			failed: 'Couldn’t export. Check that the phone has free space, then try again.',
+		},
+	},
+	files: {
+		calendarName: 'Handful deadlines',
+		title: 'Handful',
+		exportedAt: 'Exported {{date}}',
+		empty: 'No cards.',
+		sections: {
+			today: 'Today',
+			thisWeek: 'This week',
+			someday: 'Someday',
+			noDate: 'No date',
+			snoozed: 'Snoozed',
+			done: 'Done',
+		},
+		planned: 'Planned {{date}}',
+		due: 'Due {{date}}',
+		snoozedUntil: 'Snoozed until {{date}}',
+		location: 'At {{label}}',
+		waitingOn: 'Waiting on {{person}}',
+	},
+	snapshots: {
+		title: 'Restore points',
+		introduction:
+			'Handful keeps a copy from each of your last 7 days of use, and from before each import, restore and update. They stay on this phone, so they don’t replace a backup.',
+		reasons: {
+			daily: 'Daily',
+			import: 'Before an import',
+			restore: 'Before a restore',
+			migration: 'Before an update',
+		},
+		emptyTitle: 'None yet',
+		emptyMessage: 'Once you have cards, Handful keeps a copy each day you open it, and before each import.',
+		errorTitle: 'Couldn’t load',
+		errorMessage: 'The restore points couldn’t be read. Your cards are untouched.',
+		confirmTitle: 'Go back to {{date}}?',
+		confirmMessage:
+			'Your current cards and settings are saved as a new restore point first, so you can change your mind.',
+		restore: 'Restore',
+		restoring: 'Restoring',
+		restored: 'Restored',
+		restoreFailed: 'Couldn’t restore this point. Nothing was changed. Try an earlier one, or free up some space.',
+		dailyFailed: 'Couldn’t save today’s restore point. Is the phone full?',
+	},
+	recovery: {
+		title: 'Choose a restore point',
+		none: 'There are no restore points on this phone.',
+		confirmMessage:
+			'Changes made after this point won’t be in your deck. The file that won’t open stays on this phone.',
+		startEmpty: 'Start with an empty deck',
+		startEmptyDescription: 'Then import a backup, if you have one.',
+		startEmptyTitle: 'Start with an empty deck?',
+		startEmptyMessage: 'The file that won’t open stays on this phone, and so do your restore points.',
+		start: 'Start',
+	},
+	deleteAll: {
+		label: 'Delete all data',
+		title: 'Delete all data?',
+		message:
+			'Every card, your history, your settings and all restore points will be erased from this phone. This can’t be undone.',
+		exportFirst: 'Export a backup first',
+		lastBackup: 'Last backup: {{date}}',
+		confirm: 'Delete all',
+		deleting: 'Deleting',
+		deleted: 'All data deleted',
+		failed: 'Couldn’t delete everything. Try again.',
+	},
+};

@@ -1,3 +1,34 @@
 import type { review as english } from '../en/review';
 
-export const review: typeof english = {};
+export const review: typeof english = {
+	title: '回顾',
+	doneToday: '今日完成',
+	done: '完成',
+	focusMinutes: '专注分钟',
+	nothingToday: '今天完成的卡片会出现在这里。',
+	nothingOnDay: '这一天没有完成的卡片。',
+	showAll: '查看全部 {{count}} 张',
+	reopen: '重新打开“{{title}}”',
+	openCard: '{{title}}，{{time}} 完成',
+	longestStreak: '最长连续天数',
+	currentStreak: '当前连续天数',
+	cardsDone: '完成卡片',
+	focusHours: '专注小时',
+	legend: '每天完成',
+	legendDescription: '颜色越亮，当天完成的卡片越多：0 张、1 张、2 张、3 至 4 张、5 张及以上。',
+	cardCount_one: '{{count}} 张卡片',
+	cardCount_other: '{{count}} 张卡片',
+	dayCount_one: '{{count}} 天',
+	dayCount_other: '{{count}} 天',
+	monthSummary: '{{month}}：{{days}}共完成 {{cards}}，专注 {{focus}}',
+	daySummary: '{{date}}：完成 {{cards}}，专注 {{focus}}',
+	noActivity: '{{period}}：没有记录',
+	noEarlierHistory: '没有更早的记录了。',
+	notYet: '还没到这个时候。',
+	empty: {
+		title: '还没有记录',
+		message: '完成一张卡片或一次专注，这一年就会慢慢亮起来。',
+		action: '去看今天',
+	},
+	error: { title: '记录没能加载', message: '卡片都还在，再试一次吧。' },
+};

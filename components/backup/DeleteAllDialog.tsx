@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppContext } from '@/hooks/useAppContext';
+import { useExport, useLastBackupMoment } from '@/hooks/useExport';
+import { useFormatter } from '@/hooks/useFormatter';
+import { i18n } from '@/locales/i18n';
+import { showToast } from '@/services/actions/toasts';
+import { deleteAllData } from '@/services/backup/deleteAllData';
+
+import { ErrorNote } from './ErrorNote';
+import { OptionRow } from './OptionRow';
+import { TaskDialog } from './TaskDialog';
+
+export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
+	const { t } = useTranslation();
+	const { formatInstant } = useFormatter();
+	const context = useAppContext();
+	const lastBackup = useLastBackupMoment();
+	const { isExporting, errorMessage, startExport } = useExport();
+
+	async function deleteAndClose() {
+		await deleteAllData(context);
+		onClose();
+		// The language setting has just been reset, so the `t` of this render may be stale.
+		showToast(context, { tone: 'delete', message: i18n.t('backup.deleteAll.deleted') });
+	}
+
+	return (
+		<TaskDialog
+			title={t('backup.deleteAll.title')}
+			message={t('backup.deleteAll.message')}
+			confirmLabel={t('backup.deleteAll.confirm')}
+			color="actionDelete"
+			busyLabel={t('backup.deleteAll.deleting')}
+			errorMessage={t('backup.deleteAll.failed')}
+			pendingLabel={isExporting ? t('backup.export.preparing') : null}
+			task={deleteAndClose}
+			onClose={onClose}
+		>
+			<OptionRow
+				icon="file-export"
+				iconColor="actionPrimary"
+				fill="surface"
+				label={t('backup.deleteAll.exportFirst')}
+				description={
+					lastBackup
+						? t('backup.deleteAll.lastBackup', { date: formatInstant(lastBackup.instant) })
+						: t('backup.settings.noBackup')
+				}
+				onPress={() => startExport('json')}
+			/>
+			{errorMessage !== null && <ErrorNote>{errorMessage}</ErrorNote>}
+		</TaskDialog>
+	);
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Headline } from '@/components/ui/Headline';
+import { Text } from '@/components/ui/Text';
+import { useLastBackupMoment } from '@/hooks/useExport';
+import { useFormatter } from '@/hooks/useFormatter';
+import { SPACING } from '@/styles/tokens';
+
+export function LastBackupHeadline() {
+	const { t } = useTranslation();
+	const { formatRelativeDate, formatTime } = useFormatter();
+	const lastBackup = useLastBackupMoment();
+	return (
+		<View style={styles.headline}>
+			<Headline
+				lines={
+					lastBackup
+						? [
+								{ text: t('backup.export.lastBackup') },
+								{ text: formatRelativeDate(lastBackup.date), color: 'actionComplete' },
+							]
+						: [
+								{ text: t('backup.export.noBackupFirstLine'), color: 'actionPrimary' },
+								{ text: t('backup.export.noBackupSecondLine') },
+							]
+				}
+			/>
+			<Text color="textMuted">
+				{lastBackup
+					? t('backup.export.lastBackupMessage', { time: formatTime(lastBackup.time) })
+					: t('backup.export.noBackupMessage')}
+			</Text>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	headline: { gap: SPACING.groupGap, paddingHorizontal: SPACING.groupGap, paddingTop: SPACING.screenMargin },
+});

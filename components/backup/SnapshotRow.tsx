@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { ColorName } from '@/styles/palettes';
+import type { DatabaseSnapshot, SnapshotReason } from '@/types/backup';
+
+import { OptionRow } from './OptionRow';
+
+const REASON_ICONS: Record<SnapshotReason, IconName> = {
+	daily: 'calendar-day',
+	import: 'file-import',
+	restore: 'clock-rotate-left',
+	migration: 'circle-up',
+};
+
+interface SnapshotRowProps {
+	snapshot: DatabaseSnapshot;
+	fill?: ColorName;
+	onPress: () => void;
+}
+
+export function SnapshotRow({ snapshot: { createdAt, reason, cardCount }, fill, onPress }: SnapshotRowProps) {
+	const { t } = useTranslation();
+	const { formatInstant } = useFormatter();
+	return (
+		<OptionRow
+			icon={REASON_ICONS[reason]}
+			fill={fill}
+			label={formatInstant(createdAt)}
+			description={`${t(`backup.snapshots.reasons.${reason}`)} · ${t('backup.cardCount', { count: cardCount })}`}
+			trailing={<Icon name="rotate-left" color="actionComplete" />}
+			onPress={onPress}
+		/>
+	);
+}

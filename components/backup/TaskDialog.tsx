@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import type { ColorName } from '@/styles/palettes';
+
+import { BusyIndicator } from './BusyIndicator';
+import { ErrorNote } from './ErrorNote';
+
+interface TaskDialogProps {
+	title: string;
+	message: string;
+	confirmLabel: string;
+	color: ColorName;
+	/** Shown while the task runs. */
+	busyLabel: string;
+	/** Shown if the task rejects. */
+	errorMessage: string;
+	/** Replaces the buttons while other work that was started from the dialog runs. */
+	pendingLabel?: string | null;
+	/** The caller unmounts the dialog when the task succeeds. */
+	task: () => Promise<void>;
+	onClose: () => void;
+	children?: ReactNode;
+}
+
+/** A confirmation that stays open while its task runs, and reports a failure in place. */
+export function TaskDialog(props: TaskDialogProps) {
+	const { title, message, confirmLabel, color, busyLabel, errorMessage, pendingLabel, task, onClose, children } = props;
+	const { t } = useTranslation();
+	const { isRunning, hasFailed, runTask } = useExclusiveTask();
+	const statusLabel = isRunning ? busyLabel : pendingLabel;
+	const buttons = [
+		<ActionButton
+			key="cancel"
+			label={t('common.cancel')}
+			variant="outline"
+			color="textMuted"
+			onPress={() => onClose()}
+		/>,
+		<ActionButton key="confirm" label={confirmLabel} color={color} onPress={() => void runTask(task)} />,
+	];
+	return (
+		<Sheet
+			title={title}
+			message={message}
+			actions={statusLabel ? <BusyIndicator label={statusLabel} /> : buttons}
+			onClose={() => isRunning || onClose()}
+		>
+			{children}
+			{hasFailed && <ErrorNote>{errorMessage}</ErrorNote>}
+		</Sheet>
+	);
+}

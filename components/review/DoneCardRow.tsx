@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Segment } from '@/components/ui/Segment';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import { toLocalTime } from '@/lib/dates/localTime';
+import { reopenCard } from '@/services/cards/completeCard';
+import { SIZES, SPACING } from '@/styles/tokens';
+import type { Card } from '@/types/card';
+
+export function DoneCardRow({ card: { id, title, doneAt } }: { card: Card }) {
+	const { t } = useTranslation();
+	const { formatTime } = useFormatter();
+	const context = useAppContext();
+	const router = useRouter();
+	const time = doneAt === null ? '' : formatTime(toLocalTime(new Date(doneAt)));
+	return (
+		<Segment style={styles.row}>
+			<Checkbox label={t('review.reopen', { title })} isChecked onChange={() => void reopenCard(context, id)} />
+			<Touchable
+				label={t('review.openCard', { title, time })}
+				onPress={() => router.navigate({ pathname: '/card/[id]', params: { id } })}
+				style={styles.content}
+			>
+				<Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+					{title}
+				</Text>
+				<Text variant="caption" color="textMuted">
+					{time}
+				</Text>
+			</Touchable>
+		</Segment>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { gap: 0 },
+	content: {
+		flex: 1,
+		minHeight: SIZES.row,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.screenMargin,
+		paddingRight: SPACING.screenMargin,
+		paddingVertical: 6,
+	},
+	title: { flex: 1 },
+});

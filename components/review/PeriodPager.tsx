@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Segment } from '@/components/ui/Segment';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { Text } from '@/components/ui/Text';
+
+interface PeriodPagerProps {
+	title: string;
+	previousLabel: string;
+	nextLabel: string;
+	hasPrevious: boolean;
+	hasNext: boolean;
+	onPage: (offset: 1 | -1) => void;
+}
+
+export function PeriodPager({ title, previousLabel, nextLabel, hasPrevious, hasNext, onPage }: PeriodPagerProps) {
+	const { t } = useTranslation();
+	return (
+		<SegmentBar>
+			<IconButton
+				icon="chevron-left"
+				label={previousLabel}
+				disabledReason={hasPrevious ? null : t('review.noEarlierHistory')}
+				onPress={() => onPage(-1)}
+			/>
+			<Segment fill="surface">
+				<Text role="heading" aria-live="polite" variant="label" numberOfLines={1}>
+					{title}
+				</Text>
+			</Segment>
+			<IconButton
+				icon="chevron-right"
+				label={nextLabel}
+				disabledReason={hasNext ? null : t('review.notYet')}
+				onPress={() => onPage(1)}
+			/>
+		</SegmentBar>
+	);
+}

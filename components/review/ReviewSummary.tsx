@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenScrollView } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SegmentButton } from '@/components/ui/Segment';
+import { useReviewQuery } from '@/hooks/useReviewQuery';
+import { useFormatter } from '@/hooks/useFormatter';
+import { readDayReview, readYearReview } from '@/services/review/readReview';
+import type { SqlExecutor } from '@/types/adapters/database';
+
+import { DayTotals } from './DayTotals';
+import { DoneCardRow } from './DoneCardRow';
+import { ReviewError } from './ReviewError';
+import { YearView } from './YearView';
+
+/** More rows would push the year view off the screen. The history screen lists them all. */
+const MAX_VISIBLE_CARD_COUNT = 5;
+
+export function ReviewSummary() {
+	const { t } = useTranslation();
+	const { today } = useFormatter();
+	const router = useRouter();
+	// Null follows the current year across New Year.
+	const [selectedYear, setSelectedYear] = useState<number | null>(null);
+	const year = selectedYear ?? Number(today.slice(0, 4));
+
+	const { value, hasFailed, reload } = useReviewQuery(
+		useCallback(
+			async (sql: SqlExecutor) => ({
+				day: await readDayReview(sql, today, MAX_VISIBLE_CARD_COUNT),
+				yearReview: await readYearReview(sql, year, today),
+			}),
+			[today, year],
+		),
+	);
+	if (hasFailed) return <ReviewError onRetry={reload} />;
+	if (value === null) return null;
+
+	const { day, yearReview } = value;
+	if (yearReview.firstDate === null) {
+		return (
+			<EmptyState
+				title={t('review.empty.title')}
+				message={t('review.empty.message')}
+				color="actionComplete"
+				action={{ label: t('review.empty.action'), onPress: () => router.navigate('/') }}
+			/>
+		);
+	}
+	return (
+		<ScreenScrollView>
+			<Section>
+				<DayTotals day={day} />
+				{day.cards.map(card => (
+					<DoneCardRow key={card.id} card={card} />
+				))}
+				{day.doneCount > day.cards.length && (
+					<SegmentButton
+						label={t('review.showAll', { count: day.doneCount })}
+						color="textMuted"
+						onPress={() => router.navigate({ pathname: '/history', params: { date: today } })}
+					/>
+				)}
+			</Section>
+			<YearView review={yearReview} onChangeYear={setSelectedYear} />
+		</ScreenScrollView>
+	);
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
+import { createMoment } from '@/lib/dates/localTime';
+import { exportData, LAST_BACKUP_FLAG, type ExportOutcome } from '@/services/backup/exportData';
+import type { ExportFormat } from '@/types/backup';
+import type { Moment } from '@/types/dates';
+
+import { useAppContext } from './useAppContext';
+import { useAppStore } from './useAppStore';
+import { useExclusiveTask } from './useExclusiveTask';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export function useLastBackupMoment(): Moment | null {
+	const instant = useAppStore(state => state.flags[LAST_BACKUP_FLAG]);
+	return instant === undefined ? null : createMoment(new Date(instant));
+}
+
+export function useExport() {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const { isRunning, runTask } = useExclusiveTask();
+	const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
+
+	function startExport(format: ExportFormat) {
+		setOutcome(null);
+		void runTask(async () => setOutcome(await exportData(context, format)));
+	}
+
+	const limit = MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE;
+	return {
+		isExporting: isRunning,
+		errorMessage: outcome === null || outcome === 'shared' ? null : t(`backup.export.problems.${outcome}`, { limit }),
+		clearError: () => setOutcome(null),
+		startExport,
+	};
+}

@@ -1,0 +1,29 @@
+import { useMemo, useState } from 'react';
+
+import { runQuery } from '@/services/actions/runQuery';
+import type { AppContext } from '@/services/app/AppContext';
+import type { SqlExecutor } from '@/types/adapters/database';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+interface ReviewQuery<Value> {
+	/** Null until the first result and after a failure. */
+	value: Value | null;
+	hasFailed: boolean;
+	reload: () => void;
+}
+
+/** `useDatabaseQuery` for a screen that has nothing else to show, and so offers a retry. `read` must be stable. */
+export function useReviewQuery<Value>(read: (sql: SqlExecutor) => Promise<Value>): ReviewQuery<Value> {
+	const [attempt, setAttempt] = useState(0);
+	const query = useMemo(
+		() => async (context: AppContext) => ({ attempt, value: await runQuery(context, read).catch(() => null) }),
+		[read, attempt],
+	);
+	const result = useDatabaseQuery(query);
+	return {
+		value: result?.value ?? null,
+		hasFailed: result?.value === null && result.attempt === attempt,
+		reload: () => setAttempt(attempt + 1),
+	};
+}

@@ -1,0 +1,96 @@
+import { isTemplate } from '@/lib/cards/cardState';
+import { getDueDate, getDueTime } from '@/lib/cards/deadline';
+import { findLocationReminder, findRule, listSteps } from '@/lib/cards/findCard';
+import { compareNullLast } from '@/lib/compare';
+import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
+import { listSnoozedCards } from '@/lib/deck/listOpenCards';
+import { describeRule } from '@/lib/recurrence/describeRule';
+import { i18n } from '@/locales/i18n';
+import type { Card } from '@/types/card';
+import type { LocalDate, LocalTime } from '@/types/dates';
+import type { DisplayLocale } from '@/types/settings';
+import type { Tables } from '@/types/tables';
+
+import { escapeMarkdown } from './escapeMarkdown';
+
+interface Source {
+	tables: Tables;
+	today: LocalDate;
+	locale: DisplayLocale;
+}
+
+/** Returns the deck by bucket, then the snoozed cards, then the done cards of `tables` by date. Burned cards are omitted. */
+export function exportMarkdown(tables: Tables, today: LocalDate, locale: DisplayLocale): string {
+	const t = i18n.getFixedT(locale.language);
+	const source = { tables, today, locale };
+	const buckets = groupDeckCards(tables, today);
+	const formatSection = (title: string, blocks: string[]) => (blocks.length > 0 ? [`## ${title}`, ...blocks] : []);
+	const formatOpenCards = (cards: Card[]) => (cards.length > 0 ? [formatList(source, cards)] : []);
+
+	const blocks = [
+		...BUCKETS.flatMap(bucket => formatSection(t(`backup.files.sections.${bucket}`), formatOpenCards(buckets[bucket]))),
+		...formatSection(t('backup.files.sections.snoozed'), formatOpenCards(listSnoozedCards(tables, today))),
+		...formatSection(
+			t('backup.files.sections.done'),
+			[...groupDoneCardsByDate(tables)].map(([date, cards]) => `### ${date}\n\n${formatList(source, cards)}`),
+		),
+	];
+	const body = blocks.length > 0 ? blocks.join('\n\n') : t('backup.files.empty');
+	return `# ${t('backup.files.title')}\n\n${t('backup.files.exportedAt', { date: today })}\n\n${body}\n`;
+}
+
+/** Latest first. */
+function groupDoneCardsByDate(tables: Tables): Map<LocalDate | null, Card[]> {
+	const doneCards = [...tables.cards.values()].filter(card => card.status === 'done' && !isTemplate(card));
+	const cardsByDate = new Map<LocalDate | null, Card[]>();
+	for (const card of doneCards.sort((first, second) => compareNullLast(second.doneAt, first.doneAt))) {
+		const cards = cardsByDate.get(card.doneDate) ?? [];
+		cards.push(card);
+		cardsByDate.set(card.doneDate, cards);
+	}
+	return cardsByDate;
+}
+
+function formatList(source: Source, cards: Card[]): string {
+	return cards.map(card => formatCard(source, card)).join('\n');
+}
+
+function formatCard(source: Source, card: Card): string {
+	const details = [...(card.status === 'open' ? listPlanDetails(source, card) : []), ...listLabels(card)].join(' · ');
+	const noteLines = card.notes.trim() === '' ? [] : card.notes.trim().split(/\r\n?|\n/);
+	return [
+		formatChecklistItem(details ? `${card.title} — ${details}` : card.title, card.status === 'done'),
+		// Two trailing spaces keep a line break.
+		...noteLines.map(line => `  > ${escapeMarkdown(line)}  `),
+		...listSteps(source.tables, source.today, card).map(step => `  ${formatChecklistItem(step.text, step.done)}`),
+	].join('\n');
+}
+
+function formatChecklistItem(text: string, isChecked: boolean): string {
+	return `- [${isChecked ? 'x' : ' '}] ${escapeMarkdown(text)}`;
+}
+
+function listLabels(card: Card): string[] {
+	return [...card.tags.map(tag => `#${tag}`), ...card.people.map(person => `@${person}`)];
+}
+
+/** Dates are absolute, because the file is read on other days than `today`. */
+function listPlanDetails({ tables, today, locale }: Source, card: Card): string[] {
+	const t = i18n.getFixedT(locale.language);
+	const { plannedDate, plannedTime, snoozeUntil, priority, estimateMin, delegatedTo } = card;
+	const formatDate = (date: LocalDate, time: LocalTime | null) => (time === null ? date : `${date} ${time}`);
+	const dueDate = getDueDate(card);
+	const rule = findRule(tables, card);
+	const location = findLocationReminder(tables, today, card);
+	const details = [
+		priority > 0 && '!'.repeat(priority),
+		plannedDate && t('backup.files.planned', { date: formatDate(plannedDate, plannedTime) }),
+		dueDate && t('backup.files.due', { date: formatDate(dueDate, getDueTime(card)) }),
+		snoozeUntil && snoozeUntil > today && t('backup.files.snoozedUntil', { date: snoozeUntil }),
+		rule && describeRule(rule, locale),
+		estimateMin && t('common.duration.minutes', { minutes: estimateMin }),
+		location?.label && t('backup.files.location', { label: location.label }),
+		delegatedTo && t('backup.files.waitingOn', { person: delegatedTo }),
+	];
+	return details.filter((detail): detail is string => Boolean(detail));
+}

@@ -1,0 +1,52 @@
+import { readContents, replaceContents } from '@/db/contents';
+import { readAllRows } from '@/db/rowSet';
+import { mergeRows, type MergeCounts } from '@/lib/backup/mergeRows';
+import type { Backup } from '@/types/backup';
+import type { RowSet } from '@/types/tables';
+
+import { runBulkWrite } from '@/services/actions/runBulkWrite';
+import { runQuery } from '@/services/actions/runQuery';
+import type { AppContext } from '@/services/app/AppContext';
+import { createSnapshot } from './snapshots';
+
+export type ProgressListener = (fraction: number) => void;
+
+/** Returns an `onBatch` callback for `upsertRows` that reports the written fraction of `rows` at each whole percent. */
+export function createBatchListener(rows: RowSet, onProgress?: ProgressListener): (rowCount: number) => void {
+	const { cards, steps, rules, exceptions, hands, focusSessions, locationReminders } = rows;
+	const tables = [cards, steps, rules, exceptions, hands, focusSessions, locationReminders];
+	const totalCount = tables.reduce((count, table) => count + table.length, 0);
+	let writtenCount = 0;
+	let reportedPercent = 0;
+	return rowCount => {
+		writtenCount += rowCount;
+		const percent = Math.floor((100 * writtenCount) / totalCount);
+		if (percent > reportedPercent) onProgress?.(percent / 100);
+		reportedPercent = percent;
+	};
+}
+
+/** Replaces all data and settings with `backup`, after taking a restore point. It rejects with nothing changed. */
+export async function replaceWithBackup(
+	context: AppContext,
+	backup: Backup,
+	onProgress?: ProgressListener,
+): Promise<void> {
+	await createSnapshot(context, 'import');
+	await runBulkWrite(context, sql => replaceContents(sql, backup, createBatchListener(backup, onProgress)));
+}
+
+/** Merges `backup` by id and keeps the settings, after taking a restore point. It rejects with nothing changed. */
+export async function mergeBackup(context: AppContext, backup: Backup, onProgress?: ProgressListener): Promise<void> {
+	await createSnapshot(context, 'import');
+	await runBulkWrite(context, async sql => {
+		const contents = await readContents(sql);
+		const { rows } = mergeRows(contents, backup);
+		await replaceContents(sql, { ...contents, ...rows }, createBatchListener(rows, onProgress));
+	});
+}
+
+/** Returns what `mergeBackup` would do to the cards, and changes nothing. */
+export async function previewBackupMerge(context: AppContext, backup: Backup): Promise<MergeCounts> {
+	return mergeRows(await runQuery(context, readAllRows), backup).counts;
+}
