@@ -8,6 +8,43 @@ const BACKGROUND_COLOR = '#000000';
 /** Optional. With a key the Android build offers the map, and keeps INTERNET to load its tiles. */
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
+const WIDGET_OPTIONS = {
+	bundleIdentifier: `${APPLICATION_ID}.widgets`,
+	groupIdentifier: `group.${APPLICATION_ID}`,
+	enableAndroid: true,
+	widgets: [
+		{
+			name: 'HandWidget',
+			displayName: 'Handful',
+			description: 'Your current card and how many are left.',
+			ios: {
+				supportedFamilies: ['systemSmall', 'systemMedium'],
+				contentMarginsDisabled: true,
+				initialLayout: './adapters/focus/handWidget.ios.tsx',
+			},
+			android: {
+				minWidth: 110,
+				minHeight: 110,
+				targetCellWidth: 2,
+				targetCellHeight: 2,
+				resizeMode: 'both',
+				initialLayout: './adapters/focus/handWidget.android.tsx',
+			},
+		},
+	],
+};
+
+const SHARE_INTENT_OPTIONS = {
+	iosActivationRules: {
+		NSExtensionActivationSupportsText: true,
+		NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+		NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+	},
+	iosShareExtensionName: 'HandfulShare',
+	iosShareExtensionDisplayName: 'Handful',
+	androidIntentFilters: ['text/*'],
+};
+
 const config: ExpoConfig = {
 	name: 'Handful',
 	slug: 'handful',
@@ -17,6 +54,7 @@ const config: ExpoConfig = {
 	orientation: 'portrait',
 	userInterfaceStyle: 'dark',
 	backgroundColor: BACKGROUND_COLOR,
+	icon: './assets/icon.png',
 	locales: { en: './locales/native/en.json', 'zh-Hans': './locales/native/zh-Hans.json' },
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
@@ -26,6 +64,11 @@ const config: ExpoConfig = {
 	},
 	android: {
 		package: APPLICATION_ID,
+		adaptiveIcon: {
+			foregroundImage: './assets/adaptive-icon.png',
+			monochromeImage: './assets/adaptive-icon-monochrome.png',
+			backgroundColor: '#2e2178',
+		},
 		allowBackup: false,
 		permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
 	},
@@ -43,8 +86,11 @@ const config: ExpoConfig = {
 		'expo-speech-recognition',
 		['expo-status-bar', { style: 'light' }],
 		['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],
-		['expo-splash-screen', { backgroundColor: BACKGROUND_COLOR }],
-		['expo-notifications', { enableRemoteNotifications: false, color: '#7566ea' }],
+		['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR }],
+		[
+			'expo-notifications',
+			{ enableRemoteNotifications: false, icon: './assets/notification-icon.png', color: '#7566ea' },
+		],
 		[
 			'expo-location',
 			{
@@ -56,6 +102,9 @@ const config: ExpoConfig = {
 			},
 		],
 		['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+		['expo-widgets', WIDGET_OPTIONS],
+		// Listed before expo-widgets, it would duplicate the App Group entitlement.
+		['expo-share-intent', SHARE_INTENT_OPTIONS],
 	],
 };
 

@@ -11,7 +11,7 @@ import {
 } from '@/types/adapters/reminders';
 import type { Instant } from '@/types/dates';
 
-import { parseActionEvent, parseCardNotification, readData } from './notificationPayload';
+import { parseActionEvent, parseCardNotification, parseTapTarget } from './notificationPayload';
 import { NOTIFICATION_ACTION_TASK_NAME } from './taskNames';
 
 const CHANNEL_ID = 'reminders';
@@ -39,8 +39,8 @@ async function configure(labels: NotificationLabels): Promise<void> {
 
 /** `fireAt` is repeated in the data because iOS reports a date trigger back as an interval. */
 function buildContent(fireAt: Instant, body: NotificationBody): Notifications.NotificationContentInput {
-	const { title, text, cardId, url } = body;
-	return { title, body: text, sound: true, categoryIdentifier: CATEGORY_ID, data: { cardId, url, fireAt } };
+	const { title, text, cardId } = body;
+	return { title, body: text, sound: true, categoryIdentifier: CATEGORY_ID, data: { cardId, fireAt } };
 }
 
 async function schedule(id: string, fireAt: Instant, body: NotificationBody): Promise<void> {
@@ -73,11 +73,6 @@ async function listPending(): Promise<CardNotification[]> {
 async function listDelivered(): Promise<CardNotification[]> {
 	const notifications = await Notifications.getPresentedNotificationsAsync();
 	return notifications.flatMap(({ request }) => parseCardNotification(request) ?? []);
-}
-
-function parseTappedUrl(response: Notifications.NotificationResponse): string | null {
-	const { url } = readData(response.notification.request.content);
-	return response.actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER && typeof url === 'string' ? url : null;
 }
 
 /** Calls `listener` once for each response that `parseResponse` accepts, starting with the stored last response. */
@@ -115,6 +110,6 @@ export function createNotifier(): Notifier {
 		cancel: id => Notifications.cancelScheduledNotificationAsync(id),
 		dismiss: id => Notifications.dismissNotificationAsync(id),
 		subscribeToActions: listener => subscribeToResponses(parseActionEvent, listener),
-		subscribeToTaps: listener => subscribeToResponses(parseTappedUrl, listener),
+		subscribeToTaps: listener => subscribeToResponses(parseTapTarget, listener),
 	};
 }

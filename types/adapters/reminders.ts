@@ -9,8 +9,6 @@ export interface NotificationBody {
 	title: string;
 	text: string;
 	cardId: string;
-	/** The route that a tap opens. */
-	url: string;
 }
 
 export interface CardNotification {
@@ -27,6 +25,9 @@ export interface NotificationActionEvent {
 	notificationId: string;
 	cardId: string;
 }
+
+/** What a tapped notification opens: its card, or the route in its `data.url`. */
+export type NotificationTarget = { cardId: string } | { url: string };
 
 export type NotificationLabels = Record<NotificationAction | 'channelName', string>;
 
@@ -47,8 +48,8 @@ export interface Notifier {
 	listDelivered(): Promise<CardNotification[]>;
 	/** Reports presses of an action button, including the press that launched the app. */
 	subscribeToActions(listener: (event: NotificationActionEvent) => void): Unsubscribe;
-	/** Reports the route of any tapped notification of the app, including the tap that launched it. */
-	subscribeToTaps(listener: (url: string) => void): Unsubscribe;
+	/** Reports a tap on any notification of the app, including the tap that launched it. */
+	subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe;
 }
 
 /** WGS-84. */

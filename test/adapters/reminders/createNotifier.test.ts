@@ -23,10 +23,10 @@ jest.mock('expo-notifications', () => ({
 
 const LABELS = { channelName: 'Reminders', complete: 'Done', postpone: 'Tomorrow' };
 const FIRE_AT = '2027-01-13T15:00:00.000Z';
-const BODY = { title: 'Call Mum', text: 'Planned for 10:00', cardId: 'a', url: '/card/a' };
+const BODY = { title: 'Call Mum', text: 'Planned for 10:00', cardId: 'a' };
 const CARD_REQUEST = {
 	identifier: 'planned:a',
-	content: { title: BODY.title, body: BODY.text, data: { cardId: 'a', url: '/card/a', fireAt: FIRE_AT } },
+	content: { title: BODY.title, body: BODY.text, data: { cardId: 'a', fireAt: FIRE_AT } },
 };
 const FOCUS_REQUEST = { identifier: 'focus:end', content: { title: 'Time is up', data: { url: '/focus' } } };
 
@@ -122,13 +122,13 @@ test('a notification is shown in the foreground, without a badge', async () => {
 });
 
 test.each([
-	[CARD_REQUEST, '/card/a'],
-	[FOCUS_REQUEST, '/focus'],
-])('a tap reports its route (%#)', (request, expectedUrl) => {
+	[CARD_REQUEST, { cardId: 'a' }],
+	[FOCUS_REQUEST, { url: '/focus' }],
+])('a tap reports its target (%#)', (request, expectedTarget) => {
 	const listener = jest.fn();
 	notifier.subscribeToTaps(listener);
 	emitResponse(createResponse(request));
-	expect(listener.mock.calls).toEqual([[expectedUrl]]);
+	expect(listener.mock.calls).toEqual([[expectedTarget]]);
 });
 
 test('an action button is reported as an action and not as a tap', () => {

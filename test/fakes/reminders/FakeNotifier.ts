@@ -6,6 +6,7 @@ import type {
 	NotificationActionEvent,
 	NotificationBody,
 	NotificationLabels,
+	NotificationTarget,
 	Notifier,
 } from '@/types/adapters/reminders';
 import type { Instant } from '@/types/dates';
@@ -26,7 +27,7 @@ export class FakeNotifier implements Notifier {
 	private readonly pendingById = new Map<string, CardNotification>();
 	private readonly deliveredById = new Map<string, CardNotification>();
 	private readonly actions = new Emitter<NotificationActionEvent>();
-	private readonly taps = new Emitter<string>();
+	private readonly taps = new Emitter<NotificationTarget>();
 
 	constructor(private readonly clock: Clock) {}
 
@@ -84,15 +85,15 @@ export class FakeNotifier implements Notifier {
 		return this.actions.subscribe(listener);
 	}
 
-	subscribeToTaps(listener: (url: string) => void): Unsubscribe {
+	subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe {
 		return this.taps.subscribe(listener);
 	}
 
 	/** Simulates a tap on a delivered notification. */
 	tapNotification(id: string): void {
-		const { url } = this.getDelivered(id).body;
+		const { cardId } = this.getDelivered(id).body;
 		this.deliveredById.delete(id);
-		this.taps.emit(url);
+		this.taps.emit({ cardId });
 	}
 
 	/** Simulates a press of an action button. As on Android, the notification stays until it is dismissed. */

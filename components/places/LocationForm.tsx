@@ -1,0 +1,134 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { Note } from '@/components/ui/Note';
+import { ScreenScrollView } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
+import { MAX_LOCATION_REMINDER_COUNT } from '@/config/limits';
+import { DEFAULT_RADIUS_M, RADIUS_CHOICES_M } from '@/config/reminders';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useTables } from '@/hooks/useTables';
+import { findLocationOwner, findLocationReminder } from '@/lib/cards/findCard';
+import { isLocationLimitReached } from '@/lib/places/activeLocations';
+import { formatCoordinate, parseCoordinates } from '@/lib/places/coordinates';
+import { formatRadius } from '@/lib/places/formatLocation';
+import {
+	removeLocationReminder,
+	requestLocationAlertPermissions,
+	setLocationReminder,
+} from '@/services/places/setLocationReminder';
+import { SPACING } from '@/styles/tokens';
+import type { Coordinates } from '@/types/adapters/reminders';
+import type { Card } from '@/types/card';
+import type { LocationReminder } from '@/types/location';
+
+import { LocationFieldRows, type LocationFormValues } from './LocationFieldRows';
+import { PinSelector } from './PinSelector';
+import { useLocationAlertNotice } from './useLocationAlertNotice';
+
+function getDefaultValues(location: LocationReminder | undefined): LocationFormValues {
+	if (!location) return { label: '', lat: '', lng: '', radiusM: DEFAULT_RADIUS_M };
+	const { label, lat, lng, radiusM } = location;
+	return { label, lat: formatCoordinate(lat), lng: formatCoordinate(lng), radiusM };
+}
+
+export function LocationForm({ card }: { card: Card }) {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const goBack = useGoBack();
+	const notice = useLocationAlertNotice({ willRequest: true });
+	const willPrompt = useAppStore(state => state.permissions.backgroundLocation === 'undetermined');
+	const location = useTables((tables, today) => findLocationReminder(tables, today, card));
+	const isLimitReached = useTables((tables, today) =>
+		isLocationLimitReached(tables, today, findLocationOwner(tables, today, card)),
+	);
+	const limitReason = isLimitReached ? t('places.limitReached', { limit: MAX_LOCATION_REMINDER_COUNT }) : null;
+
+	const { control, formState, handleSubmit, setValue } = useForm({ defaultValues: getDefaultValues(location) });
+	const { isDirty, isSubmitting } = formState;
+	const [lat, lng, radiusM] = useWatch({ control, name: ['lat', 'lng', 'radiusM'] });
+	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+	const [isLeaving, setIsLeaving] = useState(false);
+	const disablePrevention = usePreventRemove(isDirty && !isLeaving, () => setIsConfirmingDiscard(true));
+
+	function leaveScreen(): void {
+		setIsLeaving(true);
+		setIsConfirmingDiscard(false);
+		disablePrevention();
+		goBack();
+	}
+
+	function setPin(pin: Coordinates): void {
+		setValue('lat', formatCoordinate(pin.lat), { shouldDirty: true, shouldValidate: true });
+		setValue('lng', formatCoordinate(pin.lng), { shouldDirty: true, shouldValidate: true });
+	}
+
+	async function saveLocation(values: LocationFormValues): Promise<void> {
+		const pin = parseCoordinates(values);
+		if (!pin || !(await setLocationReminder(context, card.id, { ...values, ...pin })).isSaved) return;
+		leaveScreen();
+		await requestLocationAlertPermissions(context);
+	}
+
+	async function removeLocation(): Promise<void> {
+		if ((await removeLocationReminder(context, card.id)).isSaved) leaveScreen();
+	}
+
+	return (
+		<>
+			<ScreenScrollView>
+				{(limitReason || notice) && (
+					<View style={styles.notes}>{limitReason ? <Note color="actionPrimary">{limitReason}</Note> : notice}</View>
+				)}
+				<PinSelector pin={parseCoordinates({ lat, lng })} radiusM={radiusM} onPinChange={setPin} />
+				<LocationFieldRows control={control} onPinChange={setPin} />
+				<Section title={t('places.radius')}>
+					<SegmentedChoice
+						label={t('places.radius')}
+						choices={RADIUS_CHOICES_M.map(value => ({ value, label: formatRadius(value) }))}
+						value={radiusM}
+						onSelect={value => setValue('radiusM', value, { shouldDirty: true })}
+					/>
+				</Section>
+				<View style={styles.notes}>
+					<Note>{t('places.privacy')}</Note>
+					{willPrompt && !notice && <Note>{t('places.permissionPreview')}</Note>}
+					{card.ruleId !== null && <Note icon="repeat">{t('places.appliesToSeries')}</Note>}
+				</View>
+			</ScreenScrollView>
+			<SegmentBar roundEdge="bottom">
+				{location && (
+					<ActionButton variant="outline" color="actionDelete" label={t('places.remove')} onPress={removeLocation} />
+				)}
+				<ActionButton
+					label={t('places.save')}
+					disabledReason={limitReason}
+					onPress={() => !isSubmitting && handleSubmit(saveLocation)()}
+				/>
+			</SegmentBar>
+			{isConfirmingDiscard && (
+				<ConfirmDialog
+					title={t('places.discard.title')}
+					message={t('places.discard.message')}
+					confirmLabel={t('places.discard.confirm')}
+					color="actionDelete"
+					onConfirm={leaveScreen}
+					onClose={() => setIsConfirmingDiscard(false)}
+				/>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	notes: { gap: SPACING.groupGap, paddingHorizontal: SPACING.inset, paddingVertical: SPACING.segmentGap },
+});

@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { MAX_LOCATION_REMINDER_COUNT } from '@/config/limits';
+import { useTables } from '@/hooks/useTables';
+import { findLocationOwner, findLocationReminder } from '@/lib/cards/findCard';
+import { isLocationLimitReached } from '@/lib/places/activeLocations';
+import { formatLocationName } from '@/lib/places/formatLocation';
+import type { Card } from '@/types/card';
+
+import { useLocationAlertNotice } from './useLocationAlertNotice';
+
+/** The card editor's row for the location reminder. */
+export function PlaceRow({ card }: { card: Card }) {
+	const { t } = useTranslation();
+	const router = useRouter();
+	const notice = useLocationAlertNotice();
+	const location = useTables((tables, today) => findLocationReminder(tables, today, card));
+	const isLimitReached = useTables((tables, today) =>
+		isLocationLimitReached(tables, today, findLocationOwner(tables, today, card)),
+	);
+	const note = isLimitReached ? t('places.limitReached', { limit: MAX_LOCATION_REMINDER_COUNT }) : notice;
+	return (
+		<Row
+			icon="location-dot"
+			label={t('places.title')}
+			value={location ? formatLocationName(location) : t('common.none')}
+			note={location && card.status === 'open' ? note : null}
+			onPress={() => router.navigate({ pathname: '/place/[id]', params: { id: card.id } })}
+		/>
+	);
+}

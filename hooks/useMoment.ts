@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+
+import { createLocalDateTime, createMoment } from '@/lib/dates/localTime';
+import type { Moment } from '@/types/dates';
+
+import { useAppStore } from './useAppStore';
+
+/** Returns the start of the current minute. */
+export function useMoment(): Moment {
+	const dateTime = useAppStore(state => createLocalDateTime(state.date, state.time));
+	return useMemo(() => createMoment(new Date(dateTime)), [dateTime]);
+}

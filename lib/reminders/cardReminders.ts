@@ -1,0 +1,55 @@
+import { DEFERRED_REMINDER_TIME, UNTIMED_REMINDER_TIME } from '@/config/reminders';
+import { isSnoozed } from '@/lib/cards/cardState';
+import { getDueDate, getDueTime } from '@/lib/cards/deadline';
+import { findRule } from '@/lib/cards/findCard';
+import { addDays } from '@/lib/dates/localDate';
+import { createLocalDateTime, getDatePart, isAfterClosing } from '@/lib/dates/localTime';
+import type { Card } from '@/types/card';
+import type { Instant, LocalDate, LocalDateTime, LocalTime, Moment } from '@/types/dates';
+import type { Frequency } from '@/types/recurrence';
+import type { Tables } from '@/types/tables';
+
+const INFREQUENT_FREQUENCIES: readonly (Frequency | undefined)[] = ['monthly', 'yearly', 'lunarYearly'];
+
+export interface Reminder {
+	card: Card;
+	kind: 'planned' | 'due';
+	/** The plan or deadline that the reminder is about. */
+	date: LocalDate;
+	time: LocalTime | null;
+	fireAt: LocalDateTime;
+	/** True when the closing time moved `fireAt` to the next morning. */
+	isDeferred: boolean;
+}
+
+export function getNextMorning(date: LocalDate): LocalDateTime {
+	return createLocalDateTime(addDays(date, 1), DEFERRED_REMINDER_TIME);
+}
+
+/** A time that DST skips becomes the instant one hour later; a repeated time is its first instance. */
+export function toInstant(dateTime: LocalDateTime): Instant {
+	return new Date(dateTime).toISOString();
+}
+
+export function isUpcoming({ fireAt }: Reminder, now: Moment): boolean {
+	const fireDate = getDatePart(fireAt);
+	return fireDate === now.date ? toInstant(fireAt) > now.instant : fireDate > now.date;
+}
+
+/** Returns the reminders that the dates of `card` imply, past ones included and whatever its status. */
+export function listCardReminders(tables: Tables, card: Card): Reminder[] {
+	function buildReminder(kind: Reminder['kind'], date: LocalDate, time: LocalTime | null): Reminder {
+		const isDeferred = time !== null && isAfterClosing(time, tables.settings.closingTime);
+		const fireAt = isDeferred ? getNextMorning(date) : createLocalDateTime(date, time ?? UNTIMED_REMINDER_TIME);
+		return { card, kind, date, time, fireAt, isDeferred };
+	}
+
+	const { plannedDate, plannedTime } = card;
+	const dueDate = getDueDate(card);
+	const reminders = dueDate === null ? [] : [buildReminder('due', dueDate, getDueTime(card))];
+	if (plannedDate === null || isSnoozed(card, plannedDate)) return reminders;
+	if (plannedTime === null && !INFREQUENT_FREQUENCIES.includes(findRule(tables, card)?.freq)) return reminders;
+
+	const plannedReminder = buildReminder('planned', plannedDate, plannedTime);
+	return reminders[0]?.fireAt === plannedReminder.fireAt ? reminders : [...reminders, plannedReminder];
+}

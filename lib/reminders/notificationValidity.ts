@@ -1,0 +1,40 @@
+import { MAX_DELIVERY_DELAY_MS } from '@/config/reminders';
+import { isSnoozed } from '@/lib/cards/cardState';
+import { findCard, findLocationReminder } from '@/lib/cards/findCard';
+import { toLocalDate } from '@/lib/dates/localDate';
+import { indexSeries } from '@/lib/series/listSeries';
+import { createOccurrenceId, parseOccurrenceId } from '@/lib/series/occurrenceId';
+import type { CardNotification } from '@/types/adapters/reminders';
+import type { LocalDate, Moment } from '@/types/dates';
+import type { Tables } from '@/types/tables';
+
+import { isLocationAlert } from './buildNotifications';
+
+/** Returns the id of the occurrence that has replaced the lapsed occurrence `cardId`, or null for any other card. */
+export function findSupersedingCardId(tables: Tables, today: LocalDate, cardId: string): string | null {
+	const parsedId = parseOccurrenceId(cardId);
+	if (!parsedId || tables.cards.has(cardId)) return null;
+	const currentDate = indexSeries(tables, today).get(parsedId.seriesId)?.currentDate;
+	return currentDate && currentDate > parsedId.occurrenceDate
+		? createOccurrenceId(parsedId.seriesId, currentDate)
+		: null;
+}
+
+/** Returns whether the card of `notification` is done, burned or gone. */
+export function isObsolete(tables: Tables, today: LocalDate, { body: { cardId } }: CardNotification): boolean {
+	return findCard(tables, today, cardId)?.status !== 'open' && findSupersedingCardId(tables, today, cardId) === null;
+}
+
+/**
+ * Returns whether a pending notification that the plan lacks must still fire. That is one that Android is delivering
+ * late, a deferred location alert, or last night's deferred notification of an occurrence that lapsed at midnight.
+ */
+export function shouldKeepPending(tables: Tables, now: Moment, notification: CardNotification): boolean {
+	const delayMs = Date.parse(now.instant) - Date.parse(notification.fireAt);
+	if (delayMs > MAX_DELIVERY_DELAY_MS || isObsolete(tables, now.date, notification)) return false;
+	const card = findCard(tables, now.date, notification.body.cardId);
+	const fireDate = toLocalDate(new Date(notification.fireAt));
+	if (!card) return fireDate <= now.date;
+	if (!isLocationAlert(notification)) return delayMs >= 0;
+	return !isSnoozed(card, fireDate) && findLocationReminder(tables, now.date, card) !== undefined;
+}

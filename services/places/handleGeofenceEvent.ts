@@ -1,0 +1,51 @@
+import { LOCATION_ALERT_COOLDOWN_MS } from '@/config/reminders';
+import { findAlertCard, listActiveLocations } from '@/lib/places/activeLocations';
+import { buildLocationAlertBody, getLocationAlertId } from '@/lib/reminders/buildNotifications';
+import { getNextMorning, toInstant } from '@/lib/reminders/cardReminders';
+import type { AppContext } from '@/services/app/AppContext';
+import { refreshDay } from '@/services/hand/refreshDay';
+import { selectIsClosed } from '@/store/selectors';
+import type { GeofenceEvent } from '@/types/adapters/reminders';
+import type { Card } from '@/types/card';
+import type { LocationReminder } from '@/types/location';
+
+import { readGeofenceStates, writeGeofenceStates, type GeofenceState } from './geofenceStates';
+
+/** An unknown previous state is no arrival: the system also reports "inside" when a region is registered. */
+function isAlertDue(previous: GeofenceState | undefined, event: GeofenceEvent, now: Date): boolean {
+	if (!event.isInside || previous?.regionId !== event.regionId || previous.isInside) return false;
+	// The absolute value keeps a clock that was set back from suppressing alerts.
+	return (
+		previous.notifiedAt === null ||
+		Math.abs(now.getTime() - Date.parse(previous.notifiedAt)) >= LOCATION_ALERT_COOLDOWN_MS
+	);
+}
+
+function sendAlert({ adapters: { notifier }, store }: AppContext, card: Card, location: LocationReminder) {
+	const state = store.getState();
+	const id = getLocationAlertId(card.id);
+	const isDeferred = selectIsClosed(state);
+	const body = buildLocationAlertBody(card, location, isDeferred);
+	return isDeferred ? notifier.schedule(id, toInstant(getNextMorning(state.date)), body) : notifier.present(id, body);
+}
+
+/** Records whether the phone is inside a region, and alerts on an outside-to-inside transition. */
+export function handleGeofenceEvent(context: AppContext, event: GeofenceEvent): Promise<void> {
+	return context.backgroundQueue.enqueue(async () => {
+		// The store's clock does not advance while the process is suspended.
+		await refreshDay(context);
+		const { tables, date, permissions } = context.store.getState();
+		const location = listActiveLocations(tables, date).find(({ id }) => id === event.regionId);
+		if (!location) return;
+
+		const now = context.adapters.clock.getNow();
+		const states = readGeofenceStates(context);
+		const previous = states.get(location.cardId);
+		const canAlert = permissions.notifications === 'granted' && isAlertDue(previous, event, now);
+		const card = canAlert ? findAlertCard(tables, date, location) : undefined;
+		if (card) await sendAlert(context, card, location);
+
+		const notifiedAt = card ? now.toISOString() : (previous?.notifiedAt ?? null);
+		await writeGeofenceStates(context, states.set(location.cardId, { ...event, notifiedAt }));
+	});
+}
