@@ -1,11 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { isTemplate } from '@/lib/cards/cardState';
 import type { Card } from '@/types/card';
 import type { Instant, Moment } from '@/types/dates';
 import type { FocusSession } from '@/types/focus';
 import type { Tables } from '@/types/tables';
 
 import { getDurationMs, getPlannedEndMs, getRemainingMs } from './sessionTime';
+
+export function canFocusOn(card: Card | undefined): card is Card {
+	return card?.status === 'open' && !isTemplate(card);
+}
 
 export function buildSession(fields: Pick<FocusSession, 'id' | 'cardId' | 'plannedMin'>, now: Moment): FocusSession {
 	return {
@@ -24,6 +29,11 @@ export function buildSession(fields: Pick<FocusSession, 'id' | 'cardId' | 'plann
 /** Returns the session that is running or paused, or whose end is not logged yet. */
 export function findActiveSession(tables: Pick<Tables, 'focusSessions'>): FocusSession | undefined {
 	return [...tables.focusSessions.values()].find(session => session.endedAt === null);
+}
+
+/** Returns the active session or, without one, the last session that ended since launch. */
+export function findLatestSession(tables: Pick<Tables, 'focusSessions'>): FocusSession | undefined {
+	return findActiveSession(tables) ?? [...tables.focusSessions.values()].at(-1);
 }
 
 export function findSessionCard(tables: Pick<Tables, 'cards'>, session: FocusSession): Card | undefined {
@@ -60,9 +70,4 @@ export function resolveSession(session: FocusSession, card: Card | undefined, in
 	if (session.endedAt !== null) return session;
 	if (card?.status !== 'open') return endSession(session, card?.doneAt ?? card?.burnedAt ?? instant);
 	return getRemainingMs(session, Date.parse(instant)) === 0 ? endSession(session, instant) : session;
-}
-
-/** Returns the active session or, without one, the last session that ended since launch. */
-export function findLatestSession(tables: Pick<Tables, 'focusSessions'>): FocusSession | undefined {
-	return findActiveSession(tables) ?? [...tables.focusSessions.values()].at(-1);
 }

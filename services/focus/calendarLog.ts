@@ -3,12 +3,12 @@ import { findSessionCard } from '@/lib/focus/sessionState';
 import { i18n } from '@/locales/i18n';
 import type { FocusSession } from '@/types/focus';
 
-import { runAction } from '../actions/runAction';
-import { showToast } from '../actions/toasts';
-import type { AppContext } from '../app/AppContext';
-import { setFlag } from '../app/flags';
-import { requestPermission } from '../app/permissions';
-import { updateSettings } from '../settings/updateSettings';
+import { runAction } from '@/services/actions/runAction';
+import { showToast } from '@/services/actions/toasts';
+import type { AppContext } from '@/services/app/AppContext';
+import { setFlag } from '@/services/app/flags';
+import { requestPermission } from '@/services/app/permissions';
+import { updateSettings } from '@/services/settings/updateSettings';
 
 /** The name of the synchronized account to which the user has agreed to send events. */
 const CONSENT_FLAG = 'focusCalendarAccount';

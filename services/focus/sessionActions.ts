@@ -1,7 +1,7 @@
-import { isTemplate } from '@/lib/cards/cardState';
 import { customizeCard } from '@/lib/cards/writeCard';
 import {
 	buildSession,
+	canFocusOn,
 	endSession,
 	findActiveSession,
 	findSessionCard,
@@ -13,11 +13,11 @@ import { validateSettings } from '@/lib/validateSettings';
 import type { Instant } from '@/types/dates';
 import type { FocusSession } from '@/types/focus';
 
-import { runAction } from '../actions/runAction';
-import { runCardAction } from '../actions/runCardAction';
-import type { AppContext } from '../app/AppContext';
-import { runInBackground } from '../app/backgroundTasks';
-import { requestPermission } from '../app/permissions';
+import { runAction } from '@/services/actions/runAction';
+import { runCardAction } from '@/services/actions/runCardAction';
+import type { AppContext } from '@/services/app/AppContext';
+import { runInBackground } from '@/services/app/backgroundTasks';
+import { requestPermission } from '@/services/app/permissions';
 import { writeCalendarEvent } from './calendarLog';
 
 /**
@@ -64,7 +64,7 @@ export async function startFocus(context: AppContext, cardId: string, plannedMin
 	if (!(await logEndedSession(context))) return false;
 	const result = await runCardAction(context, cardId, (draft, card) => {
 		validateSettings({ ...draft.tables.settings, focusMin: plannedMin });
-		if (card.status !== 'open' || isTemplate(card) || findActiveSession(draft.tables)) return false;
+		if (!canFocusOn(card) || findActiveSession(draft.tables)) return false;
 		// An occurrence must exist as a row, and outlast the next one, for the session to refer to it.
 		customizeCard(draft, card);
 		const session = buildSession({ id: draft.createId(), cardId, plannedMin }, draft.now);

@@ -1,4 +1,4 @@
-import type { AppContext } from '../app/AppContext';
+import type { AppContext } from '@/services/app/AppContext';
 import { startLockScreenSync } from './startLockScreenSync';
 import { startSessionLogging } from './startSessionLogging';
 

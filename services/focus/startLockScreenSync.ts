@@ -5,9 +5,9 @@ import { i18n } from '@/locales/i18n';
 import type { AppState } from '@/store/appStore';
 import { selectLocale } from '@/store/selectors';
 
-import { showToast } from '../actions/toasts';
-import type { AppContext } from '../app/AppContext';
-import { startReconciler } from '../app/backgroundTasks';
+import { showToast } from '@/services/actions/toasts';
+import type { AppContext } from '@/services/app/AppContext';
+import { startReconciler } from '@/services/app/backgroundTasks';
 
 function selectInputs(state: AppState): unknown[] {
 	const session = findActiveSession(state.tables);

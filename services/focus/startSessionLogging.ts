@@ -5,8 +5,8 @@ import { getRemainingMs } from '@/lib/focus/sessionTime';
 import type { AppState } from '@/store/appStore';
 import type { LocalTime } from '@/types/dates';
 
-import type { AppContext } from '../app/AppContext';
-import { runInBackground, startReconciler } from '../app/backgroundTasks';
+import type { AppContext } from '@/services/app/AppContext';
+import { runInBackground, startReconciler } from '@/services/app/backgroundTasks';
 import { logEndedSession } from './sessionActions';
 
 /** A timeout can fire slightly before the clock reaches its end. */

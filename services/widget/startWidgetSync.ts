@@ -4,9 +4,9 @@ import { buildWidgetTimeline } from '@/lib/widget/buildWidgetTimeline';
 import type { AppState } from '@/store/appStore';
 import { selectIsClosed, selectLocale } from '@/store/selectors';
 
-import { syncClock } from '../actions/syncClock';
-import type { AppContext } from '../app/AppContext';
-import { startReconciler } from '../app/backgroundTasks';
+import { syncClock } from '@/services/actions/syncClock';
+import type { AppContext } from '@/services/app/AppContext';
+import { startReconciler } from '@/services/app/backgroundTasks';
 
 function selectInputs(state: AppState): unknown[] {
 	const { isDealt, openCards, doneCards } = summarizeHand(state.tables, state.date);

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { NumberWheelSheet } from '@/components/ui/NumberWheelSheet';
+import { FOCUS_LENGTH_STEP_MIN } from '@/config/focus';
+import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/config/limits';
+import { listNumbers } from '@/lib/format/wheelValues';
+
+const LENGTHS_MIN = listNumbers(MIN_FOCUS_MIN, MAX_FOCUS_MIN, FOCUS_LENGTH_STEP_MIN);
+
+interface FocusLengthSheetProps {
+	lengthMin: number;
+	onChange: (lengthMin: number) => void;
+	/** Also called after `onChange`. */
+	onClose: () => void;
+}
+
+export function FocusLengthSheet({ lengthMin, onChange, onClose }: FocusLengthSheetProps) {
+	const { t } = useTranslation();
+	return (
+		<NumberWheelSheet
+			title={t('focus.lengthTitle')}
+			color="actionFocus"
+			values={LENGTHS_MIN}
+			initialValue={lengthMin}
+			formatValue={count => t('focus.minutes', { count })}
+			onConfirm={value => {
+				onChange(value);
+				onClose();
+			}}
+			onClose={onClose}
+		/>
+	);
+}

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useAppContext } from '@/hooks/useAppContext';
+import type { FocusSessionView } from '@/hooks/useFocusSession';
+import { useGoBack } from '@/hooks/useGoBack';
+import { canFocusOn } from '@/lib/focus/sessionState';
+import { completeCard } from '@/services/cards/completeCard';
+import { acknowledgeSession } from '@/services/focus/acknowledgeSession';
+import { startFocus } from '@/services/focus/sessionActions';
+
+import { FocusCard } from './FocusCard';
+import { FocusRing } from './FocusRing';
+
+/** The result of a session that has ended. */
+export function FocusSummary({ session, card }: FocusSessionView) {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const goBack = useGoBack();
+
+	useEffect(() => {
+		if (session.completed) void acknowledgeSession(context, session.id);
+	}, [context, session.id, session.completed]);
+
+	async function completeAndClose(cardId: string) {
+		if ((await completeCard(context, cardId)).isSaved) goBack();
+	}
+
+	return (
+		<>
+			<FocusRing
+				fraction={session.minutes / session.plannedMin}
+				color="actionComplete"
+				value={String(session.minutes)}
+				caption={t('focus.minutesLogged', { count: session.minutes })}
+			/>
+			{card && <FocusCard cardId={card.id} />}
+			{canFocusOn(card) ? (
+				<SegmentBar roundEdge="bottom">
+					<ActionButton
+						label={t('focus.anotherRound')}
+						variant="outline"
+						color="actionFocus"
+						onPress={() => void startFocus(context, card.id, session.plannedMin)}
+					/>
+					<ActionButton
+						label={t('common.done')}
+						icon="check"
+						color="actionComplete"
+						onPress={() => void completeAndClose(card.id)}
+					/>
+				</SegmentBar>
+			) : (
+				<SegmentBar roundEdge="bottom">
+					<ActionButton label={t('common.back')} variant="outline" color="textMuted" onPress={goBack} />
+				</SegmentBar>
+			)}
+		</>
+	);
+}

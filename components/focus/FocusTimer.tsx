@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
+import type { FocusSessionView } from '@/hooks/useFocusSession';
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeEndTime } from '@/lib/focus/describeSession';
+import { formatCountdown, getDurationMs, getPlannedEndMs } from '@/lib/focus/sessionTime';
+import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
+import { SPACING } from '@/styles/tokens';
+
+import { FocusCard } from './FocusCard';
+import { FocusRing } from './FocusRing';
+
+/** Explains why the end alert would be missing or late. */
+function AlertNotice() {
+	const { t } = useTranslation();
+	const { notifications, exactAlarms } = useAppStore(state => state.permissions);
+	const isAlertLate = notifications === 'granted' && exactAlarms === 'denied';
+	if (notifications !== 'denied' && !isAlertLate) return null;
+	return (
+		<View style={styles.notice}>
+			<PermissionNotice
+				permission={isAlertLate ? 'exactAlarms' : 'notifications'}
+				explanation={t(isAlertLate ? 'focus.exactAlarmsDenied' : 'focus.notificationsDenied')}
+			/>
+		</View>
+	);
+}
+
+export function FocusTimer({ session, card, remainingMs }: FocusSessionView) {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const formatter = useFormatter();
+	const isPaused = session.pausedAt !== null;
+	return (
+		<>
+			<AlertNotice />
+			<FocusRing
+				fraction={remainingMs / getDurationMs(session)}
+				color={isPaused ? 'textMuted' : 'actionFocus'}
+				value={formatCountdown(remainingMs)}
+				caption={isPaused ? t('focus.paused') : describeEndTime(getPlannedEndMs(session), formatter)}
+			/>
+			{card && <FocusCard cardId={card.id} />}
+			<SegmentBar roundEdge="bottom">
+				<ActionButton
+					label={t('focus.stop')}
+					icon="stop"
+					variant="outline"
+					color="textMuted"
+					onPress={() => void stopFocus(context)}
+				/>
+				<ActionButton
+					label={t(isPaused ? 'focus.resume' : 'focus.pause')}
+					icon={isPaused ? 'play' : 'pause'}
+					color="actionFocus"
+					onPress={() => void (isPaused ? resumeFocus : pauseFocus)(context)}
+				/>
+			</SegmentBar>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	notice: { paddingHorizontal: SPACING.inset },
+});
