@@ -29,6 +29,14 @@ export class FakeCalendarStore implements CalendarStore {
 
 	constructor(private readonly permissions: Permissions) {}
 
+	setCalendars(calendars: SystemCalendar[]): void {
+		this.calendars = calendars;
+	}
+
+	setFailing(isFailing: boolean): void {
+		this.isFailing = isFailing;
+	}
+
 	async listCalendars(): Promise<SystemCalendar[]> {
 		await this.assertReadable();
 		return this.calendars;

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { CalendarPage } from '@/lib/calendar/calendarItems';
+import type { LocalDate } from '@/types/dates';
+
+import type { CalendarActions } from './CalendarActions';
+import { DayList, useDayDetail } from './DayList';
+
+const ESTIMATED_ROW_HEIGHT = 66;
+const MAX_LIST_HEIGHT_RATIO = 0.55;
+
+interface DaySheetProps {
+	page: CalendarPage;
+	date: LocalDate;
+	actions: CalendarActions;
+	onClose: () => void;
+}
+
+export function DaySheet({ page, date, actions, onClose }: DaySheetProps) {
+	const { t } = useTranslation();
+	const { formatLongDate } = useFormatter();
+	const windowHeight = useWindowDimensions().height;
+	const items = page.itemsByDate.get(date) ?? [];
+	const listHeight = Math.min(Math.max(1, items.length) * ESTIMATED_ROW_HEIGHT, windowHeight * MAX_LIST_HEIGHT_RATIO);
+
+	function addCard() {
+		onClose();
+		actions.addCard(date, null);
+	}
+
+	return (
+		<Sheet
+			title={formatLongDate(date)}
+			message={useDayDetail(page, date)}
+			isScrollable={false}
+			actions={<ActionButton icon="plus" label={t('calendar.addCard')} onPress={addCard} />}
+			onClose={onClose}
+		>
+			<View style={{ height: listHeight, flexShrink: 1 }}>
+				<DayList items={items} actions={actions} rowFill="surface" />
+			</View>
+		</Sheet>
+	);
+}

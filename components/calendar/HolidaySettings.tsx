@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/Icon';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHolidays } from '@/hooks/useHolidays';
+import { setFlag } from '@/services/app/flags';
+import { HOLIDAY_CALENDAR_FLAG, setHolidaysOn, type HolidayResult } from '@/services/calendar/holidays';
+
+function CalendarRow({ result }: { result: Exclude<HolidayResult, { status: 'failed' }> }) {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const [isPickerOpen, setIsPickerOpen] = useState(false);
+	const calendar = result.status === 'ready' ? result.calendar : null;
+
+	function getNote(): string | null {
+		if (result.status === 'noCalendar') return t('calendar.holidays.noCalendar');
+		return result.holidays.size === 0 ? t('calendar.holidays.noMarkedDays') : null;
+	}
+
+	function selectCalendar(calendarId: string) {
+		setIsPickerOpen(false);
+		void setFlag(context, HOLIDAY_CALENDAR_FLAG, calendarId);
+	}
+
+	return (
+		<>
+			<Row
+				icon="calendar"
+				label={t('calendar.holidays.calendar')}
+				value={calendar?.title ?? t('common.none')}
+				note={getNote()}
+				onPress={result.calendars.length > 0 ? () => setIsPickerOpen(true) : undefined}
+			/>
+			{isPickerOpen && (
+				<Sheet
+					title={t('calendar.holidays.calendar')}
+					message={t('calendar.holidays.chooseCalendar')}
+					onClose={() => setIsPickerOpen(false)}
+				>
+					<Section>
+						{result.calendars.map(({ id, title, accountName }) => (
+							<Row
+								key={id}
+								role="radio"
+								aria-checked={id === calendar?.id}
+								fill="surface"
+								label={title}
+								note={accountName}
+								trailing={id === calendar?.id && <Icon name="check" color="actionPrimary" />}
+								onPress={() => selectCalendar(id)}
+							/>
+						))}
+					</Section>
+				</Sheet>
+			)}
+		</>
+	);
+}
+
+/** The rows of the holiday overlay, for a `Section` of Settings. */
+export function HolidaySettings() {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const year = useFormatter().today.slice(0, 4);
+	const { state, reload } = useHolidays({ start: `${year}-01-01`, end: `${year}-12-31` });
+
+	return (
+		<>
+			<SwitchRow
+				icon="umbrella-beach"
+				label={t('calendar.holidays.setting')}
+				note={
+					state.status === 'noAccess' ? (
+						<PermissionNotice permission="calendar" explanation={t('calendar.holidays.noAccess')} />
+					) : (
+						t('calendar.holidays.explanation')
+					)
+				}
+				value={state.status !== 'off'}
+				onChange={holidaysOn => void setHolidaysOn(context, holidaysOn)}
+			/>
+			{state.status === 'failed' && (
+				<Row
+					icon="rotate-right"
+					color="actionPrimary"
+					label={t('common.retry')}
+					note={t('calendar.holidays.failed')}
+					onPress={reload}
+				/>
+			)}
+			{(state.status === 'ready' || state.status === 'noCalendar') && <CalendarRow result={state} />}
+		</>
+	);
+}

@@ -1,0 +1,95 @@
+import { minutesInDay } from 'date-fns/constants';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { CalendarItem } from '@/lib/calendar/calendarItems';
+import type { Holiday } from '@/lib/calendar/holidays';
+import { toMinuteOfDay } from '@/lib/dates/localTime';
+import type { ColorName } from '@/styles/palettes';
+import { SHAPES } from '@/styles/shapes';
+import type { LocalDate } from '@/types/dates';
+
+import { useCalendarActions } from './CalendarActions';
+import { HolidayMark, LunarDayLabel, useDayLabel } from './DayLabels';
+import { ItemStack } from './ItemStack';
+
+const HEADING_HEIGHT = 21;
+const LINE_HEIGHT = 17;
+const CELL_GAP = 2;
+export const MIN_CELL_HEIGHT = HEADING_HEIGHT + 2 * LINE_HEIGHT + CELL_GAP;
+
+/** A bar along the bottom of today's cell whose length is the part of the day that has passed. */
+function NowMark() {
+	const { t } = useTranslation();
+	const { colors } = useTheme();
+	const { formatTime } = useFormatter();
+	const time = useAppStore(state => state.time);
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={t('calendar.now', { time: formatTime(time) })}
+			style={[
+				styles.now,
+				{ width: `${(100 * toMinuteOfDay(time)) / minutesInDay}%`, backgroundColor: colors.actionFocus },
+			]}
+		/>
+	);
+}
+
+function getNumberColor(date: LocalDate, today: LocalDate): ColorName {
+	if (date === today) return 'actionPrimary';
+	return date < today ? 'textMuted' : 'text';
+}
+
+interface MonthCellProps {
+	date: LocalDate;
+	items: readonly CalendarItem[];
+	holiday: Holiday | undefined;
+	/** Includes the gap under the cell. */
+	height: number;
+	isSelected: boolean;
+}
+
+export const MonthCell = memo(function MonthCell({ date, items, holiday, height, isSelected }: MonthCellProps) {
+	const { colors } = useTheme();
+	const { today } = useFormatter();
+	const { showDay } = useCalendarActions();
+	const lineCount = Math.floor((height - HEADING_HEIGHT - CELL_GAP) / LINE_HEIGHT);
+	const fill = {
+		backgroundColor: date === today ? colors.surface : colors.surfaceLow,
+		borderColor: isSelected ? colors.actionPrimary : 'transparent',
+	};
+	return (
+		<View style={[styles.cell, { height: height - CELL_GAP }]}>
+			<Touchable
+				label={useDayLabel(date, items.length, holiday)}
+				aria-selected={isSelected}
+				onPress={() => showDay(date)}
+				style={[styles.background, fill]}
+			>
+				<View style={styles.heading}>
+					<Text variant="chip" size={14} color={getNumberColor(date, today)} maxFontSizeMultiplier={1}>
+						{Number(date.slice(8))}
+					</Text>
+					{holiday ? <HolidayMark holiday={holiday} /> : <LunarDayLabel date={date} />}
+				</View>
+			</Touchable>
+			<ItemStack date={date} items={items} lineCount={lineCount} lineHeight={LINE_HEIGHT} />
+			{date === today && <NowMark />}
+		</View>
+	);
+});
+
+const styles = StyleSheet.create({
+	cell: { marginHorizontal: CELL_GAP / 2, marginBottom: CELL_GAP, paddingTop: HEADING_HEIGHT, paddingHorizontal: 2 },
+	background: { ...SHAPES.segment, position: 'absolute', inset: 0, borderWidth: 1.5 },
+	heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 1 },
+	now: { position: 'absolute', left: 0, bottom: 0, height: 3, pointerEvents: 'none' },
+});

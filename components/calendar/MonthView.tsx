@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { CalendarPage } from '@/lib/calendar/calendarItems';
+import type { PageDirection } from '@/lib/calendar/calendarRange';
+import { SPACING } from '@/styles/tokens';
+import type { LocalDate } from '@/types/dates';
+
+import { useCalendarActions } from './CalendarActions';
+import { DayList, useDayDetail } from './DayList';
+import { MonthGrid } from './MonthGrid';
+
+/** The share of the view that the grid takes. The rest shows the start of the day's list. */
+const GRID_HEIGHT_RATIO = 0.71;
+
+interface MonthViewProps {
+	page: CalendarPage;
+	selectedDate: LocalDate;
+	onTurnPage: (direction: PageDirection) => void;
+}
+
+/** The grid scrolls away with the list under it, so that a full day can use the whole screen. */
+export function MonthView({ page, selectedDate, onTurnPage }: MonthViewProps) {
+	const { t } = useTranslation();
+	const { formatDate } = useFormatter();
+	const actions = useCalendarActions();
+	const dayDetail = useDayDetail(page, selectedDate);
+	const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+
+	const header = size && (
+		<>
+			<MonthGrid
+				page={page}
+				selectedDate={selectedDate}
+				width={size.width}
+				preferredHeight={size.height * GRID_HEIGHT_RATIO}
+				onTurnPage={onTurnPage}
+			/>
+			<View style={styles.dayHeading}>
+				<Text role="heading" variant="labelSmall" color="textMuted" numberOfLines={2} style={styles.fill}>
+					{formatDate(selectedDate)} · {dayDetail}
+				</Text>
+				<IconButton
+					icon="plus"
+					fill={null}
+					color="actionPrimary"
+					label={t('calendar.addCardOn', { date: formatDate(selectedDate) })}
+					onPress={() => actions.addCard(selectedDate, null)}
+				/>
+			</View>
+		</>
+	);
+
+	return (
+		<View
+			testID="month-view"
+			onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+			style={styles.fill}
+		>
+			{header && <DayList header={header} items={page.itemsByDate.get(selectedDate) ?? []} actions={actions} />}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	dayHeading: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.inset },
+});

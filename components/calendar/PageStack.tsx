@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { CalendarPage } from '@/lib/calendar/calendarItems';
+
+interface PageStackProps {
+	page: CalendarPage;
+	/** Stays mounted but invisible, because removing the view under the finger would cancel the drag. */
+	originPage: CalendarPage | null;
+	renderPage: (page: CalendarPage) => ReactNode;
+	style?: StyleProp<ViewStyle>;
+}
+
+export function PageStack({ page, originPage, renderPage, style }: PageStackProps) {
+	return (originPage ? [originPage, page] : [page]).map(stackedPage => (
+		<View
+			key={stackedPage.start}
+			aria-hidden={stackedPage !== page}
+			collapsable={false}
+			style={[style, stackedPage !== page && styles.hidden]}
+		>
+			{renderPage(stackedPage)}
+		</View>
+	));
+}
+
+const styles = StyleSheet.create({
+	hidden: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0 },
+});
