@@ -1,0 +1,47 @@
+import { appLifecycle } from '@/adapters/core/appLifecycle';
+import { asyncFlagStorage } from '@/adapters/core/asyncFlagStorage';
+import { sqliteDatabaseProvider } from '@/adapters/core/sqliteDatabase';
+import { uuidGenerator } from '@/adapters/core/uuidGenerator';
+import { createFakeAdapters } from '@/test/fakes/createFakeAdapters';
+import type { Adapters } from '@/types/adapters';
+
+import { loadPreviewState, savePreviewState } from '../previewState';
+import { createBrowserSnapshotStorage } from './browserSnapshotStorage';
+import { createDownloadFileSharer } from './downloadFileSharer';
+import { PreviewClock } from './PreviewClock';
+import { PreviewDevice } from './PreviewDevice';
+
+/** Returns the real adapters that work in a browser, and fakes for the rest. */
+export function createPreviewAdapters() {
+	const state = loadPreviewState();
+	const clock = new PreviewClock(state.clockOffsetMs);
+	const device = new PreviewDevice(state.locale);
+	const fakes = createFakeAdapters(sqliteDatabaseProvider, clock);
+
+	Object.assign(fakes.permissions.statuses, state.permissions);
+	fakes.databaseFaults.isOpenFailing = state.isOpenFailing;
+	window.addEventListener('pagehide', () =>
+		savePreviewState({
+			clockOffsetMs: clock.offsetMs,
+			permissions: fakes.permissions.statuses,
+			isOpenFailing: fakes.databaseFaults.isOpenFailing,
+			locale: device.localeOverride,
+		}),
+	);
+
+	// Real events pass through the fake, so that the panel and the tests can add their own.
+	fakes.lifecycle.setForeground(appLifecycle.isForeground());
+	appLifecycle.subscribe(isForeground => fakes.lifecycle.setForeground(isForeground));
+
+	return {
+		...fakes,
+		clock,
+		device,
+		flagStorage: asyncFlagStorage,
+		idGenerator: uuidGenerator,
+		fileSharer: createDownloadFileSharer(),
+		snapshotStorage: createBrowserSnapshotStorage(fakes.databaseFaults),
+	} satisfies Adapters;
+}
+
+export type PreviewAdapters = ReturnType<typeof createPreviewAdapters>;

@@ -1,0 +1,42 @@
+import { buildTestCard } from '@/test/support/builders';
+import { createDataset } from '@/test/support/createDataset';
+
+import { expect, test } from './support/fixtures';
+
+const MAX_MOUNTED_ROW_COUNT = 60;
+
+test('a card that is completed from its row stays done after a relaunch', async ({ app, page }) => {
+	await app.open({ path: '/deck', rows: { cards: [buildTestCard('Call Mum'), buildTestCard('Pay rent')] } });
+
+	await page.getByRole('checkbox', { name: 'Complete Call Mum' }).tap();
+	await expect(page.getByRole('heading', { name: 'Deck' }).locator('..')).toContainText('1 card');
+	await app.relaunch();
+
+	await expect(page.getByRole('checkbox')).toHaveAccessibleName('Complete Pay rent');
+});
+
+test('a collapsed bucket stays collapsed after a relaunch', async ({ app, page }) => {
+	await app.open({ path: '/deck', rows: { cards: [buildTestCard('Plan the trip', { plannedDate: '2027-03-01' })] } });
+
+	await page.getByRole('button', { name: 'Someday, 1 card' }).tap();
+	await app.relaunch();
+
+	await expect(page.getByRole('button', { name: 'Someday, 1 card', expanded: false })).toBeVisible();
+	await expect(page.getByRole('button', { name: 'Plan the trip' })).toBeHidden();
+});
+
+test('the Deck scrolls 10,000 cards with a bounded number of mounted rows', async ({ app, page }) => {
+	const rows = createDataset({ openCount: 10_000, completedCount: 0, ruleCount: 0 });
+	rows.cards.push(buildTestCard('Oldest card', { createdAt: '2020-01-01T00:00:00.000Z' }));
+	await app.open({ path: '/deck', rows });
+	await expect(page.getByRole('checkbox').first()).toBeVisible();
+
+	await page.mouse.move(200, 400);
+	await expect(async () => {
+		await page.mouse.wheel(0, 150_000);
+		await expect(page.getByRole('button', { name: 'Oldest card' })).toBeInViewport({ timeout: 500 });
+	}).toPass();
+
+	expect(await page.locator('[role="checkbox"]').count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+	await expect(page.getByRole('button', { name: 'Ash heap' })).toBeInViewport();
+});
