@@ -3,10 +3,14 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { createDeviceAdapters } from './adapters/createDeviceAdapters';
+import { defineBackgroundTasks } from './adapters/reminders/defineBackgroundTasks';
 import { AppRoot } from './AppRoot';
 
 void preventAutoHideAsync();
 
 const adapters = createDeviceAdapters();
+
+// The system can start the app for a task without any interface, so tasks are defined at module scope.
+defineBackgroundTasks(adapters);
 
 registerRootComponent(() => createElement(AppRoot, { adapters }));

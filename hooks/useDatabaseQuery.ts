@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { showToast } from '@/services/actions/toasts';
 import { i18n } from '@/locales/i18n';
+import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 
 import { useAppContext } from './useAppContext';

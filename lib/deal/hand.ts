@@ -1,6 +1,6 @@
 import { isTemplate } from '@/lib/cards/cardState';
-import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Draft } from '@/lib/tables/Draft';
+import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';

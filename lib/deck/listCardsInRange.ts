@@ -1,8 +1,8 @@
 import { isTemplate } from '@/lib/cards/cardState';
+import { getDueDate } from '@/lib/cards/deadline';
 import { listSeries } from '@/lib/series/listSeries';
 import { isMovedOntoLaterOccurrence } from '@/lib/series/supersededOccurrences';
 import { listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
-import { getDueDate } from '@/lib/cards/deadline';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';

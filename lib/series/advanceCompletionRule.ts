@@ -1,6 +1,6 @@
 import type { Occurrence } from '@/lib/cards/cardState';
-import { getDateAfterCompletion } from '@/lib/recurrence/getDateAfterCompletion';
 import { addDays } from '@/lib/dates/localDate';
+import { getDateAfterCompletion } from '@/lib/recurrence/getDateAfterCompletion';
 import type { Draft } from '@/lib/tables/Draft';
 import type { LocalDate } from '@/types/dates';
 

@@ -1,5 +1,5 @@
-import { deleteCard } from '@/lib/cards/writeCard';
 import type { Occurrence } from '@/lib/cards/cardState';
+import { deleteCard } from '@/lib/cards/writeCard';
 import { listOccurrences } from '@/lib/recurrence/listOccurrences';
 import type { Draft } from '@/lib/tables/Draft';
 import type { LocalDate } from '@/types/dates';

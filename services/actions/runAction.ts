@@ -1,9 +1,9 @@
 import { writeChanges } from '@/db/writeChanges';
 import { haveCommonRow, isChangeSetEmpty } from '@/lib/tables/changeSet';
 import { Draft } from '@/lib/tables/Draft';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Toast, ToastContent } from '@/types/toast';
 
-import type { AppContext } from '../app/AppContext';
 import { syncClock } from './syncClock';
 import { createToast, showWriteError } from './toasts';
 

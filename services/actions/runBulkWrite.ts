@@ -1,9 +1,8 @@
 import { loadTables } from '@/db/loadTables';
 import { createMoment } from '@/lib/dates/localTime';
+import type { AppContext } from '@/services/app/AppContext';
+import { refreshDay } from '@/services/hand/refreshDay';
 import type { SqlExecutor } from '@/types/adapters/database';
-
-import type { AppContext } from '../app/AppContext';
-import { refreshDay } from '../hand/refreshDay';
 
 /** Replaces the store's rows with the database's, and drops the pending undo. Call it inside the queue. */
 export async function reloadStore({ adapters, database, store }: AppContext): Promise<void> {

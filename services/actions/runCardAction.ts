@@ -4,11 +4,11 @@ import { groupRulesBySeries } from '@/lib/series/currentOccurrence';
 import { getSeriesId } from '@/lib/series/occurrenceId';
 import { addRows } from '@/lib/tables/addRows';
 import type { Draft } from '@/lib/tables/Draft';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Card } from '@/types/card';
 import type { RowSet } from '@/types/tables';
 import type { ToastContent } from '@/types/toast';
 
-import type { AppContext } from '../app/AppContext';
 import { type ActionResult, runAction } from './runAction';
 
 export interface CardActionOptions {

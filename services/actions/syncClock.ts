@@ -1,8 +1,7 @@
 import { loadDate } from '@/db/loadTables';
 import { createMoment } from '@/lib/dates/localTime';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Moment } from '@/types/dates';
-
-import type { AppContext } from '../app/AppContext';
 
 /** Brings the store's date and time up to the clock, loading what a new date needs. Call it inside the queue. */
 export async function syncClock({ adapters, database, store }: AppContext): Promise<Moment> {

@@ -1,8 +1,7 @@
 import { describeWriteError } from '@/lib/errors';
+import type { AppContext } from '@/services/app/AppContext';
 import type { ChangeSet } from '@/types/tables';
 import type { Toast, ToastContent } from '@/types/toast';
-
-import type { AppContext } from '../app/AppContext';
 
 let lastToastId = 0;
 

@@ -1,4 +1,5 @@
-import type { AppContext } from '../app/AppContext';
+import type { AppContext } from '@/services/app/AppContext';
+
 import { type ActionResult, runAction } from './runAction';
 import { dismissToast } from './toasts';
 

@@ -1,5 +1,6 @@
+import { showWriteError } from '@/services/actions/toasts';
+
 import type { AppContext } from './AppContext';
-import { showWriteError } from '../actions/toasts';
 
 /** Sets a flag in the store at once and then persists it. A null `value` removes it. */
 export async function setFlag(context: AppContext, name: string, value: string | null): Promise<void> {

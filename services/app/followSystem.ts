@@ -1,8 +1,8 @@
 import { i18n } from '@/locales/i18n';
+import { refreshDay } from '@/services/hand/refreshDay';
 import type { AppState } from '@/store/appStore';
 import { selectLocale } from '@/store/selectors';
 
-import { refreshDay } from '../hand/refreshDay';
 import type { AppContext } from './AppContext';
 import { runInBackground } from './backgroundTasks';
 import { refreshPermissions } from './permissions';

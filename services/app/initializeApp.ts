@@ -1,12 +1,13 @@
 import { loadTables } from '@/db/loadTables';
 import { prepareDatabase } from '@/db/prepareDatabase';
 import { createMoment } from '@/lib/dates/localTime';
+import { saveSnapshot } from '@/services/backup/snapshots';
+import { purgeExpiredCards } from '@/services/cards/purgeCards';
+import { refreshDay } from '@/services/hand/refreshDay';
 import { createAppStore } from '@/store/appStore';
 import type { Adapters } from '@/types/adapters';
 import type { Database } from '@/types/adapters/database';
 
-import { purgeExpiredCards } from '../cards/purgeCards';
-import { refreshDay } from '../hand/refreshDay';
 import type { AppContext } from './AppContext';
 import { waitUntilIdle } from './backgroundTasks';
 import { readPermissions } from './permissions';
@@ -16,7 +17,7 @@ import { TaskQueue } from './TaskQueue';
 const runningApps = new WeakMap<Adapters, Promise<AppContext>>();
 
 async function createContext(adapters: Adapters, database: Database): Promise<AppContext> {
-	await prepareDatabase(database);
+	await prepareDatabase(database, { onBeforeMigration: () => saveSnapshot(adapters, database, 'migration') });
 	const { date, time } = createMoment(adapters.clock.getNow());
 	const [tables, flags, permissions] = await Promise.all([
 		loadTables(database, date),

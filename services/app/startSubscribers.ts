@@ -1,3 +1,8 @@
+import { startDailySnapshots } from '@/services/backup/startDailySnapshots';
+import { startFocusSync } from '@/services/focus/startFocusSync';
+import { startReminders } from '@/services/reminders/startReminders';
+import { startWidgetSync } from '@/services/widget/startWidgetSync';
+
 import type { AppContext } from './AppContext';
 import { followLanguage, followSystemEvents } from './followSystem';
 
@@ -5,4 +10,8 @@ import { followLanguage, followSystemEvents } from './followSystem';
 export function startSubscribers(context: AppContext): void {
 	followLanguage(context);
 	followSystemEvents(context);
+	startFocusSync(context);
+	startWidgetSync(context);
+	startReminders(context);
+	startDailySnapshots(context);
 }

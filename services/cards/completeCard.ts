@@ -1,9 +1,8 @@
 import { isTemplate } from '@/lib/cards/cardState';
 import { markDone, markOpen } from '@/lib/cards/transitions';
-
-import { describeCardAction } from '../actions/describeCardAction';
-import { runCardAction } from '../actions/runCardAction';
-import type { AppContext } from '../app/AppContext';
+import { describeCardAction } from '@/services/actions/describeCardAction';
+import { runCardAction } from '@/services/actions/runCardAction';
+import type { AppContext } from '@/services/app/AppContext';
 
 /** Completes an open card, or one occurrence of a series. A second call does nothing. */
 export function completeCard(context: AppContext, cardId: string) {

@@ -3,11 +3,10 @@ import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
 import { saveCard } from '@/lib/cards/writeCard';
 import { startSeries } from '@/lib/series/startSeries';
 import type { Draft } from '@/lib/tables/Draft';
+import { type ActionResult, runAction } from '@/services/actions/runAction';
+import type { AppContext } from '@/services/app/AppContext';
 import type { CardFields, CardSource } from '@/types/card';
 import type { RecurrencePattern } from '@/types/recurrence';
-
-import { type ActionResult, runAction } from '../actions/runAction';
-import type { AppContext } from '../app/AppContext';
 
 export interface NewCard extends Partial<CardFields> {
 	title: string;

@@ -3,11 +3,10 @@ import { purgeCardRows, selectExpiredCardIds } from '@/db/purge';
 import { isTemplate } from '@/lib/cards/cardState';
 import { getPurgeCutoff } from '@/lib/cards/retention';
 import { wasBurnedWithSeries } from '@/lib/series/deleteOccurrences';
-
-import { runBulkWrite } from '../actions/runBulkWrite';
-import { runQuery } from '../actions/runQuery';
-import { showWriteError } from '../actions/toasts';
-import type { AppContext } from '../app/AppContext';
+import { runBulkWrite } from '@/services/actions/runBulkWrite';
+import { runQuery } from '@/services/actions/runQuery';
+import { showWriteError } from '@/services/actions/toasts';
+import type { AppContext } from '@/services/app/AppContext';
 
 /** Deletes a burned card for good or, given its template, a burned series. A failure shows a toast. */
 export async function purgeCard(context: AppContext, cardId: string): Promise<void> {

@@ -2,11 +2,10 @@ import { isTemplate } from '@/lib/cards/cardState';
 import { planCard } from '@/lib/cards/transitions';
 import { addDays } from '@/lib/dates/localDate';
 import { getHandCardIds } from '@/lib/deal/hand';
+import { describeCardAction } from '@/services/actions/describeCardAction';
+import { runCardAction } from '@/services/actions/runCardAction';
+import type { AppContext } from '@/services/app/AppContext';
 import type { LocalDate, LocalTime } from '@/types/dates';
-
-import { describeCardAction } from '../actions/describeCardAction';
-import { runCardAction } from '../actions/runCardAction';
-import type { AppContext } from '../app/AppContext';
 
 /** Plans an open card for tomorrow, at the same time of day. A second call does nothing. */
 export function postponeCard(context: AppContext, cardId: string) {

@@ -1,10 +1,9 @@
 import { markSnoozed } from '@/lib/cards/transitions';
 import { touchCard } from '@/lib/cards/writeCard';
+import { describeCardAction } from '@/services/actions/describeCardAction';
+import { runCardAction } from '@/services/actions/runCardAction';
+import type { AppContext } from '@/services/app/AppContext';
 import type { LocalDate } from '@/types/dates';
-
-import { describeCardAction } from '../actions/describeCardAction';
-import { runCardAction } from '../actions/runCardAction';
-import type { AppContext } from '../app/AppContext';
 
 export function snoozeCard(context: AppContext, cardId: string, until: LocalDate) {
 	return runCardAction(

@@ -2,13 +2,12 @@ import { selectDeletedCards } from '@/db/cards';
 import { isOccurrence, isTemplate } from '@/lib/cards/cardState';
 import { markBurned, markRestored } from '@/lib/cards/transitions';
 import { burnOccurrences, collapseBurnedSeries, restoreSeries } from '@/lib/series/deleteOccurrences';
+import { describeCardAction } from '@/services/actions/describeCardAction';
+import { runCardAction } from '@/services/actions/runCardAction';
+import { runQuery } from '@/services/actions/runQuery';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Card } from '@/types/card';
 import type { DeleteScope } from '@/types/recurrence';
-
-import { describeCardAction } from '../actions/describeCardAction';
-import { runCardAction } from '../actions/runCardAction';
-import { runQuery } from '../actions/runQuery';
-import type { AppContext } from '../app/AppContext';
 
 /** Burns a card. `scope` applies only to an occurrence. */
 export function softDeleteCard(context: AppContext, cardId: string, scope: DeleteScope = 'single') {

@@ -8,14 +8,13 @@ import { ValidationError } from '@/lib/errors';
 import { copyStepsToFollowing } from '@/lib/series/editFollowing';
 import type { Draft } from '@/lib/tables/Draft';
 import { i18n } from '@/locales/i18n';
+import { describeCardAction } from '@/services/actions/describeCardAction';
+import { runCardAction } from '@/services/actions/runCardAction';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Card, Step } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
 
-import { describeCardAction } from '../actions/describeCardAction';
-import { runCardAction } from '../actions/runCardAction';
-import type { AppContext } from '../app/AppContext';
-
-/** A step as the user edits it. One without a known `id` is new. */
+/** A step as the user edits it. A new one gets an id unless it brings its own. */
 export interface StepInput {
 	id?: string;
 	text: string;
@@ -23,13 +22,11 @@ export interface StepInput {
 
 function replaceSteps(draft: Draft, card: Card, inputs: readonly StepInput[], scope: EditScope): void {
 	const currentSteps = listSteps(draft.tables, draft.now.date, card);
-	const stepsById = new Map(currentSteps.map(step => [step.id, step]));
+	const checkedIds = new Set(currentSteps.filter(step => step.done).map(step => step.id));
 	const steps = inputs
-		.map(({ id, text }) => ({ step: id === undefined ? undefined : stepsById.get(id), text: cleanText(text).trim() }))
+		.map(({ id = draft.createId(), text }) => ({ id, text: cleanText(text).trim() }))
 		.filter(({ text }) => text !== '')
-		.map(({ step, text }, order): Step => {
-			return { id: step?.id ?? draft.createId(), cardId: card.id, text, order, done: step?.done ?? false };
-		});
+		.map(({ id, text }, order): Step => ({ id, cardId: card.id, text, order, done: checkedIds.has(id) }));
 	if (steps.length > MAX_STEP_COUNT) throw new ValidationError('tooManySteps', { limit: MAX_STEP_COUNT });
 	const isUnchanged = (step: Step, index: number) => step.id === steps[index]?.id && step.text === steps[index].text;
 	if (steps.length === currentSteps.length && currentSteps.every(isUnchanged)) return;

@@ -3,11 +3,10 @@ import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
 import { customizeCard, touchCard } from '@/lib/cards/writeCard';
 import { removeFromHand } from '@/lib/deal/hand';
 import { copyFieldsToFollowing } from '@/lib/series/editFollowing';
+import { runCardAction } from '@/services/actions/runCardAction';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Card, CardFields } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
-
-import { runCardAction } from '../actions/runCardAction';
-import type { AppContext } from '../app/AppContext';
 
 export interface UpdateOptions {
 	/** Applies only to an open occurrence. Defaults to `single`. */

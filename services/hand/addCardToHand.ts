@@ -3,11 +3,10 @@ import { touchCard } from '@/lib/cards/writeCard';
 import { appendToHand, isClosed } from '@/lib/deal/dealCards';
 import { getHandCardIds, setHandCardIds } from '@/lib/deal/hand';
 import { ValidationError } from '@/lib/errors';
-
-import { describeCardAction } from '../actions/describeCardAction';
-import { runAction } from '../actions/runAction';
-import { runCardAction } from '../actions/runCardAction';
-import type { AppContext } from '../app/AppContext';
+import { describeCardAction } from '@/services/actions/describeCardAction';
+import { runAction } from '@/services/actions/runAction';
+import { runCardAction } from '@/services/actions/runCardAction';
+import type { AppContext } from '@/services/app/AppContext';
 
 /** Adds any open card to the hand before closing time, whatever the deal size and budget. It ends a snooze. */
 export function addCardToHand(context: AppContext, cardId: string) {

@@ -1,9 +1,8 @@
 import { dealCards, isClosed } from '@/lib/deal/dealCards';
 import type { DealLimits } from '@/lib/deal/pickCards';
 import { ValidationError } from '@/lib/errors';
-
-import { type ActionResult, runAction } from '../actions/runAction';
-import type { AppContext } from '../app/AppContext';
+import { type ActionResult, runAction } from '@/services/actions/runAction';
+import type { AppContext } from '@/services/app/AppContext';
 
 function dealWithinLimits(context: AppContext, limits?: DealLimits): Promise<ActionResult<number>> {
 	return runAction(context, draft => {

@@ -2,10 +2,9 @@ import { isOccurrence, isTemplate } from '@/lib/cards/cardState';
 import { changePattern, stopRepeating } from '@/lib/series/changePattern';
 import { findSegment, findSeries } from '@/lib/series/listSeries';
 import { startSeries } from '@/lib/series/startSeries';
+import { runCardAction } from '@/services/actions/runCardAction';
+import type { AppContext } from '@/services/app/AppContext';
 import type { RecurrencePattern } from '@/types/recurrence';
-
-import { runCardAction } from '../actions/runCardAction';
-import type { AppContext } from '../app/AppContext';
 
 /**
  * Adds a rule to an open card, changes it for an occurrence and those that follow, or removes it when `pattern`

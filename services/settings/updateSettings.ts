@@ -1,9 +1,8 @@
 import { validateSettings } from '@/lib/validateSettings';
+import { type ActionResult, runAction } from '@/services/actions/runAction';
+import type { AppContext } from '@/services/app/AppContext';
+import { refreshDay } from '@/services/hand/refreshDay';
 import type { Settings } from '@/types/settings';
-
-import { type ActionResult, runAction } from '../actions/runAction';
-import type { AppContext } from '../app/AppContext';
-import { refreshDay } from '../hand/refreshDay';
 
 export async function updateSettings(context: AppContext, changes: Partial<Settings>): Promise<ActionResult> {
 	const result = await runAction(context, draft => {

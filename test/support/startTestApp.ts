@@ -1,7 +1,7 @@
-import { readAllRows, upsertRows } from '@/db/rowSet';
-import { prepareDatabase } from '@/db/prepareDatabase';
-import { writeSettings } from '@/db/settings';
 import { DEFAULT_SETTINGS } from '@/config/defaults';
+import { prepareDatabase } from '@/db/prepareDatabase';
+import { readAllRows, upsertRows } from '@/db/rowSet';
+import { writeSettings } from '@/db/settings';
 import { findCard } from '@/lib/cards/findCard';
 import { summarizeHand } from '@/lib/deal/hand';
 import { loadCard } from '@/services/actions/runCardAction';
