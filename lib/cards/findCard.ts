@@ -1,7 +1,7 @@
+import { isValidLocalDate } from '@/lib/dates/localDate';
 import { findSegment, findSeries, indexSeries } from '@/lib/series/listSeries';
 import { parseOccurrenceId } from '@/lib/series/occurrenceId';
 import { copySteps, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
-import { isValidLocalDate } from '@/lib/dates/localDate';
 import type { Card, Step } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { LocationReminder } from '@/types/location';

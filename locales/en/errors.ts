@@ -11,6 +11,7 @@ export const errors = {
 		dateInvalid: '{{value}} is not a date that a card can have.',
 		ruleNeverMatches: 'That repeat has no dates.',
 		settingOutOfRange: 'That setting can be {{minimum}} to {{maximum}}.',
+		personEmpty: 'Type a name first.',
 		handClosed: 'Closed until morning. No new cards tonight.',
 	},
 };

@@ -1,1 +1,34 @@
-export const triage = {};
+export const triage = {
+	title: 'Triage',
+	sundayTitle: 'Sunday triage',
+	banner_one: 'Sort {{count}} old card',
+	banner_other: 'Sort {{count}} old cards',
+	dismissBanner: 'Not today',
+	progress: '{{position}} of {{total}}',
+	untouchedSince: 'Untouched since {{date}}',
+	dayUnit: 'days',
+	actions: { doNow: 'Do now', schedule: 'Schedule', delegate: 'Delegate', burn: 'Burn' },
+	scheduleTitle: 'Schedule for',
+	delegateSheet: {
+		title: 'Who has it?',
+		message: 'It comes back on {{date}}, so you can check in.',
+		name: 'Name',
+		confirm: 'Hand it over',
+	},
+	summary: {
+		title_one: '{{count}} card sorted',
+		title_other: '{{count}} cards sorted',
+		remaining_one: '{{count}} more is waiting, now or another day.',
+		remaining_other: '{{count}} more are waiting, now or another day.',
+		allClear: 'Nothing else in the deck is stale.',
+		tiles: { doNow: 'For today', schedule: 'Scheduled', delegate: 'Delegated', burn: 'Burned' },
+		finish: 'Finish',
+		tenMore: 'Ten more',
+		more: '{{count}} more',
+	},
+	empty: {
+		title: 'Nothing stale',
+		message: 'Cards show up here after {{dayCount}} days untouched.',
+		leave: 'Back to the deck',
+	},
+};

@@ -13,6 +13,7 @@ export const errors: typeof english = {
 		dateInvalid: '{{value}} 不是可用的日期。',
 		ruleNeverMatches: '这个重复规则没有任何日期。',
 		settingOutOfRange: '这项设置的范围是 {{minimum}} 到 {{maximum}}。',
+		personEmpty: '请先输入名字。',
 		handClosed: '已收工，今晚不再发牌。',
 	},
 };

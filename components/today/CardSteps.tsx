@@ -1,0 +1,62 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StepRow } from '@/components/ui/StepRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SIZES } from '@/styles/tokens';
+import type { Step } from '@/types/card';
+
+const INITIAL_ROW_COUNT = 3;
+const SUMMARY_HEIGHT = 20;
+
+interface CardStepsProps {
+	cardId: string;
+	steps: readonly Step[];
+	onChange: (stepId: string, isDone: boolean) => void;
+}
+
+/** Returns at most `rowCount` consecutive steps that include the first open one and, space allowing, the one before. */
+function selectVisibleSteps(steps: readonly Step[], rowCount: number): readonly Step[] {
+	const firstOpenIndex = steps.findIndex(step => !step.done);
+	const preferredIndex = firstOpenIndex - (rowCount > 2 ? 1 : 0);
+	const startIndex = Math.max(0, Math.min(preferredIndex, steps.length - rowCount));
+	return steps.slice(startIndex, startIndex + rowCount);
+}
+
+/** As many of a card's steps as fit its remaining height, and a link to all of them. */
+export function CardSteps({ cardId, steps, onChange }: CardStepsProps) {
+	const { t } = useTranslation();
+	const router = useRouter();
+	const [height, setHeight] = useState(INITIAL_ROW_COUNT * SIZES.touchTarget);
+	const hasAllSteps = steps.length * SIZES.touchTarget <= height + SUMMARY_HEIGHT;
+	const rowCount = hasAllSteps
+		? steps.length
+		: Math.max(1, Math.floor((height - SUMMARY_HEIGHT / 2) / SIZES.touchTarget));
+	const summary = t('today.stepSummary', { done: steps.filter(step => step.done).length, total: steps.length });
+
+	return (
+		<View style={styles.steps} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}>
+			{selectVisibleSteps(steps, rowCount).map(step => (
+				<StepRow key={step.id} text={step.text} isDone={step.done} onChange={isDone => onChange(step.id, isDone)} />
+			))}
+			{rowCount < steps.length && (
+				<Touchable
+					label={summary}
+					hitSlop={{ bottom: SIZES.touchTarget - SUMMARY_HEIGHT }}
+					onPress={() => router.navigate({ pathname: '/card/[id]', params: { id: cardId } })}
+				>
+					<Text variant="chip" color="cardTextMuted" numberOfLines={1} maxFontSizeMultiplier={1}>
+						{summary}
+					</Text>
+				</Touchable>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	steps: { flex: 1, minHeight: 0, alignItems: 'flex-start', pointerEvents: 'box-none' },
+});

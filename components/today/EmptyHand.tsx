@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useTables } from '@/hooks/useTables';
+import { listDealCandidates } from '@/lib/deal/candidates';
+import { summarizeHand } from '@/lib/deal/hand';
+
+import { useDealAction } from './useDealAction';
+
+export function EmptyHand() {
+	const { t } = useTranslation();
+	const router = useRouter();
+	const { availability, reason, button } = useDealAction();
+	const doneCount = useTables(summarizeHand).doneCards.length;
+	const waitingCount = useTables(listDealCandidates).length;
+	const isDeckEmpty = availability === 'deckEmpty';
+
+	const nextStep =
+		reason ?? t(doneCount > 0 ? 'today.empty.dayIsDone' : 'today.empty.waiting', { count: waitingCount });
+	const message = doneCount > 0 ? t('today.empty.doneCount', { count: doneCount, nextStep }) : nextStep;
+
+	return (
+		<>
+			<EmptyState
+				title={t('today.empty.title')}
+				message={message}
+				color={doneCount > 0 ? 'actionComplete' : undefined}
+			/>
+			<SegmentBar roundEdge="bottom">
+				<ActionButton {...button} icon={isDeckEmpty ? undefined : button.icon} />
+				{isDeckEmpty && <ActionButton label={t('today.empty.addCard')} onPress={() => router.navigate('/add')} />}
+			</SegmentBar>
+		</>
+	);
+}

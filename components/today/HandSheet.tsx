@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { CardRow } from '@/components/deck/CardRow';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Note } from '@/components/ui/Note';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useTables } from '@/hooks/useTables';
+import { summarizeHand } from '@/lib/deal/hand';
+import { moveCardToTop } from '@/services/hand/addCardToHand';
+
+import { RowButton } from './RowButton';
+import { useDealAction } from './useDealAction';
+
+/** The whole hand, from which any open card can be brought to the top. */
+export function HandSheet({ onClose }: { onClose: () => void }) {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const { openCards, doneCards } = useTables(summarizeHand);
+	const { reason, button } = useDealAction();
+
+	function moveToTop(cardId: string) {
+		void moveCardToTop(context, cardId);
+		onClose();
+	}
+
+	return (
+		<Sheet
+			title={t('today.handSheet.title')}
+			message={t(openCards.length > 0 ? 'today.handSheet.message' : 'today.handSheet.emptyMessage')}
+			actions={<ActionButton {...button} />}
+			onClose={onClose}
+		>
+			<Section>
+				{[...openCards, ...doneCards].map((card, index) => (
+					<CardRow
+						key={card.id}
+						card={card}
+						fill="surface"
+						trailing={
+							index > 0 &&
+							card.status === 'open' && (
+								<RowButton
+									icon="arrow-up"
+									text={t('today.handSheet.top')}
+									label={t('today.handSheet.moveToTop', { title: card.title })}
+									onPress={() => moveToTop(card.id)}
+								/>
+							)
+						}
+					/>
+				))}
+			</Section>
+			{reason !== null && <Note icon="circle-info">{reason}</Note>}
+		</Sheet>
+	);
+}

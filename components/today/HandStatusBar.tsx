@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Segment, SegmentButton } from '@/components/ui/Segment';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { Text, TextSpan } from '@/components/ui/Text';
+import { useTables } from '@/hooks/useTables';
+import { useTheme } from '@/hooks/useTheme';
+import { listUndealtTodayCards } from '@/lib/deal/candidates';
+import { summarizeHand } from '@/lib/deal/hand';
+import { SHAPES } from '@/styles/shapes';
+import { SPACING } from '@/styles/tokens';
+
+import { HandSheet } from './HandSheet';
+import { UndealtTodaySheet } from './UndealtTodaySheet';
+
+const MAX_PIP_COUNT = 12;
+
+/** One pip per card of the hand: green when it is done. */
+function HandPips({ doneCount, openCount }: { doneCount: number; openCount: number }) {
+	const { colors } = useTheme();
+	const totalCount = doneCount + openCount;
+	const pipCount = Math.min(totalCount, MAX_PIP_COUNT);
+	const donePipCount = Math.floor((doneCount / totalCount) * pipCount);
+	return (
+		<View style={styles.pips}>
+			{Array.from({ length: pipCount }, (_, index) => (
+				<View
+					key={index}
+					style={[styles.pip, { backgroundColor: index < donePipCount ? colors.actionComplete : colors.text }]}
+				/>
+			))}
+		</View>
+	);
+}
+
+function BudgetSegment({ usedMin }: { usedMin: number }) {
+	const { t } = useTranslation();
+	const { colors } = useTheme();
+	const budgetMin = useTables(tables => tables.settings.budgetMin);
+	const label = t(budgetMin === null ? 'today.status.minutesLabel' : 'today.status.budgetLabel', {
+		usedMin,
+		budgetMin,
+	});
+	return (
+		<Segment accessible role="group" aria-label={label} style={styles.segment}>
+			<Text variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
+				{usedMin}
+				<TextSpan color="textMuted">{`${budgetMin === null ? '' : ` / ${budgetMin}`} ${t('today.minuteUnit')}`}</TextSpan>
+			</Text>
+			{budgetMin !== null && (
+				<View
+					style={[
+						styles.budgetBar,
+						{ width: `${Math.min(1, usedMin / budgetMin) * 100}%`, backgroundColor: colors.actionPrimary },
+					]}
+				/>
+			)}
+		</Segment>
+	);
+}
+
+/** Cards left, minutes used, and the count of today's cards outside the hand. */
+export function HandStatusBar() {
+	const { t } = useTranslation();
+	const { openCards, doneCards, usedMin } = useTables(summarizeHand);
+	const undealtCount = useTables(listUndealtTodayCards).length;
+	const [sheetName, setSheetName] = useState<'hand' | 'undealt' | null>(null);
+	const closeSheet = () => setSheetName(null);
+
+	return (
+		<>
+			<SegmentBar>
+				<SegmentButton
+					label={t('today.status.leftLabel', { count: openCards.length })}
+					onPress={() => setSheetName('hand')}
+					style={[styles.segment, styles.leftSegment]}
+				>
+					<Text variant="label" maxFontSizeMultiplier={1.1}>
+						{openCards.length}
+						<TextSpan color="textMuted">{` ${t('today.status.left')}`}</TextSpan>
+					</Text>
+					<HandPips doneCount={doneCards.length} openCount={openCards.length} />
+				</SegmentButton>
+				<BudgetSegment usedMin={usedMin} />
+				{undealtCount > 0 && (
+					<SegmentButton
+						label={t('today.status.alsoLabel', { count: undealtCount })}
+						onPress={() => setSheetName('undealt')}
+						style={[styles.segment, styles.undealtSegment]}
+					>
+						<Text variant="label" color="actionPrimary" maxFontSizeMultiplier={1.1}>
+							{t('today.status.also', { count: undealtCount })}
+						</Text>
+						<Icon name="chevron-right" size={12} color="actionPrimary" />
+					</SegmentButton>
+				)}
+			</SegmentBar>
+			{sheetName === 'hand' && <HandSheet onClose={closeSheet} />}
+			{sheetName === 'undealt' && <UndealtTodaySheet onClose={closeSheet} />}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	segment: { flexBasis: 'auto', paddingHorizontal: SPACING.groupGap },
+	leftSegment: {
+		flexBasis: 84,
+		flexShrink: 1,
+		justifyContent: 'space-between',
+		paddingHorizontal: SPACING.screenMargin,
+	},
+	undealtSegment: { flexGrow: 0, gap: 6, paddingHorizontal: SPACING.screenMargin },
+	pips: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: 2, overflow: 'hidden' },
+	pip: { ...SHAPES.segment, width: 11, height: 15, flexShrink: 1, minWidth: 1 },
+	budgetBar: { position: 'absolute', left: 0, bottom: 0, height: 3 },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useDeadlineNote } from '@/hooks/useDeadlineNote';
+import { addDays } from '@/lib/dates/localDate';
+import { snoozeCard } from '@/services/cards/snoozeCard';
+import type { Card } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+
+export function SnoozeSheet({ card, onClose }: { card: Card; onClose: () => void }) {
+	const { t } = useTranslation();
+	const context = useAppContext();
+	const today = useAppStore(state => state.date);
+	const getDeadlineNote = useDeadlineNote(card);
+
+	function snooze(date: LocalDate) {
+		void snoozeCard(context, card.id, date);
+		onClose();
+	}
+
+	return (
+		<DatePickerSheet
+			title={t('today.snoozeSheet.title')}
+			color="actionSnooze"
+			initialDate={card.snoozeUntil}
+			minimumDate={addDays(today, 1)}
+			getConfirmLabel={date => t('today.snoozeSheet.confirm', { date })}
+			getNote={getDeadlineNote}
+			onConfirm={snooze}
+			onClose={onClose}
+		/>
+	);
+}

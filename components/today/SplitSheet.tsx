@@ -1,0 +1,140 @@
+import { useState } from 'react';
+import { Controller, useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { Note } from '@/components/ui/Note';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextInput } from '@/components/ui/TextInput';
+import { MAX_STEP_COUNT } from '@/config/limits';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTables } from '@/hooks/useTables';
+import { useTheme } from '@/hooks/useTheme';
+import { suggestSteps } from '@/lib/cards/splitText';
+import { appendSteps } from '@/services/cards/steps';
+import { SHAPES } from '@/styles/shapes';
+import { SIZES, SPACING } from '@/styles/tokens';
+import type { Card } from '@/types/card';
+
+/** An editable preview of the steps cut from a card. Nothing is saved until the user confirms. */
+export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void }) {
+	const { t } = useTranslation();
+	const { colors } = useTheme();
+	const context = useAppContext();
+	const existingTexts = useTables(tables => tables.steps.get(card.id))?.map(step => step.text) ?? [];
+	const maxCount = MAX_STEP_COUNT - existingTexts.length;
+	const [suggestions] = useState(() => suggestSteps(card.title, card.notes, existingTexts));
+	const initialTexts = suggestions.length > 0 ? suggestions.slice(0, maxCount) : [''];
+	const { control, formState } = useForm({ defaultValues: { steps: initialTexts.map(text => ({ text })) } });
+	const { fields, append, remove } = useFieldArray({ control, name: 'steps' });
+	const texts = useWatch({ control, name: 'steps' })
+		.map(step => step.text.trim())
+		.filter(text => text !== '');
+	const [isDiscardAsked, setIsDiscardAsked] = useState(false);
+	const hasEdits = formState.isDirty && texts.length > 0;
+	const isAtLimit = fields.length >= maxCount;
+
+	const saveSteps = useSingleFlight(async () => {
+		const result = await appendSteps(context, card.id, texts);
+		if (result.isSaved) onClose();
+	});
+
+	function addRow() {
+		if (!isAtLimit) append({ text: '' });
+	}
+
+	return (
+		<>
+			<Sheet
+				title={t('today.splitSheet.title')}
+				message={t(suggestions.length > 0 ? 'today.splitSheet.preview' : 'today.splitSheet.nothingToCut')}
+				onClose={() => (hasEdits ? setIsDiscardAsked(true) : onClose())}
+				actions={
+					<ActionButton
+						color="actionSplit"
+						label={
+							texts.length > 0
+								? t('today.splitSheet.confirm', { count: texts.length })
+								: t('today.splitSheet.confirmEmpty')
+						}
+						disabledReason={texts.length > 0 ? null : t('today.splitSheet.needsStep')}
+						onPress={saveSteps}
+					/>
+				}
+			>
+				<View style={styles.rows}>
+					{fields.map((field, index) => (
+						<View key={field.id} style={[styles.row, { backgroundColor: colors.card }]}>
+							<Text variant="rowTitle" color="cardTextMuted">
+								{index + 1}
+							</Text>
+							<Controller
+								control={control}
+								name={`steps.${index}.text`}
+								render={({ field: { value, onChange } }) => (
+									<TextInput
+										isOnCard
+										label={t('today.splitSheet.step', { number: index + 1 })}
+										placeholder={t('today.splitSheet.placeholder')}
+										autoFocus={field.text === ''}
+										returnKeyType="next"
+										submitBehavior="submit"
+										value={value}
+										onChangeText={onChange}
+										onSubmitEditing={addRow}
+										style={styles.input}
+									/>
+								)}
+							/>
+							<IconButton
+								icon="xmark"
+								fill={null}
+								color="cardTextMuted"
+								label={t('today.splitSheet.removeStep', { number: index + 1 })}
+								onPress={() => remove(index)}
+							/>
+						</View>
+					))}
+					{isAtLimit ? (
+						<Note icon="circle-info">{t('errors.validation.tooManySteps', { limit: MAX_STEP_COUNT })}</Note>
+					) : (
+						<Row
+							icon="plus"
+							iconColor="actionSplit"
+							fill="surface"
+							label={t('today.splitSheet.addStep')}
+							onPress={addRow}
+						/>
+					)}
+				</View>
+			</Sheet>
+			{isDiscardAsked && (
+				<ConfirmDialog
+					title={t('today.splitSheet.discardTitle')}
+					confirmLabel={t('today.splitSheet.discard')}
+					color="actionDelete"
+					onConfirm={onClose}
+					onClose={() => setIsDiscardAsked(false)}
+				/>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	rows: { gap: SPACING.rowGap },
+	row: {
+		...SHAPES.segment,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.screenMargin,
+		paddingLeft: SPACING.inset,
+	},
+	input: { flex: 1, minHeight: SIZES.row },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { CardFace } from '@/components/stack/CardFace';
+import type { CardSize } from '@/components/stack/CardStack';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { countDaysBetween, toLocalDate } from '@/lib/dates/localDate';
+import { describeDeadline } from '@/lib/format/describeCard';
+import type { Card } from '@/types/card';
+
+export function StaleCard({ card, size }: { card: Card; size: CardSize }) {
+	const { t } = useTranslation();
+	const formatter = useFormatter();
+	const touchedDate = toLocalDate(new Date(card.lastTouchedAt));
+	const [firstTag] = card.tags;
+	const badgeLabel =
+		(card.delegatedTo && t('today.waitingOn', { person: card.delegatedTo })) ??
+		describeDeadline(card, formatter)?.accessibleText ??
+		(firstTag && `#${firstTag}`);
+
+	return (
+		<CardFace
+			card={card}
+			size={size}
+			badge={badgeLabel ? <Chip label={badgeLabel} fill="cardTint" /> : null}
+			footer={
+				<Text color="cardTextMuted" size={15} numberOfLines={2} maxFontSizeMultiplier={1.1}>
+					{t('triage.untouchedSince', { date: formatter.formatShortDate(touchedDate) })}
+				</Text>
+			}
+			corner={{ value: countDaysBetween(touchedDate, formatter.today), unit: t('triage.dayUnit') }}
+		/>
+	);
+}

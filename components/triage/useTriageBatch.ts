@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+import { TRIAGE_BATCH_SIZE } from '@/config/triage';
+import { useTables } from '@/hooks/useTables';
+import { listStaleCards } from '@/lib/triage/listStaleCards';
+import type { Card } from '@/types/card';
+import type { TriageAction } from '@/types/triage';
+
+function takeBatchIds(staleCards: readonly Card[]): string[] {
+	return staleCards.slice(0, TRIAGE_BATCH_SIZE).map(card => card.id);
+}
+
+/** One round of triage. A card is pending for as long as it is stale, so an undo puts it back by itself. */
+export function useTriageBatch() {
+	const staleCards = useTables(listStaleCards);
+	const [batchIds, setBatchIds] = useState(() => takeBatchIds(staleCards));
+	const [actionsById, setActionsById] = useState<Record<string, TriageAction>>({});
+	const pendingCards = staleCards.filter(card => batchIds.includes(card.id));
+
+	return {
+		batchSize: batchIds.length,
+		pendingCards,
+		staleCount: staleCards.length,
+		/** The action last chosen for each card of the batch. */
+		chosenActions: batchIds.flatMap(cardId => actionsById[cardId] ?? []),
+		recordAction: (cardId: string, action: TriageAction) =>
+			setActionsById(actions => ({ ...actions, [cardId]: action })),
+		startNextBatch: () => setBatchIds(takeBatchIds(staleCards)),
+	};
+}

@@ -1,0 +1,91 @@
+import { useWindowDimensions } from 'react-native';
+import { usePanGesture } from 'react-native-gesture-handler';
+import { useDerivedValue, useReducedMotion, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { dismissCard, returnCard } from '@/components/stack/animations';
+import { useCardMotion } from '@/components/stack/useCardMotion';
+import { useAdapters } from '@/hooks/useAdapters';
+import type { TriageAction } from '@/types/triage';
+
+import { TRIAGE_STYLES } from './triageStyles';
+
+const THRESHOLD_HEIGHT_RATIO = 0.16;
+const BOX_X_RATIO = 0.25;
+const BOX_Y_RATIO = 0.36;
+/** The card shrinks as it nears a box, so that the box stays visible. */
+const SCALE_AT_THRESHOLD = 0.55;
+const SCALE_IN_BOX = 0.1;
+const BURN_DURATION_MS = 550;
+const ASH_RISE = 40;
+
+function findBox(isLeft: boolean, isUp: boolean): TriageAction {
+	'worklet';
+	if (isUp) return isLeft ? 'doNow' : 'schedule';
+	return isLeft ? 'delegate' : 'burn';
+}
+
+/** Dragging the top card into a box. `send` does the same for a tap; `onDrop` runs once the card is gone. */
+export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => void) {
+	const { haptics } = useAdapters();
+	const motion = useCardMotion(cardId);
+	const isMotionReduced = useReducedMotion();
+	const { width, height } = useWindowDimensions();
+	const target = useSharedValue<TriageAction>('doNow');
+	const flameHeight = useSharedValue(0);
+	const playHaptic = (effect: 'selection' | 'impact') => haptics.play(effect);
+
+	function burnCard() {
+		'worklet';
+		motion.x.set(withSpring(0));
+		motion.y.set(withSpring(0));
+		motion.scale.set(withSpring(1));
+		motion.progress.set(withTiming(0));
+		flameHeight.set(0);
+		flameHeight.set(
+			withTiming(1, { duration: BURN_DURATION_MS }, isFinished => {
+				const ash = { x: 0, y: -ASH_RISE, scale: 0.9, opacity: 0 };
+				if (isFinished) dismissCard(motion, ash, false, onDrop, 'burn');
+			}),
+		);
+	}
+
+	function send(action: TriageAction) {
+		'worklet';
+		if (motion.isLeaving.get()) return;
+		motion.isLeaving.set(true);
+		target.set(action);
+		scheduleOnRN(playHaptic, 'impact');
+		if (action === 'burn' && !isMotionReduced) return burnCard();
+
+		const { directionX, directionY } = TRIAGE_STYLES[action];
+		const box = { x: directionX * width * BOX_X_RATIO, y: directionY * height * BOX_Y_RATIO };
+		dismissCard(motion, { ...box, scale: SCALE_IN_BOX, opacity: 0 }, isMotionReduced, onDrop, action);
+	}
+
+	const gesture = usePanGesture({
+		onUpdate: ({ translationX, translationY, absoluteX }) => {
+			if (motion.isLeaving.get()) return;
+			const progress = Math.min(1, Math.abs(translationY) / (height * THRESHOLD_HEIGHT_RATIO));
+			const box = findBox(absoluteX < width / 2, translationY < 0);
+			if (progress === 1 && (motion.progress.get() < 1 || box !== target.get())) scheduleOnRN(playHaptic, 'selection');
+			target.set(box);
+			motion.x.set(translationX);
+			motion.y.set(translationY);
+			motion.scale.set(1 - progress * (1 - SCALE_AT_THRESHOLD));
+			motion.progress.set(progress);
+		},
+		onDeactivate: ({ canceled }) => {
+			if (motion.isLeaving.get()) return;
+			if (!canceled && motion.progress.get() === 1) send(target.get());
+			else returnCard(motion);
+		},
+	});
+
+	const burnProgress = useDerivedValue(() => {
+		const isBurning = motion.cardId.get() === cardId && motion.isLeaving.get() && target.get() === 'burn';
+		return isBurning ? flameHeight.get() : 0;
+	});
+
+	return { motion, gesture, send, target, burnProgress };
+}
