@@ -10,10 +10,9 @@ import {
 } from '@expo/ui/jetpack-compose/modifiers';
 import { createWidget } from 'expo-widgets';
 
+import { buildUndatedContent } from '@/lib/widget/buildWidgetTimeline';
 import type { HomeWidget } from '@/types/adapters/focus';
 import type { WidgetContent } from '@/types/widget';
-
-import { INITIAL_WIDGET_CONTENT } from './initialWidgetContent';
 
 /**
  * Runs in the widget runtime, where only its argument and the exports of @expo/ui are in scope.
@@ -69,7 +68,7 @@ function HandWidget(content: WidgetContent) {
 	);
 }
 
-const widget = createWidget<WidgetContent>('HandWidget', HandWidget, INITIAL_WIDGET_CONTENT);
+const widget = createWidget<WidgetContent>('HandWidget', HandWidget, buildUndatedContent());
 
 export const homeWidget: HomeWidget = {
 	update([currentEntry]) {

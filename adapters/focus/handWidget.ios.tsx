@@ -15,10 +15,9 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 
+import { buildUndatedContent } from '@/lib/widget/buildWidgetTimeline';
 import type { HomeWidget } from '@/types/adapters/focus';
 import type { WidgetContent } from '@/types/widget';
-
-import { INITIAL_WIDGET_CONTENT } from './initialWidgetContent';
 
 /** Runs in the widget extension, where only its arguments and the exports of @expo/ui are in scope. */
 function HandWidget(content: WidgetContent, environment: WidgetEnvironment) {
@@ -103,7 +102,7 @@ function HandWidget(content: WidgetContent, environment: WidgetEnvironment) {
 	);
 }
 
-const widget = createWidget<WidgetContent>('HandWidget', HandWidget, INITIAL_WIDGET_CONTENT);
+const widget = createWidget<WidgetContent>('HandWidget', HandWidget, buildUndatedContent());
 
 export const homeWidget: HomeWidget = {
 	update(timeline) {

@@ -60,6 +60,11 @@ function buildContent(hand: HandSummary, isClosed: boolean, dateLabel: string): 
 	return buildMessageContent(selectMessage(hand, isClosed), palette, dateLabel);
 }
 
+/** Returns content that is right on any date. */
+export function buildUndatedContent(): WidgetContent {
+	return buildMessageContent('newDay', DAY_PALETTE, i18n.t('widget.appName'));
+}
+
 function buildEntry(date: LocalDate, time: LocalTime, content: WidgetContent): WidgetEntry {
 	return { startsAt: new Date(createLocalDateTime(date, time)).toISOString(), content };
 }
@@ -85,6 +90,6 @@ export function buildWidgetTimeline(
 			buildEntry(date, '00:00', buildContent(UNDEALT_HAND, false, formatter.formatDate(date))),
 			...listClosingEntries(date, UNDEALT_HAND),
 		]),
-		buildEntry(addDays(lastDate, 1), '00:00', buildContent(UNDEALT_HAND, false, i18n.t('widget.appName'))),
+		buildEntry(addDays(lastDate, 1), '00:00', buildUndatedContent()),
 	];
 }
