@@ -2,7 +2,8 @@ import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a context in half the CPU time of the full browser.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
 	const directories = (process.env.PATH ?? '').split(path.delimiter);
