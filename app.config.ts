@@ -20,7 +20,6 @@ const WIDGET_OPTIONS = {
 			ios: {
 				supportedFamilies: ['systemSmall', 'systemMedium'],
 				contentMarginsDisabled: true,
-				initialLayout: './adapters/focus/handWidget.ios.tsx',
 			},
 			android: {
 				minWidth: 110,
@@ -28,7 +27,6 @@ const WIDGET_OPTIONS = {
 				targetCellWidth: 2,
 				targetCellHeight: 2,
 				resizeMode: 'both',
-				initialLayout: './adapters/focus/handWidget.android.tsx',
 			},
 		},
 	],

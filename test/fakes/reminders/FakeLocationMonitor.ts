@@ -1,4 +1,5 @@
 import { calculateDistanceM } from '@/lib/places/coordinates';
+import { Emitter } from '@/test/fakes/core/Emitter';
 import type {
 	Coordinates,
 	GeofenceEvent,
@@ -13,6 +14,8 @@ export class FakeLocationMonitor implements LocationMonitor {
 	position: Coordinates | null = { lat: 31.2304, lng: 121.4737 };
 	regions: GeofenceRegion[] = [];
 	registrationCount = 0;
+	/** What the system sends to the geofence task. */
+	readonly events = new Emitter<GeofenceEvent>();
 
 	async getAvailability(): Promise<LocationAvailability> {
 		return this.availability;
@@ -28,12 +31,14 @@ export class FakeLocationMonitor implements LocationMonitor {
 		this.registrationCount += 1;
 	}
 
-	/** Moves the phone and returns the state of every region, as the system reports it to the geofence task. */
-	moveTo(position: Coordinates): GeofenceEvent[] {
-		this.position = position;
-		return this.regions.map(region => ({
+	/** Moves the phone, then emits and returns the state of every region. */
+	moveTo({ lat, lng }: Coordinates): GeofenceEvent[] {
+		this.position = { lat, lng };
+		const events = this.regions.map(region => ({
 			regionId: region.id,
-			isInside: calculateDistanceM(position, region) <= region.radiusM,
+			isInside: calculateDistanceM({ lat, lng }, region) <= region.radiusM,
 		}));
+		for (const event of events) this.events.emit(event);
+		return events;
 	}
 }

@@ -1,0 +1,209 @@
+import { completeCard } from '@/services/cards/completeCard';
+import { GEOFENCE_STATES_FLAG } from '@/services/places/geofenceStates';
+import { handleGeofenceEvent } from '@/services/places/handleGeofenceEvent';
+import { removeLocationReminder, setLocationReminder } from '@/services/places/setLocationReminder';
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import {
+	buildTestLocation,
+	createPermittedAdapters,
+	FAR_AWAY,
+	listPendingTimes,
+	movePhone,
+	POST_OFFICE,
+	startPermittedApp,
+} from '@/test/support/reminders';
+import { TestApp } from '@/test/support/startTestApp';
+
+const FIELDS = { label: 'Post office', ...POST_OFFICE, radiusM: 200 };
+
+async function startWithPlace({ position = FAR_AWAY, fields = {}, rows, ...options } = {}) {
+	const placeRows = { cards: [buildTestCard('Parcel', fields)], locationReminders: [buildTestLocation('Parcel')] };
+	const fakes = await createPermittedAdapters({ rows: { ...placeRows, ...rows }, ...options });
+	fakes.locationMonitor.position = position;
+	return new TestApp(fakes).launch();
+}
+
+function buildManyPlaceRows(count) {
+	const cards = Array.from({ length: count }, (_, index) => buildTestCard(`Card ${index}`));
+	return { cards: [...cards, buildTestCard('Extra')], locationReminders: cards.map(({ id }) => buildTestLocation(id)) };
+}
+
+function countAlerts(app) {
+	return app.fakes.notifier.calls.filter(({ method }) => method === 'present').length;
+}
+
+describe('registration', () => {
+	test('setting a place monitors it', async () => {
+		const app = await startPermittedApp({ rows: { cards: [buildTestCard('Parcel')] } });
+		await setLocationReminder(app.context, 'Parcel', FIELDS);
+		await app.waitUntilIdle();
+		expect(app.fakes.locationMonitor.regions).toMatchObject([{ ...POST_OFFICE, radiusM: 200 }]);
+	});
+
+	test.each([completeCard, removeLocationReminder])('%p stops monitoring and forgets the state', async action => {
+		const app = await startWithPlace();
+		await action(app.context, 'Parcel');
+		await app.waitUntilIdle();
+		expect(app.fakes.locationMonitor.regions).toEqual([]);
+		expect(app.fakes.flagStorage.flags.has(GEOFENCE_STATES_FLAG)).toBe(false);
+	});
+
+	test('an unrelated change does not register again', async () => {
+		const app = await startWithPlace();
+		await app.addCard({ title: 'Other', source: 'typed' });
+		await app.waitUntilIdle();
+		expect(app.fakes.locationMonitor.registrationCount).toBe(1);
+	});
+
+	test('a return to the foreground registers again', async () => {
+		const app = await startWithPlace();
+		app.fakes.locationMonitor.regions = [];
+		app.fakes.lifecycle.setForeground(true);
+		await app.waitUntilIdle();
+		expect(app.fakes.locationMonitor.regions).toHaveLength(1);
+	});
+
+	test('nothing is monitored without the background permission', async () => {
+		const app = await startWithPlace({ permissions: { backgroundLocation: 'denied' } });
+		expect(app.fakes.locationMonitor.regions).toEqual([]);
+	});
+
+	test('a 21st place is refused with the limit', async () => {
+		const app = await startPermittedApp({ rows: buildManyPlaceRows(20) });
+		expect(await setLocationReminder(app.context, 'Extra', FIELDS)).toEqual({ isSaved: false });
+		expect(app.state.toast.message).toMatch(/20 places/);
+	});
+
+	test('one of 20 places can still be edited', async () => {
+		const app = await startPermittedApp({ rows: buildManyPlaceRows(20) });
+		expect((await setLocationReminder(app.context, 'Card 0', { ...FIELDS, radiusM: 500 })).isSaved).toBe(true);
+	});
+
+	test('of 25 restored places 20 are monitored', async () => {
+		const app = await startPermittedApp({ rows: buildManyPlaceRows(25) });
+		expect(app.fakes.locationMonitor.regions).toHaveLength(20);
+	});
+});
+
+describe('alerts', () => {
+	test('arriving alerts with the card and the place', async () => {
+		const app = await startWithPlace();
+		await movePhone(app, POST_OFFICE);
+		expect(app.fakes.notifier.delivered).toMatchObject([
+			{ body: { title: 'Parcel', text: 'You’re near Post office' } },
+		]);
+	});
+
+	test.each([
+		['inside', POST_OFFICE],
+		['unknown', null],
+	])('the registration event does not alert when the position was %s', async (_name, position) => {
+		const app = await startWithPlace({ position });
+		await movePhone(app, POST_OFFICE);
+		expect(countAlerts(app)).toBe(0);
+	});
+
+	test('the event that iOS repeats at launch does not alert', async () => {
+		const app = await startWithPlace();
+		await movePhone(app, POST_OFFICE);
+		await app.relaunch('2027-01-13T12:00');
+		await movePhone(app, POST_OFFICE);
+		expect(countAlerts(app)).toBe(1);
+	});
+
+	test.each([
+		['09:59', 1],
+		['10:00', 2],
+	])('arriving at 09:00 and again at %s alerts %d times', async (time, expected) => {
+		const app = await startWithPlace();
+		await movePhone(app, POST_OFFICE);
+		await movePhone(app, FAR_AWAY);
+		await app.relaunch(`2027-01-13T${time}`);
+		await movePhone(app, POST_OFFICE);
+		expect(countAlerts(app)).toBe(expected);
+	});
+
+	test('moving the pin onto the user is not an arrival', async () => {
+		const app = await startWithPlace();
+		await setLocationReminder(app.context, 'Parcel', { ...FIELDS, ...FAR_AWAY });
+		await app.waitUntilIdle();
+		await movePhone(app, FAR_AWAY);
+		expect(countAlerts(app)).toBe(0);
+	});
+
+	test('a late event for a finished card does not alert', async () => {
+		const app = await startWithPlace();
+		await completeCard(app.context, 'Parcel');
+		await handleGeofenceEvent(app.context, { regionId: 'Parcel location', isInside: true });
+		expect(countAlerts(app)).toBe(0);
+	});
+
+	test('a snoozed card does not alert', async () => {
+		const app = await startWithPlace({ fields: { snoozeUntil: '2027-01-20' } });
+		await movePhone(app, POST_OFFICE);
+		expect(countAlerts(app)).toBe(0);
+	});
+
+	test('no position is stored', async () => {
+		const app = await startWithPlace();
+		await movePhone(app, POST_OFFICE);
+		expect(JSON.parse(app.fakes.flagStorage.flags.get(GEOFENCE_STATES_FLAG))).toEqual([
+			['Parcel', { regionId: 'Parcel location', isInside: true, notifiedAt: expect.any(String) }],
+		]);
+	});
+});
+
+describe('after closing time', () => {
+	async function arriveAtNight(options) {
+		const app = await startWithPlace({ now: '2027-01-13T22:30', ...options });
+		await movePhone(app, POST_OFFICE);
+		return app;
+	}
+
+	test('the alert moves to 08:00 and survives a launch', async () => {
+		const app = await arriveAtNight();
+		await app.relaunch('2027-01-14T00:30');
+		expect(listPendingTimes(app.fakes)).toEqual(['2027-01-14T08:00']);
+		expect(countAlerts(app)).toBe(0);
+	});
+
+	test.each([completeCard, removeLocationReminder])('%p cancels the deferred alert', async action => {
+		const app = await arriveAtNight();
+		await action(app.context, 'Parcel');
+		await app.waitUntilIdle();
+		expect(app.fakes.notifier.pending).toEqual([]);
+	});
+
+	test('deferred alerts displace the latest reminders, within the limit of iOS', async () => {
+		const { cards, locationReminders } = buildManyPlaceRows(10);
+		const series = buildTestSeries('Pills', { freq: 'daily', startDate: '2027-01-14' }, { plannedTime: '10:00' });
+		const app = await arriveAtNight({ rows: { ...series, cards: [...cards, ...series.cards], locationReminders } });
+		expect(app.fakes.notifier.pending).toHaveLength(62);
+		expect(listPendingTimes(app.fakes).filter(time => time === '2027-01-14T08:00')).toHaveLength(10);
+	});
+});
+
+describe('a series', () => {
+	function startWithSeries(startDate) {
+		return startWithPlace({ rows: buildTestSeries('Parcel', { freq: 'weekly', startDate }) });
+	}
+
+	test('the alert is for the current occurrence', async () => {
+		const app = await startWithSeries('2027-01-13');
+		await movePhone(app, POST_OFFICE);
+		expect(app.fakes.notifier.delivered[0].body.cardId).toBe('Parcel_2027-01-13');
+	});
+
+	test('there is no alert once the current occurrence is done', async () => {
+		const app = await startWithSeries('2027-01-13');
+		await completeCard(app.context, 'Parcel_2027-01-13');
+		await movePhone(app, POST_OFFICE);
+		expect(countAlerts(app)).toBe(0);
+	});
+
+	test('a place set on an occurrence belongs to the template', async () => {
+		const app = await startWithSeries('2027-01-20');
+		await setLocationReminder(app.context, 'Parcel_2027-01-27', { ...FIELDS, label: 'Depot' });
+		expect((await app.readRows()).locationReminders).toMatchObject([{ cardId: 'Parcel', label: 'Depot' }]);
+	});
+});
