@@ -21,7 +21,10 @@ interface SheetProps {
 	children?: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted. It stays above the keyboard, and sheets can stack. */
+/**
+ * A bottom sheet that is open while it is mounted. It stays above the keyboard, and sheets can stack. Its children
+ * update one commit after their parent, so a controlled input must keep its state in a component inside the sheet.
+ */
 export function Sheet({ title, isTitleHidden, message, isScrollable = true, actions, onClose, children }: SheetProps) {
 	// The keyboard of an input underneath would stay open. An input in the sheet mounts, and can focus, afterwards.
 	useLayoutEffect(() => Keyboard.dismiss(), []);

@@ -18,7 +18,7 @@ function splitDate(date: LocalDate) {
 	return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
 }
 
-function isMonthFirst(locale: DisplayLocale): boolean {
+export function isMonthFirst(locale: DisplayLocale): boolean {
 	return locale.language === 'zh-Hans' || MONTH_FIRST_TAG_PATTERN.test(locale.languageTag);
 }
 

@@ -3,7 +3,7 @@ import type { editor as english } from '../en/editor';
 export const editor: typeof english = {
 	heading: '卡片',
 	saved: '已保存',
-	saving: '编辑中',
+	editing: '编辑中',
 	notSaved: '未保存',
 	title: '标题',
 	notes: '备注',
@@ -13,6 +13,8 @@ export const editor: typeof english = {
 	estimate: '预估用时',
 	plannedAfterDue: '这晚于截止时间（{{deadline}}）。',
 	dueBeforePlanned: '这早于计划时间（{{plan}}）。',
+	repeat: '重复',
+	neverRepeats: '不重复',
 	burn: '烧掉',
 	complete: '完成',
 	reopen: '重新打开',
@@ -36,7 +38,7 @@ export const editor: typeof english = {
 	steps: {
 		add: '添加步骤',
 		text: '第 {{number}} 步',
-		reorder: '调整“{{text}}”的顺序',
+		options: '移动或删除“{{text}}”',
 		moveUp: '上移',
 		moveDown: '下移',
 		delete: '删除步骤',

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EditScopeDialog } from '@/components/series/ScopeDialogs';
+import { BackHeader } from '@/components/ui/Header';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useCardForm } from '@/hooks/useCardForm';
+import { useTheme } from '@/hooks/useTheme';
+import { setStepDone } from '@/services/cards/steps';
+import { SHAPES } from '@/styles/shapes';
+import { RADII, SPACING } from '@/styles/tokens';
+import type { Card, Step } from '@/types/card';
+
+import { CardActions } from './CardActions';
+import { CardStatusRows } from './CardStatusRows';
+import { DateRows } from './DateRows';
+import { EstimateRow } from './EstimateRow';
+import { LabelRow } from './LabelRow';
+import { LeaveGuard } from './LeaveGuard';
+import { PriorityBar } from './PriorityBar';
+import { RepeatRow } from './RepeatRow';
+import { StepList } from './StepList';
+import { TextFields } from './TextFields';
+
+export function CardEditor({ card, steps }: { card: Card; steps: readonly Step[] }) {
+	const { t } = useTranslation();
+	const { colors } = useTheme();
+	const context = useAppContext();
+	const cardForm = useCardForm(card, steps);
+	const { form, status, answerScope, save, changeFields } = cardForm;
+	const fieldProps = { control: form.control, onChange: changeFields };
+	const isOpen = card.status === 'open';
+
+	async function checkStep(stepId: string, isDone: boolean) {
+		// A step that was just typed must be stored before it can be checked.
+		if ((await save()) !== 'cancelled') await setStepDone(context, card.id, stepId, isDone);
+	}
+
+	return (
+		<Screen>
+			<BackHeader title={t('editor.heading')} detail={t(`editor.${status}`)} />
+			<ScreenScrollView>
+				<CardStatusRows card={card} />
+				<View style={[styles.card, { backgroundColor: colors.card }]}>
+					<TextFields control={form.control} card={card} />
+					<StepList form={form} storedSteps={steps} onCheck={(stepId, isDone) => void checkStep(stepId, isDone)} />
+				</View>
+				<PriorityBar {...fieldProps} />
+				<Section>
+					<DateRows {...fieldProps} />
+					<EstimateRow {...fieldProps} />
+					{isOpen && <RepeatRow card={card} save={save} />}
+					<LabelRow name="tags" {...fieldProps} />
+					<LabelRow name="people" {...fieldProps} />
+				</Section>
+			</ScreenScrollView>
+			<CardActions card={card} cardForm={cardForm} />
+			<LeaveGuard cardForm={cardForm} />
+			{answerScope && <EditScopeDialog onSelect={answerScope} onClose={() => answerScope(null)} />}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: {
+		...SHAPES.segment,
+		borderBottomRightRadius: RADII.outer,
+		paddingTop: SPACING.groupGap,
+		paddingBottom: SPACING.segmentGap,
+	},
+});

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Segment, SegmentButton } from '@/components/ui/Segment';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { Text } from '@/components/ui/Text';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import { isSnoozed } from '@/lib/cards/cardState';
+import { unsnoozeCard } from '@/services/cards/snoozeCard';
+import { clearDelegation } from '@/services/cards/updateCard';
+import type { ColorName } from '@/styles/palettes';
+import { SPACING } from '@/styles/tokens';
+import type { Card } from '@/types/card';
+
+interface StatusRowProps {
+	icon: IconName;
+	color: ColorName;
+	text: string;
+	action?: { label: string; onPress: () => void };
+}
+
+function StatusRow({ icon, color, text, action }: StatusRowProps) {
+	return (
+		<SegmentBar>
+			<Segment style={styles.status}>
+				<Icon name={icon} size={16} color={color} />
+				<Text variant="rowTitle" color={color} style={styles.text}>
+					{text}
+				</Text>
+			</Segment>
+			{action && <SegmentButton fill="surface" style={styles.action} {...action} />}
+		</SegmentBar>
+	);
+}
+
+/** Says what keeps the card out of the deck: done, burned, snoozed or waiting on someone. */
+export function CardStatusRows({ card }: { card: Card }) {
+	const { t } = useTranslation();
+	const { today, formatDate, formatInstant } = useFormatter();
+	const context = useAppContext();
+
+	if (card.status === 'burned') return <StatusRow icon="fire" color="actionDelete" text={t('editor.status.burned')} />;
+	if (card.doneAt !== null) {
+		const text = t('editor.status.done', { date: formatInstant(card.doneAt) });
+		return <StatusRow icon="circle-check" color="actionComplete" text={text} />;
+	}
+	return (
+		<>
+			{card.delegatedTo !== null && (
+				<StatusRow
+					icon="user-clock"
+					color="actionSnooze"
+					text={t('editor.status.waiting', { person: card.delegatedTo })}
+					action={{ label: t('editor.status.stopWaiting'), onPress: () => void clearDelegation(context, card.id) }}
+				/>
+			)}
+			{card.snoozeUntil !== null && isSnoozed(card, today) && (
+				<StatusRow
+					icon="moon"
+					color="actionSnooze"
+					text={t('editor.status.snoozed', { date: formatDate(card.snoozeUntil) })}
+					action={{ label: t('editor.status.wake'), onPress: () => void unsnoozeCard(context, card.id) }}
+				/>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	status: { gap: SPACING.screenMargin, paddingHorizontal: SPACING.inset, paddingVertical: 6 },
+	text: { flex: 1 },
+	action: { flexGrow: 0, flexBasis: 'auto', paddingHorizontal: SPACING.inset },
+});

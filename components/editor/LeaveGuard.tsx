@@ -1,0 +1,34 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import type { CardForm } from '@/hooks/useCardForm';
+
+/** Saves before the editor closes by any means, and asks before closing with changes that could not be saved. */
+export function LeaveGuard({ cardForm }: { cardForm: CardForm }) {
+	const { t } = useTranslation();
+	const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
+
+	usePreventRemove(cardForm.status !== 'saved', async ({ repeat }) => {
+		const result = await cardForm.save();
+		if (result === 'saved') repeat();
+		if (result === 'failed') setBlockedNavigation({ repeat });
+	});
+
+	if (blockedNavigation === null) return null;
+	return (
+		<ConfirmDialog
+			title={t('editor.unsaved.title')}
+			message={t('editor.unsaved.message')}
+			confirmLabel={t('editor.unsaved.discard')}
+			color="actionDelete"
+			onConfirm={() => {
+				setBlockedNavigation(null);
+				cardForm.discardChanges();
+				blockedNavigation.repeat();
+			}}
+			onClose={() => setBlockedNavigation(null)}
+		/>
+	);
+}

@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import { useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { RecurrenceBuilder } from '@/components/recurrence/RecurrenceBuilder';
+import { Portal, useOverlayStatus } from '@/components/ui/OverlayHost';
+import { Row } from '@/components/ui/Row';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
+import type { CardForm } from '@/hooks/useCardForm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getDueDate } from '@/lib/cards/deadline';
+import { findRule } from '@/lib/cards/findCard';
+import { describeRuleBriefly } from '@/lib/recurrence/describeRule';
+import { getRemainingPattern } from '@/lib/series/seriesRange';
+import { setRecurrence } from '@/services/series/setRecurrence';
+import type { Card } from '@/types/card';
+import type { RecurrencePattern } from '@/types/recurrence';
+
+function BuilderOverlay(props: ComponentProps<typeof RecurrenceBuilder>) {
+	const { isActive, isClosing } = useOverlayStatus();
+	useAndroidBackButton(isActive, props.onClose);
+	return isClosing ? null : <RecurrenceBuilder {...props} />;
+}
+
+export function RepeatRow({ card, save }: { card: Card; save: CardForm['save'] }) {
+	const { t } = useTranslation();
+	const { locale, today } = useFormatter();
+	const router = useRouter();
+	const context = useAppContext();
+	const rule = useAppStore(state => findRule(state.tables, card));
+	const [isBuilderOpen, setIsBuilderOpen] = useState(false);
+
+	async function openBuilder() {
+		Keyboard.dismiss();
+		// A rule copies the stored card, so pending edits go first.
+		if ((await save()) === 'saved') setIsBuilderOpen(true);
+	}
+
+	async function applyPattern(pattern: RecurrencePattern | null) {
+		const result = await setRecurrence(context, card.id, pattern);
+		if (!result.isSaved) return;
+		setIsBuilderOpen(false);
+		// The series' first occurrence takes over from the card.
+		if (result.value !== undefined && result.value !== card.id) router.setParams({ id: result.value });
+	}
+
+	return (
+		<>
+			<Row
+				icon="repeat"
+				label={t('editor.repeat')}
+				value={rule ? describeRuleBriefly(rule, locale) : t('editor.neverRepeats')}
+				onPress={() => void openBuilder()}
+			/>
+			{isBuilderOpen && (
+				<Portal>
+					<BuilderOverlay
+						pattern={rule ? getRemainingPattern(rule, card.occurrenceDate ?? rule.startDate) : null}
+						defaultStartDate={card.plannedDate ?? getDueDate(card) ?? today}
+						onConfirm={pattern => void applyPattern(pattern)}
+						onClose={() => setIsBuilderOpen(false)}
+					/>
+				</Portal>
+			)}
+		</>
+	);
+}
