@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlaceRow } from '@/components/places/PlaceRow';
+import { ReminderNote } from '@/components/reminders/ReminderNote';
 import { EditScopeDialog } from '@/components/series/ScopeDialogs';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -50,8 +52,10 @@ export function CardEditor({ card, steps }: { card: Card; steps: readonly Step[]
 				<PriorityBar {...fieldProps} />
 				<Section>
 					<DateRows {...fieldProps} />
+					<ReminderNote card={card} />
 					<EstimateRow {...fieldProps} />
 					{isOpen && <RepeatRow card={card} save={save} />}
+					{isOpen && <PlaceRow card={card} />}
 					<LabelRow name="tags" {...fieldProps} />
 					<LabelRow name="people" {...fieldProps} />
 				</Section>

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DataSettingsSection } from '@/components/backup/DataSettingsSection';
+import { HolidaySettings } from '@/components/calendar/HolidaySettings';
+import { FocusSettingsSection } from '@/components/focus/FocusSettingsSection';
+import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -17,9 +21,15 @@ export function SettingsScreen() {
 			<BackHeader title={t('common.settings')} />
 			<ScreenScrollView>
 				<DailyHandSection />
+				<FocusSettingsSection />
+				<ReminderSettings />
+				<Section title={t('shell.tabs.calendar')}>
+					<HolidaySettings />
+				</Section>
 				<Section title={t('shell.settings.general')}>
 					<LanguageRow />
 				</Section>
+				<DataSettingsSection />
 				<Text variant="caption" color="textMuted" style={styles.footer}>
 					{t('shell.settings.privacy')}
 				</Text>

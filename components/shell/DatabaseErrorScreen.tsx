@@ -1,8 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecoverySheet } from '@/components/backup/RecoverySheet';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
+import { SegmentBar } from '@/components/ui/SegmentBar';
 
 interface DatabaseErrorScreenProps {
 	hasRetried: boolean;
@@ -11,13 +15,19 @@ interface DatabaseErrorScreenProps {
 
 export function DatabaseErrorScreen({ hasRetried, onRetry }: DatabaseErrorScreenProps) {
 	const { t } = useTranslation();
+	const [isRecoveryOpen, setIsRecoveryOpen] = useState(false);
+
+	function finishRecovery() {
+		setIsRecoveryOpen(false);
+		onRetry();
+	}
+
 	return (
 		<Screen>
 			<EmptyState
 				title={t('shell.databaseError.title')}
 				message={t('shell.databaseError.message')}
 				color="actionDelete"
-				action={{ label: t('common.retry'), variant: 'fill', onPress: onRetry }}
 			>
 				{hasRetried && (
 					<Note icon="triangle-exclamation" color="actionDelete">
@@ -25,6 +35,16 @@ export function DatabaseErrorScreen({ hasRetried, onRetry }: DatabaseErrorScreen
 					</Note>
 				)}
 			</EmptyState>
+			<SegmentBar roundEdge="bottom">
+				<ActionButton
+					label={t('backup.snapshots.restore')}
+					variant="outline"
+					color="textMuted"
+					onPress={() => setIsRecoveryOpen(true)}
+				/>
+				<ActionButton label={t('common.retry')} onPress={onRetry} />
+			</SegmentBar>
+			{isRecoveryOpen && <RecoverySheet onRecovered={finishRecovery} onClose={() => setIsRecoveryOpen(false)} />}
 		</Screen>
 	);
 }

@@ -1,6 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { NotificationNavigator } from '@/components/reminders/NotificationNavigator';
 import { DAY_PALETTE } from '@/styles/palettes';
 import { DURATIONS_MS } from '@/styles/tokens';
 
@@ -28,6 +29,7 @@ export function RootStack() {
 				<Stack.Screen name="add" options={SHEET_ROUTE_OPTIONS} />
 				<Stack.Screen name="focus" options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }} />
 			</Stack>
+			<NotificationNavigator />
 		</ThemeProvider>
 	);
 }

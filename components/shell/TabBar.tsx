@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FocusBar } from '@/components/focus/FocusBar';
 import { Icon } from '@/components/ui/Icon';
 import { useScreenPadding } from '@/components/ui/Screen';
 import { SegmentButton } from '@/components/ui/Segment';
@@ -56,6 +57,7 @@ export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
 
 	return (
 		<View style={[styles.container, { paddingBottom }]}>
+			<FocusBar />
 			<SegmentBar role="tablist" roundEdge="bottom" style={styles.bar}>
 				{renderTab('index')}
 				{renderTab('deck')}
