@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DeleteScopeDialog } from '@/components/series/ScopeDialogs';
+import { SnoozeSheet } from '@/components/today/SnoozeSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -20,8 +21,6 @@ import { addCardToHand } from '@/services/hand/addCardToHand';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 import type { DeleteScope } from '@/types/recurrence';
-
-import { SnoozeSheet } from './SnoozeSheet';
 
 export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm }) {
 	const { t } = useTranslation();

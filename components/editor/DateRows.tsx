@@ -85,7 +85,7 @@ export function DateRows({ control, onChange }: FieldProps) {
 				color="actionSchedule"
 				date={plannedDate}
 				time={plannedTime}
-				note={getPlanNote(plannedDate, plannedTime)}
+				note={plannedDate && getPlanNote(plannedDate)}
 				getPickerNote={getPlanNote}
 				onChange={(date, time) => onChange({ plannedDate: date, plannedTime: time })}
 			/>

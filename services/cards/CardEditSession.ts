@@ -11,8 +11,8 @@ import {
 import type { Card, Step } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
 
-import type { AppContext } from '../app/AppContext';
-import { TaskQueue } from '../app/TaskQueue';
+import type { AppContext } from '@/services/app/AppContext';
+import { TaskQueue } from '@/services/app/TaskQueue';
 import { setSteps } from './steps';
 import { updateCard } from './updateCard';
 
