@@ -1,4 +1,4 @@
-import type { Priority } from './card';
+import type { CardSource, Priority } from './card';
 import type { LocalDate, LocalTime } from './dates';
 import type { RecurrencePattern } from './recurrence';
 
@@ -41,4 +41,17 @@ export interface QuickAddOptions {
 	ignoredPhrases?: readonly string[];
 	/** When true, 5/3 is 5 March. Defaults to false. */
 	isDayFirst?: boolean;
+	/** The planned date and time where the text states none. Their tokens have no phrases. */
+	defaultDate?: LocalDate;
+	defaultTime?: LocalTime;
+}
+
+/** What the user has entered in the quick add sheet and not yet added. */
+export interface QuickAddDraft {
+	text: string;
+	source: CardSource;
+	ignoredPhrases: string[];
+	/** Known people whom the text names without `@`, and whom the user confirmed. */
+	confirmedPeople: string[];
+	isCardPerLine: boolean;
 }

@@ -7,6 +7,7 @@ import type { LocalDate, Moment } from '@/types/dates';
 import type { QuickAddRule } from '@/types/quickAdd';
 
 import type { CalendarDuration, PhraseValue, ScheduleParts } from './phrase';
+import { toClockTime } from './resolveTime';
 
 export type ScheduleValue = Extract<PhraseValue, { kind: 'schedule' }>;
 
@@ -34,7 +35,7 @@ export function addDuration(date: LocalDate, { amount, unit }: CalendarDuration)
 /** Returns the wall-clock date and time after `minuteCount` elapsed minutes. */
 export function createMinuteOffset(now: Moment, minuteCount: number): ScheduleParts {
 	const { date, time } = createMoment(new Date(Date.parse(now.instant) + minuteCount * 60_000));
-	return { date, clock: { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)), isExact: true } };
+	return { date, clock: toClockTime(time) };
 }
 
 /** Returns the first day that `selector` selects on or after `startDate`. */

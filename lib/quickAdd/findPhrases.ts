@@ -5,7 +5,7 @@ import { CHINESE_RELATIVE_DATE_MATCHERS } from './chinese/relativeDates';
 import { CHINESE_REPETITION_MATCHERS, CHINESE_RULE_LIMIT_MATCHERS } from './chinese/repetitions';
 import { CHINESE_SHORT_PERIOD_MATCHER, CHINESE_TIME_MATCHERS } from './chinese/times';
 import { CHINESE_WEEKDAY_MATCHERS } from './chinese/weekdays';
-import { LABEL_MATCHERS } from './common/labels';
+import { LABEL_MATCHERS, QUOTED_LABEL_MATCHER } from './common/labels';
 import { LITERAL_MATCHERS } from './common/literals';
 import { LITERAL_MASK, PHRASE_MASK } from './createMatcher';
 import { matchCalendarDates } from './english/calendarDates';
@@ -20,6 +20,7 @@ import type { Matcher, ParseContext, Phrase, Span } from './phrase';
 
 /** Each matcher sees only the text that earlier ones left, so a longer form precedes the forms that it contains. */
 const MATCHERS: Matcher[] = [
+	QUOTED_LABEL_MATCHER,
 	...LITERAL_MATCHERS,
 	...LABEL_MATCHERS,
 

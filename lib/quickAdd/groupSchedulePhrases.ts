@@ -1,8 +1,10 @@
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import type { QuickAddOptions } from '@/types/quickAdd';
 
 import { applyMarkers, type MarkedSpan } from './markers';
 import type { ScheduleParts, SchedulePhrase } from './phrase';
 import { isDescriptive, isInPosition } from './position';
+import { toClockTime } from './resolveTime';
 
 /** Adjacent phrases that state one schedule together, such as "every" + "Friday" + "at 9". */
 export interface ScheduleGroup extends MarkedSpan {
@@ -54,4 +56,12 @@ export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase
 		if (!isScheduling || (canDescribe && isDescriptive(maskedText, markedSpan, Boolean(run.parts.clock)))) return [];
 		return [{ ...run, ...markedSpan }];
 	});
+}
+
+/** Returns groups without text for the default date and time. They go last, so any group from the text wins. */
+export function createDefaultGroups({ defaultDate, defaultTime }: QuickAddOptions): ScheduleGroup[] {
+	const partsList: ScheduleParts[] = [];
+	if (defaultDate) partsList.push({ date: defaultDate });
+	if (defaultTime) partsList.push({ clock: toClockTime(defaultTime) });
+	return partsList.map(parts => ({ parts, phrases: [], role: 'plan', hasMarker: false, start: 0, end: 0 }));
 }

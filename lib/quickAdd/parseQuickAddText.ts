@@ -4,7 +4,7 @@ import type { QuickAddOptions, QuickAddResult } from '@/types/quickAdd';
 import { buildTitle } from './buildTitle';
 import { PHRASE_MASK } from './createMatcher';
 import { findPhrases, maskSpan, normalizeText } from './findPhrases';
-import { groupSchedulePhrases } from './groupSchedulePhrases';
+import { createDefaultGroups, groupSchedulePhrases } from './groupSchedulePhrases';
 import { resolveAttributes } from './resolveAttributes';
 import { resolveSchedule } from './resolveSchedule';
 import { splitHeadline } from './splitHeadline';
@@ -23,7 +23,8 @@ export function parseQuickAddText(text: string, now: Date, options: QuickAddOpti
 	const maskedText = phrases.reduce((result, phrase) => maskSpan(result, phrase, PHRASE_MASK), normalizedText);
 
 	const schedulePhrases = phrases.filter(phrase => phrase.kind === 'schedule');
-	const schedule = resolveSchedule(groupSchedulePhrases(maskedText, schedulePhrases), phrases, context.now);
+	const groups = [...groupSchedulePhrases(maskedText, schedulePhrases), ...createDefaultGroups(options)];
+	const schedule = resolveSchedule(groups, phrases, context.now);
 	const hasEstimate = schedule.fields.estimateMin !== undefined;
 	const attributes = resolveAttributes(
 		maskedText,

@@ -38,7 +38,8 @@ function listSpans(spans: (Span | undefined)[]): Span[] {
 /** Returns the time of `dayGroup`, or that of a separate group without a day: "tomorrow call Kim at 3". */
 function findTime(groups: ScheduleGroup[], dayGroup: ScheduleGroup | undefined) {
 	const timeGroups = groups.filter(({ role, parts }) => role === 'plan' && hasTime(parts) && !hasDay(parts));
-	const group = dayGroup?.parts.clock ? dayGroup : (timeGroups.find(({ parts }) => parts.clock) ?? timeGroups[0]);
+	const candidates = dayGroup && hasTime(dayGroup.parts) ? [dayGroup, ...timeGroups] : timeGroups;
+	const group = candidates.find(({ parts, phrases }) => parts.clock && phrases.length > 0) ?? candidates[0];
 	const parts: ScheduleParts = {
 		clock: group?.parts.clock,
 		endClock: group?.parts.endClock,
@@ -54,9 +55,9 @@ function resolveDeadline(parts: ScheduleParts, now: Moment): Pick<QuickAddFields
 	return { dueDate: date, ...(time && { dueTime: time }) };
 }
 
-function createPlanResolution(plan: ResolvedDateTime, dayPhrases: string[], time: ReturnType<typeof findTime>) {
+function createPlanResolution(plan: ResolvedDateTime, datePhrases: string[], time: ReturnType<typeof findTime>) {
 	const fields: Resolution['fields'] = { plannedDate: plan.date };
-	const tokens: QuickAddToken[] = [{ kind: 'date', phrases: dayPhrases.length > 0 ? dayPhrases : time.phrases }];
+	const tokens: QuickAddToken[] = [{ kind: 'date', phrases: datePhrases }];
 	if (plan.time) {
 		fields.plannedTime = plan.time;
 		tokens.push({ kind: 'time', phrases: time.phrases });
@@ -86,7 +87,10 @@ function resolveSingleSchedule(groups: ScheduleGroup[], now: Moment): Resolution
 	const resolution: Resolution = { fields: {}, tokens: [], spans };
 	if (hasPlan) {
 		const plan = resolveDateTime({ ...dayGroup?.parts, ...time.parts }, now);
-		Object.assign(resolution, createPlanResolution(plan, listTexts([dayGroup], hasDay), time));
+		Object.assign(
+			resolution,
+			createPlanResolution(plan, dayGroup ? listTexts([dayGroup], hasDay) : time.phrases, time),
+		);
 	}
 	if (deadlineGroup) {
 		const defaults = isDateOfDeadline

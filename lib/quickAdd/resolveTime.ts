@@ -28,6 +28,10 @@ export function createClock(hour: number, minute: number, hourText = ''): ClockT
 	return { hour, minute, isExact: hour === 0 || hour > 12 || hourText.startsWith('0') };
 }
 
+export function toClockTime(time: LocalTime): ClockTime {
+	return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)), isExact: true };
+}
+
 /** Keeps the hour as spoken, so that "quarter to one" resolves like "one". `minute` may become negative. */
 export function shiftClock(clock: ClockTime, minuteCount: number): ClockTime {
 	return { ...clock, minute: clock.minute + minuteCount };

@@ -15,6 +15,12 @@ const NON_TAG_PATTERN = /^(?:\d+(?:[号楼室].*)?|(?=.*\d)[\da-f]{6})$/i;
 /** Chinese has no spaces, so a run too long for a name ends at its first verb. */
 const CHINESE_NAME = String.raw`[${HAN}]{1,4}(?![${HAN}·])|[${HAN}]{2,4}?(?=${CHINESE_VERB})|[${HAN}·]+`;
 
+/** A name with spaces or symbols: @"Mary Ann". It precedes the literals, which include quoted text. */
+export const QUOTED_LABEL_MATCHER = createMatcher(
+	`${LABEL_START}(?<symbol>[#@])["“](?<name>[^"”]+)["”]`,
+	({ symbol, name = '' }) => (name.trim() ? { kind: symbol === '#' ? 'tag' : 'person', name: name.trim() } : null),
+);
+
 export const LABEL_MATCHERS = [
 	createMatcher(String.raw`${LABEL_START}#(?<name>${TAG_WORD}(?:[-/]${TAG_WORD})*)(?:#(?!\S))?`, ({ name }) =>
 		name && !NON_TAG_PATTERN.test(name) ? { kind: 'tag', name } : null,

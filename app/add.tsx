@@ -1,0 +1,1 @@
+export { QuickAddSheet as default } from '@/components/capture/QuickAddSheet';

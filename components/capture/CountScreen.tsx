@@ -1,0 +1,35 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { BackHeader } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { useTables } from '@/hooks/useTables';
+import { summarizeHand } from '@/lib/deal/hand';
+
+/** The answer to the count link. */
+export function CountScreen() {
+	const { t } = useTranslation();
+	const router = useRouter();
+	const { openCards, doneCards } = useTables(summarizeHand);
+	const [topCard] = openCards;
+	const title = topCard ? t('capture.count.left', { count: openCards.length }) : t('capture.count.empty');
+	const emptyMessage =
+		doneCards.length > 0 ? t('capture.count.allDone', { count: doneCards.length }) : t('capture.count.noneDealt');
+
+	useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+	return (
+		<Screen>
+			<BackHeader title={t('common.today')} backIcon="xmark" backLabel={t('common.close')} />
+			<EmptyState
+				title={title}
+				message={topCard ? t('capture.count.topCard', { title: topCard.title }) : emptyMessage}
+				color={topCard ? undefined : 'actionComplete'}
+				action={{ label: t('capture.openToday'), variant: 'fill', onPress: () => router.dismissTo('/') }}
+			/>
+		</Screen>
+	);
+}

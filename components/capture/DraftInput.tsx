@@ -1,0 +1,74 @@
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { TextInput, type TextInputHandle, useInputTextStyle } from '@/components/ui/TextInput';
+import { useTheme } from '@/hooks/useTheme';
+import { SHAPES } from '@/styles/shapes';
+import { SIZES, SPACING } from '@/styles/tokens';
+
+import { ListeningIndicator } from './ListeningIndicator';
+
+/** Longer text, or a list, is set in the body type so that more of it shows. */
+const LARGE_TEXT_PATTERN = /^.{0,80}$/;
+const VISIBLE_LINE_COUNT = 3;
+
+interface DraftInputProps {
+	text: string;
+	isListening: boolean;
+	onChangeText: (text: string) => void;
+	onSubmit: () => void;
+	ref: Ref<TextInputHandle>;
+}
+
+/** The white card to type on. Its value is never rewritten or styled in parts, which keeps pinyin composition intact. */
+export function DraftInput({ text, isListening, onChangeText, onSubmit, ref }: DraftInputProps) {
+	const { t } = useTranslation();
+	const { colors } = useTheme();
+	const { lineHeight = 0 } = useInputTextStyle('title');
+	return (
+		<View style={[styles.card, { backgroundColor: colors.card }]}>
+			<TextInput
+				ref={ref}
+				label={t('capture.inputLabel')}
+				placeholder={t(isListening ? 'capture.listeningPlaceholder' : 'capture.placeholder')}
+				variant={LARGE_TEXT_PATTERN.test(text) ? 'title' : 'body'}
+				isOnCard
+				autoFocus
+				multiline
+				enterKeyHint="done"
+				submitBehavior="submit"
+				value={text}
+				onChangeText={onChangeText}
+				onSubmitEditing={onSubmit}
+				style={[styles.input, { height: lineHeight * VISIBLE_LINE_COUNT }]}
+			/>
+			<View style={styles.corner}>
+				{isListening && <ListeningIndicator />}
+				{!isListening && text !== '' && (
+					<IconButton
+						icon="circle-xmark"
+						label={t('capture.clear')}
+						color="cardTextMuted"
+						fill={null}
+						onPress={() => onChangeText('')}
+					/>
+				)}
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: {
+		...SHAPES.roundTop,
+		flexShrink: 1,
+		minHeight: SIZES.action + SPACING.groupGap,
+		paddingVertical: SPACING.inset,
+		paddingLeft: SPACING.inset,
+		paddingRight: SIZES.touchTarget,
+	},
+	input: { flexShrink: 1, textAlignVertical: 'top' },
+	corner: { position: 'absolute', right: 0, bottom: 0 },
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Note } from '@/components/ui/Note';
+import { MAX_NOTES_LENGTH } from '@/config/limits';
+import { SPACING } from '@/styles/tokens';
+import type { QuickAddDraft, QuickAddResult } from '@/types/quickAdd';
+
+interface DraftNoteProps {
+	draft: QuickAddDraft;
+	result: QuickAddResult;
+}
+
+function selectNote({ draft, result }: DraftNoteProps) {
+	const { title, notes = '', tokens, plannedDate, dueDate } = result;
+	if (notes.length > MAX_NOTES_LENGTH) return 'tooLong';
+	if (!title && draft.text.trim()) return 'needsTitle';
+	if (plannedDate && dueDate && plannedDate > dueDate) return 'plannedAfterDeadline';
+	if (notes) return 'hasNotes';
+	return tokens.length === 0 ? 'hint' : null;
+}
+
+/** One line under the chips: what blocks the card, what happens to long text, or what can be typed. */
+export function DraftNote(props: DraftNoteProps) {
+	const { t } = useTranslation();
+	const note = selectNote(props);
+	if (note === null) return null;
+	return (
+		<View style={styles.note}>
+			<Note color={note === 'tooLong' ? 'actionDelete' : 'textMuted'}>
+				{t(`capture.${note}`, { limit: MAX_NOTES_LENGTH.toLocaleString('en-US') })}
+			</Note>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	note: { paddingHorizontal: SPACING.segmentGap, paddingVertical: SPACING.segmentGap },
+});

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useQuickAddParams } from '@/hooks/useQuickAddParams';
+
+import { QuickAddForm } from './QuickAddForm';
+
+export function QuickAddSheet() {
+	const { t } = useTranslation();
+	const goBack = useGoBack();
+	const defaultPlan = useQuickAddParams();
+	return (
+		<Sheet title={t('capture.title')} isTitleHidden isScrollable={false} onClose={goBack}>
+			<QuickAddForm defaultPlan={defaultPlan} />
+		</Sheet>
+	);
+}

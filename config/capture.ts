@@ -1,0 +1,10 @@
+export const LINK_SCHEME = 'handful';
+
+export const QUICK_ADD_DRAFT_FLAG = 'quickAddDrafts';
+/** Set from the arrival of shared text until the sheet opens. */
+export const QUICK_ADD_REQUESTED_FLAG = 'isQuickAddRequested';
+export const MAX_EARLIER_DRAFT_COUNT = 5;
+
+export const FINISH_LINK_FLAG = 'lastFinishLink';
+/** A finish link that arrives within this time of the previous one is the same request delivered again. */
+export const FINISH_LINK_DUPLICATE_WINDOW_MS = 30_000;

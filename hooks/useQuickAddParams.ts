@@ -1,0 +1,27 @@
+import { useRoute, useRouter } from 'expo-router';
+import { useLayoutEffect } from 'react';
+
+import { isValidLocalDate } from '@/lib/dates/localDate';
+import { isValidLocalTime } from '@/lib/dates/localTime';
+import { createDraft, openDraft } from '@/services/capture/drafts';
+
+import { useAppContext } from './useAppContext';
+import type { DefaultPlan } from './useQuickAdd';
+
+/** Moves the route's `text` into the draft, and returns its valid `date` and `time`. */
+export function useQuickAddParams(): DefaultPlan {
+	const context = useAppContext();
+	const router = useRouter();
+	// useLocalSearchParams decodes values a second time, which would turn the %20 of a shared URL into a space.
+	const params: Record<string, unknown> = { ...useRoute().params };
+	const { text, source, date, time } = params;
+
+	useLayoutEffect(() => {
+		if (typeof text !== 'string' || text === '') return;
+		openDraft(context, createDraft(text, source === 'share' ? 'share' : 'shortcut'));
+		router.setParams({ text: undefined, source: undefined });
+	}, [context, router, text, source]);
+
+	if (typeof date !== 'string' || !isValidLocalDate(date)) return {};
+	return { defaultDate: date, defaultTime: typeof time === 'string' && isValidLocalTime(time) ? time : undefined };
+}

@@ -1,0 +1,15 @@
+import { QUICK_ADD_REQUESTED_FLAG } from '@/config/capture';
+
+import type { AppContext } from '../app/AppContext';
+import { setFlag } from '../app/flags';
+import { createDraft, openDraft } from './drafts';
+
+/** Stores shared text as the draft at once, so it is kept even while onboarding hides the sheet. */
+export function startSharedTextIntake(context: AppContext): void {
+	context.subscriptions.push(
+		context.adapters.sharedTextReceiver.subscribe(text => {
+			openDraft(context, createDraft(text, 'share'));
+			void setFlag(context, QUICK_ADD_REQUESTED_FLAG, 'true');
+		}),
+	);
+}
