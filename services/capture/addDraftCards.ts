@@ -1,10 +1,10 @@
 import { getCardFields, getPattern, listLines, readDraft, readLine } from '@/lib/quickAdd/readDraft';
 import { i18n } from '@/locales/i18n';
+import { showToast } from '@/services/actions/toasts';
+import type { AppContext } from '@/services/app/AppContext';
+import { createCards } from '@/services/cards/createCards';
 import type { QuickAddDraft, QuickAddOptions, QuickAddResult } from '@/types/quickAdd';
 
-import { showToast } from '../actions/toasts';
-import type { AppContext } from '../app/AppContext';
-import { createCards } from '../cards/createCards';
 import { getDrafts, openDraft, updateDraft } from './drafts';
 
 function readCards(draft: QuickAddDraft, now: Date, options: QuickAddOptions): QuickAddResult[] {

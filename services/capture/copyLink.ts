@@ -1,7 +1,6 @@
 import { i18n } from '@/locales/i18n';
-
-import { showToast } from '../actions/toasts';
-import type { AppContext } from '../app/AppContext';
+import { showToast } from '@/services/actions/toasts';
+import type { AppContext } from '@/services/app/AppContext';
 
 export async function copyLink(context: AppContext, url: string): Promise<void> {
 	try {

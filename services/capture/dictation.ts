@@ -1,10 +1,10 @@
 import { i18n } from '@/locales/i18n';
+import { showToast } from '@/services/actions/toasts';
+import type { AppContext } from '@/services/app/AppContext';
+import { requestPermission } from '@/services/app/permissions';
 import { selectLocale } from '@/store/selectors';
 import type { SpeechOutcome, SpeechSession } from '@/types/adapters/capture';
 
-import { showToast } from '../actions/toasts';
-import type { AppContext } from '../app/AppContext';
-import { requestPermission } from '../app/permissions';
 import { getDrafts, updateDraft } from './drafts';
 
 function reportOutcome(context: AppContext, outcome: SpeechOutcome): void {

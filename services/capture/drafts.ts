@@ -1,9 +1,8 @@
 import { MAX_EARLIER_DRAFT_COUNT, QUICK_ADD_DRAFT_FLAG } from '@/config/capture';
+import type { AppContext } from '@/services/app/AppContext';
+import { setFlag } from '@/services/app/flags';
 import type { CardSource } from '@/types/card';
 import type { QuickAddDraft } from '@/types/quickAdd';
-
-import type { AppContext } from '../app/AppContext';
-import { setFlag } from '../app/flags';
 
 export interface Drafts {
 	current: QuickAddDraft;

@@ -1,10 +1,9 @@
 import { FINISH_LINK_DUPLICATE_WINDOW_MS, FINISH_LINK_FLAG } from '@/config/capture';
 import { summarizeHand } from '@/lib/deal/hand';
-
-import type { AppContext } from '../app/AppContext';
-import { setFlag } from '../app/flags';
-import { completeCard } from '../cards/completeCard';
-import { refreshDay } from '../hand/refreshDay';
+import type { AppContext } from '@/services/app/AppContext';
+import { setFlag } from '@/services/app/flags';
+import { completeCard } from '@/services/cards/completeCard';
+import { refreshDay } from '@/services/hand/refreshDay';
 
 interface FinishRecord {
 	cardId: string;

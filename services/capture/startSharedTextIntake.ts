@@ -1,7 +1,7 @@
 import { QUICK_ADD_REQUESTED_FLAG } from '@/config/capture';
+import type { AppContext } from '@/services/app/AppContext';
+import { setFlag } from '@/services/app/flags';
 
-import type { AppContext } from '../app/AppContext';
-import { setFlag } from '../app/flags';
 import { createDraft, openDraft } from './drafts';
 
 /** Stores shared text as the draft at once, so it is kept even while onboarding hides the sheet. */
