@@ -8,6 +8,7 @@ export type ImportWarningCode =
 	| 'recurrenceStartsLater'
 	| 'unreadableDate'
 	| 'assumedPastDate'
+	| 'assumedStartDate'
 	| 'estimateTooLong'
 	| 'completionTimeOnOpenCard'
 	| 'subtaskDetails'

@@ -1,5 +1,6 @@
 import { MAX_ESTIMATE_MIN, MAX_NOTES_LENGTH, MAX_STEP_COUNT, MAX_TITLE_LENGTH } from '@/config/limits';
 import { buildCard } from '@/lib/cards/buildCard';
+import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
 import { getDatePart } from '@/lib/dates/localTime';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { fillPatternDefaults } from '@/lib/recurrence/fillPatternDefaults';
@@ -74,17 +75,18 @@ function limitSteps(task: ImportedTask): void {
 
 /** Returns null when the recurrence has no date on or after the task's date. */
 function createRule(task: ImportedTask, recurrence: ImportedRecurrence, now: Moment): RecurrenceRule | null {
-	const { id, plannedDate, dueAt } = task.card;
+	const { id, plannedDate, dueAt, snoozeUntil } = task.card;
 	const startDate = recurrence.startDate ?? plannedDate ?? (dueAt ? getDatePart(dueAt) : now.date);
 	if (recurrence.pattern.freq === 'lunarYearly' && findLunarDate(startDate) === null) return null;
 	const pattern = fillPatternDefaults({ ...recurrence.pattern, startDate });
 	// An exported rule is restored as it was, even one that has ended, because its occurrences refer to it.
 	if (recurrence.ruleId !== undefined) return buildRule(recurrence.ruleId, pattern, now.instant);
 
-	const firstDate = findNextOccurrence(pattern, startDate);
+	// A template cannot be snoozed, so its series starts after the snooze instead.
+	const firstDate = findNextOccurrence(pattern, snoozeUntil ?? startDate);
 	if (firstDate === null) return null;
 	if (plannedDate && firstDate !== startDate) task.warnings.push({ code: 'recurrenceStartsLater', value: firstDate });
-	task.card.plannedDate ??= startDate;
+	Object.assign(task.card, { plannedDate: plannedDate ?? startDate, snoozeUntil: null });
 	return buildRule(`rule-${hashText(id)}`, { ...pattern, startDate: firstDate }, now.instant);
 }
 
@@ -102,15 +104,6 @@ function addSeries(result: CardImport, task: ImportedTask, recurrence: ImportedR
 	}
 }
 
-function normalizeNames(names: string[] = []): string[] {
-	if (names.length === 0) return names;
-	const namesByKey = new Map<string, string>();
-	for (const name of names.map(collapseLines)) {
-		if (name !== '' && !namesByKey.has(name.toLowerCase())) namesByKey.set(name.toLowerCase(), name);
-	}
-	return [...namesByKey.values()];
-}
-
 function addCard(result: CardImport, { card, steps, warnings, lineNumber }: ImportedTask, now: Moment): void {
 	if (card.notes.length > MAX_NOTES_LENGTH) {
 		throw new ImportError('notesTooLong', { lineNumber: lineNumber ?? undefined, value: card.title });
@@ -123,8 +116,8 @@ function addCard(result: CardImport, { card, steps, warnings, lineNumber }: Impo
 			updatedAt: now.instant,
 			lastTouchedAt: now.instant,
 			burnedAt: card.status === 'burned' ? now.instant : null,
-			tags: normalizeNames(card.tags),
-			people: normalizeNames(card.people),
+			tags: normalizeLabels(card.tags?.map(collapseLines) ?? []),
+			people: normalizeLabels(card.people?.map(collapseLines) ?? []),
 		}),
 	);
 	steps.forEach(({ text, done }, order) => {

@@ -27,6 +27,7 @@ function differsFromTemplate(card: Card, template: Card | undefined): boolean {
 export function linkOccurrences(rows: CardImport): CardImport {
 	const rulesBySeriesId = groupRulesBySeries(rows.rules);
 	const templatesByRuleId = new Map(rows.cards.map(card => [card.ruleId, card]));
+	const startedCardIds = new Set(rows.steps.filter(step => step.done).map(step => step.cardId));
 	const cards = rows.cards.map(card => {
 		const occurrence = card.ruleId === null ? parseOccurrenceId(card.id) : null;
 		if (occurrence === null || !isValidLocalDate(occurrence.occurrenceDate)) return card;
@@ -34,7 +35,7 @@ export function linkOccurrences(rows: CardImport): CardImport {
 		const seriesRules = rulesBySeriesId.get(seriesId);
 		const rule = seriesRules?.findLast(({ startDate }) => startDate <= occurrenceDate) ?? seriesRules?.[0];
 		if (rule === undefined) return card;
-		const isCustomized = differsFromTemplate(card, templatesByRuleId.get(rule.id));
+		const isCustomized = startedCardIds.has(card.id) || differsFromTemplate(card, templatesByRuleId.get(rule.id));
 		return { ...card, ruleId: rule.id, occurrenceDate, isCustomized };
 	});
 	// Rules of one series share their occurrence ids, and an exception is stored under that id.

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { CheckMark } from '@/components/ui/Checkbox';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { Section } from '@/components/ui/Section';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { StatTile } from '@/components/ui/StatTile';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { BackupImportPreview } from '@/services/import/previewImport';
+
+import { DetailRow } from './DetailRow';
+import { ImportPage } from './ImportPage';
+
+const IMPORT_MODES = ['merge', 'replace'] as const;
+
+interface BackupPreviewProps {
+	preview: BackupImportPreview;
+	fileName: string;
+	onMerge: (preview: BackupImportPreview) => void;
+	onReplace: (preview: BackupImportPreview) => void;
+	onCancel: () => void;
+}
+
+export function BackupPreview({ preview, fileName, onMerge, onReplace, onCancel }: BackupPreviewProps) {
+	const { t } = useTranslation();
+	const { formatInstant } = useFormatter();
+	const { backup, mergeCounts } = preview;
+	const hasLocalCards = mergeCounts.localCardCount > 0;
+	// With no cards to lose, replacing is the better default, because it also restores the settings.
+	const [selectedMode, setSelectedMode] = useState<(typeof IMPORT_MODES)[number]>(hasLocalCards ? 'merge' : 'replace');
+	const [isConfirming, setIsConfirming] = useState(false);
+	const isDestructive = selectedMode === 'replace' && hasLocalCards;
+	const hints = {
+		merge: t('importing.backup.mergeHint', { ...mergeCounts }),
+		replace: t('importing.backup.replaceHint', { count: mergeCounts.localCardCount }),
+	};
+
+	function startImport() {
+		if (isDestructive) setIsConfirming(true);
+		else if (selectedMode === 'replace') onReplace(preview);
+		else onMerge(preview);
+	}
+
+	return (
+		<ImportPage
+			headline={[
+				{ text: t('importing.preview.cardCount', { count: backup.cards.length }), color: 'actionComplete' },
+				{ text: t('importing.backup.headlineEnd') },
+			]}
+			message={t('importing.backup.from', { fileName, date: formatInstant(backup.exportedAt) })}
+			actions={[
+				<ActionButton key="cancel" label={t('common.cancel')} variant="outline" color="textMuted" onPress={onCancel} />,
+				<ActionButton
+					key="confirm"
+					label={t('importing.confirm')}
+					color={isDestructive ? 'actionDelete' : 'actionComplete'}
+					onPress={startImport}
+				/>,
+			]}
+		>
+			<SegmentBar>
+				<StatTile value={backup.steps.length} label={t('importing.preview.steps')} color="actionSplit" />
+				<StatTile value={backup.rules.length} label={t('importing.preview.repeating')} color="actionSchedule" />
+				<StatTile value={backup.focusSessions.length} label={t('importing.backup.sessions')} color="actionFocus" />
+			</SegmentBar>
+			<Section title={t('importing.backup.modeTitle')}>
+				{IMPORT_MODES.map(mode => (
+					<DetailRow
+						key={mode}
+						role="radio"
+						aria-checked={mode === selectedMode}
+						leading={<CheckMark isChecked={mode === selectedMode} />}
+						title={t(`importing.backup.${mode}`)}
+						detail={hints[mode]}
+						onPress={() => setSelectedMode(mode)}
+					/>
+				))}
+			</Section>
+			{isConfirming && (
+				<ConfirmDialog
+					title={t('importing.backup.confirmTitle')}
+					message={t('importing.backup.confirmBody')}
+					confirmLabel={t('importing.backup.replace')}
+					color="actionDelete"
+					onConfirm={() => onReplace(preview)}
+					onClose={() => setIsConfirming(false)}
+				/>
+			)}
+		</ImportPage>
+	);
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { useImportFlow, type ImportFlow } from '@/hooks/useImportFlow';
+
+import { BackupPreview } from './BackupPreview';
+import { CardsPreview } from './CardsPreview';
+import { ImportFailureView } from './ImportFailureView';
+import { ImportProgress } from './ImportProgress';
+import { ImportResult } from './ImportResult';
+import { ImportSources } from './ImportSources';
+import { ReminderListPicker } from './ReminderListPicker';
+import { RemindersDenied } from './RemindersDenied';
+
+function ImportStageView({ flow }: { flow: ImportFlow }) {
+	const { stage } = flow;
+	switch (stage.name) {
+		case 'sources':
+			return <ImportSources onChooseFile={flow.chooseFile} onChooseReminders={flow.chooseReminders} />;
+		case 'remindersDenied':
+			return <RemindersDenied onGranted={flow.chooseReminders} />;
+		case 'reminderLists':
+			return <ReminderListPicker lists={stage.lists} onConfirm={flow.selectReminderLists} onCancel={flow.showSources} />;
+		case 'reading':
+			return <ImportProgress fraction={null} />;
+		case 'writing':
+			return <ImportProgress fraction={stage.fraction} />;
+		case 'result':
+			return <ImportResult outcome={stage.outcome} cardCount={stage.cardCount} onImportMore={flow.showSources} />;
+		case 'failure':
+			return <ImportFailureView failure={stage.failure} />;
+		case 'preview':
+			return stage.preview.kind === 'cards' ? (
+				<CardsPreview
+					preview={stage.preview}
+					fileName={stage.fileName}
+					onConfirm={flow.addCards}
+					onCancel={flow.showSources}
+				/>
+			) : (
+				<BackupPreview
+					preview={stage.preview}
+					fileName={stage.fileName}
+					onMerge={flow.mergeBackup}
+					onReplace={flow.replaceWithBackup}
+					onCancel={flow.showSources}
+				/>
+			);
+	}
+}
+
+export function ImportScreen() {
+	const { t } = useTranslation();
+	const flow = useImportFlow();
+	const stageName = flow.stage.name;
+	const isBusy = stageName === 'reading' || stageName === 'writing';
+	const leavesRouteOnBack = stageName === 'sources' || stageName === 'result';
+	return (
+		<Screen>
+			{!isBusy && <BackHeader title={t('importing.title')} onBack={leavesRouteOnBack ? undefined : flow.showSources} />}
+			<ImportStageView flow={flow} />
+		</Screen>
+	);
+}

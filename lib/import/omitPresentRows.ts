@@ -1,0 +1,40 @@
+import { isTemplate } from '@/lib/cards/cardState';
+import { getSeriesId, parseOccurrenceId } from '@/lib/series/occurrenceId';
+import type { Card } from '@/types/card';
+import type { CardImport } from '@/types/import';
+
+export interface StoredIds {
+	cardIds: ReadonlySet<string>;
+	ruleIds: ReadonlySet<string>;
+}
+
+/**
+ * Returns the rows that the database lacks. A series that is already stored keeps its own rules and open
+ * occurrences, so that only its history is added.
+ */
+export function omitPresentRows(rows: CardImport, stored: StoredIds): CardImport {
+	const storedTemplates = rows.cards.filter(isTemplate).filter(card => stored.cardIds.has(card.id));
+	const presentSeriesIds = new Set([...stored.ruleIds, ...storedTemplates.map(card => card.ruleId)].map(getSeriesId));
+	const isNew = (card: Card) => {
+		if (stored.cardIds.has(card.id)) return false;
+		if (isTemplate(card)) return !presentSeriesIds.has(getSeriesId(card.ruleId));
+		const seriesId = card.status === 'open' ? parseOccurrenceId(card.id)?.seriesId : undefined;
+		return seriesId === undefined || !presentSeriesIds.has(seriesId);
+	};
+
+	const rules = rows.rules.filter(rule => !presentSeriesIds.has(getSeriesId(rule.id)));
+	const newRuleIds = new Set(rules.map(rule => rule.id));
+	const hasRule = ({ ruleId }: Card) => ruleId === null || newRuleIds.has(ruleId) || stored.ruleIds.has(ruleId);
+	const cards = rows.cards
+		.filter(isNew)
+		.map(card => (hasRule(card) ? card : { ...card, ruleId: null, occurrenceDate: null, isCustomized: false }));
+	const newCardIds = new Set(cards.map(card => card.id));
+	return {
+		...rows,
+		cards,
+		rules,
+		steps: rows.steps.filter(step => newCardIds.has(step.cardId)),
+		exceptions: rows.exceptions.filter(exception => newRuleIds.has(exception.ruleId)),
+		warnings: rows.warnings.filter(warning => newCardIds.has(warning.cardId)),
+	};
+}

@@ -1,0 +1,145 @@
+import { minutesInDay } from 'date-fns/constants';
+import * as z from 'zod';
+
+import { buildDeadline } from '@/lib/cards/deadline';
+import { i18n } from '@/locales/i18n';
+import type { Moment } from '@/types/dates';
+import type { CardImport } from '@/types/import';
+
+import { buildCardImport } from '../buildCardImport';
+import { createIdFactory } from '../createIdFactory';
+import { amountCell, countCell, createKeywordCell } from '../csv/cellSchemas';
+import { detectDateOrder } from '../csv/detectDateOrder';
+import { parseDateCell } from '../csv/parseDateCell';
+import { parseRecord } from '../csv/parseRecord';
+import type { CsvFormat, CsvTable } from '../csv/readCsvTable';
+import { addSubtask, appendNotes, createImportedTask, keepInNotes, type ImportedTask } from '../importedTask';
+import { createTodoistDateReader, isRecurrenceText, type TodoistDate, type TodoistDateReader } from './todoistDates';
+import { getPersonName, splitComment, splitContent } from './todoistText';
+
+const ROW_TYPES = { task: 'task', section: 'section', note: 'note', meta: 'meta' } as const;
+
+const rowSchema = z.object({
+	TYPE: createKeywordCell(ROW_TYPES).pipe(z.enum(ROW_TYPES)),
+	CONTENT: z.string(),
+	DESCRIPTION: z.string(),
+	// In a CSV file 1 is Todoist's highest priority.
+	PRIORITY: createKeywordCell({ 1: 3, 2: 2, 3: 1, 4: 0 }),
+	INDENT: countCell,
+	RESPONSIBLE: z.string(),
+	DATE: z.string(),
+	DATE_LANG: z.string(),
+	DURATION: amountCell,
+	DURATION_UNIT: createKeywordCell({ minute: 1, day: minutesInDay, none: 1 }),
+	DEADLINE: z.string(),
+	DEADLINE_LANG: z.string(),
+});
+
+type Row = z.output<typeof rowSchema>;
+
+function getEstimateMin(row: Row): number {
+	return (row.DURATION ?? 0) * (row.DURATION_UNIT ?? 1);
+}
+
+/** Returns `date`, after recording on `task` whatever about `text` the user should check. */
+function checkDate(task: ImportedTask, text: string, date: TodoistDate | null): TodoistDate | null {
+	if (date === null) keepInNotes(task, isRecurrenceText(text) ? 'unsupportedRecurrence' : 'unreadableDate', text);
+	if (date?.assumption) task.warnings.push({ code: date.assumption, value: date.date });
+	return date;
+}
+
+function addDates(task: ImportedTask, row: Row, readDate: TodoistDateReader): void {
+	const plan = row.DATE ? checkDate(task, row.DATE, readDate(row.DATE, row.DATE_LANG)) : null;
+	if (plan) Object.assign(task.card, { plannedDate: plan.date, plannedTime: plan.time });
+	if (plan?.rule) task.recurrence = { pattern: plan.rule, text: row.DATE };
+	if (row.DEADLINE === '') return;
+
+	const parsedDeadline = readDate(row.DEADLINE, row.DEADLINE_LANG);
+	const deadline = checkDate(task, row.DEADLINE, parsedDeadline?.rule ? null : parsedDeadline);
+	if (deadline) Object.assign(task.card, buildDeadline(deadline.date, deadline.time));
+}
+
+function createTask(id: string, row: Row, section: string, lineNumber: number): ImportedTask {
+	const { title, labels, urls } = splitContent(row.CONTENT);
+	const task = createImportedTask(lineNumber, {
+		id,
+		title,
+		notes: row.DESCRIPTION,
+		priority: row.PRIORITY ?? 0,
+		estimateMin: getEstimateMin(row),
+		tags: [...labels, section],
+		people: [getPersonName(row.RESPONSIBLE)],
+	});
+	appendNotes(task, urls.join('\n'));
+	return task;
+}
+
+function addChildRow(parent: ImportedTask, row: Row): void {
+	const { title, labels, urls } = splitContent(row.CONTENT);
+	addSubtask(parent, { text: title, done: false }, [
+		row.DATE,
+		row.DEADLINE && i18n.t('importing.notes.deadline', { value: row.DEADLINE }),
+		row.PRIORITY ? i18n.t('importing.notes.priority', { value: row.PRIORITY }) : '',
+		row.DURATION ? i18n.t('importing.notes.estimateTooLong', { value: getEstimateMin(row) }) : '',
+		getPersonName(row.RESPONSIBLE),
+		labels.join(', '),
+		...urls,
+		row.DESCRIPTION,
+	]);
+}
+
+function addComment(task: ImportedTask, content: string): void {
+	const { text, attachments } = splitComment(content);
+	appendNotes(task, text);
+	for (const attachment of attachments) keepInNotes(task, 'attachment', attachment);
+}
+
+/** A comment on a project or a section has no card to join, so it becomes one. */
+function createCommentTask(id: string, content: string, section: string, lineNumber: number): ImportedTask {
+	const [title = ''] = splitComment(content).text.split('\n');
+	const task = createImportedTask(lineNumber, { id, title, notes: '', tags: [section] });
+	task.warnings.push({ code: 'projectComment', value: '' });
+	if (content !== title) addComment(task, content);
+	return task;
+}
+
+function parseTable(table: CsvTable, now: Moment): CardImport {
+	const dateOrder = detectDateOrder(table, ['DATE', 'DEADLINE'], now.date);
+	const readDate = createTodoistDateReader(dateOrder, now);
+	const createId = createIdFactory('todoist');
+	// Free text such as "in 5 days" identifies a row by its wording, because its date changes from day to day.
+	const getDateKey = (text: string) => parseDateCell(text.toLowerCase(), dateOrder)?.date ?? text;
+
+	const tasks: ImportedTask[] = [];
+	let section = '';
+	let current: { task: ImportedTask; indent: number } | null = null;
+	for (const record of table.records) {
+		const row = parseRecord(rowSchema, table, record);
+		const indent: number = Math.max(1, row.INDENT ?? 1);
+		if (row.TYPE === 'section') {
+			section = row.CONTENT;
+			current = null;
+		}
+		const comment = { note: row.CONTENT, section: row.DESCRIPTION, task: '', meta: '' }[row.TYPE];
+		if (comment !== '' && current) addComment(current.task, comment);
+		else if (comment !== '') tasks.push(createCommentTask(createId([comment]), comment, section, record.lineNumber));
+		if (row.TYPE !== 'task') continue;
+
+		if (current && indent > current.indent) {
+			addChildRow(current.task, row);
+			continue;
+		}
+		const id = createId([section, row.CONTENT, row.DESCRIPTION, getDateKey(row.DATE), getDateKey(row.DEADLINE)]);
+		current = { task: createTask(id, row, section, record.lineNumber), indent };
+		addDates(current.task, row, readDate);
+		tasks.push(current.task);
+	}
+	return buildCardImport('todoist', tasks, now);
+}
+
+export const todoistFormat: CsvFormat = {
+	columns: Object.keys(rowSchema.shape),
+	requiredColumns: ['TYPE', 'CONTENT'],
+	allowsUnknownColumns: true,
+	parseTable,
+};

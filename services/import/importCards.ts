@@ -1,0 +1,19 @@
+import { upsertRows } from '@/db/rowSet';
+import { selectStoredIds } from '@/db/storedIds';
+import { omitPresentRows } from '@/lib/import/omitPresentRows';
+import type { CardImport } from '@/types/import';
+
+import { runBulkWrite } from '../actions/runBulkWrite';
+import type { AppContext } from '../app/AppContext';
+import { createBatchListener, type ProgressListener } from '../backup/importBackup';
+import { createSnapshot } from '../backup/snapshots';
+
+/** Inserts the rows that the database lacks, after taking a restore point. It rejects with nothing changed. */
+export async function importCards(context: AppContext, rows: CardImport, onProgress?: ProgressListener): Promise<void> {
+	await createSnapshot(context, 'import');
+	await runBulkWrite(context, async sql => {
+		// The database may have changed since the preview, and a stored card must never be overwritten.
+		const newRows = omitPresentRows(rows, await selectStoredIds(sql));
+		await upsertRows(sql, newRows, createBatchListener(newRows, onProgress));
+	});
+}
