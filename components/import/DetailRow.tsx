@@ -44,7 +44,12 @@ export function DetailRow({ leading, title, detail, trailing, onPress, ...toucha
 		);
 	}
 	return (
-		<Touchable label={detail ? `${title}, ${detail}` : title} style={style} onPress={() => onPress()} {...touchableProps}>
+		<Touchable
+			label={detail ? `${title}, ${detail}` : title}
+			style={style}
+			onPress={() => onPress()}
+			{...touchableProps}
+		>
 			{content}
 		</Touchable>
 	);

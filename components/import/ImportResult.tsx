@@ -23,7 +23,12 @@ export function ImportResult({ outcome, cardCount, onImportMore }: ImportResultP
 				message={t(outcome === 'restored' ? 'importing.result.restoredBody' : 'importing.result.body')}
 			/>
 			<SegmentBar roundEdge="bottom">
-				<ActionButton label={t('importing.result.importMore')} variant="outline" color="textMuted" onPress={onImportMore} />
+				<ActionButton
+					label={t('importing.result.importMore')}
+					variant="outline"
+					color="textMuted"
+					onPress={onImportMore}
+				/>
 				<ActionButton
 					label={t('importing.result.openDeck')}
 					color="actionComplete"

@@ -1,7 +1,9 @@
+import { usePreventRemove } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useImportFlow, type ImportFlow } from '@/hooks/useImportFlow';
 
 import { BackupPreview } from './BackupPreview';
@@ -21,7 +23,9 @@ function ImportStageView({ flow }: { flow: ImportFlow }) {
 		case 'remindersDenied':
 			return <RemindersDenied onGranted={flow.chooseReminders} />;
 		case 'reminderLists':
-			return <ReminderListPicker lists={stage.lists} onConfirm={flow.selectReminderLists} onCancel={flow.showSources} />;
+			return (
+				<ReminderListPicker lists={stage.lists} onConfirm={flow.selectReminderLists} onCancel={flow.showSources} />
+			);
 		case 'reading':
 			return <ImportProgress fraction={null} />;
 		case 'writing':
@@ -56,6 +60,9 @@ export function ImportScreen() {
 	const stageName = flow.stage.name;
 	const isBusy = stageName === 'reading' || stageName === 'writing';
 	const leavesRouteOnBack = stageName === 'sources' || stageName === 'result';
+	useAndroidBackButton(!isBusy && !leavesRouteOnBack, flow.showSources);
+	// A write that fails after the screen has closed would go unreported.
+	usePreventRemove(stageName === 'writing', () => {});
 	return (
 		<Screen>
 			{!isBusy && <BackHeader title={t('importing.title')} onBack={leavesRouteOnBack ? undefined : flow.showSources} />}

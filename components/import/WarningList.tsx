@@ -17,7 +17,11 @@ import { DetailRow } from './DetailRow';
 
 const INLINE_WARNING_COUNT = 3;
 const SHEET_LIST_HEIGHT_FRACTION = 0.6;
-const DATE_WARNING_CODES: readonly ImportWarning['code'][] = ['assumedPastDate', 'assumedStartDate', 'recurrenceStartsLater'];
+const DATE_WARNING_CODES: readonly ImportWarning['code'][] = [
+	'assumedPastDate',
+	'assumedStartDate',
+	'recurrenceStartsLater',
+];
 
 function WarningRow({ warning: { code, lineNumber, title, value } }: { warning: ImportWarning }) {
 	const { t } = useTranslation();

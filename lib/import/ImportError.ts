@@ -10,6 +10,7 @@ export type ImportErrorCode =
 	| 'missingColumn'
 	| 'unknownColumn'
 	| 'duplicateColumn'
+	| 'rowAboveHeader'
 	| 'extraCell'
 	| 'missingValue'
 	| 'invalidValue'

@@ -143,6 +143,7 @@ export const importing = {
 		missingColumn: 'The header has no “{{column}}” column. It reads: {{value}}',
 		unknownColumn: 'Handful has no “{{column}}” column. Remove it, or rename it to one of these: {{columnNames}}.',
 		duplicateColumn: 'The header has the column “{{column}}” twice. Remove one of them.',
+		rowAboveHeader: 'This row is above the header. Move the row of column names to the top.',
 		extraCell: '“{{value}}” is under no column name. If it belongs to the cell before it, put that cell in quotes.',
 		missingValue: 'The “{{column}}” cell is empty. Fill it in, or remove the row.',
 		invalidValue: '“{{value}}” is not a value that the “{{column}}” column can have.',

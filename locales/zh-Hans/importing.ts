@@ -143,6 +143,7 @@ export const importing: typeof english = {
 		missingColumn: '表头缺少“{{column}}”列。现在的表头是：{{value}}',
 		unknownColumn: '一手牌没有“{{column}}”这一列。请删除它，或改成以下列名之一：{{columnNames}}。',
 		duplicateColumn: '表头里“{{column}}”列出现了两次，请删除其中一列。',
+		rowAboveHeader: '这一行在表头上面。请把列名那一行移到最上方。',
 		extraCell: '“{{value}}”上方没有列名。如果它属于前一个单元格，请给那个单元格加上引号。',
 		missingValue: '“{{column}}”单元格是空的。请填写，或删除这一行。',
 		invalidValue: '“{{column}}”列不能填“{{value}}”。',

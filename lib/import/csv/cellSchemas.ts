@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { foldCell } from './foldCell';
 import { parseDateCell, type DateOrder } from './parseDateCell';
 
 /** An empty cell yields null. `parseText` returns undefined to reject the text. */
@@ -9,8 +10,7 @@ function createCellSchema<Value>(
 ) {
 	return z.string().transform((text, context) => {
 		if (text === '') return null;
-		// Compatibility normalization turns full-width letters and digits into ASCII. ASCII text skips its cost.
-		const value = parseText((/[^ -~]/.test(text) ? text.normalize('NFKC') : text).toLowerCase());
+		const value = parseText(foldCell(text));
 		if (value !== undefined) return value;
 		context.issues.push({ code: 'custom', input: text, message: errorCode });
 		return z.NEVER;

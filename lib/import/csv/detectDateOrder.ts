@@ -1,6 +1,7 @@
 import type { LocalDate } from '@/types/dates';
 
 import type { ImportError } from '../ImportError';
+import { foldCell } from './foldCell';
 import { YEAR_LAST_PATTERN, type DateOrder } from './parseDateCell';
 import { createCellError, getCell } from './parseRecord';
 import type { CsvTable } from './readCsvTable';
@@ -10,7 +11,7 @@ const NEAR_YEAR_COUNT = 3;
 
 /** Returns `ambiguous` when both orders give different dates, and null when the order does not matter. */
 function getOrderOfCell(text: string, today: LocalDate): DateOrder | 'ambiguous' | null {
-	const [, firstText, secondText, yearText] = YEAR_LAST_PATTERN.exec(text) ?? [];
+	const [, firstText, secondText, yearText] = YEAR_LAST_PATTERN.exec(foldCell(text)) ?? [];
 	const first = Number(firstText);
 	const second = Number(secondText);
 	if (yearText === undefined || first === second) return null;

@@ -2,6 +2,7 @@ import type { Moment } from '@/types/dates';
 import type { CardImport } from '@/types/import';
 
 import { ImportError } from '../ImportError';
+import { foldCell } from './foldCell';
 import { normalizeCsvText, readCsvRecords, type CsvRecord } from './readCsvRecords';
 
 export interface CsvFormat {
@@ -31,13 +32,11 @@ interface HeaderCandidate {
 const DELIMITERS = ['\t', ',', ';', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
 const HEADER_SEARCH_RECORD_COUNT = 30;
+const MAX_PREAMBLE_CELL_COUNT = 3;
 
 /** Makes `Snooze until`, `snoozeUntil` and `snooze_until` equal. */
 function normalizeColumnName(name: string): string {
-	return name
-		.normalize('NFKC')
-		.toLowerCase()
-		.replace(/[\s_-]/g, '');
+	return foldCell(name).replace(/[\s_-]/g, '');
 }
 
 function matchColumns(format: CsvFormat, cells: string[]): (string | null)[] {
@@ -92,6 +91,14 @@ function checkRecordWidth(header: CsvRecord, { lineNumber, cells }: CsvRecord): 
 	if (value !== undefined) throw new ImportError('extraCell', { lineNumber, value });
 }
 
+/** A title or export details above the header are skipped. A fuller row there is a task that sorting has moved. */
+function checkPreamble(header: CsvRecord, records: CsvRecord[]): void {
+	const taskRecord = records.find(
+		({ lineNumber, cells }) => lineNumber < header.lineNumber && cells.filter(Boolean).length > MAX_PREAMBLE_CELL_COUNT,
+	);
+	if (taskRecord) throw new ImportError('rowAboveHeader', { lineNumber: taskRecord.lineNumber });
+}
+
 /** Recognizes which of `formats` the text has. The first format wins a tie. */
 export function readCsvTable(rawText: string, formats: readonly CsvFormat[]): { format: CsvFormat; table: CsvTable } {
 	const text = normalizeCsvText(rawText).trimEnd();
@@ -103,6 +110,7 @@ export function readCsvTable(rawText: string, formats: readonly CsvFormat[]): { 
 	const { format, record: header } = candidate;
 	const columns = matchColumns(format, header.cells);
 	checkHeader(format, header, columns);
+	checkPreamble(header, allRecords);
 	// Files that were joined end to end repeat the header.
 	const isHeaderCopy = ({ cells }: CsvRecord) =>
 		cells.length > 1 && cells.every((cell, index) => cell === (header.cells[index] ?? ''));

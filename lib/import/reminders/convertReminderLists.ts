@@ -1,3 +1,4 @@
+import { cleanText } from '@/lib/cards/normalizeCardFields';
 import { createMoment } from '@/lib/dates/localTime';
 import type { SystemReminder, SystemReminderList } from '@/types/adapters/import';
 import type { CardImport } from '@/types/import';
@@ -10,8 +11,8 @@ function createTask(id: string, reminder: SystemReminder, listTitle: string): Im
 	const due = reminder.dueAt === null ? null : createMoment(new Date(reminder.dueAt));
 	const task = createImportedTask(null, {
 		id,
-		title: reminder.title,
-		notes: reminder.notes.trim(),
+		title: cleanText(reminder.title),
+		notes: cleanText(reminder.notes).trim(),
 		tags: [listTitle],
 		createdAt: reminder.createdAt ?? undefined,
 		plannedDate: due?.date ?? null,

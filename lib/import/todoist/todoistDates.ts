@@ -30,8 +30,7 @@ function expandShorthand(text: string): string {
 		.replace(/^after (?=\d+ (day|week|month|year))/i, 'every! ')
 		.replace(/^every!? \d\d?$/i, '$&th')
 		.replace(/ ?@ ?/g, ' at ')
-		.replace(/\bending\b/i, 'until')
-		;
+		.replace(/\bending\b/i, 'until');
 }
 
 function isMonthDayWithoutYear(text: string): boolean {

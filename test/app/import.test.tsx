@@ -1,0 +1,167 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildSystemReminder } from '@/test/fakes/import/FakeSystemReminderStore';
+import { buildRowSet, buildTestCard } from '@/test/support/builders';
+import { readImportFixture, serializeAsBackup } from '@/test/support/importFiles';
+import { renderApp } from '@/test/support/renderApp';
+
+const REMINDER_LISTS = [
+	{ id: 'home', title: 'Home', reminders: [buildSystemReminder({ title: 'Descale the kettle' })] },
+	{ id: 'work', title: 'Work', reminders: [buildSystemReminder({ title: 'File the report' })] },
+];
+const BACKUP_TEXT = serializeAsBackup(buildRowSet({ cards: [buildTestCard('From the backup')] }));
+const LOCAL_ROWS = { cards: [buildTestCard('On this phone')] };
+
+async function pressControl(app, name, role = 'button') {
+	await fireEvent.press(await screen.findByRole(role, { name }));
+	await app.advanceTimers(100);
+}
+
+async function openFile(contents, options = {}) {
+	const app = await renderApp({ path: '/import', ...options });
+	app.fakes.filePicker.selectFile('Home.csv', contents);
+	await pressControl(app, 'Choose a file');
+	return app;
+}
+
+async function openReminders(prepareFakes = () => {}) {
+	const app = await renderApp({ path: '/import' });
+	app.fakes.systemReminderStore.lists = REMINDER_LISTS;
+	prepareFakes(app.fakes);
+	await pressControl(app, /^Apple Reminders/);
+	return app;
+}
+
+const listTitles = async app => (await app.readRows()).cards.map(card => card.title);
+
+describe('a CSV file', () => {
+	test('is previewed with its counts', async () => {
+		await openFile(readImportFixture('todoist.csv'));
+		expect(await screen.findByRole('heading', { name: /6 cards\sready to add/ })).toBeOnTheScreen();
+		expect(screen.getByLabelText('Repeating, 2')).toBeOnTheScreen();
+	});
+
+	test('lists what cannot be carried over, with its line', async () => {
+		await openFile(readImportFixture('todoist.csv'));
+		expect(await screen.findByText('Line 13: “Water the seedlings”')).toBeOnTheScreen();
+	});
+
+	test('counts the rows that are already present', async () => {
+		await openFile('id,title\nOn this phone,Old\nnew,New', { rows: LOCAL_ROWS });
+		expect(await screen.findByText('1 card is already here and is left as it is.')).toBeOnTheScreen();
+	});
+
+	test('offers no import when every row is present', async () => {
+		await openFile('id,title\nOn this phone,Old', { rows: LOCAL_ROWS });
+		expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
+		expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
+	});
+
+	test('adds nothing when the preview is cancelled', async () => {
+		const app = await openFile('title\nCall Mum');
+		await pressControl(app, 'Cancel');
+		expect(await listTitles(app)).toEqual([]);
+	});
+
+	test('is added on confirmation', async () => {
+		const app = await openFile('title\nCall Mum');
+		await pressControl(app, 'Import');
+		expect(await screen.findByText('1 card added')).toBeOnTheScreen();
+		expect(await listTitles(app)).toEqual(['Call Mum']);
+	});
+
+	test('can be written again after a failed write', async () => {
+		const app = await openFile('title\nCall Mum');
+		app.fakes.databaseFaults.isNextWriteFailing = true;
+		await pressControl(app, 'Import');
+		expect(await screen.findByRole('alert')).toHaveTextContent(/could not be saved/);
+		await pressControl(app, 'Try again');
+		expect(await listTitles(app)).toEqual(['Call Mum']);
+	});
+
+	test('with a wrong header is rejected with the line number', async () => {
+		await openFile('My tasks\n\nname,when\nCall,today');
+		expect(await screen.findByRole('alert')).toHaveTextContent(/Line 3 of “Home.csv”.*no “title” column/);
+	});
+
+	test('with a bad value is rejected with the accepted values', async () => {
+		await openFile('title,priority\nCall,9');
+		expect(await screen.findByRole('alert')).toHaveTextContent(/“9”.*“priority”.*Use 0, 1, 2 or 3/);
+	});
+});
+
+test('cancelling the file picker stays on the sources', async () => {
+	const app = await renderApp({ path: '/import' });
+	await pressControl(app, 'Choose a file');
+	expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
+test('a file that cannot be read is reported', async () => {
+	const app = await renderApp({ path: '/import' });
+	app.fakes.filePicker.selectFile('Home.csv', '', { readBytes: () => Promise.reject(new Error('ENOENT')) });
+	await pressControl(app, 'Choose a file');
+	expect(await screen.findByRole('alert')).toHaveTextContent(/could not be opened/);
+});
+
+describe('a backup', () => {
+	test('is merged by default', async () => {
+		const app = await openFile(BACKUP_TEXT, { rows: LOCAL_ROWS });
+		await pressControl(app, 'Import');
+		expect(await listTitles(app)).toEqual(['From the backup', 'On this phone']);
+	});
+
+	test('replaces the cards only after a second confirmation', async () => {
+		const app = await openFile(BACKUP_TEXT, { rows: LOCAL_ROWS });
+		await pressControl(app, /^Replace,/, 'radio');
+		await pressControl(app, 'Import');
+		expect(await listTitles(app)).toEqual(['On this phone']);
+		await pressControl(app, 'Replace');
+		expect(await listTitles(app)).toEqual(['From the backup']);
+	});
+
+	test('defaults to replacing on a phone without cards', async () => {
+		await openFile(BACKUP_TEXT);
+		expect(await screen.findByRole('radio', { name: /^Replace,/ })).toBeChecked();
+	});
+});
+
+describe('system reminders', () => {
+	test('are not offered where the phone has none', async () => {
+		await renderApp({ path: '/import', prepare: fakes => (fakes.systemReminderStore.isSupported = false) });
+		expect(screen.queryByText('Apple Reminders')).toBeNull();
+	});
+
+	test('are imported from the selected lists only', async () => {
+		const app = await openReminders();
+		await pressControl(app, /^Work/, 'checkbox');
+		await pressControl(app, 'Preview');
+		await pressControl(app, 'Import');
+		expect(await listTitles(app)).toEqual(['Descale the kettle']);
+	});
+
+	test('need at least one list', async () => {
+		const app = await openReminders();
+		await pressControl(app, /^Work/, 'checkbox');
+		await pressControl(app, /^Home/, 'checkbox');
+		expect(screen.getByRole('button', { name: 'Choose a list' })).toBeDisabled();
+	});
+
+	test('lead to the phone settings when access is denied', async () => {
+		const app = await openReminders(fakes => (fakes.permissions.promptAnswers.systemReminders = 'denied'));
+		await pressControl(app, 'Open phone settings');
+		expect(app.fakes.permissions.openedSettings).toEqual(['systemReminders']);
+	});
+
+	test('are listed once access is granted in the phone settings', async () => {
+		const app = await openReminders(fakes => (fakes.permissions.promptAnswers.systemReminders = 'denied'));
+		await app.setForeground(false);
+		app.fakes.permissions.statuses.systemReminders = 'granted';
+		await app.setForeground(true);
+		expect(await screen.findByRole('checkbox', { name: /^Home/ })).toBeChecked();
+	});
+
+	test('that cannot be read are reported', async () => {
+		await openReminders(fakes => (fakes.systemReminderStore.readError = new Error('EKErrorDomain 29')));
+		expect(await screen.findByRole('alert')).toHaveTextContent('Your reminders could not be read.');
+	});
+});
