@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CheckMark } from '@/components/ui/Checkbox';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Section } from '@/components/ui/Section';
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -10,7 +11,6 @@ import { StatTile } from '@/components/ui/StatTile';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { BackupImportPreview } from '@/services/import/previewImport';
 
-import { DetailRow } from './DetailRow';
 import { ImportPage } from './ImportPage';
 
 const IMPORT_MODES = ['merge', 'replace'] as const;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { useAdapters } from '@/hooks/useAdapters';
 
-import { DetailRow } from './DetailRow';
 import { ImportPage } from './ImportPage';
 
 const FILE_SOURCES = [

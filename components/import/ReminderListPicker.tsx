@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CheckMark } from '@/components/ui/Checkbox';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import type { SystemReminderList } from '@/types/adapters/import';
 
-import { DetailRow } from './DetailRow';
 import { ImportPage } from './ImportPage';
 
 interface ReminderListPickerProps {

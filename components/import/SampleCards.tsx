@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckMark } from '@/components/ui/Checkbox';
 import { Chip } from '@/components/ui/Chip';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { PriorityDots } from '@/components/ui/PriorityDots';
 import { Section } from '@/components/ui/Section';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -11,7 +12,6 @@ import type { Card } from '@/types/card';
 import type { RowSet } from '@/types/tables';
 
 import { shortenQuotation } from './describeImportError';
-import { DetailRow } from './DetailRow';
 
 const SAMPLE_CARD_COUNT = 5;
 

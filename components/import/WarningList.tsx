@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { SegmentButton } from '@/components/ui/Segment';
@@ -13,7 +14,6 @@ import { SPACING } from '@/styles/tokens';
 import type { ImportWarning } from '@/types/import';
 
 import { shortenQuotation } from './describeImportError';
-import { DetailRow } from './DetailRow';
 
 const INLINE_WARNING_COUNT = 3;
 const SHEET_LIST_HEIGHT_FRACTION = 0.6;

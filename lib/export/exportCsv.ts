@@ -61,7 +61,7 @@ export function exportCsv(rows: RowSet): string {
 		focus_sessions: sessionsByCardId.get(card.id)?.length ?? 0,
 	}));
 	const text = Papa.unparse(
-		{ fields: [...APP_CSV_COLUMNS], data: records },
+		[APP_CSV_COLUMNS, ...records.map(record => APP_CSV_COLUMNS.map(column => record[column]))],
 		{
 			escapeFormulae: ESCAPED_TEXT_PATTERN,
 			// Spreadsheets in many regions also split at semicolons and tabs, which would start a new, unescaped cell.

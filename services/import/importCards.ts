@@ -1,12 +1,11 @@
 import { upsertRows } from '@/db/rowSet';
 import { selectStoredIds } from '@/db/storedIds';
 import { omitPresentRows } from '@/lib/import/omitPresentRows';
+import { runBulkWrite } from '@/services/actions/runBulkWrite';
+import type { AppContext } from '@/services/app/AppContext';
+import { createBatchListener, type ProgressListener } from '@/services/backup/importBackup';
+import { createSnapshot } from '@/services/backup/snapshots';
 import type { CardImport } from '@/types/import';
-
-import { runBulkWrite } from '../actions/runBulkWrite';
-import type { AppContext } from '../app/AppContext';
-import { createBatchListener, type ProgressListener } from '../backup/importBackup';
-import { createSnapshot } from '../backup/snapshots';
 
 /** Inserts the rows that the database lacks, after taking a restore point. It rejects with nothing changed. */
 export async function importCards(context: AppContext, rows: CardImport, onProgress?: ProgressListener): Promise<void> {

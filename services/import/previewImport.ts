@@ -5,13 +5,12 @@ import { ImportError } from '@/lib/import/ImportError';
 import { omitPresentRows } from '@/lib/import/omitPresentRows';
 import { parseImportFile } from '@/lib/import/parseImportFile';
 import { convertReminderLists } from '@/lib/import/reminders/convertReminderLists';
+import { runQuery } from '@/services/actions/runQuery';
+import type { AppContext } from '@/services/app/AppContext';
+import { requestPermission } from '@/services/app/permissions';
+import { previewBackupMerge } from '@/services/backup/importBackup';
 import type { PickedFile, SystemReminderList } from '@/types/adapters/import';
 import type { BackupImport, CardImport } from '@/types/import';
-
-import { runQuery } from '../actions/runQuery';
-import type { AppContext } from '../app/AppContext';
-import { requestPermission } from '../app/permissions';
-import { previewBackupMerge } from '../backup/importBackup';
 
 export interface CardImportPreview {
 	kind: 'cards';

@@ -25,7 +25,8 @@ const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)(?!\d)(.*)$/;
 const DAY_AND_NAME_PATTERN = /^(\d\d?)(?:st|nd|rd|th)?[ -]([a-z]{3,9})\.?,?[ -](\d{4}|\d\d)(?![\d:]| ?[ap]m)(.*)$/;
 const NAME_AND_DAY_PATTERN = /^([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})(?!\d)(.*)$/;
 /** After an optional weekday, the first two numbers are the day and the month in either order. */
-export const YEAR_LAST_PATTERN = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? +)?(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)(?!\d)(.*)$/;
+export const YEAR_LAST_PATTERN =
+	/^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? +)?(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)(?!\d)(.*)$/;
 const TIME_PATTERN =
 	/^(?:t|,? +(?:at )?)?(上午|下午)? ?(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)? ?(am|pm)? ?(z|utc|gmt|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/;
 

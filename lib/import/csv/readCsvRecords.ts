@@ -5,7 +5,7 @@ import { ImportError } from '../ImportError';
 export interface CsvRecord {
 	/** The physical line on which the record starts. */
 	lineNumber: number;
-	/** Trimmed. */
+	/** Without padding. */
 	cells: string[];
 }
 
@@ -21,6 +21,12 @@ export function normalizeCsvText(text: string): string {
 function removeQuotePadding(text: string, delimiter: string): string {
 	const quotedCellPattern = new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}\\n]|$)`, 'g');
 	return text.replace(quotedCellPattern, '$1$2');
+}
+
+/** Removes padding. Line breaks at the ends of text belong to it. */
+function trimCell(cell: string): string {
+	const trimmedCell = cell.trim();
+	return trimmedCell !== '' && cell.includes('\n') ? cell.replace(/^[ \t]+|(?<![ \t])[ \t]+$/g, '') : trimmedCell;
 }
 
 export function countLineFeeds(text: string): number {
@@ -48,7 +54,7 @@ export function readCsvRecords(text: string, delimiter: string): { records: CsvR
 				parser.abort();
 				return;
 			}
-			const cells = data.map(cell => cell.trim());
+			const cells = data.map(trimCell);
 			if (cells.some(cell => cell !== '')) records.push({ lineNumber, cells });
 			lineNumber += countLineFeeds(unpaddedText.slice(recordStart, meta.cursor));
 			recordStart = meta.cursor;

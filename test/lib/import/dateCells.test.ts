@@ -28,12 +28,18 @@ test.each([
 	expect((await parsePlanned(text)).cards[0]).toMatchObject({ plannedDate: '2027-01-13', plannedTime });
 });
 
-test.each(['2027-02-30', '2027-13-01', '0027-01-13', '2027-01-13 25:00', '1/13/2027 13:00 PM', '46400', '13 Jan', 'soon'])(
-	'rejects %s as a date',
-	async value => {
-		await expect(parsePlanned(value)).rejects.toMatchObject({ code: 'invalidDate', column: 'planned', value });
-	},
-);
+test.each([
+	'2027-02-30',
+	'2027-13-01',
+	'0027-01-13',
+	'2027-01-13 25:00',
+	'1/13/2027 13:00 PM',
+	'46400',
+	'13 Jan',
+	'soon',
+])('rejects %s as a date', async value => {
+	await expect(parsePlanned(value)).rejects.toMatchObject({ code: 'invalidDate', column: 'planned', value });
+});
 
 test('a later value settles that the day comes first', async () => {
 	expect((await parsePlanned('02/03/2027', '25/03/2027')).cards[0].plannedDate).toBe('2027-03-02');
@@ -48,7 +54,11 @@ test('a date whose day equals its month needs no order', async () => {
 });
 
 test.each(['02/03/2027', '０２/０３/２０２７', 'Tue 02/03/2027', '27/1/13'])('rejects %s as ambiguous', async value => {
-	await expect(parsePlanned('2027-01-13', value)).rejects.toMatchObject({ code: 'ambiguousDate', lineNumber: 3, value });
+	await expect(parsePlanned('2027-01-13', value)).rejects.toMatchObject({
+		code: 'ambiguousDate',
+		lineNumber: 3,
+		value,
+	});
 });
 
 test('rejects a file that uses both orders', async () => {

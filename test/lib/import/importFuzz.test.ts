@@ -15,7 +15,9 @@ const rruleText = fc
 		fc.constantFrom('', 'LUNAR:', 'RRULE:'),
 		fc.constantFrom('DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'),
 		fc.subarray(
-			'INTERVAL=999 BYDAY=5FR BYDAY=MO,SU BYMONTHDAY=31 BYMONTH=2 BYMONTH=4L BYSETPOS=-1 COUNT=0 COUNT=999999 UNTIL=99991231 DTSTART=00010101 DTSTART=99991231 X-ID=r X-EXCEPT=20270114,20270114 X-FROM=COMPLETION'.split(' '),
+			'INTERVAL=999 BYDAY=5FR BYDAY=MO,SU BYMONTHDAY=31 BYMONTH=2 BYMONTH=4L BYSETPOS=-1 COUNT=0 COUNT=999999 UNTIL=99991231 DTSTART=00010101 DTSTART=99991231 X-ID=r X-EXCEPT=20270114,20270114 X-FROM=COMPLETION'.split(
+				' ',
+			),
 			{ maxLength: 4 },
 		),
 	)
@@ -23,8 +25,29 @@ const rruleText = fc
 
 const cellText = fc.oneof(
 	fc.string({ unit: 'binary', maxLength: 12 }),
-	fc.constantFrom('', '0', '1', '2', '-1', '1e9', '__proto__', 'done', 'burned', 'note', 'section', 'true', 'r_2027-01-14'),
-	fc.constantFrom('1900-01-01', '2999-12-31T23:59:59-1400', '1/2/27', 'every 0 days', 'in 999999 days', '每年农历正月初一'),
+	fc.constantFrom(
+		'',
+		'0',
+		'1',
+		'2',
+		'-1',
+		'1e9',
+		'__proto__',
+		'done',
+		'burned',
+		'note',
+		'section',
+		'true',
+		'r_2027-01-14',
+	),
+	fc.constantFrom(
+		'1900-01-01',
+		'2999-12-31T23:59:59-1400',
+		'1/2/27',
+		'every 0 days',
+		'in 999999 days',
+		'每年农历正月初一',
+	),
 	fc.constant('long '.repeat(60)),
 	rruleText,
 );
@@ -72,7 +95,9 @@ describe.each(FIXTURE_NAMES)('%s yields valid rows or an ImportError', fileName 
 	test('with any span of text replaced', async () => {
 		const splice = fc.tuple(fc.nat(text.length), fc.nat(text.length), fc.constantFrom('', '"', ',', '\n', '\r', ';'));
 		await assertNoFault(
-			splice.map(([start, length, insertion]) => encodeText(text.slice(0, start) + insertion + text.slice(start + length))),
+			splice.map(([start, length, insertion]) =>
+				encodeText(text.slice(0, start) + insertion + text.slice(start + length)),
+			),
 		);
 	});
 });
@@ -80,7 +105,9 @@ describe.each(FIXTURE_NAMES)('%s yields valid rows or an ImportError', fileName 
 test('any combination of RRULE parts yields valid rows or an ImportError', async () => {
 	const planned = fc.constantFrom('', '1900-01-01', '2027-01-31', '2100-12-31', '2999-12-31');
 	await assertNoFault(
-		fc.tuple(planned, rruleText).map(([date, text]) => encodeText(`id,title,planned,recurrence\na,Run,${date},"${text}"`)),
+		fc
+			.tuple(planned, rruleText)
+			.map(([date, text]) => encodeText(`id,title,planned,recurrence\na,Run,${date},"${text}"`)),
 	);
 });
 

@@ -107,5 +107,8 @@ test('an early reminder is kept in the notes', async () => {
 });
 
 test('a task without a title is named and reported', async () => {
-	expect(await parseRows({ Title: '' })).toMatchObject({ cards: [{ title: 'Untitled' }], warnings: [{ code: 'untitled' }] });
+	expect(await parseRows({ Title: '' })).toMatchObject({
+		cards: [{ title: 'Untitled' }],
+		warnings: [{ code: 'untitled' }],
+	});
 });

@@ -1,6 +1,7 @@
 import { parseFirstCard, parseLines, readImportFixture } from '@/test/support/importFiles';
 
-const parseDate = (text, language = 'en') => parseLines('TYPE,CONTENT,DATE,DATE_LANG', `task,Call,"${text}",${language}`);
+const parseDate = (text, language = 'en') =>
+	parseLines('TYPE,CONTENT,DATE,DATE_LANG', `task,Call,"${text}",${language}`);
 
 test('reads a task with its label, duration, deadline and comment', async () => {
 	expect(await parseFirstCard(readImportFixture('todoist.csv'))).toMatchObject({
@@ -21,7 +22,14 @@ test('the section becomes a tag and the assignee a person', async () => {
 });
 
 test('priority 1 is the highest', async () => {
-	const { cards } = await parseLines('TYPE,CONTENT,PRIORITY', 'task,a,1', 'task,b,2', 'task,c,3', 'task,d,4', 'task,e,');
+	const { cards } = await parseLines(
+		'TYPE,CONTENT,PRIORITY',
+		'task,a,1',
+		'task,b,2',
+		'task,c,3',
+		'task,d,4',
+		'task,e,',
+	);
 	expect(cards.map(card => card.priority)).toEqual([3, 2, 1, 0, 0]);
 });
 
@@ -114,5 +122,8 @@ test.each([
 	['5/3', 'en', 'unreadableDate', 'Date: 5/3'],
 	['4 mar', 'es', 'unreadableDate', 'Date: 4 mar'],
 ])('%s in language %s is kept in the notes', async (text, language, code, notes) => {
-	expect(await parseDate(text, language)).toMatchObject({ cards: [{ plannedDate: null, notes }], warnings: [{ code }] });
+	expect(await parseDate(text, language)).toMatchObject({
+		cards: [{ plannedDate: null, notes }],
+		warnings: [{ code }],
+	});
 });

@@ -23,7 +23,8 @@ async function importText(app, text, onProgress) {
 	await app.waitUntilIdle();
 }
 
-const listIdsOnDate = (app, date) => listCardsInRange(app.state.tables, app.state.date, date, date).map(card => card.id);
+const listIdsOnDate = (app, date) =>
+	listCardsInRange(app.state.tables, app.state.date, date, date).map(card => card.id);
 
 test('a preview changes nothing', async () => {
 	const app = await startTestApp();
@@ -37,15 +38,18 @@ test('imported cards are in the store at once', async () => {
 	expect(app.state.tables.cards.get('call')).toMatchObject({ title: 'Call Mum' });
 });
 
-test.each(['handful.csv', 'todoist.csv', 'ticktick.csv'])('a second import of %s has nothing to add', async fileName => {
-	const app = await startTestApp();
-	await importText(app, readImportFixture(fileName));
-	await app.setClock('2027-01-20T09:00');
-	expect(await previewText(app, readImportFixture(fileName))).toMatchObject({
-		rows: { cards: [], steps: [], rules: [], warnings: [] },
-		presentCount: 6,
-	});
-});
+test.each(['handful.csv', 'todoist.csv', 'ticktick.csv'])(
+	'a second import of %s has nothing to add',
+	async fileName => {
+		const app = await startTestApp();
+		await importText(app, readImportFixture(fileName));
+		await app.setClock('2027-01-20T09:00');
+		expect(await previewText(app, readImportFixture(fileName))).toMatchObject({
+			rows: { cards: [], steps: [], rules: [], warnings: [] },
+			presentCount: 6,
+		});
+	},
+);
 
 test('a CSV that the app has just exported has nothing to add', async () => {
 	const app = await startTestApp({ rows: createDataset({ openCount: 40, completedCount: 40, ruleCount: 10 }) });
@@ -63,7 +67,7 @@ test('a card that was edited after the preview is not overwritten', async () => 
 });
 
 describe('an exported series', () => {
-	test("has one card for today on another phone", async () => {
+	test('has one card for today on another phone', async () => {
 		const source = await startTestApp({ rows: DAILY_SERIES });
 		const destination = await startTestApp();
 		await importText(destination, exportCsv(await source.readRows()));

@@ -1,25 +1,29 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CHECK_MARK_SIZE } from '@/components/ui/Checkbox';
-import { Text } from '@/components/ui/Text';
-import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
+import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
+
+import { CHECK_MARK_SIZE } from './Checkbox';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface DetailRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
 	leading: ReactNode;
 	title: string;
 	detail?: string;
 	trailing?: ReactNode;
+	fill?: ColorName;
 	onPress?: () => void;
 }
 
 /** A row of two lines that is one touch target, or one element for a screen reader when it has no `onPress`. */
-export function DetailRow({ leading, title, detail, trailing, onPress, ...touchableProps }: DetailRowProps) {
+export function DetailRow(props: DetailRowProps) {
+	const { leading, title, detail, trailing, fill = 'surfaceLow', onPress, ...touchableProps } = props;
 	const { colors } = useTheme();
-	const style = [styles.row, { backgroundColor: colors.surfaceLow }];
+	const style = [styles.row, { backgroundColor: colors[fill] }];
 	const content = (
 		<>
 			<View style={styles.leading}>{leading}</View>
