@@ -55,7 +55,6 @@ export const importing = {
 		done_other: '{{count, number}} are done and go to your history.',
 		burned_one: '{{count}} was given up and goes to the ash heap for {{dayCount}} days.',
 		burned_other: '{{count, number}} were given up and go to the ash heap for {{dayCount}} days.',
-		stepProgress: '{{doneCount}}/{{stepCount}} steps',
 		firstCards: 'First cards',
 		warningAtLine: 'Line {{lineNumber}}: “{{title}}”',
 		showAllWarnings: 'Show all {{count, number}}',

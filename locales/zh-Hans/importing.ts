@@ -57,7 +57,6 @@ export const importing: typeof english = {
 		done_other: '{{count, number}} 张已完成，会记入历史。',
 		burned_one: '{{count}} 张已放弃，会在灰烬堆保留 {{dayCount}} 天。',
 		burned_other: '{{count, number}} 张已放弃，会在灰烬堆保留 {{dayCount}} 天。',
-		stepProgress: '{{doneCount}}/{{stepCount}} 步',
 		firstCards: '前几张卡片',
 		warningAtLine: '第 {{lineNumber}} 行：“{{title}}”',
 		showAllWarnings: '显示全部 {{count, number}} 条',
