@@ -1,23 +1,14 @@
 import { mergeRows } from '@/lib/backup/mergeRows';
 import { buildRule } from '@/lib/series/buildRule';
+import { buildLinkedRows, buildLocation, buildSession, buildStep, EARLIER_INSTANT, LATER_INSTANT } from '@/test/support/backupBuilders';
+import { buildTestCard, buildRowSet } from '@/test/support/builders';
 
-import {
-	createCard,
-	createLinkedRows,
-	createLocation,
-	createRows,
-	createSession,
-	createStep,
-	EARLIER_INSTANT,
-	LATER_INSTANT,
-} from './backupFixtures';
-
-const olderCard = createCard('card', { title: 'Older', updatedAt: EARLIER_INSTANT });
-const newerCard = createCard('card', { title: 'Newer', updatedAt: LATER_INSTANT });
+const olderCard = buildTestCard('card', { title: 'Older', updatedAt: EARLIER_INSTANT });
+const newerCard = buildTestCard('card', { title: 'Newer', updatedAt: LATER_INSTANT });
 const rule = buildRule('rule', { freq: 'daily', startDate: '2027-01-04' }, EARLIER_INSTANT);
 
 function mergePartialRows(local, incoming) {
-	return mergeRows(createRows(local), createRows(incoming)).rows;
+	return mergeRows(buildRowSet(local), buildRowSet(incoming)).rows;
 }
 
 function createDeletedException(occurrenceDate) {
@@ -25,11 +16,11 @@ function createDeletedException(occurrenceDate) {
 }
 
 test('merging rows with themselves changes nothing', () => {
-	expect(mergePartialRows(createLinkedRows(), createLinkedRows())).toEqual(createLinkedRows());
+	expect(mergePartialRows(buildLinkedRows(), buildLinkedRows())).toEqual(buildLinkedRows());
 });
 
 test('merging into an empty database yields the incoming rows', () => {
-	expect(mergePartialRows({}, createLinkedRows())).toEqual(createLinkedRows());
+	expect(mergePartialRows({}, buildLinkedRows())).toEqual(buildLinkedRows());
 });
 
 test('a newer incoming card replaces the local card', () => {
@@ -53,17 +44,17 @@ test('a newer incoming rule replaces the local rule', () => {
 describe('steps and location reminders follow the newer card', () => {
 	const olderRows = {
 		cards: [{ ...olderCard, locationId: 'home' }],
-		steps: [createStep('first', 'card'), createStep('second', 'card', { order: 1 })],
-		locationReminders: [createLocation('home', 'card')],
+		steps: [buildStep('first', 'card'), buildStep('second', 'card', { order: 1 })],
+		locationReminders: [buildLocation('home', 'card')],
 	};
-	const newerRows = { cards: [newerCard], steps: [createStep('first', 'card', { done: true })] };
+	const newerRows = { cards: [newerCard], steps: [buildStep('first', 'card', { done: true })] };
 
 	test('when it is incoming', () => {
-		expect(mergePartialRows(olderRows, newerRows)).toEqual(createRows(newerRows));
+		expect(mergePartialRows(olderRows, newerRows)).toEqual(buildRowSet(newerRows));
 	});
 
 	test('when it is local', () => {
-		expect(mergePartialRows(newerRows, olderRows)).toEqual(createRows(newerRows));
+		expect(mergePartialRows(newerRows, olderRows)).toEqual(buildRowSet(newerRows));
 	});
 });
 
@@ -76,20 +67,20 @@ test('exceptions are united', () => {
 });
 
 test('sessions are united', () => {
-	const [first, second] = [createSession('first'), createSession('second')];
+	const [first, second] = [buildSession('first'), buildSession('second')];
 	const merged = mergePartialRows({ focusSessions: [first] }, { focusSessions: [second, first] });
 	expect(merged.focusSessions).toEqual([first, second]);
 });
 
 test('an ended session replaces its running local version', () => {
-	const local = { focusSessions: [createSession('session', { endedAt: null })] };
-	const incoming = { focusSessions: [createSession('session')] };
+	const local = { focusSessions: [buildSession('session', { endedAt: null })] };
+	const incoming = { focusSessions: [buildSession('session')] };
 	expect(mergePartialRows(local, incoming).focusSessions).toEqual(incoming.focusSessions);
 });
 
 test('at most one session runs after a merge', () => {
-	const local = { focusSessions: [createSession('local', { endedAt: null })] };
-	const incoming = { focusSessions: [createSession('incoming', { endedAt: null })] };
+	const local = { focusSessions: [buildSession('local', { endedAt: null })] };
+	const incoming = { focusSessions: [buildSession('incoming', { endedAt: null })] };
 	expect(mergePartialRows(local, incoming).focusSessions).toEqual(local.focusSessions);
 });
 
@@ -100,23 +91,23 @@ test('a date that has a local hand keeps it', () => {
 });
 
 test('a purged occurrence does not reappear, and nothing refers to it', () => {
-	const occurrence = createCard('rule_2027-01-05', { ruleId: 'rule', occurrenceDate: '2027-01-05' });
+	const occurrence = buildTestCard('rule_2027-01-05', { ruleId: 'rule', occurrenceDate: '2027-01-05' });
 	const merged = mergePartialRows(
 		{ rules: [rule], exceptions: [createDeletedException('2027-01-05')] },
 		{
 			rules: [rule],
 			cards: [occurrence],
-			steps: [createStep('step', occurrence.id)],
+			steps: [buildStep('step', occurrence.id)],
 			hands: [{ date: '2027-01-05', cardIds: [occurrence.id], dealtAt: EARLIER_INSTANT }],
-			focusSessions: [createSession('session', { cardId: occurrence.id })],
+			focusSessions: [buildSession('session', { cardId: occurrence.id })],
 		},
 	);
 	expect(merged).toMatchObject({ cards: [], steps: [], hands: [{ cardIds: [] }], focusSessions: [{ cardId: null }] });
 });
 
 test('the counts tell added, updated and unchanged cards apart', () => {
-	const local = createRows({ cards: [olderCard, createCard('same'), createCard('local')] });
-	const incoming = createRows({ cards: [newerCard, createCard('same'), createCard('new-1'), createCard('new-2')] });
+	const local = buildRowSet({ cards: [olderCard, buildTestCard('same'), buildTestCard('local')] });
+	const incoming = buildRowSet({ cards: [newerCard, buildTestCard('same'), buildTestCard('new-1'), buildTestCard('new-2')] });
 	expect(mergeRows(local, incoming).counts).toEqual({
 		addedCount: 2,
 		updatedCount: 1,

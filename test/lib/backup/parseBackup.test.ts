@@ -1,10 +1,10 @@
 import { MAX_NOTES_LENGTH, MAX_STEP_COUNT } from '@/config/limits';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
+import { buildBackup, buildLinkedRows, buildStep } from '@/test/support/backupBuilders';
+import { buildTestCard } from '@/test/support/builders';
 
-import { createBackup, createCard, createLinkedRows, createStep } from './backupFixtures';
-
-const backup = createBackup(createLinkedRows());
+const backup = buildBackup(buildLinkedRows());
 const text = serializeBackup(backup);
 
 function editBackup(edit) {
@@ -22,7 +22,7 @@ test('a serialized backup parses to the same contents', () => {
 });
 
 test('an empty backup parses', () => {
-	expect(parseBackup(serializeBackup(createBackup()))).toEqual(createBackup());
+	expect(parseBackup(serializeBackup(buildBackup()))).toEqual(buildBackup());
 });
 
 test('a backup that an editor reformatted with CRLF line endings parses', () => {
@@ -97,8 +97,8 @@ test.each([
 
 describe('limits', () => {
 	function serializeCard(notesLength, stepCount) {
-		const steps = Array.from({ length: stepCount }, (_, order) => createStep(`step-${order}`, 'card', { order }));
-		return serializeBackup(createBackup({ cards: [createCard('card', { notes: 'x'.repeat(notesLength) })], steps }));
+		const steps = Array.from({ length: stepCount }, (_, order) => buildStep(`step-${order}`, 'card', { order }));
+		return serializeBackup(buildBackup({ cards: [buildTestCard('card', { notes: 'x'.repeat(notesLength) })], steps }));
 	}
 
 	test('a card at both limits parses', () => {

@@ -1,12 +1,12 @@
 import ICAL from 'ical.js';
 
 import { buildDeadline } from '@/lib/cards/deadline';
-import { exportIcal } from '@/lib/export/exportIcal';
-import { createCard, LATER_INSTANT } from '@/test/lib/backup/backupFixtures';
+import { exportIcal } from '@/lib/export/exportIcal';import { LATER_INSTANT } from '@/test/support/backupBuilders';
+import { buildTestCard } from '@/test/support/builders';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
 function createDueCard(fields = {}) {
-	return createCard('card', { ...buildDeadline('2027-01-15', '17:30'), ...fields });
+	return buildTestCard('card', { ...buildDeadline('2027-01-15', '17:30'), ...fields });
 }
 
 function exportAndParse(...cards) {
@@ -15,7 +15,7 @@ function exportAndParse(...cards) {
 }
 
 test('only cards with a deadline become events', () => {
-	const events = exportAndParse(createDueCard({ title: 'Due' }), createCard('planned', { plannedDate: '2027-01-15' }));
+	const events = exportAndParse(createDueCard({ title: 'Due' }), buildTestCard('planned', { plannedDate: '2027-01-15' }));
 	expect(events.map(event => event.summary)).toEqual(['Due']);
 });
 

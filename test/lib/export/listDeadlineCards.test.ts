@@ -1,0 +1,27 @@
+import { DEFAULT_SETTINGS } from '@/config/defaults';
+import { buildDeadline, getDueDate } from '@/lib/cards/deadline';
+import { listDeadlineCards } from '@/lib/export/listDeadlineCards';
+import { addRows, createEmptyTables } from '@/lib/tables/addRows';
+import { buildDoneCard } from '@/test/support/backupBuilders';
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+
+const deadline = buildDeadline('2027-01-31', null);
+
+function listCards(rows) {
+	return listDeadlineCards(addRows(createEmptyTables(DEFAULT_SETTINGS), rows), '2027-01-13');
+}
+
+test('open and snoozed cards with a deadline are listed, and done cards are not', () => {
+	const cards = [
+		buildTestCard('Open', deadline),
+		buildTestCard('Snoozed', { ...deadline, snoozeUntil: '2027-01-20' }),
+		buildTestCard('No deadline'),
+		buildDoneCard('Done', '2027-01-12', deadline),
+	];
+	expect(listCards({ cards }).map(card => card.title)).toEqual(['Open', 'Snoozed']);
+});
+
+test('a series lists each deadline of the coming year once', () => {
+	const series = buildTestSeries('Rent', { freq: 'monthly', interval: 3, startDate: '2027-01-31' }, deadline);
+	expect(listCards(series).map(getDueDate)).toEqual(['2027-01-31', '2027-04-30', '2027-07-31', '2027-10-31']);
+});

@@ -1,0 +1,56 @@
+import { DEFAULT_SETTINGS } from '@/config/defaults';
+import { ONBOARDED_FLAG } from '@/config/onboarding';
+import { setFlag } from '@/services/app/flags';
+import { deleteAllData } from '@/services/backup/deleteAllData';
+import { exportData } from '@/services/backup/exportData';
+import { createSnapshot } from '@/services/backup/snapshots';
+import { buildLinkedRows } from '@/test/support/backupBuilders';
+import { buildRowSet } from '@/test/support/builders';
+import { startTestApp } from '@/test/support/startTestApp';
+
+let app;
+
+beforeEach(async () => {
+	app = await startTestApp({ rows: buildLinkedRows(), settings: { dealSize: 7 } });
+	await createSnapshot(app.context, 'daily');
+	await exportData(app.context, 'json');
+});
+
+test('every row is deleted, leaving only an empty hand for today', async () => {
+	await deleteAllData(app.context);
+	expect(await app.readRows()).toEqual(buildRowSet({ hands: [expect.objectContaining({ cardIds: [] })] }));
+});
+
+test('the settings return to their defaults', async () => {
+	await deleteAllData(app.context);
+	expect(app.state.tables.settings).toEqual(DEFAULT_SETTINGS);
+});
+
+test('the restore points and an archived database file are deleted', async () => {
+	await app.fakes.snapshotStorage.writeFile('unreadable_1.db', new Uint8Array(1));
+	await deleteAllData(app.context);
+	expect(await app.fakes.snapshotStorage.listFileNames()).toEqual([]);
+});
+
+test('the temporary copy of the last export is deleted', async () => {
+	await deleteAllData(app.context);
+	expect(app.fakes.fileSharer.sharedFiles).toEqual([]);
+});
+
+test('only the onboarding flag remains', async () => {
+	await setFlag(app.context, ONBOARDED_FLAG, 'true');
+	await deleteAllData(app.context);
+	expect(await app.fakes.flagStorage.readAll()).toEqual({ [ONBOARDED_FLAG]: 'true' });
+});
+
+test('deleted text does not remain in the database file', async () => {
+	await deleteAllData(app.context);
+	expect(Buffer.from(await app.context.database.serialize()).includes('Pay the rent')).toBe(false);
+});
+
+test('a failed write leaves the cards and the restore points', async () => {
+	app.fakes.databaseFaults.isNextWriteFailing = true;
+	await expect(deleteAllData(app.context)).rejects.toThrow('disk is full');
+	expect((await app.readRows()).cards).toHaveLength(3);
+	expect(app.fakes.snapshotStorage.files.size).toBe(1);
+});
