@@ -18,7 +18,7 @@ import { snoozeCard } from '@/services/cards/snoozeCard';
 import { restoreCard, softDeleteCard } from '@/services/cards/softDeleteCard';
 import { appendSteps } from '@/services/cards/steps';
 import { updateCard } from '@/services/cards/updateCard';
-import { startFocusSession } from '@/services/focus/sessionActions';
+import { startFocus } from '@/services/focus/sessionActions';
 import { addCardToHand } from '@/services/hand/addCardToHand';
 import { setRecurrence } from '@/services/series/setRecurrence';
 import { updateSettings } from '@/services/settings/updateSettings';
@@ -62,7 +62,7 @@ const ACTIONS = {
 	stopRepeating: (app, cardId) => setRecurrence(app.context, cardId, null),
 	addSteps: (app, cardId, input) => appendSteps(app.context, cardId, input.fields.tags, input.scope),
 	addToHand: (app, cardId) => addCardToHand(app.context, cardId),
-	focus: (app, cardId) => startFocusSession(app.context, cardId),
+	focus: (app, cardId) => startFocus(app.context, cardId, 25),
 	complete: (app, cardId) => completeCard(app.context, cardId),
 	reopen: (app, cardId) => reopenCard(app.context, cardId),
 	postpone: (app, cardId) => postponeCard(app.context, cardId),

@@ -2,7 +2,7 @@ import { runQuery } from '@/services/actions/runQuery';
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import { purgeCard } from '@/services/cards/purgeCards';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
-import { startFocusSession } from '@/services/focus/sessionActions';
+import { startFocus } from '@/services/focus/sessionActions';
 import { readDayReview, readYearReview } from '@/services/review/readReview';
 import { buildDoneCard, buildSession } from '@/test/support/backupBuilders';
 import { buildTestCard } from '@/test/support/builders';
@@ -79,7 +79,7 @@ test('a reopened card leaves the date on which it was done', async () => {
 
 test('a focus session across midnight counts once, on the date on which it started', async () => {
 	const app = await startTestApp({ now: '2027-01-13T23:50', rows: { cards: [buildTestCard('card')] } });
-	await startFocusSession(app.context, 'card');
+	await startFocus(app.context, 'card', 25);
 	await app.relaunch('2027-01-14T00:30');
 	expect([...(await readYear(app)).activity]).toEqual([['2027-01-13', { doneCount: 0, focusMinutes: 25 }]]);
 });
