@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
 import { createMoment } from '@/lib/dates/localTime';
-import { exportData, LAST_BACKUP_FLAG, type ExportOutcome } from '@/services/backup/exportData';
-import type { ExportFormat } from '@/types/backup';
+import { LAST_BACKUP_FLAG } from '@/services/backup/backupExporter';
+import { exportData, type Exporter, type ExportOutcome } from '@/services/backup/exportData';
 import type { Moment } from '@/types/dates';
 
 import { useAppContext } from './useAppContext';
@@ -24,9 +24,9 @@ export function useExport() {
 	const { isRunning, runTask } = useExclusiveTask();
 	const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
 
-	function startExport(format: ExportFormat) {
+	function startExport(exporter: Exporter) {
 		setOutcome(null);
-		void runTask(async () => setOutcome(await exportData(context, format)));
+		void runTask(async () => setOutcome(await exportData(context, exporter)));
 	}
 
 	const limit = MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE;

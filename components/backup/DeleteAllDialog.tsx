@@ -5,6 +5,7 @@ import { useExport, useLastBackupMoment } from '@/hooks/useExport';
 import { useFormatter } from '@/hooks/useFormatter';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
+import { backupExporter } from '@/services/backup/backupExporter';
 import { deleteAllData } from '@/services/backup/deleteAllData';
 
 import { ErrorNote } from './ErrorNote';
@@ -47,7 +48,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
 						? t('backup.deleteAll.lastBackup', { date: formatInstant(lastBackup.instant) })
 						: t('backup.settings.noBackup')
 				}
-				onPress={() => startExport('json')}
+				onPress={() => startExport(backupExporter)}
 			/>
 			{errorMessage !== null && <ErrorNote>{errorMessage}</ErrorNote>}
 		</TaskDialog>

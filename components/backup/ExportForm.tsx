@@ -8,6 +8,7 @@ import { ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useExport } from '@/hooks/useExport';
+import { EXPORTERS } from '@/services/backup/exporters';
 import { EXPORT_FORMATS, type ExportFormat } from '@/types/backup';
 
 import { BusyIndicator } from './BusyIndicator';
@@ -59,7 +60,7 @@ export function ExportForm() {
 					<ActionButton
 						icon="file-export"
 						label={t(`backup.export.formats.${selectedFormat}.action`)}
-						onPress={() => startExport(selectedFormat)}
+						onPress={() => startExport(EXPORTERS[selectedFormat])}
 					/>
 				)}
 			</SegmentBar>

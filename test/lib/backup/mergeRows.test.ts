@@ -1,6 +1,13 @@
 import { mergeRows } from '@/lib/backup/mergeRows';
 import { buildRule } from '@/lib/series/buildRule';
-import { buildLinkedRows, buildLocation, buildSession, buildStep, EARLIER_INSTANT, LATER_INSTANT } from '@/test/support/backupBuilders';
+import {
+	buildLinkedRows,
+	buildLocation,
+	buildSession,
+	buildStep,
+	EARLIER_INSTANT,
+	LATER_INSTANT,
+} from '@/test/support/backupBuilders';
 import { buildTestCard, buildRowSet } from '@/test/support/builders';
 
 const olderCard = buildTestCard('card', { title: 'Older', updatedAt: EARLIER_INSTANT });
@@ -107,7 +114,9 @@ test('a purged occurrence does not reappear, and nothing refers to it', () => {
 
 test('the counts tell added, updated and unchanged cards apart', () => {
 	const local = buildRowSet({ cards: [olderCard, buildTestCard('same'), buildTestCard('local')] });
-	const incoming = buildRowSet({ cards: [newerCard, buildTestCard('same'), buildTestCard('new-1'), buildTestCard('new-2')] });
+	const incoming = buildRowSet({
+		cards: [newerCard, buildTestCard('same'), buildTestCard('new-1'), buildTestCard('new-2')],
+	});
 	expect(mergeRows(local, incoming).counts).toEqual({
 		addedCount: 2,
 		updatedCount: 1,

@@ -1,7 +1,8 @@
 import ICAL from 'ical.js';
 
 import { buildDeadline } from '@/lib/cards/deadline';
-import { exportIcal } from '@/lib/export/exportIcal';import { LATER_INSTANT } from '@/test/support/backupBuilders';
+import { exportIcal } from '@/lib/export/exportIcal';
+import { LATER_INSTANT } from '@/test/support/backupBuilders';
 import { buildTestCard } from '@/test/support/builders';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
@@ -15,7 +16,10 @@ function exportAndParse(...cards) {
 }
 
 test('only cards with a deadline become events', () => {
-	const events = exportAndParse(createDueCard({ title: 'Due' }), buildTestCard('planned', { plannedDate: '2027-01-15' }));
+	const events = exportAndParse(
+		createDueCard({ title: 'Due' }),
+		buildTestCard('planned', { plannedDate: '2027-01-15' }),
+	);
 	expect(events.map(event => event.summary)).toEqual(['Due']);
 });
 

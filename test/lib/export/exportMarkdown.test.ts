@@ -44,7 +44,9 @@ test('cards are listed by bucket, then snoozed, then done with the latest date f
 
 test('steps are a nested checklist', () => {
 	const steps = [buildStep('Read', 'Review', { done: true }), buildStep('Reply', 'Review', { order: 1 })];
-	expect(exportRows({ cards: [buildTestCard('Review')], steps })).toContain('- [ ] Review\n  - [x] Read\n  - [ ] Reply\n');
+	expect(exportRows({ cards: [buildTestCard('Review')], steps })).toContain(
+		'- [ ] Review\n  - [x] Read\n  - [ ] Reply\n',
+	);
 });
 
 test('notes are a nested quote that cannot start a section', () => {

@@ -7,6 +7,7 @@ import { addDays } from '@/lib/dates/localDate';
 import { listOpenCards } from '@/lib/deck/listOpenCards';
 import { runQuery } from '@/services/actions/runQuery';
 import { stopApp } from '@/services/app/initializeApp';
+import { backupExporter } from '@/services/backup/backupExporter';
 import { deleteAllData } from '@/services/backup/deleteAllData';
 import { exportData } from '@/services/backup/exportData';
 import { mergeBackup, replaceWithBackup } from '@/services/backup/importBackup';
@@ -77,13 +78,22 @@ const ACTIONS = {
 };
 
 const actionList = fc.array(
-	fc.record({ name: fc.constantFrom(...Object.keys(ACTIONS)), cardIndex: fc.nat(), fields: cardFields, scope, pattern }),
+	fc.record({
+		name: fc.constantFrom(...Object.keys(ACTIONS)),
+		cardIndex: fc.nat(),
+		fields: cardFields,
+		scope,
+		pattern,
+	}),
 	{ minLength: 5, maxLength: 30, size: 'max' },
 );
 
 async function applyActions(app, actions) {
 	for (const action of actions) {
-		const cards = [...app.select(listOpenCards), ...(await app.readRows()).cards.filter(card => card.status !== 'open')];
+		const cards = [
+			...app.select(listOpenCards),
+			...(await app.readRows()).cards.filter(card => card.status !== 'open'),
+		];
 		await ACTIONS[action.name](app, cards[action.cardIndex % cards.length]?.id ?? 'missing', action);
 		await app.waitUntilIdle();
 	}
@@ -92,7 +102,7 @@ async function applyActions(app, actions) {
 }
 
 async function exportBackup(app) {
-	await exportData(app.context, 'json');
+	await exportData(app.context, backupExporter);
 	return parseBackup(new TextDecoder().decode(app.fakes.fileSharer.sharedFiles.at(-1).bytes));
 }
 

@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/config/defaults';
 import { ONBOARDED_FLAG } from '@/config/onboarding';
 import { setFlag } from '@/services/app/flags';
+import { backupExporter } from '@/services/backup/backupExporter';
 import { deleteAllData } from '@/services/backup/deleteAllData';
 import { exportData } from '@/services/backup/exportData';
 import { createSnapshot } from '@/services/backup/snapshots';
@@ -13,7 +14,7 @@ let app;
 beforeEach(async () => {
 	app = await startTestApp({ rows: buildLinkedRows(), settings: { dealSize: 7 } });
 	await createSnapshot(app.context, 'daily');
-	await exportData(app.context, 'json');
+	await exportData(app.context, backupExporter);
 });
 
 test('every row is deleted, leaving only an empty hand for today', async () => {

@@ -1,5 +1,7 @@
 import { MAX_IMPORT_FILE_BYTES, MAX_NOTES_LENGTH } from '@/config/limits';
-import { exportData, LAST_BACKUP_FLAG } from '@/services/backup/exportData';
+import { LAST_BACKUP_FLAG } from '@/services/backup/backupExporter';
+import { exportData } from '@/services/backup/exportData';
+import { EXPORTERS } from '@/services/backup/exporters';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
 import { buildTestCard } from '@/test/support/builders';
 import { startTestApp, TEST_NOW } from '@/test/support/startTestApp';
@@ -11,39 +13,39 @@ test.each([
 	['ical', 'handful-2027-01-13-deadlines.ics', 'text/calendar'],
 ])('%s is shared as %s in UTF-8', async (format, name, mimeType) => {
 	const app = await startTestApp({ rows: buildLinkedRows() });
-	await exportData(app.context, format);
+	await exportData(app.context, EXPORTERS[format]);
 	expect(app.fakes.fileSharer.sharedFiles).toMatchObject([{ name, mimeType }]);
 	expect(new TextDecoder().decode(app.fakes.fileSharer.sharedFiles[0].bytes)).toContain('评审稿');
 });
 
 test('Markdown includes done cards that are not in the store', async () => {
 	const app = await startTestApp({ rows: buildLinkedRows() });
-	await exportData(app.context, 'markdown');
+	await exportData(app.context, EXPORTERS.markdown);
 	expect(new TextDecoder().decode(app.fakes.fileSharer.sharedFiles[0].bytes)).toContain('- [x] Send the invoice');
 });
 
 test('a backup records its time', async () => {
 	const app = await startTestApp();
-	await exportData(app.context, 'json');
+	await exportData(app.context, EXPORTERS.json);
 	expect(app.state.flags[LAST_BACKUP_FLAG]).toBe(new Date(TEST_NOW).toISOString());
 });
 
 test('another format does not count as a backup', async () => {
 	const app = await startTestApp();
-	await exportData(app.context, 'csv');
+	await exportData(app.context, EXPORTERS.csv);
 	expect(app.state.flags).not.toHaveProperty(LAST_BACKUP_FLAG);
 });
 
 test('a failed export does not count as a backup', async () => {
 	const app = await startTestApp();
 	app.fakes.fileSharer.isFailing = true;
-	expect(await exportData(app.context, 'json')).toBe('failed');
+	expect(await exportData(app.context, EXPORTERS.json)).toBe('failed');
 	expect(app.state.flags).not.toHaveProperty(LAST_BACKUP_FLAG);
 });
 
 test('an iCal file without events is not shared', async () => {
 	const app = await startTestApp({ rows: { cards: [buildTestCard('No deadline')] } });
-	expect(await exportData(app.context, 'ical')).toBe('noDeadlines');
+	expect(await exportData(app.context, EXPORTERS.ical)).toBe('empty');
 });
 
 test('a backup that import would refuse for its size is not shared', async () => {
@@ -52,5 +54,5 @@ test('a backup that import would refuse for its size is not shared', async () =>
 	const cardCount = Math.ceil(MAX_IMPORT_FILE_BYTES / (6 * MAX_NOTES_LENGTH));
 	const cards = Array.from({ length: cardCount }, (_, index) => buildTestCard(`Card ${index}`, { notes }));
 	const app = await startTestApp({ rows: { cards } });
-	expect(await exportData(app.context, 'json')).toBe('tooLarge');
+	expect(await exportData(app.context, EXPORTERS.json)).toBe('tooLarge');
 });

@@ -63,7 +63,10 @@ describe('daily restore points', () => {
 			await app.setClock(`${date}T10:00`);
 			await advancePastDailyDelay();
 		}
-		expect(await listSnapshotFields('localDate')).toEqual(['2027-06-01', ...listDates('2027-01-15', '2027-01-20').reverse()]);
+		expect(await listSnapshotFields('localDate')).toEqual([
+			'2027-06-01',
+			...listDates('2027-01-15', '2027-01-20').reverse(),
+		]);
 	});
 
 	test('a failure is reported', async () => {
