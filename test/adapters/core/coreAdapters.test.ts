@@ -1,0 +1,60 @@
+import { impactAsync } from 'expo-haptics';
+import { AppState } from 'react-native';
+
+import { appLifecycle } from '@/adapters/core/appLifecycle';
+import { asyncFlagStorage } from '@/adapters/core/asyncFlagStorage';
+import { expoDevice } from '@/adapters/core/expoDevice';
+import { expoHaptics } from '@/adapters/core/expoHaptics';
+import { systemClock } from '@/adapters/core/systemClock';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+	jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(() => Promise.reject(new Error('No vibrator'))) }));
+jest.mock('expo-localization', () => ({
+	getLocales: () => [{ languageTag: 'zh-Hans-CN' }, { languageTag: 'en-US' }],
+	getCalendars: () => [{ uses24hourClock: false, timeZone: 'Asia/Shanghai' }],
+}));
+
+describe('systemClock', () => {
+	beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-13T23:58:40') }));
+	afterEach(() => jest.useRealTimers());
+
+	test('ticks at the start of each minute', () => {
+		const tickTimes = [];
+		systemClock.subscribe(() => tickTimes.push(systemClock.getNow()));
+		jest.advanceTimersByTime(90_000);
+		expect(tickTimes).toEqual([new Date('2027-01-13T23:59'), new Date('2027-01-14T00:00')]);
+	});
+
+	test('stops after unsubscribing', () => {
+		const listener = jest.fn();
+		systemClock.subscribe(listener)();
+		jest.advanceTimersByTime(90_000);
+		expect(listener).not.toHaveBeenCalled();
+	});
+});
+
+test('appLifecycle reports only the active state as the foreground', () => {
+	const listener = jest.fn();
+	appLifecycle.subscribe(listener);
+	const [, emitChange] = AppState.addEventListener.mock.lastCall;
+	['inactive', 'background', 'active'].forEach(state => emitChange(state));
+	expect(listener.mock.calls.flat()).toEqual([false, false, true]);
+});
+
+test('asyncFlagStorage reads what was written and not removed', async () => {
+	await asyncFlagStorage.write('kept', 'a');
+	await asyncFlagStorage.write('removed', 'b');
+	await asyncFlagStorage.write('removed', null);
+	expect(await asyncFlagStorage.readAll()).toEqual({ kept: 'a' });
+});
+
+test('expoDevice reports the phone’s languages and clock', () => {
+	expect(expoDevice.getLocale()).toEqual({ languageTags: ['zh-Hans-CN', 'en-US'], uses24HourClock: false });
+});
+
+test('expoHaptics plays without failing on a phone that has no vibrator', () => {
+	expoHaptics.play('impact');
+	expect(impactAsync).toHaveBeenCalledTimes(1);
+});

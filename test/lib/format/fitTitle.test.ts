@@ -1,0 +1,21 @@
+import { fitTitle } from '@/lib/format/fitTitle';
+
+function getFontSize(title) {
+	return fitTitle(title, 290, 280, 50).fontSize;
+}
+
+test('a short title is set at the largest size', () => {
+	expect(getFontSize('Call Mum')).toBe(50);
+});
+
+test('a long title steps down in size', () => {
+	expect(getFontSize('Review the layout '.repeat(11))).toBe(22);
+});
+
+test('a long word steps down until it fits one line', () => {
+	expect(getFontSize('Internationalisation')).toBe(30);
+});
+
+test('Chinese characters are measured as wide', () => {
+	expect(getFontSize('评'.repeat(40))).toBeLessThan(getFontSize('a '.repeat(20)));
+});
