@@ -17,6 +17,8 @@ export default defineConfig<{ variant: Variant }>({
 	use: {
 		...PHONE_CONTEXT_OPTIONS,
 		baseURL,
+		// Metro would compress the whole bundle again for each launch.
+		extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
 		launchOptions: CHROMIUM_LAUNCH_OPTIONS,
 		actionTimeout: 60_000,
 		screenshot: 'only-on-failure',

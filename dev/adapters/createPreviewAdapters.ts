@@ -6,10 +6,14 @@ import { createFakeAdapters } from '@/test/fakes/createFakeAdapters';
 import type { Adapters } from '@/types/adapters';
 
 import { loadPreviewState, savePreviewState } from '../previewState';
+import { browserFilePicker } from './browserFilePicker';
 import { createBrowserSnapshotStorage } from './browserSnapshotStorage';
+import { connectGeofenceTask } from './connectGeofenceTask';
 import { createDownloadFileSharer } from './downloadFileSharer';
+import { DrawnLocationMap } from './DrawnLocationMap';
 import { PreviewClock } from './PreviewClock';
 import { PreviewDevice } from './PreviewDevice';
+import { createSampleReminderLists } from './sampleReminderLists';
 
 /** Returns the real adapters that work in a browser, and fakes for the rest. */
 export function createPreviewAdapters() {
@@ -33,7 +37,9 @@ export function createPreviewAdapters() {
 	fakes.lifecycle.setForeground(appLifecycle.isForeground());
 	appLifecycle.subscribe(isForeground => fakes.lifecycle.setForeground(isForeground));
 
-	return {
+	fakes.systemReminderStore.lists = createSampleReminderLists(clock.getNow());
+
+	const adapters = {
 		...fakes,
 		clock,
 		device,
@@ -41,7 +47,11 @@ export function createPreviewAdapters() {
 		idGenerator: uuidGenerator,
 		fileSharer: createDownloadFileSharer(),
 		snapshotStorage: createBrowserSnapshotStorage(fakes.databaseFaults),
+		filePicker: browserFilePicker,
+		LocationMap: DrawnLocationMap,
 	} satisfies Adapters;
+	connectGeofenceTask(adapters);
+	return adapters;
 }
 
 export type PreviewAdapters = ReturnType<typeof createPreviewAdapters>;

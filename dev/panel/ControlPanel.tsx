@@ -3,10 +3,23 @@ import type { Language } from '@/types/settings';
 
 import { createSampleDeck, SAMPLE_SETTINGS } from '../sample/createSampleDeck';
 import type { Seed } from '../writeSeed';
+import { CalendarControls } from './CalendarControls';
+import { CaptureControls } from './CaptureControls';
 import { ClockControls } from './ClockControls';
 import { FaultControls } from './FaultControls';
+import { FocusControls } from './FocusControls';
 import { type ControlsProps, PanelButton, PanelSection } from './PanelControls';
+import { PlacesControls } from './PlacesControls';
+import { RemindersControls } from './RemindersControls';
 import { SystemControls } from './SystemControls';
+
+/** What the owner of the sample deck granted on adding its times and its place. */
+const SAMPLE_PERMISSIONS: Seed['permissions'] = {
+	notifications: 'granted',
+	exactAlarms: 'granted',
+	location: 'granted',
+	backgroundLocation: 'granted',
+};
 
 interface ControlPanelProps extends ControlsProps {
 	/** Erases the installation and starts the app again, with `seed` if there is one. */
@@ -16,7 +29,7 @@ interface ControlPanelProps extends ControlsProps {
 export function ControlPanel({ fakes, onReinstall }: ControlPanelProps) {
 	function loadSampleDeck(language: Language) {
 		const rows = createSampleDeck(language, toLocalDate(new Date()));
-		onReinstall({ rows, settings: { ...SAMPLE_SETTINGS, language } });
+		onReinstall({ rows, settings: { ...SAMPLE_SETTINGS, language }, permissions: SAMPLE_PERMISSIONS });
 	}
 
 	return (
@@ -30,6 +43,11 @@ export function ControlPanel({ fakes, onReinstall }: ControlPanelProps) {
 			<ClockControls fakes={fakes} />
 			<SystemControls fakes={fakes} />
 			<FaultControls fakes={fakes} />
+			<CaptureControls fakes={fakes} />
+			<RemindersControls fakes={fakes} />
+			<PlacesControls fakes={fakes} />
+			<FocusControls fakes={fakes} />
+			<CalendarControls fakes={fakes} />
 		</>
 	);
 }

@@ -2,7 +2,6 @@ import type { CDPSession, Page } from '@playwright/test';
 
 import type { Preview } from '@/dev/createPreview';
 import { PHONE_LOCALES } from '@/dev/phoneLocales';
-import type { PreviewState } from '@/dev/previewState';
 import type { Seed } from '@/dev/writeSeed';
 import { DATASET_DATE } from '@/test/support/createDataset';
 import type { LocalDateTime } from '@/types/dates';
@@ -22,7 +21,6 @@ export interface OpenOptions extends Seed {
 	now?: LocalDateTime;
 	/** The phone's language. `en` is British English with a 24-hour clock. */
 	language?: keyof typeof PHONE_LOCALES;
-	permissions?: PreviewState['permissions'];
 	isOpenFailing?: boolean;
 	/** Runs before the app mounts. Use `evaluate` in it to set up the fakes. */
 	beforeLaunch?: () => Promise<unknown>;
@@ -127,7 +125,7 @@ export class AppDriver {
 	}
 
 	private applyOptions(options: OpenOptions): Promise<void> {
-		const { now = DEFAULT_NOW, language = 'en', permissions, isOpenFailing = false, ...seed } = options;
+		const { now = DEFAULT_NOW, language = 'en', isOpenFailing = false, ...seed } = options;
 		// Playwright transfers one string far faster than a large object.
 		const seedJson = JSON.stringify(seed);
 		return this.evaluate(
@@ -136,9 +134,8 @@ export class AppDriver {
 				fakes.clock.setNow(phone.now);
 				fakes.device.localeOverride = phone.locale;
 				fakes.databaseFaults.isOpenFailing = phone.isOpenFailing;
-				Object.assign(fakes.permissions.statuses, phone.permissions);
 			},
-			{ seedJson, now, locale: PHONE_LOCALES[language], permissions, isOpenFailing },
+			{ seedJson, now, locale: PHONE_LOCALES[language], isOpenFailing },
 		);
 	}
 
