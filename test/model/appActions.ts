@@ -1,0 +1,122 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+import { parseBackup } from '@/lib/backup/parseBackup';
+import { serializeBackup } from '@/lib/backup/serializeBackup';
+import { isTemplate } from '@/lib/cards/cardState';
+import { undoAction } from '@/services/actions/undoAction';
+import { mergeBackup, replaceWithBackup } from '@/services/backup/importBackup';
+import { createCards } from '@/services/cards/createCards';
+import { purgeCard } from '@/services/cards/purgeCards';
+import { listDeletedCards, restoreCard } from '@/services/cards/softDeleteCard';
+import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
+import { dealAdditionalCards, dealCardOverBudget } from '@/services/hand/dealAdditionalCards';
+import { updateSettings } from '@/services/settings/updateSettings';
+import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
+
+import { pickFields, pickPattern } from './randomValues';
+
+const CLOCK_JUMPS_MS = [
+	...[1, 10, 40].map(minutes => minutes * millisecondsInMinute),
+	...[-5, 3, 9, 15].map(hours => hours * millisecondsInHour),
+	...[1, 1, 3, 35].map(days => days * millisecondsInDay),
+];
+
+function exportBackup({ app, rows }) {
+	const exportedAt = app.fakes.clock.getNow().toISOString();
+	return parseBackup(serializeBackup({ ...rows, settings: app.state.tables.settings, exportedAt }));
+}
+
+async function pickDeletedCard({ context, random }) {
+	const cards = await listDeletedCards(context);
+	return cards.length > 0 ? random.pickItem(cards) : undefined;
+}
+
+/** Resolves to whether `write` succeeded. Only an injected failure is expected. */
+function attemptWrite(write) {
+	return write.then(
+		() => true,
+		error => (/Injected failure/.test(error.message) ? false : Promise.reject(error)),
+	);
+}
+
+/** Actions that write, but not to one open or done card. */
+export const APP_ACTIONS = {
+	async createCard(world) {
+		const result = await createCards(world.context, [{ title: 'New', ...pickFields(world) }]);
+		if (result.isSaved) world.model.setStatus(result.value[0], 'open');
+	},
+
+	createSeries: world => createCards(world.context, [{ title: 'Series', ...pickFields(world), pattern: pickPattern(world) }]),
+
+	async restoreCard(world) {
+		const { context, model } = world;
+		const card = await pickDeletedCard(world);
+		if (!card) return;
+		const entry = model.cards.get(card.id);
+		const { isSaved } = await restoreCard(context, card.id);
+		if (!isSaved) return;
+		model.recordUndo(world.app.state.toast.id, card.id, entry);
+		if (entry?.status === 'burned') model.setStatus(card.id, entry.previousStatus);
+	},
+
+	async purgeCard(world) {
+		const card = await pickDeletedCard(world);
+		if (!card) return;
+		const isFailing = world.app.fakes.databaseFaults.isNextWriteFailing;
+		await purgeCard(world.context, card.id);
+		if (!isFailing && !isTemplate(card)) world.model.setStatus(card.id, 'purged');
+	},
+
+	async undo({ app, context, model }) {
+		const { toast } = app.state;
+		if (!toast?.undoChanges) return;
+		if ((await undoAction(context, toast.id)).isSaved) model.undo(toast.id);
+	},
+
+	async replaceWithBackup(world) {
+		const { context, model } = world;
+		const { backup, cards } = model.savedBackup ?? { backup: exportBackup(world), cards: new Map(model.cards) };
+		model.savedBackup = model.savedBackup ? null : { backup, cards };
+		if (await attemptWrite(replaceWithBackup(context, backup))) model.cards = new Map(cards);
+	},
+
+	mergeOwnBackup: world => attemptWrite(mergeBackup(world.context, exportBackup(world))),
+
+	updateSettings({ context, random }) {
+		const changes = random.pickItem([
+			{ dealSize: random.getInteger(1, 9) },
+			{ budgetMin: random.pickItem([null, 30]) },
+			{ closingTime: random.pickItem(['18:00', '22:00', '24:00']) },
+			{ autoCompleteSteps: random.pickItem([true, false]) },
+			{ language: random.pickItem(['en', 'zh-Hans']) },
+		]);
+		return updateSettings(context, changes);
+	},
+
+	dealCards: ({ context, random }) => random.pickItem([dealAdditionalCards, dealCardOverBudget])(context),
+	controlFocus: ({ context, random }) => random.pickItem([pauseFocus, resumeFocus, stopFocus])(context),
+};
+
+async function relaunch({ app, model }) {
+	await app.relaunch();
+	model.purgeExpiredCards(app.fakes.clock.getNow().getTime());
+}
+
+/** What happens to the phone. */
+export const SYSTEM_EVENTS = {
+	relaunch,
+
+	advanceClock: ({ app, random }) => app.fakes.clock.advance(random.pickItem(CLOCK_JUMPS_MS)),
+
+	async advanceClockInBackground({ app, random }) {
+		app.fakes.lifecycle.setForeground(false);
+		app.fakes.clock.advance(random.pickItem(CLOCK_JUMPS_MS));
+		await app.waitUntilIdle();
+		app.fakes.lifecycle.setForeground(true);
+	},
+
+	changeTimeZone(world) {
+		setTimeZone(world.random.pickItem(TEST_TIME_ZONES));
+		return relaunch(world);
+	},
+};

@@ -1,0 +1,72 @@
+import { createRandom } from '@/test/support/createRandom';
+import { createTestAdapters, TestApp } from '@/test/support/startTestApp';
+
+import { APP_ACTIONS, SYSTEM_EVENTS } from './appActions';
+import { CARD_ACTIONS } from './cardActions';
+import { listViolations } from './invariants';
+import { Model } from './Model';
+import { pickCard } from './randomValues';
+
+const SEEDS = Array.from({ length: 100 }, (_, index) => index + 1);
+const ACTIONS_PER_SEED = 100;
+const FAILURE_INTERVAL = 10;
+const LOGGED_ACTION_COUNT = 12;
+
+async function createWorld(seed) {
+	const fakes = await createTestAdapters();
+	fakes.permissions.statuses.notifications = 'granted';
+	const app = await new TestApp(fakes).launch();
+	return {
+		app,
+		get context() {
+			return app.context;
+		},
+		model: new Model(),
+		random: createRandom(seed),
+		rows: await app.readRows(),
+	};
+}
+
+async function runCardAction(world, card) {
+	const { app, model, random } = world;
+	const name = random.pickItem(Object.keys(CARD_ACTIONS));
+	const previousToast = app.state.toast;
+	const previousEntry = model.cards.get(card.id);
+	await CARD_ACTIONS[name](world, card);
+	if (app.state.toast && app.state.toast !== previousToast) model.recordUndo(app.state.toast.id, card.id, previousEntry);
+	return `${name} ${card.id}`;
+}
+
+async function runNamedAction(world, actions) {
+	const name = world.random.pickItem(Object.keys(actions));
+	await actions[name](world);
+	return name;
+}
+
+/** Runs one random action and returns its description. */
+async function runRandomAction(world) {
+	const { app, random } = world;
+	const kind = random.pickItem(['system', 'app', 'app', 'card', 'card', 'card', 'card']);
+	if (kind === 'system') return runNamedAction(world, SYSTEM_EVENTS);
+
+	const isFailing = random.getInteger(1, FAILURE_INTERVAL) === 1;
+	app.fakes.databaseFaults.isNextWriteFailing = isFailing;
+	const card = kind === 'card' ? pickCard(world) : undefined;
+	const description = card ? await runCardAction(world, card) : await runNamedAction(world, APP_ACTIONS);
+	app.fakes.databaseFaults.isNextWriteFailing = false;
+	return isFailing ? `${description} (failing write)` : description;
+}
+
+test.each(SEEDS)(`the invariants hold after each of ${ACTIONS_PER_SEED} random actions, seed %i`, async seed => {
+	const world = await createWorld(seed);
+	const log = [];
+	let violations = [];
+	while (log.length < ACTIONS_PER_SEED && violations.length === 0) {
+		const description = await runRandomAction(world);
+		await world.app.waitUntilIdle();
+		log.push(`${world.app.state.date} ${world.app.state.time} ${description}`);
+		world.rows = await world.app.readRows();
+		violations = await listViolations(world);
+	}
+	expect(violations.length > 0 ? [...log.slice(-LOGGED_ACTION_COUNT), ...violations] : []).toEqual([]);
+});
