@@ -30,6 +30,7 @@ module.exports = {
 			testPathIgnorePatterns: REACT_NATIVE_DIRECTORIES,
 			testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
 			setupFiles: [],
+			setupFilesAfterEnv: ['<rootDir>/test/support/setUpLogic.ts'],
 		},
 		{
 			...sharedConfig,

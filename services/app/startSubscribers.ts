@@ -1,4 +1,5 @@
 import { startDailySnapshots } from '@/services/backup/startDailySnapshots';
+import { startSharedTextIntake } from '@/services/capture/startSharedTextIntake';
 import { startFocusSync } from '@/services/focus/startFocusSync';
 import { startReminders } from '@/services/reminders/startReminders';
 import { startWidgetSync } from '@/services/widget/startWidgetSync';
@@ -13,5 +14,6 @@ export function startSubscribers(context: AppContext): void {
 	startFocusSync(context);
 	startWidgetSync(context);
 	startReminders(context);
+	startSharedTextIntake(context);
 	startDailySnapshots(context);
 }

@@ -15,6 +15,7 @@ import { FakeDatabaseProvider } from '@/test/fakes/core/FakeDatabaseProvider';
 import { createFakeAdapters } from '@/test/fakes/createFakeAdapters';
 
 import { buildRowSet } from './builders';
+import { addCleanUpTask } from './cleanUp';
 
 /** Wednesday morning, local time. */
 export const TEST_NOW = '2027-01-13T09:00';
@@ -43,7 +44,9 @@ export class TestApp {
 	}
 
 	async launch() {
-		this.context = await initializeApp(this.fakes);
+		const context = await initializeApp(this.fakes);
+		addCleanUpTask(() => context.subscriptions.forEach(unsubscribe => unsubscribe()));
+		this.context = context;
 		await this.waitUntilIdle();
 		return this;
 	}

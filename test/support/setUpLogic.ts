@@ -1,0 +1,3 @@
+import { runCleanUpTasks } from './cleanUp';
+
+afterEach(runCleanUpTasks);
