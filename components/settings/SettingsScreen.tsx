@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { DataSettingsSection } from '@/components/backup/DataSettingsSection';
 import { HolidaySettings } from '@/components/calendar/HolidaySettings';
+import { LinksSettingsSection } from '@/components/capture/LinksSettingsSection';
 import { FocusSettingsSection } from '@/components/focus/FocusSettingsSection';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { BackHeader } from '@/components/ui/Header';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
 				<Section title={t('shell.tabs.calendar')}>
 					<HolidaySettings />
 				</Section>
+				<LinksSettingsSection />
 				<Section title={t('shell.settings.general')}>
 					<LanguageRow />
 				</Section>

@@ -1,6 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { SharedTextNavigator } from '@/components/capture/SharedTextNavigator';
 import { NotificationNavigator } from '@/components/reminders/NotificationNavigator';
 import { DAY_PALETTE } from '@/styles/palettes';
 import { DURATIONS_MS } from '@/styles/tokens';
@@ -30,6 +31,7 @@ export function RootStack() {
 				<Stack.Screen name="focus" options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }} />
 			</Stack>
 			<NotificationNavigator />
+			<SharedTextNavigator />
 		</ThemeProvider>
 	);
 }

@@ -1,9 +1,13 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 
 import { ONBOARDED_FLAG } from '@/config/onboarding';
 import { AdaptersContext } from '@/hooks/useAdapters';
 
 import { createTestAdapters, TestApp } from './startTestApp';
+
+// Loading the routes here keeps their first, uncached transform out of the first test's timeout.
+const routeContext = getMockContext('./app');
+for (const routePath of routeContext.keys()) routeContext(routePath);
 
 /** Renders the real routes at `path`, over `fakes`. It returns the router, and does not wait for the first screen. */
 export function renderRoutes(fakes, path = '/') {
