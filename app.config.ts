@@ -103,6 +103,7 @@ const config: ExpoConfig = {
 		['expo-widgets', WIDGET_OPTIONS],
 		// Listed before expo-widgets, it would duplicate the App Group entitlement.
 		['expo-share-intent', SHARE_INTENT_OPTIONS],
+		'./plugins/withLauncherShortcuts',
 	],
 };
 

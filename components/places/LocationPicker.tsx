@@ -18,8 +18,8 @@ export function LocationPicker({ cardId }: { cardId: string }) {
 			{card && <LocationForm key={card.id} card={card} />}
 			{state === 'missing' && (
 				<EmptyState
-					title={t('places.missingCard.title')}
-					message={t('places.missingCard.message')}
+					title={t('editor.missing.title')}
+					message={t('editor.missing.message')}
 					action={{ label: t('common.close'), onPress: goBack }}
 				/>
 			)}

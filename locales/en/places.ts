@@ -33,7 +33,6 @@ export const places = {
 	remove: 'Remove',
 	removed: 'Place removed',
 	discard: { title: 'Discard changes?', message: 'This place hasn’t been set.', confirm: 'Discard' },
-	missingCard: { title: 'Card not found', message: 'This card is no longer in your deck.' },
 	alert: {
 		arrived: 'You’re near {{place}}',
 		deferred: 'You passed {{place}} last night',

@@ -1,0 +1,137 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Pressable } from 'react-native';
+
+import { buildTestCard } from '@/test/support/builders';
+import { ALERT_PERMISSIONS, buildTestLocation, POST_OFFICE } from '@/test/support/reminders';
+import { renderApp } from '@/test/support/renderApp';
+
+function FakeLocationMap({ accessibilityLabel, onPinChange }) {
+	return <Pressable role="button" aria-label={accessibilityLabel} onPress={() => onPinChange(POST_OFFICE)} />;
+}
+
+function renderPicker({ rows, prepare } = {}) {
+	return renderApp({ path: '/place/Parcel', rows: { cards: [buildTestCard('Parcel')], ...rows }, prepare });
+}
+
+async function pressButton(app, name) {
+	await userEvent.press(screen.getByRole('button', { name }));
+	await app.waitUntilIdle();
+}
+
+function enterText(label, text) {
+	return fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function readLocations(app) {
+	return (await act(() => app.readRows())).locationReminders;
+}
+
+test('typed coordinates, the name and the radius are saved', async () => {
+	const app = await renderPicker();
+	await enterText('Name', ' Opera house ');
+	await enterText('Latitude', '-33.8568');
+	await enterText('Longitude', '151.2153');
+	await userEvent.press(screen.getByRole('radio', { name: '500 m' }));
+	await pressButton(app, 'Set place');
+	expect(await readLocations(app)).toMatchObject([
+		{ label: 'Opera house', lat: -33.8568, lng: 151.2153, radiusM: 500 },
+	]);
+});
+
+test('a latitude out of range is refused beside its field', async () => {
+	const app = await renderPicker();
+	await enterText('Latitude', '91');
+	await enterText('Longitude', '0');
+	await pressButton(app, 'Set place');
+	expect(screen.getByText('Enter a latitude from −90 to 90.')).toBeOnTheScreen();
+	expect(await readLocations(app)).toEqual([]);
+});
+
+test('a pasted pair fills both fields', async () => {
+	await renderPicker();
+	await enterText('Latitude', '31.2304, 121.4737');
+	expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('121.4737');
+});
+
+test('"I am here" asks for foreground location only, and fills in the position', async () => {
+	const app = await renderPicker();
+	await pressButton(app, 'I am here');
+	expect(app.fakes.permissions.promptedNames).toEqual(['location']);
+	expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('31.2304');
+});
+
+test('a refused location permission leaves typing', async () => {
+	const app = await renderPicker({ prepare: fakes => (fakes.permissions.promptAnswers.location = 'denied') });
+	await pressButton(app, 'I am here');
+	expect(screen.getByText(/You can still type coordinates/)).toBeOnTheScreen();
+});
+
+test('a failed fix says what to do next', async () => {
+	const app = await renderPicker({ prepare: fakes => (fakes.locationMonitor.position = null) });
+	await pressButton(app, 'I am here');
+	expect(screen.getByText(/Couldn’t find your position/)).toBeOnTheScreen();
+});
+
+test('saving asks for notifications and background location', async () => {
+	const app = await renderPicker();
+	await enterText('Latitude', '31.24, 121.49');
+	await pressButton(app, 'Set place');
+	expect(app.fakes.permissions.promptedNames).toEqual(['notifications', 'location', 'backgroundLocation']);
+});
+
+test('a failed save keeps the form', async () => {
+	const app = await renderPicker();
+	await enterText('Latitude', '31.24, 121.49');
+	app.fakes.databaseFaults.isNextWriteFailing = true;
+	await pressButton(app, 'Set place');
+	expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('31.24');
+	expect(app.state.toast.tone).toBe('error');
+});
+
+test('the map mounts only after consent', async () => {
+	const app = await renderPicker({ prepare: fakes => (fakes.LocationMap = FakeLocationMap) });
+	await pressButton(app, 'Show map');
+	expect(screen.getByText(/map service will load/)).toBeOnTheScreen();
+	expect(screen.queryByLabelText(/^Map\./)).toBeNull();
+});
+
+test('a phone without a map has no map button', async () => {
+	await renderPicker();
+	expect(screen.queryByRole('button', { name: 'Show map' })).toBeNull();
+});
+
+test('a phone without Play Services explains it and disables "I am here"', async () => {
+	await renderPicker({ prepare: fakes => (fakes.locationMonitor.availability = 'unsupported') });
+	expect(screen.getByText(/need Google Play services/)).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'I am here' })).toBeDisabled();
+});
+
+test('a denied background permission links to the settings', async () => {
+	const app = await renderPicker({ prepare: fakes => (fakes.permissions.statuses.backgroundLocation = 'denied') });
+	await pressButton(app, /Place reminders are off/);
+	expect(app.fakes.permissions.openedSettings).toEqual(['backgroundLocation']);
+});
+
+test('with 20 other places, saving is disabled and says why', async () => {
+	const cards = Array.from({ length: 20 }, (_, index) => buildTestCard(`Card ${index}`));
+	const locationReminders = cards.map(({ id }) => buildTestLocation(id));
+	await renderPicker({ rows: { cards: [...cards, buildTestCard('Parcel')], locationReminders } });
+	expect(screen.getByRole('button', { name: 'Set place' })).toBeDisabled();
+	expect(screen.getByText(/Up to 20 places/)).toBeOnTheScreen();
+});
+
+test('removing a place can be undone', async () => {
+	const app = await renderPicker({
+		rows: { locationReminders: [buildTestLocation('Parcel')] },
+		prepare: fakes => Object.assign(fakes.permissions.statuses, ALERT_PERMISSIONS),
+	});
+	await pressButton(app, 'Remove');
+	expect(app.fakes.locationMonitor.regions).toEqual([]);
+	await pressButton(app, 'Undo');
+	expect(app.fakes.locationMonitor.regions).toHaveLength(1);
+});
+
+test('an unknown card shows that it is missing', async () => {
+	await renderPicker({ rows: { cards: [] } });
+	expect(await screen.findByText('Card not found')).toBeOnTheScreen();
+});

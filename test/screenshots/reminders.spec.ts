@@ -1,0 +1,97 @@
+import { buildTestCard } from '@/test/support/builders';
+
+import { test } from './support/fixtures';
+
+const GRANTED = {
+	notifications: 'granted',
+	exactAlarms: 'granted',
+	location: 'granted',
+	backgroundLocation: 'granted',
+} as const;
+
+const LONG_LABEL = 'The parcel counter behind the central station 火车站后面的快递柜';
+
+function buildLocation(cardId, label) {
+	return { id: cardId, cardId, label, lat: 31.2304, lng: 121.4737, radiusM: 1000, onEnter: true };
+}
+
+/** Changes the phone's settings while the app is in the background. */
+async function changePhone(app, { permissions = {}, monitor = {} }) {
+	await app.setForeground(false);
+	await app.evaluate(
+		({ fakes }, changes) => {
+			Object.assign(fakes.permissions.statuses, changes.permissions);
+			Object.assign(fakes.locationMonitor, changes.monitor);
+		},
+		{ permissions, monitor },
+	);
+	await app.setForeground(true);
+}
+
+function findButton(scope, name) {
+	return scope.getByRole('button', { name, exact: true });
+}
+
+test('a new place', async ({ app, page, t, capture }) => {
+	await app.open({ path: '/card/dentist' });
+	await app.navigate('/place/dentist');
+	await capture('place-empty');
+
+	await changePhone(app, { monitor: { position: null } });
+	await findButton(page, t('places.useCurrentPosition')).tap();
+	await page.getByRole('textbox', { name: t('places.lat') }).fill('131.2');
+	await findButton(page, t('places.save')).tap();
+	await capture('place-errors');
+
+	await findButton(page, t('common.back')).tap();
+	await capture('place-discard');
+});
+
+test('an existing place', async ({ app, page, t, capture }) => {
+	await app.open({ path: '/place/parcel', permissions: GRANTED });
+	await capture('place');
+	await findButton(page, t('places.showMap')).tap();
+	await capture('place-map-consent');
+	await findButton(page.getByRole('dialog'), t('places.showMap')).tap();
+	await capture('place-map');
+	await findButton(page, t('places.hideMap')).tap();
+
+	await changePhone(app, { permissions: { location: 'denied', backgroundLocation: 'denied' } });
+	await findButton(page, t('places.useCurrentPosition')).tap();
+	await capture('place-denied');
+	await changePhone(app, { permissions: GRANTED, monitor: { availability: 'unsupported' } });
+	await capture('place-unsupported');
+	await app.navigate('/place/unknown');
+	await capture('place-missing');
+});
+
+test('notes in the editor and in Settings', async ({ app, page, t, capture }) => {
+	const fields = { plannedDate: '2027-01-14', plannedTime: '23:00' };
+	const cards = Array.from({ length: 20 }, (_, index) => buildTestCard(`Parcel ${index}`, fields));
+	const rows = {
+		cards: [...cards, buildTestCard('Extra')],
+		locationReminders: cards.map(({ id }) => buildLocation(id, LONG_LABEL)),
+	};
+	async function captureAround(text, name) {
+		const visibleText = page.getByText(text, { exact: true }).filter({ visible: true }).last();
+		await visibleText.evaluate(element => element.scrollIntoView({ block: 'center' }));
+		await capture(name);
+	}
+
+	await app.open({ path: '/place/Extra', rows, permissions: GRANTED });
+	await capture('place-limit');
+	await app.navigate('/place/Parcel 0');
+	await capture('place-long');
+
+	for (const [suffix, permissions] of [
+		['granted', GRANTED],
+		['partial', { exactAlarms: 'denied', backgroundLocation: 'denied' }],
+		['denied', { notifications: 'denied' }],
+	]) {
+		await changePhone(app, { permissions });
+		await app.navigate('/card/Parcel 0');
+		await captureAround(t('editor.estimate'), `reminders-editor-${suffix}`);
+		await app.navigate('/settings');
+		await captureAround(t('reminders.settings.notifications'), `reminders-settings-${suffix}`);
+	}
+});
