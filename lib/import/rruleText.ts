@@ -22,6 +22,7 @@ export interface ImportedRecurrence {
 
 const WORKDAYS = [1, 2, 3, 4, 5];
 const MAX_INTERVAL = 999;
+const MAX_COUNT = 999;
 const MAX_LUNAR_DAY = 30;
 const FREQUENCY_BY_CODE = { DAILY: 'daily', WEEKLY: 'weekly', MONTHLY: 'monthly', YEARLY: 'yearly' } as const;
 
@@ -57,7 +58,7 @@ const partsSchema = z.strictObject({
 		.string()
 		.regex(/^(0?[1-9]|1[0-2])L?$/)
 		.optional(),
-	COUNT: integer.pipe(z.int().min(0)).optional(),
+	COUNT: integer.pipe(z.int().min(0).max(MAX_COUNT)).optional(),
 	UNTIL: date.optional(),
 	DTSTART: date.optional(),
 	WKST: z.enum(WEEKDAY_CODES).default('MO'),

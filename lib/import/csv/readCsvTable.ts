@@ -116,5 +116,6 @@ export function readCsvTable(rawText: string, formats: readonly CsvFormat[]): { 
 		cells.length > 1 && cells.every((cell, index) => cell === (header.cells[index] ?? ''));
 	const records = allRecords.filter(record => record.lineNumber > header.lineNumber && !isHeaderCopy(record));
 	for (const record of records) checkRecordWidth(header, record);
-	return { format, table: { columns, records } };
+	const hasKnownValue = ({ cells }: CsvRecord) => cells.some((cell, index) => cell !== '' && columns[index]);
+	return { format, table: { columns, records: records.filter(hasKnownValue) } };
 }

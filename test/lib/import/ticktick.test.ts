@@ -54,6 +54,10 @@ test('a range within a day is a plan and an estimate', async () => {
 	expect(card).toMatchObject({ plannedTime: '10:00', estimateMin: 90, dueAt: null });
 });
 
+test('the abandoned status may have a typographic minus sign', async () => {
+	expect((await parseCard({ Status: '−1' })).status).toBe('burned');
+});
+
 test('a completed repeating task starts no series', async () => {
 	expect((await parseRows({ Status: 1, Repeat: 'FREQ=DAILY' })).rules).toEqual([]);
 });

@@ -77,6 +77,11 @@ test('a comment on the project becomes a card', async () => {
 	});
 });
 
+test('a column that Todoist adds later is ignored, also in separator rows', async () => {
+	const { cards } = await parseLines('TYPE,CONTENT,IS_COLLAPSED', ',,false', 'task,Call,false');
+	expect(cards).toMatchObject([{ title: 'Call' }]);
+});
+
 test('rejects an unknown row type', async () => {
 	const parsing = parseLines('TYPE,CONTENT', 'Total,12');
 	await expect(parsing).rejects.toMatchObject({ code: 'invalidValue', lineNumber: 2, column: 'TYPE' });
