@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useCollapsedBuckets } from '@/hooks/useCollapsedBuckets';
@@ -25,6 +25,7 @@ function getItemType(item: Item): string {
 export function BucketList({ cardsByBucket }: { cardsByBucket: Record<Bucket, Card[]> }) {
 	const { colors } = useTheme();
 	const listRef = useRef<FlashListRef<Item>>(null);
+	const [pinnedIndex, setPinnedIndex] = useState(-1);
 	const { collapsedBuckets, toggleBucket } = useCollapsedBuckets();
 
 	const items = useMemo(
@@ -37,18 +38,18 @@ export function BucketList({ cardsByBucket }: { cardsByBucket: Record<Bucket, Ca
 	);
 	const headerIndices = useMemo(() => BUCKETS.map(bucket => items.indexOf(bucket)), [items]);
 
-	function renderItem({ item, target }: ListRenderItemInfo<Item>) {
+	function renderItem({ item, index, target }: ListRenderItemInfo<Item>) {
 		if (typeof item !== 'string') return <CardRow card={item} />;
 
-		// The pinned header is a second copy of a row.
+		// The pinned header is a second copy of a row, and screen readers get only one of the two.
 		const isPinned = target === 'StickyHeader';
 		const handlePress = () => {
-			const offset = listRef.current?.getLayout(items.indexOf(item))?.y;
+			const offset = listRef.current?.getLayout(index)?.y;
 			if (isPinned && offset !== undefined) listRef.current?.scrollToOffset({ offset, animated: false });
 			toggleBucket(item);
 		};
 		return (
-			<View aria-hidden={isPinned} style={{ backgroundColor: colors.background }}>
+			<View aria-hidden={!isPinned && index === pinnedIndex} style={{ backgroundColor: colors.background }}>
 				<BucketHeader
 					bucket={item}
 					cardCount={cardsByBucket[item].length}
@@ -67,6 +68,7 @@ export function BucketList({ cardsByBucket }: { cardsByBucket: Record<Bucket, Ca
 			getItemType={getItemType}
 			renderItem={renderItem}
 			stickyHeaderIndices={headerIndices}
+			onChangeStickyIndex={setPinnedIndex}
 		/>
 	);
 }

@@ -9,6 +9,9 @@ import type { RecurrenceRule } from '@/types/recurrence';
 
 import type { Formatter } from './createFormatter';
 
+/** After more parts than this, the estimate would be cut off on a phone. */
+const MAX_PART_COUNT_WITH_ESTIMATE = 2;
+
 export interface DetailPart {
 	text: string;
 	icon?: 'repeat' | 'location-dot';
@@ -56,9 +59,12 @@ export function listDetailParts(
 		{ text: stepCount > 0 ? t('deck.row.steps', { done: doneStepCount, total: stepCount }) : '' },
 		...card.tags.map(tag => ({ text: `#${tag}` })),
 		...card.people.filter(name => !isOpen || name !== card.delegatedTo).map(name => ({ text: `@${name}` })),
-		{ text: isOpen && card.estimateMin ? formatter.formatDuration(card.estimateMin) : '' },
 	];
-	return parts.filter(part => part.text !== '');
+	const presentParts = parts.filter(part => part.text !== '');
+	if (isOpen && card.estimateMin !== null && presentParts.length <= MAX_PART_COUNT_WITH_ESTIMATE) {
+		presentParts.push({ text: formatter.formatDuration(card.estimateMin) });
+	}
+	return presentParts;
 }
 
 /** Returns the short text of an open card's deadline, such as "Fri", "18:00" (today) or "2 days late". */

@@ -21,11 +21,27 @@ const LONG_CARDS = [
 
 const LIST_PATHS = ['/deck', '/snoozed', '/deleted'];
 
-test('deck', async ({ app, page, capture }) => {
+test('deck, snoozed cards, search and ash heap', async ({ app, page, t, variant, capture }) => {
 	await app.open({ path: '/deck' });
 	await capture('deck');
 	await page.getByRole('button', { expanded: true }).first().tap();
 	await capture('deck-collapsed');
+
+	await app.navigate('/snoozed');
+	await capture('snoozed');
+
+	await app.navigate('/search');
+	await capture('search');
+	await page.getByRole('textbox', { name: t('deck.search.label') }).fill(variant.language === 'en' ? 'lin' : '小林');
+	await capture('search-results');
+	await page.getByRole('textbox', { name: t('deck.search.label') }).fill('zebra');
+	await capture('search-empty');
+
+	await app.navigate('/deleted');
+	await capture('deleted');
+	const purgeLabel = new RegExp(t('deck.deleted.purgeCard', { title: '.*' }));
+	await page.getByRole('button', { name: purgeLabel }).first().tap();
+	await capture('deleted-confirmation');
 });
 
 test('deck with many cards', async ({ app, page, capture }) => {
@@ -34,27 +50,6 @@ test('deck with many cards', async ({ app, page, capture }) => {
 	await page.mouse.move(160, 300);
 	await page.mouse.wheel(0, 90_000);
 	await capture('deck-many');
-});
-
-test('snoozed cards and ash heap', async ({ app, page, t, capture }) => {
-	await app.open({ path: '/snoozed' });
-	await capture('snoozed');
-	await app.navigate('/deleted');
-	await capture('deleted');
-	await page
-		.getByRole('button', { name: new RegExp(t('deck.deleted.purgeCard', { title: '.*' })) })
-		.first()
-		.tap();
-	await capture('deleted-confirmation');
-});
-
-test('search', async ({ app, page, t, variant, capture }) => {
-	await app.open({ path: '/search' });
-	await capture('search');
-	await page.getByRole('textbox', { name: t('deck.search.label') }).fill(variant.language === 'en' ? 'lin' : '小林');
-	await capture('search-results');
-	await page.getByRole('textbox', { name: t('deck.search.label') }).fill('zebra');
-	await capture('search-empty');
 });
 
 test('empty lists', async ({ app, capture }) => {

@@ -22,6 +22,8 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
 		'--disable-quic',
 		'--disable-gpu',
 		'--no-first-run',
+		// A phone does not snap glyphs to whole pixels.
+		'--font-render-hinting=none',
 	],
 } satisfies LaunchOptions;
 

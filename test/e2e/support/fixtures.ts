@@ -7,6 +7,8 @@ const ALLOWED_CONSOLE_MESSAGES = [
 	/Injected failure/,
 	// FlashList and the navigators ask for the native driver, which a browser lacks.
 	/^Animated: `useNativeDriver` is not supported/,
+	// react-native-svg's web build logs this for the rotation that react-native-circular-progress always sets.
+	/Invalid DOM property.*transform-origin/s,
 ];
 
 interface Fixtures {

@@ -1,0 +1,19 @@
+import { countLabels } from '@/lib/search/countLabels';
+import { buildTestCard } from '@/test/support/builders';
+
+const CARDS = [
+	buildTestCard('a', { tags: ['Home'], people: ['Lin'], delegatedTo: 'Lin' }),
+	buildTestCard('b', { tags: ['home', 'linen'] }),
+];
+
+test('labels are counted once per card, whatever their letter case', () => {
+	expect(countLabels(CARDS)).toEqual([
+		{ label: '#Home', cardCount: 2 },
+		{ label: '@Lin', cardCount: 1 },
+		{ label: '#linen', cardCount: 1 },
+	]);
+});
+
+test('a word with @ selects only people', () => {
+	expect(countLabels(CARDS, '@li')).toEqual([{ label: '@Lin', cardCount: 1 }]);
+});
