@@ -16,6 +16,8 @@ import type { CardMotion } from './useCardMotion';
 export const LAYER_OFFSET = 6;
 const MAX_TILT_DEGREES = 10;
 const DEAL_DISTANCE = 120;
+/** The top card's shadow is at full strength once it has moved this far. */
+const SHADOW_DISTANCE = 30;
 
 interface StackLayerProps {
 	/** 0 for the top card. */
@@ -54,6 +56,10 @@ export function StackLayer({ depth, layerCount, topCardId, motion, dealProgress,
 		};
 	});
 
+	const shadowStyle = useAnimatedStyle(() => ({
+		opacity: clamp(Math.hypot(x.get(), y.get()) / SHADOW_DISTANCE, 0, 1),
+	}));
+
 	const coverStyle = useAnimatedStyle(() => {
 		const visibleDepth = depth - (cardId.get() === topCardId ? progress.get() : 0);
 		return {
@@ -68,10 +74,14 @@ export function StackLayer({ depth, layerCount, topCardId, motion, dealProgress,
 			aria-hidden={!isTop}
 			style={[StyleSheet.absoluteFill, !isTop && styles.inert, layerStyle]}
 		>
+			{isTop && <Animated.View style={[StyleSheet.absoluteFill, styles.shadow, shadowStyle]} />}
 			{children}
 			{!isTop && <Animated.View style={[StyleSheet.absoluteFill, SHAPES.card, coverStyle]} />}
 		</Animated.View>
 	);
 }
 
-const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+	inert: { pointerEvents: 'none' },
+	shadow: { ...SHAPES.card, boxShadow: '0 6px 24px rgba(0, 0, 0, 0.45)' },
+});

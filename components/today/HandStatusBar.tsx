@@ -16,7 +16,7 @@ import { SPACING } from '@/styles/tokens';
 import { HandSheet } from './HandSheet';
 import { UndealtTodaySheet } from './UndealtTodaySheet';
 
-const MAX_PIP_COUNT = 12;
+const MAX_PIP_COUNT = 9;
 
 /** One pip per card of the hand: green when it is done. */
 function HandPips({ doneCount, openCount }: { doneCount: number; openCount: number }) {
@@ -36,7 +36,7 @@ function HandPips({ doneCount, openCount }: { doneCount: number; openCount: numb
 	);
 }
 
-function BudgetSegment({ usedMin }: { usedMin: number }) {
+function BudgetSegment({ usedMin, isNarrow }: { usedMin: number; isNarrow: boolean }) {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
 	const budgetMin = useTables(tables => tables.settings.budgetMin);
@@ -45,7 +45,7 @@ function BudgetSegment({ usedMin }: { usedMin: number }) {
 		budgetMin,
 	});
 	return (
-		<Segment accessible role="group" aria-label={label} style={styles.segment}>
+		<Segment accessible role="group" aria-label={label} style={[styles.segment, isNarrow && styles.narrow]}>
 			<Text variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
 				{usedMin}
 				<TextSpan color="textMuted">{`${budgetMin === null ? '' : ` / ${budgetMin}`} ${t('today.minuteUnit')}`}</TextSpan>
@@ -84,12 +84,12 @@ export function HandStatusBar() {
 					</Text>
 					<HandPips doneCount={doneCards.length} openCount={openCards.length} />
 				</SegmentButton>
-				<BudgetSegment usedMin={usedMin} />
+				<BudgetSegment usedMin={usedMin} isNarrow={undealtCount > 0} />
 				{undealtCount > 0 && (
 					<SegmentButton
 						label={t('today.status.alsoLabel', { count: undealtCount })}
 						onPress={() => setSheetName('undealt')}
-						style={[styles.segment, styles.undealtSegment]}
+						style={[styles.segment, styles.narrow]}
 					>
 						<Text variant="label" color="actionPrimary" maxFontSizeMultiplier={1.1}>
 							{t('today.status.also', { count: undealtCount })}
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
 		justifyContent: 'space-between',
 		paddingHorizontal: SPACING.screenMargin,
 	},
-	undealtSegment: { flexGrow: 0, gap: 6, paddingHorizontal: SPACING.screenMargin },
+	narrow: { flexGrow: 0, gap: 6, paddingHorizontal: 10 },
 	pips: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: 2, overflow: 'hidden' },
 	pip: { ...SHAPES.segment, width: 11, height: 15, flexShrink: 1, minWidth: 1 },
 	budgetBar: { position: 'absolute', left: 0, bottom: 0, height: 3 },

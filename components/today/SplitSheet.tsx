@@ -19,7 +19,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { suggestSteps } from '@/lib/cards/splitText';
 import { appendSteps } from '@/services/cards/steps';
 import { SHAPES } from '@/styles/shapes';
-import { SIZES, SPACING } from '@/styles/tokens';
+import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
 /** An editable preview of the steps cut from a card. Nothing is saved until the user confirms. */
@@ -80,6 +80,7 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 								render={({ field: { value, onChange } }) => (
 									<TextInput
 										isOnCard
+										multiline
 										label={t('today.splitSheet.step', { number: index + 1 })}
 										placeholder={t('today.splitSheet.placeholder')}
 										autoFocus={field.text === ''}
@@ -136,5 +137,5 @@ const styles = StyleSheet.create({
 		gap: SPACING.screenMargin,
 		paddingLeft: SPACING.inset,
 	},
-	input: { flex: 1, minHeight: SIZES.row },
+	input: { flex: 1, paddingVertical: SPACING.screenMargin },
 });

@@ -61,12 +61,11 @@ export function useSwipe(cardId: string) {
 		},
 	});
 
-	function getStrength(strengthDirection: Direction) {
-		'worklet';
-		return motion.cardId.get() === cardId && direction.get() === strengthDirection ? motion.progress.get() : 0;
-	}
-	const leftStrength = useDerivedValue(() => getStrength(LEFT));
-	const rightStrength = useDerivedValue(() => getStrength(RIGHT));
+	const signedProgress = useDerivedValue(() =>
+		motion.cardId.get() === cardId ? direction.get() * motion.progress.get() : 0,
+	);
+	const leftStrength = useDerivedValue(() => Math.max(0, LEFT * signedProgress.get()));
+	const rightStrength = useDerivedValue(() => Math.max(0, RIGHT * signedProgress.get()));
 
 	return { motion, gesture, swipe, leftStrength, rightStrength };
 }

@@ -9,6 +9,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 
 import { TriageBoard } from './TriageBoard';
+import { TriageProgress } from './TriageProgress';
 import { TriageSummary } from './TriageSummary';
 import { useTriageBatch } from './useTriageBatch';
 
@@ -27,6 +28,7 @@ export function TriageScreen() {
 				backIcon="xmark"
 				backLabel={t('common.close')}
 			/>
+			{topCard && <TriageProgress batchSize={batchSize} chosenActions={chosenActions} />}
 			{topCard && <TriageBoard topCard={topCard} cards={pendingCards} onChoose={recordAction} />}
 			{!topCard && batchSize > 0 && (
 				<TriageSummary chosenActions={chosenActions} staleCount={staleCount} onContinue={startNextBatch} />

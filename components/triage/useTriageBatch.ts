@@ -17,12 +17,13 @@ export function useTriageBatch() {
 	const [actionsById, setActionsById] = useState<Record<string, TriageAction>>({});
 	const pendingCards = staleCards.filter(card => batchIds.includes(card.id));
 
+	const sortedIds = batchIds.filter(cardId => !pendingCards.some(card => card.id === cardId));
+
 	return {
 		batchSize: batchIds.length,
 		pendingCards,
 		staleCount: staleCards.length,
-		/** The action last chosen for each card of the batch. */
-		chosenActions: batchIds.flatMap(cardId => actionsById[cardId] ?? []),
+		chosenActions: sortedIds.flatMap(cardId => actionsById[cardId] ?? []),
 		recordAction: (cardId: string, action: TriageAction) =>
 			setActionsById(actions => ({ ...actions, [cardId]: action })),
 		startNextBatch: () => setBatchIds(takeBatchIds(staleCards)),

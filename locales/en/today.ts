@@ -56,7 +56,7 @@ export const today = {
 	snoozeSheet: { title: 'Snooze until', confirm: 'Snooze to {{date}}' },
 	splitSheet: {
 		title: 'Split into steps',
-		preview: 'Cut from the title and notes. Change anything first.',
+		preview: 'Cut from the title and notes. Edit freely.',
 		nothingToCut: 'There is nothing to cut, so type the steps yourself.',
 		step: 'Step {{number}}',
 		removeStep: 'Remove step {{number}}',

@@ -1,0 +1,93 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { renderApp } from '@/test/support/renderApp';
+
+const ANIMATION_MS = 1000;
+const cards = [buildTestCard('First', { priority: 3 }), buildTestCard('Second', { priority: 2 })];
+
+function pressButton(name) {
+	return userEvent.press(screen.getByRole('button', { name }));
+}
+
+test('a double tap on Done completes one card', async () => {
+	const app = await renderApp({ rows: { cards } });
+	await pressButton('Done');
+	await pressButton('Done');
+	await app.advanceTimers(ANIMATION_MS);
+	expect(app.listHandTitles()).toEqual(['Second']);
+});
+
+test('the left counter brings another card to the top', async () => {
+	const app = await renderApp({ rows: { cards } });
+	await pressButton('2 cards left');
+	await pressButton('Bring to the top: Second');
+	await app.waitUntilIdle();
+	expect(app.listHandTitles()).toEqual(['Second', 'First']);
+});
+
+test('Snooze hides the card until the chosen date', async () => {
+	const app = await renderApp({ rows: { cards } });
+	await pressButton('Snooze');
+	await pressButton('Next week');
+	await pressButton('Snooze to Mon 18 Jan');
+	await app.waitUntilIdle();
+	expect(app.state.tables.cards.get('First').snoozeUntil).toBe('2027-01-18');
+});
+
+test('snoozing past the deadline shows a note', async () => {
+	await renderApp({ rows: { cards: [buildTestCard('First', { dueAt: '2027-01-15T18:00' })] } });
+	await pressButton('Snooze');
+	await pressButton('Next week');
+	expect(screen.getByText('That is after its deadline, Fri 15 Jan.')).toBeOnTheScreen();
+});
+
+test('the back of an occurrence states its rule', async () => {
+	await renderApp({ rows: buildTestSeries('Bins', { freq: 'weekly', byWeekday: [3], startDate: '2027-01-13' }) });
+	await pressButton('Flip the card');
+	expect(screen.getByLabelText('Repeats, Every Wednesday')).toBeOnTheScreen();
+});
+
+describe('Also today', () => {
+	const rows = { cards: [...cards, buildTestCard('Planned', { plannedDate: '2027-01-13' })] };
+
+	test('is hidden at zero', async () => {
+		await renderApp({ rows: { cards } });
+		expect(screen.queryByRole('button', { name: /also today/ })).toBeNull();
+	});
+
+	test('adds a card to the hand', async () => {
+		const app = await renderApp({ rows, settings: { dealSize: 1 } });
+		await pressButton('1 also today');
+		await pressButton('Add to hand: Planned');
+		await app.advanceTimers(ANIMATION_MS);
+		expect(app.listHandTitles()).toEqual(['First', 'Planned']);
+	});
+
+	test('completes a card after closing time', async () => {
+		const app = await renderApp({ rows, now: '2027-01-13T22:30' });
+		await pressButton('1 also today');
+		await userEvent.press(screen.getByRole('checkbox', { name: 'Complete Planned' }));
+		await app.advanceTimers(ANIMATION_MS);
+		expect(app.state.tables.cards.get('Planned').status).toBe('done');
+	});
+});
+
+describe('an empty hand', () => {
+	test.each([
+		[/^The deck is empty/, {}],
+		[/planned for later/, { rows: { cards: [buildTestCard('Later', { plannedDate: '2027-02-01' })] } }],
+		[/^Closed until morning/, { rows: { cards }, now: '2027-01-13T22:30' }],
+	])('disables Deal more and says %s', async (expectedReason, options) => {
+		await renderApp(options);
+		expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+		expect(screen.getByRole('button', { name: 'Deal more' })).toBeDisabled();
+	});
+
+	test('offers one card anyway once the budget is spent', async () => {
+		const app = await renderApp({ rows: { cards }, settings: { budgetMin: 10 } });
+		await pressButton('Deal one anyway');
+		await app.waitUntilIdle();
+		expect(app.listHandTitles()).toEqual(['First']);
+	});
+});

@@ -1,0 +1,104 @@
+import type { Page } from '@playwright/test';
+
+import { buildTestCard } from '@/test/support/builders';
+
+import { expect, test } from './support/fixtures';
+
+const rows = {
+	cards: [
+		buildTestCard('Pack, label; post', { priority: 3, dueAt: '2027-01-15T18:00' }),
+		buildTestCard('Second', { priority: 2 }),
+		buildTestCard('Third', { priority: 1 }),
+	],
+};
+
+function getTopCard(page: Page) {
+	return page.getByTestId('top-card');
+}
+
+function expectTopTitle(page: Page, title: string) {
+	return expect(getTopCard(page).getByRole('heading')).toHaveText(title);
+}
+
+test('undo puts a swiped card back on top', async ({ app, page }) => {
+	await app.open({ rows });
+	await app.swipe(getTopCard(page), 'right');
+	await expectTopTitle(page, 'Second');
+
+	await page.getByRole('button', { name: 'Undo' }).tap();
+
+	await expectTopTitle(page, 'Pack, label; post');
+	await expect(getTopCard(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('the card takes on the word of its action at the threshold', async ({ app, page }) => {
+	await app.open({ rows });
+	const { x, y } = await app.touch.pressDown(getTopCard(page));
+	await app.touch.moveTo({ x: x + 160, y });
+
+	await expect(getTopCard(page).getByText('Done', { exact: true }).locator('..')).toHaveCSS('opacity', '0.96');
+});
+
+test('a short drag springs back and changes nothing', async ({ app, page }) => {
+	await app.open({ rows });
+	const expectedRows = await app.readRows();
+	const { x, y } = await app.touch.pressDown(getTopCard(page));
+	await app.touch.moveTo({ x: x + 45, y });
+	await app.touch.release();
+
+	await expect(getTopCard(page)).toBeInViewport({ ratio: 1 });
+	expect(await app.readRows()).toEqual(expectedRows);
+});
+
+test('a swipe whose write fails brings the card back with a toast', async ({ app, page }) => {
+	await app.open({ rows });
+	await app.failNextWrite();
+	await app.swipe(getTopCard(page), 'right');
+
+	await expect(page.getByText('Couldn’t save that.')).toBeVisible();
+	await expectTopTitle(page, 'Pack, label; post');
+	await expect(getTopCard(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('under reduced motion the card fades where it is', async ({ app, page }) => {
+	await page.emulateMedia({ reducedMotion: 'reduce' });
+	await app.open({ rows });
+	await getTopCard(page).evaluate(card => {
+		window.transforms = new Set();
+		const recordTransform = () => window.transforms.add(getComputedStyle(card).transform);
+		new MutationObserver(recordTransform).observe(card, { attributeFilter: ['style'] });
+	});
+
+	await page.getByRole('button', { name: 'Done', exact: true }).tap();
+
+	await expectTopTitle(page, 'Second');
+	expect(await page.evaluate(() => [...window.transforms].filter(Boolean))).toEqual(['matrix(1, 0, 0, 1, 0, 0)']);
+});
+
+test('a tap flips the card to its facts and score', async ({ app, page }) => {
+	await app.open({ rows });
+	await getTopCard(page).tap();
+
+	await expect(page.getByRole('group', { name: 'Due, Fri 15 Jan, 18:00' })).toBeVisible();
+	await expect(page.getByRole('group', { name: 'Due in 2 days, +26' })).toBeVisible();
+});
+
+test('Split adds the edited steps after confirmation', async ({ app, page }) => {
+	await app.open({ rows });
+	await page.getByRole('button', { name: 'Split' }).tap();
+	await page.getByRole('textbox', { name: 'Step 2' }).fill('Write the label');
+	await page.getByRole('button', { name: 'Remove step 3' }).tap();
+	await page.getByRole('button', { name: 'Add 2 steps' }).tap();
+
+	await expect(getTopCard(page).getByRole('checkbox')).toHaveText(['Pack', 'Write the label']);
+});
+
+test('midnight deals a new hand without a restart', async ({ app, page }) => {
+	await app.open({ rows, now: '2027-01-13T23:58' });
+	await expect(page.getByRole('button', { name: 'Deal more' })).toBeDisabled();
+
+	await app.setClock('2027-01-14T00:01');
+
+	await expect(page.getByRole('button', { name: '3 cards left' })).toBeVisible();
+	await expect(page.getByText('Thu 14 Jan')).toBeVisible();
+});
