@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Deadline, getDueDate } from '@/lib/cards/deadline';
-import type { LocalDate } from '@/types/dates';
+import { type Deadline, getDueDate, getDueTime } from '@/lib/cards/deadline';
+import { isPastDeadline } from '@/lib/editor/isPastDeadline';
+import type { LocalDate, LocalTime } from '@/types/dates';
 
 import { useFormatter } from './useFormatter';
 
 /** Returns a function that gives the remark for planning or snoozing to a date after `deadline`, or null. */
-export function useDeadlineNote(deadline: Deadline): (date: LocalDate) => string | null {
+export function useDeadlineNote(deadline: Deadline): (date: LocalDate, time: LocalTime | null) => string | null {
 	const { t } = useTranslation();
-	const { formatDate } = useFormatter();
+	const { formatDateTime } = useFormatter();
 	const dueDate = getDueDate(deadline);
-	return date => (dueDate !== null && date > dueDate ? t('today.pastDeadline', { date: formatDate(dueDate) }) : null);
+	return (date, time) => {
+		if (dueDate === null || !isPastDeadline(deadline, date, time)) return null;
+		return t('today.pastDeadline', { date: formatDateTime(dueDate, getDueTime(deadline)) });
+	};
 }

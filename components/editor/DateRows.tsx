@@ -85,7 +85,7 @@ export function DateRows({ control, onChange }: FieldProps) {
 				color="actionSchedule"
 				date={plannedDate}
 				time={plannedTime}
-				note={plannedDate && getPlanNote(plannedDate)}
+				note={plannedDate && getPlanNote(plannedDate, plannedTime)}
 				getPickerNote={getPlanNote}
 				onChange={(date, time) => onChange({ plannedDate: date, plannedTime: time })}
 			/>

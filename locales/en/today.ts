@@ -11,7 +11,7 @@ export const today = {
 	dueOn: 'Due {{date}}',
 	waitingOn: 'Waiting on {{person}}',
 	stepSummary: '{{done}} of {{total}} steps done ›',
-	pastDeadline: 'That is after its deadline, {{date}}.',
+	pastDeadline: 'That is after its deadline ({{date}}).',
 	dealMore: 'Deal more',
 	dealOneAnyway: 'Deal one anyway',
 	status: {

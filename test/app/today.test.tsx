@@ -39,7 +39,7 @@ test('snoozing past the deadline shows a note', async () => {
 	await renderApp({ rows: { cards: [buildTestCard('First', { dueAt: '2027-01-15T18:00' })] } });
 	await pressButton('Snooze');
 	await pressButton('Next week');
-	expect(screen.getByText('That is after its deadline, Fri 15 Jan.')).toBeOnTheScreen();
+	expect(screen.getByText('That is after its deadline (Fri 15 Jan, 18:00).')).toBeOnTheScreen();
 });
 
 test('the back of an occurrence states its rule', async () => {
