@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { FocusSessionView } from '@/hooks/useFocusSession';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -11,6 +11,7 @@ import { completeCard } from '@/services/cards/completeCard';
 import { acknowledgeSession } from '@/services/focus/acknowledgeSession';
 import { startFocus } from '@/services/focus/sessionActions';
 
+import { FocusActions } from './FocusActions';
 import { FocusCard } from './FocusCard';
 import { FocusRing } from './FocusRing';
 
@@ -38,12 +39,13 @@ export function FocusSummary({ session, card }: FocusSessionView) {
 			/>
 			{card && <FocusCard cardId={card.id} />}
 			{canFocusOn(card) ? (
-				<SegmentBar roundEdge="bottom">
+				<FocusActions>
 					<ActionButton
 						label={t('focus.anotherRound')}
 						variant="outline"
 						color="actionFocus"
 						onPress={() => void startFocus(context, card.id, session.plannedMin)}
+						style={styles.wideAction}
 					/>
 					<ActionButton
 						label={t('common.done')}
@@ -51,12 +53,16 @@ export function FocusSummary({ session, card }: FocusSessionView) {
 						color="actionComplete"
 						onPress={() => void completeAndClose(card.id)}
 					/>
-				</SegmentBar>
+				</FocusActions>
 			) : (
-				<SegmentBar roundEdge="bottom">
+				<FocusActions>
 					<ActionButton label={t('common.back')} variant="outline" color="textMuted" onPress={goBack} />
-				</SegmentBar>
+				</FocusActions>
 			)}
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	wideAction: { flexGrow: 1.5 },
+});

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
-import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { FocusSessionView } from '@/hooks/useFocusSession';
@@ -13,6 +12,7 @@ import { formatCountdown, getDurationMs, getPlannedEndMs } from '@/lib/focus/ses
 import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
 import { SPACING } from '@/styles/tokens';
 
+import { FocusActions } from './FocusActions';
 import { FocusCard } from './FocusCard';
 import { FocusRing } from './FocusRing';
 
@@ -47,7 +47,7 @@ export function FocusTimer({ session, card, remainingMs }: FocusSessionView) {
 				caption={isPaused ? t('focus.paused') : describeEndTime(getPlannedEndMs(session), formatter)}
 			/>
 			{card && <FocusCard cardId={card.id} />}
-			<SegmentBar roundEdge="bottom">
+			<FocusActions>
 				<ActionButton
 					label={t('focus.stop')}
 					icon="stop"
@@ -61,7 +61,7 @@ export function FocusTimer({ session, card, remainingMs }: FocusSessionView) {
 					color="actionFocus"
 					onPress={() => void (isPaused ? resumeFocus : pauseFocus)(context)}
 				/>
-			</SegmentBar>
+			</FocusActions>
 		</>
 	);
 }

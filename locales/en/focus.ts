@@ -25,7 +25,7 @@ export const focus = {
 	anotherRound: 'Another round',
 	cardDone: 'This card is done.',
 	cardDeleted: 'This card was burned.',
-	notificationsDenied: 'Notifications are off, so there is no alert when the time is up.',
+	notificationsDenied: 'Notifications are off, so no alert will sound.',
 	scheduleFailed: 'The timer is running, but the phone could not show it outside the app.',
 	conflict: {
 		title: 'A session is already on',

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/focus/FocusActions';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { buildTestCard, buildTestSteps } from '@/test/support/builders';
 import { renderApp } from '@/test/support/renderApp';
@@ -9,6 +10,7 @@ const rows = { cards: [buildTestCard('Write'), buildTestCard('Read')], steps: bu
 let app;
 
 async function pressControl(name, role = 'button') {
+	await app.advanceTimers(DOUBLE_TAP_INTERVAL_MS);
 	await userEvent.press(screen.getByRole(role, { name }));
 	await app.waitUntilIdle();
 }
@@ -81,6 +83,13 @@ describe('during a session', () => {
 		expect(getTimer('12, Minutes logged')).toBeOnTheScreen();
 	});
 
+	test('the second tap of a double tap on Stop does not start another round', async () => {
+		await startSession();
+		await pressControl('Stop');
+		await userEvent.press(screen.getByRole('button', { name: 'Another round' }));
+		expect((await app.readRows()).focusSessions).toHaveLength(1);
+	});
+
 	test('checking the last step ends the session', async () => {
 		await startSession();
 		await pressControl('Outline', 'checkbox');
@@ -96,7 +105,7 @@ describe('during a session', () => {
 
 	test('denied notifications are explained', async () => {
 		await startSession({ prepare: fakes => (fakes.permissions.promptAnswers.notifications = 'denied') });
-		expect(screen.getByText(/no alert when the time is up/)).toBeOnTheScreen();
+		expect(screen.getByText(/no alert will sound/)).toBeOnTheScreen();
 	});
 });
 
