@@ -42,6 +42,7 @@ test('a session that ends while the app is killed is logged once, with one event
 test('the end is logged on time with the screen open', async ({ app, page }) => {
 	await app.open(options);
 	await startFromToday(page);
+	await app.waitUntilIdle();
 	await app.evaluate(({ fakes }) => fakes.clock.setNow(new Date(fakes.focusCountdown.content.timer.endsAtMs - 2000)));
 	await expect(getButton(page, 'Another round')).toBeVisible();
 	await expect.poll(async () => (await app.readRows()).focusSessions[0].completed).toBe(true);
