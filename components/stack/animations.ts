@@ -43,9 +43,9 @@ export function dismissCard<Action>(
 		motion.scale.set(withTiming(exit.scale, FADE));
 	}
 	motion.opacity.set(withTiming(isMotionReduced ? 0 : exit.opacity, FADE));
-	// A timing animation whose value is already its target ends at once, so the completion hangs on a rising value.
-	motion.progress.set(Math.min(motion.progress.get(), 0.99));
-	motion.progress.set(
+	motion.progress.set(withTiming(1, FADE));
+	motion.exitProgress.set(0);
+	motion.exitProgress.set(
 		withTiming(1, FADE, isFinished => {
 			if (isFinished) scheduleOnRN(onGone, action);
 		}),

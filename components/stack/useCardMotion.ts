@@ -11,6 +11,8 @@ export interface CardMotion {
 	opacity: SharedValue<number>;
 	/** 0 at rest, 1 when releasing the card would trigger an action. */
 	progress: SharedValue<number>;
+	/** Runs from 0 to 1 while the card leaves. The other values may already be at their targets by then. */
+	exitProgress: SharedValue<number>;
 	/** True from the release until the card is gone or back, so that a double swipe or tap acts once. */
 	isLeaving: SharedValue<boolean>;
 }
@@ -38,10 +40,11 @@ export function useCardMotion(topCardId: string): CardMotion {
 	const scale = useSharedValue(1);
 	const opacity = useSharedValue(1);
 	const progress = useSharedValue(0);
+	const exitProgress = useSharedValue(0);
 	const isLeaving = useSharedValue(false);
 	const motion = useMemo(
-		() => ({ cardId, x, y, scale, opacity, progress, isLeaving }),
-		[cardId, x, y, scale, opacity, progress, isLeaving],
+		() => ({ cardId, x, y, scale, opacity, progress, exitProgress, isLeaving }),
+		[cardId, x, y, scale, opacity, progress, exitProgress, isLeaving],
 	);
 
 	useLayoutEffect(() => {
