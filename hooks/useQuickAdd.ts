@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { QUICK_ADD_DRAFT_FLAG } from '@/config/capture';
+import { isMonthFirst } from '@/lib/format/dateText';
 import { listLines, readDraft, readLine } from '@/lib/quickAdd/readDraft';
 import { addDraftCards } from '@/services/capture/addDraftCards';
 import { parseDrafts, updateDraft } from '@/services/capture/drafts';
@@ -8,6 +9,7 @@ import type { QuickAddOptions, QuickAddToken } from '@/types/quickAdd';
 
 import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
+import { useFormatter } from './useFormatter';
 
 export type DefaultPlan = Pick<QuickAddOptions, 'defaultDate' | 'defaultTime'>;
 
@@ -16,6 +18,7 @@ const PREVIEW_LINE_COUNT = 3;
 /** Returns the current draft, what it reads as, and the actions of the quick add sheet. */
 export function useQuickAdd(initialPlan: DefaultPlan) {
 	const context = useAppContext();
+	const { locale } = useFormatter();
 	const storedDrafts = useAppStore(state => state.flags[QUICK_ADD_DRAFT_FLAG]);
 	// "In 30 min" moves with the clock.
 	useAppStore(state => state.time);
@@ -23,7 +26,7 @@ export function useQuickAdd(initialPlan: DefaultPlan) {
 
 	const { current: draft, earlier: earlierDrafts } = useMemo(() => parseDrafts(storedDrafts), [storedDrafts]);
 	const lines = useMemo(() => listLines(draft.text), [draft.text]);
-	const options = defaultPlan;
+	const options = { ...defaultPlan, isDayFirst: !isMonthFirst(locale) };
 	const now = context.adapters.clock.getNow();
 	const isCardPerLine = draft.isCardPerLine && lines.length > 1;
 
