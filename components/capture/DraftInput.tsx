@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { TextInput, type TextInputHandle, useInputTextStyle } from '@/components/ui/TextInput';
+import { MAX_TITLE_LENGTH } from '@/config/limits';
 import { useTheme } from '@/hooks/useTheme';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
 
 import { ListeningIndicator } from './ListeningIndicator';
 
-/** Longer text, or a list, is set in the body type so that more of it shows. */
-const LARGE_TEXT_PATTERN = /^.{0,80}$/;
-const VISIBLE_LINE_COUNT = 3;
+const VISIBLE_LINE_COUNTS = { title: 3, body: 5 };
 
 interface DraftInputProps {
 	text: string;
@@ -26,14 +25,16 @@ interface DraftInputProps {
 export function DraftInput({ text, isListening, onChangeText, onSubmit, ref }: DraftInputProps) {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
-	const { lineHeight = 0 } = useInputTextStyle('title');
+	// A pasted passage or list is set smaller, so that more of it shows.
+	const variant = text.length > MAX_TITLE_LENGTH || text.includes('\n') ? 'body' : 'title';
+	const { lineHeight = 0 } = useInputTextStyle(variant);
 	return (
 		<View style={[styles.card, { backgroundColor: colors.card }]}>
 			<TextInput
 				ref={ref}
 				label={t('capture.inputLabel')}
 				placeholder={t(isListening ? 'capture.listeningPlaceholder' : 'capture.placeholder')}
-				variant={LARGE_TEXT_PATTERN.test(text) ? 'title' : 'body'}
+				variant={variant}
 				isOnCard
 				autoFocus
 				multiline
@@ -42,7 +43,7 @@ export function DraftInput({ text, isListening, onChangeText, onSubmit, ref }: D
 				value={text}
 				onChangeText={onChangeText}
 				onSubmitEditing={onSubmit}
-				style={[styles.input, { height: lineHeight * VISIBLE_LINE_COUNT }]}
+				style={[styles.input, { height: lineHeight * VISIBLE_LINE_COUNTS[variant] }]}
 			/>
 			<View style={styles.corner}>
 				{isListening && <ListeningIndicator />}

@@ -1,4 +1,4 @@
-import { HAN, PHRASE_MASK } from './createMatcher';
+import { HAN_PATTERN, PHRASE_MASK } from './createMatcher';
 import type { Span } from './phrase';
 
 const REQUEST_PREFIX_PATTERN =
@@ -8,7 +8,6 @@ const SEPARATOR = String.raw`[\s,，、;；:：~–—]|-(?=\s)`;
 const REMOVED = String.raw`(?:[(（[]\s*${PHRASE_MASK}[${PHRASE_MASK}\s,，]*[)）\]]|${PHRASE_MASK}+[)）]?的?)`;
 /** One or more removed spans with the separators around them, and a full stop that they leave at the end. */
 const GAP_PATTERN = new RegExp(`(?:${SEPARATOR})*(?:${REMOVED}(?:${SEPARATOR})*)+(?:[.。]$)?`, 'g');
-const HAN_PATTERN = new RegExp(`[${HAN}]`);
 
 function getGapReplacement(gap: string, previousCharacter = '', nextCharacter = ''): string {
 	if (!previousCharacter || !nextCharacter || /[.!?。！？)）]/.test(nextCharacter)) return '';

@@ -6,13 +6,14 @@ export const PHRASE_MASK = '\uE000';
 export const LITERAL_MASK = '\uE001';
 
 export const HAN = String.raw`\u3400-\u9FFF`;
+export const HAN_PATTERN = new RegExp(`[${HAN}]`);
 
 export type MatchGroups = Partial<Record<string, string>>;
 
 /** Returns null when the match is not a valid phrase, such as 30 February. */
 export type PhraseReader = (groups: MatchGroups, context: ParseContext, matchedText: string) => PhraseValue | null;
 
-export function createMatcher(source: string, readPhrase: PhraseReader, flags = 'i'): Matcher {
+export function createMatcher(source: string, readPhrase: PhraseReader, flags = ''): Matcher {
 	const pattern = new RegExp(source, `g${flags}`);
 	return (text, context) => {
 		const phrases: ReturnType<Matcher> = [];
@@ -26,7 +27,7 @@ export function createMatcher(source: string, readPhrase: PhraseReader, flags = 
 }
 
 /** Matches whole words only, which excludes "today's", "30-minute", "$5" and the "5h" of "1.5h". */
-export function createWordMatcher(source: string, readPhrase: PhraseReader, flags?: string): Matcher {
+export function createWordMatcher(source: string, readPhrase: PhraseReader, flags = 'i'): Matcher {
 	return createMatcher(String.raw`\b(?<!['$£€¥#]|\d[.:/])(?:${source})(?![\w'%°]|-[a-z]|[.:/]\d)`, readPhrase, flags);
 }
 

@@ -7,7 +7,7 @@ import { CHINESE_SHORT_PERIOD_MATCHER, CHINESE_TIME_MATCHERS } from './chinese/t
 import { CHINESE_WEEKDAY_MATCHERS } from './chinese/weekdays';
 import { LABEL_MATCHERS, QUOTED_LABEL_MATCHER } from './common/labels';
 import { LITERAL_MATCHERS } from './common/literals';
-import { LITERAL_MASK, PHRASE_MASK } from './createMatcher';
+import { HAN_PATTERN, LITERAL_MASK, PHRASE_MASK } from './createMatcher';
 import { matchCalendarDates } from './english/calendarDates';
 import { ENGLISH_ESTIMATE_MATCHER, ENGLISH_OFFSET_MATCHERS } from './english/durations';
 import { ENGLISH_FESTIVAL_MATCHERS } from './english/festivals';
@@ -18,12 +18,11 @@ import { ENGLISH_BARE_HOUR_MATCHERS, ENGLISH_TIME_MATCHERS } from './english/tim
 import { ENGLISH_WEEKDAY_MATCHERS } from './english/weekdays';
 import type { Matcher, ParseContext, Phrase, Span } from './phrase';
 
-/** Each matcher sees only the text that earlier ones left, so a longer form precedes the forms that it contains. */
-const MATCHERS: Matcher[] = [
-	QUOTED_LABEL_MATCHER,
-	...LITERAL_MATCHERS,
-	...LABEL_MATCHERS,
+// Each matcher sees only the text that earlier ones left, so a longer form precedes the forms that it contains.
 
+const COMMON_MATCHERS: Matcher[] = [QUOTED_LABEL_MATCHER, ...LITERAL_MATCHERS, ...LABEL_MATCHERS];
+
+const CHINESE_MATCHERS: Matcher[] = [
 	...CHINESE_LUNAR_MATCHERS,
 	CHINESE_NTH_WEEKDAY_MATCHER,
 	...CHINESE_WEEKDAY_MATCHERS,
@@ -33,7 +32,12 @@ const MATCHERS: Matcher[] = [
 	CHINESE_SHORT_PERIOD_MATCHER,
 	...CHINESE_TIME_MATCHERS,
 	CHINESE_ESTIMATE_MATCHER,
+	...CHINESE_REPETITION_MATCHERS,
+	...CHINESE_RULE_LIMIT_MATCHERS,
+];
 
+/** These also read the numeric dates and times of Chinese text. */
+const ENGLISH_MATCHERS: Matcher[] = [
 	...ENGLISH_FESTIVAL_MATCHERS,
 	...ENGLISH_TIME_MATCHERS,
 	...ENGLISH_OFFSET_MATCHERS,
@@ -46,11 +50,16 @@ const MATCHERS: Matcher[] = [
 	...ENGLISH_MONTH_DAY_MATCHERS,
 	...ENGLISH_RELATIVE_DATE_MATCHERS,
 	...ENGLISH_BARE_HOUR_MATCHERS,
-
-	...CHINESE_REPETITION_MATCHERS,
-	...CHINESE_RULE_LIMIT_MATCHERS,
 	...ENGLISH_REPETITION_MATCHERS,
 ];
+
+function selectMatchers(text: string): Matcher[] {
+	return [
+		...COMMON_MATCHERS,
+		...(HAN_PATTERN.test(text) ? CHINESE_MATCHERS : []),
+		...(/\w/.test(text) ? ENGLISH_MATCHERS : []),
+	];
+}
 
 const FULL_WIDTH_OFFSET = 0xfee0;
 
@@ -71,7 +80,7 @@ export function maskSpan(text: string, { start, end }: Span, mask: string): stri
 export function findPhrases(text: string, context: ParseContext, ignoredPhrases: readonly string[]): Phrase[] {
 	const phrases: Phrase[] = [];
 	let maskedText = text;
-	for (const matchPhrases of MATCHERS) {
+	for (const matchPhrases of selectMatchers(text)) {
 		for (const match of matchPhrases(maskedText, context)) {
 			const phrase = { ...match, text: text.slice(match.start, match.end) };
 			maskedText = maskSpan(maskedText, match, match.kind === 'literal' ? LITERAL_MASK : PHRASE_MASK);

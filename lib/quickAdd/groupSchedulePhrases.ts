@@ -2,17 +2,21 @@ import { getIsoWeekday } from '@/lib/dates/localDate';
 import type { QuickAddOptions } from '@/types/quickAdd';
 
 import { applyMarkers, type MarkedSpan } from './markers';
-import type { ScheduleParts, SchedulePhrase } from './phrase';
+import type { ScheduleParts, SchedulePhrase, Span } from './phrase';
 import { isDescriptive, isInPosition } from './position';
 import { toClockTime } from './resolveTime';
 
 /** Adjacent phrases that state one schedule together, such as "every" + "Friday" + "at 9". */
-export interface ScheduleGroup extends MarkedSpan {
+interface PhraseRun extends Span {
 	parts: ScheduleParts;
 	phrases: SchedulePhrase[];
 }
 
+/** A run with its role, and with its marker words in its span. */
+export type ScheduleGroup = PhraseRun & MarkedSpan;
+
 const CONNECTOR_PATTERN = /^[\s,.(]*(?:(?:on|at|of|in|@|的|T)\s*)?$/i;
+const CONJUNCTION_PATTERN = /^\s*(?:(?:and|or|&|-)(?: on)?|[和或及、])\s*$/i;
 
 function isWeekdayOf(weekday: ScheduleParts, day: ScheduleParts): boolean {
 	const weekdays = weekday.selector?.freq === 'weekly' ? weekday.selector.byWeekday : undefined;
@@ -34,7 +38,7 @@ function mergeParts(first: ScheduleParts, second: ScheduleParts): ScheduleParts 
 }
 
 function mergeAdjacentPhrases(text: string, phrases: SchedulePhrase[]) {
-	const runs: { start: number; end: number; parts: ScheduleParts; phrases: SchedulePhrase[] }[] = [];
+	const runs: PhraseRun[] = [];
 	for (const phrase of phrases) {
 		const run = runs.at(-1);
 		const parts = run && CONNECTOR_PATTERN.test(text.slice(run.end, phrase.start)) && mergeParts(run.parts, phrase);
@@ -44,12 +48,21 @@ function mergeAdjacentPhrases(text: string, phrases: SchedulePhrase[]) {
 	return runs;
 }
 
+/** A card cannot hold "today or tomorrow" or "the 1st and 15th", and half of either would be wrong. */
+function areListedDays(text: string, first?: PhraseRun, second?: PhraseRun): boolean {
+	if (!first || !second || !CONJUNCTION_PATTERN.test(text.slice(first.end, second.start))) return false;
+	return [first, second].every(({ parts }) => parts.date ?? parts.selector);
+}
+
 /** Returns the groups that schedule the task. The other phrases are part of the title. */
 export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase[]): ScheduleGroup[] {
 	const runs = mergeAdjacentPhrases(maskedText, phrases);
 	const hasRule = runs.some(run => run.parts.repetition);
-	return runs.flatMap(run => {
+	return runs.flatMap((run, index) => {
 		const markedSpan = applyMarkers(maskedText, run, run.parts, hasRule);
+		const isListed = areListedDays(maskedText, runs[index - 1], run) || areListedDays(maskedText, run, runs[index + 1]);
+		if (isListed && !markedSpan.hasMarker) return [];
+
 		const isScheduling =
 			markedSpan.hasMarker || run.phrases.length > 1 || run.phrases.some(phrase => isInPosition(maskedText, phrase));
 		const canDescribe = !markedSpan.hasMarker || maskedText[markedSpan.end] === '的';

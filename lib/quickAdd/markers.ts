@@ -33,7 +33,7 @@ const DEADLINE_MARKER: Marker = {
 	role: 'deadline',
 	prefix: new RegExp(
 		`(?:${[
-			String.raw`\b(?:(?:is |are )?due(?: date)?|(?:with a )?deadline|ddl)(?: is| on| by| before| of)? ?:? ?`,
+			String.raw`\b(?:(?:is |are )?due(?: date)?|(?:with a )?deadline|ddl)(?: back| in)?(?: is| on| by| before| of)? ?:? ?`,
 			// "Stop by Friday" is a visit on Friday.
 			String.raw`\b(?:(?<!\b(?:stop|drop|swing|come|pop|pass) )by|before|not? later than|within) `,
 			'(?:截[止至](?:日期|时间)?[到于是为]?|最[晚迟](?:要?在|到)?|不[晚迟]于|期限) ?:? ?',

@@ -43,7 +43,7 @@ export interface ScheduleParts {
 
 /**
  * The position in which an ambiguous phrase counts when it has neither an adjacent phrase nor a marker:
- * `edge` at the start of the text or the end of a clause, `clauseEnd` only at the latter, `none` nowhere.
+ * `clauseEnd` at the end of a clause or before its main verb, `edge` also at its start, `none` nowhere.
  */
 export type StandalonePosition = 'anywhere' | 'edge' | 'clauseEnd' | 'none';
 

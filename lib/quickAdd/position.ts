@@ -1,38 +1,53 @@
-import { CHINESE_VERB } from './chinese/words';
+import { CHINESE_COVERB, CHINESE_TASK_VERB, CHINESE_VERB } from './chinese/words';
 import { HAN, PHRASE_MASK } from './createMatcher';
-import { CLAUSE_END } from './english/words';
+import { CLAUSE_END, TASK_VERB } from './english/words';
 import type { Span, StandalonePosition } from './phrase';
 
-const TEXT_START_PATTERN = new RegExp(`(?:^|[,;。、])[\\s${PHRASE_MASK}]*(?:remind me |提醒我|记得|我们?)?$`, 'i');
-const CLAUSE_END_PATTERN = new RegExp(`^(?:${CLAUSE_END}|[。、]|${CHINESE_VERB}| [${HAN}])`, 'i');
-const HAN_PATTERN = new RegExp(`[${HAN}]$`);
+// These functions take the text with every phrase masked, so a phrase next to a tag at the edge is at the edge too.
+
+const CLAUSE_START_PATTERN = new RegExp(`(?:^|[,;。、])[\\s${PHRASE_MASK}]*(?:remind me |提醒我|记得|我们?)?$`, 'i');
+const CLAUSE_END_PATTERN = new RegExp(`^(?:${CLAUSE_END}|[。、]| [${HAN}])`, 'i');
+const ENGLISH_VERB_PATTERN = new RegExp(`^ ${TASK_VERB}\\b`, 'i');
+const CHINESE_VERB_PATTERN = new RegExp(`^${CHINESE_VERB}`);
+const HAN_END_PATTERN = new RegExp(`[${HAN}]$`);
+
+const CHINESE_MAIN_VERB = `(?:^|[\\s,;。${PHRASE_MASK}])(?!${CHINESE_COVERB}(?<![上下]))${CHINESE_TASK_VERB}`;
+const AFTER_MAIN_VERB_PATTERN = new RegExp(`${CHINESE_MAIN_VERB}[${HAN}]*$`);
+const DIRECTLY_AFTER_MAIN_VERB_PATTERN = new RegExp(`${CHINESE_MAIN_VERB}(?:一?下|好|[看问查聊想])?$`);
 
 const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their) $/i;
 const TOPIC_PREFIX_PATTERN =
 	/(?:\b(?:about|after|from|last|of|past|previous|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|[改推挪延调]迟?[到至成])$/i;
 
-/** `maskedText` has every phrase masked, so a phrase next to a tag at the edge is at the edge too. */
-export function isAtTextStart(maskedText: string, span: Span): boolean {
-	return TEXT_START_PATTERN.test(maskedText.slice(0, span.start));
+function isAtClauseStart(maskedText: string, span: Span): boolean {
+	return CLAUSE_START_PATTERN.test(maskedText.slice(0, span.start));
 }
 
-export function isAtClauseEnd(maskedText: string, span: Span, phraseText: string): boolean {
+function isAtClauseEnd(maskedText: string, span: Span): boolean {
+	return CLAUSE_END_PATTERN.test(maskedText.slice(span.end));
+}
+
+function isBeforeMainVerb(maskedText: string, span: Span): boolean {
 	const textAfter = maskedText.slice(span.end);
-	// Chinese uses a space as punctuation.
-	return CLAUSE_END_PATTERN.test(textAfter) || (textAfter.startsWith(' ') && HAN_PATTERN.test(phraseText));
+	if (ENGLISH_VERB_PATTERN.test(textAfter)) return isAtClauseStart(maskedText, span);
+	return CHINESE_VERB_PATTERN.test(textAfter) && !AFTER_MAIN_VERB_PATTERN.test(maskedText.slice(0, span.start));
 }
 
 export function isInPosition(maskedText: string, phrase: Span & { text: string; position?: StandalonePosition }) {
 	const { position = 'anywhere' } = phrase;
 	if (position === 'anywhere' || position === 'none') return position === 'anywhere';
-	return isAtClauseEnd(maskedText, phrase, phrase.text) || (position === 'edge' && isAtTextStart(maskedText, phrase));
+	// Chinese uses a space as punctuation.
+	if (maskedText[phrase.end] === ' ' && HAN_END_PATTERN.test(phrase.text)) return true;
+	if (position === 'edge' && isAtClauseStart(maskedText, phrase)) return true;
+	return isAtClauseEnd(maskedText, phrase) || isBeforeMainVerb(maskedText, phrase);
 }
 
 /** Returns whether the date at `span` describes something in the title: "notes from Monday", 订明天的机票. */
 export function isDescriptive(maskedText: string, span: Span, hasClock: boolean): boolean {
 	const textBefore = maskedText.slice(0, span.start);
-	if (maskedText[span.end] === '的') return !(hasClock && isAtTextStart(maskedText, span));
+	if (maskedText[span.end] === '的') return !(hasClock && isAtClauseStart(maskedText, span));
 	if (/\bfor $/i.test(textBefore)) return !hasClock;
-	if (DETERMINER_PATTERN.test(textBefore) && !isAtClauseEnd(maskedText, span, '')) return true;
-	return TOPIC_PREFIX_PATTERN.test(textBefore);
+	const startsNounPhrase =
+		DETERMINER_PATTERN.test(textBefore) || (!hasClock && DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore));
+	return (startsNounPhrase && !isAtClauseEnd(maskedText, span)) || TOPIC_PREFIX_PATTERN.test(textBefore);
 }

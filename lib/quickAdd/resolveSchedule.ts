@@ -51,7 +51,7 @@ function findTime(groups: ScheduleGroup[], dayGroup: ScheduleGroup | undefined) 
 /** Midnight ends the stated day. A period without a time, as in "by tonight", leaves the deadline all-day. */
 function resolveDeadline(parts: ScheduleParts, now: Moment): Pick<QuickAddFields, 'dueDate' | 'dueTime'> {
 	if (resolveMinuteOfDay(parts) === minutesInDay) return { dueDate: parts.date ?? now.date, dueTime: ALL_DAY_DUE_TIME };
-	const { date, time } = resolveDateTime(parts.clock ? parts : { date: parts.date }, now);
+	const { date, time } = resolveDateTime(parts.clock || parts.period === 'noon' ? parts : { date: parts.date }, now);
 	return { dueDate: date, ...(time && { dueTime: time }) };
 }
 

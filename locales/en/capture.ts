@@ -2,7 +2,7 @@ export const capture = {
 	title: 'Quick add',
 	inputLabel: 'New card',
 	placeholder: 'What needs doing?',
-	hint: 'Try: tomorrow 3pm · by Friday · every Monday · #tag · @name · 30m · !!',
+	hint: 'Try: tomorrow 3pm · by Friday · #tag · @name',
 	add: 'Add to deck',
 	addMany_one: 'Add {{count}} card',
 	addMany_other: 'Add {{count}} cards',

@@ -4,7 +4,7 @@ export const capture: typeof english = {
 	title: '快速添加',
 	inputLabel: '新卡片',
 	placeholder: '要做什么？',
-	hint: '试试：明天下午3点 · 周五前 · 每周一 · #标签 · @人名 · 半小时 · !!',
+	hint: '试试：明天3点 · 周五前 · #标签 · @人名',
 	add: '放入牌堆',
 	addMany_one: '添加 {{count}} 张',
 	addMany_other: '添加 {{count}} 张',

@@ -3,7 +3,7 @@ import { fromLunarDate, isLunarYearInRange } from '@/lib/lunar/lunarDate';
 import type { LocalDate } from '@/types/dates';
 
 import { FESTIVALS } from '../common/festivals';
-import { createMatcher, createWordTable, type MatchGroups } from '../createMatcher';
+import { createMatcher, createWordTable, joinWords, type MatchGroups } from '../createMatcher';
 import { extendSchedule, selectLunarDay, selectNextDate } from '../dateValues';
 import { readYear, YEAR } from './calendarDates';
 import { NUMBER, NUMBER_START, parseChineseNumber } from './numbers';
@@ -40,6 +40,11 @@ const FESTIVAL_NAMES = createWordTable({
 	圣诞节: FESTIVALS.christmas,
 });
 
+const FESTIVAL_NOUN = joinWords(
+	`月饼 礼 粽 粥 蒜 灯笼 晚会 联欢 活动 海报 贺卡 祝福 文案 假期 放假 习俗 手抄报 作文 档 促销 福利 方案 安排 计划 攻略 值班表
+	红包 年货 装饰 主题 期间 之后 以后 后 车票 机票 木`.split(/\s+/),
+);
+
 const LUNAR_PREFIX = '(?<prefix>[农阴旧]历的? ?)';
 
 function getSearchStart(groups: MatchGroups, today: LocalDate, isLunarYear: boolean): LocalDate {
@@ -61,7 +66,7 @@ function isFestivalName({ month = '', day = '', unit }: MatchGroups): boolean {
 
 export const CHINESE_LUNAR_MATCHERS = [
 	createMatcher(
-		`${YEAR}?${LUNAR_PREFIX}?(?<leap>闰)?${NUMBER_START}(?<month>${MONTH_NAMES.pattern}|${NUMBER})月` +
+		`${YEAR}?(?:${LUNAR_PREFIX}(?<yearly>每年的?)?)?(?<leap>闰)?${NUMBER_START}(?<month>${MONTH_NAMES.pattern}|${NUMBER})月` +
 			'(?<early>初)?(?<day>' +
 			`(?<=初)(?:[一二三四五六七八九十]|10|[1-9])|(?<!初)${NUMBER})(?<unit>[日号])?`,
 		(groups, { now }) => {
@@ -70,7 +75,8 @@ export const CHINESE_LUNAR_MATCHERS = [
 			if (!hasLunarWording && !groups.day?.startsWith('廿') && !isFestivalName(groups)) return null;
 			const month = namedMonth ?? parseChineseNumber(groups.month);
 			const startDate = getSearchStart(groups, now.date, true);
-			return selectLunarDay(startDate, month, parseChineseNumber(groups.day), Boolean(groups.leap));
+			const value = selectLunarDay(startDate, month, parseChineseNumber(groups.day), Boolean(groups.leap));
+			return groups.yearly ? extendSchedule(value, { repetition: { interval: 1 } }) : value;
 		},
 	),
 	createMatcher(String.raw`${LUNAR_PREFIX}(?<month>\d{1,2})[/.-](?<day>\d{1,2})`, ({ month, day }, { now }) =>
@@ -81,11 +87,11 @@ export const CHINESE_LUNAR_MATCHERS = [
 	),
 	// A festival after a verb or before a noun is the topic of the task: 买元宵, 中秋月饼.
 	createMatcher(
-		`${YEAR}?(?<![买煮吃包做过聊讲写解绍备祝])${LUNAR_PREFIX}?(?<name>${FESTIVAL_NAMES.pattern})(?:节|夜)?(?<day>[当那]天)?`,
+		`${YEAR}?(?<![买煮吃包做过聊讲写解绍备祝])${LUNAR_PREFIX}?(?<name>${FESTIVAL_NAMES.pattern})(?:[节夜]|(?![节夜]))(?<day>[当那]天)?(?!${FESTIVAL_NOUN})`,
 		(groups, { now }) => {
 			const selector = FESTIVAL_NAMES.getValue(groups.name);
 			const value = selector ? selectNextDate(selector, getSearchStart(groups, now.date, false)) : null;
-			return extendSchedule(value, { position: groups.day ? 'anywhere' : 'clauseEnd' });
+			return extendSchedule(value, { position: groups.day ? 'anywhere' : 'edge' });
 		},
 	),
 ];

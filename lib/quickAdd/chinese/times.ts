@@ -14,6 +14,9 @@ const COUNTED_NOUN = joinWords(
 	),
 );
 
+/** After these words, a number of 点 counts points. */
+const NOT_A_COUNT = '(?<![这那]|以[上下]|总结|补充|强调|提出|归纳|列出|写出|涨了?|跌了?)';
+
 /** Without 分, a single numeral starts the next word, as in 三点一起吃饭. */
 const MINUTE = String.raw`(?:半(?!个?小时)|[一三]刻|过?零?${NUMBER}分(?!钟|享|析|配)|(?:零[一二三四五六七八九]|${TENS_NUMERAL}|[0-5]\d)(?![\d分]|${CLASSIFIER}))`;
 
@@ -29,12 +32,12 @@ function getPosition({ hour = '', unit, minute, suffix, endHour }: MatchGroups):
 	if (minute || suffix || endHour) return 'anywhere';
 	// 一点 alone is "a little", and 一时 is "for a moment".
 	if (hour === '一' || (unit === '时' && !/^\d/.test(hour))) return 'none';
-	return 'edge';
+	return /^\d/.test(hour) && unit === '点' ? 'anywhere' : 'edge';
 }
 
 export const CHINESE_TIME_MATCHERS = [
 	createMatcher(
-		`${NUMBER_START}(?<hour>${NUMBER}) ?(?<unit>[点时])(?!${COUNTED_NOUN}(?<!之间)|之间(?<![到至].*)|间|代|期|区)(?<minute>${MINUTE})?(?<suffix>钟|整(?![理合改顿]))?` +
+		`(?:差(?<leadingMinutes>一刻|${NUMBER}分)|${NUMBER_START}${NOT_A_COUNT})(?<hour>${NUMBER}) ?(?<unit>[点时])(?!${COUNTED_NOUN}(?<!之间)|之间(?<![到至].*)|间|代|期|区)(?<minute>${MINUTE})?(?<suffix>钟|整(?![理合改顿]))?` +
 			`(?:差(?<minutesBefore>一刻|${NUMBER}分))?` +
 			`(?: ?[到至~-] ?${DAY_PERIODS.pattern}?(?<endHour>${NUMBER})[点时](?<endMinute>${MINUTE})?)?(?:左右|多(?!吃|喝|买))?`,
 		groups => {
@@ -43,7 +46,7 @@ export const CHINESE_TIME_MATCHERS = [
 			return (
 				clock &&
 				createSchedule({
-					clock: shiftClock(clock, -readMinute(groups.minutesBefore)),
+					clock: shiftClock(clock, -readMinute(groups.leadingMinutes ?? groups.minutesBefore)),
 					...(endClock && { endClock }),
 					position: getPosition(groups),
 				})

@@ -37,6 +37,9 @@ const WEEK_PREFIX = `(?:(?<offset>(?<!(?<!${WEEK})一)${WEEK_OFFSETS.pattern})�
 /** After a numeral, 周 is a duration, as in 一周三练. */
 const NOT_A_DURATION = String.raw`(?<![\d一两二三四五六七八九十几]个?)`;
 
+/** After a word that takes a person, 周 is a surname. */
+const NOT_A_SURNAME = '(?<![问找给跟和与叫请]|通知|联系|告诉)';
+
 /** A weekday that continues a list without 周. It must not start a time or a quantity. */
 const BARE_WEEKDAY = `(?:[一二三四五六](?![点时起]|十|${CLASSIFIER})|日(?![语本文报记常程料用]))`;
 const LIST_SEPARATOR = '[、,和及与跟/ ]';
@@ -58,7 +61,7 @@ export const CHINESE_WEEKDAY_MATCHERS = [
 		selectWeekdays(listWeekdays(text)),
 	),
 	createMatcher(
-		`(?:${WEEK_PREFIX}(?:${WEEK}的?)?|${NOT_A_DURATION})${WEEK}(?<weekday>${WEEKDAY})`,
+		`(?:${WEEK_PREFIX}(?:${WEEK}[的 ]?)?|${NOT_A_DURATION}${NOT_A_SURNAME})${WEEK}(?<weekday>${WEEKDAY})`,
 		({ offset, weekday }, { now }) =>
 			selectWeekday(now.date, WEEKDAYS.getValue(weekday) ?? 1, WEEK_OFFSETS.getValue(offset)),
 	),

@@ -2,28 +2,34 @@ import { createMatcher, HAN, joinWords } from '../createMatcher';
 import type { PhraseValue } from '../phrase';
 
 const FILE_EXTENSIONS = 'pdf docx? xlsx? pptx? csv txt md zip png jpe?g mp[34] json com org net io cn'.split(' ');
-const WEEKDAY_NAME_PREFIXES = 'black good cyber ash palm easter shrove maundy giving taco casual'.split(' ');
+const WEEKDAY_NAME_PREFIXES = 'black good cyber ash palm easter shrove maundy giving taco casual ruby freaky tgi'.split(
+	' ',
+);
+const WEEKDAY_NAME_SUFFIXES = 'school roast paper times best market addams'.split(' ');
 const WEEKDAY = '(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day';
 
 const readLiteral = (): PhraseValue => ({ kind: 'literal' });
 
 /** Text that stays in the title even when it contains a date. */
 export const LITERAL_MATCHERS = [
-	createMatcher(String.raw`\b(?:[a-z]{2,12}://|www\.)[^\s${HAN}]+`, readLiteral),
+	createMatcher(String.raw`\b(?:[A-Za-z]{2,12}://|www\.)[^\s${HAN}]+`, readLiteral),
 	createMatcher(String.raw`\b[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+`, readLiteral),
-	createMatcher(String.raw`\b[\w-]{1,64}\.${joinWords(FILE_EXTENSIONS)}\b(?:/[^\s${HAN}]*)?`, readLiteral),
+	createMatcher(String.raw`\b[\w-]{1,64}\.${joinWords(FILE_EXTENSIONS)}\b(?:/[^\s${HAN}]*)?`, readLiteral, 'i'),
 	createMatcher(String.raw`《[^》]*》?|“[^”]*”|「[^」]*」|"[^"]*"|\x60[^\x60]*\x60|(?<!\S)'[^']+'(?!\w)`, readLiteral),
-	createMatcher(String.raw`\b${joinWords(WEEKDAY_NAME_PREFIXES)} ${WEEKDAY}\b|\b24/7\b|黑色星期五`, readLiteral),
+	createMatcher(
+		String.raw`\b${joinWords(WEEKDAY_NAME_PREFIXES)} ${WEEKDAY}\b|\b${WEEKDAY} ${joinWords(WEEKDAY_NAME_SUFFIXES)}\b(?! run)|\b24/7\b|黑色星期五`,
+		readLiteral,
+		'i',
+	),
 	// Capitals mark the name of a work or a publication, unless the whole text is in title case.
 	createMatcher(
 		[
 			String.raw`\b${WEEKDAY} (?:Night|Morning) [A-Z][a-z]+`,
-			String.raw`(?<=\b[a-z]+ (?:\S+ )*)(?:The Day After|[A-Z]\w+(?: of)?) (?:Today|Tomorrow|Tonight|Daily|Weekly|Monthly)\b`,
+			String.raw`\b(?:The Day After|[A-Z]\w+(?: of)?) (?:Today|Tomorrow|Tonight|Daily|Weekly|Monthly)\b(?<=\b[a-z]+ .*)`,
 			String.raw`\b(?:Today|Tomorrow|Tonight)(?: [A-Z][a-z]+)+(?= [a-z]|$)(?<=\b[a-z]+ .*)`,
 			String.raw`\b(?:\d+|[A-Z][a-z]+) (?:Minutes|Hours|Days|Weeks|Years)\b(?<=\b[a-z]{3,} .*)`,
 		].join('|'),
 		readLiteral,
-		'',
 	),
 	// A past week or month describes the task and does not schedule it.
 	createMatcher(

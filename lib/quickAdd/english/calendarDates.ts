@@ -4,6 +4,7 @@ import { parseLocalDate } from '@/lib/dates/localDate';
 
 import { selectYearDay } from '../dateValues';
 import type { Matcher, StandalonePosition } from '../phrase';
+import { MONTHS } from './words';
 
 /** Without refiners chrono reports each date separately, and this pipeline decides what adjacent words mean. */
 function createChrono(isDayFirst: boolean): Chrono {
@@ -13,6 +14,8 @@ function createChrono(isDayFirst: boolean): Chrono {
 const MONTH_FIRST_CHRONO = createChrono(false);
 const DAY_FIRST_CHRONO = createChrono(true);
 
+/** Text without a month name or joined numbers has no calendar date, and skips chrono's patterns. */
+const DATE_HINT_PATTERN = new RegExp(String.raw`(?<![a-z])${MONTHS.pattern}(?![a-z])|\d[/.-]\d`, 'i');
 const FRACTION_PATTERN = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
 const FULL_YEAR_PATTERN = /\b(?:19|20|21)\d\d\b/;
 const SLASH_DATE_PATTERN = /^\d+\/\d+(?:\/\d+)?$/;
@@ -33,6 +36,7 @@ function getPosition(dateText: string): StandalonePosition {
 
 /** Dates with a month name or in numbers, read by chrono-node: "March 8", "the 5th of May", "2028-02-29", "1/15". */
 export const matchCalendarDates: Matcher = (text, { now, isDayFirst }) => {
+	if (!DATE_HINT_PATTERN.test(text)) return [];
 	const results = (isDayFirst ? DAY_FIRST_CHRONO : MONTH_FIRST_CHRONO).parse(text, parseLocalDate(now.date));
 	const phrases: ReturnType<Matcher> = [];
 	for (const result of results.filter(isCalendarDate)) {

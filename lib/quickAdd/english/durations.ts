@@ -52,12 +52,13 @@ export const ENGLISH_OFFSET_MATCHERS = [
 
 /** "30m", "1.5h", "for half an hour". */
 export const ENGLISH_ESTIMATE_MATCHER = createWordMatcher(
-	String.raw`(?<!\b(?:every|to|than|last|past|first|extra|of|after|by|the|an?) )(?<prefix>(?:for|takes|est\.?|estimate:?) (?:about )?)?(?:about |around )?` +
+	String.raw`(?<!\b(?:swim|sprint|dive) (?=\d+ ?m\b))(?<!\b(?:every|to|than|last|past|first|extra|of|after|by|the|an?) )(?<prefix>(?:for|takes|est\.?|estimate:?) (?:about )?)?(?:about |around )?` +
 		String.raw`${CLOCK_DURATION}(?! (?:before|after|early|late|ago|of|from|a day)\b)`,
 	(groups, _context, text) => {
 		if (NON_DURATION_PATTERN.test(text)) return null;
-		const isCompact = /^[\d.]+[a-z]+(?:\d+[a-z]*)?$/i.test(text);
-		const position = groups.prefix ? 'anywhere' : isCompact ? 'edge' : 'clauseEnd';
+		// A singular unit describes the next noun, as in "10 minute workout", and so does the length in "5m cable".
+		const canStartText = /^\d/.test(text) && /(?:s|\d(?:h|hr|min)|\d\dm)$/i.test(text);
+		const position = groups.prefix ? 'anywhere' : canStartText ? 'edge' : 'clauseEnd';
 		return { kind: 'estimate', minutes: readMinutes(groups), position };
 	},
 );

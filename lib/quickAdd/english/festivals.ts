@@ -36,13 +36,18 @@ const FESTIVAL_NAMES = createWordTable({
 const POSSESSIVE = "(?:'?s)?";
 const FESTIVAL_NAME = FESTIVAL_NAMES.pattern.replaceAll('[ -]+', `${POSSESSIVE}[ -]+`);
 
+/** A festival directly after the first word is the object of that verb: "research the Lantern Festival". */
+const NOT_AN_OBJECT = String.raw`(?<!^(?!on |by |before |every |the )\w+ (?:the )?)`;
+
 export const ENGLISH_FESTIVAL_MATCHERS = [
 	createWordMatcher(
-		`(?:the )?(?<name>${FESTIVAL_NAME})${POSSESSIVE}(?: festival)?(?: day)?(?! (?:cards?|gifts?|party|tree|lights|plans|presents|shopping|decorations|costumes?)\\b)`,
-		({ name = '' }, { now }) => {
+		`${NOT_AN_OBJECT}(?:the )?(?<name>${FESTIVAL_NAME})${POSSESSIVE}(?: festival)?(?: day)?(?! (?:cards?|gifts?|party|tree|lights|plans|presents|shopping|decorations|costumes?)\\b)`,
+		({ name = '' }, { now }, text) => {
 			const selector =
 				FESTIVAL_NAMES.getValue(name) ?? FESTIVAL_NAMES.getValue(name.replace(/'?s(?= (?:day|eve)$)/i, ''));
-			return selector ? extendSchedule(selectNextDate(selector, now.date), { position: 'none' }) : null;
+			// "Christmas" alone is a season as often as a day.
+			const position = /(?:day|eve|festival)$/i.test(text) ? 'clauseEnd' : 'none';
+			return selector ? extendSchedule(selectNextDate(selector, now.date), { position }) : null;
 		},
 	),
 	createWordMatcher(

@@ -49,7 +49,7 @@ export const ENGLISH_MONTH_DAY_MATCHERS = [
 			selectYearDay(now.date, MONTHS.getValue(month) ?? 0, parseEnglishNumber(ordinal ?? cardinal)),
 	),
 	createWordMatcher(
-		`(?<nextBefore>next month,? (?:on )?)?(?<article>the )?(?<ordinal>${ORDINAL}|last(?= day))(?: day)?` +
+		`(?<!'s |\\b(?:his|her|my|our|their|at|in) )(?<nextBefore>next month,? (?:on )?)?(?<article>the )?(?<ordinal>${ORDINAL}|last(?= day))(?: day)?` +
 			String.raw`(?:${OF_MONTH}|${CLAUSE_END}|(?<=^(?:on|by|before) the \d+\w\w))`,
 		(groups, { now }) => {
 			const hasMonth = Boolean(groups.ofMonth ?? groups.nextBefore);
@@ -58,7 +58,7 @@ export const ENGLISH_MONTH_DAY_MATCHERS = [
 			if (hasMonth || (groups.article && hasDigits)) return value;
 			// A bare word such as "first" is usually an adverb.
 			if (!groups.article && !hasDigits) return value && { kind: 'schedule', selector: value.selector };
-			return extendSchedule(value, { position: 'none' });
+			return extendSchedule(value, { position: hasDigits ? 'clauseEnd' : 'none' });
 		},
 	),
 ];

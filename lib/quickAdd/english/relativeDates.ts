@@ -10,7 +10,6 @@ import {
 	LAST,
 	selectMonthDay,
 	selectWeekday,
-	selectWeekend,
 	selectYearDay,
 } from '../dateValues';
 import { CALENDAR_DURATION, readCalendarDuration } from './durations';
@@ -55,10 +54,6 @@ export const ENGLISH_RELATIVE_DATE_MATCHERS = [
 	),
 	createWordMatcher('eod|cob|(?:the )?end of (?:the )?day|close of business', () =>
 		createSchedule({ isDeadline: true, position: 'clauseEnd' }),
-	),
-	createWordMatcher(
-		'(?:this(?: coming)?|(?:on|over|at) the|(?<next>next)|(?<=(?:by|before) )the) weekend',
-		({ next }, { now }) => selectWeekend(now.date, next ? 1 : 0),
 	),
 	createWordMatcher(`${END_OF}week|eow`, ({ next }, { now }) =>
 		extendSchedule(selectWeekday(now.date, FRIDAY, next ? 1 : 0), { position: 'edge' }),

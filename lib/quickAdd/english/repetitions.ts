@@ -4,7 +4,7 @@ import type { Repetition } from '../phrase';
 import { createRepetition } from '../resolveRule';
 import { CALENDAR_DURATION, readCalendarDuration } from './durations';
 import { NUMBER, parseEnglishNumber } from './numbers';
-import { CALENDAR_UNITS, CLAUSE_END, DAY_PERIODS } from './words';
+import { CALENDAR_UNITS, CLAUSE_END, DAY_PERIODS, TASK_VERB } from './words';
 
 const ADVERBS = createWordTable<Repetition>({
 	daily: { freq: 'daily', interval: 1 },
@@ -55,8 +55,9 @@ export const ENGLISH_REPETITION_MATCHERS = [
 		}),
 	),
 	// Before a noun the word is an adjective: "write the weekly report".
-	createWordMatcher(`${REPEAT}(?<adverb>${ADVERBS.pattern})${CLAUSE_END}`, ({ adverb }) =>
-		createSchedule({ repetition: ADVERBS.getValue(adverb) }),
+	createWordMatcher(
+		`${REPEAT}(?<adverb>${ADVERBS.pattern})(?:${CLAUSE_END}|(?<=^\\w+)(?= ${TASK_VERB}\\b))`,
+		({ adverb }) => createSchedule({ repetition: ADVERBS.getValue(adverb) }),
 	),
 ];
 

@@ -1,9 +1,9 @@
-import { createWordMatcher, joinWords, type MatchGroups } from '../createMatcher';
+import { createWordMatcher, joinWords, type MatchGroups, PHRASE_MASK } from '../createMatcher';
 import { createSchedule } from '../dateValues';
 import type { ClockTime } from '../phrase';
 import { createClock, shiftClock } from '../resolveTime';
 import { HOUR, MINUTE_WORD, parseEnglishNumber } from './numbers';
-import { CLAUSE_END, DAY_PERIODS, WEEKDAYS } from './words';
+import { CLAUSE_END, DAY_PERIODS, TASK_VERB, WEEKDAYS } from './words';
 
 const AT = '(?:(?:at around|at about|at|around) )';
 const MERIDIEM = String.raw`(?:[ap]\.m\.?|[ap] ?m)`;
@@ -14,6 +14,9 @@ const QUANTITY_VERB = joinWords(
 	'increase decrease raise reduce lower multiply divide extend shorten price sell rate cap thermostat'.split(' '),
 );
 const NOT_A_QUANTITY = String.raw`(?<!\b${QUANTITY_VERB}\b.*|\d by |\b(?:look|looking|aim) at )`;
+
+/** After these words, "3:16" is a ratio, a score or a verse. */
+const NOT_A_REFERENCE = String.raw`(?<!\b(?:ratio|scale|score|verse|(?:read|study|memori[sz]e) (?:\d )?\w+(?<!\bat|\bby)) (?=\d+:(?!00|15|30|45))|比例|比分)`;
 
 function readClock(hourText?: string, minuteText?: string, meridiem?: string): ClockTime | null {
 	const hour = parseEnglishNumber(hourText);
@@ -74,7 +77,7 @@ export const ENGLISH_TIME_MATCHERS = [
 	createWordMatcher(String.raw`${AT}?(?<hour>\d{1,2})(?<minute>[0-5]\d)(?<meridiem>[ap]m)`, readTime),
 	createWordMatcher(String.raw`${AT}?(?<hour>${HOUR}) ?o'? ?clock(?: sharp)?`, readTime),
 	createWordMatcher(
-		String.raw`(?<!\b(?:ratio|scale|verse|psalms?|genesis|romans|corinthians|proverbs) |比例|比分)${AT}?(?<hour>\d{1,2}):(?<minute>[0-5]\d)(?::00)?(?! ?(?:scale|ratio|比例|模型))`,
+		String.raw`${NOT_A_REFERENCE}${AT}?(?<hour>\d{1,2}):(?<minute>[0-5]\d)(?::00)?(?! ?(?:scale|ratio|比例|模型))`,
 		readTime,
 	),
 	createWordMatcher(`(?<at>${AT})?(?:12 |twelve )?(?<name>noon|midday|midnight)`, ({ at, name = '' }) =>
@@ -94,18 +97,22 @@ export const ENGLISH_TIME_MATCHERS = [
 
 /** A number that only its preposition marks as an hour: "at 7", "by five thirty". Dates are matched before it. */
 export const ENGLISH_BARE_HOUR_MATCHERS = [
-	createWordMatcher(`${AT}${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?(?: sharp)?${CLAUSE_END}`, readTime),
+	createWordMatcher(
+		`${AT}${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?(?: sharp)?(?:${CLAUSE_END}|(?= ${TASK_VERB}\\b))`,
+		readTime,
+	),
 	createWordMatcher(
 		String.raw`(?<=\b(?:by|before|due) |@ ?)${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?${CLAUSE_END}`,
 		readTime,
 	),
 	// Before the title, as in "tomorrow at 7 call Kim". A capital after the number starts an address.
 	createWordMatcher(
-		String.raw`(?<=^[\s\uE000]*)[Aa]t (?<hour>${HOUR})${MINUTES}?(?= (?![A-Z][a-z]+ (?:St|Ave|R(?:oa)?d|Lane)))`,
+		String.raw`(?<=^[\s${PHRASE_MASK}]*)[Aa]t (?<hour>${HOUR})${MINUTES}?(?= (?![A-Z][a-z]+ (?:St|Ave|R(?:oa)?d|Lane)))`,
 		readTime,
 		'',
 	),
-	createWordMatcher(String.raw`(?<hour>${HOUR})${MINUTES}?(?= \uE000)(?<=\uE000 [\w .-]+)`, groups => {
+	// Directly after a date, as in "Monday 9".
+	createWordMatcher(String.raw`(?<=${PHRASE_MASK} )(?<hour>${HOUR})${MINUTES}?(?= ${PHRASE_MASK}| *$)`, groups => {
 		const time = readTime(groups);
 		return time && { ...time, position: 'none' };
 	}),

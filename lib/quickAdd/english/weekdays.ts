@@ -1,5 +1,5 @@
 import { createWordMatcher } from '../createMatcher';
-import { listWeekdayRange, selectWeekday, selectWeekdays, WEEKEND_DAYS, WORKDAYS } from '../dateValues';
+import { listWeekdayRange, selectWeekday, selectWeekdays, selectWeekend, WEEKEND_DAYS, WORKDAYS } from '../dateValues';
 import { WEEKDAYS } from './words';
 
 const WEEKDAY = WEEKDAYS.pattern;
@@ -14,6 +14,10 @@ function listWeekdays(text: string): number[] {
 }
 
 export const ENGLISH_WEEKDAY_MATCHERS = [
+	createWordMatcher(
+		'(?:this(?: coming)?|(?:on|over|at) the|(?<next>next)|(?<=(?:by|before) )the) weekend',
+		({ next }, { now }) => selectWeekend(now.date, next ? 1 : 0),
+	),
 	createWordMatcher(`(?:from )?${WEEKDAY}(?: ?[-–] ?| (?:to|through|thru) )${WEEKDAY}`, (_groups, _context, text) => {
 		const [first = 1, last = 1] = listWeekdays(text);
 		return selectWeekdays(listWeekdayRange(first, last));
@@ -34,6 +38,15 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 			...(plural && { repetition: { interval: 1 } }),
 			position: plural ? 'clauseEnd' : 'none',
 		}),
+	),
+	// After a person, a weekday cannot describe the next word: "meet Sam Monday downtown".
+	createWordMatcher(
+		'(?<= (?:(?!Next|This|Last)[A-Z][a-z]+|him|them|mom|mum|dad) )(?<weekday>[A-Za-z]+day)(?= [a-z])(?! (?:of|next|this|after)\\b)',
+		({ weekday }, { now }) => {
+			const isoWeekday = WEEKDAYS.getValue(weekday);
+			return isoWeekday ? selectWeekday(now.date, isoWeekday) : null;
+		},
+		'',
 	),
 	createWordMatcher(
 		`(?:(?<prefix>this coming|this|coming|(?<next>next week,?(?: on)?|next)) )?(?<weekday>${WEEKDAY})` +

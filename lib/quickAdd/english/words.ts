@@ -54,5 +54,12 @@ export const FUNCTION_WORD = joinWords(
 	of on or please re regarding so starting then through till to until via when while with`.split(/\s+/),
 );
 
+/** The verbs that commonly start a task. A phrase before one of them does not describe it. */
+export const TASK_VERB = joinWords(
+	`ask bake bring buy call cancel clean collect cook do drop email feed finish fix get give go iron leave make meditate
+	meet mow order pack pay pick practice practise prepare put read renew return send sort start stretch submit take
+	text tidy vacuum visit walk wash watch water write`.split(/\s+/),
+);
+
 /** Matches where an English clause ends. */
 export const CLAUSE_END = String.raw`(?=\s*(?:$|[,.;:!?()${PHRASE_MASK}]|- )|\s+${FUNCTION_WORD}\b)`;

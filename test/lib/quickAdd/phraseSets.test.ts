@@ -1,6 +1,6 @@
 import { parseFields, readPhrases } from './phrases';
 
-describe.each(['quick-add-dev.jsonl'])('%s', fileName => {
+describe.each(['quick-add-dev.jsonl', 'fresh-1.jsonl', 'fresh-2.jsonl', 'fresh-3.jsonl'])('%s', fileName => {
 	test.each(readPhrases(fileName))('$text', ({ text, now, expected }) => {
 		expect(parseFields(text, now)).toStrictEqual(expected);
 	});
