@@ -1,0 +1,107 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildTestCard } from '@/test/support/builders';
+import { renderApp } from '@/test/support/renderApp';
+
+const LABELLED_ROWS = { cards: [buildTestCard('Old card', { tags: ['design'], people: ['Lin'] })] };
+
+const getInput = () => screen.getByLabelText('New card');
+const enterText = text => fireEvent.changeText(getInput(), text);
+const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
+
+async function addCard(app) {
+	await pressButton('Add to deck');
+	await app.waitUntilIdle();
+	return (await app.readRows()).cards.find(card => card.title !== 'Old card');
+}
+
+test('removing a chip returns its words to the title', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Watch the sunrise tomorrow');
+	await pressButton('Remove Tomorrow');
+	expect(await addCard(app)).toMatchObject({ title: 'Watch the sunrise tomorrow', plannedDate: null });
+});
+
+test('a text without a title cannot be added, and says why', async () => {
+	await renderApp({ path: '/add' });
+	await enterText('tomorrow');
+	expect(screen.getByRole('button', { name: 'Add to deck' })).toBeDisabled();
+	expect(screen.getByText('Type what the card is for.')).toBeOnTheScreen();
+});
+
+test('the return key adds the card', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Buy stamps');
+	await fireEvent(getInput(), 'submitEditing');
+	await app.waitUntilIdle();
+	expect((await app.readRows()).cards).toMatchObject([{ title: 'Buy stamps', source: 'typed' }]);
+});
+
+test('the date and time of a calendar slot are the plan', async () => {
+	const app = await renderApp({ path: '/add?date=2027-01-20&time=14:30' });
+	await enterText('Dentist');
+	expect(await addCard(app)).toMatchObject({ plannedDate: '2027-01-20', plannedTime: '14:30' });
+});
+
+test('an invalid date parameter is ignored', async () => {
+	const app = await renderApp({ path: '/add?date=2027-02-30&time=14:30' });
+	await enterText('Dentist');
+	expect(await addCard(app)).toMatchObject({ plannedDate: null, plannedTime: null });
+});
+
+test('a suggestion completes a known tag', async () => {
+	await renderApp({ path: '/add', rows: LABELLED_ROWS });
+	await enterText('Review #de');
+	await pressButton('#design');
+	expect(getInput()).toHaveDisplayValue('Review #design ');
+});
+
+test('a known person named without @ can be added from a chip', async () => {
+	const app = await renderApp({ path: '/add', rows: LABELLED_ROWS });
+	await enterText('Call Lin');
+	await pressButton('Lin');
+	expect(await addCard(app)).toMatchObject({ title: 'Call Lin', people: ['Lin'] });
+});
+
+test('a pasted list becomes a card per line', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('stamps\nmilk tomorrow');
+	await userEvent.press(screen.getByRole('radio', { name: 'A card per line' }));
+	await pressButton('Add 2 cards');
+	expect(await screen.findByText('Added 2 cards')).toBeOnTheScreen();
+	expect((await app.readRows()).cards).toHaveLength(2);
+});
+
+test('the details button opens the new card in the editor', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Buy stamps');
+	await pressButton('Add and edit details');
+	await app.waitUntilIdle();
+	const [card] = (await app.readRows()).cards;
+	expect(app.router.getPathname()).toBe(`/card/${card.id}`);
+});
+
+test('a denied microphone shows a toast and does not listen', async () => {
+	const app = await renderApp({ path: '/add', prepare: fakes => (fakes.permissions.statuses.microphone = 'denied') });
+	await pressButton('Dictate');
+	expect(await screen.findByText(/The microphone is off/)).toBeOnTheScreen();
+	expect(app.fakes.speechRecognizer.isListening).toBe(false);
+});
+
+test('closing the sheet stops listening', async () => {
+	const app = await renderApp({ path: '/add' });
+	await pressButton('Dictate');
+	await screen.findByRole('button', { name: 'Stop listening' });
+	await pressButton('Close');
+	await app.advanceTimers(500);
+	expect(app.fakes.speechRecognizer.isListening).toBe(false);
+});
+
+test('a draft that shared text displaced can be resumed', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Buy stamps');
+	await act(() => app.fakes.sharedTextReceiver.shareText('Read this'));
+	await addCard(app);
+	await pressButton('Draft: Buy stamps');
+	expect(getInput()).toHaveDisplayValue('Buy stamps');
+});
