@@ -4,6 +4,8 @@ export const QUICK_ADD_DRAFT_FLAG = 'quickAddDrafts';
 /** Set from the arrival of shared text until the sheet opens. */
 export const QUICK_ADD_REQUESTED_FLAG = 'isQuickAddRequested';
 export const MAX_EARLIER_DRAFT_COUNT = 5;
+/** Bounds the time that adding a pasted list takes. */
+export const MAX_LIST_LINE_COUNT = 500;
 
 export const FINISH_LINK_FLAG = 'lastFinishLink';
 /** A finish link that arrives within this time of the previous one is the same request delivered again. */

@@ -26,7 +26,7 @@ export function DraftInput({ text, isListening, onChangeText, onSubmit, ref }: D
 	const { t } = useTranslation();
 	const { colors } = useTheme();
 	// A pasted passage or list is set smaller, so that more of it shows.
-	const variant = text.length > MAX_TITLE_LENGTH || text.includes('\n') ? 'body' : 'title';
+	const variant = text.length > MAX_TITLE_LENGTH || text.trim().includes('\n') ? 'body' : 'title';
 	const { lineHeight = 0 } = useInputTextStyle(variant);
 	return (
 		<View style={[styles.card, { backgroundColor: colors.card }]}>

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CardFace } from '@/components/stack/CardFace';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackHeader } from '@/components/ui/Header';
@@ -13,40 +14,38 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useCard } from '@/hooks/useCard';
 import { useFinishLink } from '@/hooks/useFinishLink';
 import { useTables } from '@/hooks/useTables';
-import { useTheme } from '@/hooks/useTheme';
 import { summarizeHand } from '@/lib/deal/hand';
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
-import { SHAPES } from '@/styles/shapes';
-import { SPACING } from '@/styles/tokens';
+import { CARD_ASPECT_RATIO, SPACING } from '@/styles/tokens';
 
-const SHORT_TITLE_LENGTH = 48;
+const CARD_WIDTH_RATIO = 0.78;
+const MAX_CARD_HEIGHT_RATIO = 0.55;
 
-function FinishedCard({ cardId, onOpenToday }: { cardId: string; onOpenToday: () => void }) {
+function LinkedCard({ cardId, onOpenToday }: { cardId: string; onOpenToday: () => void }) {
 	const { t } = useTranslation();
-	const { colors } = useTheme();
+	const windowSize = useWindowDimensions();
 	const context = useAppContext();
 	const { card } = useCard(cardId);
 	if (!card) return null;
 
 	const isDone = card.status === 'done';
-	const statusColor = isDone ? 'onAccent' : 'cardTextMuted';
+	const width = Math.round(windowSize.width * CARD_WIDTH_RATIO);
+	const size = {
+		width,
+		height: Math.round(Math.min(width / CARD_ASPECT_RATIO, windowSize.height * MAX_CARD_HEIGHT_RATIO)),
+	};
 	return (
 		<>
-			<View aria-live="polite" style={[styles.card, { backgroundColor: colors[isDone ? 'actionComplete' : 'card'] }]}>
-				<View style={styles.status}>
-					{isDone && <Icon name="check" size={30} color={statusColor} />}
-					<Text role="heading" variant={isDone ? 'headline' : 'label'} color={statusColor}>
+			<View style={styles.content}>
+				<View aria-live="polite" style={styles.status}>
+					{isDone && <Icon name="check" size={30} color="actionComplete" />}
+					<Text role="heading" variant="headline" color={isDone ? 'actionComplete' : 'text'} maxFontSizeMultiplier={1}>
 						{t(isDone ? 'common.done' : 'capture.finish.confirm')}
 					</Text>
 				</View>
-				<Text
-					variant="title"
-					size={card.title.length > SHORT_TITLE_LENGTH ? 22 : 38}
-					color={isDone ? 'onAccent' : 'cardText'}
-					style={styles.title}
-				>
-					{card.title}
-				</Text>
+				<View style={size}>
+					<CardFace card={card} size={size} badge={null} footer={null} corner={null} />
+				</View>
 			</View>
 			<SegmentBar roundEdge="bottom">
 				{isDone ? (
@@ -95,13 +94,12 @@ export function FinishScreen() {
 					action={{ label: t('capture.openToday'), variant: 'fill', onPress: openToday }}
 				/>
 			)}
-			{cardId ? <FinishedCard cardId={cardId} onOpenToday={openToday} /> : null}
+			{cardId ? <LinkedCard cardId={cardId} onOpenToday={openToday} /> : null}
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { ...SHAPES.card, flex: 1, justifyContent: 'center', gap: SPACING.inset, padding: SPACING.section },
+	content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.inset },
 	status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.screenMargin },
-	title: { flexShrink: 1, overflow: 'hidden' },
 });

@@ -17,18 +17,17 @@ interface TokenChip {
 /** Returns a function that gives the text, colour and icon of a token's chip. */
 export function useTokenChip(): (token: QuickAddToken, result: QuickAddResult) => TokenChip {
 	const { t } = useTranslation();
-	const { formatRelativeDate, formatTime, formatDuration, today, locale } = useFormatter();
+	const { formatDateTime, formatTime, formatDuration, today, locale } = useFormatter();
 
 	return ({ kind, name }, result) => {
 		const { plannedDate = today, plannedTime = '', dueDate = today, dueTime, priority = 0, estimateMin = 0 } = result;
 		switch (kind) {
 			case 'date':
-				return { label: formatRelativeDate(plannedDate), fill: 'actionSchedule', icon: 'calendar' };
+				return { label: formatDateTime(plannedDate, null), fill: 'actionSchedule', icon: 'calendar' };
 			case 'time':
 				return { label: formatTime(plannedTime), fill: 'actionSchedule', icon: 'clock' };
 			case 'deadline': {
-				const date = formatRelativeDate(dueDate);
-				const when = dueTime ? t('common.dateTime', { date, time: formatTime(dueTime) }) : date;
+				const when = formatDateTime(dueDate, dueTime ?? null);
 				return { label: t('capture.deadline', { when }), fill: 'actionPrimary', icon: 'flag' };
 			}
 			case 'rule': {

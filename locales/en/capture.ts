@@ -16,6 +16,7 @@ export const capture = {
 	needsTitle: 'Type what the card is for.',
 	hasNotes: 'The start becomes the title. The rest is kept in the notes.',
 	tooLong: 'A card holds up to {{limit}} characters. Shorten the text to add it.',
+	tooManyLines: 'Up to {{limit}} lines can be added at once. Shorten the list.',
 	plannedAfterDeadline: 'This is planned for after its deadline.',
 	lineMode: 'How to add these lines',
 	oneCard: 'One card',

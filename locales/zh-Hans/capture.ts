@@ -18,6 +18,7 @@ export const capture: typeof english = {
 	needsTitle: '再写上要做的事。',
 	hasNotes: '开头作为标题，其余内容保存在备注里。',
 	tooLong: '一张卡片最多 {{limit}} 个字，删减后才能添加。',
+	tooManyLines: '一次最多添加 {{limit}} 行，请删减后再试。',
 	plannedAfterDeadline: '计划日期晚于截止日期。',
 	lineMode: '如何添加这几行',
 	oneCard: '合成一张',

@@ -1,3 +1,4 @@
+import { MAX_LIST_LINE_COUNT } from '@/config/capture';
 import { getCardFields, getPattern, listLines, readDraft, readLine } from '@/lib/quickAdd/readDraft';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
@@ -17,6 +18,11 @@ function readCards(draft: QuickAddDraft, now: Date, options: QuickAddOptions): Q
 /** Adds the current draft to the deck and resolves to the new ids. If the write fails, the draft stays. */
 export async function addDraftCards(context: AppContext, options: QuickAddOptions = {}): Promise<string[]> {
 	const draft = getDrafts(context).current;
+	if (draft.isCardPerLine && listLines(draft.text).length > MAX_LIST_LINE_COUNT) {
+		showToast(context, { tone: 'error', message: i18n.t('capture.tooManyLines', { limit: MAX_LIST_LINE_COUNT }) });
+		return [];
+	}
+
 	const results = readCards(draft, context.adapters.clock.getNow(), options);
 	const [firstResult] = results;
 	if (!firstResult) return [];

@@ -69,7 +69,9 @@ test('a dictated card has the source voice', async ({ app, page }) => {
 	await page.getByRole('button', { name: 'Stop listening' }).click();
 	await getAddButton(page).click();
 
-	expect((await app.readRows()).cards).toMatchObject([{ title: 'Call the vet', plannedTime: '16:30', source: 'voice' }]);
+	expect((await app.readRows()).cards).toMatchObject([
+		{ title: 'Call the vet', plannedTime: '16:30', source: 'voice' },
+	]);
 });
 
 test('text that launches the app from the share menu opens the filled sheet', async ({ app, page }) => {

@@ -23,7 +23,13 @@ const nativeModule = jest.mocked(ExpoSpeechRecognitionModule);
 const ENGLISH = { language: 'en', languageTag: 'en-GB', uses24HourClock: true };
 const CHINESE = { ...ENGLISH, language: 'zh-Hans' };
 
-function createSession({ os = 'ios', version = 33, isSupported = true, installedLocales = ['en-US'], locale = ENGLISH } = {}) {
+function createSession({
+	os = 'ios',
+	version = 33,
+	isSupported = true,
+	installedLocales = ['en-US'],
+	locale = ENGLISH,
+} = {}) {
 	jest.replaceProperty(Platform, 'OS', os);
 	jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 	nativeModule.supportsOnDeviceRecognition.mockReturnValue(isSupported);

@@ -63,7 +63,10 @@ describe('rules', () => {
 	});
 
 	test('a yearly leap month rule starts in the regular month of a year without it', () => {
-		expect(parseFields('每年农历闰六月初十 生日')).toMatchObject({ plannedDate: '2027-07-13', rule: { lunarLeap: true } });
+		expect(parseFields('每年农历闰六月初十 生日')).toMatchObject({
+			plannedDate: '2027-07-13',
+			rule: { lunarLeap: true },
+		});
 	});
 });
 
@@ -128,7 +131,10 @@ describe('long text', () => {
 	});
 
 	test('the later lines of a short text are the notes', () => {
-		expect(parseFields('Read this\nhttps://example.com/a')).toEqual({ title: 'Read this', notes: 'https://example.com/a' });
+		expect(parseFields('Read this\nhttps://example.com/a')).toEqual({
+			title: 'Read this',
+			notes: 'https://example.com/a',
+		});
 	});
 });
 

@@ -1,3 +1,4 @@
+import { MAX_LIST_LINE_COUNT } from '@/config/capture';
 import { MAX_NOTES_LENGTH } from '@/config/limits';
 import { addDraftCards } from '@/services/capture/addDraftCards';
 import { getDrafts, updateDraft } from '@/services/capture/drafts';
@@ -41,6 +42,12 @@ test('text over the notes limit is refused and kept', async () => {
 	const app = await startWithDraft({ text });
 	expect(await addDraftCards(app.context)).toEqual([]);
 	expect(getDrafts(app.context).current.text).toBe(text);
+});
+
+test('a list over the line limit is refused with the limit', async () => {
+	const app = await startWithDraft({ text: 'a\n'.repeat(MAX_LIST_LINE_COUNT + 1), isCardPerLine: true });
+	expect(await addDraftCards(app.context)).toEqual([]);
+	expect(app.state.toast.message).toContain(String(MAX_LIST_LINE_COUNT));
 });
 
 test('shared text keeps the draft that it displaces', async () => {
