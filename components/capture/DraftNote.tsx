@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
 import { MAX_NOTES_LENGTH } from '@/config/limits';
+import { isPastDeadline } from '@/lib/editor/isPastDeadline';
+import { getCardFields } from '@/lib/quickAdd/readDraft';
 import { SPACING } from '@/styles/tokens';
 import type { QuickAddDraft, QuickAddResult } from '@/types/quickAdd';
 
@@ -12,10 +14,10 @@ interface DraftNoteProps {
 }
 
 function selectNote({ draft, result }: DraftNoteProps) {
-	const { title, notes = '', tokens, plannedDate, dueDate } = result;
+	const { title, notes = '', tokens, plannedDate, plannedTime = null } = result;
 	if (notes.length > MAX_NOTES_LENGTH) return 'tooLong';
 	if (!title && draft.text.trim()) return 'needsTitle';
-	if (plannedDate && dueDate && plannedDate > dueDate) return 'plannedAfterDeadline';
+	if (plannedDate && isPastDeadline(getCardFields(result), plannedDate, plannedTime)) return 'plannedAfterDeadline';
 	if (notes) return 'hasNotes';
 	return tokens.length === 0 ? 'hint' : null;
 }

@@ -10,7 +10,8 @@ const REMOVED = String.raw`(?:[(（[]\s*${PHRASE_MASK}[${PHRASE_MASK}\s,，]*[)�
 const GAP_PATTERN = new RegExp(`(?:${SEPARATOR})*(?:${REMOVED}(?:${SEPARATOR})*)+(?:[.。]$)?`, 'g');
 
 function getGapReplacement(gap: string, previousCharacter = '', nextCharacter = ''): string {
-	if (!previousCharacter || !nextCharacter || /[.!?。！？)）]/.test(nextCharacter)) return '';
+	const isBeforePunctuation = /[.!?。！？)）]/.test(nextCharacter) && !/\s$/.test(gap);
+	if (!previousCharacter || !nextCharacter || isBeforePunctuation) return '';
 	const comma = /[,，;；]/.exec(gap)?.[0];
 	if (comma) return /[,;]/.test(comma) ? `${comma} ` : comma;
 	return /\s/.test(gap) || !HAN_PATTERN.test(previousCharacter + nextCharacter) ? ' ' : '';

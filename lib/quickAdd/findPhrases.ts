@@ -76,15 +76,15 @@ export function maskSpan(text: string, { start, end }: Span, mask: string): stri
 	return text.slice(0, start) + mask.repeat(end - start) + text.slice(end);
 }
 
-/** Returns the phrases of a normalized text in order of position, without literals and `ignoredPhrases`. */
-export function findPhrases(text: string, context: ParseContext, ignoredPhrases: readonly string[]): Phrase[] {
+/** Returns the phrases of a normalized text in order of position, without literals. */
+export function findPhrases(text: string, context: ParseContext): Phrase[] {
 	const phrases: Phrase[] = [];
 	let maskedText = text;
 	for (const matchPhrases of selectMatchers(text)) {
 		for (const match of matchPhrases(maskedText, context)) {
 			const phrase = { ...match, text: text.slice(match.start, match.end) };
 			maskedText = maskSpan(maskedText, match, match.kind === 'literal' ? LITERAL_MASK : PHRASE_MASK);
-			if (match.kind !== 'literal' && !ignoredPhrases.includes(phrase.text)) phrases.push(phrase);
+			if (match.kind !== 'literal') phrases.push(phrase);
 		}
 	}
 	return phrases.sort((first, second) => first.start - second.start);

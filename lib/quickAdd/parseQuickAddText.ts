@@ -19,8 +19,10 @@ export function parseQuickAddText(text: string, now: Date, options: QuickAddOpti
 	const { headline, notes } = splitHeadline(text);
 	const context = { now: createMoment(now), isDayFirst: options.isDayFirst ?? false };
 	const normalizedText = normalizeText(headline);
-	const phrases = findPhrases(normalizedText, context, options.ignoredPhrases ?? []);
-	const maskedText = phrases.reduce((result, phrase) => maskSpan(result, phrase, PHRASE_MASK), normalizedText);
+	const foundPhrases = findPhrases(normalizedText, context);
+	// An ignored phrase stays masked, so that removing one chip does not change how its neighbors are read.
+	const maskedText = foundPhrases.reduce((result, phrase) => maskSpan(result, phrase, PHRASE_MASK), normalizedText);
+	const phrases = foundPhrases.filter(phrase => !options.ignoredPhrases?.includes(phrase.text));
 
 	const schedulePhrases = phrases.filter(phrase => phrase.kind === 'schedule');
 	const groups = [...groupSchedulePhrases(maskedText, schedulePhrases), ...createDefaultGroups(options)];
