@@ -14,7 +14,9 @@ import { getAutoScrollOffset, getPagingDirection, type DragGeometry } from '@/li
 import type { DragMotion } from './useCalendarDrag';
 
 const FIRST_PAGE_DELAY_MS = 600;
-const NEXT_PAGE_DELAY_MS = 1100;
+const NEXT_PAGE_DELAY_MS = 1200;
+/** A stalled frame counts as this long, so that it neither skips a page nor makes the timeline jump. */
+const MAX_FRAME_DURATION_MS = 34;
 
 export interface TimelineScroll {
 	scrollRef: AnimatedRef<Animated.ScrollView>;
@@ -35,7 +37,7 @@ export function useDragEdges({ geometry, motion, timeline, onTurnPage }: DragEdg
 	useFrameCallback(({ timeSincePreviousFrame }) => {
 		const { pointer, hasMoved } = motion.get();
 		if (!hasMoved) return;
-		const elapsedMs = timeSincePreviousFrame ?? 0;
+		const elapsedMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
 
 		const direction = getPagingDirection(geometry, pointer);
 		pageDelayMs.set(direction === 0 ? FIRST_PAGE_DELAY_MS : pageDelayMs.get() - elapsedMs);

@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { DragHandleContext } from '@/hooks/useCalendarDrag';
+import { DRAG_DELAY_MS, DragHandleContext } from '@/hooks/useCalendarDrag';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { CalendarItem } from '@/lib/calendar/calendarItems';
@@ -51,7 +51,7 @@ export function CalendarBlock({ item, height, isTimed = false, style }: Calendar
 	const { card, kind, isDue } = item;
 	const { fill, color } = getColors(item, today);
 	const labelKey = kind === 'plan' && isDue ? 'planAndDeadline' : kind;
-	const lineCount = isTimed ? Math.max(1, Math.floor((height - TIMED_PADDING_TOP) / LINE_HEIGHT)) : 1;
+	const wholeLinesHeight = Math.floor((height - TIMED_PADDING_TOP) / LINE_HEIGHT) * LINE_HEIGHT;
 
 	return (
 		<Touchable
@@ -59,6 +59,9 @@ export function CalendarBlock({ item, height, isTimed = false, style }: Calendar
 			accessibilityActions={item.isMovable ? [{ name: 'move', label: t('calendar.move') }] : undefined}
 			onAccessibilityAction={() => moveCard(card)}
 			onPress={() => openCard(card)}
+			// A long press belongs to the drag, so its release must not count as a press.
+			delayLongPress={DRAG_DELAY_MS}
+			onLongPress={() => {}}
 			onPressIn={() => dragHandle?.pressItem(item)}
 			onPressOut={() => dragHandle?.releaseItem(item)}
 			style={[
@@ -77,10 +80,13 @@ export function CalendarBlock({ item, height, isTimed = false, style }: Calendar
 				variant="chip"
 				size={FONT_SIZE}
 				color={color}
-				numberOfLines={lineCount}
-				ellipsizeMode="clip"
+				numberOfLines={isTimed ? undefined : 1}
 				maxFontSizeMultiplier={1}
-				style={[styles.title, kind === 'done' && styles.struck]}
+				style={[
+					styles.title,
+					isTimed ? { maxHeight: wholeLinesHeight } : styles.singleLine,
+					kind === 'done' && styles.struck,
+				]}
 			>
 				{isDue && (
 					<>
@@ -131,7 +137,9 @@ const styles = StyleSheet.create({
 	dashed: { borderWidth: 1, borderStyle: 'dashed', paddingHorizontal: 1 },
 	dragged: { opacity: DRAGGED_OPACITY },
 	priority: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
-	title: { lineHeight: LINE_HEIGHT },
+	title: { lineHeight: LINE_HEIGHT, overflow: 'hidden' },
+	// The block clips the title, because an ellipsis would take a third of its width.
+	singleLine: { minWidth: '200%' },
 	struck: { textDecorationLine: 'line-through' },
 	overflow: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.segment },
 });

@@ -4,16 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/deck/CardList';
 import { CardRow } from '@/components/deck/CardRow';
-import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { PriorityDots } from '@/components/ui/PriorityDots';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { CalendarItem, CalendarPage } from '@/lib/calendar/calendarItems';
-import { describeDeadline } from '@/lib/format/describeCard';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { formatLunarDay, formatLunarMonth } from '@/lib/lunar/lunarLabels';
-import { SPACING } from '@/styles/tokens';
+import { SIZES, SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
 import type { CalendarActions } from './CalendarActions';
@@ -43,29 +39,23 @@ interface DayRowProps {
 
 function DayRow({ item: { card, kind, date }, fill, onMove }: DayRowProps) {
 	const { t } = useTranslation();
-	const deadline = describeDeadline(card, useFormatter());
-	const trailing = kind !== 'done' && (
-		<View style={styles.trailing}>
-			{deadline ? (
-				<Chip
-					isUpperCase
-					icon="flag"
-					label={deadline.text}
-					fill={deadline.urgency === 'overdue' ? 'actionDelete' : 'actionPrimary'}
+	return (
+		<View style={styles.row}>
+			<View style={styles.card}>
+				<CardRow card={card} impliedDate={date} fill={fill} />
+			</View>
+			{kind !== 'done' && (
+				<IconButton
+					icon="calendar-day"
+					fill={fill}
+					color="actionSchedule"
+					label={t('calendar.moveCard', { title: card.title })}
+					onPress={() => onMove(card)}
+					style={styles.moveButton}
 				/>
-			) : (
-				<PriorityDots priority={card.priority} />
 			)}
-			<IconButton
-				icon="calendar-day"
-				fill={null}
-				color="actionSchedule"
-				label={t('calendar.moveCard', { title: card.title })}
-				onPress={() => onMove(card)}
-			/>
 		</View>
 	);
-	return <CardRow card={card} impliedDate={date} fill={fill} trailing={trailing} />;
 }
 
 interface DayListProps {
@@ -75,7 +65,7 @@ interface DayListProps {
 	rowFill?: 'surface' | 'surfaceLow';
 }
 
-export function DayList({ items, actions, header, rowFill }: DayListProps) {
+export function DayList({ items, actions, header, rowFill = 'surfaceLow' }: DayListProps) {
 	const { t } = useTranslation();
 	return (
 		<CardList
@@ -94,6 +84,8 @@ export function DayList({ items, actions, header, rowFill }: DayListProps) {
 }
 
 const styles = StyleSheet.create({
-	trailing: { flexDirection: 'row', alignItems: 'center' },
+	row: { flexDirection: 'row', gap: SPACING.rowGap },
+	card: { flex: 1 },
+	moveButton: { width: SIZES.touchTarget },
 	empty: { paddingHorizontal: SPACING.inset, paddingVertical: SPACING.groupGap },
 });

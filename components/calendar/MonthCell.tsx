@@ -89,7 +89,7 @@ export const MonthCell = memo(function MonthCell({ date, items, holiday, height,
 
 const styles = StyleSheet.create({
 	cell: { marginHorizontal: CELL_GAP / 2, marginBottom: CELL_GAP, paddingTop: HEADING_HEIGHT, paddingHorizontal: 2 },
-	background: { ...SHAPES.segment, position: 'absolute', inset: 0, borderWidth: 1.5 },
-	heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 1 },
+	background: { ...SHAPES.segment, position: 'absolute', inset: 0, borderWidth: 2 },
+	heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: 1 },
 	now: { position: 'absolute', left: 0, bottom: 0, height: 3, pointerEvents: 'none' },
 });

@@ -9,14 +9,14 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { DateRange } from '@/lib/calendar/calendarRange';
-import { HOUR_HEIGHT, MINUTE_HEIGHT } from '@/lib/calendar/dragGeometry';
+import { HOUR_HEIGHT, MINUTE_HEIGHT, TIMELINE_HEIGHT } from '@/lib/calendar/dragGeometry';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { toMinuteOfDay } from '@/lib/dates/localTime';
 import { listNumbers } from '@/lib/format/wheelValues';
 
-const HOURS = listNumbers(1, 23);
+const HOURS = listNumbers(1, 24);
 /** The distance from the top of the timeline to the current time when the week opens. */
-const INITIAL_NOW_OFFSET = 1.75 * HOUR_HEIGHT;
+const INITIAL_NOW_OFFSET = 2 * HOUR_HEIGHT;
 const NOW_DOT_SIZE = 10;
 const HOUR_LABEL_HEIGHT = 14;
 
@@ -89,7 +89,7 @@ export function Timeline({ range, gutterWidth, scrollRef, children }: TimelinePr
 			contentContainerStyle={styles.content}
 		>
 			<HourLines gutterWidth={gutterWidth} />
-			<View style={[styles.fill, { marginLeft: gutterWidth }]}>
+			<View style={[styles.days, { marginLeft: gutterWidth }]}>
 				{children}
 				{today >= range.start && today <= range.end && <NowLine />}
 			</View>
@@ -99,7 +99,8 @@ export function Timeline({ range, gutterWidth, scrollRef, children }: TimelinePr
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
-	content: { height: 24 * HOUR_HEIGHT },
+	content: { height: TIMELINE_HEIGHT },
+	days: { height: 24 * HOUR_HEIGHT },
 	hour: {
 		position: 'absolute',
 		left: 0,

@@ -95,8 +95,16 @@ export function groupItemsByDate(
 	return itemsByDate;
 }
 
-/** Fits `items` into `lineCount` lines. When they do not all fit, the last line is left for `overflowCount`. */
+const TRUNCATION_RANKS: Record<CalendarItem['kind'], number> = { plan: 0, deadline: 0, virtual: 1, done: 2 };
+
+/**
+ * Fits `items` into `lineCount` lines. When they do not all fit, the last line is left for `overflowCount`, and
+ * stored cards come first so that daily repeats do not hide them.
+ */
 export function truncateItems(items: readonly CalendarItem[], lineCount: number) {
-	const visibleItems = items.length > lineCount ? items.slice(0, lineCount - 1) : items;
+	if (items.length <= lineCount) return { visibleItems: items, overflowCount: 0 };
+	const visibleItems = [...items]
+		.sort((a, b) => TRUNCATION_RANKS[a.kind] - TRUNCATION_RANKS[b.kind])
+		.slice(0, lineCount - 1);
 	return { visibleItems, overflowCount: items.length - visibleItems.length };
 }

@@ -2,8 +2,10 @@
 
 export const HOUR_HEIGHT = 64;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
-export const SNAP_MIN = 15;
+/** The extra hour lets the top of a dragged block reach the last slot. */
+export const TIMELINE_HEIGHT = 25 * HOUR_HEIGHT;
 
+const SNAP_MIN = 15;
 const LAST_SLOT_MINUTE = 24 * 60 - SNAP_MIN;
 const PAGING_EDGE_WIDTH = 8;
 const AUTO_SCROLL_EDGE_HEIGHT = 48;
@@ -95,5 +97,5 @@ export function getAutoScrollOffset(geometry: DragGeometry, pointer: Point, scro
 	const topDepth = clamp(timelineTop + AUTO_SCROLL_EDGE_HEIGHT - pointer.y, 0, AUTO_SCROLL_EDGE_HEIGHT);
 	const bottomDepth = clamp(pointer.y - geometry.height + AUTO_SCROLL_EDGE_HEIGHT, 0, AUTO_SCROLL_EDGE_HEIGHT);
 	const speed = (MAX_AUTO_SCROLL_SPEED * (bottomDepth - topDepth)) / AUTO_SCROLL_EDGE_HEIGHT;
-	return clamp(scrollOffset + speed * elapsedMs, 0, 24 * HOUR_HEIGHT - (geometry.height - timelineTop));
+	return clamp(scrollOffset + speed * elapsedMs, 0, TIMELINE_HEIGHT - (geometry.height - timelineTop));
 }

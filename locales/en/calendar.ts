@@ -25,7 +25,6 @@ export const calendar = {
 	move: 'Move',
 	moveCard: 'Move {{title}}',
 	moveTo: 'Move to {{date}}',
-	afterDeadline: 'This is after the deadline, {{date}}.',
 	dragCancel: 'Let go to cancel',
 	holidays: {
 		setting: 'China’s public holidays',

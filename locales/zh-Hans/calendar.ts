@@ -27,7 +27,6 @@ export const calendar: typeof english = {
 	move: '改期',
 	moveCard: '改期：{{title}}',
 	moveTo: '改到{{date}}',
-	afterDeadline: '已晚于截止时间（{{date}}）。',
 	dragCancel: '松手取消',
 	holidays: {
 		setting: '法定节假日',

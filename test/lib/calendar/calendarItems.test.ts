@@ -79,9 +79,17 @@ test('a day lists timed cards, then untimed ones by priority, then done ones', a
 	expect((await listItems({ cards })).map(item => item.card.title)).toEqual(['Timed', 'Urgent', 'Low', 'Done']);
 });
 
-test.each([
-	[['a', 'b', 'c'], { visibleItems: ['a', 'b', 'c'], overflowCount: 0 }],
-	[['a', 'b', 'c', 'd'], { visibleItems: ['a', 'b'], overflowCount: 2 }],
-])('truncateItems fits %j into three lines', (items, expected) => {
-	expect(truncateItems(items, 3)).toEqual(expected);
+describe('truncateItems', () => {
+	const items = [{ kind: 'virtual' }, { kind: 'deadline' }, { kind: 'plan' }, { kind: 'done' }];
+
+	test('keeps items that fit in their order', () => {
+		expect(truncateItems(items, 4)).toEqual({ visibleItems: items, overflowCount: 0 });
+	});
+
+	test('hides virtual and done items first, and leaves a line for their count', () => {
+		expect(truncateItems(items, 3)).toEqual({
+			visibleItems: [{ kind: 'deadline' }, { kind: 'plan' }],
+			overflowCount: 2,
+		});
+	});
 });
