@@ -1,11 +1,15 @@
 import { AppGate } from '@/components/shell/AppGate';
+import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/shell/ErrorBoundaries';
 import { RootProviders } from '@/components/shell/RootProviders';
 import { RootStack } from '@/components/shell/RootStack';
 
-export { RenderErrorScreen as ErrorBoundary } from '@/components/shell/RenderErrorScreen';
+export const ErrorBoundary = RootErrorBoundary;
 
-// A screen opened by a link has the tabs underneath it.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+	// A screen opened by a link has the tabs underneath it.
+	anchor: '(tabs)',
+	screenErrorBoundary: ScreenErrorBoundary,
+};
 
 export default function RootLayout() {
 	return (

@@ -1,18 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { adjustWheel, pressButton, pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
-
-async function pressButton(name) {
-	await userEvent.press(screen.getByRole('button', { name }));
-}
-
-function adjustWheel(name, actionName) {
-	return fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
-}
 
 test('the deal size is saved', async () => {
 	const app = await renderApp({ path: '/settings' });
-	await userEvent.press(screen.getByRole('radio', { name: '5' }));
+	await pressControl('radio', '5');
 	await app.waitUntilIdle();
 	expect(app.state.tables.settings.dealSize).toBe(5);
 });
@@ -46,7 +39,7 @@ test('the closing time wheel stops at its last value', async () => {
 test('a switch whose write fails returns to its value and shows a toast', async () => {
 	const app = await renderApp({ path: '/settings' });
 	app.fakes.databaseFaults.isNextWriteFailing = true;
-	await userEvent.press(screen.getByRole('switch', { name: 'Fade long-overdue cards' }));
+	await pressControl('switch', 'Fade long-overdue cards');
 	expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
 	expect(screen.getByRole('switch', { name: 'Fade long-overdue cards' })).toBeChecked();
 });
@@ -54,6 +47,6 @@ test('a switch whose write fails returns to its value and shows a toast', async 
 test('choosing Chinese translates the open screen', async () => {
 	await renderApp({ path: '/settings' });
 	await pressButton('Language, Same as phone');
-	await userEvent.press(screen.getByRole('radio', { name: '简体中文' }));
+	await pressControl('radio', '简体中文');
 	expect(await screen.findByRole('heading', { name: '设置' })).toBeOnTheScreen();
 });

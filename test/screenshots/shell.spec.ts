@@ -1,0 +1,38 @@
+import { test } from '@/test/screenshots/support/fixtures';
+
+test('onboarding', async ({ app, page, t, capture }) => {
+	await app.open({ isOnboarded: false, rows: {} });
+	await capture('onboarding-deal-size');
+	await page.getByRole('radio', { name: '9' }).tap();
+	await capture('onboarding-deal-size-9');
+	await page.getByRole('button', { name: t('common.next') }).tap();
+	await capture('onboarding-closing-time');
+});
+
+test('settings', async ({ app, page, t, capture }) => {
+	async function captureSheet(label, name) {
+		await page.getByRole('button', { name: label }).tap();
+		await capture(name);
+		await page.getByRole('button', { name: t('common.close'), exact: true }).tap({ position: { x: 20, y: 20 } });
+	}
+
+	await app.open({ path: '/settings' });
+	await capture('settings');
+	await captureSheet(t('shell.settings.budget'), 'settings-budget');
+	await captureSheet(t('shell.settings.closingTime'), 'settings-closing-time');
+	await app.failNextWrite();
+	await page.getByRole('switch', { name: t('shell.settings.decay') }).tap();
+	await capture('settings-write-failed');
+	await page.getByText(t('shell.settings.privacy')).scrollIntoViewIfNeeded();
+	await capture('settings-end');
+	await captureSheet(t('shell.settings.language'), 'settings-language');
+	await app.navigate('/no-such-route');
+	await capture('not-found');
+});
+
+test('database error', async ({ app, page, t, capture }) => {
+	await app.open({ isOpenFailing: true, rows: {} });
+	await capture('database-error');
+	await page.getByRole('button', { name: t('common.retry') }).tap();
+	await capture('database-error-retried');
+});
