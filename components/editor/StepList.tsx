@@ -52,11 +52,12 @@ export function StepList({ form, storedSteps, onCheck }: StepListProps) {
 	const { haptics, idGenerator } = useAdapters();
 	const steps = useWatch({ control: form.control, name: 'steps' });
 	const dragState = useStepDragState();
-	const [isExpanded, setIsExpanded] = useState(steps.length <= COLLAPSED_STEP_COUNT);
+	const [isExpanded, setIsExpanded] = useState(false);
 	const [newStepId, setNewStepId] = useState<string | null>(null);
 	const [menuStepId, setMenuStepId] = useState<string | null>(null);
 
-	const visibleSteps = isExpanded ? steps : steps.slice(0, COLLAPSED_STEP_COUNT);
+	const showsAllSteps = isExpanded || steps.length <= COLLAPSED_STEP_COUNT;
+	const visibleSteps = showsAllSteps ? steps : steps.slice(0, COLLAPSED_STEP_COUNT);
 	const serializedIds = JSON.stringify(visibleSteps.map(step => step.id));
 	const stepIds = useMemo((): string[] => JSON.parse(serializedIds), [serializedIds]);
 	const doneIds = new Set(storedSteps.filter(step => step.done).map(step => step.id));
@@ -91,6 +92,7 @@ export function StepList({ form, storedSteps, onCheck }: StepListProps) {
 	function addStep() {
 		const id = idGenerator.createId();
 		setNewStepId(id);
+		setIsExpanded(true);
 		form.setValue('steps', [...form.getValues('steps'), { id, text: '' }]);
 	}
 
@@ -109,7 +111,7 @@ export function StepList({ form, storedSteps, onCheck }: StepListProps) {
 					{...dragState}
 				/>
 			))}
-			{isExpanded ? (
+			{showsAllSteps ? (
 				<ListButton
 					icon="plus"
 					label={t('editor.steps.add')}

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
 import { listDateShortcuts } from '@/lib/format/dateShortcuts';
-import { SPACING } from '@/styles/tokens';
 import type { LocalDate, LocalTime } from '@/types/dates';
 
 import { MonthPicker } from './MonthPicker';
-import { Note } from './Note';
 import { PickerSheet, type PickerSheetOptions } from './PickerSheet';
 import { Row } from './Row';
 import { SegmentButton } from './Segment';
 import { SegmentBar } from './SegmentBar';
+import { Text } from './Text';
 import { TimeWheelSheet } from './TimeWheelSheet';
 
 const DEFAULT_TIME = '09:00';
@@ -41,13 +41,13 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
 	const { initialDate, initialTime = null, hasTime, minimumDate, getNote, getConfirmLabel, ...rest } = props;
 	const { color = 'actionSchedule', onConfirm, ...options } = rest;
 	const { t } = useTranslation();
+	const { isCompact } = useTheme();
 	const { today, formatDate, formatTime } = useFormatter();
 	const preferredDate = initialDate ?? today;
 	const [date, setDate] = useState(minimumDate && minimumDate > preferredDate ? minimumDate : preferredDate);
 	const [month, setMonth] = useState(date);
 	const [time, setTime] = useState(initialTime);
 	const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
-	const note = getNote?.(date, time);
 
 	function selectDate(nextDate: LocalDate) {
 		setDate(nextDate);
@@ -63,21 +63,25 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
 		<>
 			<PickerSheet
 				isScrollable
+				note={getNote?.(date, time)}
 				color={color}
 				confirmLabel={getConfirmLabel?.(formatDate(date)) ?? t('common.picker.setTo', { date: formatDate(date) })}
 				onConfirm={() => onConfirm(date, time)}
 				{...options}
 			>
-				<SegmentBar>
+				<SegmentBar style={styles.shortcuts}>
 					{listDateShortcuts(today, minimumDate).map(shortcut => (
 						<SegmentButton
 							key={shortcut.name}
 							label={t(SHORTCUT_LABEL_KEYS[shortcut.name])}
 							fill="surface"
-							color={shortcut.date === date ? color : 'text'}
 							onPress={() => selectDate(shortcut.date)}
 							style={styles.shortcut}
-						/>
+						>
+							<Text variant="label" size={isCompact ? 14 : 17} color={shortcut.date === date ? color : 'text'}>
+								{t(SHORTCUT_LABEL_KEYS[shortcut.name])}
+							</Text>
+						</SegmentButton>
 					))}
 				</SegmentBar>
 				<MonthPicker
@@ -97,13 +101,6 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
 						onPress={() => setIsTimeSheetOpen(true)}
 					/>
 				)}
-				{note ? (
-					<View style={styles.note}>
-						<Note icon="circle-info" color="actionPrimary">
-							{note}
-						</Note>
-					</View>
-				) : null}
 			</PickerSheet>
 			{isTimeSheetOpen && (
 				<TimeWheelSheet
@@ -120,6 +117,6 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
 }
 
 const styles = StyleSheet.create({
-	shortcut: { flexBasis: 'auto', flexShrink: 1 },
-	note: { paddingHorizontal: SPACING.groupGap },
+	shortcuts: { flexWrap: 'wrap' },
+	shortcut: { flexBasis: 'auto' },
 });

@@ -16,6 +16,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ISO_WEEKDAYS = listNumbers(1, 7);
+/** Every month takes six rows, so that the paging buttons stay under the finger. */
+const WEEK_INDEXES = listNumbers(0, 5);
+const COMPACT_CELL_HEIGHT = 32;
 
 interface MonthPickerProps {
 	/** Any date in the displayed month. */
@@ -31,6 +34,8 @@ export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeM
 	const { t } = useTranslation();
 	const { colors, isCompact } = useTheme();
 	const { today, formatDate, formatLongDate, formatMonthYear, formatWeekdayName } = useFormatter();
+	const weeks = listMonthWeeks(month);
+	const cellHeight = isCompact ? COMPACT_CELL_HEIGHT : SIZES.touchTarget;
 
 	function getDisabledReason(date: LocalDate): string | null {
 		if (minimumDate === undefined || date >= minimumDate) return null;
@@ -62,7 +67,7 @@ export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeM
 				aria-selected={isSelected}
 				disabledReason={getDisabledReason(date)}
 				onPress={() => onSelect(date)}
-				style={[styles.cell, !isCompact && styles.tallCell, isSelected && { backgroundColor: colors[color] }]}
+				style={[styles.cell, isSelected && { backgroundColor: colors[color] }]}
 			>
 				<Text variant="label" color={isSelected ? 'onAccent' : unselectedColor}>
 					{Number(date.slice(8))}
@@ -89,9 +94,9 @@ export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeM
 					</Text>
 				))}
 			</View>
-			{listMonthWeeks(month).map((week, index) => (
-				<View key={index} style={styles.row}>
-					{week.map(renderDay)}
+			{WEEK_INDEXES.map(index => (
+				<View key={index} style={[styles.row, { minHeight: cellHeight }]}>
+					{weeks[index]?.map(renderDay)}
 				</View>
 			))}
 		</View>
@@ -102,6 +107,5 @@ const styles = StyleSheet.create({
 	row: { flexDirection: 'row', alignItems: 'center' },
 	weekdays: { paddingVertical: SPACING.segmentGap },
 	centeredText: { flex: 1, textAlign: 'center' },
-	cell: { ...SHAPES.chip, flex: 1, minHeight: 36, alignItems: 'center', justifyContent: 'center' },
-	tallCell: { minHeight: SIZES.touchTarget },
+	cell: { ...SHAPES.chip, flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 });

@@ -101,5 +101,6 @@ export function OverlayHost({ isFocused = true, children }: { isFocused?: boolea
 
 const styles = StyleSheet.create({
 	host: { flex: 1, overflow: 'hidden' },
-	closing: { pointerEvents: 'none' },
+	// The second tap of a double tap must reach neither the overlay nor the screen underneath.
+	closing: { pointerEvents: 'box-only' },
 });

@@ -20,6 +20,7 @@ export interface PickerSheetOptions {
 
 interface PickerSheetProps extends PickerSheetOptions {
 	confirmLabel?: string;
+	note?: string | null;
 	isScrollable?: boolean;
 	onConfirm: () => void;
 	children: ReactNode;

@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/styles/tokens';
 
+import { Note } from './Note';
 import { Portal } from './OverlayHost';
 import { SegmentBar } from './SegmentBar';
 import { SheetFrame } from './SheetFrame';
@@ -13,6 +14,8 @@ interface SheetProps {
 	/** Keeps `title` as the accessible name only. */
 	isTitleHidden?: boolean;
 	message?: string;
+	/** A warning under the title. The sheet grows upward, so its controls do not move when one appears. */
+	note?: string | null;
 	/** False when the content is a list or a wheel, which scrolls itself. */
 	isScrollable?: boolean;
 	/** Buttons for the bar that stays at the bottom, as one element or an array. */
@@ -25,7 +28,8 @@ interface SheetProps {
  * A bottom sheet that is open while it is mounted. It stays above the keyboard, and sheets can stack. Its children
  * update one commit after their parent, so a controlled input must keep its state in a component inside the sheet.
  */
-export function Sheet({ title, isTitleHidden, message, isScrollable = true, actions, onClose, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+	const { title, isTitleHidden, message, note, isScrollable = true, actions, onClose, children } = props;
 	// The keyboard of an input underneath would stay open. An input in the sheet mounts, and can focus, afterwards.
 	useLayoutEffect(() => Keyboard.dismiss(), []);
 
@@ -35,6 +39,11 @@ export function Sheet({ title, isTitleHidden, message, isScrollable = true, acti
 				{title}
 			</Text>
 			{message !== undefined && <Text color="textMuted">{message}</Text>}
+			{note ? (
+				<Note icon="circle-info" color="actionPrimary">
+					{note}
+				</Note>
+			) : null}
 		</View>
 	);
 	return (

@@ -114,6 +114,8 @@ export function WheelPicker<Value>({ label, values, value, formatValue, onChange
 					onChange={selectIndex}
 					itemHeight={ITEM_HEIGHT}
 					visibleRest={SIDE_ROW_COUNT}
+					// Flat rows stay aligned with their pressable cells.
+					rotationFunction={() => 0}
 					opacityFunction={distance => 0.6 ** distance}
 					itemTextStyle={{ ...textStyle, color: colors.text }}
 					selectedIndicatorStyle={[SHAPES.segment, { backgroundColor: colors.surface }]}

@@ -53,7 +53,7 @@ export const editor = {
 	},
 	unsaved: {
 		title: 'Changes not saved',
-		message: 'Stay to fix them or try again, or leave without them.',
+		message: 'Cancel to keep editing, or discard them and leave.',
 		discard: 'Discard',
 	},
 	missing: {
