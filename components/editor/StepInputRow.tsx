@@ -44,15 +44,11 @@ export const StepInputRow = memo(function StepInputRow(props: StepInputRowProps)
 	});
 	const inputLabel = t('editor.steps.text', { number: stepIds.indexOf(stepId) + 1 });
 	const isBlank = text.trim() === '';
+	const stepName = isBlank ? t('editor.steps.blank') : text;
 
 	return (
 		<Animated.View onLayout={recordHeight} style={[styles.row, { backgroundColor: colors.card }, style]}>
-			<Checkbox
-				isOnCard
-				label={text || inputLabel}
-				isChecked={isDone}
-				onChange={done => handlers.check(stepId, done)}
-			/>
+			<Checkbox isOnCard label={stepName} isChecked={isDone} onChange={done => handlers.check(stepId, done)} />
 			<TextInput
 				isOnCard
 				multiline
@@ -71,7 +67,7 @@ export const StepInputRow = memo(function StepInputRow(props: StepInputRowProps)
 			<GestureDetector gesture={gesture}>
 				<View collapsable={false}>
 					<Touchable
-						label={t('editor.steps.options', { text: text || inputLabel })}
+						label={t('editor.steps.options', { text: stepName })}
 						onPress={() => handlers.openMenu(stepId)}
 						style={styles.handle}
 					>

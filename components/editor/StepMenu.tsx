@@ -31,5 +31,12 @@ export function StepMenu({ step, steps, handlers, onClose }: StepMenuProps) {
 		else handlers.move(step.id, command === 'moveUp' ? index - 1 : index + 1);
 	}
 
-	return <ChoiceDialog title={step.text} choices={choices} onSelect={runCommand} onClose={onClose} />;
+	return (
+		<ChoiceDialog
+			title={step.text.trim() || t('editor.steps.blank')}
+			choices={choices}
+			onSelect={runCommand}
+			onClose={onClose}
+		/>
+	);
 }

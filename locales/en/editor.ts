@@ -32,6 +32,7 @@ export const editor = {
 	},
 	steps: {
 		add: 'Add a step',
+		blank: 'Empty step',
 		text: 'Step {{number}}',
 		options: 'Move or delete {{text}}',
 		moveUp: 'Move up',

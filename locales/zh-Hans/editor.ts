@@ -34,6 +34,7 @@ export const editor: typeof english = {
 	},
 	steps: {
 		add: '添加步骤',
+		blank: '空白步骤',
 		text: '第 {{number}} 步',
 		options: '移动或删除“{{text}}”',
 		moveUp: '上移',
