@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
-import { Fragment, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
 import { PRIORITY_LABEL_KEYS, PriorityDots } from '@/components/ui/PriorityDots';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -19,6 +18,7 @@ import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 
 import { CardCheckbox } from './CardCheckbox';
+import { DetailLine } from './DetailLine';
 import { HighlightedText } from './HighlightedText';
 
 const NO_WORDS: readonly string[] = [];
@@ -46,7 +46,7 @@ interface CardRowProps {
 export const CardRow = memo(function CardRow(props: CardRowProps) {
 	const { card, detail, highlightedWords = NO_WORDS, leading, trailing, fill = 'surfaceLow', onPress } = props;
 	const { t } = useTranslation();
-	const { colors } = useTheme();
+	const { colors, isCompact } = useTheme();
 	const router = useRouter();
 	const formatter = useFormatter();
 	const relations = { ...useCardRelations(card), ...props.relations };
@@ -58,30 +58,23 @@ export const CardRow = memo(function CardRow(props: CardRowProps) {
 	const summary = [...parts.map(part => part.text), deadline?.accessibleText, t(PRIORITY_LABEL_KEYS[card.priority])];
 	const openEditor = () => router.navigate({ pathname: '/card/[id]', params: { id: card.id } });
 
+	const deadlineChip = !trailing && deadline && (
+		<Chip isUpperCase label={deadline.text} fill={URGENCY_FILLS[deadline.urgency] ?? neutralFill} />
+	);
+
+	// On a narrow screen the chip moves under the title, which would otherwise have room for one word.
 	const content = (
 		<>
 			<View style={styles.text}>
-				<Text variant="rowTitle" numberOfLines={2}>
+				<Text variant="rowTitle" numberOfLines={3}>
 					<HighlightedText words={highlightedWords}>{card.title}</HighlightedText>
 				</Text>
-				{parts[0]?.text ? (
-					<Text variant="caption" color="textMuted" numberOfLines={trailing ? 2 : 1}>
-						{parts.map(({ text, icon }, index) => (
-							<Fragment key={index}>
-								{index > 0 && ' · '}
-								{icon && <Icon name={icon} size={11} color="textMuted" />}
-								{icon && '\u00a0'}
-								<HighlightedText words={highlightedWords}>{text}</HighlightedText>
-							</Fragment>
-						))}
-					</Text>
-				) : null}
-			</View>
-			{!trailing && deadline && (
-				<View style={styles.deadline}>
-					<Chip isUpperCase label={deadline.text} fill={URGENCY_FILLS[deadline.urgency] ?? neutralFill} />
+				<View style={styles.detail}>
+					{isCompact && deadlineChip && <View>{deadlineChip}</View>}
+					<DetailLine parts={parts} words={highlightedWords} lineCount={detail === undefined && !trailing ? 1 : 2} />
 				</View>
-			)}
+			</View>
+			{!isCompact && deadlineChip && <View>{deadlineChip}</View>}
 			{!trailing && <PriorityDots priority={card.priority} />}
 		</>
 	);
@@ -119,6 +112,6 @@ const styles = StyleSheet.create({
 		paddingRight: SPACING.screenMargin,
 	},
 	text: { flex: 1 },
-	deadline: { maxWidth: '42%' },
+	detail: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 	trailing: { flexDirection: 'row', gap: SPACING.segmentGap, paddingVertical: 6, paddingRight: SPACING.groupGap },
 });

@@ -33,7 +33,7 @@ function SnoozedCardRow({ card }: { card: Card }) {
 				<SegmentButton
 					label={t('deck.snoozed.wakeCard', { title: card.title })}
 					text={t('deck.snoozed.wake')}
-					icon="sun"
+					icon="mug-hot"
 					iconColor={isPending ? 'onAccent' : 'actionPrimary'}
 					fill={isPending ? 'actionPrimary' : 'surface'}
 					onPress={startAction}

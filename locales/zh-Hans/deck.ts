@@ -22,7 +22,7 @@ export const deck = {
 	snoozed: {
 		title: '已暂缓',
 		explanation: '到了日子，这些卡片会自己回到牌堆。',
-		returns: '{{date}} 回到牌堆',
+		returns: '{{date}} 返回',
 		wake: '唤醒',
 		wakeCard: '唤醒{{title}}',
 		emptyTitle: '没有暂缓的卡片',
@@ -30,7 +30,7 @@ export const deck = {
 	},
 	deleted: {
 		title: '灰烬堆',
-		explanation: '烧掉的卡片会在这里保留 {{dayCount}} 天。',
+		explanation: '烧掉的卡片保留 {{dayCount}} 天。',
 		dayUnit_other: '天',
 		daysLeft_other: '还剩 {{count}} 天',
 		series: '整个重复系列',

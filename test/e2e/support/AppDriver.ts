@@ -11,6 +11,8 @@ import { resolvePoint, TouchScreen, type TouchTarget } from './TouchScreen';
 
 export const DEFAULT_NOW = `${DATASET_DATE}T09:41`;
 
+/** Covers Metro's first build and the largest seeds. A test's own timeout ends a stuck launch sooner. */
+const LAUNCH_TIMEOUT_MS = 900_000;
 const LONG_PRESS_MS = 700;
 const SWIPE_WIDTH_FRACTION = 0.45;
 const MIN_NOTCHED_PHONE_HEIGHT = 800;
@@ -141,9 +143,10 @@ export class AppDriver {
 
 	private async load(url: string): Promise<void> {
 		const crash = new Promise<never>((_, reject) => this.page.once('pageerror', reject));
+		const isLaunched = () => window.preview?.fakes.device.isSplashScreenVisible === false;
 		const launch = this.page
-			.goto(url)
-			.then(() => this.page.waitForFunction(() => window.preview?.fakes.device.isSplashScreenVisible === false));
+			.goto(url, { timeout: LAUNCH_TIMEOUT_MS })
+			.then(() => this.page.waitForFunction(isLaunched, null, { polling: 100, timeout: LAUNCH_TIMEOUT_MS }));
 		await Promise.race([launch, crash]);
 		await this.waitUntilIdle();
 	}

@@ -3,14 +3,11 @@ import { chromium, type FullConfig } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { CHROMIUM_LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './browserOptions';
 
-const BUILD_TIMEOUT_MS = 600_000;
-
 /** Launches the app once, so that Metro's first build counts against no test's timeout. */
 export default async function buildPreview({ projects }: FullConfig): Promise<void> {
 	const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
 	try {
 		const page = await browser.newPage({ ...PHONE_CONTEXT_OPTIONS, baseURL: projects[0].use.baseURL });
-		page.setDefaultTimeout(BUILD_TIMEOUT_MS);
 		await new AppDriver(page).open();
 	} finally {
 		await browser.close();

@@ -1,0 +1,35 @@
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { DetailPart } from '@/lib/format/describeCard';
+
+import { HighlightedText } from './HighlightedText';
+
+interface DetailLineProps {
+	parts: DetailPart[];
+	/** The words to highlight. */
+	words: readonly string[];
+	lineCount: number;
+}
+
+export function DetailLine({ parts, words, lineCount }: DetailLineProps) {
+	if (parts.every(part => part.text === '')) return null;
+	return (
+		<Text variant="caption" color="textMuted" numberOfLines={lineCount} style={styles.line}>
+			{parts.map(({ text, icon }, index) => (
+				<Fragment key={index}>
+					{index > 0 && ' · '}
+					{icon && <Icon name={icon} size={11} color="textMuted" />}
+					{icon && '\u00a0'}
+					<HighlightedText words={words}>{text}</HighlightedText>
+				</Fragment>
+			))}
+		</Text>
+	);
+}
+
+const styles = StyleSheet.create({
+	line: { flex: 1 },
+});
