@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Note } from '@/components/ui/Note';
-import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text } from '@/components/ui/Text';
@@ -72,7 +71,7 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 			</SegmentBar>
 			{status === 'denied' && !isLocationGranted && (
 				<View style={styles.notice}>
-					<PermissionNotice permission="location" explanation={t('permissions.locationOff')} />
+					<Note color="actionDelete">{t('permissions.locationOff')}</Note>
 				</View>
 			)}
 			{status === 'failed' && (

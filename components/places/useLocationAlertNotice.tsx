@@ -18,7 +18,7 @@ export function useLocationAlertNotice({ willRequest = false } = {}): ReactEleme
 		willRequest ? permissions[name] === 'denied' : permissions[name] !== 'granted';
 
 	if (availability !== 'available') return <Note color="actionPrimary">{t(`places.${availability}`)}</Note>;
-	if (isMissing('backgroundLocation')) {
+	if (permissions.location === 'denied' || isMissing('backgroundLocation')) {
 		return <PermissionNotice permission="backgroundLocation" explanation={t('permissions.backgroundLocationOff')} />;
 	}
 	if (isMissing('notifications')) {

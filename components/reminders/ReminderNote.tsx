@@ -7,7 +7,9 @@ import { DEFERRED_REMINDER_TIME } from '@/config/reminders';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMoment } from '@/hooks/useMoment';
+import { useTheme } from '@/hooks/useTheme';
 import { isUpcoming, listCardReminders } from '@/lib/reminders/cardReminders';
+import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
@@ -15,15 +17,18 @@ import type { Card } from '@/types/card';
 export function ReminderNote({ card }: { card: Card }) {
 	const { t } = useTranslation();
 	const { formatTime } = useFormatter();
+	const { colors } = useTheme();
 	const now = useMoment();
 	const tables = useAppStore(state => state.tables);
 	const { notifications, exactAlarms } = useAppStore(state => state.permissions);
 
 	const reminders = listCardReminders(tables, card).filter(reminder => isUpcoming(reminder, now));
 	if (card.status !== 'open' || reminders.length === 0) return null;
+
+	const containerStyle = [styles.container, SHAPES.segment, { backgroundColor: colors.surfaceLow }];
 	if (notifications !== 'granted') {
 		return (
-			<View style={styles.container}>
+			<View style={containerStyle}>
 				<PermissionNotice permission="notifications" explanation={t('permissions.notificationsOff')} />
 			</View>
 		);
@@ -33,7 +38,7 @@ export function ReminderNote({ card }: { card: Card }) {
 	const isInexact = exactAlarms === 'denied' && reminders.some(reminder => reminder.time !== null);
 	if (!deferredTime && !isInexact) return null;
 	return (
-		<View style={styles.container}>
+		<View style={containerStyle}>
 			{deferredTime && (
 				<Note icon="moon">
 					{t('reminders.deferredNote', {
