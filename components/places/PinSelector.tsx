@@ -36,7 +36,9 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 	const locatingReason = status === 'locating' ? t('places.locating') : null;
 	return (
 		<>
-			<View style={[styles.frame, SHAPES.segment, { backgroundColor: colors.surfaceLow }]}>
+			<View
+				style={[styles.frame, isMapShown && styles.mapFrame, SHAPES.segment, { backgroundColor: colors.surfaceLow }]}
+			>
 				{isMapShown && LocationMap ? (
 					<Suspense fallback={diagram}>
 						<LocationMap {...props} color={colors.actionPrimary} accessibilityLabel={t('places.map')} />
@@ -95,6 +97,7 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 
 const styles = StyleSheet.create({
 	frame: { flexGrow: 1, minHeight: 130, overflow: 'hidden' },
+	mapFrame: { minHeight: 260 },
 	// The map's legal notice and logo occupy its bottom corners.
 	caption: {
 		position: 'absolute',

@@ -6,11 +6,11 @@ export const reminders: typeof english = {
 		planned: { timed: '计划在 {{time}}', deferred: '原计划在昨天 {{time}}', untimed: '计划在今天' },
 		due: { timed: '{{time}} 截止', deferred: '已于昨天 {{time}} 截止', untimed: '今天截止' },
 	},
-	deferredNote: '{{time}} 已过收工时间，提醒会顺延到次日 {{morningTime}}。',
+	deferredNote: '{{time}} 已过收工时间，次日 {{morningTime}} 提醒。',
 	scheduleFailed: '没能设好提醒，稍后会自动重试。',
 	settings: {
 		notifications: '通知',
-		on: '已开启',
+		on: '开',
 		explanation: '在计划时间和截止时间提醒你。收工后的提醒顺延到次日 {{morningTime}}。',
 		next: '下一条提醒',
 		exactTiming: '准时提醒',
