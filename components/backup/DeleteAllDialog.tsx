@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Icon } from '@/components/ui/Icon';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useExport, useLastBackupMoment } from '@/hooks/useExport';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -9,7 +11,6 @@ import { backupExporter } from '@/services/backup/backupExporter';
 import { deleteAllData } from '@/services/backup/deleteAllData';
 
 import { ErrorNote } from './ErrorNote';
-import { OptionRow } from './OptionRow';
 import { TaskDialog } from './TaskDialog';
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
@@ -38,12 +39,11 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
 			task={deleteAndClose}
 			onClose={onClose}
 		>
-			<OptionRow
-				icon="file-export"
-				iconColor="actionPrimary"
+			<DetailRow
+				leading={<Icon name="file-export" color="actionPrimary" />}
 				fill="surface"
-				label={t('backup.deleteAll.exportFirst')}
-				description={
+				title={t('backup.deleteAll.exportFirst')}
+				detail={
 					lastBackup
 						? t('backup.deleteAll.lastBackup', { date: formatInstant(lastBackup.instant) })
 						: t('backup.settings.noBackup')

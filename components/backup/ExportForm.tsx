@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CheckMark } from '@/components/ui/Checkbox';
-import type { IconName } from '@/components/ui/Icon';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -14,7 +15,6 @@ import { EXPORT_FORMATS, type ExportFormat } from '@/types/backup';
 import { BusyIndicator } from './BusyIndicator';
 import { ErrorNote } from './ErrorNote';
 import { LastBackupHeadline } from './LastBackupHeadline';
-import { OptionRow } from './OptionRow';
 
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
 	json: 'box-archive',
@@ -39,13 +39,13 @@ export function ExportForm() {
 				<LastBackupHeadline />
 				<Section title={t('backup.export.format')}>
 					{EXPORT_FORMATS.map(format => (
-						<OptionRow
+						<DetailRow
 							key={format}
 							role="radio"
 							aria-checked={format === selectedFormat}
-							icon={FORMAT_ICONS[format]}
-							label={t(`backup.export.formats.${format}.name`)}
-							description={t(`backup.export.formats.${format}.description`)}
+							leading={<Icon name={FORMAT_ICONS[format]} color="textMuted" />}
+							title={t(`backup.export.formats.${format}.name`)}
+							detail={t(`backup.export.formats.${format}.description`)}
 							trailing={<CheckMark isChecked={format === selectedFormat} />}
 							onPress={() => selectFormat(format)}
 						/>

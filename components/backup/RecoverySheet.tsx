@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -11,7 +13,6 @@ import { recoverDatabase } from '@/services/backup/restoreSnapshot';
 import type { DatabaseSnapshot } from '@/types/backup';
 
 import { ErrorNote } from './ErrorNote';
-import { OptionRow } from './OptionRow';
 import { SnapshotRow } from './SnapshotRow';
 import { TaskDialog } from './TaskDialog';
 
@@ -79,11 +80,11 @@ export function RecoverySheet({ onRecovered, onClose }: RecoverySheetProps) {
 						))}
 					</Section>
 				)}
-				<OptionRow
-					icon="file"
+				<DetailRow
+					leading={<Icon name="file" color="textMuted" />}
 					fill="surface"
-					label={t('backup.recovery.startEmpty')}
-					description={t('backup.recovery.startEmptyDescription')}
+					title={t('backup.recovery.startEmpty')}
+					detail={t('backup.recovery.startEmptyDescription')}
 					onPress={() => setSelection('empty')}
 				/>
 			</Sheet>

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ColorName } from '@/styles/palettes';
 import type { DatabaseSnapshot, SnapshotReason } from '@/types/backup';
-
-import { OptionRow } from './OptionRow';
 
 const REASON_ICONS: Record<SnapshotReason, IconName> = {
 	daily: 'calendar-day',
@@ -24,11 +23,11 @@ export function SnapshotRow({ snapshot: { createdAt, reason, cardCount }, fill, 
 	const { t } = useTranslation();
 	const { formatInstant } = useFormatter();
 	return (
-		<OptionRow
-			icon={REASON_ICONS[reason]}
+		<DetailRow
+			leading={<Icon name={REASON_ICONS[reason]} color="textMuted" />}
 			fill={fill}
-			label={formatInstant(createdAt)}
-			description={`${t(`backup.snapshots.reasons.${reason}`)} · ${t('backup.cardCount', { count: cardCount })}`}
+			title={formatInstant(createdAt)}
+			detail={`${t(`backup.snapshots.reasons.${reason}`)} · ${t('backup.cardCount', { count: cardCount })}`}
 			trailing={<Icon name="rotate-left" color="actionComplete" />}
 			onPress={onPress}
 		/>

@@ -14,7 +14,9 @@ import {
 	MIN_FOCUS_MIN,
 	MIN_RADIUS_M,
 } from '@/config/limits';
+import { cleanText } from '@/lib/cards/normalizeCardFields';
 import { isValidLocalTime } from '@/lib/dates/localTime';
+import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { CARD_SOURCES, CARD_STATUSES, PRIORITIES, type Card, type Hand, type Step } from '@/types/card';
 import type { FocusSession } from '@/types/focus';
 import type { LocationReminder } from '@/types/location';
@@ -23,13 +25,21 @@ import { LANGUAGES, type Settings } from '@/types/settings';
 
 // Each schema is annotated with its domain type, so a field added to a type fails to compile until it is backed up.
 
-const id = z.string().min(1);
+// SQLite cuts text off at a NUL character. Text loses the character; an id that has one is rejected.
+const text = z.string().overwrite(cleanText);
+const id = z.string().regex(/^[^\0]+$/);
 const count = z.int().min(0);
 const localDate = z.iso.date();
 const localTime = z.iso.time({ precision: -1 });
 const localDateTime = z.iso.datetime({ local: true, precision: -1 }).length('YYYY-MM-DDTHH:mm'.length);
-// Instants are compared as strings, which requires the exact format of Date.prototype.toISOString.
-const instant = z.iso.datetime({ precision: 3 });
+// Instants are compared as strings, so another offset or precision is converted to the format of `toISOString`.
+const canonicalInstant = z.iso.datetime({ precision: 3 });
+const instant = canonicalInstant.or(
+	z.iso
+		.datetime({ offset: true })
+		.transform(value => new Date(value).toISOString())
+		.pipe(canonicalInstant),
+);
 const month = z.int().min(1).max(12);
 
 function createPositionSchema(maximum: number) {
@@ -39,8 +49,8 @@ function createPositionSchema(maximum: number) {
 export const cardSchema: z.ZodType<Card> = z
 	.object({
 		id,
-		title: z.string().min(1).refine(isWithinTitleLimit),
-		notes: z.string().max(MAX_NOTES_LENGTH),
+		title: text.min(1).refine(isWithinTitleLimit),
+		notes: text.max(MAX_NOTES_LENGTH),
 		dueAt: localDateTime.nullable(),
 		isDueAllDay: z.boolean(),
 		plannedDate: localDate.nullable(),
@@ -64,7 +74,7 @@ export const cardSchema: z.ZodType<Card> = z
 		occurrenceDate: localDate.nullable(),
 		isCustomized: z.boolean(),
 		locationId: id.nullable(),
-		delegatedTo: z.string().nullable(),
+		delegatedTo: text.nullable(),
 	})
 	.refine(card => card.status !== 'done' || card.doneAt !== null, { path: ['doneAt'] })
 	.refine(card => card.status !== 'done' || card.doneDate !== null, { path: ['doneDate'] })
@@ -78,28 +88,30 @@ function isWithinTitleLimit(title: string): boolean {
 export const stepSchema: z.ZodType<Step> = z.object({
 	id,
 	cardId: id,
-	text: z.string(),
+	text,
 	order: count,
 	done: z.boolean(),
 });
 
-export const ruleSchema: z.ZodType<RecurrenceRule> = z.object({
-	id,
-	freq: z.enum(FREQUENCIES),
-	startDate: localDate,
-	interval: z.int().min(1),
-	byWeekday: z.array(z.int().min(1).max(7)),
-	byMonthDay: createPositionSchema(31).nullable(),
-	bySetPos: createPositionSchema(5).nullable(),
-	byMonth: month.nullable(),
-	lunarMonth: month.nullable(),
-	lunarDay: z.int().min(1).max(30).nullable(),
-	lunarLeap: z.boolean(),
-	count: count.nullable(),
-	until: localDate.nullable(),
-	isCompletionBased: z.boolean(),
-	updatedAt: instant,
-});
+export const ruleSchema: z.ZodType<RecurrenceRule> = z
+	.object({
+		id,
+		freq: z.enum(FREQUENCIES),
+		startDate: localDate,
+		interval: z.int().min(1),
+		byWeekday: z.array(z.int().min(1).max(7)),
+		byMonthDay: createPositionSchema(31).nullable(),
+		bySetPos: createPositionSchema(5).nullable(),
+		byMonth: month.nullable(),
+		lunarMonth: month.nullable(),
+		lunarDay: z.int().min(1).max(30).nullable(),
+		lunarLeap: z.boolean(),
+		count: count.nullable(),
+		until: localDate.nullable(),
+		isCompletionBased: z.boolean(),
+		updatedAt: instant,
+	})
+	.refine(rule => rule.freq !== 'lunarYearly' || findLunarDate(rule.startDate) !== null, { path: ['startDate'] });
 
 export const exceptionSchema: z.ZodType<RecurrenceException> = z.object({
 	ruleId: id,
@@ -133,7 +145,7 @@ export const focusSessionSchema: z.ZodType<FocusSession> = z.object({
 export const locationReminderSchema: z.ZodType<LocationReminder> = z.object({
 	id,
 	cardId: id,
-	label: z.string(),
+	label: text,
 	lat: z.number().min(-90).max(90),
 	lng: z.number().min(-180).max(180),
 	radiusM: z.number().min(MIN_RADIUS_M).max(MAX_RADIUS_M),

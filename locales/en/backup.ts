@@ -14,7 +14,7 @@ export const backup = {
 		lastBackup: 'Last backup',
 		noBackupFirstLine: 'No backup',
 		noBackupSecondLine: 'yet',
-		noBackupMessage: 'Your cards live only on this phone. Save a backup somewhere else, in case you lose it.',
+		noBackupMessage: 'Your cards live only on this phone. Keep a backup somewhere else, in case the phone is lost.',
 		lastBackupMessage:
 			'Exported at {{time}}. Handful can’t see where it went, so check that the file is somewhere safe.',
 		format: 'Format',

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { MAX_NOTES_LENGTH, MAX_STEP_COUNT } from '@/config/limits';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
@@ -29,6 +31,25 @@ test('a backup that an editor reformatted with CRLF line endings parses', () => 
 	expect(parseBackup(JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n'))).toEqual(backup);
 });
 
+test.each(['2027-01-11T14:00:00Z', '2027-01-11T19:30:00.000+05:30'])('the instant %s is converted to UTC', instant => {
+	const input = editBackup(document => (document.cards[0].updatedAt = instant));
+	expect(parseBackup(input).cards[0].updatedAt).toBe('2027-01-11T14:00:00.000Z');
+});
+
+test('a NUL character is removed, so that SQLite keeps the text after it', () => {
+	const input = editBackup(document => (document.cards[0].notes = 'before\0after'));
+	expect(parseBackup(input).cards[0].notes).toBe('beforeafter');
+});
+
+test('a lunar rule that starts outside the lunar table is rejected', () => {
+	const input = editBackup(({ rules }) => Object.assign(rules[0], { freq: 'lunarYearly', startDate: '2200-01-01' }));
+	expectRejection(input, { code: 'invalidBackupField', column: 'rules[0].startDate' });
+});
+
+test('the sample backup of format version 1 parses', () => {
+	expect(parseBackup(readFileSync('test/fixtures/backup/version1.json', 'utf8'))).toEqual(backup);
+});
+
 test('a backup truncated at any length is rejected as invalid JSON', () => {
 	for (let length = 1; length < text.trimEnd().length; length += 7) {
 		expectRejection(text.slice(0, length), { code: 'invalidJson' });
@@ -51,6 +72,7 @@ test('a missing table is rejected instead of being read as empty', () => {
 test.each([
 	['cards', 'title', ''],
 	['cards', 'title', 'x'.repeat(201)],
+	['cards', 'id', 'a\0b'],
 	['cards', 'priority', 4],
 	['cards', 'plannedDate', '2027-02-29'],
 	['cards', 'plannedTime', '24:30'],
