@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { DAILY_SNAPSHOT_DELAY_MS } from '@/services/backup/startDailySnapshots';
+import { createSnapshot } from '@/services/backup/snapshots';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
 import { renderApp } from '@/test/support/renderApp';
 
@@ -72,7 +72,7 @@ describe('Delete all data', () => {
 describe('restore points', () => {
 	async function selectDailySnapshot() {
 		const app = await renderApp({ path: '/settings', rows });
-		await app.advanceTimers(DAILY_SNAPSHOT_DELAY_MS);
+		await createSnapshot(app.context, 'daily');
 		await pressButton('Restore points');
 		await pressButton('Today, 09:00, Daily · 3 cards');
 		return app;
