@@ -39,7 +39,13 @@ function LinkedCard({ cardId, onOpenToday }: { cardId: string; onOpenToday: () =
 			<View style={styles.content}>
 				<View aria-live="polite" style={styles.status}>
 					{isDone && <Icon name="check" size={30} color="actionComplete" />}
-					<Text role="heading" variant="headline" color={isDone ? 'actionComplete' : 'text'} maxFontSizeMultiplier={1}>
+					<Text
+						role="heading"
+						variant="headline"
+						color={isDone ? 'actionComplete' : 'text'}
+						maxFontSizeMultiplier={1}
+						style={styles.heading}
+					>
 						{t(isDone ? 'common.done' : 'capture.finish.confirm')}
 					</Text>
 				</View>
@@ -101,5 +107,6 @@ export function FinishScreen() {
 
 const styles = StyleSheet.create({
 	content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.inset },
+	heading: { flexShrink: 1, textAlign: 'center' },
 	status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.screenMargin },
 });

@@ -11,6 +11,7 @@ export function LinksSettingsSection() {
 	return (
 		<Section title={t('capture.links.section')}>
 			<Row
+				icon="link"
 				label={t('capture.links.title')}
 				trailing={<Icon name="chevron-right" size={14} color="textMuted" />}
 				onPress={() => router.push('/links')}

@@ -1,7 +1,7 @@
 import { addDays, createLocalDate, getIsoWeekday, getWeekStart, isValidLocalDate } from '@/lib/dates/localDate';
 import { addMonths, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
 import { createMoment } from '@/lib/dates/localTime';
-import { findLunarDate } from '@/lib/lunar/lunarDate';
+import { findLunarDate, isLunarYearInRange } from '@/lib/lunar/lunarDate';
 import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
 import type { LocalDate, Moment } from '@/types/dates';
 import type { QuickAddRule } from '@/types/quickAdd';
@@ -85,9 +85,12 @@ export function selectMonthDay(today: LocalDate, day: number, monthOffset?: numb
 		: null;
 }
 
-/** `day` may be `LAST`. Without `year` the date is the next such day, today included. */
+/**
+ * `day` may be `LAST`. Without `year` the date is the next such day, today included. A number outside the years of
+ * the lunar table is not taken for a year.
+ */
 export function selectYearDay(today: LocalDate, month: number, day: number, year?: number): ScheduleValue | null {
-	if (month < 1 || month > 12) return null;
+	if (month < 1 || month > 12 || (year !== undefined && !isLunarYearInRange(year))) return null;
 	const getDateInYear = (candidateYear: number) =>
 		day === LAST ? getMonthEnd(createLocalDate(candidateYear, month, 1)) : createLocalDate(candidateYear, month, day);
 	const date =

@@ -94,10 +94,12 @@ export const CHINESE_CALENDAR_DATE_MATCHERS = [
 				position: groups.unit ? 'anywhere' : 'clauseEnd',
 			}),
 	),
-	createMatcher(`(?<![路街巷弄道栋每隔])${NUMBER_START}(?<day>${NUMBER}) ?(?<unit>${DAY_UNIT})`, (groups, { now }) =>
-		extendSchedule(selectDay(groups, parseChineseNumber(groups.day), now.date), {
-			// A spelled numeral before 日 is usually a duration or an idiom: 一日三餐.
-			position: groups.unit === '日' && !/^\d/.test(groups.day ?? '') ? 'none' : 'edge',
-		}),
+	createMatcher(
+		`(?<![路街巷弄道栋每隔]|${NUMBER}月)${NUMBER_START}(?<day>${NUMBER}) ?(?<unit>${DAY_UNIT})`,
+		(groups, { now }) =>
+			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), now.date), {
+				// A spelled numeral before 日 is usually a duration or an idiom: 一日三餐.
+				position: groups.unit === '日' && !/^\d/.test(groups.day ?? '') ? 'none' : 'edge',
+			}),
 	),
 ];

@@ -72,6 +72,8 @@ describe('rules', () => {
 
 test.each([
 	'Feb 30 party',
+	'2月30日聚会',
+	'9999年12月31日到期',
 	'meet at 25:00',
 	'water every 0 days',
 	'call today or tomorrow',
