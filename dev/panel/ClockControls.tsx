@@ -11,7 +11,7 @@ export function ClockControls({ fakes: { clock } }: ControlsProps) {
 	return (
 		<PanelSection title="Clock">
 			<label>
-				Phone time
+				Time
 				<input
 					type="datetime-local"
 					value={createLocalDateTime(today, toLocalTime(now))}

@@ -10,6 +10,11 @@ const LOCALES_BY_TAG = new Map<string | undefined, DeviceLocale>(
 	Object.values(PHONE_LOCALES).map(locale => [locale.languageTags[0], locale]),
 );
 
+function toSentenceCase(camelCaseName: string): string {
+	const words = camelCaseName.replace(/[A-Z]/g, ' $&').toLowerCase();
+	return `${words.charAt(0).toUpperCase()}${words.slice(1)}`;
+}
+
 /** The phone's own settings. */
 export function SystemControls({ fakes: { device, lifecycle, permissions } }: ControlsProps) {
 	// A user leaves the app to change a system setting, and the app reads the change on its return.
@@ -35,7 +40,7 @@ export function SystemControls({ fakes: { device, lifecycle, permissions } }: Co
 			{PERMISSION_NAMES.map(name => (
 				<PanelSelect
 					key={name}
-					label={name.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)}
+					label={toSentenceCase(name)}
 					value={permissions.statuses[name] ?? 'undetermined'}
 					options={PERMISSION_STATUSES}
 					onChange={status => changeInBackground(() => Object.assign(permissions.statuses, { [name]: status }))}
