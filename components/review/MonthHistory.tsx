@@ -56,7 +56,7 @@ function MonthOverview({ review: { day, activity, firstDate }, onSelect }: Month
 /** A month of the heat map, with the cards and focus time of its selected date. `initialDate` may come from a link. */
 export function MonthHistory({ initialDate = '' }: { initialDate?: string }) {
 	const { t } = useTranslation();
-	const { today, formatDate } = useFormatter();
+	const { today, formatShortDate } = useFormatter();
 	const [date, setDate] = useState(isValidLocalDate(initialDate) ? initialDate : today);
 	const { value, hasFailed, reload } = useReviewQuery(
 		useCallback((sql: SqlExecutor) => readMonthReview(sql, date), [date]),
@@ -64,7 +64,7 @@ export function MonthHistory({ initialDate = '' }: { initialDate?: string }) {
 
 	return (
 		<>
-			<BackHeader title={t('review.title')} detail={value ? formatDate(value.day.date) : undefined} />
+			<BackHeader title={t('review.title')} detail={value ? formatShortDate(value.day.date) : undefined} />
 			{hasFailed && <ReviewError onRetry={reload} />}
 			{value && (
 				<FlashList

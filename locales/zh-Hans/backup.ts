@@ -21,9 +21,9 @@ export const backup: typeof english = {
 		format: '格式',
 		preparing: '正在准备文件',
 		formats: {
-			json: { name: '完整备份', description: 'JSON，包含全部数据，可原样导入。', action: '导出备份' },
+			json: { name: '完整备份', description: 'JSON，全部数据，可导入。', action: '导出备份' },
 			markdown: { name: 'Markdown', description: '便于阅读的清单，步骤可勾选。', action: '导出 Markdown' },
-			csv: { name: '表格', description: 'CSV，每张卡片一行，可再次导入。', action: '导出 CSV' },
+			csv: { name: '表格', description: 'CSV，每卡一行，可导入。', action: '导出 CSV' },
 			ical: { name: '截止日期', description: 'iCal，把未完成的卡片放进日历。', action: '导出 iCal' },
 		},
 		problems: {
