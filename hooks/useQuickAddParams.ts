@@ -1,4 +1,4 @@
-import { useRoute, useRouter } from 'expo-router';
+import { useRoute } from 'expo-router';
 import { useLayoutEffect } from 'react';
 
 import { isValidLocalDate } from '@/lib/dates/localDate';
@@ -8,19 +8,17 @@ import { createDraft, openDraft } from '@/services/capture/drafts';
 import { useAppContext } from './useAppContext';
 import type { DefaultPlan } from './useQuickAdd';
 
-/** Moves the route's `text` into the draft, and returns its valid `date` and `time`. */
+/** Copies the route's `text` into the draft once for each `delivery`, and returns its valid `date` and `time`. */
 export function useQuickAddParams(): DefaultPlan {
 	const context = useAppContext();
-	const router = useRouter();
 	// useLocalSearchParams decodes values a second time, which would turn the %20 of a shared URL into a space.
 	const params: Record<string, unknown> = { ...useRoute().params };
-	const { text, source, date, time } = params;
+	const { text, source, delivery, date, time } = params;
 
 	useLayoutEffect(() => {
 		if (typeof text !== 'string' || text === '') return;
 		openDraft(context, createDraft(text, source === 'share' ? 'share' : 'shortcut'));
-		router.setParams({ text: undefined, source: undefined });
-	}, [context, router, text, source]);
+	}, [context, text, source, delivery]);
 
 	if (typeof date !== 'string' || !isValidLocalDate(date)) return {};
 	return { defaultDate: date, defaultTime: typeof time === 'string' && isValidLocalTime(time) ? time : undefined };

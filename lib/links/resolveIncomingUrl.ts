@@ -40,7 +40,7 @@ export function resolveIncomingUrl(url: string, delivery: LinkDelivery): string 
 		case 'add': {
 			const text = decodeText(TEXT_PARAMETER_PATTERN.exec(query)?.[1] ?? '');
 			const source = SHARE_SOURCE_PATTERN.test(query) ? 'share' : 'shortcut';
-			return text.trim() ? `/add?source=${source}&text=${encodeURIComponent(text)}` : '/add';
+			return text.trim() ? `/add?delivery=${delivery.id}&source=${source}&text=${encodeURIComponent(text)}` : '/add';
 		}
 		case 'count':
 			return '/count';

@@ -6,7 +6,8 @@ const WARM_DELIVERY = { id: 7, isLaunch: false };
 const SHARE_EXTENSION_URL = 'handful://dataUrl=handfulShareKey?nonce=1#text';
 
 function readAddParams(url) {
-	return Object.fromEntries(new URL(resolveIncomingUrl(url, WARM_DELIVERY), 'handful://app').searchParams);
+	const { searchParams } = new URL(resolveIncomingUrl(url, WARM_DELIVERY), 'handful://app');
+	return { text: searchParams.get('text'), source: searchParams.get('source') };
 }
 
 test.each([
