@@ -82,7 +82,7 @@ export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeM
 				{renderPagingButton(t('common.picker.previousYear'), 'angles-left', -12)}
 				{renderPagingButton(t('common.picker.previousMonth'), 'chevron-left', -1)}
 				<Text aria-live="polite" variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.centeredText}>
-					{formatMonthYear(month)}
+					{formatMonthYear(month, isCompact ? 'short' : 'long')}
 				</Text>
 				{renderPagingButton(t('common.picker.nextMonth'), 'chevron-right', 1)}
 				{renderPagingButton(t('common.picker.nextYear'), 'angles-right', 12)}

@@ -34,7 +34,7 @@ interface SheetFrameProps {
 /** The scrim, the panel and their motion. */
 export function SheetFrame({ label, header, onClose, children }: SheetFrameProps) {
 	const { t } = useTranslation();
-	const { colors } = useTheme();
+	const { colors, isCompact } = useTheme();
 	const { isClosing, isActive } = useOverlayStatus();
 	const { paddingTop, paddingBottom } = useScreenPadding();
 	const isMotionReduced = useReducedMotion();
@@ -84,7 +84,7 @@ export function SheetFrame({ label, header, onClose, children }: SheetFrameProps
 				role="dialog"
 				aria-label={label}
 				onAccessibilityEscape={onClose}
-				style={[styles.panel, { backgroundColor: colors.surfaceLow }, panelStyle]}
+				style={[styles.panel, !isCompact && styles.belowHeader, { backgroundColor: colors.surfaceLow }, panelStyle]}
 			>
 				<GestureDetector gesture={dragGesture}>
 					<View collapsable={false}>
@@ -104,10 +104,11 @@ const styles = StyleSheet.create({
 	scrimButton: { flex: 1 },
 	panel: {
 		flexShrink: 1,
-		marginTop: SIZES.segment + SPACING.segmentGap,
+		marginTop: SPACING.segmentGap,
 		paddingHorizontal: SPACING.screenMargin,
 		borderTopLeftRadius: RADII.outer,
 		borderTopRightRadius: RADII.outer,
 	},
+	belowHeader: { marginTop: SIZES.segment + SPACING.segmentGap },
 	handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, marginVertical: 10 },
 });

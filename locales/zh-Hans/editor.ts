@@ -22,7 +22,7 @@ export const editor: typeof english = {
 	snooze: '暂缓',
 	addToHand: '加入手牌',
 	addToHandShort: '手牌',
-	inHand: '在手牌中',
+	inHand: '已加入',
 	alreadyInHand: '这张卡片已经在手牌中。',
 	status: {
 		done: '完成于 {{date}}',

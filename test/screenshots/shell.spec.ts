@@ -36,3 +36,15 @@ test('database error', async ({ app, page, t, capture }) => {
 	await page.getByRole('button', { name: t('common.retry') }).tap();
 	await capture('database-error-retried');
 });
+
+test('render error', async ({ app, allowedConsoleMessages, capture }) => {
+	allowedConsoleMessages.push(/Cannot convert a Symbol value/);
+	await app.open({ path: '/card/catalogue' });
+	await app.evaluate(async ({ getContext }) => {
+		const { store } = await getContext();
+		const { tables } = store.getState();
+		const card = { ...tables.cards.get('catalogue'), snoozeUntil: Symbol('unrenderable') };
+		store.setState({ tables: { ...tables, cards: new Map(tables.cards).set(card.id, card) } });
+	});
+	await capture('render-error');
+});
