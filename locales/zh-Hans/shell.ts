@@ -34,7 +34,7 @@ export const shell: typeof english = {
 	},
 	renderError: {
 		title: '出了点问题',
-		message: '这个页面没能显示出来，你的卡片都还在。',
+		message: '页面没能显示，你的卡片都还在。',
 	},
 	notFound: {
 		title: '这里没有内容',
