@@ -37,8 +37,7 @@ function PositionFields({ form, onChange }: FieldsProps) {
 	const { positionWeekdays } = form;
 	const choices = POSITIONS.map(value => ({
 		value,
-		label:
-			value === LAST ? t('recurrence.builder.lastPosition') : t(`recurrence.short.positions.${getPositionKey(value)}`),
+		label: t(`recurrence.builder.positions.${getPositionKey(value)}`),
 	}));
 	return (
 		<>

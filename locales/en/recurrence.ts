@@ -75,7 +75,7 @@ export const recurrence = {
 		dayModes: { date: 'Day of month', weekday: 'Weekday' },
 		weekdays: 'Days of the week',
 		position: 'Week of the month',
-		lastPosition: 'Last',
+		positions: { first: '1st', second: '2nd', third: '3rd', fourth: '4th', fifth: '5th', last: 'Last' },
 		anyWorkday: 'Any day, Monday to Friday',
 		month: 'Month',
 		day: 'Day',

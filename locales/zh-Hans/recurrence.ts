@@ -30,10 +30,7 @@ const phrases: typeof english.long = {
 
 export const recurrence: typeof english = {
 	long: phrases,
-	short: {
-		...phrases,
-		positions: { first: '第1个', second: '第2个', third: '第3个', fourth: '第4个', fifth: '第5个', last: '最后一个' },
-	},
+	short: phrases,
 	listSeparator: '、',
 	monthDay_ordinal_one: '{{count}}日',
 	monthDay_ordinal_two: '{{count}}日',
@@ -70,7 +67,7 @@ export const recurrence: typeof english = {
 		dayModes: { date: '按日期', weekday: '按星期' },
 		weekdays: '星期',
 		position: '第几个',
-		lastPosition: '最后',
+		positions: { first: '第一', second: '第二', third: '第三', fourth: '第四', fifth: '第五', last: '最后' },
 		anyWorkday: '周一至周五任意一天',
 		month: '月份',
 		day: '日期',

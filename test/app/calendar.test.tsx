@@ -1,0 +1,111 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildDeadline } from '@/lib/cards/deadline';
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { renderApp } from '@/test/support/renderApp';
+
+const RUN_SERIES = buildTestSeries('Run', { freq: 'weekly', byWeekday: [4], startDate: '2027-01-14' });
+
+const renderCalendar = options => renderApp({ path: '/calendar', ...options });
+const getButton = name => screen.getByRole('button', { name });
+
+async function pressButton(app, name) {
+	await fireEvent.press(getButton(name));
+	await app.waitUntilIdle();
+}
+
+async function showMonth(app) {
+	await fireEvent.press(screen.getByRole('radio', { name: 'Month' }));
+	await fireEvent(screen.getByTestId('month-view'), 'layout', { nativeEvent: { layout: { width: 366, height: 600 } } });
+	await app.waitUntilIdle();
+}
+
+describe('week', () => {
+	test('plans, deadlines, repeats and done cards have distinct names', async () => {
+		const cards = [
+			...RUN_SERIES.cards,
+			buildTestCard('Call', { plannedDate: '2027-01-13', plannedTime: '15:00' }),
+			buildTestCard('Tax', buildDeadline('2027-01-15', null)),
+			buildTestCard('Sync', {
+				plannedDate: '2027-01-11',
+				status: 'done',
+				doneAt: '2027-01-11T15:00:00.000Z',
+				doneDate: '2027-01-11',
+			}),
+		];
+		await renderCalendar({ rows: { ...RUN_SERIES, cards } });
+		expect(getButton(/^Call, planned, Today/)).toBeOnTheScreen();
+		expect(getButton(/^Tax, due, Fri/)).toBeOnTheScreen();
+		expect(getButton('Run, repeats, Tomorrow')).toBeOnTheScreen();
+		expect(getButton(/^Sync, done, Mon/)).toBeOnTheScreen();
+	});
+
+	test('the now-line follows the clock', async () => {
+		const app = await renderCalendar();
+		await app.setClock('2027-01-13T10:30');
+		expect(screen.getByRole('img', { name: /^Now, 10:30/ })).toBeOnTheScreen();
+	});
+
+	test('the week follows midnight into Monday', async () => {
+		const app = await renderCalendar({ now: '2027-01-17T23:59' });
+		await app.setClock('2027-01-18T00:01');
+		expect(getButton(/^Monday.* 18\b/)).toBeOnTheScreen();
+	});
+
+	test('Today returns from another week', async () => {
+		const app = await renderCalendar();
+		await pressButton(app, 'Next week');
+		expect(screen.queryByRole('img', { name: /^Now/ })).toBeNull();
+		await pressButton(app, 'Go to today');
+		expect(screen.getByRole('img', { name: /^Now/ })).toBeOnTheScreen();
+	});
+
+	test('opening a future occurrence does not store it', async () => {
+		const app = await renderCalendar({ rows: RUN_SERIES });
+		await pressButton(app, 'Run, repeats, Tomorrow');
+		expect(app.router.getPathname()).toBe('/card/Run_2027-01-14');
+		expect((await app.readRows()).cards).toHaveLength(1);
+	});
+
+	test('the Move accessibility action moves only that occurrence', async () => {
+		const app = await renderCalendar({ rows: RUN_SERIES });
+		await fireEvent(getButton('Run, repeats, Tomorrow'), 'accessibilityAction', {
+			nativeEvent: { actionName: 'move' },
+		});
+		await pressButton(app, 'Weekend');
+		await pressButton(app, /^Move to Sat/);
+		expect(getButton(/^Run, planned, Sat/)).toBeOnTheScreen();
+		await pressButton(app, 'Next week');
+		expect(getButton(/^Run, repeats, Thu/)).toBeOnTheScreen();
+	});
+
+	test('the overflow count opens every card of the day', async () => {
+		const cards = ['A', 'B', 'C', 'D', 'E'].map(title => buildTestCard(title, { plannedDate: '2027-01-15' }));
+		const app = await renderCalendar({ rows: { cards } });
+		await pressButton(app, /^3 more on Friday/);
+		expect(await screen.findByRole('button', { name: 'Move E' })).toBeOnTheScreen();
+	});
+});
+
+describe('month', () => {
+	test('selecting a day shows its lunar date and its cards', async () => {
+		const app = await renderCalendar({ rows: { cards: [buildTestCard('Visa', { plannedDate: '2027-01-30' })] } });
+		await showMonth(app);
+		await pressButton(app, /^Saturday.* 30\b.*1 card/);
+		expect(screen.getByText(/Lunar 12\/23/)).toBeOnTheScreen();
+		expect(await screen.findByRole('button', { name: 'Move Visa' })).toBeOnTheScreen();
+	});
+
+	test('a day outside the lunar table says so', async () => {
+		await showMonth(await renderCalendar({ now: '2101-06-01T09:00' }));
+		expect(screen.getByText(/Lunar dates cover 1900 to 2100/)).toBeOnTheScreen();
+	});
+});
+
+test.each([
+	['zh-Hans', 1],
+	['en', 0],
+])('in %s the lunar day label appears %i times', async (language, expectedCount) => {
+	await renderCalendar({ settings: { language } });
+	expect(screen.queryAllByText('初六')).toHaveLength(expectedCount);
+});

@@ -1,0 +1,141 @@
+import { HOUR_HEIGHT } from '@/lib/calendar/dragGeometry';
+import { buildDeadline } from '@/lib/cards/deadline';
+import { expect, test } from '@/test/e2e/support/fixtures';
+import { resolvePoint } from '@/test/e2e/support/TouchScreen';
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+
+const LONG_PRESS_MS = 700;
+const CALL = buildTestCard('Call', { plannedDate: '2027-01-13', plannedTime: '10:00', estimateMin: 60 });
+
+const getButton = (page, name) => page.getByRole('button', { name });
+const readCard = async (app, cardId) => (await app.readRows()).cards.find(card => card.id === cardId);
+
+async function liftBlock(app, block) {
+	const point = await app.touch.pressDown(block);
+	await app.touch.holdStill(LONG_PRESS_MS);
+	return point;
+}
+
+/** Holds the lifted card at the right edge until `pageTitle` appears, then leaves the edge. */
+async function dragToNextPage(app, page, y, pageTitle) {
+	const { width } = page.viewportSize();
+	await app.touch.moveTo({ x: width - 30, y });
+	await app.touch.moveTo({ x: width - 2, y }, 4);
+	// This polls on every frame; a locator polls too slowly to leave before the page turns again.
+	await page.waitForFunction(title => document.body.textContent.includes(title), pageTitle);
+	await app.touch.moveTo({ x: width - 40, y }, 1);
+}
+
+test('acceptance 4: dragging a card to next week keeps its deadline and counts one reschedule', async ({
+	app,
+	page,
+}) => {
+	const deadline = buildDeadline('2027-01-16', null);
+	await app.open({ path: '/calendar', rows: { cards: [buildTestCard('Tax', deadline)] } });
+
+	const { y } = await liftBlock(app, getButton(page, 'Tax, due, Sat 16 Jan'));
+	await dragToNextPage(app, page, y, '18–24 Jan');
+	const tuesday = await resolvePoint(getButton(page, 'Add a card on Tuesday 19 January'));
+	await app.touch.moveTo(tuesday);
+	await app.touch.release();
+
+	await expect(getButton(page, 'Tax, planned, Tue 19 Jan')).toBeVisible();
+	expect(await readCard(app, 'Tax')).toMatchObject({ ...deadline, plannedDate: '2027-01-19', rescheduleCount: 1 });
+	await getButton(page, 'Previous week').tap();
+	await expect(getButton(page, 'Tax, due, Sat 16 Jan')).toBeVisible();
+});
+
+test('a drag shows a live label and lands on a 15-minute step', async ({ app, page }) => {
+	await app.open({ path: '/calendar', rows: { cards: [CALL] } });
+	const friday = await resolvePoint(getButton(page, /^Friday 15 January/));
+
+	const { y } = await liftBlock(app, getButton(page, /^Call, planned/));
+	await app.touch.moveTo({ x: friday.x, y: y + 2.3 * HOUR_HEIGHT });
+	await expect(page.getByText('Fri 15 Jan · 12:15')).toBeVisible();
+	await app.touch.release();
+
+	await expect(getButton(page, 'Call, planned, Fri 15 Jan, 12:15')).toBeVisible();
+});
+
+test('undo reverses a drag', async ({ app, page }) => {
+	await app.open({ path: '/calendar', rows: { cards: [CALL] } });
+	await app.drag(getButton(page, /^Call, planned/), getButton(page, 'Add a card on Friday 15 January'));
+	await expect(page.getByRole('button', { name: 'Call, planned, Fri 15 Jan', exact: true })).toBeVisible();
+
+	await getButton(page, 'Undo').tap();
+
+	await expect(getButton(page, 'Call, planned, Today, 10:00')).toBeVisible();
+	expect(await readCard(app, 'Call')).toMatchObject({ rescheduleCount: 0 });
+});
+
+test('holding a card at the bottom scrolls the timeline to the end of the day', async ({ app, page }) => {
+	await app.open({ path: '/calendar', rows: { cards: [CALL] } });
+	const tabBar = await page.getByRole('tab', { name: 'Calendar' }).boundingBox();
+
+	const { x } = await liftBlock(app, getButton(page, /^Call, planned/));
+	await app.touch.moveTo({ x, y: tabBar.y + 20 });
+
+	await expect(page.getByText('Wed 13 Jan · 23:45')).toBeVisible();
+});
+
+test('a long press without movement changes nothing and opens nothing', async ({ app, page }) => {
+	await app.open({ path: '/calendar', rows: { cards: [{ ...CALL, plannedTime: '10:07' }] } });
+	await liftBlock(app, getButton(page, /^Call, planned/));
+	await app.touch.release();
+	await app.touch.holdStill(LONG_PRESS_MS);
+
+	await expect(getButton(page, 'Call, planned, Today, 10:07')).toBeVisible();
+});
+
+test('a mouse drags a card without opening it', async ({ app, page }) => {
+	await app.open({ path: '/calendar', rows: { cards: [CALL] } });
+	const { x, y } = await resolvePoint(getButton(page, /^Call, planned/));
+	await page.mouse.move(x, y);
+	await page.mouse.down();
+	await app.touch.holdStill(LONG_PRESS_MS);
+	await page.mouse.move(x, y + HOUR_HEIGHT, { steps: 4 });
+	await page.mouse.up();
+	await app.touch.holdStill(LONG_PRESS_MS);
+
+	await expect(getButton(page, 'Call, planned, Today, 11:00')).toBeVisible();
+});
+
+test('dragging an occurrence in the month moves only that one', async ({ app, page }) => {
+	const rows = buildTestSeries('Run', { freq: 'weekly', startDate: '2027-01-14' }, { plannedTime: '08:00' });
+	await app.open({ path: '/calendar', rows });
+	await page.getByRole('radio', { name: 'Month' }).tap();
+
+	await app.drag(getButton(page, 'Run, repeats, Thu 21 Jan'), getButton(page, /^Saturday 23 January/));
+
+	await expect(getButton(page, 'Run, planned, Sat 23 Jan, 08:00')).toBeVisible();
+	await expect(getButton(page, /^Run, repeats/)).toHaveCount(2);
+});
+
+test('a card held at the edge of the month reaches the next month', async ({ app, page }) => {
+	await app.open({ path: '/calendar', rows: { cards: [CALL] } });
+	await page.getByRole('radio', { name: 'Month' }).tap();
+
+	const { y } = await liftBlock(app, getButton(page, /^Call, planned/));
+	await dragToNextPage(app, page, y, 'Feb 2027');
+	await app.touch.moveTo(getButton(page, /^Tuesday 9 February/));
+	await app.touch.release();
+
+	await expect(getButton(page, 'Call, planned, Tue 9 Feb, 10:00')).toBeVisible();
+});
+
+test('a swipe turns the page', async ({ app, page }) => {
+	await app.open({ path: '/calendar' });
+	await app.swipe({ x: 300, y: 450 }, 'left');
+	await expect(page.getByText('18–24 Jan')).toBeVisible();
+});
+
+test('tapping an empty slot adds a card at that day and time', async ({ app, page }) => {
+	await app.open({ path: '/calendar' });
+	await page.getByTestId('slots-2027-01-15').tap({ position: { x: 20, y: 11.6 * HOUR_HEIGHT } });
+	await page.getByRole('textbox').fill('Dentist');
+	await getButton(page, 'Add to deck').tap();
+
+	await expect
+		.poll(async () => (await app.readRows()).cards)
+		.toMatchObject([{ title: 'Dentist', plannedDate: '2027-01-15', plannedTime: '11:30' }]);
+});

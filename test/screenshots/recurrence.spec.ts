@@ -1,0 +1,38 @@
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+
+import { test } from './support/fixtures';
+
+async function openBuilder({ app, page, t }, cardId, rows) {
+	await app.open({ path: `/card/${cardId}`, rows });
+	await page.getByRole('button', { name: `${t('editor.repeat')}, ` }).tap();
+	return key => page.getByRole('radio', { name: t(`recurrence.builder.${key}`), exact: true }).tap();
+}
+
+test('a new rule', async ({ app, page, t, capture }) => {
+	const selectChoice = await openBuilder({ app, page, t }, 'Rent', { cards: [buildTestCard('Rent')] });
+	await capture('repeat-weekly');
+	await selectChoice('frequencies.monthly');
+	await selectChoice('dayModes.weekday');
+	await selectChoice('endModes.count');
+	await capture('repeat-monthly');
+	await selectChoice('frequencies.yearly');
+	await selectChoice('dayModes.date');
+	await selectChoice('endModes.until');
+	await capture('repeat-yearly');
+	await selectChoice('frequencies.lunarYearly');
+	await selectChoice('endModes.never');
+	await capture('repeat-lunar');
+});
+
+test('an existing rule', async ({ app, page, t, capture }) => {
+	const pattern = { freq: 'daily', interval: 3, isCompletionBased: true, startDate: '2027-01-15' };
+	await openBuilder({ app, page, t }, 'Water_2027-01-15', buildTestSeries('Water', pattern));
+	await capture('repeat-after-completion');
+});
+
+test('a lunar rule outside the table', async ({ app, page, t, capture }) => {
+	const cards = [buildTestCard('Rent', { plannedDate: '2101-06-01' })];
+	const selectChoice = await openBuilder({ app, page, t }, 'Rent', { cards });
+	await selectChoice('frequencies.lunarYearly');
+	await capture('repeat-out-of-range');
+});
