@@ -5,6 +5,8 @@ import { resolvePoint } from '@/test/e2e/support/TouchScreen';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 
 const LONG_PRESS_MS = 700;
+/** Just inside the calendar: in a browser, gesture-handler drops the move that crosses the bounds of its view. */
+const PAGING_EDGE_INSET = 15;
 const CALL = buildTestCard('Call', { plannedDate: '2027-01-13', plannedTime: '10:00', estimateMin: 60 });
 
 const getButton = (page, name) => page.getByRole('button', { name });
@@ -19,8 +21,7 @@ async function liftBlock(app, block) {
 /** Holds the lifted card at the right edge until `pageTitle` appears, then leaves the edge. */
 async function dragToNextPage(app, page, y, pageTitle) {
 	const { width } = page.viewportSize();
-	await app.touch.moveTo({ x: width - 30, y });
-	await app.touch.moveTo({ x: width - 2, y }, 4);
+	await app.touch.moveTo({ x: width - PAGING_EDGE_INSET, y }, 2);
 	// This polls on every frame; a locator polls too slowly to leave before the page turns again.
 	await page.waitForFunction(title => document.body.textContent.includes(title), pageTitle);
 	await app.touch.moveTo({ x: width - 40, y }, 1);
