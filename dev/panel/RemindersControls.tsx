@@ -4,7 +4,7 @@ import type { CardNotification } from '@/types/adapters/reminders';
 
 import { PanelButton, PanelList, PanelSection, type ControlsProps } from './PanelControls';
 
-const LISTED_PENDING_COUNT = 6;
+const LISTED_PENDING_COUNT = 4;
 
 function describeNotification({ fireAt, body }: CardNotification): string {
 	return `${format(fireAt, 'EEE d MMM HH:mm')} · ${body.title} · ${body.text}`;
