@@ -65,6 +65,7 @@ describe('during a session', () => {
 	test('the ring counts down', async () => {
 		await startSession();
 		await app.setClock('2027-01-13T10:07:18');
+		await app.advanceTimers(1000);
 		expect(getTimer('17:42, Ends at 10:25')).toBeOnTheScreen();
 	});
 

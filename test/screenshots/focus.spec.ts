@@ -71,8 +71,9 @@ test('focus without a session', async ({ app, capture }) => {
 
 test('focus settings', async ({ app, page, t, capture }) => {
 	const calendarSwitch = page.getByRole('switch', { name: t('focus.settings.calendar') });
+	const centerSwitch = () => calendarSwitch.evaluate(element => element.scrollIntoView({ block: 'center' }));
 	await app.open({ path: '/settings', permissions: { calendar: 'denied' } });
-	await calendarSwitch.evaluate(element => element.scrollIntoView({ block: 'center' }));
+	await centerSwitch();
 	await capture('focus-settings-denied');
 
 	await app.open({ path: '/settings', permissions: { calendar: 'granted' } });
@@ -80,5 +81,6 @@ test('focus settings', async ({ app, page, t, capture }) => {
 	await calendarSwitch.click();
 	await capture('focus-settings-consent');
 	await pressButton(page, t('focus.settings.consentConfirm'));
+	await centerSwitch();
 	await capture('focus-settings-on');
 });
