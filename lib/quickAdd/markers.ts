@@ -40,7 +40,10 @@ const DEADLINE_MARKER: Marker = {
 		].join('|')})$`,
 		'i',
 	),
-	suffix: new RegExp(`^(?: at the latest\\b| ?(?:deadline|ddl|due)$| ?${BEFORE}(?:截止)?| ?截止(?!日期|时间))`, 'i'),
+	suffix: new RegExp(
+		`^(?: at the latest\\b| ?(?:deadline|ddl|due)$| ?(?:下班)?${BEFORE}(?:截止)?| ?截止(?!日期|时间))`,
+		'i',
+	),
 };
 
 const ON_PREFIX = /\bon $/i;
