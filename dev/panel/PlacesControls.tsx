@@ -20,7 +20,7 @@ export function PlacesControls({ fakes: { locationMonitor, lifecycle } }: Contro
 	function setAvailability(availability: LocationAvailability): void {
 		// The user changes this in the phone's settings, outside the app.
 		lifecycle.setForeground(false);
-		locationMonitor.availability = availability;
+		Object.assign(locationMonitor, { availability });
 		lifecycle.setForeground(true);
 	}
 
