@@ -12,6 +12,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { BackupImportPreview } from '@/services/import/previewImport';
 
 import { ImportPage } from './ImportPage';
+import { SampleCards } from './SampleCards';
 
 const IMPORT_MODES = ['merge', 'replace'] as const;
 
@@ -78,6 +79,7 @@ export function BackupPreview({ preview, fileName, onMerge, onReplace, onCancel 
 					/>
 				))}
 			</Section>
+			{backup.cards.length > 0 && <SampleCards rows={backup} />}
 			{isConfirming && (
 				<ConfirmDialog
 					title={t('importing.backup.confirmTitle')}

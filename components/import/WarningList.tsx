@@ -27,11 +27,13 @@ function WarningRow({ warning: { code, lineNumber, title, value } }: { warning: 
 	const { t } = useTranslation();
 	const { formatDate } = useFormatter();
 	const valueText = DATE_WARNING_CODES.includes(code) ? formatDate(value) : shortenQuotation(value);
+	// An RRULE is not in the user's words, so it is not quoted.
+	const isRrule = code === 'unsupportedRecurrence' && value.includes('=');
 	return (
 		<DetailRow
 			leading={<Icon name="triangle-exclamation" size={15} color="actionPrimary" />}
 			title={lineNumber === null ? title : t('importing.preview.warningAtLine', { lineNumber, title })}
-			detail={t(`importing.warnings.${code}`, { value: valueText })}
+			detail={t(`importing.warnings.${isRrule ? 'unsupportedRrule' : code}`, { value: valueText })}
 		/>
 	);
 }

@@ -4,19 +4,10 @@ import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { APP_CSV_COLUMNS, ESCAPED_TEXT_PATTERN, formatNames, type AppCsvColumn } from '@/lib/import/appCsv/appCsvCells';
 import { formatRruleText } from '@/lib/import/rruleText';
 import { formatSteps } from '@/lib/import/stepText';
+import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { RowSet } from '@/types/tables';
-
-function groupRows<Row>(rows: Row[], getKey: (row: Row) => string | null): Map<string | null, Row[]> {
-	const groups = new Map<string | null, Row[]>();
-	for (const row of rows) {
-		const group = groups.get(getKey(row)) ?? [];
-		group.push(row);
-		groups.set(getKey(row), group);
-	}
-	return groups;
-}
 
 function formatWallClock(date: LocalDate | null, time: LocalTime | null): string | null {
 	return date && time ? `${date} ${time}` : date;

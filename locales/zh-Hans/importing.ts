@@ -97,6 +97,7 @@ export const importing: typeof english = {
 		titleShortened: '标题太长，完整内容已写入备注。',
 		untitled: '这条任务没有标题。',
 		unsupportedRecurrence: '这张卡片无法按“{{value}}”重复，已写入备注。',
+		unsupportedRrule: '卡片不支持它的重复方式，所以只会出现一次。规则已写入备注。',
 		recurrenceStartsLater: '它的日期不在重复的日子上，第一次会出现在 {{value}}。',
 		unreadableDate: '无法把“{{value}}”识别为日期，已写入备注。',
 		assumedStartDate: 'Todoist 没有导出下一次重复的日期，所以从 {{value}} 开始。',

@@ -65,8 +65,8 @@ test('import of a large file', async ({ app, page, t, variant, capture }) => {
 		.tap();
 
 	// The write stalls partway, so the app never becomes idle and `capture` cannot be used.
-	await app.evaluate(({ getContext }) => {
-		const { database } = getContext();
+	await app.evaluate(async ({ getContext }) => {
+		const { database } = await getContext();
 		const runStatement = database.run;
 		let statementCount = 0;
 		database.run = (...parameters) => (++statementCount > 22 ? new Promise(() => {}) : runStatement(...parameters));

@@ -1,20 +1,11 @@
+import { compareNullLast } from '@/lib/compare';
 import { isValidLocalDate } from '@/lib/dates/localDate';
 import { createOccurrenceId, getSeriesId, parseOccurrenceId } from '@/lib/series/occurrenceId';
+import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
 import type { CardImport } from '@/types/import';
-import type { RecurrenceRule } from '@/types/recurrence';
 
 const INHERITED_FIELDS = ['title', 'notes', 'priority', 'estimateMin', 'plannedTime', 'tags', 'people'] as const;
-
-function groupRulesBySeries(rules: RecurrenceRule[]): Map<string, RecurrenceRule[]> {
-	const rulesBySeriesId = new Map<string, RecurrenceRule[]>();
-	for (const rule of [...rules].sort((first, second) => (first.startDate < second.startDate ? -1 : 1))) {
-		const seriesRules = rulesBySeriesId.get(getSeriesId(rule.id)) ?? [];
-		seriesRules.push(rule);
-		rulesBySeriesId.set(getSeriesId(rule.id), seriesRules);
-	}
-	return rulesBySeriesId;
-}
 
 function differsFromTemplate(card: Card, template: Card | undefined): boolean {
 	return INHERITED_FIELDS.some(field => String(card[field]) !== String(template?.[field]));
@@ -25,7 +16,8 @@ function differsFromTemplate(card: Card, template: Card | undefined): boolean {
  * beside the rule's virtual occurrence of the same date.
  */
 export function linkOccurrences(rows: CardImport): CardImport {
-	const rulesBySeriesId = groupRulesBySeries(rows.rules);
+	const sortedRules = [...rows.rules].sort((first, second) => compareNullLast(first.startDate, second.startDate));
+	const rulesBySeriesId = groupRows(sortedRules, rule => getSeriesId(rule.id));
 	const templatesByRuleId = new Map(rows.cards.map(card => [card.ruleId, card]));
 	const startedCardIds = new Set(rows.steps.filter(step => step.done).map(step => step.cardId));
 	const cards = rows.cards.map(card => {
