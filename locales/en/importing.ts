@@ -31,7 +31,8 @@ export const importing = {
 		emptyTitle: 'No open reminders',
 		emptyBody: 'Every list in Reminders is empty or done.',
 		deniedTitle: 'No access to Reminders',
-		deniedBody: 'To bring your reminders, allow Handful to read them in your phone’s settings. You can still import a file.',
+		deniedBody:
+			'To bring your reminders, allow Handful to read them in your phone’s settings. You can still import a file.',
 	},
 	reading: 'Reading…',
 	writing: 'Importing…',

@@ -10,7 +10,7 @@ import { createIdFactory, type IdFactory } from '../createIdFactory';
 import { amountCell, countCell, createDateCell, createKeywordCell } from '../csv/cellSchemas';
 import { detectDateOrder } from '../csv/detectDateOrder';
 import type { DateOrder } from '../csv/parseDateCell';
-import { createCellError, parseRecord } from '../csv/parseRecord';
+import { createCellError, createRecordParser } from '../csv/parseRecord';
 import type { CsvFormat, CsvTable } from '../csv/readCsvTable';
 import { buildCompletion, createImportedTask, keepInNotes, setRrule, type ImportedTask } from '../importedTask';
 import { parseSteps } from '../stepText';
@@ -86,12 +86,12 @@ function createTask(id: string, row: Row, lineNumber: number, now: Moment): Impo
 }
 
 function parseTable(table: CsvTable, now: Moment): CardImport {
-	const rowSchema = createRowSchema(detectDateOrder(table, DATE_COLUMNS, now.date));
+	const parseRecord = createRecordParser(createRowSchema(detectDateOrder(table, DATE_COLUMNS, now.date)), table);
 	const createId = createIdFactory('csv');
 	const cardIds = new Set<string>();
 	const ruleIds = new Set<string>();
 	const tasks = table.records.map(record => {
-		const row = parseRecord(rowSchema, table, record);
+		const row = parseRecord(record);
 		const id = getCardId(row, createId);
 		if (cardIds.has(id)) throw createCellError('duplicateId', table, record, 'id');
 		cardIds.add(id);

@@ -30,7 +30,8 @@ export function detectDateOrder(table: CsvTable, columns: readonly string[], tod
 	let ambiguityError: ImportError | undefined;
 	for (const record of table.records) {
 		for (const column of columns) {
-			const cellOrder = getOrderOfCell(getCell(table, record, column), today);
+			const text = getCell(table, record, column);
+			const cellOrder = text === '' ? null : getOrderOfCell(text, today);
 			if (cellOrder === 'ambiguous') {
 				ambiguityError ??= createCellError('ambiguousDate', table, record, column);
 			} else if (cellOrder !== null) {

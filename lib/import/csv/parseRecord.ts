@@ -1,8 +1,11 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { ImportError, type ImportErrorCode } from '../ImportError';
 import { countLineFeeds, type CsvRecord } from './readCsvRecords';
 import type { CsvTable } from './readCsvTable';
+
+/** Keywords, numbers and dates are at most this long, and repeat from row to row. */
+const MAX_CACHED_CELL_LENGTH = 32;
 
 /** Returns an empty string when the table or the record lacks `column`. */
 export function getCell(table: CsvTable, record: CsvRecord, column: string): string {
@@ -21,19 +24,36 @@ export function createCellError(
 	return new ImportError(code, { lineNumber, column, value: getCell(table, record, column) });
 }
 
-/** Parses the cells that `schema` names, or throws an `ImportError` for the first one that it rejects. */
-export function parseRecord<Schema extends z.ZodObject>(
+function createCellParser(table: CsvTable, column: string, schema: z.core.$ZodType): (record: CsvRecord) => unknown {
+	const cellIndex = table.columns.indexOf(column);
+	const valuesByText = new Map<string, unknown>();
+	return record => {
+		const text = record.cells[cellIndex] ?? '';
+		const cachedValue = valuesByText.get(text);
+		if (cachedValue !== undefined) return cachedValue;
+
+		const result = z.safeParse(schema, text);
+		if (!result.success) {
+			const code = result.error.issues[0]?.message === 'invalidDate' ? 'invalidDate' : 'invalidValue';
+			throw createCellError(text === '' ? 'missingValue' : code, table, record, column);
+		}
+		if (text.length <= MAX_CACHED_CELL_LENGTH) valuesByText.set(text, result.data);
+		return result.data;
+	};
+}
+
+/** Returns a function that parses the cells that `schema` names, and throws an `ImportError` for a rejected one. */
+export function createRecordParser<Schema extends z.ZodObject>(
 	schema: Schema,
 	table: CsvTable,
-	record: CsvRecord,
-): z.output<Schema> {
-	const cellsByColumn: Record<string, string> = {};
-	for (const column in schema.shape) cellsByColumn[column] = getCell(table, record, column);
-	const result = schema.safeParse(cellsByColumn);
-	if (result.success) return result.data;
-
-	const [issue] = result.error.issues;
-	const column = String(issue?.path[0]);
-	if (cellsByColumn[column] === '') throw createCellError('missingValue', table, record, column);
-	throw createCellError(issue?.message === 'invalidDate' ? 'invalidDate' : 'invalidValue', table, record, column);
+): (record: CsvRecord) => z.output<Schema> {
+	const cellParsers = Object.entries(schema.shape).map(([column, cellSchema]) => ({
+		column,
+		parseCell: createCellParser(table, column, cellSchema),
+	}));
+	return record => {
+		const row: Record<string, unknown> = {};
+		for (const { column, parseCell } of cellParsers) row[column] = parseCell(record);
+		return row as z.output<Schema>;
+	};
 }

@@ -20,6 +20,12 @@ export interface DateSettings {
 const MIDNIGHT = '00:00';
 /** Adding this to the local midnight of any zone from UTC-10 to UTC+13 gives a UTC time on the local date. */
 const MAX_ZONE_OFFSET_MS = 13 * millisecondsInHour;
+/** At these UTC hours it is midnight in two zones whose dates differ, such as UTC-11 and UTC+13. */
+const DATE_LINE_MIDNIGHT_PATTERN = /T1[0-2]/;
+
+function getDateOfMidnight(instant: Instant): WallClock {
+	return { date: new Date(Date.parse(instant) + MAX_ZONE_OFFSET_MS).toISOString().slice(0, 10), time: null };
+}
 
 /** Returns null for a `timeZone` that the phone does not know. */
 function createZoneFormat(timeZone: string): Intl.DateTimeFormat | null {
@@ -49,12 +55,14 @@ export function createDateReader(): (cell: DateCell | null, settings: DateSettin
 		if (cell === null) return null;
 		if (!cell.hasOffset) return { date: cell.date, time: isAllDay ? null : cell.time };
 		if (isAllDay === false && !isFloating) return cell;
+		// Intl is slow on phones, and an all-day date needs it only near the date line.
+		if (isAllDay && !DATE_LINE_MIDNIGHT_PATTERN.test(cell.instant)) return getDateOfMidnight(cell.instant);
 
 		if (!formatsByZone.has(timeZone)) formatsByZone.set(timeZone, createZoneFormat(timeZone));
 		const format = formatsByZone.get(timeZone);
 		const zoned = format ? formatInZone(format, cell.instant) : cell;
 		if (isAllDay !== false && zoned.time === MIDNIGHT) return { date: zoned.date, time: null };
 		if (!isAllDay) return isFloating ? zoned : cell;
-		return { date: new Date(Date.parse(cell.instant) + MAX_ZONE_OFFSET_MS).toISOString().slice(0, 10), time: null };
+		return getDateOfMidnight(cell.instant);
 	};
 }

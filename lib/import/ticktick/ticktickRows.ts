@@ -5,7 +5,7 @@ import type { LocalDate } from '@/types/dates';
 import { booleanCell, createDateCell, createKeywordCell } from '../csv/cellSchemas';
 import { detectDateOrder } from '../csv/detectDateOrder';
 import type { DateOrder } from '../csv/parseDateCell';
-import { parseRecord } from '../csv/parseRecord';
+import { createRecordParser } from '../csv/parseRecord';
 import type { CsvTable } from '../csv/readCsvTable';
 import { createDateReader, type WallClock } from './ticktickDates';
 
@@ -50,10 +50,10 @@ export type TickTickRow = z.output<ReturnType<typeof createRowSchema>> & {
 export const TICKTICK_COLUMNS = Object.keys(createRowSchema(null).shape);
 
 export function parseTickTickRows(table: CsvTable, today: LocalDate): TickTickRow[] {
-	const rowSchema = createRowSchema(detectDateOrder(table, DATE_COLUMNS, today));
+	const parseRecord = createRecordParser(createRowSchema(detectDateOrder(table, DATE_COLUMNS, today)), table);
 	const readDate = createDateReader();
 	return table.records.map(record => {
-		const row = parseRecord(rowSchema, table, record);
+		const row = parseRecord(record);
 		const settings = { timeZone: row.Timezone, isAllDay: row['Is All Day'], isFloating: row['Is Floating'] };
 		const start = readDate(row['Start Date'], settings);
 		const isSingleDate = row['Start Date']?.instant === row['Due Date']?.instant;

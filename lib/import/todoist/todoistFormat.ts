@@ -11,7 +11,7 @@ import { createIdFactory } from '../createIdFactory';
 import { amountCell, countCell, createKeywordCell } from '../csv/cellSchemas';
 import { detectDateOrder } from '../csv/detectDateOrder';
 import { parseDateCell } from '../csv/parseDateCell';
-import { parseRecord } from '../csv/parseRecord';
+import { createRecordParser } from '../csv/parseRecord';
 import type { CsvFormat, CsvTable } from '../csv/readCsvTable';
 import { addSubtask, appendNotes, createImportedTask, keepInNotes, type ImportedTask } from '../importedTask';
 import { createTodoistDateReader, isRecurrenceText, type TodoistDate, type TodoistDateReader } from './todoistDates';
@@ -106,6 +106,7 @@ function createCommentTask(id: string, content: string, section: string, lineNum
 function parseTable(table: CsvTable, now: Moment): CardImport {
 	const dateOrder = detectDateOrder(table, ['DATE', 'DEADLINE'], now.date);
 	const readDate = createTodoistDateReader(dateOrder, now);
+	const parseRecord = createRecordParser(rowSchema, table);
 	const createId = createIdFactory('todoist');
 	// Free text such as "in 5 days" identifies a row by its wording, because its date changes from day to day.
 	const getDateKey = (text: string) => parseDateCell(text.toLowerCase(), dateOrder)?.date ?? text;
@@ -114,7 +115,7 @@ function parseTable(table: CsvTable, now: Moment): CardImport {
 	let section = '';
 	let current: { task: ImportedTask; indent: number } | null = null;
 	for (const record of table.records) {
-		const row = parseRecord(rowSchema, table, record);
+		const row = parseRecord(record);
 		const indent: number = Math.max(1, row.INDENT ?? 1);
 		if (row.TYPE === 'section') {
 			section = row.CONTENT;
