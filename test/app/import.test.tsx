@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSystemReminder } from '@/test/fakes/import/FakeSystemReminderStore';
 import { buildRowSet, buildTestCard } from '@/test/support/builders';
@@ -13,7 +13,7 @@ const BACKUP_TEXT = serializeAsBackup(buildRowSet({ cards: [buildTestCard('From 
 const LOCAL_ROWS = { cards: [buildTestCard('On this phone')] };
 
 async function pressControl(app, name, role = 'button') {
-	await fireEvent.press(await screen.findByRole(role, { name }));
+	await userEvent.press(await screen.findByRole(role, { name }));
 	await app.advanceTimers(100);
 }
 
