@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BackHeader } from '@/components/ui/Header';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
@@ -12,6 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { buildPattern, createRuleForm, listUpcomingDates, type RuleForm } from '@/lib/recurrence/ruleForm';
+import { SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 import { FREQUENCIES, type RecurrencePattern } from '@/types/recurrence';
 
@@ -43,6 +45,15 @@ export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClos
 	const editedPattern = buildPattern(form);
 	const upcomingDates = listUpcomingDates(editedPattern, today, PREVIEW_DATE_COUNT);
 
+	// Choosing an end adds a row at the bottom, which the preview would otherwise cover.
+	const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+	const hasEnd = form.endMode !== 'never';
+	const hadEnd = useRef(hasEnd);
+	function revealEndRow() {
+		if (hasEnd && !hadEnd.current) scrollRef.current?.scrollToEnd({ animated: false });
+		hadEnd.current = hasEnd;
+	}
+
 	function getError(): string | null {
 		if (form.freq === 'lunarYearly' && !findLunarDate(form.startDate)) return t('recurrence.builder.outsideLunarRange');
 		return upcomingDates.length === 0 ? t('recurrence.builder.noDates') : null;
@@ -52,7 +63,12 @@ export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClos
 	return (
 		<Screen>
 			<BackHeader title={t('recurrence.builder.title')} onBack={onClose} />
-			<ScreenScrollView>
+			<ScrollView
+				ref={scrollRef}
+				onContentSizeChange={revealEndRow}
+				indicatorStyle="white"
+				contentContainerStyle={styles.fields}
+			>
 				<SegmentedChoice
 					label={t('recurrence.builder.frequency')}
 					choices={FREQUENCIES.map(value => ({ value, label: t(`recurrence.builder.frequencies.${value}`) }))}
@@ -83,7 +99,7 @@ export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClos
 				</Section>
 				{!form.isCompletionBased && <DayFields form={form} onChange={updateForm} />}
 				<EndFields form={form} onChange={updateForm} />
-			</ScreenScrollView>
+			</ScrollView>
 			<RulePreview pattern={editedPattern} dates={upcomingDates} error={error} />
 			<SegmentBar roundEdge="bottom">
 				{pattern && (
@@ -103,3 +119,7 @@ export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClos
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({
+	fields: { gap: SPACING.groupGap },
+});
