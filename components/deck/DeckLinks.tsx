@@ -22,8 +22,8 @@ export function DeckLinks() {
 		<SegmentBar>
 			{LINKS.map(({ href, labelKey, icon }) => (
 				<SegmentButton key={href} label={t(labelKey)} onPress={() => router.navigate(href)} style={styles.link}>
-					<Icon name={icon} size={13} color="textMuted" />
-					<Text variant="label" size={isCompact ? 13 : 15} color="textMuted" numberOfLines={1}>
+					{!isCompact && <Icon name={icon} size={13} color="textMuted" />}
+					<Text variant="label" size={15} color="textMuted" numberOfLines={1}>
 						{t(labelKey)}
 					</Text>
 				</SegmentButton>

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useTables } from '@/hooks/useTables';
+import { useTheme } from '@/hooks/useTheme';
 import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
 
 import { BucketList } from './BucketList';
@@ -12,12 +13,14 @@ import { DeckLinks } from './DeckLinks';
 
 export function DeckScreen() {
 	const { t } = useTranslation();
+	const { isCompact } = useTheme();
 	const router = useRouter();
 	const cardsByBucket = useTables(groupDeckCards);
 	const cardCount = BUCKETS.reduce((sum, bucket) => sum + cardsByBucket[bucket].length, 0);
+	const countText = isCompact ? t('deck.number', { value: cardCount }) : t('deck.cardCount', { count: cardCount });
 	return (
 		<Screen isTab>
-			<TabHeader title={t('deck.title')} detail={t('deck.cardCount', { count: cardCount })} />
+			<TabHeader title={t('deck.title')} detail={countText} />
 			{cardCount > 0 ? (
 				<BucketList cardsByBucket={cardsByBucket} />
 			) : (

@@ -1,8 +1,7 @@
 import { selectMatchingDoneCards } from '@/db/search';
+import { runQuery } from '@/services/actions/runQuery';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Card } from '@/types/card';
-
-import { runQuery } from '../actions/runQuery';
-import type { AppContext } from '../app/AppContext';
 
 /** Searches the history, which is not in the store. Without `words` it finds nothing. */
 export async function searchDoneCards(context: AppContext, words: readonly string[], limit: number): Promise<Card[]> {
