@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { clearInitialURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 
@@ -10,6 +11,10 @@ export const expoDevice: Device = {
 		uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
 	}),
 	getTimeZone: () => getCalendars()[0].timeZone,
-	reloadApp: () => reloadAppAsync(),
+	reloadApp() {
+		// iOS keeps the last opened URL across a reload, and the router would run it again as the launch URL.
+		clearInitialURL();
+		return reloadAppAsync();
+	},
 	hideSplashScreen: () => hide(),
 };

@@ -1,4 +1,6 @@
+import { reloadAppAsync } from 'expo';
 import { impactAsync } from 'expo-haptics';
+import { clearInitialURL } from 'expo-linking';
 import { AppState } from 'react-native';
 
 import { appLifecycle } from '@/adapters/core/appLifecycle';
@@ -10,7 +12,9 @@ import { systemClock } from '@/adapters/core/systemClock';
 jest.mock('@react-native-async-storage/async-storage', () =>
 	jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(() => Promise.reject(new Error('No vibrator'))) }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn() }));
 jest.mock('expo-localization', () => ({
 	getLocales: () => [{ languageTag: 'zh-Hans-CN' }, { languageTag: 'en-US' }],
 	getCalendars: () => [{ uses24hourClock: false, timeZone: 'Asia/Shanghai' }],
@@ -52,6 +56,14 @@ test('asyncFlagStorage reads what was written and not removed', async () => {
 
 test('expoDevice reports the phone’s languages and clock', () => {
 	expect(expoDevice.getLocale()).toEqual({ languageTags: ['zh-Hans-CN', 'en-US'], uses24HourClock: false });
+});
+
+test('expoDevice clears the last opened URL before it reloads the app', async () => {
+	const callOrder = [];
+	clearInitialURL.mockImplementation(() => callOrder.push('clearInitialURL'));
+	reloadAppAsync.mockImplementation(() => callOrder.push('reloadAppAsync'));
+	await expoDevice.reloadApp();
+	expect(callOrder).toEqual(['clearInitialURL', 'reloadAppAsync']);
 });
 
 test('expoHaptics plays without failing on a phone that has no vibrator', () => {
