@@ -1,5 +1,8 @@
-export const deck = {
+import type { deck as english } from '../en/deck';
+
+export const deck: typeof english = {
 	title: '牌堆',
+	cardCount_one: '{{count, number}} 张',
 	cardCount_other: '{{count, number}} 张',
 	number: '{{value, number}}',
 	buckets: { today: '今天', thisWeek: '本周', someday: '以后', noDate: '无日期' },
@@ -17,6 +20,7 @@ export const deck = {
 		snoozedUntil: '暂缓至{{date}}',
 		doneOn: '{{date}}完成',
 		due: '{{date}}截止',
+		daysLate_one: '逾期 {{count}} 天',
 		daysLate_other: '逾期 {{count}} 天',
 	},
 	snoozed: {
@@ -31,7 +35,9 @@ export const deck = {
 	deleted: {
 		title: '灰烬堆',
 		explanation: '烧掉的卡片保留 {{dayCount}} 天。',
+		dayUnit_one: '天',
 		dayUnit_other: '天',
+		daysLeft_one: '还剩 {{count}} 天',
 		daysLeft_other: '还剩 {{count}} 天',
 		series: '整个重复系列',
 		restoreCard: '恢复{{title}}',
