@@ -24,15 +24,18 @@ export function saveSteps(draft: Draft, cardId: string, steps: readonly Step[]):
  */
 export function saveCard(draft: Draft, card: Card, changes: Partial<Card> = {}): Card {
 	if (isVirtual(draft.tables, card)) saveSteps(draft, card.id, listSteps(draft.tables, draft.now.date, card));
-	const savedCard = { ...card, ...changes, updatedAt: draft.now.instant };
+	const savedCard = { ...card, ...changes };
 	draft.set('cards', card.id, savedCard);
 	if (isOccurrence(savedCard)) draft.set('exceptions', card.id, buildException(draft, savedCard));
 	return savedCard;
 }
 
-/** Like `saveCard`, for a change that the user made: it also updates `lastTouchedAt`. */
+/**
+ * Like `saveCard`, for a change that the user made: it also sets `updatedAt` and `lastTouchedAt`. Dealing must not
+ * use it, or a card that was only dealt would win a backup merge against an edited one.
+ */
 export function touchCard(draft: Draft, card: Card, changes: Partial<Card> = {}): Card {
-	return saveCard(draft, card, { ...changes, lastTouchedAt: draft.now.instant });
+	return saveCard(draft, card, { ...changes, updatedAt: draft.now.instant, lastTouchedAt: draft.now.instant });
 }
 
 /** Like `touchCard`, for a change to the card's content: an occurrence then outlasts the next one. */

@@ -1,6 +1,6 @@
 import type { Occurrence } from '@/lib/cards/cardState';
 import { shiftDeadline } from '@/lib/cards/deadline';
-import { saveCard, saveSteps, touchCard } from '@/lib/cards/writeCard';
+import { saveSteps, touchCard } from '@/lib/cards/writeCard';
 import { countDaysBetween } from '@/lib/dates/localDate';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card, CardFields, Step } from '@/types/card';
@@ -53,7 +53,7 @@ export function copyFieldsToFollowing(draft: Draft, card: Occurrence, changedNam
 export function copyStepsToFollowing(draft: Draft, card: Occurrence, steps: readonly Step[]): void {
 	for (const target of listFollowingCards(draft, card)) {
 		if (target.isCustomized) continue;
-		saveCard(draft, target);
+		touchCard(draft, target);
 		saveSteps(draft, target.id, copySteps(steps, target));
 	}
 }

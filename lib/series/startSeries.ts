@@ -1,5 +1,5 @@
 import { listSteps } from '@/lib/cards/findCard';
-import { saveCard, saveSteps, touchCard } from '@/lib/cards/writeCard';
+import { saveSteps, touchCard } from '@/lib/cards/writeCard';
 import { getHandCardIds, setHandCardIds } from '@/lib/deal/hand';
 import { ValidationError } from '@/lib/errors';
 import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
@@ -44,7 +44,7 @@ export function startSeries(draft: Draft, card: Card, pattern: RecurrencePattern
 	const hasProgress = steps.some(step => step.done) || sessions.length > 0;
 	if (staysInHand || hasProgress || card.snoozeUntil !== null) {
 		const { snoozeUntil, delegatedTo, lastDealtDate } = card;
-		saveCard(draft, occurrence, { snoozeUntil, delegatedTo, lastDealtDate, isCustomized: hasProgress });
+		touchCard(draft, occurrence, { snoozeUntil, delegatedTo, lastDealtDate, isCustomized: hasProgress });
 		const occurrenceSteps = copySteps(steps, occurrence).map(step => ({ ...step, done: !!steps[step.order]?.done }));
 		saveSteps(draft, occurrence.id, occurrenceSteps);
 	}

@@ -11,7 +11,7 @@ import type { Series, SeriesSegment } from './listSeries';
 import { createOccurrenceId } from './occurrenceId';
 
 /** Returns the deadline that is as far from `date` as the template's deadline is from its own date. */
-export function getOccurrenceDeadline({ rule, template }: SeriesSegment, date: LocalDate): Deadline {
+function getOccurrenceDeadline({ rule, template }: SeriesSegment, date: LocalDate): Deadline {
 	return shiftDeadline(template, countDaysBetween(template.plannedDate ?? rule.startDate, date));
 }
 

@@ -40,6 +40,14 @@ test('merging keeps the local settings', async () => {
 	expect(app.state.tables.settings.dealSize).toBe(2);
 });
 
+test('dealing a card here does not outrank its completion in the backup', async () => {
+	const app = await startTestApp({ rows: { cards: [buildTestCard('Report')] } });
+	const doneAt = '2027-01-11T12:00:00.000Z';
+	const doneCard = buildTestCard('Report', { status: 'done', doneAt, doneDate: '2027-01-11', updatedAt: doneAt });
+	await mergeBackup(app.context, buildBackup({ cards: [doneCard] }));
+	expect((await app.getCard('Report')).status).toBe('done');
+});
+
 test('a merge preview counts the cards and writes nothing', async () => {
 	const app = await startPopulatedApp();
 	expect(await previewBackupMerge(app.context, backup)).toMatchObject({ addedCount: 1, localCardCount: 3 });
