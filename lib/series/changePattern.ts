@@ -1,6 +1,7 @@
 import type { Occurrence } from '@/lib/cards/cardState';
 import { findCard, findLocationOwner } from '@/lib/cards/findCard';
-import { deleteCard, saveCard, touchCard } from '@/lib/cards/writeCard';
+import { deleteCard, touchCard } from '@/lib/cards/writeCard';
+import { getDateAfterCompletion } from '@/lib/recurrence/getDateAfterCompletion';
 import { listOccurrences } from '@/lib/recurrence/listOccurrences';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card } from '@/types/card';
@@ -11,7 +12,7 @@ import { buildRule } from './buildRule';
 import { findSeries, type Series, type SeriesSegment } from './listSeries';
 import { endRuleBefore, keepLapsedOccurrencesAbsent, listOpenOccurrencesFrom, splitSegment } from './seriesRange';
 import { getFirstDate } from './startSeries';
-import { findVirtualOccurrence } from './virtualOccurrences';
+import { findVirtualOccurrence, isVirtualDate } from './virtualOccurrences';
 
 function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
 	return first < second ? first : second;
@@ -22,28 +23,72 @@ function isPristine(card: Occurrence): boolean {
 	return !card.isCustomized && card.plannedDate === card.occurrenceDate && card.snoozeUntil === null;
 }
 
-/** Gives `card` and the occurrences that follow it a new pattern. Returns the id of the card to show in its place. */
+function isOnPattern(pattern: RecurrencePattern, { occurrenceDate }: Occurrence): boolean {
+	return listOccurrences(pattern, occurrenceDate, occurrenceDate).length > 0;
+}
+
+/**
+ * Returns the earliest date on which a change at `card` may add an occurrence. An earlier date has lapsed, or may
+ * belong to a completed occurrence that is not in the store.
+ */
+function getCutoffDate(series: Series, card: Occurrence, today: LocalDate): LocalDate {
+	const date = getEarlierDate(card.occurrenceDate, today);
+	return series.currentDate !== null && series.currentDate > date ? series.currentDate : date;
+}
+
+/** A completion-based pattern whose one date is handled or lapsed could never advance, so it counts on from there. */
+function skipHandledStart(
+	draft: Draft,
+	series: Series,
+	pattern: RecurrencePattern,
+	cutoffDate: LocalDate,
+): RecurrencePattern {
+	if (!pattern.isCompletionBased) return pattern;
+	const isAvailable = (date: LocalDate) =>
+		series.openOccurrences.some(card => card.occurrenceDate === date) ||
+		(date >= cutoffDate && isVirtualDate(draft.tables, series, date));
+	let { startDate } = pattern;
+	while (!isAvailable(startDate)) startDate = getDateAfterCompletion(pattern, startDate);
+	return { ...pattern, startDate };
+}
+
+/**
+ * Returns the segments that `pattern` replaces. If it keeps the end date that a split gave `segment`, the later
+ * segments go on after that date.
+ */
+function listReplacedSegments(series: Series, segment: SeriesSegment, pattern: RecurrencePattern): SeriesSegment[] {
+	const { until } = segment.rule;
+	if (until === null || pattern.until !== until) return series.segments;
+	return series.segments.filter(({ rule }) => rule.startDate <= until);
+}
+
+/** Gives `card` and the occurrences that follow it a new pattern. Returns the id of the card to show instead. */
 export function changePattern(
 	draft: Draft,
 	series: Series,
 	segment: SeriesSegment,
 	card: Occurrence,
-	pattern: RecurrencePattern,
+	requestedPattern: RecurrencePattern,
 ): string {
 	const today = draft.now.date;
+	const cutoffDate = getCutoffDate(series, card, today);
+	const pattern = skipHandledStart(draft, series, requestedPattern, cutoffDate);
 	const firstDate = getFirstDate(pattern);
 	const changeDate = getEarlierDate(card.occurrenceDate, pattern.startDate);
 	const rule = buildRule(splitSegment(draft, series, segment, card.occurrenceDate).rule.id, pattern, draft.now.instant);
 
 	const splitSeries = findSeries(draft.tables, today, card) ?? series;
-	for (const otherSegment of splitSeries.segments) endRuleBefore(draft, otherSegment.rule, changeDate);
+	const replacedRules = listReplacedSegments(splitSeries, segment, pattern).map(replaced => replaced.rule);
+	for (const replacedRule of replacedRules) endRuleBefore(draft, replacedRule, changeDate);
 	draft.set('rules', rule.id, rule);
 	for (const occurrence of listOpenOccurrencesFrom(splitSeries, changeDate)) {
-		const isOnPattern = listOccurrences(rule, occurrence.occurrenceDate, occurrence.occurrenceDate).length > 0;
-		if (isOnPattern || !isPristine(occurrence)) saveCard(draft, occurrence, { ruleId: rule.id });
-		else deleteCard(draft, occurrence.id);
+		const previousRule = replacedRules.find(({ id }) => id === occurrence.ruleId);
+		if (!previousRule) continue;
+		const isDropped = isOnPattern(previousRule, occurrence) && !isOnPattern(rule, occurrence);
+		if (isDropped && isPristine(occurrence)) deleteCard(draft, occurrence.id);
+		else touchCard(draft, occurrence, { ruleId: rule.id });
 	}
-	keepLapsedOccurrencesAbsent(draft, series);
+	keepLapsedOccurrencesAbsent(draft, series, cutoffDate);
 
 	if (findCard(draft.tables, today, card.id)) return card.id;
 	const changedSeries = findSeries(draft.tables, today, card) ?? series;
@@ -56,8 +101,8 @@ function moveLocationReminder(draft: Draft, source: Card, target: Card): void {
 	if (!reminder) return;
 	draft.set('locationReminders', source.id, null);
 	draft.set('locationReminders', target.id, { ...reminder, cardId: target.id });
-	saveCard(draft, source, { locationId: null });
-	saveCard(draft, target, { locationId: reminder.id });
+	touchCard(draft, source, { locationId: null });
+	touchCard(draft, target, { locationId: reminder.id });
 }
 
 /** Turns `card` into an ordinary card and ends its series before it. */

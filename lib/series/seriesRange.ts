@@ -1,5 +1,5 @@
 import type { Occurrence } from '@/lib/cards/cardState';
-import { saveCard, saveSteps } from '@/lib/cards/writeCard';
+import { saveSteps, touchCard } from '@/lib/cards/writeCard';
 import { addDays } from '@/lib/dates/localDate';
 import { countOccurrencesBefore } from '@/lib/recurrence/countOccurrencesBefore';
 import { fillPatternDefaults } from '@/lib/recurrence/fillPatternDefaults';
@@ -31,11 +31,16 @@ export function endRuleBefore(draft: Draft, rule: RecurrenceRule, date: LocalDat
 	draft.set('rules', rule.id, { ...rule, count: null, until: addDays(date, -1), updatedAt: draft.now.instant });
 }
 
-/** Call it after shortening the rules of `previousSeries`: an occurrence that had lapsed must not come back. */
-export function keepLapsedOccurrencesAbsent(draft: Draft, previousSeries: Series): void {
+/** Call it after changing the rules of `previousSeries`: an occurrence before `cutoffDate` must not come back. */
+export function keepLapsedOccurrencesAbsent(
+	draft: Draft,
+	previousSeries: Series,
+	cutoffDate = previousSeries.currentDate,
+): void {
 	const series = indexSeries(draft.tables, draft.now.date).get(previousSeries.id);
 	const card = series && findCurrentVirtualOccurrence(draft.tables, series);
-	if (!card || previousSeries.currentDate === null || card.occurrenceDate >= previousSeries.currentDate) return;
+	if (!card || card.occurrenceDate === previousSeries.currentDate) return;
+	if (cutoffDate === null || card.occurrenceDate >= cutoffDate) return;
 	const { ruleId, occurrenceDate } = card;
 	draft.set('exceptions', card.id, {
 		ruleId,
@@ -66,10 +71,10 @@ export function splitSegment(draft: Draft, series: Series, segment: SeriesSegmen
 	const newRule = buildRule(createSiblingRuleId(rule.id, draft.createId()), pattern, draft.now.instant);
 	endRuleBefore(draft, rule, date);
 	draft.set('rules', newRule.id, newRule);
-	const newTemplate = saveCard(draft, { ...template, id: draft.createId(), ruleId: newRule.id, locationId: null });
+	const newTemplate = touchCard(draft, { ...template, id: draft.createId(), ruleId: newRule.id, locationId: null });
 	saveSteps(draft, newTemplate.id, copySteps(draft.tables.steps.get(template.id) ?? [], newTemplate));
 	for (const card of listOpenOccurrencesFrom(series, date)) {
-		if (card.ruleId === rule.id) saveCard(draft, card, { ruleId: newRule.id });
+		if (card.ruleId === rule.id) touchCard(draft, card, { ruleId: newRule.id });
 	}
 	return { rule: newRule, template: newTemplate };
 }

@@ -87,6 +87,43 @@ describe('changing the rule', () => {
 		expect([value, listOpenIds(app)]).toEqual(['s_2027-01-15', ['s_2027-01-15']]);
 	});
 
+	test('today’s card stays in the hand when an earlier edit moved the start of the rule past it', async () => {
+		const app = await startSeriesApp(WEDNESDAYS);
+		await updateCard(app.context, 's_2027-01-20', { title: 'new' }, FOLLOWING);
+		await setRecurrence(app.context, TODAY_ID, { ...app.state.tables.rules.get('s'), byWeekday: [3, 5] });
+		expect(app.listHandTitles()).toEqual(['s']);
+	});
+
+	test('keeping the end date that a split gave the rule does not end the series', async () => {
+		const app = await startSeriesApp({ ...WEDNESDAYS, count: 4 });
+		await updateCard(app.context, 's_2027-01-27', { title: 'new' }, FOLLOWING);
+		await setRecurrence(app.context, TODAY_ID, { ...app.state.tables.rules.get('s'), byWeekday: [3, 5] });
+		expect(listCalendarDates(app)).toEqual(['01-13', '01-15', '01-20', '01-22', '01-27', '02-03']);
+	});
+
+	test('moving the start back onto a completed occurrence does not reopen it', async () => {
+		const app = await startSeriesApp(WEDNESDAYS);
+		await completeCard(app.context, TODAY_ID);
+		await updateCard(app.context, 's_2027-01-20', { title: 'new' }, FOLLOWING);
+		await app.relaunch('2027-01-15T09:00');
+		await setRecurrence(app.context, 's_2027-01-20', { ...WEDNESDAYS, interval: 2 });
+		expect(listOpenIds(app)).toEqual(['s_2027-01-27']);
+	});
+
+	test('a completion-based rule that starts on a completed occurrence counts from it', async () => {
+		const app = await startSeriesApp(DAILY);
+		await completeCard(app.context, TODAY_ID);
+		await setRecurrence(app.context, 's_2027-01-14', { ...DAILY, interval: 3, isCompletionBased: true });
+		expect(listOpenIds(app)).toEqual(['s_2027-01-16']);
+	});
+
+	test('a completion-based rule that starts on a lapsed occurrence counts from it', async () => {
+		const app = await startSeriesApp({ ...DAILY, startDate: '2027-01-01' });
+		const pattern = { ...DAILY, startDate: '2027-01-12', interval: 3, isCompletionBased: true };
+		await setRecurrence(app.context, TODAY_ID, pattern);
+		expect(listOpenIds(app)).toEqual(['s_2027-01-15']);
+	});
+
 	test('removing the rule leaves one ordinary card', async () => {
 		const app = await startSeriesApp({ ...DAILY, startDate: '2027-01-01' });
 		await setRecurrence(app.context, TODAY_ID, null);
