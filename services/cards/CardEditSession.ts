@@ -8,11 +8,12 @@ import {
 	pickFields,
 	toFormValues,
 } from '@/lib/editor/cardFormValues';
+import type { AppContext } from '@/services/app/AppContext';
+import { TaskQueue } from '@/services/app/TaskQueue';
+import { restoreLapsedOccurrence } from '@/services/series/restoreLapsedOccurrence';
 import type { Card, Step } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
 
-import type { AppContext } from '@/services/app/AppContext';
-import { TaskQueue } from '@/services/app/TaskQueue';
 import { setSteps } from './steps';
 import { updateCard } from './updateCard';
 
@@ -60,6 +61,11 @@ export class CardEditSession {
 			const { context, initialCard } = this;
 			const scope = this.scope ?? 'single';
 			const changedNames = this.listValidChanges(values);
+			// At midnight the next occurrence can supersede the one that is being edited.
+			if (changedNames.length > 0 && isOccurrence(initialCard) && !this.findStoredCard()) {
+				const { isSaved } = await restoreLapsedOccurrence(context, initialCard);
+				if (!isSaved) return false;
+			}
 			const fieldNames = changedNames.filter(name => name !== 'steps');
 			if (fieldNames.length > 0) {
 				const options = { scope, baseline: initialCard };

@@ -77,3 +77,11 @@ test('without a scope an edit applies to one occurrence', async () => {
 	expect((await app.getCard(OCCURRENCE_ID)).title).toBe('Swim');
 	expect((await app.getCard('Run_2027-01-22')).title).toBe('Run');
 });
+
+test('an edit is kept when the next occurrence arrives before it is saved', async () => {
+	const { app, session, values } = await startSession(DAILY_ROWS, OCCURRENCE_ID);
+	await app.setClock('2027-01-22T00:01');
+	await session.save({ ...values, notes: 'Five kilometres' });
+	await app.relaunch();
+	expect(await app.getCard(OCCURRENCE_ID)).toMatchObject({ notes: 'Five kilometres' });
+});
