@@ -1,5 +1,7 @@
+import { type Deadline, getDueDate, shiftDeadline } from '@/lib/cards/deadline';
 import { listSteps } from '@/lib/cards/findCard';
 import { saveSteps, touchCard } from '@/lib/cards/writeCard';
+import { countDaysBetween } from '@/lib/dates/localDate';
 import { getHandCardIds, setHandCardIds } from '@/lib/deal/hand';
 import { ValidationError } from '@/lib/errors';
 import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
@@ -17,6 +19,14 @@ export function getFirstDate(pattern: RecurrencePattern): LocalDate {
 	return firstDate;
 }
 
+/** A deadline before `firstDate` moves with the card, or every occurrence would arrive overdue. */
+function getTemplateDeadline(card: Card, firstDate: LocalDate): Deadline {
+	const dueDate = getDueDate(card);
+	const dayCount =
+		dueDate !== null && dueDate < firstDate ? countDaysBetween(card.plannedDate ?? dueDate, firstDate) : 0;
+	return shiftDeadline(card, Math.max(0, dayCount));
+}
+
 /**
  * Makes `card` the template of a new series and returns the id of its first occurrence, which takes over the
  * card's progress: its checked steps, its snooze, its focus sessions and, unless it is later, its slot in the hand.
@@ -32,6 +42,7 @@ export function startSeries(draft: Draft, card: Card, pattern: RecurrencePattern
 		occurrenceDate: null,
 		isCustomized: false,
 		plannedDate: firstDate,
+		...getTemplateDeadline(card, firstDate),
 		snoozeUntil: null,
 		delegatedTo: null,
 	});

@@ -152,6 +152,21 @@ describe('adding a rule to a card', () => {
 		expect(app.listHandTitles()).toEqual([]);
 	});
 
+	test.each([
+		[null, '2027-02-01T12:00'],
+		['2027-01-13', '2027-02-03T12:00'],
+	])('a deadline before the first occurrence moves with a card planned for %s', async (plannedDate, expectedDueAt) => {
+		const app = await startTestApp({
+			rows: { cards: [buildTestCard('a', { plannedDate, dueAt: '2027-01-15T12:00' })] },
+		});
+		const { value } = await setRecurrence(app.context, 'a', {
+			freq: 'monthly',
+			byMonthDay: 1,
+			startDate: '2027-01-15',
+		});
+		expect((await app.getCard(value)).dueAt).toBe(expectedDueAt);
+	});
+
 	test('a rule without dates is refused', async () => {
 		const app = await startTestApp({ rows });
 		await setRecurrence(app.context, 'a', { ...DAILY, until: '2027-01-01' });
