@@ -4,6 +4,7 @@ import {
 	MAX_BUDGET_MIN,
 	MAX_CLOSING_TIME,
 	MAX_DEAL_SIZE,
+	MAX_ESTIMATE_MIN,
 	MAX_FOCUS_MIN,
 	MAX_NOTES_LENGTH,
 	MAX_RADIUS_M,
@@ -49,14 +50,15 @@ function createPositionSchema(maximum: number) {
 export const cardSchema: z.ZodType<Card> = z
 	.object({
 		id,
-		title: text.min(1).refine(isWithinTitleLimit),
+		// `max` counts code points, and the editor counts UTF-16 code units.
+		title: text.min(1).refine(title => title.length <= MAX_TITLE_LENGTH),
 		notes: text.max(MAX_NOTES_LENGTH),
 		dueAt: localDateTime.nullable(),
 		isDueAllDay: z.boolean(),
 		plannedDate: localDate.nullable(),
 		plannedTime: localTime.nullable(),
 		priority: z.literal(PRIORITIES),
-		estimateMin: count.nullable(),
+		estimateMin: z.int().min(1).max(MAX_ESTIMATE_MIN).nullable(),
 		tags: z.array(z.string()),
 		people: z.array(z.string()),
 		source: z.enum(CARD_SOURCES),
@@ -79,11 +81,6 @@ export const cardSchema: z.ZodType<Card> = z
 	.refine(card => card.status !== 'done' || card.doneAt !== null, { path: ['doneAt'] })
 	.refine(card => card.status !== 'done' || card.doneDate !== null, { path: ['doneDate'] })
 	.refine(card => card.status !== 'burned' || card.burnedAt !== null, { path: ['burnedAt'] });
-
-/** Counts code points, the most lenient of the measures that an input field or an importer may apply. */
-function isWithinTitleLimit(title: string): boolean {
-	return title.length <= MAX_TITLE_LENGTH || [...title].length <= MAX_TITLE_LENGTH;
-}
 
 export const stepSchema: z.ZodType<Step> = z.object({
 	id,
@@ -137,8 +134,7 @@ export const focusSessionSchema: z.ZodType<FocusSession> = z.object({
 	minutes: count,
 	completed: z.boolean(),
 	pausedAt: instant.nullable(),
-	// Negative after the phone's clock is set back during a pause.
-	pausedMs: z.number(),
+	pausedMs: count,
 	calendarEventId: z.string().nullable(),
 });
 

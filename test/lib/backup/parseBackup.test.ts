@@ -74,6 +74,8 @@ test.each([
 	['cards', 'title', 'x'.repeat(201)],
 	['cards', 'id', 'a\0b'],
 	['cards', 'priority', 4],
+	['cards', 'estimateMin', 0],
+	['cards', 'estimateMin', 1441],
 	['cards', 'plannedDate', '2027-02-29'],
 	['cards', 'plannedTime', '24:30'],
 	['cards', 'dueAt', '2027-01-15T17:00Z'],
