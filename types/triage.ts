@@ -1,3 +1,1 @@
-/** In the reading order of the four boxes. */
-export const TRIAGE_ACTIONS = ['doNow', 'schedule', 'delegate', 'burn'] as const;
-export type TriageAction = (typeof TRIAGE_ACTIONS)[number];
+export type TriageAction = 'doNow' | 'schedule' | 'delegate' | 'burn';

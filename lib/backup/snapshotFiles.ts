@@ -1,6 +1,6 @@
 import { SNAPSHOT_REASONS, type DatabaseSnapshot } from '@/types/backup';
 
-export const MAX_DAILY_SNAPSHOT_COUNT = 7;
+const MAX_DAILY_SNAPSHOT_COUNT = 7;
 /** The limit for import, restore and migration snapshots together. */
 export const MAX_EVENT_SNAPSHOT_COUNT = 10;
 

@@ -1,5 +1,6 @@
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { isVirtual } from '@/lib/cards/findCard';
+import { compareNullLast } from '@/lib/compare';
 import { listDates } from '@/lib/dates/localDate';
 import { listCardsInRange } from '@/lib/deck/listCardsInRange';
 import type { Card } from '@/types/card';
@@ -66,14 +67,13 @@ function listCardItems(tables: Tables, card: Card): CalendarItem[] {
 
 /** Open before done; then by time, untimed last; then deadlines, priority and stored cards first. */
 function compareItems(a: CalendarItem, b: CalendarItem): number {
-	const compareText = (first: string, second: string) => Number(first > second) - Number(first < second);
 	return (
 		Number(a.kind === 'done') - Number(b.kind === 'done') ||
-		compareText(a.time ?? '24:00', b.time ?? '24:00') ||
+		compareNullLast(a.time, b.time) ||
 		Number(b.isDue) - Number(a.isDue) ||
 		b.card.priority - a.card.priority ||
 		Number(a.kind === 'virtual') - Number(b.kind === 'virtual') ||
-		compareText(a.key, b.key)
+		compareNullLast(a.key, b.key)
 	);
 }
 

@@ -42,7 +42,7 @@ function clamp(value: number, min: number, max: number): number {
 	return Math.min(max, Math.max(min, value));
 }
 
-export function getGridBottom(geometry: DragGeometry): number {
+function getGridBottom(geometry: DragGeometry): number {
 	'worklet';
 	return geometry.gridTop + geometry.rowCount * geometry.rowHeight;
 }

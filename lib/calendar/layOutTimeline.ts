@@ -5,7 +5,7 @@ import { toMinuteOfDay } from '@/lib/dates/localTime';
 import type { CalendarItem } from './calendarItems';
 
 /** The shortest block that still fits a title. */
-export const MIN_BLOCK_DURATION_MIN = 30;
+const MIN_BLOCK_DURATION_MIN = 30;
 /** More lanes would be too narrow to read or to press. */
 const MAX_LANE_COUNT = 3;
 

@@ -15,22 +15,22 @@ export function markDone(draft: Draft, card: Card): Card {
 }
 
 /** Writes a card that the user brought back. A past occurrence must not be superseded the moment it returns. */
-function reviveCard(draft: Draft, card: Card, changes: Partial<Card>): Card {
+function reactivateCard(draft: Draft, card: Card, changes: Partial<Card>): Card {
 	const isPastOccurrence = isOccurrence(card) && card.occurrenceDate < draft.now.date;
 	return isPastOccurrence ? customizeCard(draft, card, changes) : touchCard(draft, card, changes);
 }
 
 export function markOpen(draft: Draft, card: Card): Card {
-	return reviveCard(draft, card, { status: 'open', doneAt: null, doneDate: null });
+	return reactivateCard(draft, card, { status: 'open', doneAt: null, doneDate: null });
 }
 
-export function markBurned(draft: Draft, card: Card): Card {
+export function markDeleted(draft: Draft, card: Card): Card {
 	removeFromHand(draft, card.id);
 	return touchCard(draft, card, { status: 'burned', burnedAt: draft.now.instant });
 }
 
 export function markRestored(draft: Draft, card: Card): Card {
-	return reviveCard(draft, card, { status: card.doneAt === null ? 'open' : 'done', burnedAt: null });
+	return reactivateCard(draft, card, { status: card.doneAt === null ? 'open' : 'done', burnedAt: null });
 }
 
 export function markSnoozed(draft: Draft, card: Card, until: LocalDate): Card {

@@ -1,5 +1,5 @@
 import { isOccurrence, isTemplate, type Occurrence } from '@/lib/cards/cardState';
-import { markBurned } from '@/lib/cards/transitions';
+import { markDeleted } from '@/lib/cards/transitions';
 import { touchCard } from '@/lib/cards/writeCard';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card } from '@/types/card';
@@ -10,47 +10,47 @@ import { findSeries, type Series } from './listSeries';
 import { getSeriesId } from './occurrenceId';
 import { endRuleBefore, keepLapsedOccurrencesAbsent, listOpenOccurrencesFrom } from './seriesRange';
 
-function burnSingle(draft: Draft, card: Occurrence): void {
-	markBurned(draft, card);
+function softDeleteSingle(draft: Draft, card: Occurrence): void {
+	markDeleted(draft, card);
 	const skippedDate = card.occurrenceDate > draft.now.date ? card.occurrenceDate : draft.now.date;
 	if (card.status === 'open') advanceCompletionRule(draft, card, skippedDate);
 }
 
-function burnFollowing(draft: Draft, series: Series, card: Occurrence): void {
+function softDeleteFollowing(draft: Draft, series: Series, card: Occurrence): void {
 	const laterCards = listOpenOccurrencesFrom(series, card.occurrenceDate).filter(({ id }) => id !== card.id);
-	for (const occurrence of [card, ...laterCards]) markBurned(draft, occurrence);
+	for (const occurrence of [card, ...laterCards]) markDeleted(draft, occurrence);
 	for (const { rule } of series.segments) endRuleBefore(draft, rule, card.occurrenceDate);
 	keepLapsedOccurrencesAbsent(draft, series);
 }
 
-function burnSeries(draft: Draft, { segments, openOccurrences }: Series): void {
-	for (const card of [...openOccurrences, ...segments.map(({ template }) => template)]) markBurned(draft, card);
+function softDeleteSeries(draft: Draft, { segments, openOccurrences }: Series): void {
+	for (const card of [...openOccurrences, ...segments.map(({ template }) => template)]) markDeleted(draft, card);
 }
 
-export function burnOccurrences(draft: Draft, card: Occurrence, scope: DeleteScope): void {
+export function softDeleteOccurrences(draft: Draft, card: Occurrence, scope: DeleteScope): void {
 	const series = findSeries(draft.tables, draft.now.date, card);
-	if (!series || scope === 'single') burnSingle(draft, card);
-	else if (scope === 'following') burnFollowing(draft, series, card);
-	else burnSeries(draft, series);
+	if (!series || scope === 'single') softDeleteSingle(draft, card);
+	else if (scope === 'following') softDeleteFollowing(draft, series, card);
+	else softDeleteSeries(draft, series);
 }
 
 /** Returns whether one deletion of the whole series burned both `card` and `template`. */
-export function wasBurnedWithSeries(card: Card, template: Card): boolean {
+export function wasDeletedWithSeries(card: Card, template: Card): boolean {
 	if (card.ruleId === null || template.ruleId === null || card.status !== 'burned') return false;
 	return getSeriesId(card.ruleId) === getSeriesId(template.ruleId) && card.burnedAt === template.burnedAt;
 }
 
 /** Returns the burned cards as the ash heap lists them: a burned series once, as its original template. */
-export function collapseBurnedSeries(burnedCards: Card[]): Card[] {
-	const originalTemplates = burnedCards.filter(card => isTemplate(card) && card.ruleId === getSeriesId(card.ruleId));
-	return burnedCards.filter(
-		card => !originalTemplates.some(template => template !== card && wasBurnedWithSeries(card, template)),
+export function collapseDeletedSeries(deletedCards: Card[]): Card[] {
+	const originalTemplates = deletedCards.filter(card => isTemplate(card) && card.ruleId === getSeriesId(card.ruleId));
+	return deletedCards.filter(
+		card => !originalTemplates.some(template => template !== card && wasDeletedWithSeries(card, template)),
 	);
 }
 
 export function restoreSeries(draft: Draft, template: Card): void {
 	for (const card of [...draft.tables.cards.values()]) {
-		if (!wasBurnedWithSeries(card, template)) continue;
+		if (!wasDeletedWithSeries(card, template)) continue;
 		touchCard(draft, card, { status: isOccurrence(card) && card.doneAt !== null ? 'done' : 'open', burnedAt: null });
 	}
 }

@@ -2,7 +2,7 @@ import { selectDeletedCards } from '@/db/cards';
 import { purgeCardRows, selectExpiredCardIds } from '@/db/purge';
 import { isTemplate } from '@/lib/cards/cardState';
 import { getPurgeCutoff } from '@/lib/cards/retention';
-import { wasBurnedWithSeries } from '@/lib/series/deleteOccurrences';
+import { wasDeletedWithSeries } from '@/lib/series/deleteOccurrences';
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import { runQuery } from '@/services/actions/runQuery';
 import { showWriteError } from '@/services/actions/toasts';
@@ -15,7 +15,7 @@ export async function purgeCard(context: AppContext, cardId: string): Promise<vo
 			const deletedCards = await selectDeletedCards(sql);
 			const target = deletedCards.find(card => card.id === cardId);
 			if (!target) return;
-			const cards = isTemplate(target) ? deletedCards.filter(card => wasBurnedWithSeries(card, target)) : [target];
+			const cards = isTemplate(target) ? deletedCards.filter(card => wasDeletedWithSeries(card, target)) : [target];
 			const cardIds = cards.map(card => card.id);
 			await purgeCardRows(sql, cardIds);
 		});

@@ -1,7 +1,7 @@
 import { selectDeletedCards } from '@/db/cards';
 import { isOccurrence, isTemplate } from '@/lib/cards/cardState';
-import { markBurned, markRestored } from '@/lib/cards/transitions';
-import { burnOccurrences, collapseBurnedSeries, restoreSeries } from '@/lib/series/deleteOccurrences';
+import { markDeleted, markRestored } from '@/lib/cards/transitions';
+import { collapseDeletedSeries, restoreSeries, softDeleteOccurrences } from '@/lib/series/deleteOccurrences';
 import { describeCardAction } from '@/services/actions/describeCardAction';
 import { runCardAction } from '@/services/actions/runCardAction';
 import { runQuery } from '@/services/actions/runQuery';
@@ -16,8 +16,8 @@ export function softDeleteCard(context: AppContext, cardId: string, scope: Delet
 		cardId,
 		(draft, card) => {
 			if (card.status === 'burned' || isTemplate(card)) return;
-			if (isOccurrence(card)) burnOccurrences(draft, card, scope);
-			else markBurned(draft, card);
+			if (isOccurrence(card)) softDeleteOccurrences(draft, card, scope);
+			else markDeleted(draft, card);
 		},
 		{ describeForUndo: describeCardAction('deleted') },
 	);
@@ -39,5 +39,5 @@ export function restoreCard(context: AppContext, cardId: string) {
 
 /** Returns the ash heap, most recently burned first. A template in it stands for its whole series. */
 export async function listDeletedCards(context: AppContext): Promise<Card[]> {
-	return collapseBurnedSeries(await runQuery(context, selectDeletedCards));
+	return collapseDeletedSeries(await runQuery(context, selectDeletedCards));
 }

@@ -49,7 +49,7 @@ export const DAY_PERIODS = createWordTable<DayPeriod>({
 });
 
 /** Words that start a new clause or complement, so the phrase before them does not describe them. */
-export const FUNCTION_WORD = joinWords(
+const FUNCTION_WORD = joinWords(
 	`about after and around at because before beginning but by deadline due each ending every for from if in near
 	of on or please re regarding so starting then through till to until via when while with`.split(/\s+/),
 );

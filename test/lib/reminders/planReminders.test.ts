@@ -1,24 +1,19 @@
 import fc from 'fast-check';
 
-import { DEFAULT_SETTINGS } from '@/config/defaults';
 import { buildDeadline } from '@/lib/cards/deadline';
 import { addDays } from '@/lib/dates/localDate';
 import { createMoment } from '@/lib/dates/localTime';
 import { listCardsInRange } from '@/lib/deck/listCardsInRange';
 import { isUpcoming, listCardReminders, toInstant } from '@/lib/reminders/cardReminders';
 import { planReminders } from '@/lib/reminders/planReminders';
-import { addRows, createEmptyTables } from '@/lib/tables/addRows';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { buildTables } from '@/test/support/buildTables';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
 const TODAY = '2027-01-13';
 
-function buildTables(rows, closingTime = '22:00') {
-	return addRows(createEmptyTables({ ...DEFAULT_SETTINGS, closingTime }), rows);
-}
-
-function listFireTimes(rows, { now = `${TODAY}T08:00`, closingTime } = {}) {
-	return planReminders(buildTables(rows, closingTime), createMoment(new Date(now))).map(({ fireAt }) => fireAt);
+function listFireTimes(rows, { now = `${TODAY}T08:00`, closingTime = '22:00' } = {}) {
+	return planReminders(buildTables(rows, { closingTime }), createMoment(new Date(now))).map(({ fireAt }) => fireAt);
 }
 
 function listCardFireTimes(fields, options) {
