@@ -20,8 +20,8 @@ export function ItemStack({ date, items, lineCount, lineHeight }: ItemStackProps
 	const height = lineHeight - SPACING.rowGap;
 	return (
 		<View style={styles.stack}>
-			{visibleItems.map(item => (
-				<CalendarBlock key={item.key} item={item} height={height} />
+			{visibleItems.map((item, index) => (
+				<CalendarBlock key={index} item={item} height={height} />
 			))}
 			{overflowCount > 0 && <OverflowButton date={date} count={overflowCount} style={{ height }} />}
 		</View>

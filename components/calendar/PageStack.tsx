@@ -11,10 +11,11 @@ interface PageStackProps {
 	style?: StyleProp<ViewStyle>;
 }
 
+/** Pages, days and blocks are keyed by position, so that turning the page reuses their views. */
 export function PageStack({ page, originPage, renderPage, style }: PageStackProps) {
-	return (originPage ? [originPage, page] : [page]).map(stackedPage => (
+	return (originPage ? [originPage, page] : [page]).map((stackedPage, index) => (
 		<View
-			key={stackedPage.start}
+			key={index}
 			aria-hidden={stackedPage !== page}
 			collapsable={false}
 			style={[style, stackedPage !== page && styles.hidden]}

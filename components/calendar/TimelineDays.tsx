@@ -68,11 +68,11 @@ function PositionedBlock({ block }: { block: TimelineBlock }) {
 export const TimelineDays = memo(function TimelineDays({ itemsByDate }: { itemsByDate: ItemsByDate }) {
 	return (
 		<View style={styles.days}>
-			{[...itemsByDate].map(([date, items]) => (
-				<View key={date} style={styles.day}>
+			{[...itemsByDate].map(([date, items], dayIndex) => (
+				<View key={dayIndex} style={styles.day}>
 					<EmptySlots date={date} />
-					{layOutTimeline(items).map(block => (
-						<PositionedBlock key={block.items[0].key} block={block} />
+					{layOutTimeline(items).map((block, blockIndex) => (
+						<PositionedBlock key={blockIndex} block={block} />
 					))}
 				</View>
 			))}

@@ -80,8 +80,8 @@ export const WeekHeader = memo(function WeekHeader({ page, gutterWidth }: { page
 					{t('calendar.allDay')}
 				</Text>
 			</View>
-			{[...page.itemsByDate].map(([date, items]) => (
-				<View key={date} style={styles.column}>
+			{[...page.itemsByDate].map(([date, items], dayIndex) => (
+				<View key={dayIndex} style={styles.column}>
 					<View style={{ height: daysHeight }}>
 						<DayHeading date={date} cardCount={items.length} holiday={page.holidays.get(date)} />
 					</View>

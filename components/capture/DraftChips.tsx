@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { MAX_TITLE_LENGTH } from '@/config/limits';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useTables } from '@/hooks/useTables';
+import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
 import { listLabelCompletions, listNamedPeople } from '@/lib/quickAdd/labelSuggestions';
 import { openDraft, updateDraft } from '@/services/capture/drafts';
@@ -26,7 +26,7 @@ export function DraftChips({ draft, earlierDrafts, result, onRemoveToken, onChan
 	const { t } = useTranslation();
 	const context = useAppContext();
 	const getTokenChip = useTokenChip();
-	const knownLabels = useTables(listKnownLabels);
+	const knownLabels = useDeferredTables(listKnownLabels);
 	const { tags = [], people = [] } = result;
 
 	return (

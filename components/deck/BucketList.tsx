@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useCollapsedBuckets } from '@/hooks/useCollapsedBuckets';
@@ -22,7 +22,7 @@ function getItemType(item: Item): string {
 	return typeof item;
 }
 
-export function BucketList({ cardsByBucket }: { cardsByBucket: Record<Bucket, Card[]> }) {
+export const BucketList = memo(function BucketList({ cardsByBucket }: { cardsByBucket: Record<Bucket, Card[]> }) {
 	const { colors } = useTheme();
 	const listRef = useRef<FlashListRef<Item>>(null);
 	const [pinnedIndex, setPinnedIndex] = useState(-1);
@@ -71,4 +71,4 @@ export function BucketList({ cardsByBucket }: { cardsByBucket: Record<Bucket, Ca
 			onChangeStickyIndex={setPinnedIndex}
 		/>
 	);
-}
+});

@@ -35,7 +35,7 @@ interface CardRowProps {
 	highlightedWords?: readonly string[];
 	/** Replaces the checkbox. Null leaves it out. */
 	leading?: ReactNode;
-	/** Replaces the due chip and the priority dots, and may hold controls. */
+	/** Replaces the due chip and the priority dots, and may hold controls. The deadline then leads the detail line. */
 	trailing?: ReactNode;
 	/** Use `surface` in a sheet. */
 	fill?: 'surface' | 'surfaceLow';
@@ -71,7 +71,11 @@ export const CardRow = memo(function CardRow(props: CardRowProps) {
 				</Text>
 				<View style={styles.detail}>
 					{isCompact && deadlineChip && <View>{deadlineChip}</View>}
-					<DetailLine parts={parts} words={highlightedWords} lineCount={detail === undefined && !trailing ? 1 : 2} />
+					<DetailLine
+						parts={trailing && deadline ? [{ text: deadline.accessibleText }, ...parts] : parts}
+						words={highlightedWords}
+						lineCount={detail === undefined && !trailing ? 1 : 2}
+					/>
 				</View>
 			</View>
 			{!isCompact && deadlineChip && <View>{deadlineChip}</View>}

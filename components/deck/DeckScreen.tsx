@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
+import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
 
 import { BucketList } from './BucketList';
@@ -15,7 +15,7 @@ export function DeckScreen() {
 	const { t } = useTranslation();
 	const { isCompact } = useTheme();
 	const router = useRouter();
-	const cardsByBucket = useTables(groupDeckCards);
+	const cardsByBucket = useDeferredTables(groupDeckCards);
 	const cardCount = BUCKETS.reduce((sum, bucket) => sum + cardsByBucket[bucket].length, 0);
 	const countText = isCompact ? t('deck.number', { value: cardCount }) : t('deck.cardCount', { count: cardCount });
 	return (

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
@@ -43,6 +43,9 @@ export function CardStack({ cards, motion, gesture, maxWidthRatio, renderCard, o
 	const dealProgress = useSharedValue(0);
 	const size = fitCard(area, maxWidthRatio);
 	const layers = cards.slice(0, MAX_LAYER_COUNT);
+	// The overlay and the second card stay invisible until the next drag, so they are built in a later render.
+	const builtTopCardId = useDeferredValue(layers[0]?.id);
+	const builtSecondCardId = useDeferredValue(layers[1]?.id);
 
 	useEffect(() => dealProgress.set(withTiming(1, { ...FADE, duration: DEAL_DURATION_MS })), [dealProgress]);
 
@@ -65,8 +68,8 @@ export function CardStack({ cards, motion, gesture, maxWidthRatio, renderCard, o
 								motion={motion}
 								dealProgress={dealProgress}
 							>
-								{depth < 2 && renderCard(card, size)}
-								{depth === 0 && overlay}
+								{(depth === 0 || card.id === builtSecondCardId) && renderCard(card, size)}
+								{card.id === builtTopCardId && depth === 0 && overlay}
 							</StackLayer>
 						))
 						.reverse()}

@@ -7,6 +7,9 @@ import type { CardMotion } from './useCardMotion';
 
 const SPRING = { duration: 350, dampingRatio: 0.75 };
 
+/** An exit lasts this long, a little beyond its movement, so that a double tap cannot reach the next card. */
+const DOUBLE_TAP_TIMEOUT_MS = 350;
+
 /** The timing of a fade, which also runs under reduced motion, where it replaces movement. */
 export const FADE = { duration: DURATIONS_MS.normal, reduceMotion: ReduceMotion.Never };
 
@@ -46,7 +49,7 @@ export function dismissCard<Action>(
 	motion.progress.set(withTiming(1, FADE));
 	motion.exitProgress.set(0);
 	motion.exitProgress.set(
-		withTiming(1, FADE, isFinished => {
+		withTiming(1, { ...FADE, duration: DOUBLE_TAP_TIMEOUT_MS }, isFinished => {
 			if (isFinished) scheduleOnRN(onGone, action);
 		}),
 	);

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Segment, SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text, TextSpan } from '@/components/ui/Text';
+import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
 import { listUndealtTodayCards } from '@/lib/deal/candidates';
@@ -66,7 +67,7 @@ function BudgetSegment({ usedMin, isNarrow }: { usedMin: number; isNarrow: boole
 export function HandStatusBar() {
 	const { t } = useTranslation();
 	const { openCards, doneCards, usedMin } = useTables(summarizeHand);
-	const undealtCount = useTables(listUndealtTodayCards).length;
+	const undealtCount = useDeferredTables(listUndealtTodayCards).length;
 	const [sheetName, setSheetName] = useState<'hand' | 'undealt' | null>(null);
 	const closeSheet = () => setSheetName(null);
 

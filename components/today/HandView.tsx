@@ -1,19 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionOverlay } from '@/components/stack/ActionOverlay';
 import { CardStack } from '@/components/stack/CardStack';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
-import { useOpenFocus } from '@/hooks/useOpenFocus';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
+import { CardToolBar } from './CardToolBar';
 import { FlippableCard } from './FlippableCard';
-import { SnoozeSheet } from './SnoozeSheet';
-import { SplitSheet } from './SplitSheet';
 import { LEFT, RIGHT, useSwipe } from './useSwipe';
 
 const CARD_WIDTH_RATIO = 0.91;
@@ -27,11 +23,7 @@ interface HandViewProps {
 /** The stack of today's cards with the actions for the top one. */
 export function HandView({ topCard, cards }: HandViewProps) {
 	const { t } = useTranslation();
-	const openFocus = useOpenFocus();
 	const { motion, gesture, swipe, leftStrength, rightStrength } = useSwipe(topCard.id);
-	// A sheet keeps the card for which it opened, even if the top card changes underneath.
-	const [sheet, setSheet] = useState<{ name: 'snooze' | 'split'; card: Card } | null>(null);
-	const closeSheet = () => setSheet(null);
 
 	return (
 		<>
@@ -49,26 +41,7 @@ export function HandView({ topCard, cards }: HandViewProps) {
 				}
 			/>
 			<View style={styles.actions}>
-				<SegmentBar>
-					<SegmentButton
-						icon="stopwatch"
-						iconColor="actionFocus"
-						label={t('today.focus')}
-						onPress={() => openFocus(topCard.id)}
-					/>
-					<SegmentButton
-						icon="moon"
-						iconColor="actionSnooze"
-						label={t('today.snooze')}
-						onPress={() => setSheet({ name: 'snooze', card: topCard })}
-					/>
-					<SegmentButton
-						icon="scissors"
-						iconColor="actionSplit"
-						label={t('today.split')}
-						onPress={() => setSheet({ name: 'split', card: topCard })}
-					/>
-				</SegmentBar>
+				<CardToolBar />
 				<SegmentBar roundEdge="bottom">
 					<ActionButton
 						variant="outline"
@@ -87,8 +60,6 @@ export function HandView({ topCard, cards }: HandViewProps) {
 					/>
 				</SegmentBar>
 			</View>
-			{sheet?.name === 'snooze' && <SnoozeSheet card={sheet.card} onClose={closeSheet} />}
-			{sheet?.name === 'split' && <SplitSheet card={sheet.card} onClose={closeSheet} />}
 		</>
 	);
 }

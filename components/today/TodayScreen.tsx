@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { TriageBanner } from '@/components/triage/TriageBanner';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTables } from '@/hooks/useTables';
 import { summarizeHand } from '@/lib/deal/hand';
 import { selectIsClosed } from '@/store/selectors';
 
@@ -17,7 +17,7 @@ export function TodayScreen() {
 	const { t } = useTranslation();
 	const { today, formatDate } = useFormatter();
 	const isClosed = useAppStore(selectIsClosed);
-	const { openCards } = useTables(summarizeHand);
+	const openCards = useAppStore(useShallow(state => summarizeHand(state.tables, state.date).openCards));
 	const [topCard] = openCards;
 
 	return (

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,7 +18,7 @@ interface TabHeaderProps {
 	detailIcon?: IconName;
 }
 
-export function TabHeader({ title, detail, detailIcon }: TabHeaderProps) {
+export const TabHeader = memo(function TabHeader({ title, detail, detailIcon }: TabHeaderProps) {
 	const { t } = useTranslation();
 	const router = useRouter();
 	return (
@@ -36,7 +36,7 @@ export function TabHeader({ title, detail, detailIcon }: TabHeaderProps) {
 			<IconButton icon="gear" label={t('common.settings')} onPress={() => router.navigate('/settings')} />
 		</SegmentBar>
 	);
-}
+});
 
 interface BackHeaderProps {
 	title?: string;

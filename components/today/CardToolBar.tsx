@@ -1,0 +1,55 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentButton } from '@/components/ui/Segment';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useOpenFocus } from '@/hooks/useOpenFocus';
+import { summarizeHand } from '@/lib/deal/hand';
+import type { Card } from '@/types/card';
+
+import { SnoozeSheet } from './SnoozeSheet';
+import { SplitSheet } from './SplitSheet';
+
+const TOOLS = [
+	{ name: 'focus', icon: 'stopwatch', color: 'actionFocus' },
+	{ name: 'snooze', icon: 'moon', color: 'actionSnooze' },
+	{ name: 'split', icon: 'scissors', color: 'actionSplit' },
+] as const;
+
+type ToolName = (typeof TOOLS)[number]['name'];
+
+/** Focus, Snooze and Split. They read the top card when pressed, so a swipe does not render them. */
+export const CardToolBar = memo(function CardToolBar() {
+	const { t } = useTranslation();
+	const { store } = useAppContext();
+	const openFocus = useOpenFocus();
+	const [sheet, setSheet] = useState<{ name: ToolName; card: Card } | null>(null);
+	const closeSheet = () => setSheet(null);
+
+	function openTool(name: ToolName) {
+		const { tables, date } = store.getState();
+		const [card] = summarizeHand(tables, date).openCards;
+		if (!card) return;
+		if (name === 'focus') openFocus(card.id);
+		else setSheet({ name, card });
+	}
+
+	return (
+		<>
+			<SegmentBar>
+				{TOOLS.map(({ name, icon, color }) => (
+					<SegmentButton
+						key={name}
+						icon={icon}
+						iconColor={color}
+						label={t(`today.${name}`)}
+						onPress={() => openTool(name)}
+					/>
+				))}
+			</SegmentBar>
+			{sheet?.name === 'snooze' && <SnoozeSheet card={sheet.card} onClose={closeSheet} />}
+			{sheet?.name === 'split' && <SplitSheet card={sheet.card} onClose={closeSheet} />}
+		</>
+	);
+});
