@@ -3,7 +3,8 @@ export const MAX_NOTES_LENGTH = 100_000;
 export const MAX_STEP_COUNT = 500;
 export const MAX_ESTIMATE_MIN = 24 * 60;
 export const MAX_LOCATION_REMINDER_COUNT = 20;
-export const MAX_IMPORT_FILE_BYTES = 100 * 1024 * 1024;
+export const MAX_IMPORT_FILE_MEGABYTES = 100;
+export const MAX_IMPORT_FILE_BYTES = MAX_IMPORT_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_SCHEDULED_REMINDER_COUNT = 60;
 
 export const MIN_DEAL_SIZE = 1;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
+import { MAX_IMPORT_FILE_MEGABYTES } from '@/config/limits';
 import { createMoment } from '@/lib/dates/localTime';
 import { LAST_BACKUP_FLAG } from '@/services/backup/backupExporter';
 import { exportData, type Exporter, type ExportOutcome } from '@/services/backup/exportData';
@@ -10,8 +10,6 @@ import type { Moment } from '@/types/dates';
 import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
 import { useExclusiveTask } from './useExclusiveTask';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export function useLastBackupMoment(): Moment | null {
 	const instant = useAppStore(state => state.flags[LAST_BACKUP_FLAG]);
@@ -29,7 +27,7 @@ export function useExport() {
 		void runTask(async () => setOutcome(await exportData(context, exporter)));
 	}
 
-	const limit = MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE;
+	const limit = MAX_IMPORT_FILE_MEGABYTES;
 	return {
 		isExporting: isRunning,
 		errorMessage: outcome === null || outcome === 'shared' ? null : t(`backup.export.problems.${outcome}`, { limit }),

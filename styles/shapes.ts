@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { RADII } from './tokens';
 
 /** Returns a shape whose top-left and bottom-right corners have `radius`. */
-export function createDiagonalCorners(radius: number): ViewStyle {
+function createDiagonalCorners(radius: number): ViewStyle {
 	return { borderRadius: RADII.segment, borderTopLeftRadius: radius, borderBottomRightRadius: radius };
 }
 

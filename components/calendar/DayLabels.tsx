@@ -10,7 +10,7 @@ import type { LocalDate } from '@/types/dates';
 
 const FONT_SIZE = 9;
 
-export const HOLIDAY_COLORS: Record<Holiday['kind'], ColorName> = {
+const HOLIDAY_COLORS: Record<Holiday['kind'], ColorName> = {
 	restDay: 'actionComplete',
 	workday: 'actionDelete',
 };

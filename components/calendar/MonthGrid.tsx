@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { Text } from '@/components/ui/Text';
 import { DragHandleContext, useCalendarDrag } from '@/hooks/useCalendarDrag';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -8,14 +9,12 @@ import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import type { PageDirection } from '@/lib/calendar/calendarRange';
 import type { DragGeometry } from '@/lib/calendar/dragGeometry';
 import { listMonthWeeks } from '@/lib/dates/localMonth';
-import { listNumbers } from '@/lib/format/wheelValues';
 import type { LocalDate } from '@/types/dates';
 
 import { DragPreview } from './DragPreview';
 import { MIN_CELL_HEIGHT, MonthCell } from './MonthCell';
 import { PageStack } from './PageStack';
 
-const WEEKDAYS = listNumbers(1, 7);
 const WEEKDAYS_HEIGHT = 20;
 
 function getRowHeight(preferredHeight: number, rowCount: number): number {
@@ -71,7 +70,7 @@ export function MonthGrid({ page, selectedDate, width, preferredHeight, onTurnPa
 		<GestureDetector gesture={gesture} touchAction="pan-y">
 			<View collapsable={false}>
 				<View aria-hidden style={[styles.row, styles.weekdays]}>
-					{WEEKDAYS.map(weekday => (
+					{ISO_WEEKDAYS.map(weekday => (
 						<Text key={weekday} variant="labelTiny" color="textMuted" style={[styles.column, styles.weekday]}>
 							{formatWeekdayName(weekday, 'narrow')}
 						</Text>

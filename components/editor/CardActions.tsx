@@ -43,7 +43,7 @@ export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm
 		else isLeaving.current = false;
 	}
 
-	function burnCard(scope: DeleteScope) {
+	function deleteInScope(scope: DeleteScope) {
 		setOpenSheet(null);
 		void runAndLeave(async () => {
 			await cardForm.saveSilently();
@@ -101,7 +101,7 @@ export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm
 					icon="fire"
 					variant="outline"
 					color="actionDelete"
-					onPress={() => (isOpen && isOccurrence(card) ? setOpenSheet('deleteScope') : burnCard('single'))}
+					onPress={() => (isOpen && isOccurrence(card) ? setOpenSheet('deleteScope') : deleteInScope('single'))}
 				/>
 				{isOpen ? (
 					<ActionButton
@@ -121,7 +121,7 @@ export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm
 				)}
 			</SegmentBar>
 			{openSheet === 'snooze' && <SnoozeSheet card={card} onClose={() => setOpenSheet(null)} />}
-			{openSheet === 'deleteScope' && <DeleteScopeDialog onSelect={burnCard} onClose={() => setOpenSheet(null)} />}
+			{openSheet === 'deleteScope' && <DeleteScopeDialog onSelect={deleteInScope} onClose={() => setOpenSheet(null)} />}
 		</View>
 	);
 }

@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import { MAX_IMPORT_FILE_BYTES, MAX_NOTES_LENGTH, MAX_STEP_COUNT } from '@/config/limits';
+import { MAX_IMPORT_FILE_MEGABYTES, MAX_NOTES_LENGTH, MAX_STEP_COUNT } from '@/config/limits';
 import { APP_CSV_COLUMNS } from '@/lib/import/appCsv/appCsvCells';
 import type { ImportError } from '@/lib/import/ImportError';
 
 const MAX_QUOTED_LENGTH = 120;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const HINTED_COLUMNS = ['status', 'priority', 'estimate_min', 'source', 'reschedule_count', 'focus_sessions'] as const;
 
 /** Keeps a cell of any size from filling the screen. */
@@ -20,7 +19,7 @@ export function describeImportError(error: ImportError, t: TFunction): string {
 		column: shortenQuotation(error.column ?? ''),
 		value: shortenQuotation(error.value ?? ''),
 		columnNames: APP_CSV_COLUMNS.join(', '),
-		maxMegabytes: MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE,
+		maxMegabytes: MAX_IMPORT_FILE_MEGABYTES,
 		maxNotesLength: MAX_NOTES_LENGTH,
 		maxStepCount: MAX_STEP_COUNT,
 	});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { Note } from '@/components/ui/Note';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -12,7 +13,6 @@ import { DAY_MODES, toggleWeekday } from '@/lib/recurrence/ruleForm';
 import { FieldGroup, NumberRow, type FieldsProps } from './FormRows';
 
 const LAST = -1;
-const WEEKDAYS = listNumbers(1, 7);
 const MONTHS = listNumbers(1, 12);
 const MONTH_DAYS = [...listNumbers(1, 31), LAST];
 const POSITIONS = [...listNumbers(1, 5), LAST];
@@ -22,7 +22,7 @@ const SHORTEST_MONTH_LENGTH = 28;
 function WeekdayChoice({ value, onSelect }: { value: number | number[] | null; onSelect: (weekday: number) => void }) {
 	const { t } = useTranslation();
 	const { formatWeekdayName } = useFormatter();
-	const choices = WEEKDAYS.map(weekday => ({
+	const choices = ISO_WEEKDAYS.map(weekday => ({
 		value: weekday,
 		label: formatWeekdayName(weekday, 'long'),
 		text: formatWeekdayName(weekday, 'narrow'),

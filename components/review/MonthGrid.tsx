@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { listMonthWeeks } from '@/lib/dates/localMonth';
-import { listNumbers } from '@/lib/format/wheelValues';
 import { getHeatLevel } from '@/lib/review/activity';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
@@ -14,8 +14,6 @@ import type { LocalDate } from '@/types/dates';
 import type { ActivityByDate, ActivityTotals } from '@/types/review';
 
 import { getHeatStyle } from './heatScale';
-
-const ISO_WEEKDAYS = listNumbers(1, 7);
 
 interface DayCellProps {
 	date: LocalDate;

@@ -24,7 +24,7 @@ export function isAtRest({ x, y, isLeaving }: CardMotion): boolean {
 	return !isLeaving.get() && Math.hypot(x.get(), y.get()) <= REST_TOLERANCE;
 }
 
-export function resetMotion(motion: CardMotion): void {
+function resetMotion(motion: CardMotion): void {
 	motion.x.set(0);
 	motion.y.set(0);
 	motion.scale.set(1);

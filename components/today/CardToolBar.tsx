@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentButton } from '@/components/ui/Segment';
@@ -8,9 +8,6 @@ import { useOpenFocus } from '@/hooks/useOpenFocus';
 import { summarizeHand } from '@/lib/deal/hand';
 import type { Card } from '@/types/card';
 
-import { SnoozeSheet } from './SnoozeSheet';
-import { SplitSheet } from './SplitSheet';
-
 const TOOLS = [
 	{ name: 'focus', icon: 'stopwatch', color: 'actionFocus' },
 	{ name: 'snooze', icon: 'moon', color: 'actionSnooze' },
@@ -19,24 +16,26 @@ const TOOLS = [
 
 type ToolName = (typeof TOOLS)[number]['name'];
 
+export interface ToolSheet {
+	name: 'snooze' | 'split';
+	card: Card;
+}
+
 /** Focus, Snooze and Split. They read the top card when pressed, so a swipe does not render them. */
-export const CardToolBar = memo(function CardToolBar() {
+export const CardToolBar = memo(function CardToolBar({ onOpenSheet }: { onOpenSheet: (sheet: ToolSheet) => void }) {
 	const { t } = useTranslation();
 	const { store } = useAppContext();
 	const openFocus = useOpenFocus();
-	const [sheet, setSheet] = useState<{ name: ToolName; card: Card } | null>(null);
-	const closeSheet = () => setSheet(null);
 
 	function openTool(name: ToolName) {
 		const { tables, date } = store.getState();
 		const [card] = summarizeHand(tables, date).openCards;
 		if (!card) return;
 		if (name === 'focus') openFocus(card.id);
-		else setSheet({ name, card });
+		else onOpenSheet({ name, card });
 	}
 
 	return (
-		<>
 			<SegmentBar>
 				{TOOLS.map(({ name, icon, color }) => (
 					<SegmentButton
@@ -48,8 +47,5 @@ export const CardToolBar = memo(function CardToolBar() {
 					/>
 				))}
 			</SegmentBar>
-			{sheet?.name === 'snooze' && <SnoozeSheet card={sheet.card} onClose={closeSheet} />}
-			{sheet?.name === 'split' && <SplitSheet card={sheet.card} onClose={closeSheet} />}
-		</>
 	);
 });

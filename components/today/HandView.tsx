@@ -8,7 +8,7 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
-import { CardToolBar } from './CardToolBar';
+import { CardToolBar, type ToolSheet } from './CardToolBar';
 import { FlippableCard } from './FlippableCard';
 import { LEFT, RIGHT, useSwipe } from './useSwipe';
 
@@ -18,10 +18,11 @@ interface HandViewProps {
 	topCard: Card;
 	/** The open cards of the hand, `topCard` first. */
 	cards: readonly Card[];
+	onOpenSheet: (sheet: ToolSheet) => void;
 }
 
 /** The stack of today's cards with the actions for the top one. */
-export function HandView({ topCard, cards }: HandViewProps) {
+export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 	const { t } = useTranslation();
 	const { motion, gesture, swipe, leftStrength, rightStrength } = useSwipe(topCard.id);
 
@@ -41,7 +42,7 @@ export function HandView({ topCard, cards }: HandViewProps) {
 				}
 			/>
 			<View style={styles.actions}>
-				<CardToolBar />
+				<CardToolBar onOpenSheet={onOpenSheet} />
 				<SegmentBar roundEdge="bottom">
 					<ActionButton
 						variant="outline"

@@ -3,6 +3,8 @@ import { Controller, useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isOccurrence } from '@/lib/cards/cardState';
+import { restoreLapsedOccurrence } from '@/services/series/restoreLapsedOccurrence';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
@@ -41,6 +43,7 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 	const isAtLimit = fields.length >= maxCount;
 
 	const saveSteps = useSingleFlight(async () => {
+		if (isOccurrence(card)) await restoreLapsedOccurrence(context, card);
 		const result = await appendSteps(context, card.id, texts);
 		if (result.isSaved) onClose();
 	});

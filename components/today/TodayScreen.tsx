@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -12,6 +13,9 @@ import { selectIsClosed } from '@/store/selectors';
 import { EmptyHand } from './EmptyHand';
 import { HandStatusBar } from './HandStatusBar';
 import { HandView } from './HandView';
+import type { ToolSheet } from './CardToolBar';
+import { SnoozeSheet } from './SnoozeSheet';
+import { SplitSheet } from './SplitSheet';
 
 export function TodayScreen() {
 	const { t } = useTranslation();
@@ -19,6 +23,9 @@ export function TodayScreen() {
 	const isClosed = useAppStore(selectIsClosed);
 	const openCards = useAppStore(useShallow(state => summarizeHand(state.tables, state.date).openCards));
 	const [topCard] = openCards;
+	// A sheet stays open, on the card for which it opened, when midnight replaces the hand.
+	const [sheet, setSheet] = useState<ToolSheet | null>(null);
+	const closeSheet = () => setSheet(null);
 
 	return (
 		<Screen isTab>
@@ -29,7 +36,9 @@ export function TodayScreen() {
 			/>
 			<HandStatusBar />
 			<TriageBanner />
-			{topCard ? <HandView key={today} topCard={topCard} cards={openCards} /> : <EmptyHand />}
+			{topCard ? <HandView key={today} topCard={topCard} cards={openCards} onOpenSheet={setSheet} /> : <EmptyHand />}
+			{sheet?.name === 'snooze' && <SnoozeSheet card={sheet.card} onClose={closeSheet} />}
+			{sheet?.name === 'split' && <SplitSheet card={sheet.card} onClose={closeSheet} />}
 		</Screen>
 	);
 }

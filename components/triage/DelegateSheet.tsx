@@ -15,6 +15,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
 import { addDays } from '@/lib/dates/localDate';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
+import { suggestLabels } from '@/lib/editor/labels';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
@@ -32,9 +33,8 @@ function DelegateForm({ card, onConfirm }: DelegateFormProps) {
 	const { colors } = useTheme();
 	const [text, setText] = useState('');
 	const [name = ''] = normalizeLabels([text]);
-	const suggestions = normalizeLabels([...card.people, ...useTables(listKnownLabels).people])
-		.filter(person => person.toLowerCase().includes(name.toLowerCase()))
-		.slice(0, MAX_SUGGESTION_COUNT);
+	const knownPeople = normalizeLabels([...card.people, ...useTables(listKnownLabels).people]);
+	const suggestions = suggestLabels(knownPeople, [], text).slice(0, MAX_SUGGESTION_COUNT);
 
 	function confirmName() {
 		if (name !== '') onConfirm(name);

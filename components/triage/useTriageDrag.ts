@@ -35,7 +35,7 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 	const flameHeight = useSharedValue(0);
 	const playHaptic = (effect: 'selection' | 'impact') => haptics.play(effect);
 
-	function burnCard() {
+	function playDeleteAnimation() {
 		'worklet';
 		motion.x.set(withSpring(0));
 		motion.y.set(withSpring(0));
@@ -56,7 +56,7 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		motion.isLeaving.set(true);
 		target.set(action);
 		scheduleOnRN(playHaptic, 'impact');
-		if (action === 'burn' && !isMotionReduced) return burnCard();
+		if (action === 'burn' && !isMotionReduced) return playDeleteAnimation();
 
 		const { directionX, directionY } = TRIAGE_STYLES[action];
 		const box = { x: directionX * width * BOX_X_RATIO, y: directionY * height * BOX_Y_RATIO };

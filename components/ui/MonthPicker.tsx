@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { addMonths, getMonthEnd, listMonthWeeks } from '@/lib/dates/localMonth';
@@ -15,7 +16,6 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ISO_WEEKDAYS = listNumbers(1, 7);
 /** Every month takes six rows, so that the paging buttons stay under the finger. */
 const WEEK_INDEXES = listNumbers(0, 5);
 const COMPACT_CELL_HEIGHT = 32;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { WORKDAYS } from '@/config/weekdays';
 import { isValidLocalDate, toLocalDate } from '@/lib/dates/localDate';
 import { fillPatternDefaults } from '@/lib/recurrence/fillPatternDefaults';
 import type { LocalDate } from '@/types/dates';
@@ -20,7 +21,6 @@ export interface ImportedRecurrence {
 	deletedDates?: LocalDate[];
 }
 
-const WORKDAYS = [1, 2, 3, 4, 5];
 const MAX_INTERVAL = 999;
 const MAX_COUNT = 999;
 const MAX_LUNAR_DAY = 30;

@@ -11,7 +11,6 @@ import { toClockTime } from './resolveTime';
 
 export type ScheduleValue = Extract<PhraseValue, { kind: 'schedule' }>;
 
-export const WORKDAYS = [1, 2, 3, 4, 5];
 export const WEEKEND_DAYS = [6, 7];
 export const LAST = -1;
 

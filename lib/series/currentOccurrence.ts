@@ -1,3 +1,4 @@
+import { groupRows } from '@/lib/tables/groupRows';
 import { compareNullLast } from '@/lib/compare';
 import { addDays } from '@/lib/dates/localDate';
 import { findPreviousOccurrence } from '@/lib/recurrence/findPreviousOccurrence';
@@ -9,13 +10,8 @@ import { createOccurrenceId, getSeriesId } from './occurrenceId';
 
 /** Returns the rules of each series, in the order of their dates. */
 export function groupRulesBySeries(tables: Tables): Map<string, RecurrenceRule[]> {
-	const rulesBySeries = new Map<string, RecurrenceRule[]>();
 	const rules = [...tables.rules.values()].sort((first, second) => compareNullLast(first.startDate, second.startDate));
-	for (const rule of rules) {
-		const seriesId = getSeriesId(rule.id);
-		rulesBySeries.set(seriesId, [...(rulesBySeries.get(seriesId) ?? []), rule]);
-	}
-	return rulesBySeries;
+	return groupRows(rules, rule => getSeriesId(rule.id));
 }
 
 function wasDeletedInAdvance(tables: Tables, ruleId: string, date: LocalDate): boolean {

@@ -1,7 +1,8 @@
 import { createOccurrenceId } from '@/lib/series/occurrenceId';
-import type { Step } from '@/types/card';
 import type { Settings } from '@/types/settings';
 import type { RowSet, Tables } from '@/types/tables';
+
+import { groupRows } from './groupRows';
 
 export function createEmptyTables(settings: Settings): Tables {
 	return {
@@ -14,16 +15,6 @@ export function createEmptyTables(settings: Settings): Tables {
 		focusSessions: new Map(),
 		locationReminders: new Map(),
 	};
-}
-
-export function groupStepsByCard(steps: readonly Step[]): Map<string, Step[]> {
-	const stepsByCard = new Map<string, Step[]>();
-	for (const step of steps) {
-		const cardSteps = stepsByCard.get(step.cardId);
-		if (cardSteps) cardSteps.push(step);
-		else stepsByCard.set(step.cardId, [step]);
-	}
-	return stepsByCard;
 }
 
 function addEntries<Value>(table: ReadonlyMap<string, Value>, entries: [string, Value][]): ReadonlyMap<string, Value> {
@@ -42,7 +33,7 @@ export function addRows(tables: Tables, rows: Partial<RowSet>): Tables {
 	return {
 		settings: tables.settings,
 		cards: addEntries(tables.cards, indexRows(cards, getId)),
-		steps: addEntries(tables.steps, [...groupStepsByCard(steps)]),
+		steps: addEntries(tables.steps, [...groupRows(steps, step => step.cardId)]),
 		rules: addEntries(tables.rules, indexRows(rules, getId)),
 		exceptions: addEntries(
 			tables.exceptions,

@@ -5,7 +5,7 @@ import { refreshDay } from '@/services/hand/refreshDay';
 import type { SqlExecutor } from '@/types/adapters/database';
 
 /** Replaces the store's rows with the database's, and drops the pending undo. Call it inside the queue. */
-export async function reloadStore({ adapters, database, store }: AppContext): Promise<void> {
+async function reloadStore({ adapters, database, store }: AppContext): Promise<void> {
 	const { date, time } = createMoment(adapters.clock.getNow());
 	store.setState({ tables: await loadTables(database, date), date, time, toast: null });
 }

@@ -1,14 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/support/interactions';
 import { createSnapshot } from '@/services/backup/snapshots';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
 import { renderApp } from '@/test/support/renderApp';
 
 const rows = buildLinkedRows();
-
-async function pressButton(name) {
-	await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('export', () => {
 	test('Settings shows the date of the last backup', async () => {

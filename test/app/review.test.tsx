@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/support/interactions';
 import { completeCard } from '@/services/cards/completeCard';
 import { buildDoneCard, buildSession } from '@/test/support/backupBuilders';
 import { renderApp } from '@/test/support/renderApp';
@@ -15,10 +16,6 @@ const rows = {
 		buildSession('past', { localDate: '2026-12-20' }),
 	],
 };
-
-async function pressButton(name) {
-	await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('without history it says so', async () => {
 	await renderApp({ path: '/review' });

@@ -1,14 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/support/interactions';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { renderApp } from '@/test/support/renderApp';
 
 const ANIMATION_MS = 1000;
 const cards = [buildTestCard('First', { priority: 3 }), buildTestCard('Second', { priority: 2 })];
-
-function pressButton(name) {
-	return userEvent.press(screen.getByRole('button', { name }));
-}
 
 test('a double tap on Done completes one card', async () => {
 	const app = await renderApp({ rows: { cards } });
@@ -40,6 +37,15 @@ test('snoozing past the deadline shows a note', async () => {
 	await pressButton('Snooze');
 	await pressButton('Next week');
 	expect(screen.getByText('That is after its deadline (Fri 15 Jan, 18:00).')).toBeOnTheScreen();
+});
+
+test('steps typed for a daily card are kept when midnight passes before the confirmation', async () => {
+	const app = await renderApp({ rows: buildTestSeries('Pack, post', { freq: 'daily', startDate: '2027-01-13' }) });
+	await pressButton('Split');
+	await app.setClock('2027-01-14T00:01');
+	await pressButton('Add 2 steps');
+	await app.waitUntilIdle();
+	expect(app.state.tables.steps.get('Pack, post_2027-01-13')).toHaveLength(2);
 });
 
 test('the back of an occurrence states its rule', async () => {

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/support/interactions';
 import { buildTestCard } from '@/test/support/builders';
 import { renderApp } from '@/test/support/renderApp';
 
@@ -10,10 +11,6 @@ function buildStaleRows(cardCount) {
 	const buildStaleCard = (_, index) =>
 		buildTestCard(`Card ${index + 1}`, { lastTouchedAt: new Date(2026, 5, index + 1).toISOString() });
 	return { cards: Array.from({ length: cardCount }, buildStaleCard) };
-}
-
-function pressButton(name) {
-	return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function sendToBox(app, name) {

@@ -1,10 +1,10 @@
+import { LONG_PRESS_MS } from '@/test/e2e/support/AppDriver';
 import { HOUR_HEIGHT } from '@/lib/calendar/dragGeometry';
 import { buildDeadline } from '@/lib/cards/deadline';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { resolvePoint } from '@/test/e2e/support/TouchScreen';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 
-const LONG_PRESS_MS = 700;
 /** Just inside the calendar: in a browser, gesture-handler drops the move that crosses the bounds of its view. */
 const PAGING_EDGE_INSET = 15;
 const CALL = buildTestCard('Call', { plannedDate: '2027-01-13', plannedTime: '10:00', estimateMin: 60 });

@@ -60,7 +60,8 @@ test('a swipe whose write fails brings the card back with a toast', async ({ app
 	await expect(getTopCard(page)).toBeInViewport({ ratio: 1 });
 });
 
-test('under reduced motion the card fades where it is', async ({ app, page }) => {
+test('under reduced motion the card fades where it is', async ({ app, page, allowedConsoleMessages }) => {
+	allowedConsoleMessages.push(/^\[Reanimated\] Reduced motion setting is enabled/);
 	await page.emulateMedia({ reducedMotion: 'reduce' });
 	await app.open({ rows });
 	await getTopCard(page).evaluate(card => {

@@ -19,12 +19,17 @@ const BOXES = [
 	{ label: 'Burn', expected: { status: 'burned' } },
 ];
 
+/** Today's stack stays mounted underneath. */
+function getTopCard(page: Page) {
+	return page.getByTestId('top-card').last();
+}
+
 function getBox(page: Page, label: string) {
 	return page.getByRole('button', { name: label, exact: true });
 }
 
 async function dragToBox(app: AppDriver, page: Page, label: string) {
-	await app.touch.pressDown(page.getByTestId('top-card'));
+	await app.touch.pressDown(getTopCard(page));
 	await app.touch.moveTo(getBox(page, label));
 	await app.touch.release();
 }
@@ -41,7 +46,7 @@ for (const { label, confirmLabel, expected } of BOXES) {
 			await sendCard(app, page, label);
 			if (confirmLabel) await page.getByRole('button', { name: confirmLabel }).tap();
 
-			await expect(page.getByTestId('top-card').getByRole('heading')).toHaveText('Newer');
+			await expect(getTopCard(page).getByRole('heading')).toHaveText('Newer');
 			expect((await app.readRows()).cards.find(card => card.id === 'Oldest')).toMatchObject(expected);
 		});
 	}
@@ -53,8 +58,8 @@ test('cancelling a picker returns the card', async ({ app, page }) => {
 	await page.getByRole('heading', { name: 'Schedule for' }).waitFor();
 	await page.getByRole('button', { name: 'Close' }).tap({ position: { x: 20, y: 120 } });
 
-	await expect(page.getByTestId('top-card').getByRole('heading')).toHaveText('Oldest');
-	await expect(page.getByTestId('top-card')).toHaveCSS('opacity', '1');
+	await expect(getTopCard(page).getByRole('heading')).toHaveText('Oldest');
+	await expect(getTopCard(page)).toHaveCSS('opacity', '1');
 });
 
 test('a delegated card is found by the person’s name', async ({ app, page }) => {
@@ -66,5 +71,5 @@ test('a delegated card is found by the person’s name', async ({ app, page }) =
 	await app.navigate('/search');
 	await page.getByRole('textbox').fill('sam');
 
-	await expect(page.getByRole('button', { name: 'Oldest' })).toContainText('Waiting on Sam');
+	await expect(page.getByRole('button', { name: 'Oldest', exact: true })).toContainText('Waiting on Sam');
 });

@@ -46,7 +46,8 @@ export const APP_ACTIONS = {
 		if (result.isSaved) world.model.setStatus(result.value[0], 'open');
 	},
 
-	createSeries: world => createCards(world.context, [{ title: 'Series', ...pickFields(world), pattern: pickPattern(world) }]),
+	createSeries: world =>
+		createCards(world.context, [{ title: 'Series', ...pickFields(world), pattern: pickPattern(world) }]),
 
 	async restoreCard(world) {
 		const { context, model } = world;

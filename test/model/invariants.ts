@@ -55,7 +55,8 @@ function* findCardViolations({ app, rows, model }) {
 		// A card that became a template is represented by its series from then on.
 		if (card && isTemplate(card)) model.cards.delete(cardId);
 		else if ((card?.status ?? 'purged') !== status) yield `card ${cardId} is ${card?.status}, expected ${status}`;
-		else if (deck.includes(cardId) !== (status === 'open')) yield `${status} card ${cardId} is wrongly in or out of the deck`;
+		else if (deck.includes(cardId) !== (status === 'open'))
+			yield `${status} card ${cardId} is wrongly in or out of the deck`;
 		else if (status !== 'open' && calendar.includes(cardId)) yield `${status} card ${cardId} is on the calendar`;
 	}
 }

@@ -33,7 +33,8 @@ async function runCardAction(world, card) {
 	const previousToast = app.state.toast;
 	const previousEntry = model.cards.get(card.id);
 	await CARD_ACTIONS[name](world, card);
-	if (app.state.toast && app.state.toast !== previousToast) model.recordUndo(app.state.toast.id, card.id, previousEntry);
+	if (app.state.toast && app.state.toast !== previousToast)
+		model.recordUndo(app.state.toast.id, card.id, previousEntry);
 	return `${name} ${card.id}`;
 }
 

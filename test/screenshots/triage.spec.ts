@@ -23,7 +23,10 @@ test('triage', async ({ app, page, t, capture }) => {
 	await getBox('schedule').tap();
 	await page.getByRole('heading', { name: t('triage.scheduleTitle') }).waitFor();
 	await capture('triage-schedule');
-	await page.getByRole('button', { name: t('common.close') }).last().tap({ position: { x: 20, y: 10 } });
+	await page
+		.getByRole('button', { name: t('common.close') })
+		.last()
+		.tap({ position: { x: 20, y: 10 } });
 	await getBox('delegate').tap();
 	await page.getByRole('textbox').waitFor();
 	await capture('triage-delegate');

@@ -1,3 +1,4 @@
+import { WORKDAYS } from '@/config/weekdays';
 import { addMonths, getMonthStart } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
@@ -10,7 +11,6 @@ import {
 	selectMonthDay,
 	selectNextDate,
 	selectYearDay,
-	WORKDAYS,
 } from '../dateValues';
 import { NUMBER, NUMBER_START, parseChineseNumber, YEAR_NUMBER } from './numbers';
 import { WEEK, WEEKDAY, WEEKDAYS } from './weekdays';

@@ -1,12 +1,6 @@
+import { WORKDAYS } from '@/config/weekdays';
 import { createMatcher, createWordTable } from '../createMatcher';
-import {
-	createSchedule,
-	listWeekdayRange,
-	selectWeekday,
-	selectWeekdays,
-	selectWeekend,
-	WORKDAYS,
-} from '../dateValues';
+import { createSchedule, listWeekdayRange, selectWeekday, selectWeekdays, selectWeekend } from '../dateValues';
 import { NUMBER } from './numbers';
 import { CLASSIFIER } from './words';
 

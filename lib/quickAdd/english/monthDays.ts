@@ -1,3 +1,4 @@
+import { WORKDAYS } from '@/config/weekdays';
 import { addMonths, getMonthStart } from '@/lib/dates/localMonth';
 
 import { createWordMatcher, type MatchGroups } from '../createMatcher';
@@ -8,7 +9,6 @@ import {
 	selectMonthDay,
 	selectNextDate,
 	selectYearDay,
-	WORKDAYS,
 } from '../dateValues';
 import { NUMBER_WORD, ORDINAL, parseEnglishNumber } from './numbers';
 import { CLAUSE_END, MONTHS, WEEKDAYS } from './words';

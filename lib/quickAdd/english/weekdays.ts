@@ -1,5 +1,6 @@
+import { WORKDAYS } from '@/config/weekdays';
 import { createWordMatcher } from '../createMatcher';
-import { listWeekdayRange, selectWeekday, selectWeekdays, selectWeekend, WEEKEND_DAYS, WORKDAYS } from '../dateValues';
+import { listWeekdayRange, selectWeekday, selectWeekdays, selectWeekend, WEEKEND_DAYS } from '../dateValues';
 import { WEEKDAYS } from './words';
 
 const WEEKDAY = WEEKDAYS.pattern;

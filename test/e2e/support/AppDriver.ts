@@ -13,7 +13,7 @@ export const DEFAULT_NOW = `${DATASET_DATE}T09:41`;
 
 /** Covers Metro's first build and the largest seeds. A test's own timeout ends a stuck launch sooner. */
 const LAUNCH_TIMEOUT_MS = 900_000;
-const LONG_PRESS_MS = 700;
+export const LONG_PRESS_MS = 700;
 const SWIPE_WIDTH_FRACTION = 0.45;
 const MIN_NOTCHED_PHONE_HEIGHT = 800;
 
