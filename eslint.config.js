@@ -85,6 +85,15 @@ module.exports = defineConfig([
 			'import/namespace': 'off',
 			'import/no-named-as-default': 'off',
 			'import/no-named-as-default-member': 'off',
+			'import/order': [
+				'error',
+				{
+					groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+					pathGroups: [{ pattern: '@/**', group: 'internal' }],
+					'newlines-between': 'always',
+					alphabetize: { order: 'asc', caseInsensitive: true },
+				},
+			],
 			// React Native renders quotes in text as written.
 			'react/no-unescaped-entities': 'off',
 		},

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
-
 import { readAllRows } from '@/db/rowSet';
 import type { AppContext } from '@/services/app/AppContext';
 import { waitUntilIdle } from '@/services/app/backgroundTasks';
 import { initializeApp } from '@/services/app/initializeApp';
 import type { RowSet } from '@/types/tables';
+import { router } from 'expo-router';
 
 import { createPreviewAdapters, type PreviewAdapters } from './adapters/createPreviewAdapters';
 import { type Seed, writeSeed } from './writeSeed';

@@ -1,7 +1,6 @@
-import { registerRootComponent } from 'expo';
-
 import { AppRoot } from '@/AppRoot';
 import { i18n } from '@/locales/i18n';
+import { registerRootComponent } from 'expo';
 
 import { createPreview } from './createPreview';
 import { PreviewPage } from './panel/PreviewPage';

@@ -1,6 +1,6 @@
+import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
 import { RobotoCondensed_600SemiBold } from '@expo-google-fonts/roboto-condensed/600SemiBold';
 import { RobotoCondensed_900Black } from '@expo-google-fonts/roboto-condensed/900Black';
-import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
 import { useFonts } from 'expo-font';
 
 import { FONT_FAMILIES } from '@/styles/typography';

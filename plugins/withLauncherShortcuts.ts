@@ -1,6 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import {
 	AndroidConfig,
 	withAndroidManifest,
@@ -8,6 +5,8 @@ import {
 	withStringsXml,
 	type ConfigPlugin,
 } from 'expo/config-plugins';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 
 /** `action` is the host of the link. `iconPath` is drawn on a 48 by 48 canvas. */
 const SHORTCUTS = [

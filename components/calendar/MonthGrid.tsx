@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { Text } from '@/components/ui/Text';
+import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { DragHandleContext, useCalendarDrag } from '@/hooks/useCalendarDrag';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { CalendarPage } from '@/lib/calendar/calendarItems';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useTheme } from '@/hooks/useTheme';
 import { useDeferredTables } from '@/hooks/useDeferredTables';
+import { useTheme } from '@/hooks/useTheme';
 import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
 
 import { BucketList } from './BucketList';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { Note } from '@/components/ui/Note';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { formatLunarDay, formatLunarMonth } from '@/lib/lunar/lunarLabels';

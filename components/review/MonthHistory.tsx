@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '@/components/ui/Header';
-import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { isValidLocalDate } from '@/lib/dates/localDate';
 import { addMonths, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
 import { readMonthReview } from '@/services/review/readReview';

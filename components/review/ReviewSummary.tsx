@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentButton } from '@/components/ui/Segment';
-import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { readDayReview, readYearReview } from '@/services/review/readReview';
 import type { SqlExecutor } from '@/types/adapters/database';
 

@@ -36,16 +36,16 @@ export const CardToolBar = memo(function CardToolBar({ onOpenSheet }: { onOpenSh
 	}
 
 	return (
-			<SegmentBar>
-				{TOOLS.map(({ name, icon, color }) => (
-					<SegmentButton
-						key={name}
-						icon={icon}
-						iconColor={color}
-						label={t(`today.${name}`)}
-						onPress={() => openTool(name)}
-					/>
-				))}
-			</SegmentBar>
+		<SegmentBar>
+			{TOOLS.map(({ name, icon, color }) => (
+				<SegmentButton
+					key={name}
+					icon={icon}
+					iconColor={color}
+					label={t(`today.${name}`)}
+					onPress={() => openTool(name)}
+				/>
+			))}
+		</SegmentBar>
 	);
 });

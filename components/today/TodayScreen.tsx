@@ -10,10 +10,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { summarizeHand } from '@/lib/deal/hand';
 import { selectIsClosed } from '@/store/selectors';
 
+import type { ToolSheet } from './CardToolBar';
 import { EmptyHand } from './EmptyHand';
 import { HandStatusBar } from './HandStatusBar';
 import { HandView } from './HandView';
-import type { ToolSheet } from './CardToolBar';
 import { SnoozeSheet } from './SnoozeSheet';
 import { SplitSheet } from './SplitSheet';
 

@@ -1,9 +1,8 @@
+import { METERS_PER_DEGREE } from '@/lib/places/coordinates';
+import type { LocationMapProps } from '@/types/adapters/reminders';
 import { useState } from 'react';
 import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Defs, G, Path, Pattern, Rect } from 'react-native-svg';
-
-import { METERS_PER_DEGREE } from '@/lib/places/coordinates';
-import type { LocationMapProps } from '@/types/adapters/reminders';
 
 const DEFAULT_CENTER = { lat: 31.2304, lng: 121.4737 };
 const BLOCK_SIZE_M = 240;

@@ -1,6 +1,5 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import { FakeClock } from '@/test/fakes/core/FakeClock';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 /** A clock that runs in real time, `offsetMs` ahead of the browser's. */
 export class PreviewClock extends FakeClock {

@@ -1,8 +1,7 @@
-import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
 import { DATABASE_NAME } from '@/adapters/core/sqliteDatabase';
 import type { DatabaseFaults } from '@/test/fakes/core/DatabaseFaults';
 import type { SnapshotStorage } from '@/types/adapters/backup';
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 async function openDirectory(): Promise<FileSystemDirectoryHandle> {
 	return (await navigator.storage.getDirectory()).getDirectoryHandle('snapshots', { create: true });

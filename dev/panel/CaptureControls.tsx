@@ -1,7 +1,6 @@
+import { redirectSystemPath } from '@/app/+native-intent';
 import { router } from 'expo-router';
 import { useState } from 'react';
-
-import { redirectSystemPath } from '@/app/+native-intent';
 
 import { type ControlsProps, PanelButton, PanelCheckbox, PanelSection, PanelTextField } from './PanelControls';
 

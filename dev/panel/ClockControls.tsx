@@ -1,7 +1,6 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-
 import { addDays, getWeekStart, toLocalDate } from '@/lib/dates/localDate';
 import { createLocalDateTime, toLocalTime } from '@/lib/dates/localTime';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { type ControlsProps, PanelButton, PanelSection } from './PanelControls';
 

@@ -1,8 +1,7 @@
 import './previewPage.css';
 
-import { useEffect, useReducer } from 'react';
-
 import { toLocalTime } from '@/lib/dates/localTime';
+import { useEffect, useReducer } from 'react';
 
 import { ControlPanel } from './ControlPanel';
 import { usePreviewFrame } from './usePreviewFrame';

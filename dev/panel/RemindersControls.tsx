@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
-
 import type { CardNotification } from '@/types/adapters/reminders';
+import { format } from 'date-fns/format';
 
 import { PanelButton, PanelList, PanelSection, type ControlsProps } from './PanelControls';
 

@@ -1,7 +1,7 @@
-import { groupRows } from '@/lib/tables/groupRows';
 import { compareNullLast } from '@/lib/compare';
 import { addDays } from '@/lib/dates/localDate';
 import { findPreviousOccurrence } from '@/lib/recurrence/findPreviousOccurrence';
+import { groupRows } from '@/lib/tables/groupRows';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrenceRule } from '@/types/recurrence';
 import type { Tables } from '@/types/tables';

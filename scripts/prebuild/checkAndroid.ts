@@ -1,9 +1,8 @@
+import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-
-import { AndroidConfig } from 'expo/config-plugins';
 
 import type { GeneratedProject } from './GeneratedProject';
 

@@ -1,7 +1,6 @@
+import plist from '@expo/plist';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
-import plist from '@expo/plist';
 
 import type { GeneratedProject } from './GeneratedProject';
 

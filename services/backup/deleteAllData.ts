@@ -1,7 +1,6 @@
 import { ONBOARDED_FLAG } from '@/config/onboarding';
 import { eraseDeletedContent } from '@/db/maintenance';
 import { deleteAllRows } from '@/db/rowSet';
-
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';

@@ -1,12 +1,12 @@
 import { readContents, replaceContents } from '@/db/contents';
 import { readAllRows } from '@/db/rowSet';
 import { mergeRows, type MergeCounts } from '@/lib/backup/mergeRows';
-import type { Backup } from '@/types/backup';
-import type { RowSet } from '@/types/tables';
-
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
+import type { Backup } from '@/types/backup';
+import type { RowSet } from '@/types/tables';
+
 import { createSnapshot } from './snapshots';
 
 export type ProgressListener = (fraction: number) => void;

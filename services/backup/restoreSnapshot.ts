@@ -1,12 +1,12 @@
 import { readContents, replaceContents } from '@/db/contents';
 import { checkDatabaseIntegrity } from '@/db/maintenance';
 import { prepareDatabase } from '@/db/prepareDatabase';
+import { runBulkWrite } from '@/services/actions/runBulkWrite';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Adapters } from '@/types/adapters';
 import type { Database } from '@/types/adapters/database';
 import type { DatabaseSnapshot } from '@/types/backup';
 
-import { runBulkWrite } from '@/services/actions/runBulkWrite';
-import type { AppContext } from '@/services/app/AppContext';
 import { createSnapshot } from './snapshots';
 
 /** Opens `bytes` in memory, migrates and checks that copy, and passes it to `read`. */

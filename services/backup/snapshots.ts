@@ -1,11 +1,10 @@
 import { countCards } from '@/db/maintenance';
 import { createSnapshotFileName, listExpiredSnapshots, parseSnapshotFileNames } from '@/lib/backup/snapshotFiles';
 import { createMoment } from '@/lib/dates/localTime';
+import type { AppContext } from '@/services/app/AppContext';
 import type { Adapters } from '@/types/adapters';
 import type { Database } from '@/types/adapters/database';
 import type { DatabaseSnapshot, SnapshotReason } from '@/types/backup';
-
-import type { AppContext } from '@/services/app/AppContext';
 
 /** Returns the restore points, newest first. It works while the database does not open. */
 export async function listSnapshots({ snapshotStorage }: Adapters): Promise<DatabaseSnapshot[]> {

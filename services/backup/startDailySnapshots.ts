@@ -1,7 +1,7 @@
 import { i18n } from '@/locales/i18n';
-
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
+
 import { createSnapshot, listSnapshots } from './snapshots';
 
 /** Keeps the copy clear of the launch and of the first screen's queries. */

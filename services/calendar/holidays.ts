@@ -1,10 +1,9 @@
 import type { DateRange } from '@/lib/calendar/calendarRange';
 import { groupHolidaysByDate, isLikelyHolidayCalendar, type HolidaysByDate } from '@/lib/calendar/holidays';
-import type { SystemCalendar } from '@/types/adapters/calendar';
-
 import type { AppContext } from '@/services/app/AppContext';
 import { requestPermission } from '@/services/app/permissions';
 import { updateSettings } from '@/services/settings/updateSettings';
+import type { SystemCalendar } from '@/types/adapters/calendar';
 
 /** A flag, not a setting, because a calendar id is valid only on this phone. */
 export const HOLIDAY_CALENDAR_FLAG = 'holidayCalendarId';

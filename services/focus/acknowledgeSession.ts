@@ -1,7 +1,6 @@
-import type { AppState } from '@/store/appStore';
-
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';
+import type { AppState } from '@/store/appStore';
 
 const ACKNOWLEDGED_SESSION_FLAG = 'acknowledgedFocusSessionId';
 

@@ -1,14 +1,13 @@
 import { buildCalendarEvent } from '@/lib/focus/describeSession';
 import { findSessionCard } from '@/lib/focus/sessionState';
 import { i18n } from '@/locales/i18n';
-import type { FocusSession } from '@/types/focus';
-
 import { runAction } from '@/services/actions/runAction';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';
 import { requestPermission } from '@/services/app/permissions';
 import { updateSettings } from '@/services/settings/updateSettings';
+import type { FocusSession } from '@/types/focus';
 
 /** The name of the synchronized account to which the user has agreed to send events. */
 const CONSENT_FLAG = 'focusCalendarAccount';

@@ -10,14 +10,14 @@ import {
 	resumeSession,
 } from '@/lib/focus/sessionState';
 import { validateSettings } from '@/lib/validateSettings';
-import type { Instant } from '@/types/dates';
-import type { FocusSession } from '@/types/focus';
-
 import { runAction } from '@/services/actions/runAction';
 import { runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { runInBackground } from '@/services/app/backgroundTasks';
 import { requestPermission } from '@/services/app/permissions';
+import type { Instant } from '@/types/dates';
+import type { FocusSession } from '@/types/focus';
+
 import { writeCalendarEvent } from './calendarLog';
 
 /**

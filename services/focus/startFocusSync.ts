@@ -1,4 +1,5 @@
 import type { AppContext } from '@/services/app/AppContext';
+
 import { startLockScreenSync } from './startLockScreenSync';
 import { startSessionLogging } from './startSessionLogging';
 

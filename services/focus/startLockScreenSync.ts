@@ -2,12 +2,11 @@ import { buildAlertRequest, buildCountdownContent } from '@/lib/focus/describeSe
 import { findActiveSession, findLatestSession, findSessionCard, resolveSession } from '@/lib/focus/sessionState';
 import { createFormatter } from '@/lib/format/createFormatter';
 import { i18n } from '@/locales/i18n';
-import type { AppState } from '@/store/appStore';
-import { selectLocale } from '@/store/selectors';
-
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 import { startReconciler } from '@/services/app/backgroundTasks';
+import type { AppState } from '@/store/appStore';
+import { selectLocale } from '@/store/selectors';
 
 function selectInputs(state: AppState): unknown[] {
 	const session = findActiveSession(state.tables);

@@ -2,11 +2,11 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { findActiveSession, findSessionCard } from '@/lib/focus/sessionState';
 import { getRemainingMs } from '@/lib/focus/sessionTime';
+import type { AppContext } from '@/services/app/AppContext';
+import { runInBackground, startReconciler } from '@/services/app/backgroundTasks';
 import type { AppState } from '@/store/appStore';
 import type { LocalTime } from '@/types/dates';
 
-import type { AppContext } from '@/services/app/AppContext';
-import { runInBackground, startReconciler } from '@/services/app/backgroundTasks';
 import { logEndedSession } from './sessionActions';
 
 /** A timeout can fire slightly before the clock reaches its end. */

@@ -1,12 +1,11 @@
 import { summarizeHand } from '@/lib/deal/hand';
 import { createFormatter } from '@/lib/format/createFormatter';
 import { buildWidgetTimeline } from '@/lib/widget/buildWidgetTimeline';
-import type { AppState } from '@/store/appStore';
-import { selectIsClosed, selectLocale } from '@/store/selectors';
-
 import { syncClock } from '@/services/actions/syncClock';
 import type { AppContext } from '@/services/app/AppContext';
 import { startReconciler } from '@/services/app/backgroundTasks';
+import type { AppState } from '@/store/appStore';
+import { selectIsClosed, selectLocale } from '@/store/selectors';
 
 function selectInputs(state: AppState): unknown[] {
 	const { isDealt, openCards, doneCards } = summarizeHand(state.tables, state.date);

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/support/interactions';
 import { createSnapshot } from '@/services/backup/snapshots';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
+import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const rows = buildLinkedRows();

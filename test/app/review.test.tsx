@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/support/interactions';
 import { completeCard } from '@/services/cards/completeCard';
 import { buildDoneCard, buildSession } from '@/test/support/backupBuilders';
+import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const rows = {

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/support/interactions';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const ANIMATION_MS = 1000;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/support/interactions';
 import { buildTestCard } from '@/test/support/builders';
+import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const SUNDAY = '2027-01-17T09:00';

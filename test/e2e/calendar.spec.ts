@@ -1,6 +1,6 @@
-import { LONG_PRESS_MS } from '@/test/e2e/support/AppDriver';
 import { HOUR_HEIGHT } from '@/lib/calendar/dragGeometry';
 import { buildDeadline } from '@/lib/cards/deadline';
+import { LONG_PRESS_MS } from '@/test/e2e/support/AppDriver';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { resolvePoint } from '@/test/e2e/support/TouchScreen';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';

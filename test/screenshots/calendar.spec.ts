@@ -1,5 +1,5 @@
-import { createDataset } from '@/test/support/createDataset';
 import { buildTestCard } from '@/test/support/builders';
+import { createDataset } from '@/test/support/createDataset';
 
 import { test } from './support/fixtures';
 

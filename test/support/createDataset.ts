@@ -9,8 +9,8 @@ import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
 import type { RowSet } from '@/types/tables';
 
-import { createRandom, type Random } from './createRandom';
 import { buildRowSet } from './builders';
+import { createRandom, type Random } from './createRandom';
 
 /** The default date from which the plans, deadlines and history of a dataset are measured. A Wednesday. */
 export const DATASET_DATE = '2027-01-13';

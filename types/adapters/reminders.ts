@@ -2,7 +2,6 @@ import type { ComponentType } from 'react';
 
 import type { Instant } from '../dates';
 import type { LocationReminder } from '../location';
-
 import type { Unsubscribe } from './core';
 
 export interface NotificationBody {

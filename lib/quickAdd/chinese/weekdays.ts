@@ -1,4 +1,5 @@
 import { WORKDAYS } from '@/config/weekdays';
+
 import { createMatcher, createWordTable } from '../createMatcher';
 import { createSchedule, listWeekdayRange, selectWeekday, selectWeekdays, selectWeekend } from '../dateValues';
 import { NUMBER } from './numbers';

@@ -1,4 +1,5 @@
 import { WORKDAYS } from '@/config/weekdays';
+
 import { createWordMatcher } from '../createMatcher';
 import { listWeekdayRange, selectWeekday, selectWeekdays, selectWeekend, WEEKEND_DAYS } from '../dateValues';
 import { WEEKDAYS } from './words';

@@ -4,8 +4,8 @@ import * as swiftViews from '@expo/ui/swift-ui';
 import * as swiftModifiers from '@expo/ui/swift-ui/modifiers';
 import { createWidget } from 'expo-widgets';
 
-import { homeWidget as iosWidget } from '@/adapters/focus/handWidget.ios';
 import { homeWidget as androidWidget } from '@/adapters/focus/handWidget.android';
+import { homeWidget as iosWidget } from '@/adapters/focus/handWidget.ios';
 
 import { cardContent, compileLayout, listTexts, messageContent } from './fixtures';
 

@@ -1,5 +1,5 @@
-import { postponeCard, rescheduleCard } from '@/services/cards/rescheduleCard';
 import { createCards } from '@/services/cards/createCards';
+import { postponeCard, rescheduleCard } from '@/services/cards/rescheduleCard';
 import { snoozeCard } from '@/services/cards/snoozeCard';
 import { updateCard } from '@/services/cards/updateCard';
 import { buildTestCard } from '@/test/support/builders';
