@@ -31,6 +31,21 @@ test('undo puts a swiped card back on top', async ({ app, page }) => {
 	await expect(getTopCard(page)).toBeInViewport({ ratio: 1 });
 });
 
+test('a double tap on Done completes one card', async ({ app, page }) => {
+	await app.open({ rows });
+
+	// Both taps run in the page, so that a busy machine cannot stretch the gap between them.
+	await page.getByRole('button', { name: 'Done', exact: true }).evaluate(async button => {
+		button.click();
+		await new Promise(requestAnimationFrame);
+		button.click();
+	});
+
+	await expectTopTitle(page, 'Second');
+	await app.touch.holdStill(1000);
+	await expect(page.getByRole('button', { name: '2 cards left' })).toBeVisible();
+});
+
 test('the card takes on the word of its action at the threshold', async ({ app, page }) => {
 	await app.open({ rows });
 	const { x, y } = await app.touch.pressDown(getTopCard(page));
