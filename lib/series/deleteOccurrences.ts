@@ -4,6 +4,7 @@ import { touchCard } from '@/lib/cards/writeCard';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card } from '@/types/card';
 import type { DeleteScope } from '@/types/recurrence';
+import type { Tables } from '@/types/tables';
 
 import { advanceCompletionRule } from './advanceCompletionRule';
 import { findSeries, type Series } from './listSeries';
@@ -25,6 +26,8 @@ function softDeleteFollowing(draft: Draft, series: Series, card: Occurrence): vo
 
 function softDeleteSeries(draft: Draft, { segments, openOccurrences }: Series): void {
 	for (const card of [...openOccurrences, ...segments.map(({ template }) => template)]) markDeleted(draft, card);
+	// Only an occurrence that was deleted by itself has an exception, which keeps it deleted when the series returns.
+	for (const card of openOccurrences) draft.set('exceptions', card.id, null);
 }
 
 export function softDeleteOccurrences(draft: Draft, card: Occurrence, scope: DeleteScope): void {
@@ -35,22 +38,23 @@ export function softDeleteOccurrences(draft: Draft, card: Occurrence, scope: Del
 }
 
 /** Returns whether one deletion of the whole series burned both `card` and `template`. */
-export function wasDeletedWithSeries(card: Card, template: Card): boolean {
+export function wasDeletedWithSeries(tables: Tables, card: Card, template: Card): boolean {
 	if (card.ruleId === null || template.ruleId === null || card.status !== 'burned') return false;
+	if (tables.exceptions.has(card.id)) return false;
 	return getSeriesId(card.ruleId) === getSeriesId(template.ruleId) && card.burnedAt === template.burnedAt;
 }
 
 /** Returns the burned cards as the ash heap lists them: a burned series once, as its original template. */
-export function collapseDeletedSeries(deletedCards: Card[]): Card[] {
+export function collapseDeletedSeries(tables: Tables, deletedCards: Card[]): Card[] {
 	const originalTemplates = deletedCards.filter(card => isTemplate(card) && card.ruleId === getSeriesId(card.ruleId));
 	return deletedCards.filter(
-		card => !originalTemplates.some(template => template !== card && wasDeletedWithSeries(card, template)),
+		card => !originalTemplates.some(template => template !== card && wasDeletedWithSeries(tables, card, template)),
 	);
 }
 
 export function restoreSeries(draft: Draft, template: Card): void {
 	for (const card of [...draft.tables.cards.values()]) {
-		if (!wasDeletedWithSeries(card, template)) continue;
+		if (!wasDeletedWithSeries(draft.tables, card, template)) continue;
 		touchCard(draft, card, { status: isOccurrence(card) && card.doneAt !== null ? 'done' : 'open', burnedAt: null });
 	}
 }

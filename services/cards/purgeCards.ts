@@ -15,7 +15,10 @@ export async function purgeCard(context: AppContext, cardId: string): Promise<vo
 			const deletedCards = await selectDeletedCards(sql);
 			const target = deletedCards.find(card => card.id === cardId);
 			if (!target) return;
-			const cards = isTemplate(target) ? deletedCards.filter(card => wasDeletedWithSeries(card, target)) : [target];
+			const { tables } = context.store.getState();
+			const cards = isTemplate(target)
+				? deletedCards.filter(card => wasDeletedWithSeries(tables, card, target))
+				: [target];
 			const cardIds = cards.map(card => card.id);
 			await purgeCardRows(sql, cardIds);
 		});

@@ -39,5 +39,6 @@ export function restoreCard(context: AppContext, cardId: string) {
 
 /** Returns the ash heap, most recently burned first. A template in it stands for its whole series. */
 export async function listDeletedCards(context: AppContext): Promise<Card[]> {
-	return collapseDeletedSeries(await runQuery(context, selectDeletedCards));
+	const deletedCards = await runQuery(context, selectDeletedCards);
+	return collapseDeletedSeries(context.store.getState().tables, deletedCards);
 }

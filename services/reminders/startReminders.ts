@@ -17,9 +17,10 @@ import { handleNotificationAction } from './handleNotificationAction';
 import { reconcileNotifications } from './reconcileNotifications';
 import { reportFirstFailure } from './reportFirstFailure';
 
-function selectInputs({ tables, date, isForeground, deviceLocale, permissions, flags }: AppState): unknown[] {
+function selectInputs({ tables, date, time, isForeground, deviceLocale, permissions, flags }: AppState): unknown[] {
 	// A change of geofence state may add a deferred alert, which counts towards the pending limit.
-	return [tables, date, isForeground, deviceLocale, permissions, flags[GEOFENCE_STATES_FLAG]];
+	// The time refills the set as reminders fire, and brings past ones back when the clock is set back.
+	return [tables, date, time, isForeground, deviceLocale, permissions, flags[GEOFENCE_STATES_FLAG]];
 }
 
 function planNotifications({ adapters, store }: AppContext): CardNotification[] {

@@ -86,6 +86,14 @@ describe('the whole series', () => {
 		expect(await listDeletedIds(await deleteSeries())).toEqual(['s']);
 	});
 
+	test('returns without an occurrence that was deleted by itself just before', async () => {
+		const app = await startSeriesApp(FOUR_DAYS);
+		await softDeleteCard(app.context, 's_2027-01-14', 'single');
+		await softDeleteCard(app.context, 's_2027-01-13', 'series');
+		await restoreCard(app.context, 's');
+		expect(listCalendarDates(app)).toEqual(['01-13', '01-15', '01-16']);
+	});
+
 	test('resumes when it is restored', async () => {
 		const app = await deleteSeries();
 		await restoreCard(app.context, 's');
