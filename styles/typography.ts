@@ -34,6 +34,12 @@ const TYPE_SPECS = {
 
 export type TextVariant = keyof typeof TYPE_SPECS;
 
+/** Upper-case variants label bars and tiles, which have no width to spare in a compact window. */
+export function getMaxFontScale(variant: TextVariant, isCompact: boolean): number {
+	const spec: TypeSpec = TYPE_SPECS[variant];
+	return isCompact && spec.isUpperCase ? 1 : MAX_FONT_SCALE;
+}
+
 const MIN_CHINESE_LINE_HEIGHT_RATIO = 1.3;
 /** Chinese glyphs fill their em square, so large sizes step down to match the condensed Latin type. */
 const LARGE_CHINESE_SCALE = 0.88;

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useTables';
+import { useTheme } from '@/hooks/useTheme';
 import { setStepDone } from '@/services/cards/steps';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
@@ -18,8 +19,10 @@ import { CardBadge } from './CardBadge';
 import { CardSteps } from './CardSteps';
 
 const MAX_CHIP_COUNT = 3;
+const MAX_COMPACT_CHIP_COUNT = 2;
 const NOTES_EXCERPT_LENGTH = 400;
 const NOTES_LINE_HEIGHT_SHARE = 60;
+const MIN_HEIGHT_FOR_STEPS_AND_LABELS = 240;
 const MIN_HEIGHT_FOR_NOTES_AND_STEPS = 420;
 
 interface CardFrontProps {
@@ -38,7 +41,8 @@ function CardLabels({ card }: { card: Card }) {
 		...card.tags.map(tag => `#${tag}`),
 		...card.people.map(person => `@${person}`),
 	];
-	const shownLabels = labels.length > MAX_CHIP_COUNT ? labels.slice(0, MAX_CHIP_COUNT - 1) : labels;
+	const maxCount = useTheme().isCompact ? MAX_COMPACT_CHIP_COUNT : MAX_CHIP_COUNT;
+	const shownLabels = labels.length > maxCount ? labels.slice(0, maxCount - 1) : labels;
 	return (
 		<View style={styles.labels}>
 			{shownLabels.map(label => (
@@ -68,7 +72,7 @@ export function CardFront({ card, size, motion, onFlip }: CardFrontProps) {
 			size={size}
 			background={<Touchable label={t('today.showBack')} onPress={onFlip} style={StyleSheet.absoluteFill} />}
 			badge={<CardBadge card={card} />}
-			footer={<CardLabels card={card} />}
+			footer={(!steps || size.height >= MIN_HEIGHT_FOR_STEPS_AND_LABELS) && <CardLabels card={card} />}
 			corner={card.estimateMin === null ? null : { value: card.estimateMin, unit: t('today.minuteUnit') }}
 		>
 			{(isNotesShown || steps) && (

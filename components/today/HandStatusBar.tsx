@@ -47,7 +47,7 @@ function BudgetSegment({ usedMin, isNarrow }: { usedMin: number; isNarrow: boole
 	});
 	return (
 		<Segment accessible role="group" aria-label={label} style={[styles.segment, isNarrow && styles.narrow]}>
-			<Text variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
+			<Text variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1}>
 				{usedMin}
 				<TextSpan color="textMuted">{`${budgetMin === null ? '' : ` / ${budgetMin}`} ${t('today.minuteUnit')}`}</TextSpan>
 			</Text>
@@ -79,7 +79,7 @@ export function HandStatusBar() {
 					onPress={() => setSheetName('hand')}
 					style={[styles.segment, styles.leftSegment]}
 				>
-					<Text variant="label" maxFontSizeMultiplier={1.1}>
+					<Text variant="label" maxFontSizeMultiplier={1}>
 						{openCards.length}
 						<TextSpan color="textMuted">{` ${t('today.status.left')}`}</TextSpan>
 					</Text>
@@ -92,7 +92,7 @@ export function HandStatusBar() {
 						onPress={() => setSheetName('undealt')}
 						style={[styles.segment, styles.narrow]}
 					>
-						<Text variant="label" color="actionPrimary" maxFontSizeMultiplier={1.1}>
+						<Text variant="label" color="actionPrimary" maxFontSizeMultiplier={1}>
 							{t('today.status.also', { count: undealtCount })}
 						</Text>
 						<Icon name="chevron-right" size={12} color="actionPrimary" />
@@ -108,13 +108,12 @@ export function HandStatusBar() {
 const styles = StyleSheet.create({
 	segment: { flexBasis: 'auto', paddingHorizontal: SPACING.groupGap },
 	leftSegment: {
-		flexBasis: 84,
 		flexShrink: 1,
 		justifyContent: 'space-between',
 		paddingHorizontal: SPACING.screenMargin,
 	},
 	narrow: { flexGrow: 0, gap: 6, paddingHorizontal: 10 },
-	pips: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: 2, overflow: 'hidden' },
+	pips: { flexShrink: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: 2, overflow: 'hidden' },
 	pip: { ...SHAPES.segment, width: 11, height: 15, flexShrink: 1, minWidth: 1 },
 	budgetBar: { position: 'absolute', left: 0, bottom: 0, height: 3 },
 });

@@ -25,7 +25,7 @@ export function StaleCard({ card, size }: { card: Card; size: CardSize }) {
 			size={size}
 			badge={badgeLabel ? <Chip label={badgeLabel} fill="cardTint" /> : null}
 			footer={
-				<Text color="cardTextMuted" size={15} numberOfLines={2} maxFontSizeMultiplier={1.1}>
+				<Text color="cardTextMuted" size={14} numberOfLines={2} maxFontSizeMultiplier={1}>
 					{t('triage.untouchedSince', { date: formatter.formatShortDate(touchedDate) })}
 				</Text>
 			}

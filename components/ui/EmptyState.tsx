@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
 	container: { flex: 1, gap: SPACING.groupGap },
 	content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.screenMargin },
 	centered: { textAlign: 'center' },
-	message: { maxWidth: 310, paddingHorizontal: SPACING.groupGap },
+	message: { maxWidth: 360, paddingHorizontal: SPACING.groupGap },
 });

@@ -25,6 +25,6 @@ export function Note({ children, icon, color = 'textMuted' }: NoteProps) {
 }
 
 const styles = StyleSheet.create({
-	note: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.groupGap },
+	note: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.groupGap },
 	text: { flexShrink: 1 },
 });

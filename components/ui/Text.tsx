@@ -3,7 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/styles/palettes';
-import { getTextStyle, MAX_FONT_SCALE, type TextVariant } from '@/styles/typography';
+import { getMaxFontScale, getTextStyle, type TextVariant } from '@/styles/typography';
 
 const CHINESE_CHARACTER_PATTERN = /[\u3400-\u9fff]/;
 
@@ -25,7 +25,7 @@ export function Text({ variant = 'body', color = 'text', size, style, ...props }
 	const textStyle = getTextStyle(variant, { isChinese: containsChinese(props.children), isCompact, size });
 	return (
 		<NativeText
-			maxFontSizeMultiplier={MAX_FONT_SCALE}
+			maxFontSizeMultiplier={getMaxFontScale(variant, isCompact)}
 			style={[textStyle, { color: colors[color] }, style]}
 			{...props}
 		/>

@@ -16,7 +16,7 @@ function measureUnit(unit: string): number {
 	return capitalCount * CAPITAL_CHARACTER_WIDTH + (unit.length - capitalCount) * NARROW_CHARACTER_WIDTH;
 }
 
-/** Returns `Infinity` if a word is wider than a line. */
+/** Returns `Infinity` if a word is wider than a line, or if one character is left alone on the last line. */
 function countLines(unitWidths: number[], lineWidth: number): number {
 	let lineCount = 1;
 	let usedWidth = 0;
@@ -28,7 +28,7 @@ function countLines(unitWidths: number[], lineWidth: number): number {
 		}
 		usedWidth += unitWidth;
 	}
-	return lineCount;
+	return lineCount > 1 && usedWidth <= WIDE_CHARACTER_WIDTH ? Infinity : lineCount;
 }
 
 /** Returns the largest font size up to `maxFontSize` at which `title` fits the box, and the lines that fit at it. */

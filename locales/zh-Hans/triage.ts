@@ -7,7 +7,7 @@ export const triage: typeof english = {
 	banner_other: '整理 {{count}} 张旧卡片',
 	dismissBanner: '今天先不整理',
 	progress: '{{position}} / {{total}}',
-	untouchedSince: '{{date}}起没动过',
+	untouchedSince: '上次动它\n{{date}}',
 	dayUnit: '天',
 	actions: { doNow: '现在做', schedule: '排日程', delegate: '交给别人', burn: '烧掉' },
 	scheduleTitle: '安排到',

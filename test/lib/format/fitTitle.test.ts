@@ -16,6 +16,10 @@ test('a long word steps down until it fits one line', () => {
 	expect(getFontSize('Internationalisation')).toBe(30);
 });
 
+test('a title steps down rather than leave one character on its last line', () => {
+	expect(getFontSize('评'.repeat(7))).toBe(42);
+});
+
 test('Chinese characters are measured as wide', () => {
 	expect(getFontSize('评'.repeat(40))).toBeLessThan(getFontSize('a '.repeat(20)));
 });

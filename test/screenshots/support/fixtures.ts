@@ -7,6 +7,7 @@ import { i18n } from '@/locales/i18n';
 import { AppDriver, DEFAULT_NOW, type OpenOptions } from '@/test/e2e/support/AppDriver';
 import { test as baseTest, expect } from '@/test/e2e/support/fixtures';
 
+import { applyFontScaleLimits } from './applyFontScaleLimits';
 import { listInaccessibleControls } from './listInaccessibleControls';
 import { parseVariant, type Variant } from './variants';
 
@@ -63,6 +64,7 @@ export const test = baseTest.extend<Fixtures>({
 	capture: ({ app, page, variant }, provide) =>
 		provide(async name => {
 			await app.waitUntilIdle();
+			if (variant.isLargeText) await page.evaluate(applyFontScaleLimits);
 			// Reanimated runs in JavaScript here, so Playwright cannot fast-forward its animations.
 			await page.waitForTimeout(SETTLE_DURATION_MS);
 			await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
