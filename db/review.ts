@@ -34,13 +34,20 @@ export async function selectActivity(sql: SqlExecutor, start: LocalDate, end: Lo
 	return activity;
 }
 
-/** Returns every streak. Consecutive dates have the same difference between their day number and their rank. */
+/**
+ * Returns every streak. It seeks from each date to the next, so its cost follows the dates and not the cards.
+ * Consecutive dates have the same difference between their day number and their rank.
+ */
 export function selectStreaks(sql: SqlExecutor): Promise<Streak[]> {
 	return sql.query<Streak>(
-		`SELECT min(doneDate) AS "start", max(doneDate) AS "end" FROM (
-			SELECT doneDate, julianday(doneDate) - row_number() OVER (ORDER BY doneDate) AS streakKey
-			FROM (SELECT DISTINCT doneDate FROM cards WHERE status = 'done')
-		) GROUP BY streakKey`,
+		`WITH RECURSIVE doneDates (date, rank) AS (
+			SELECT min(doneDate), 0 FROM cards WHERE status = 'done'
+			UNION ALL
+			SELECT (SELECT min(doneDate) FROM cards WHERE status = 'done' AND doneDate > date), rank + 1
+			FROM doneDates WHERE date IS NOT NULL
+		)
+		SELECT min(date) AS "start", max(date) AS "end" FROM doneDates
+		WHERE date IS NOT NULL GROUP BY julianday(date) - rank`,
 	);
 }
 

@@ -1,7 +1,9 @@
-import { isPlannedLater } from '@/lib/cards/cardState';
+import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { getDueDate } from '@/lib/cards/deadline';
 import { compareNullLast } from '@/lib/compare';
-import { listDeckCards, listOpenCards } from '@/lib/deck/listOpenCards';
+import { listOpenCards, listStoredOpenCards } from '@/lib/deck/listOpenCards';
+import { listSeries } from '@/lib/series/listSeries';
+import { findCurrentVirtualOccurrence } from '@/lib/series/virtualOccurrences';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
@@ -13,23 +15,31 @@ import { getBudgetCost } from './pickCards';
 /** Whether "Deal more" can deal, or the reason why it cannot. */
 export type DealAvailability = 'available' | 'closed' | 'deckEmpty' | 'allPlannedLater' | 'budgetSpent';
 
+/** Returns the open, unsnoozed cards outside the hand, without the occurrences that are still to come. */
 function listCardsOutsideHand(tables: Tables, today: LocalDate): Card[] {
 	const handCardIds = new Set(getHandCardIds(tables, today));
-	return listDeckCards(tables, today).filter(card => !handCardIds.has(card.id));
+	const storedCards = listStoredOpenCards(tables).filter(card => !isSnoozed(card, today) && !handCardIds.has(card.id));
+	return storedCards.concat(
+		listSeries(tables, today).flatMap(series => findCurrentVirtualOccurrence(tables, series) ?? []),
+	);
 }
 
 export const listDealCandidates = memoizeSelector((tables, today) =>
 	listCardsOutsideHand(tables, today).filter(card => !isPlannedLater(card, today)),
 );
 
-/** Returns the cards outside the hand that are due, planned or recurring today, and outstanding missed occurrences. */
+/** Returns the cards outside the hand that are due, planned or recurring today, then the missed occurrences. */
 export const listUndealtTodayCards = memoizeSelector((tables, today): readonly Card[] => {
 	const isOutstandingOccurrence = (card: Card) =>
 		card.occurrenceDate !== null && (card.plannedDate ?? card.occurrenceDate) <= today;
+	const isMissed = (card: Card) => card.plannedDate !== today && getDueDate(card) !== today;
 	return listCardsOutsideHand(tables, today)
-		.filter(card => card.plannedDate === today || getDueDate(card) === today || isOutstandingOccurrence(card))
+		.filter(card => !isMissed(card) || isOutstandingOccurrence(card))
 		.sort(
-			(first, second) => compareNullLast(first.plannedTime, second.plannedTime) || second.priority - first.priority,
+			(first, second) =>
+				Number(isMissed(first)) - Number(isMissed(second)) ||
+				compareNullLast(first.plannedTime, second.plannedTime) ||
+				second.priority - first.priority,
 		);
 });
 

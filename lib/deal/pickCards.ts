@@ -26,18 +26,34 @@ function compareTiedCards(first: Card, second: Card, today: LocalDate): number {
 	);
 }
 
-/** Returns the best `candidates` by score, skipping any whose estimate exceeds the minutes that remain. */
-export function pickCards(candidates: Card[], today: LocalDate, decayOn: boolean, limits: DealLimits): Card[] {
-	const scoredCards = candidates.map(card => ({ card, score: calculateScore(card, today, decayOn).total }));
-	scoredCards.sort((first, second) => second.score - first.score || compareTiedCards(first.card, second.card, today));
+interface ScoredCard {
+	card: Card;
+	score: number;
+}
 
+function findBestCard(scoredCards: Set<ScoredCard>, today: LocalDate, remainingMin: number): ScoredCard | undefined {
+	let best: ScoredCard | undefined;
+	for (const entry of scoredCards) {
+		if ((best && entry.score < best.score) || getBudgetCost(entry.card) > remainingMin) continue;
+		if (!best || entry.score > best.score || compareTiedCards(entry.card, best.card, today) < 0) best = entry;
+	}
+	return best;
+}
+
+/**
+ * Returns the best `candidates` by score, skipping any whose estimate exceeds the minutes that remain.
+ * A hand is so small that one scan per card is faster than sorting the deck.
+ */
+export function pickCards(candidates: Card[], today: LocalDate, decayOn: boolean, limits: DealLimits): Card[] {
+	const scoredCards = new Set(candidates.map(card => ({ card, score: calculateScore(card, today, decayOn).total })));
 	const pickedCards: Card[] = [];
 	let { remainingMin } = limits;
-	for (const { card } of scoredCards) {
-		if (pickedCards.length === limits.cardCount) break;
-		if (getBudgetCost(card) > remainingMin) continue;
-		pickedCards.push(card);
-		remainingMin -= getBudgetCost(card);
+	while (pickedCards.length < limits.cardCount) {
+		const best = findBestCard(scoredCards, today, remainingMin);
+		if (!best) break;
+		scoredCards.delete(best);
+		pickedCards.push(best.card);
+		remainingMin -= getBudgetCost(best.card);
 	}
 	return pickedCards;
 }

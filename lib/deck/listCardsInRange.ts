@@ -1,4 +1,3 @@
-import { isTemplate } from '@/lib/cards/cardState';
 import { getDueDate } from '@/lib/cards/deadline';
 import { listSeries } from '@/lib/series/listSeries';
 import { isMovedOntoLaterOccurrence } from '@/lib/series/supersededOccurrences';
@@ -7,6 +6,8 @@ import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
+
+import { listStoredOpenCards } from './listOpenCards';
 
 /**
  * Returns the stored open cards that stand on a timeline, snoozed ones included. An occurrence that was moved
@@ -18,9 +19,7 @@ export const listTimelineCards = memoizeSelector((tables, today): readonly Card[
 			series.openOccurrences.filter(card => isMovedOntoLaterOccurrence(tables, series, card)),
 		),
 	);
-	return [...tables.cards.values()].filter(
-		card => card.status === 'open' && !isTemplate(card) && !mergedCards.has(card),
-	);
+	return listStoredOpenCards(tables).filter(card => !mergedCards.has(card));
 });
 
 /** Returns the timeline cards planned or due from `start` through `end`, and the virtual occurrences of those dates. */

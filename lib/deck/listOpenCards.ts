@@ -7,17 +7,20 @@ import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
+export function listStoredOpenCards(tables: Tables): Card[] {
+	return [...tables.cards.values()].filter(card => card.status === 'open' && !isTemplate(card));
+}
+
 /**
  * Returns every open card that the user can see, snoozed ones included and templates excluded. A series
  * contributes its open occurrences and an outstanding virtual one or, with none, its next virtual one.
  */
 export const listOpenCards = memoizeSelector((tables, today): readonly Card[] => {
-	const storedCards = [...tables.cards.values()].filter(card => card.status === 'open' && !isTemplate(card));
 	const virtualCards = listSeries(tables, today).flatMap(series => {
 		const findOccurrence = series.openOccurrences.length > 0 ? findCurrentVirtualOccurrence : findVirtualOccurrence;
 		return findOccurrence(tables, series) ?? [];
 	});
-	return [...storedCards, ...virtualCards];
+	return listStoredOpenCards(tables).concat(virtualCards);
 });
 
 /** Returns the open cards that are not snoozed. */

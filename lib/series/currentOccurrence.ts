@@ -14,6 +14,18 @@ export function groupRulesBySeries(tables: Tables): Map<string, RecurrenceRule[]
 	return groupRows(rules, rule => getSeriesId(rule.id));
 }
 
+const latestDates = new WeakMap<RecurrenceRule, { today: LocalDate; date: LocalDate | null }>();
+
+/** Returns the last date of `rule` up to `today`. It is cached, because every write asks again for every rule. */
+function findLatestDate(rule: RecurrenceRule, today: LocalDate): LocalDate | null {
+	let entry = latestDates.get(rule);
+	if (entry?.today !== today) {
+		entry = { today, date: findPreviousOccurrence(rule, today) };
+		latestDates.set(rule, entry);
+	}
+	return entry.date;
+}
+
 function wasDeletedInAdvance(tables: Tables, ruleId: string, date: LocalDate): boolean {
 	const exception = tables.exceptions.get(createOccurrenceId(ruleId, date));
 	return exception?.kind === 'deleted' && exception.recordedDate < date;
@@ -25,7 +37,7 @@ function wasDeletedInAdvance(tables: Tables, ruleId: string, date: LocalDate): b
  */
 export function findCurrentDate(tables: Tables, rules: RecurrenceRule[], today: LocalDate): LocalDate | null {
 	for (const rule of rules.toReversed()) {
-		let date = findPreviousOccurrence(rule, today);
+		let date = findLatestDate(rule, today);
 		while (date !== null && wasDeletedInAdvance(tables, rule.id, date)) {
 			date = findPreviousOccurrence(rule, addDays(date, -1));
 		}

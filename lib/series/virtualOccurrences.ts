@@ -68,5 +68,8 @@ export function findVirtualOccurrence(tables: Tables, series: Series, start?: Lo
 export function findCurrentVirtualOccurrence(tables: Tables, series: Series): Occurrence | undefined {
 	const { currentDate } = series;
 	if (currentDate === null || !isVirtualDate(tables, series, currentDate)) return undefined;
-	return listVirtualOccurrences(tables, series, currentDate, currentDate)[0];
+	const segment = series.segments.findLast(
+		({ rule }) => rule.startDate <= currentDate && (rule.until ?? currentDate) >= currentDate,
+	);
+	return segment && buildOccurrence(segment, currentDate);
 }

@@ -35,6 +35,16 @@ describe('listUndealtTodayCards', () => {
 		expect(listUndealtTodayCards(tables, TODAY)).toEqual([]);
 	});
 
+	test('today’s cards come before missed occurrences', () => {
+		const { rules, cards } = buildTestSeries(
+			'rent',
+			{ freq: 'monthly', startDate: '2026-11-01' },
+			{ plannedTime: '07:00' },
+		);
+		const tables = buildTables({ rules, cards: [...cards, buildTestCard('a', { plannedDate: TODAY })] });
+		expect(listUndealtTodayCards(tables, TODAY).map(card => card.title)).toEqual(['a', 'rent']);
+	});
+
 	test('a missed occurrence is included', () => {
 		const tables = buildTables(buildTestSeries('rent', { freq: 'monthly', startDate: '2026-11-01' }));
 		expect(listUndealtTodayCards(tables, TODAY).map(card => card.id)).toEqual(['rent_2027-01-01']);
