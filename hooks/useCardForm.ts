@@ -21,7 +21,7 @@ export interface CardForm {
 	/** Set while the scope question is open. Null cancels it. */
 	answerScope: ((scope: EditScope | null) => void) | null;
 	/** Saves now, after asking for the scope if that is needed. */
-	save(): Promise<SaveResult>;
+	saveForm(): Promise<SaveResult>;
 	/** Saves now without a question; edits to an occurrence then apply to that one only. */
 	saveSilently(): Promise<boolean>;
 	/** Sets fields from a picker and saves them. */
@@ -53,7 +53,7 @@ export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
 		return isSaved;
 	}
 
-	async function save(): Promise<SaveResult> {
+	async function saveForm(): Promise<SaveResult> {
 		if (session.needsScope(form.getValues())) {
 			const scope = await new Promise<EditScope | null>(resolve => setAnswerScope(() => resolve));
 			setAnswerScope(null);
@@ -65,7 +65,7 @@ export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
 
 	function changeFields(changes: Partial<CardFormValues>) {
 		setFields(changes);
-		void save();
+		void saveForm();
 	}
 
 	function discardChanges() {
@@ -99,5 +99,5 @@ export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
 		};
 	}, [context, form, session]);
 
-	return { form, status, answerScope, save, saveSilently, changeFields, discardChanges };
+	return { form, status, answerScope, saveForm, saveSilently, changeFields, discardChanges };
 }

@@ -12,7 +12,7 @@ import { useAppStore } from './useAppStore';
 export type HolidayState = HolidayResult | { status: 'off' | 'noAccess' | 'loading' };
 
 /** Reads the holidays of a range while the screen is visible. It keeps the previous result while the next loads. */
-export function useHolidays({ start, end }: DateRange): { state: HolidayState; reload: () => void } {
+export function useHolidays({ start, end }: DateRange): { state: HolidayState; reloadHolidays: () => void } {
 	const context = useAppContext();
 	const isFocused = useIsFocused();
 	const isForeground = useAppStore(state => state.isForeground);
@@ -44,10 +44,10 @@ export function useHolidays({ start, end }: DateRange): { state: HolidayState; r
 		return result ?? { status: 'loading' };
 	}
 
-	function reload() {
+	function reloadHolidays() {
 		setResult(undefined);
 		setReloadCount(count => count + 1);
 	}
 
-	return { state: getState(), reload };
+	return { state: getState(), reloadHolidays };
 }

@@ -17,7 +17,7 @@ import { NOTIFICATION_ACTION_TASK_NAME } from './taskNames';
 const CHANNEL_ID = 'reminders';
 const CATEGORY_ID = 'card';
 
-async function configure(labels: NotificationLabels): Promise<void> {
+async function configureNotifications(labels: NotificationLabels): Promise<void> {
 	// Only Android runs an action in the background. iOS can lose one unless it opens the app.
 	const isHeadless = Platform.OS === 'android';
 	if (isHeadless) {
@@ -43,7 +43,7 @@ function buildContent(fireAt: Instant, body: NotificationBody): Notifications.No
 	return { title, body: text, sound: true, categoryIdentifier: CATEGORY_ID, data: { cardId, fireAt } };
 }
 
-async function schedule(id: string, fireAt: Instant, body: NotificationBody): Promise<void> {
+async function scheduleNotification(id: string, fireAt: Instant, body: NotificationBody): Promise<void> {
 	await Notifications.scheduleNotificationAsync({
 		identifier: id,
 		content: buildContent(fireAt, body),
@@ -51,13 +51,13 @@ async function schedule(id: string, fireAt: Instant, body: NotificationBody): Pr
 	});
 }
 
-async function reschedule(id: string, fireAt: Instant): Promise<void> {
+async function rescheduleNotification(id: string, fireAt: Instant): Promise<void> {
 	const notification = (await listPending()).find(pending => pending.id === id);
 	if (!notification) throw new Error(`No notification with id "${id}" is pending.`);
-	await schedule(id, fireAt, notification.body);
+	await scheduleNotification(id, fireAt, notification.body);
 }
 
-async function present(id: string, body: NotificationBody): Promise<void> {
+async function presentNotification(id: string, body: NotificationBody): Promise<void> {
 	await Notifications.scheduleNotificationAsync({
 		identifier: id,
 		content: buildContent(new Date().toISOString(), body),
@@ -101,10 +101,10 @@ export function createNotifier(): Notifier {
 		}),
 	});
 	return {
-		configure,
-		schedule,
-		reschedule,
-		present,
+		configure: configureNotifications,
+		schedule: scheduleNotification,
+		reschedule: rescheduleNotification,
+		present: presentNotification,
 		listPending,
 		listDelivered,
 		cancel: id => Notifications.cancelScheduledNotificationAsync(id),

@@ -69,7 +69,7 @@ export function HolidaySettings() {
 	const { t } = useTranslation();
 	const context = useAppContext();
 	const year = useFormatter().today.slice(0, 4);
-	const { state, reload } = useHolidays({ start: `${year}-01-01`, end: `${year}-12-31` });
+	const { state, reloadHolidays } = useHolidays({ start: `${year}-01-01`, end: `${year}-12-31` });
 
 	return (
 		<>
@@ -92,7 +92,7 @@ export function HolidaySettings() {
 					color="actionPrimary"
 					label={t('common.retry')}
 					note={t('calendar.holidays.failed')}
-					onPress={reload}
+					onPress={reloadHolidays}
 				/>
 			)}
 			{(state.status === 'ready' || state.status === 'noCalendar') && <CalendarRow result={state} />}

@@ -33,7 +33,7 @@ export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm
 	const isLeaving = useRef(false);
 
 	async function runAfterSave(action: () => unknown) {
-		if (!isLeaving.current && (await cardForm.save()) === 'saved') await action();
+		if (!isLeaving.current && (await cardForm.saveForm()) === 'saved') await action();
 	}
 
 	async function runAndLeave(action: () => Promise<ActionResult<unknown>>) {

@@ -31,13 +31,13 @@ export function CardEditor({ card, steps }: { card: Card; steps: readonly Step[]
 	const { colors } = useTheme();
 	const context = useAppContext();
 	const cardForm = useCardForm(card, steps);
-	const { form, status, answerScope, save, changeFields } = cardForm;
+	const { form, status, answerScope, saveForm, changeFields } = cardForm;
 	const fieldProps = { control: form.control, onChange: changeFields };
 	const isOpen = card.status === 'open';
 
 	async function checkStep(stepId: string, isDone: boolean) {
 		// A step that was just typed must be stored before it can be checked.
-		if ((await save()) !== 'cancelled') await setStepDone(context, card.id, stepId, isDone);
+		if ((await saveForm()) !== 'cancelled') await setStepDone(context, card.id, stepId, isDone);
 	}
 
 	return (
@@ -54,7 +54,7 @@ export function CardEditor({ card, steps }: { card: Card; steps: readonly Step[]
 					<DateRows {...fieldProps} />
 					<ReminderNote card={card} />
 					<EstimateRow {...fieldProps} />
-					{isOpen && <RepeatRow card={card} save={save} />}
+					{isOpen && <RepeatRow card={card} saveForm={saveForm} />}
 					{isOpen && <PlaceRow card={card} />}
 					<LabelRow name="tags" {...fieldProps} />
 					<LabelRow name="people" {...fieldProps} />

@@ -11,7 +11,7 @@ export function LeaveGuard({ cardForm }: { cardForm: CardForm }) {
 	const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
 
 	usePreventRemove(cardForm.status !== 'saved', async ({ repeat }) => {
-		const result = await cardForm.save();
+		const result = await cardForm.saveForm();
 		if (result === 'saved') repeat();
 		if (result === 'failed') setBlockedNavigation({ repeat });
 	});

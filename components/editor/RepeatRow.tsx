@@ -25,7 +25,7 @@ function BuilderOverlay(props: ComponentProps<typeof RecurrenceBuilder>) {
 	return isClosing ? null : <RecurrenceBuilder {...props} />;
 }
 
-export function RepeatRow({ card, save }: { card: Card; save: CardForm['save'] }) {
+export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['saveForm'] }) {
 	const { t } = useTranslation();
 	const { locale, today } = useFormatter();
 	const router = useRouter();
@@ -36,7 +36,7 @@ export function RepeatRow({ card, save }: { card: Card; save: CardForm['save'] }
 	async function openBuilder() {
 		Keyboard.dismiss();
 		// A rule copies the stored card, so pending edits go first.
-		if ((await save()) === 'saved') setIsBuilderOpen(true);
+		if ((await saveForm()) === 'saved') setIsBuilderOpen(true);
 	}
 
 	async function applyPattern(pattern: RecurrencePattern | null) {

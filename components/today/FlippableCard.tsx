@@ -25,7 +25,7 @@ export const FlippableCard = memo(function FlippableCard({ card, width, height, 
 	const turn = useSharedValue(0);
 	const isBackShown = side === 'back';
 
-	function flip() {
+	function flipCard() {
 		if (!isAtRest(motion)) return;
 		turn.set(withTiming(isBackShown ? 0 : 1, { ...FADE, duration: FLIP_DURATION_MS }));
 		setSide(isBackShown ? 'front' : 'back');
@@ -46,11 +46,11 @@ export const FlippableCard = memo(function FlippableCard({ card, width, height, 
 	return (
 		<>
 			<Animated.View aria-hidden={isBackShown} style={[styles.side, isBackShown && styles.inert, frontStyle]}>
-				<CardFront card={card} size={{ width, height }} motion={motion} onFlip={flip} />
+				<CardFront card={card} size={{ width, height }} motion={motion} onFlip={flipCard} />
 			</Animated.View>
 			{side !== 'initial' && (
 				<Animated.View aria-hidden={!isBackShown} style={[styles.side, !isBackShown && styles.inert, backStyle]}>
-					<CardBack card={card} onFlip={flip} />
+					<CardBack card={card} onFlip={flipCard} />
 				</Animated.View>
 			)}
 		</>

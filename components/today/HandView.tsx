@@ -24,7 +24,7 @@ interface HandViewProps {
 /** The stack of today's cards with the actions for the top one. */
 export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 	const { t } = useTranslation();
-	const { motion, gesture, swipe, leftStrength, rightStrength } = useSwipe(topCard.id);
+	const { motion, gesture, swipeCard, leftStrength, rightStrength } = useSwipe(topCard.id);
 
 	return (
 		<>
@@ -49,7 +49,7 @@ export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 						color="actionSchedule"
 						icon="arrow-left"
 						label={t('common.tomorrow')}
-						onPress={() => swipe(LEFT)}
+						onPress={() => swipeCard(LEFT)}
 					/>
 					<ActionButton
 						variant="outline"
@@ -57,7 +57,7 @@ export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 						icon="arrow-right"
 						iconPosition="end"
 						label={t('today.done')}
-						onPress={() => swipe(RIGHT)}
+						onPress={() => swipeCard(RIGHT)}
 					/>
 				</SegmentBar>
 			</View>

@@ -15,7 +15,7 @@ export function SnoozeSheet({ card, onClose }: { card: Card; onClose: () => void
 	const today = useAppStore(state => state.date);
 	const getDeadlineNote = useDeadlineNote(card);
 
-	function snooze(date: LocalDate) {
+	function confirmDate(date: LocalDate) {
 		void snoozeCard(context, card.id, date);
 		onClose();
 	}
@@ -28,7 +28,7 @@ export function SnoozeSheet({ card, onClose }: { card: Card; onClose: () => void
 			minimumDate={addDays(today, 1)}
 			getConfirmLabel={date => t('today.snoozeSheet.confirm', { date })}
 			getNote={getDeadlineNote}
-			onConfirm={snooze}
+			onConfirm={confirmDate}
 			onClose={onClose}
 		/>
 	);

@@ -20,7 +20,7 @@ const FLING_VELOCITY = 800;
 const MIN_FLING_DISTANCE = 40;
 const VERTICAL_DAMPING = 0.3;
 
-/** Swiping the top card: left postpones it and right completes it. `swipe` does the same for a button. */
+/** Swiping the top card: left postpones it and right completes it. `swipeCard` does the same for a button. */
 export function useSwipe(cardId: string) {
 	const context = useAppContext();
 	const motion = useCardMotion(cardId);
@@ -34,7 +34,7 @@ export function useSwipe(cardId: string) {
 	}
 	const playThresholdHaptic = () => context.adapters.haptics.play('impact');
 
-	function swipe(swipeDirection: Direction) {
+	function swipeCard(swipeDirection: Direction) {
 		'worklet';
 		if (motion.isLeaving.get()) return;
 		direction.set(swipeDirection);
@@ -56,7 +56,7 @@ export function useSwipe(cardId: string) {
 		onDeactivate: ({ translationX, velocityX, canceled }) => {
 			if (motion.isLeaving.get()) return;
 			const isFling = velocityX * direction.get() > FLING_VELOCITY && Math.abs(translationX) > MIN_FLING_DISTANCE;
-			if (!canceled && (isFling || motion.progress.get() === 1)) swipe(direction.get());
+			if (!canceled && (isFling || motion.progress.get() === 1)) swipeCard(direction.get());
 			else returnCard(motion);
 		},
 	});
@@ -67,5 +67,5 @@ export function useSwipe(cardId: string) {
 	const leftStrength = useDerivedValue(() => Math.max(0, LEFT * signedProgress.get()));
 	const rightStrength = useDerivedValue(() => Math.max(0, RIGHT * signedProgress.get()));
 
-	return { motion, gesture, swipe, leftStrength, rightStrength };
+	return { motion, gesture, swipeCard, leftStrength, rightStrength };
 }

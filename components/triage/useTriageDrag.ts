@@ -25,7 +25,7 @@ function findBox(isLeft: boolean, isUp: boolean): TriageAction {
 	return isLeft ? 'delegate' : 'burn';
 }
 
-/** Dragging the top card into a box. `send` does the same for a tap; `onDrop` runs once the card is gone. */
+/** Dragging the top card into a box. `sendCard` does the same for a tap; `onDrop` runs once the card is gone. */
 export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => void) {
 	const { haptics } = useAdapters();
 	const motion = useCardMotion(cardId);
@@ -50,7 +50,7 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		);
 	}
 
-	function send(action: TriageAction) {
+	function sendCard(action: TriageAction) {
 		'worklet';
 		if (motion.isLeaving.get()) return;
 		motion.isLeaving.set(true);
@@ -77,7 +77,7 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		},
 		onDeactivate: ({ canceled }) => {
 			if (motion.isLeaving.get()) return;
-			if (!canceled && motion.progress.get() === 1) send(target.get());
+			if (!canceled && motion.progress.get() === 1) sendCard(target.get());
 			else returnCard(motion);
 		},
 	});
@@ -87,5 +87,5 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		return isBurning ? flameHeight.get() : 0;
 	});
 
-	return { motion, gesture, send, target, burnProgress };
+	return { motion, gesture, sendCard, target, burnProgress };
 }

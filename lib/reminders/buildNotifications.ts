@@ -27,7 +27,7 @@ export function buildReminderNotification(reminder: Reminder, formatter: Formatt
 }
 
 export function buildLocationAlertBody(card: Card, { label }: LocationReminder, isDeferred: boolean): NotificationBody {
-	const place = label || i18n.t('places.alert.unnamed');
-	const text = i18n.t(isDeferred ? 'places.alert.deferred' : 'places.alert.arrived', { place });
+	const locationLabel = label || i18n.t('places.alert.unnamed');
+	const text = i18n.t(isDeferred ? 'places.alert.deferred' : 'places.alert.arrived', { place: locationLabel });
 	return { title: card.title, text, cardId: card.id };
 }

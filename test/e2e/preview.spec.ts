@@ -26,4 +26,15 @@ test.describe('in a wide window', () => {
 
 		await expect(phone.getByRole('checkbox', { name: '评审春季目录设计稿' })).toBeVisible();
 	});
+
+	test('the panel moves the clock past closing time', async ({ page }) => {
+		const phone = page.frameLocator('iframe');
+		await page.goto('/');
+		await page.getByRole('button', { name: 'Load English sample' }).click({ timeout: LAUNCH_TIMEOUT_MS });
+		await phone.getByRole('tab', { name: 'Today' }).waitFor();
+
+		await page.getByRole('button', { name: 'Tonight' }).click();
+
+		await expect(phone.getByText('Closed', { exact: true })).toBeVisible();
+	});
 });
