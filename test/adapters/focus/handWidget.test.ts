@@ -4,17 +4,20 @@ import * as swiftViews from '@expo/ui/swift-ui';
 import * as swiftModifiers from '@expo/ui/swift-ui/modifiers';
 import { createWidget } from 'expo-widgets';
 
-import { homeWidget as androidWidget } from '@/adapters/focus/handWidget.android';
-import { homeWidget as iosWidget } from '@/adapters/focus/handWidget.ios';
-
 import { cardContent, compileLayout, listTexts, messageContent } from './fixtures';
 
 jest.mock('expo-widgets', () => ({
 	createWidget: jest.fn(() => ({ updateTimeline: jest.fn(), updateSnapshot: jest.fn() })),
 }));
 
-const [[, iosSource], [, androidSource]] = createWidget.mock.calls;
-const [nativeIosWidget, nativeAndroidWidget] = createWidget.mock.results.map(result => result.value);
+/** Loads one platform's file, and returns its adapter, its layout source and the native widget that it created. */
+function loadWidget(platform) {
+	const { homeWidget } = jest.requireActual(`@/adapters/focus/handWidget.${platform}`);
+	return [homeWidget, createWidget.mock.lastCall[1], createWidget.mock.results.at(-1).value];
+}
+
+const [iosWidget, iosSource, nativeIosWidget] = loadWidget('ios');
+const [androidWidget, androidSource, nativeAndroidWidget] = loadWidget('android');
 const timeline = [
 	{ startsAt: '2027-01-13T15:00:00.000Z', content: cardContent },
 	{ startsAt: '2027-01-14T05:00:00.000Z', content: messageContent },
