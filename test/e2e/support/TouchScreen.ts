@@ -1,6 +1,7 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 8;
+const REST_BEFORE_RELEASE_MS = 150;
 
 export interface Point {
 	x: number;
@@ -48,7 +49,9 @@ export class TouchScreen {
 		}
 	}
 
+	/** The finger rests first. Lifting it in motion starts a fling, and Chromium spends the next tap on stopping that. */
 	async release(): Promise<void> {
+		await this.holdStill(REST_BEFORE_RELEASE_MS);
 		await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 	}
 }
