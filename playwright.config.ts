@@ -11,6 +11,8 @@ export default defineConfig<{ variant: Variant }>({
 	globalSetup: './test/e2e/support/buildPreview.ts',
 	fullyParallel: true,
 	forbidOnly: isCi,
+	// Touch gestures depend on timing. A test that needs a retry is still reported, as flaky.
+	retries: isCi ? 2 : 0,
 	timeout: 180_000,
 	expect: { timeout: 15_000 },
 	reporter: 'list',
