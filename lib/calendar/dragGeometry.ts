@@ -37,7 +37,7 @@ export interface DropTarget {
 	minuteOfDay: number | null;
 }
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
 	'worklet';
 	return Math.min(max, Math.max(min, value));
 }
@@ -70,15 +70,19 @@ export function findDropTarget(
 ): DropTarget | null {
 	'worklet';
 	if (pointer.y < 0 || pointer.y > geometry.height + (geometry.hasTimeline ? AUTO_SCROLL_EDGE_HEIGHT : 0)) return null;
-	const columnIndex = clamp(Math.floor((pointer.x - geometry.gridLeft) / getColumnWidth(geometry)), 0, 6);
+	const columnIndex = clampValue(Math.floor((pointer.x - geometry.gridLeft) / getColumnWidth(geometry)), 0, 6);
 	if (geometry.hasTimeline && pointer.y >= getGridBottom(geometry)) {
 		const minuteOfDay = (pointer.y - grabOffset - getMinuteTop(geometry, 0, scrollOffset)) / MINUTE_HEIGHT;
 		return {
 			dayIndex: columnIndex,
-			minuteOfDay: clamp(Math.round(minuteOfDay / SNAP_MIN) * SNAP_MIN, 0, LAST_SLOT_MINUTE),
+			minuteOfDay: clampValue(Math.round(minuteOfDay / SNAP_MIN) * SNAP_MIN, 0, LAST_SLOT_MINUTE),
 		};
 	}
-	const rowIndex = clamp(Math.floor((pointer.y - geometry.gridTop) / geometry.rowHeight), 0, geometry.rowCount - 1);
+	const rowIndex = clampValue(
+		Math.floor((pointer.y - geometry.gridTop) / geometry.rowHeight),
+		0,
+		geometry.rowCount - 1,
+	);
 	return { dayIndex: rowIndex * 7 + columnIndex, minuteOfDay: null };
 }
 
@@ -94,8 +98,8 @@ export function getAutoScrollOffset(geometry: DragGeometry, pointer: Point, scro
 	'worklet';
 	const timelineTop = getGridBottom(geometry);
 	if (!geometry.hasTimeline || pointer.y < timelineTop) return scrollOffset;
-	const topDepth = clamp(timelineTop + AUTO_SCROLL_EDGE_HEIGHT - pointer.y, 0, AUTO_SCROLL_EDGE_HEIGHT);
-	const bottomDepth = clamp(pointer.y - geometry.height + AUTO_SCROLL_EDGE_HEIGHT, 0, AUTO_SCROLL_EDGE_HEIGHT);
+	const topDepth = clampValue(timelineTop + AUTO_SCROLL_EDGE_HEIGHT - pointer.y, 0, AUTO_SCROLL_EDGE_HEIGHT);
+	const bottomDepth = clampValue(pointer.y - geometry.height + AUTO_SCROLL_EDGE_HEIGHT, 0, AUTO_SCROLL_EDGE_HEIGHT);
 	const speed = (MAX_AUTO_SCROLL_SPEED * (bottomDepth - topDepth)) / AUTO_SCROLL_EDGE_HEIGHT;
-	return clamp(scrollOffset + speed * elapsedMs, 0, TIMELINE_HEIGHT - (geometry.height - timelineTop));
+	return clampValue(scrollOffset + speed * elapsedMs, 0, TIMELINE_HEIGHT - (geometry.height - timelineTop));
 }

@@ -56,7 +56,7 @@ export function startGeofences(context: AppContext): void {
 		return isPermitted && (await locationMonitor.getAvailability()) !== 'unsupported';
 	}
 
-	async function reconcile(): Promise<void> {
+	async function reconcileGeofences(): Promise<void> {
 		await deleteInactiveStates(context);
 		const regions = listLocations(context).map(({ id, lat, lng, radiusM }): GeofenceRegion => ({
 			id,
@@ -80,6 +80,6 @@ export function startGeofences(context: AppContext): void {
 	startReconciler(
 		context,
 		({ tables, date, isForeground, permissions }) => [tables, date, isForeground, permissions],
-		reportFirstFailure(context, reconcile, 'places.monitoringFailed'),
+		reportFirstFailure(context, reconcileGeofences, 'places.monitoringFailed'),
 	);
 }

@@ -25,9 +25,9 @@ export async function reconcileNotifications(
 
 	const upcoming = planned.filter(({ fireAt }) => fireAt > now.instant);
 	const upcomingIds = new Set(upcoming.map(({ id }) => id));
-	const kept = pending.filter(entry => !upcomingIds.has(entry.id) && shouldKeepPending(tables, now, entry));
-	const expected = upcoming.slice(0, Math.max(0, MAX_PENDING_NOTIFICATION_COUNT - kept.length));
-	const validIds = new Set([...kept, ...expected].map(({ id }) => id));
+	const retained = pending.filter(entry => !upcomingIds.has(entry.id) && shouldKeepPending(tables, now, entry));
+	const expected = upcoming.slice(0, Math.max(0, MAX_PENDING_NOTIFICATION_COUNT - retained.length));
+	const validIds = new Set([...retained, ...expected].map(({ id }) => id));
 
 	// Cancelling first keeps the count under the limit of iOS throughout.
 	await Promise.all(pending.filter(({ id }) => !validIds.has(id)).map(({ id }) => notifier.cancel(id)));

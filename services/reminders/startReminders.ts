@@ -42,7 +42,7 @@ function startNotifications(context: AppContext): void {
 	// permission stays inexact. So everything is scheduled again at launch and when this key changes.
 	let appliedConfigurationKey: string | null = null;
 
-	async function reconcile(): Promise<void> {
+	async function reconcileReminders(): Promise<void> {
 		const { permissions, isForeground } = context.store.getState();
 		const configurationKey = [i18n.language, permissions.notifications, permissions.exactAlarms].join();
 		const isConfigurationChanged = configurationKey !== appliedConfigurationKey;
@@ -67,7 +67,7 @@ function startNotifications(context: AppContext): void {
 		appliedConfigurationKey = configurationKey;
 	}
 
-	startReconciler(context, selectInputs, reportFirstFailure(context, reconcile, 'reminders.scheduleFailed'));
+	startReconciler(context, selectInputs, reportFirstFailure(context, reconcileReminders, 'reminders.scheduleFailed'));
 	context.subscriptions.push(
 		notifier.subscribeToActions(event => runInBackground(context, () => handleNotificationAction(context, event))),
 	);

@@ -98,14 +98,14 @@ export const APP_ACTIONS = {
 	controlFocus: ({ context, random }) => random.pickItem([pauseFocus, resumeFocus, stopFocus])(context),
 };
 
-async function relaunch({ app, model }) {
+async function relaunchApp({ app, model }) {
 	await app.relaunch();
 	model.purgeExpiredCards(app.fakes.clock.getNow().getTime());
 }
 
 /** What happens to the phone. */
 export const SYSTEM_EVENTS = {
-	relaunch,
+	relaunchApp,
 
 	advanceClock: ({ app, random }) => app.fakes.clock.advance(random.pickItem(CLOCK_JUMPS_MS)),
 
@@ -118,6 +118,6 @@ export const SYSTEM_EVENTS = {
 
 	changeTimeZone(world) {
 		setTimeZone(world.random.pickItem(TEST_TIME_ZONES));
-		return relaunch(world);
+		return relaunchApp(world);
 	},
 };
