@@ -8,7 +8,8 @@ import { cardsTable } from './tables';
 export function selectDoneCardsInRange(sql: SqlExecutor, start: LocalDate, end: LocalDate): Promise<Card[]> {
 	return cardsTable.select(
 		sql,
-		`WHERE status = 'done' AND coalesce(plannedDate, substr(dueAt, 1, 10)) BETWEEN ? AND ?`,
+		`INDEXED BY doneCardsByCalendarDate
+		WHERE status = 'done' AND coalesce(plannedDate, substr(dueAt, 1, 10)) BETWEEN ? AND ?`,
 		[start, end],
 	);
 }

@@ -120,4 +120,9 @@ export const MIGRATIONS: readonly string[] = [
 		value TEXT NOT NULL
 	);
 	`,
+	`
+	DROP INDEX cardsByPlannedDate;
+	CREATE INDEX doneCardsByCalendarDate ON cards (coalesce(plannedDate, substr(dueAt, 1, 10))) WHERE status = 'done';
+	CREATE INDEX doneCardsWithSearchText ON cards (doneDate, doneAt, searchText) WHERE status = 'done';
+	`,
 ];

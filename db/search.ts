@@ -7,6 +7,8 @@ import { cardsTable } from './tables';
 export function selectMatchingDoneCards(sql: SqlExecutor, words: readonly string[], limit: number): Promise<Card[]> {
 	// Unlike LIKE, instr has no wildcard characters.
 	const conditions = [`status = 'done'`, ...words.map(() => 'instr(searchText, ?) > 0')];
-	const clause = `WHERE ${conditions.join(' AND ')} ORDER BY doneDate DESC, doneAt DESC LIMIT ?`;
+	// The index holds the text in result order, so the scan reads no row that does not match.
+	const clause = `INDEXED BY doneCardsWithSearchText
+		WHERE ${conditions.join(' AND ')} ORDER BY doneDate DESC, doneAt DESC LIMIT ?`;
 	return cardsTable.select(sql, clause, [...words, limit]);
 }

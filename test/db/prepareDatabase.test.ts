@@ -3,6 +3,7 @@ import { prepareDatabase } from '@/db/prepareDatabase';
 import { readAllRows, upsertRows } from '@/db/rowSet';
 import { FakeDatabaseProvider } from '@/test/fakes/core/FakeDatabaseProvider';
 import { buildRowSet, buildTestCard } from '@/test/support/builders';
+import { createDataset } from '@/test/support/createDataset';
 
 const ADD_COLUMN = 'ALTER TABLE cards ADD COLUMN color TEXT';
 
@@ -19,6 +20,15 @@ async function readVersion(database) {
 
 test('a new database reaches the latest version', async () => {
 	expect(await readVersion(await openCurrentDatabase())).toBe(MIGRATIONS.length);
+});
+
+test('a version 1 database opens with all its rows', async () => {
+	const database = await new FakeDatabaseProvider().open();
+	await prepareDatabase(database, { migrations: MIGRATIONS.slice(0, 1) });
+	await upsertRows(database, createDataset({ scale: 0.1 }));
+	const expectedRows = await readAllRows(database);
+	await prepareDatabase(database);
+	expect(await readAllRows(database)).toEqual(expectedRows);
 });
 
 test('a later migration keeps the rows', async () => {

@@ -121,7 +121,8 @@ export function createDataset({
 	for (let index = 0; index < completedCount; index++) {
 		const doneDate = addDays(today, -random.getInteger(1, HISTORY_DAY_COUNT));
 		const card = createCard(random, `done-${index}`, addDays(doneDate, -random.getInteger(0, 30)));
-		addCompletedCard(rows, card, doneDate, random.getBoolean(0.2));
+		const plannedDate = index % 3 === 0 ? doneDate : null;
+		addCompletedCard(rows, { ...card, plannedDate }, doneDate, random.getBoolean(0.2));
 	}
 	return rows;
 }
