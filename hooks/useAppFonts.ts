@@ -3,13 +3,13 @@ import { RobotoCondensed_600SemiBold } from '@expo-google-fonts/roboto-condensed
 import { RobotoCondensed_900Black } from '@expo-google-fonts/roboto-condensed/900Black';
 import { useFonts } from 'expo-font';
 
-import { FONT_FAMILIES } from '@/styles/typography';
+import { FONT_FAMILIES, ICON_FONT_FAMILY } from '@/styles/typography';
 
 const FONT_SOURCES = {
 	[FONT_FAMILIES['400']]: Roboto_400Regular,
 	[FONT_FAMILIES['600']]: RobotoCondensed_600SemiBold,
 	[FONT_FAMILIES['900']]: RobotoCondensed_900Black,
-	'FontAwesome6Free-Solid': require('@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf'),
+	[ICON_FONT_FAMILY]: require('@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf'),
 };
 
 /** Loads the bundled fonts and returns true once that has ended. After a failure, text uses the system font. */

@@ -8,6 +8,8 @@ export const FONT_FAMILIES = {
 	'900': 'RobotoCondensed_900Black',
 } as const;
 
+export const ICON_FONT_FAMILY = 'FontAwesome6_Solid';
+
 interface TypeSpec {
 	weight: keyof typeof FONT_FAMILIES;
 	size: number;

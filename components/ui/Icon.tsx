@@ -1,9 +1,14 @@
-import { FontAwesome6, type FontAwesome6SolidIconName } from '@react-native-vector-icons/fontawesome6';
+import { createIconSet } from '@react-native-vector-icons/common';
+import solidGlyphs from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_solid.json';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/styles/palettes';
+import { ICON_FONT_FAMILY } from '@/styles/typography';
 
-export type IconName = FontAwesome6SolidIconName;
+// The package's own component would also bundle its Regular and Brands fonts.
+const SolidIcon = createIconSet(solidGlyphs, ICON_FONT_FAMILY, `${ICON_FONT_FAMILY}.ttf`);
+
+export type IconName = keyof typeof solidGlyphs;
 
 interface IconProps {
 	name: IconName;
@@ -14,5 +19,5 @@ interface IconProps {
 /** Decorative: the enclosing control carries the accessible name. */
 export function Icon({ name, color = 'text', size = 17 }: IconProps) {
 	const { colors } = useTheme();
-	return <FontAwesome6 aria-hidden iconStyle="solid" name={name} size={size} color={colors[color]} />;
+	return <SolidIcon aria-hidden name={name} size={size} color={colors[color]} />;
 }
