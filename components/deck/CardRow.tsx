@@ -21,7 +21,6 @@ import { CardCheckbox } from './CardCheckbox';
 import { DetailLine } from './DetailLine';
 import { HighlightedText } from './HighlightedText';
 
-const NO_WORDS: readonly string[] = [];
 const URGENCY_FILLS: Record<string, ColorName> = { overdue: 'actionDelete', soon: 'actionPrimary' };
 
 interface CardRowProps {
@@ -32,7 +31,6 @@ interface CardRowProps {
 	relations?: Partial<CardRelations>;
 	/** The planned date that the list already states. Defaults to today. */
 	impliedDate?: LocalDate;
-	highlightedWords?: readonly string[];
 	/** Replaces the checkbox. Null leaves it out. */
 	leading?: ReactNode;
 	/** Replaces the due chip and the priority dots, and may hold controls. The deadline then leads the detail line. */
@@ -44,7 +42,7 @@ interface CardRowProps {
 }
 
 export const CardRow = memo(function CardRow(props: CardRowProps) {
-	const { card, detail, highlightedWords = NO_WORDS, leading, trailing, fill = 'surfaceLow', onPress } = props;
+	const { card, detail, leading, trailing, fill = 'surfaceLow', onPress } = props;
 	const { t } = useTranslation();
 	const { colors, isCompact } = useTheme();
 	const router = useRouter();
@@ -67,13 +65,12 @@ export const CardRow = memo(function CardRow(props: CardRowProps) {
 		<>
 			<View style={styles.text}>
 				<Text variant="rowTitle" numberOfLines={3}>
-					<HighlightedText words={highlightedWords}>{card.title}</HighlightedText>
+					<HighlightedText>{card.title}</HighlightedText>
 				</Text>
 				<View style={styles.detail}>
 					{isCompact && deadlineChip && <View>{deadlineChip}</View>}
 					<DetailLine
 						parts={trailing && deadline ? [{ text: deadline.accessibleText }, ...parts] : parts}
-						words={highlightedWords}
 						lineCount={detail === undefined && !trailing ? 1 : 2}
 					/>
 				</View>

@@ -9,12 +9,10 @@ import { HighlightedText } from './HighlightedText';
 
 interface DetailLineProps {
 	parts: DetailPart[];
-	/** The words to highlight. */
-	words: readonly string[];
 	lineCount: number;
 }
 
-export function DetailLine({ parts, words, lineCount }: DetailLineProps) {
+export function DetailLine({ parts, lineCount }: DetailLineProps) {
 	if (parts.every(part => part.text === '')) return null;
 	return (
 		<Text variant="caption" color="textMuted" numberOfLines={lineCount} style={styles.line}>
@@ -23,7 +21,7 @@ export function DetailLine({ parts, words, lineCount }: DetailLineProps) {
 					{index > 0 && ' · '}
 					{icon && <Icon name={icon} size={11} color="textMuted" />}
 					{icon && '\u00a0'}
-					<HighlightedText words={words}>{text}</HighlightedText>
+					<HighlightedText>{text}</HighlightedText>
 				</Fragment>
 			))}
 		</Text>

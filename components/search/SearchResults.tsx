@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { CardList } from '@/components/deck/CardList';
 import { CardRow } from '@/components/deck/CardRow';
+import { HighlightedWordsContext } from '@/components/deck/HighlightedText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -47,7 +48,7 @@ export const SearchResults = memo(function SearchResults({ query, onChangeQuery 
 	function renderItem({ item }: { item: Item }) {
 		if (typeof item === 'string') return <SectionLabel>{t(`deck.search.${item}`)}</SectionLabel>;
 		const excerpt = createExcerpt(item.notes, listWordsOutsideTitle(item, words));
-		return <CardRow card={item} detail={excerpt} highlightedWords={words} />;
+		return <CardRow card={item} detail={excerpt} />;
 	}
 
 	if (words.length === 0) {
@@ -71,7 +72,7 @@ export const SearchResults = memo(function SearchResults({ query, onChangeQuery 
 		);
 	}
 	return (
-		<>
+		<HighlightedWordsContext value={words}>
 			<LabelChips labelCounts={labelCounts} isSingleLine onSelect={replaceLastWord} />
 			<CardList
 				data={items}
@@ -80,7 +81,7 @@ export const SearchResults = memo(function SearchResults({ query, onChangeQuery 
 				renderItem={renderItem}
 				onEndReached={loadMoreDoneCards}
 			/>
-		</>
+		</HighlightedWordsContext>
 	);
 });
 
