@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { i18n } from '@/locales/i18n';
@@ -6,7 +5,7 @@ import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 
 import { useAppContext } from './useAppContext';
-import { useAppStore } from './useAppStore';
+import { useFocusedTables } from './useFocusedTables';
 
 /**
  * Runs `query` whenever it changes and after every write, while the screen is focused. It returns undefined until
@@ -14,8 +13,7 @@ import { useAppStore } from './useAppStore';
  */
 export function useDatabaseQuery<Result>(query: (context: AppContext) => Promise<Result>): Result | undefined {
 	const context = useAppContext();
-	const isFocused = useIsFocused();
-	const focusedTables = useAppStore(state => (isFocused ? state.tables : null));
+	const focusedTables = useFocusedTables();
 	const [result, setResult] = useState<Result>();
 
 	useEffect(() => {

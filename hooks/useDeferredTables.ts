@@ -3,14 +3,17 @@ import { useDeferredValue } from 'react';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
+import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
+import { useFocusedTables } from './useFocusedTables';
 
 /**
  * Like `useTables`, for a memoized `select` that scans the whole deck. After a write the screen answers first with
- * the previous value, and `select` runs in a later, interruptible render.
+ * the previous value, and `select` runs in a later, interruptible render. A hidden screen catches up on its return.
  */
 export function useDeferredTables<Value>(select: (tables: Tables, today: LocalDate) => Value): Value {
-	const tables = useDeferredValue(useAppStore(state => state.tables));
+	const { store } = useAppContext();
+	const tables = useDeferredValue(useFocusedTables()) ?? store.getState().tables;
 	const today = useDeferredValue(useAppStore(state => state.date));
 	return select(tables, today);
 }
