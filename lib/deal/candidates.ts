@@ -1,6 +1,6 @@
 import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { getDueDate } from '@/lib/cards/deadline';
-import { compareNullLast } from '@/lib/compare';
+import { compareByTimeAndPriority, compareNullLast } from '@/lib/compare';
 import { listOpenCards, listStoredOpenCards } from '@/lib/deck/listOpenCards';
 import { listSeries } from '@/lib/series/listSeries';
 import { findCurrentVirtualOccurrence } from '@/lib/series/virtualOccurrences';
@@ -18,7 +18,9 @@ export type DealAvailability = 'available' | 'closed' | 'deckEmpty' | 'allPlanne
 /** Returns the open, unsnoozed cards outside the hand, without the occurrences that are still to come. */
 function listCardsOutsideHand(tables: Tables, today: LocalDate): Card[] {
 	const handCardIds = new Set(getHandCardIds(tables, today));
-	const storedCards = listStoredOpenCards(tables).filter(card => !isSnoozed(card, today) && !handCardIds.has(card.id));
+	const storedCards = listStoredOpenCards(tables, today).filter(
+		card => !isSnoozed(card, today) && !handCardIds.has(card.id),
+	);
 	return storedCards.concat(
 		listSeries(tables, today).flatMap(series => findCurrentVirtualOccurrence(tables, series) ?? []),
 	);
@@ -28,19 +30,19 @@ export const listDealCandidates = memoizeSelector((tables, today) =>
 	listCardsOutsideHand(tables, today).filter(card => !isPlannedLater(card, today)),
 );
 
-/** Returns the cards outside the hand that are due, planned or recurring today, then the missed occurrences. */
+/** Returns the cards outside the hand that are due, planned or recurring today, then the missed occurrences by priority. */
 export const listUndealtTodayCards = memoizeSelector((tables, today): readonly Card[] => {
-	const isOutstandingOccurrence = (card: Card) =>
-		card.occurrenceDate !== null && (card.plannedDate ?? card.occurrenceDate) <= today;
-	const isMissed = (card: Card) => card.plannedDate !== today && getDueDate(card) !== today;
-	return listCardsOutsideHand(tables, today)
-		.filter(card => !isMissed(card) || isOutstandingOccurrence(card))
-		.sort(
-			(first, second) =>
-				Number(isMissed(first)) - Number(isMissed(second)) ||
-				compareNullLast(first.plannedTime, second.plannedTime) ||
-				second.priority - first.priority,
-		);
+	const todayCards: Card[] = [];
+	const missedCards: Card[] = [];
+	for (const card of listCardsOutsideHand(tables, today)) {
+		if (card.plannedDate === today || getDueDate(card) === today) todayCards.push(card);
+		else if (card.occurrenceDate !== null && (card.plannedDate ?? card.occurrenceDate) <= today) missedCards.push(card);
+	}
+	todayCards.sort(compareByTimeAndPriority);
+	missedCards.sort(
+		(first, second) => second.priority - first.priority || compareNullLast(second.occurrenceDate, first.occurrenceDate),
+	);
+	return todayCards.concat(missedCards);
 });
 
 /** Returns `Infinity` without a budget, and a negative number when the hand exceeds it. */

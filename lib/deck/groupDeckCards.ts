@@ -1,7 +1,8 @@
 import { getDueDate } from '@/lib/cards/deadline';
-import { compareNullLast } from '@/lib/compare';
+import { compareByTimeAndPriority, compareNullLast } from '@/lib/compare';
 import { addDays } from '@/lib/dates/localDate';
 import { getHandCardIds } from '@/lib/deal/hand';
+import { groupRows } from '@/lib/tables/groupRows';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
@@ -23,35 +24,31 @@ function getBucket(date: LocalDate | null, today: LocalDate, weekEnd: LocalDate)
 	return date <= weekEnd ? 'thisWeek' : 'someday';
 }
 
-interface DatedCard {
-	card: Card;
-	date: LocalDate | null;
-}
-
-/** Orders by date and time, then by priority, then newest first. */
-function compareDatedCards(first: DatedCard, second: DatedCard): number {
+/** Orders the cards of one date. Among equals the newest comes first. */
+function compareCards(first: Card, second: Card): number {
 	return (
-		compareNullLast(first.date, second.date) ||
-		compareNullLast(first.card.plannedTime, second.card.plannedTime) ||
-		second.card.priority - first.card.priority ||
-		compareNullLast(second.card.createdAt, first.card.createdAt) ||
-		compareNullLast(first.card.id, second.card.id)
+		compareByTimeAndPriority(first, second) ||
+		compareNullLast(second.createdAt, first.createdAt) ||
+		compareNullLast(first.id, second.id)
 	);
 }
 
-/** Returns the cards of each bucket in display order. Today lists the hand first. */
+/** Returns the cards of each bucket, by date. Today lists the hand first. */
 export const groupDeckCards = memoizeSelector((tables, today): Record<Bucket, Card[]> => {
 	const handCardIds = getHandCardIds(tables, today);
 	const weekEnd = addDays(today, THIS_WEEK_DAY_COUNT);
 	const handCards: Card[] = [];
-	const datedCards: DatedCard[] = [];
-	for (const card of listDeckCards(tables, today)) {
-		if (handCardIds.includes(card.id)) handCards.push(card);
-		else datedCards.push({ card, date: getBucketDate(card) });
-	}
+	const otherCards: Card[] = [];
+	for (const card of listDeckCards(tables, today)) (handCardIds.includes(card.id) ? handCards : otherCards).push(card);
 
 	handCards.sort((first, second) => handCardIds.indexOf(first.id) - handCardIds.indexOf(second.id));
 	const buckets: Record<Bucket, Card[]> = { today: handCards, thisWeek: [], someday: [], noDate: [] };
-	for (const { card, date } of datedCards.sort(compareDatedCards)) buckets[getBucket(date, today, weekEnd)].push(card);
+	const dateGroups = [...groupRows(otherCards, getBucketDate)].sort(([first], [second]) =>
+		compareNullLast(first, second),
+	);
+	for (const [date, cards] of dateGroups) {
+		const bucket = buckets[getBucket(date, today, weekEnd)];
+		for (const card of cards.sort(compareCards)) bucket.push(card);
+	}
 	return buckets;
 });

@@ -19,7 +19,7 @@ export const listTimelineCards = memoizeSelector((tables, today): readonly Card[
 			series.openOccurrences.filter(card => isMovedOntoLaterOccurrence(tables, series, card)),
 		),
 	);
-	return listStoredOpenCards(tables).filter(card => !mergedCards.has(card));
+	return listStoredOpenCards(tables, today).filter(card => !mergedCards.has(card));
 });
 
 /** Returns the timeline cards planned or due from `start` through `end`, and the virtual occurrences of those dates. */

@@ -7,9 +7,9 @@ import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
-export function listStoredOpenCards(tables: Tables): Card[] {
-	return [...tables.cards.values()].filter(card => card.status === 'open' && !isTemplate(card));
-}
+export const listStoredOpenCards = memoizeSelector((tables): readonly Card[] =>
+	Array.from(tables.cards.values()).filter(card => card.status === 'open' && !isTemplate(card)),
+);
 
 /**
  * Returns every open card that the user can see, snoozed ones included and templates excluded. A series
@@ -20,7 +20,7 @@ export const listOpenCards = memoizeSelector((tables, today): readonly Card[] =>
 		const findOccurrence = series.openOccurrences.length > 0 ? findCurrentVirtualOccurrence : findVirtualOccurrence;
 		return findOccurrence(tables, series) ?? [];
 	});
-	return listStoredOpenCards(tables).concat(virtualCards);
+	return listStoredOpenCards(tables, today).concat(virtualCards);
 });
 
 /** Returns the open cards that are not snoozed. */

@@ -10,8 +10,11 @@ import { createOccurrenceId, getSeriesId } from './occurrenceId';
 
 /** Returns the rules of each series, in the order of their dates. */
 export function groupRulesBySeries(tables: Tables): Map<string, RecurrenceRule[]> {
-	const rules = [...tables.rules.values()].sort((first, second) => compareNullLast(first.startDate, second.startDate));
-	return groupRows(rules, rule => getSeriesId(rule.id));
+	const rulesBySeries = groupRows([...tables.rules.values()], rule => getSeriesId(rule.id));
+	for (const rules of rulesBySeries.values()) {
+		rules.sort((first, second) => compareNullLast(first.startDate, second.startDate));
+	}
+	return rulesBySeries;
 }
 
 const latestDates = new WeakMap<RecurrenceRule, { today: LocalDate; date: LocalDate | null }>();

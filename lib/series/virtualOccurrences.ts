@@ -5,6 +5,7 @@ import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
 import { listOccurrences } from '@/lib/recurrence/listOccurrences';
 import type { Card, Step } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
+import type { RecurrenceRule } from '@/types/recurrence';
 import type { Tables } from '@/types/tables';
 
 import type { Series, SeriesSegment } from './listSeries';
@@ -30,6 +31,20 @@ export function buildOccurrence(segment: SeriesSegment, date: LocalDate): Occurr
 	};
 }
 
+const occurrenceCache = new WeakMap<RecurrenceRule, { template: Card; byDate: Map<LocalDate, Occurrence> }>();
+
+/** Returns the same object until the rule or the template changes, so that other writes do not re-render its row. */
+export function getOccurrence(segment: SeriesSegment, date: LocalDate): Occurrence {
+	let entry = occurrenceCache.get(segment.rule);
+	if (entry?.template !== segment.template) {
+		entry = { template: segment.template, byDate: new Map() };
+		occurrenceCache.set(segment.rule, entry);
+	}
+	const occurrence = entry.byDate.get(date) ?? buildOccurrence(segment, date);
+	entry.byDate.set(date, occurrence);
+	return occurrence;
+}
+
 /** Returns unchecked copies of `steps` for `card`. Their ids are the same before and after it materializes. */
 export function copySteps(steps: readonly Step[], card: Pick<Card, 'id'>): Step[] {
 	return steps.map(({ text }, order) => ({ id: `${card.id}:${order}`, cardId: card.id, text, order, done: false }));
@@ -48,7 +63,7 @@ export function listVirtualOccurrences(tables: Tables, series: Series, start: Lo
 	return series.segments.flatMap(segment =>
 		listOccurrences(segment.rule, firstDate, end)
 			.filter(date => isVirtualDate(tables, series, date))
-			.map(date => buildOccurrence(segment, date)),
+			.map(date => getOccurrence(segment, date)),
 	);
 }
 
@@ -59,7 +74,7 @@ export function findVirtualOccurrence(tables: Tables, series: Series, start?: Lo
 		while (date !== null && !isVirtualDate(tables, series, date)) {
 			date = findNextOccurrence(segment.rule, addDays(date, 1));
 		}
-		if (date !== null) return buildOccurrence(segment, date);
+		if (date !== null) return getOccurrence(segment, date);
 	}
 	return undefined;
 }
@@ -71,5 +86,5 @@ export function findCurrentVirtualOccurrence(tables: Tables, series: Series): Oc
 	const segment = series.segments.findLast(
 		({ rule }) => rule.startDate <= currentDate && (rule.until ?? currentDate) >= currentDate,
 	);
-	return segment && buildOccurrence(segment, currentDate);
+	return segment && getOccurrence(segment, currentDate);
 }

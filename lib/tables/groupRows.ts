@@ -2,9 +2,10 @@
 export function groupRows<Row, Key>(rows: readonly Row[], getKey: (row: Row) => Key): Map<Key, Row[]> {
 	const groups = new Map<Key, Row[]>();
 	for (const row of rows) {
-		const group = groups.get(getKey(row));
+		const key = getKey(row);
+		const group = groups.get(key);
 		if (group) group.push(row);
-		else groups.set(getKey(row), [row]);
+		else groups.set(key, [row]);
 	}
 	return groups;
 }

@@ -45,6 +45,14 @@ describe('listUndealtTodayCards', () => {
 		expect(listUndealtTodayCards(tables, TODAY).map(card => card.title)).toEqual(['a', 'rent']);
 	});
 
+	test('missed occurrences are ordered by priority, not by time of day', () => {
+		const pattern = { freq: 'monthly', startDate: '2026-11-01' };
+		const early = buildTestSeries('early', pattern, { plannedTime: '07:00' });
+		const rent = buildTestSeries('rent', pattern, { priority: 3 });
+		const tables = buildTables({ rules: [...early.rules, ...rent.rules], cards: [...early.cards, ...rent.cards] });
+		expect(listUndealtTodayCards(tables, TODAY).map(card => card.title)).toEqual(['rent', 'early']);
+	});
+
 	test('a missed occurrence is included', () => {
 		const tables = buildTables(buildTestSeries('rent', { freq: 'monthly', startDate: '2026-11-01' }));
 		expect(listUndealtTodayCards(tables, TODAY).map(card => card.id)).toEqual(['rent_2027-01-01']);
