@@ -1,29 +1,28 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 
-import { groupItemsByDate, type ItemsByDate } from '@/lib/calendar/calendarItems';
-import type { DateRange } from '@/lib/calendar/calendarRange';
+import { addStoredDoneCards, groupItemsByDate, type ItemsByDate } from '@/lib/calendar/calendarItems';
+import { type CalendarMode, type DateRange, getRangeKey, listAdjacentRanges } from '@/lib/calendar/calendarRange';
 import type { AppContext } from '@/services/app/AppContext';
-import { listDoneCards } from '@/services/calendar/listDoneCards';
+import { readDoneCardsByRange } from '@/services/calendar/readDoneCardsByRange';
 
 import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useFocusedTables } from './useFocusedTables';
 
-/** Follows the store only while the screen is focused, so that actions on other tabs do not render the calendar. */
-export function useCalendarItems({ start, end }: DateRange): ItemsByDate {
+/** The done cards of the adjacent pages are read ahead, so that a turned page appears whole and renders once. */
+export function useCalendarItems(mode: CalendarMode, { start, end }: DateRange): ItemsByDate {
 	const { store } = useAppContext();
-	const isFocused = useIsFocused();
-	const focusedTables = useAppStore(state => (isFocused ? state.tables : null));
+	const tables = useFocusedTables() ?? store.getState().tables;
 	const today = useAppStore(state => state.date);
 	const doneCards = useDatabaseQuery(
-		useCallback((context: AppContext) => listDoneCards(context, { start, end }), [start, end]),
-	);
-	// An empty result changes nothing, so it need not render the page a second time.
-	const storedDoneCards = doneCards?.length ? doneCards : null;
+		useCallback(
+			(context: AppContext) =>
+				readDoneCardsByRange(context, [{ start, end }, ...listAdjacentRanges(mode, { start, end })]),
+			[mode, start, end],
+		),
+	)?.get(getRangeKey({ start, end }));
 
-	return useMemo(
-		() => groupItemsByDate(focusedTables ?? store.getState().tables, today, { start, end }, storedDoneCards ?? []),
-		[store, focusedTables, today, start, end, storedDoneCards],
-	);
+	const itemsByDate = useMemo(() => groupItemsByDate(tables, today, { start, end }), [tables, today, start, end]);
+	return useMemo(() => addStoredDoneCards(itemsByDate, tables, doneCards ?? []), [itemsByDate, tables, doneCards]);
 }

@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -100,6 +100,14 @@ export function CalendarBlock({ item, height, isTimed = false, style }: Calendar
 	);
 }
 
+export function OverflowCount({ count, style }: { count: number; style?: StyleProp<TextStyle> }) {
+	return (
+		<Text variant="chip" size={FONT_SIZE} color="textMuted" maxFontSizeMultiplier={1} style={[styles.title, style]}>
+			{`+${count}`}
+		</Text>
+	);
+}
+
 interface OverflowButtonProps {
 	date: LocalDate;
 	count: number;
@@ -117,9 +125,7 @@ export function OverflowButton({ date, count, style }: OverflowButtonProps) {
 			onPress={() => showDay(date)}
 			style={[styles.overflow, style]}
 		>
-			<Text variant="chip" size={FONT_SIZE} color="textMuted" maxFontSizeMultiplier={1} style={styles.title}>
-				+{count}
-			</Text>
+			<OverflowCount count={count} />
 		</Touchable>
 	);
 }

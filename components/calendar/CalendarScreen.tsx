@@ -41,7 +41,7 @@ export function CalendarScreen() {
 
 	const selectedDate = chosenDate ?? today;
 	const { start, end } = getCalendarRange(mode, selectedDate);
-	const itemsByDate = useCalendarItems({ start, end });
+	const itemsByDate = useCalendarItems(mode, { start, end });
 	const { state: holidayState } = useHolidays({ start, end });
 	const holidays = holidayState.status === 'ready' ? holidayState.holidays : NO_HOLIDAYS;
 	const page = useMemo<CalendarPage>(

@@ -8,20 +8,22 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import type { CalendarItem } from '@/lib/calendar/calendarItems';
+import { type CalendarItem, truncateItems } from '@/lib/calendar/calendarItems';
 import type { Holiday } from '@/lib/calendar/holidays';
 import { toMinuteOfDay } from '@/lib/dates/localTime';
 import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
+import { SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
 import { useCalendarActions } from './CalendarActions';
+import { CalendarBlock, OverflowCount } from './CalendarBlock';
 import { HolidayMark, LunarDayLabel, useDayLabel } from './DayLabels';
-import { ItemStack } from './ItemStack';
 
 const HEADING_HEIGHT = 21;
 const LINE_HEIGHT = 17;
 const CELL_GAP = 2;
+const BORDER_WIDTH = 2;
 export const MIN_CELL_HEIGHT = HEADING_HEIGHT + 2 * LINE_HEIGHT + CELL_GAP;
 
 /** A bar along the bottom of today's cell whose length is the part of the day that has passed. */
@@ -62,6 +64,7 @@ export const MonthCell = memo(function MonthCell({ date, items, holiday, height,
 	const { today } = useFormatter();
 	const { showDay } = useCalendarActions();
 	const lineCount = Math.floor((height - HEADING_HEIGHT - CELL_GAP) / LINE_HEIGHT);
+	const { visibleItems, overflowCount } = truncateItems(items, lineCount);
 	const fill = {
 		backgroundColor: date === today ? colors.surface : colors.surfaceLow,
 		borderColor: isSelected ? colors.actionPrimary : 'transparent',
@@ -80,16 +83,31 @@ export const MonthCell = memo(function MonthCell({ date, items, holiday, height,
 					</Text>
 					{holiday ? <HolidayMark holiday={holiday} /> : <LunarDayLabel date={date} />}
 				</View>
+				{overflowCount > 0 && (
+					<OverflowCount
+						count={overflowCount}
+						style={[styles.overflow, { top: HEADING_HEIGHT + visibleItems.length * LINE_HEIGHT - BORDER_WIDTH }]}
+					/>
+				)}
 			</Touchable>
-			<ItemStack date={date} items={items} lineCount={lineCount} lineHeight={LINE_HEIGHT} />
+			{visibleItems.map((item, index) => (
+				<CalendarBlock key={index} item={item} height={LINE_HEIGHT - SPACING.rowGap} />
+			))}
 			{date === today && <NowMark />}
 		</View>
 	);
 });
 
 const styles = StyleSheet.create({
-	cell: { marginHorizontal: CELL_GAP / 2, marginBottom: CELL_GAP, paddingTop: HEADING_HEIGHT, paddingHorizontal: 2 },
-	background: { ...SHAPES.segment, position: 'absolute', inset: 0, borderWidth: 2 },
+	cell: {
+		gap: SPACING.rowGap,
+		marginHorizontal: CELL_GAP / 2,
+		marginBottom: CELL_GAP,
+		paddingTop: HEADING_HEIGHT,
+		paddingHorizontal: 2,
+	},
+	background: { ...SHAPES.segment, position: 'absolute', inset: 0, borderWidth: BORDER_WIDTH },
 	heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: 1 },
+	overflow: { position: 'absolute', alignSelf: 'center' },
 	now: { position: 'absolute', left: 0, bottom: 0, height: 3, pointerEvents: 'none' },
 });

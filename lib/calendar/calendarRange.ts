@@ -20,6 +20,14 @@ export function getCalendarRange(mode: CalendarMode, date: LocalDate): DateRange
 	return { start, end: addDays(start, 6) };
 }
 
+export function listAdjacentRanges(mode: CalendarMode, { start, end }: DateRange): DateRange[] {
+	return [getCalendarRange(mode, addDays(start, -1)), getCalendarRange(mode, addDays(end, 1))];
+}
+
+export function getRangeKey({ start, end }: DateRange): string {
+	return `${start}/${end}`;
+}
+
 /** Returns the date to select on the page before or after that of `date`: `today` if it is there, else the first. */
 export function getAdjacentPageDate(mode: CalendarMode, date: LocalDate, direction: PageDirection, today: LocalDate) {
 	const { start, end } = getCalendarRange(

@@ -1,6 +1,6 @@
-import { groupItemsByDate, truncateItems } from '@/lib/calendar/calendarItems';
+import { addStoredDoneCards, groupItemsByDate, truncateItems } from '@/lib/calendar/calendarItems';
 import { buildDeadline } from '@/lib/cards/deadline';
-import { listDoneCards } from '@/services/calendar/listDoneCards';
+import { readDoneCardsByRange } from '@/services/calendar/readDoneCardsByRange';
 import { reopenCard } from '@/services/cards/completeCard';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { startTestApp } from '@/test/support/startTestApp';
@@ -8,13 +8,19 @@ import { startTestApp } from '@/test/support/startTestApp';
 const WEEK = { start: '2027-01-11', end: '2027-01-17' };
 const DONE = { status: 'done', doneAt: '2027-01-11T15:00:00.000Z', doneDate: '2027-01-11' };
 
+async function readDoneCards(app) {
+	const [cards] = (await readDoneCardsByRange(app.context, [WEEK])).values();
+	return cards;
+}
+
 function flattenItems(app, doneCards) {
-	return [...groupItemsByDate(app.state.tables, app.state.date, WEEK, doneCards).values()].flat();
+	const { tables, date } = app.state;
+	return [...addStoredDoneCards(groupItemsByDate(tables, date, WEEK), tables, doneCards).values()].flat();
 }
 
 async function listItems(rows) {
 	const app = await startTestApp({ rows });
-	return flattenItems(app, await listDoneCards(app.context, WEEK));
+	return flattenItems(app, await readDoneCards(app));
 }
 
 test('a card with only a deadline is on its due date and can be moved', async () => {
@@ -63,7 +69,7 @@ test('done cards come from the database, on their planned date or else their due
 
 test('a reopened card replaces its stale done row', async () => {
 	const app = await startTestApp({ rows: { cards: [buildTestCard('Tax', { ...DONE, plannedDate: '2027-01-11' })] } });
-	const doneCards = await listDoneCards(app.context, WEEK);
+	const doneCards = await readDoneCards(app);
 	await reopenCard(app.context, 'Tax');
 	expect(flattenItems(app, doneCards)).toMatchObject([{ kind: 'plan' }]);
 });
@@ -80,16 +86,23 @@ test('a day lists timed cards, then untimed ones by priority, then done ones', a
 });
 
 describe('truncateItems', () => {
-	const items = [{ kind: 'virtual' }, { kind: 'deadline' }, { kind: 'plan' }, { kind: 'done' }];
+	const DATE = '2027-01-15';
 
-	test('keeps items that fit in their order', () => {
-		expect(truncateItems(items, 4)).toEqual({ visibleItems: items, overflowCount: 0 });
+	async function truncateDate(cards, lineCount) {
+		const daily = buildTestSeries('Pills', { freq: 'daily', startDate: DATE }, { plannedTime: '07:00' });
+		const yearly = buildTestSeries('Birthday', { freq: 'yearly', startDate: DATE });
+		const rows = { rules: [...daily.rules, ...yearly.rules], cards: [...daily.cards, ...yearly.cards, ...cards] };
+		const items = (await listItems(rows)).filter(item => item.date === DATE);
+		const { visibleItems, overflowCount } = truncateItems(items, lineCount);
+		return { titles: visibleItems.map(item => item.card.title), overflowCount };
+	}
+
+	test('keeps items that fit in their order', async () => {
+		expect(await truncateDate([], 2)).toEqual({ titles: ['Pills', 'Birthday'], overflowCount: 0 });
 	});
 
-	test('hides virtual and done items first, and leaves a line for their count', () => {
-		expect(truncateItems(items, 3)).toEqual({
-			visibleItems: [{ kind: 'deadline' }, { kind: 'plan' }],
-			overflowCount: 2,
-		});
+	test('hides done cards and frequent repeats first, and leaves a line for their count', async () => {
+		const cards = [buildTestCard('Visa', { plannedDate: DATE }), buildTestCard('Tax', { plannedDate: DATE, ...DONE })];
+		expect(await truncateDate(cards, 3)).toEqual({ titles: ['Visa', 'Birthday'], overflowCount: 2 });
 	});
 });
