@@ -18,11 +18,12 @@ export function isLocationAlert({ id }: CardNotification): boolean {
 
 /** The text is relative to the moment at which it is read, not to the moment of scheduling. */
 export function buildReminderNotification(reminder: Reminder, formatter: Formatter): CardNotification {
-	const { card, kind, time, fireAt, isDeferred } = reminder;
-	const text =
+	const { card, kind, time, fireAt, isDeferred, isAtLimit } = reminder;
+	const when =
 		time === null
 			? i18n.t(`reminders.text.${kind}.untimed`)
 			: i18n.t(`reminders.text.${kind}.${isDeferred ? 'deferred' : 'timed'}`, { time: formatter.formatTime(time) });
+	const text = isAtLimit ? i18n.t('reminders.text.atLimit', { when }) : when;
 	return { id: `${kind}:${card.id}`, fireAt: toInstant(fireAt), body: { title: card.title, text, cardId: card.id } };
 }
 

@@ -1,15 +1,12 @@
 import { DEFERRED_REMINDER_TIME, UNTIMED_REMINDER_TIME } from '@/config/reminders';
 import { isSnoozed } from '@/lib/cards/cardState';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
-import { findRule } from '@/lib/cards/findCard';
 import { addDays } from '@/lib/dates/localDate';
 import { createLocalDateTime, getDatePart, isAfterClosing } from '@/lib/dates/localTime';
+import { isInfrequentOccurrence } from '@/lib/series/isInfrequentOccurrence';
 import type { Card } from '@/types/card';
 import type { Instant, LocalDate, LocalDateTime, LocalTime, Moment } from '@/types/dates';
-import type { Frequency } from '@/types/recurrence';
 import type { Tables } from '@/types/tables';
-
-const INFREQUENT_FREQUENCIES: readonly (Frequency | undefined)[] = ['monthly', 'yearly', 'lunarYearly'];
 
 export interface Reminder {
 	card: Card;
@@ -20,6 +17,8 @@ export interface Reminder {
 	fireAt: LocalDateTime;
 	/** True when the closing time moved `fireAt` to the next morning. */
 	isDeferred: boolean;
+	/** True for the last reminder of a full plan. No later one fires until the app runs again. */
+	isAtLimit?: boolean;
 }
 
 export function getNextMorning(date: LocalDate): LocalDateTime {
@@ -48,7 +47,7 @@ export function listCardReminders(tables: Tables, card: Card): Reminder[] {
 	const dueDate = getDueDate(card);
 	const reminders = dueDate === null ? [] : [buildReminder('due', dueDate, getDueTime(card))];
 	if (plannedDate === null || isSnoozed(card, plannedDate)) return reminders;
-	if (plannedTime === null && !INFREQUENT_FREQUENCIES.includes(findRule(tables, card)?.freq)) return reminders;
+	if (plannedTime === null && !isInfrequentOccurrence(tables, card)) return reminders;
 
 	const plannedReminder = buildReminder('planned', plannedDate, plannedTime);
 	return reminders[0]?.fireAt === plannedReminder.fireAt ? reminders : [...reminders, plannedReminder];

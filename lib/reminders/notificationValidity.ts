@@ -21,8 +21,26 @@ export function findSupersedingCardId(tables: Tables, today: LocalDate, cardId: 
 }
 
 /** Returns whether the card of `notification` is done, burned or gone. */
-export function isObsolete(tables: Tables, today: LocalDate, { body: { cardId } }: CardNotification): boolean {
+function isObsolete(tables: Tables, today: LocalDate, { body: { cardId } }: CardNotification): boolean {
 	return findCard(tables, today, cardId)?.status !== 'open' && findSupersedingCardId(tables, today, cardId) === null;
+}
+
+/** Returns the `delivered` notifications that are obsolete, or lapsed while a later one of their series is shown. */
+export function listDismissibleNotifications(
+	tables: Tables,
+	today: LocalDate,
+	delivered: CardNotification[],
+): CardNotification[] {
+	const occurrences = delivered.flatMap(({ body }) => parseOccurrenceId(body.cardId) ?? []);
+
+	function isReplaced({ body: { cardId } }: CardNotification): boolean {
+		const lapsed = findSupersedingCardId(tables, today, cardId) === null ? null : parseOccurrenceId(cardId);
+		return occurrences.some(
+			({ seriesId, occurrenceDate }) => seriesId === lapsed?.seriesId && occurrenceDate > lapsed.occurrenceDate,
+		);
+	}
+
+	return delivered.filter(notification => isObsolete(tables, today, notification) || isReplaced(notification));
 }
 
 /**

@@ -3,7 +3,7 @@ import { addDays } from '@/lib/dates/localDate';
 import { listTimelineCards } from '@/lib/deck/listCardsInRange';
 import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
 import { listSeries, type Series, type SeriesSegment } from '@/lib/series/listSeries';
-import { buildOccurrence, isVirtualDate } from '@/lib/series/virtualOccurrences';
+import { getOccurrence, isVirtualDate } from '@/lib/series/virtualOccurrences';
 import type { Moment } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
@@ -27,7 +27,7 @@ export function planReminders(tables: Tables, now: Moment): Reminder[] {
 	function insertVirtualReminders(series: Series, segment: SeriesSegment): void {
 		let date = findNextOccurrence(segment.rule, series.currentDate ?? segment.rule.startDate);
 		while (date !== null) {
-			const reminders = listCardReminders(tables, buildOccurrence(segment, date));
+			const reminders = listCardReminders(tables, getOccurrence(segment, date));
 			// Later occurrences have later reminders, or likewise none.
 			if (!reminders.some(isWithinLimit)) return;
 			if (isVirtualDate(tables, series, date)) reminders.forEach(insertReminder);
@@ -39,5 +39,7 @@ export function planReminders(tables: Tables, now: Moment): Reminder[] {
 	for (const series of listSeries(tables, now.date)) {
 		for (const segment of series.segments) insertVirtualReminders(series, segment);
 	}
-	return plan;
+	return plan.map((reminder, index) =>
+		index === MAX_SCHEDULED_REMINDER_COUNT - 1 ? { ...reminder, isAtLimit: true } : reminder,
+	);
 }

@@ -1,6 +1,6 @@
 import { MAX_PENDING_NOTIFICATION_COUNT } from '@/config/reminders';
 import { createMoment } from '@/lib/dates/localTime';
-import { isObsolete, shouldKeepPending } from '@/lib/reminders/notificationValidity';
+import { listDismissibleNotifications, shouldKeepPending } from '@/lib/reminders/notificationValidity';
 import type { AppContext } from '@/services/app/AppContext';
 import type { CardNotification, Notifier } from '@/types/adapters/reminders';
 
@@ -11,7 +11,7 @@ function applyNotification(notifier: Notifier, expected: CardNotification, pendi
 }
 
 /**
- * Makes the phone's pending notifications equal to `planned`, and dismisses the delivered ones of finished cards.
+ * Makes the phone's pending notifications equal to `planned`, and dismisses the delivered ones that are outdated.
  * With `shouldReplaceAll` it also schedules those that the phone already lists.
  */
 export async function reconcileNotifications(
@@ -33,7 +33,5 @@ export async function reconcileNotifications(
 	await Promise.all(pending.filter(({ id }) => !validIds.has(id)).map(({ id }) => notifier.cancel(id)));
 	const pendingById = new Map(shouldReplaceAll ? [] : pending.map(entry => [entry.id, entry]));
 	await Promise.all(expected.map(entry => applyNotification(notifier, entry, pendingById.get(entry.id))));
-	await Promise.all(
-		delivered.filter(entry => isObsolete(tables, now.date, entry)).map(({ id }) => notifier.dismiss(id)),
-	);
+	await Promise.all(listDismissibleNotifications(tables, now.date, delivered).map(({ id }) => notifier.dismiss(id)));
 }

@@ -111,6 +111,14 @@ test('returning to the foreground refills the set to 60', async () => {
 	expect(app.fakes.notifier.pending).toHaveLength(60);
 });
 
+test('only the last reminder of a full set asks the user to open the app', async () => {
+	const app = await startWithDailySeries('10:00');
+	expect(app.fakes.notifier.pending.slice(-2).map(({ body }) => body.text)).toEqual([
+		'Planned for 10:00',
+		'Planned for 10:00. Open Handful to keep reminders coming.',
+	]);
+});
+
 test('a launch schedules again what Android may have dropped on a force stop', async () => {
 	const app = await startWithCard();
 	app.fakes.notifier.calls.length = 0;
@@ -147,6 +155,12 @@ test('completing a card in the app dismisses its delivered notification', async 
 	await completeCard(app.context, 'Call');
 	await app.waitUntilIdle();
 	expect(app.fakes.notifier.delivered).toEqual([]);
+});
+
+test('of the delivered notifications of a daily card only the latest stays', async () => {
+	const app = await startWithDailySeries('10:00');
+	await app.relaunch('2027-01-16T09:00');
+	expect(app.fakes.notifier.delivered.map(({ body }) => body.cardId)).toEqual(['Pills_2027-01-15']);
 });
 
 describe('when scheduling fails', () => {
