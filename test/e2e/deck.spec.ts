@@ -5,6 +5,15 @@ import { expect, test } from './support/fixtures';
 
 const MAX_MOUNTED_ROW_COUNT = 60;
 
+test('a row shows its deadline and its priority', async ({ app, page }) => {
+	const card = buildTestCard('Pay rent', { priority: 3, dueAt: '2027-01-10T18:00' });
+	await app.open({ path: '/deck', rows: { cards: [card] } });
+
+	const row = page.getByRole('button', { name: 'Pay rent', exact: true });
+	await expect(row).toContainText('3 days late');
+	await expect(row.getByRole('img', { name: 'High priority' })).toBeVisible();
+});
+
 test('a card that is completed from its row stays done after a relaunch', async ({ app, page }) => {
 	await app.open({ path: '/deck', rows: { cards: [buildTestCard('Call Mum'), buildTestCard('Pay rent')] } });
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { DAY_PALETTE, NIGHT_PALETTE } from '@/styles/palettes';
 import { buildTestCard } from '@/test/support/builders';
 
 import { expect, test } from './support/fixtures';
@@ -14,6 +15,11 @@ const rows = {
 
 function getTopCard(page: Page) {
 	return page.getByTestId('top-card');
+}
+
+function expectTopTitleColor(page: Page, hexColor: string) {
+	const channels = hexColor.match(/\w\w/g).map(channel => parseInt(channel, 16));
+	return expect(getTopCard(page).getByRole('heading')).toHaveCSS('color', `rgb(${channels.join(', ')})`);
 }
 
 function expectTopTitle(page: Page, title: string) {
@@ -99,6 +105,16 @@ test('a tap flips the card to its facts and score', async ({ app, page }) => {
 	await expect(page.getByRole('group', { name: 'Due in 2 days, +26' })).toBeVisible();
 });
 
+test('the back of a card shows its source, creation time and reschedule count', async ({ app, page }) => {
+	const card = buildTestCard('Call', { source: 'voice', createdAt: '2027-01-10T15:30:00.000Z', rescheduleCount: 2 });
+	await app.open({ rows: { cards: [card] } });
+	await getTopCard(page).tap();
+
+	for (const name of ['Source, Spoken', 'Recorded, Sun 10 Jan, 10:30', 'Rescheduled, 2 times']) {
+		await expect(page.getByRole('group', { name })).toBeVisible();
+	}
+});
+
 test('Split adds the edited steps after confirmation', async ({ app, page }) => {
 	await app.open({ rows });
 	await page.getByRole('button', { name: 'Split' }).tap();
@@ -117,4 +133,14 @@ test('midnight deals a new hand without a restart', async ({ app, page }) => {
 
 	await expect(page.getByRole('button', { name: '3 cards left' })).toBeVisible();
 	await expect(page.getByText('Thu 14 Jan')).toBeVisible();
+});
+
+test('the night theme applies from closing time until midnight', async ({ app, page }) => {
+	await app.open({ rows, now: '2027-01-13T21:30', settings: { closingTime: '22:00' } });
+
+	await app.setClock('2027-01-13T22:00');
+	await expectTopTitleColor(page, NIGHT_PALETTE.cardText);
+
+	await app.setClock('2027-01-14T00:00');
+	await expectTopTitleColor(page, DAY_PALETTE.cardText);
 });
