@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type CardFormField, type CardFormValues, toFormValues } from '@/lib/editor/cardFormValues';
@@ -15,11 +15,14 @@ export type SaveStatus = 'saved' | 'editing' | 'notSaved';
 /** `cancelled` means that the user closed the scope question. */
 export type SaveResult = 'saved' | 'failed' | 'cancelled';
 
+type ScopeAnswerer = (scope: EditScope | null) => void;
+
+/** The functions keep their identity, so that a change of `status` need not render the fields. */
 export interface CardForm {
 	form: UseFormReturn<CardFormValues>;
 	status: SaveStatus;
 	/** Set while the scope question is open. Null cancels it. */
-	answerScope: ((scope: EditScope | null) => void) | null;
+	answerScope: ScopeAnswerer | null;
 	/** Saves now, after asking for the scope if that is needed. */
 	saveForm(): Promise<SaveResult>;
 	/** Saves now without a question; edits to an occurrence then apply to that one only. */
@@ -29,14 +32,12 @@ export interface CardForm {
 	discardChanges(): void;
 }
 
-/** The editor's form. Typing is saved after a pause, on leaving the foreground and on unmounting. */
-export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
-	const context = useAppContext();
-	const form = useForm<CardFormValues>({ defaultValues: toFormValues(card, steps), mode: 'onChange' });
-	const [session] = useState(() => new CardEditSession(context, card, steps));
-	const [status, setStatus] = useState<SaveStatus>('saved');
-	const [answerScope, setAnswerScope] = useState<CardForm['answerScope']>(null);
-
+function createFormActions(
+	form: CardForm['form'],
+	session: CardEditSession,
+	setStatus: (status: SaveStatus) => void,
+	setAnswerScope: Dispatch<SetStateAction<ScopeAnswerer | null>>,
+) {
 	function setFields(changes: Partial<CardFormValues>) {
 		for (const [name, value] of Object.entries(changes)) form.setValue(name as CardFormField, value);
 	}
@@ -73,11 +74,22 @@ export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
 		form.clearErrors();
 	}
 
-	const handleCardChange = useEffectEvent(applyExternalChanges);
-	useEffect(() => handleCardChange(), [card, steps]);
+	return { applyExternalChanges, saveSilently, saveForm, changeFields, discardChanges };
+}
 
-	const saveInBackground = useEffectEvent(() => void saveSilently());
+/** The editor's form. Typing is saved after a pause, on leaving the foreground and on unmounting. */
+export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
+	const context = useAppContext();
+	const form = useForm<CardFormValues>({ defaultValues: toFormValues(card, steps), mode: 'onChange' });
+	const [session] = useState(() => new CardEditSession(context, card, steps));
+	const [status, setStatus] = useState<SaveStatus>('saved');
+	const [answerScope, setAnswerScope] = useState<ScopeAnswerer | null>(null);
+	const [actions] = useState(() => createFormActions(form, session, setStatus, setAnswerScope));
+
+	useEffect(() => actions.applyExternalChanges(), [actions, card, steps]);
+
 	useEffect(() => {
+		const saveInBackground = () => void actions.saveSilently();
 		let timer: ReturnType<typeof setTimeout> | undefined;
 		const unsubscribeFromForm = form.subscribe({
 			formState: { values: true },
@@ -97,7 +109,7 @@ export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
 			unsubscribeFromLifecycle();
 			void session.save(form.getValues());
 		};
-	}, [context, form, session]);
+	}, [actions, context, form, session]);
 
-	return { form, status, answerScope, saveForm, saveSilently, changeFields, discardChanges };
+	return { ...actions, form, status, answerScope };
 }
