@@ -1,13 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-/** Runs one task at a time: `runTask` ignores a call while an earlier task is pending, as after a double tap. */
+import { useSingleFlight } from './useSingleFlight';
+
+/** `useSingleFlight` for a long task, whose progress and failure the screen shows. */
 export function useExclusiveTask() {
 	const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
-	const isPending = useRef(false);
 
-	async function runTask(task: () => Promise<void>): Promise<void> {
-		if (isPending.current) return;
-		isPending.current = true;
+	const runTask = useSingleFlight(async (task: () => Promise<void>) => {
 		setStatus('running');
 		// Lets the spinner reach the screen before the task occupies the JavaScript thread.
 		await new Promise(resolve => requestAnimationFrame(resolve));
@@ -15,8 +14,7 @@ export function useExclusiveTask() {
 			() => setStatus('idle'),
 			() => setStatus('failed'),
 		);
-		isPending.current = false;
-	}
+	});
 
 	return { isRunning: status === 'running', hasFailed: status === 'failed', runTask };
 }

@@ -24,7 +24,7 @@ export function useExport() {
 
 	function startExport(exporter: Exporter) {
 		setOutcome(null);
-		void runTask(async () => setOutcome(await exportData(context, exporter)));
+		runTask(async () => setOutcome(await exportData(context, exporter)));
 	}
 
 	const limit = MAX_IMPORT_FILE_MEGABYTES;

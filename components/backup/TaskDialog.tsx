@@ -40,7 +40,7 @@ export function TaskDialog(props: TaskDialogProps) {
 			color="textMuted"
 			onPress={() => onClose()}
 		/>,
-		<ActionButton key="confirm" label={confirmLabel} color={color} onPress={() => void runTask(task)} />,
+		<ActionButton key="confirm" label={confirmLabel} color={color} onPress={() => runTask(task)} />,
 	];
 	return (
 		<Sheet
