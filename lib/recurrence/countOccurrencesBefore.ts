@@ -2,12 +2,12 @@ import { addDays } from '@/lib/dates/localDate';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
 
-import { createSchedule } from './createSchedule';
+import { getSchedule } from './getSchedule';
 import { listOccurrences } from './listOccurrences';
 
 /** Returns how many dates of `rule` are strictly before `date`, deleted ones included. */
 export function countOccurrencesBefore(rule: RecurrencePattern, date: LocalDate): number {
-	const schedule = createSchedule(rule);
+	const schedule = getSchedule(rule);
 	if (!schedule || date <= schedule.startDate) return 0;
 	const { startDate, endDate, datesPerPeriod } = schedule;
 	const lastDate = date > endDate ? endDate : addDays(date, -1);

@@ -1,11 +1,11 @@
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
 
-import { createSchedule } from './createSchedule';
+import { getSchedule } from './getSchedule';
 
 /** Returns the first date of `rule` on or after `onOrAfter`, before exceptions. */
 export function findNextOccurrence(rule: RecurrencePattern, onOrAfter: LocalDate): LocalDate | null {
-	const schedule = createSchedule(rule);
+	const schedule = getSchedule(rule);
 	if (!schedule) return null;
 	const firstDate = onOrAfter > schedule.startDate ? onOrAfter : schedule.startDate;
 	const lastPeriodIndex = schedule.getPeriodIndex(schedule.endDate);

@@ -1,11 +1,11 @@
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
 
-import { createSchedule } from './createSchedule';
+import { getSchedule } from './getSchedule';
 
 /** Returns the last date of `rule` on or before `onOrBefore`, before exceptions. */
 export function findPreviousOccurrence(rule: RecurrencePattern, onOrBefore: LocalDate): LocalDate | null {
-	const schedule = createSchedule(rule);
+	const schedule = getSchedule(rule);
 	if (!schedule) return null;
 	const lastDate = onOrBefore < schedule.endDate ? onOrBefore : schedule.endDate;
 

@@ -1,14 +1,14 @@
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
 
-import { createSchedule } from './createSchedule';
+import { getSchedule } from './getSchedule';
 
 /**
  * Returns the dates of `rule` from `rangeStart` through `rangeEnd`, ascending and before exceptions.
  * A lunar rule has no dates outside the lunar table.
  */
 export function listOccurrences(rule: RecurrencePattern, rangeStart: LocalDate, rangeEnd: LocalDate): LocalDate[] {
-	const schedule = createSchedule(rule);
+	const schedule = getSchedule(rule);
 	if (!schedule) return [];
 	const firstDate = rangeStart > schedule.startDate ? rangeStart : schedule.startDate;
 	const lastDate = rangeEnd < schedule.endDate ? rangeEnd : schedule.endDate;

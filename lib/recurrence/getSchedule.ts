@@ -32,8 +32,7 @@ function findEndDate(sequence: PeriodSequence, startDate: LocalDate, count: numb
 	return limitDate;
 }
 
-/** Returns null when the bounds of `rule` exclude every date. */
-export function createSchedule(rule: RecurrencePattern): Schedule | null {
+function createSchedule(rule: RecurrencePattern): Schedule | null {
 	const { startDate, count } = rule;
 	const limitDate = rule.until ?? MAX_DATE;
 	if (limitDate < startDate || (count ?? 1) < 1) return null;
@@ -43,4 +42,12 @@ export function createSchedule(rule: RecurrencePattern): Schedule | null {
 	const sequence = createPeriodSequence(rule);
 	if (sequence.datesPerPeriod === 0) return null;
 	return { ...sequence, startDate, endDate: count ? findEndDate(sequence, startDate, count, limitDate) : limitDate };
+}
+
+const schedulesByRule = new WeakMap<RecurrencePattern, Schedule | null>();
+
+/** Returns null when the bounds of `rule` exclude every date. It is cached by identity, so `rule` must not change. */
+export function getSchedule(rule: RecurrencePattern): Schedule | null {
+	if (!schedulesByRule.has(rule)) schedulesByRule.set(rule, createSchedule(rule));
+	return schedulesByRule.get(rule) ?? null;
 }
