@@ -5,6 +5,8 @@ import type { FocusSession } from '@/types/focus';
 import type { RecurrenceException } from '@/types/recurrence';
 import type { RowSet } from '@/types/tables';
 
+import { mergeSeries } from './mergeSeries';
+
 export interface MergeCounts {
 	/** Incoming cards that are new. */
 	addedCount: number;
@@ -16,11 +18,11 @@ export interface MergeCounts {
 }
 
 /**
- * Merges by id. For cards and rules the newer `updatedAt` wins and a tie keeps the local row. Steps and location
- * reminders follow their card. Exceptions, hands and focus sessions are united.
+ * Merges by id. For cards the newer `updatedAt` wins and a tie keeps the local row. Steps and location reminders
+ * follow their card. Exceptions, hands and focus sessions are united. For rules, see `mergeSeries`.
  */
 export function mergeRows(local: RowSet, incoming: RowSet): { rows: RowSet; counts: MergeCounts } {
-	const exceptions = uniteRows(local.exceptions, incoming.exceptions, getExceptionKey, isRecordedLater);
+	const exceptions = uniteRows(local.exceptions, incoming.exceptions, getExceptionKey, shouldReplaceException);
 	const cards = uniteRows(local.cards, omitPurgedOccurrences(incoming.cards, local.cards, exceptions), getId, isNewer);
 
 	const localCards = new Set(local.cards);
@@ -33,19 +35,19 @@ export function mergeRows(local: RowSet, incoming: RowSet): { rows: RowSet; coun
 		);
 
 	const rows = clearDanglingReferences({
-		cards,
+		...mergeSeries(local, incoming, { cards, exceptions }),
 		steps: mergeCardChildren(local.steps, incoming.steps),
-		rules: uniteRows(local.rules, incoming.rules, getId, isNewer),
-		exceptions,
 		hands: uniteRows(local.hands, incoming.hands, hand => hand.date),
 		focusSessions: mergeFocusSessions(local.focusSessions, incoming.focusSessions),
 		locationReminders: mergeCardChildren(local.locationReminders, incoming.locationReminders),
 	});
-	const addedCount = cards.length - local.cards.length;
+	const localCardIds = new Set(local.cards.map(getId));
+	const changedCards = rows.cards.filter(card => acceptedCardIds.has(card.id));
+	const addedCount = changedCards.filter(card => !localCardIds.has(card.id)).length;
 	const counts = {
 		addedCount,
-		updatedCount: acceptedCardIds.size - addedCount,
-		unchangedCount: incoming.cards.length - acceptedCardIds.size,
+		updatedCount: changedCards.length - addedCount,
+		unchangedCount: incoming.cards.length - changedCards.length,
 		localCardCount: local.cards.length,
 	};
 	return { rows, counts };
@@ -78,7 +80,9 @@ function isNewer(incomingRow: { updatedAt: Instant }, localRow: { updatedAt: Ins
 	return incomingRow.updatedAt > localRow.updatedAt;
 }
 
-function isRecordedLater(incomingRow: RecurrenceException, localRow: RecurrenceException): boolean {
+/** On the same date a deletion wins, or the occurrence would come back once its card is purged. */
+function shouldReplaceException(incomingRow: RecurrenceException, localRow: RecurrenceException): boolean {
+	if (incomingRow.recordedDate === localRow.recordedDate) return incomingRow.kind === 'deleted';
 	return incomingRow.recordedDate > localRow.recordedDate;
 }
 
@@ -104,12 +108,15 @@ function mergeFocusSessions(localSessions: FocusSession[], incomingSessions: Foc
 /** A row from one side may refer to a card or a location reminder that the merge did not keep. */
 function clearDanglingReferences(rows: RowSet): RowSet {
 	const cardIds = new Set(rows.cards.map(getId));
-	const locationIds = new Set(rows.locationReminders.map(getId));
+	const locationReminders = rows.locationReminders.filter(location => cardIds.has(location.cardId));
+	const locationIds = new Set(locationReminders.map(getId));
 	return {
 		...rows,
 		cards: rows.cards.map(card =>
 			card.locationId === null || locationIds.has(card.locationId) ? card : { ...card, locationId: null },
 		),
+		steps: rows.steps.filter(step => cardIds.has(step.cardId)),
+		locationReminders,
 		hands: rows.hands.map(hand => ({ ...hand, cardIds: hand.cardIds.filter(cardId => cardIds.has(cardId)) })),
 		focusSessions: rows.focusSessions.map(session =>
 			session.cardId === null || cardIds.has(session.cardId) ? session : { ...session, cardId: null },

@@ -11,6 +11,11 @@ export function isTemplate(card: Card): card is Card & { ruleId: string } {
 	return card.ruleId !== null && card.occurrenceDate === null;
 }
 
+/** Returns whether `card` is still exactly what its rule produced, so that dropping it loses nothing. */
+export function isPristine(card: Occurrence): boolean {
+	return !card.isCustomized && card.plannedDate === card.occurrenceDate && card.snoozeUntil === null;
+}
+
 export function isSnoozed(card: Card, today: LocalDate): boolean {
 	return card.snoozeUntil !== null && card.snoozeUntil > today;
 }

@@ -1,4 +1,4 @@
-import type { Occurrence } from '@/lib/cards/cardState';
+import { isPristine, type Occurrence } from '@/lib/cards/cardState';
 import { findCard, findLocationOwner } from '@/lib/cards/findCard';
 import { deleteCard, touchCard } from '@/lib/cards/writeCard';
 import { getDateAfterCompletion } from '@/lib/recurrence/getDateAfterCompletion';
@@ -16,11 +16,6 @@ import { findVirtualOccurrence, isVirtualDate } from './virtualOccurrences';
 
 function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
 	return first < second ? first : second;
-}
-
-/** Returns whether `card` is still exactly what its rule produced, so that dropping it loses nothing. */
-function isPristine(card: Occurrence): boolean {
-	return !card.isCustomized && card.plannedDate === card.occurrenceDate && card.snoozeUntil === null;
 }
 
 function isOnPattern(pattern: RecurrencePattern, { occurrenceDate }: Occurrence): boolean {

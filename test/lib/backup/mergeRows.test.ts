@@ -67,10 +67,18 @@ describe('steps and location reminders follow the newer card', () => {
 
 test('exceptions are united', () => {
 	const [first, second] = ['2027-01-05', '2027-01-06'].map(createDeletedException);
-	expect(mergePartialRows({ exceptions: [first] }, { exceptions: [first, second] }).exceptions).toEqual([
-		first,
-		second,
-	]);
+	const merged = mergePartialRows(
+		{ rules: [rule], exceptions: [first] },
+		{ rules: [rule], exceptions: [first, second] },
+	);
+	expect(merged.exceptions).toEqual([first, second]);
+});
+
+test('a deletion replaces a move that was recorded on the same date', () => {
+	const deletion = createDeletedException('2027-01-20');
+	const move = { ...deletion, kind: 'moved', movedTo: '2027-01-21T00:00' };
+	const merged = mergePartialRows({ rules: [rule], exceptions: [move] }, { rules: [rule], exceptions: [deletion] });
+	expect(merged.exceptions).toEqual([deletion]);
 });
 
 test('sessions are united', () => {

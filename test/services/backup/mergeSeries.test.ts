@@ -1,0 +1,107 @@
+import { listCardsInRange } from '@/lib/deck/listCardsInRange';
+import { mergeBackup } from '@/services/backup/importBackup';
+import { completeCard } from '@/services/cards/completeCard';
+import { softDeleteCard } from '@/services/cards/softDeleteCard';
+import { updateCard } from '@/services/cards/updateCard';
+import { setRecurrence } from '@/services/series/setRecurrence';
+import { buildBackup } from '@/test/support/backupBuilders';
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { validateAsBackup } from '@/test/support/importFiles';
+import { startTestApp } from '@/test/support/startTestApp';
+
+const DAILY = { freq: 'daily', startDate: '2027-01-13' };
+
+async function startPhone(name, now, rows) {
+	const phone = await startTestApp({ now, rows });
+	let idCount = 0;
+	phone.fakes.idGenerator.createId = () => `${name}-${++idCount}`;
+	return phone;
+}
+
+function renameFollowing(phone, date, title) {
+	return updateCard(phone.context, `Water_${date}`, { title }, { scope: 'following' });
+}
+
+/** Returns the titles on the calendar from 13 through 17 January, in the order of their dates. */
+function listCalendarTitles(phone) {
+	return phone
+		.select((tables, today) => listCardsInRange(tables, today, '2027-01-13', '2027-01-17'))
+		.sort((first, second) => first.plannedDate.localeCompare(second.plannedDate))
+		.map(card => card.title);
+}
+
+describe.each(['earlier', 'later'])('two phones changed one series, and the %s one imports', importerName => {
+	let earlier, later;
+
+	async function startPhones(rows = buildTestSeries('Water', DAILY)) {
+		earlier = await startPhone('earlier', '2027-01-13T09:00', rows);
+		later = await startPhone('later', '2027-01-13T10:00', rows);
+	}
+
+	async function mergePhones() {
+		const [importer, exporter] = importerName === 'earlier' ? [earlier, later] : [later, earlier];
+		await mergeBackup(importer.context, buildBackup(await exporter.readRows()));
+		validateAsBackup(await importer.readRows());
+		return importer;
+	}
+
+	test('the later of two splits applies, and the occurrence edited earlier stays', async () => {
+		await startPhones();
+		await renameFollowing(earlier, '2027-01-15', 'Earlier');
+		await renameFollowing(later, '2027-01-17', 'Later');
+		expect(listCalendarTitles(await mergePhones())).toEqual(['Water', 'Water', 'Earlier', 'Water', 'Later']);
+	});
+
+	test('a later change of the whole pattern ends the rule of a split', async () => {
+		await startPhones();
+		await renameFollowing(earlier, '2027-01-15', 'Earlier');
+		await setRecurrence(later.context, 'Water_2027-01-13', { ...DAILY, count: 2 });
+		expect(listCalendarTitles(await mergePhones())).toEqual(['Water', 'Water', 'Earlier']);
+	});
+
+	test('occurrences deleted with "This and following" stay deleted despite an earlier split', async () => {
+		await startPhones();
+		await renameFollowing(earlier, '2027-01-15', 'Earlier');
+		await softDeleteCard(later.context, 'Water_2027-01-15', 'following');
+		expect(listCalendarTitles(await mergePhones())).toEqual(['Water', 'Water']);
+	});
+
+	test('a deleted series stays deleted despite an earlier split', async () => {
+		await startPhones();
+		await renameFollowing(earlier, '2027-01-15', 'Earlier');
+		await softDeleteCard(earlier.context, 'Water_2027-01-15');
+		await softDeleteCard(later.context, 'Water_2027-01-13', 'series');
+		expect(listCalendarTitles(await mergePhones())).toEqual([]);
+	});
+
+	test('an occurrence deleted under a replaced rule stays deleted', async () => {
+		await startPhones();
+		await renameFollowing(earlier, '2027-01-15', 'Earlier');
+		await softDeleteCard(earlier.context, 'Water_2027-01-17');
+		await renameFollowing(later, '2027-01-15', 'Later');
+		expect(listCalendarTitles(await mergePhones())).toEqual(['Water', 'Water', 'Later', 'Later']);
+	});
+
+	test('an open occurrence joins the rule that covers its date', async () => {
+		await startPhones();
+		await updateCard(earlier.context, 'Water_2027-01-17', { title: 'Edited' });
+		await renameFollowing(later, '2027-01-15', 'Later');
+		const phone = await mergePhones();
+		expect((await phone.getCard('Water_2027-01-17')).ruleId).toBe((await phone.getCard('Water_2027-01-16')).ruleId);
+	});
+
+	test('a card that both phones made repeat becomes one series', async () => {
+		await startPhones({ cards: [buildTestCard('Water')] });
+		await setRecurrence(earlier.context, 'Water', DAILY);
+		await setRecurrence(later.context, 'Water', { ...DAILY, interval: 2 });
+		expect(listCalendarTitles(await mergePhones())).toEqual(['Water', 'Water', 'Water']);
+	});
+
+	test('a completed occurrence of a replaced series stays in the history', async () => {
+		await startPhones({ cards: [buildTestCard('Water')] });
+		const { value: occurrenceId } = await setRecurrence(earlier.context, 'Water', DAILY);
+		await completeCard(earlier.context, occurrenceId);
+		await setRecurrence(later.context, 'Water', DAILY);
+		expect((await (await mergePhones()).getCard(occurrenceId)).status).toBe('done');
+	});
+});
