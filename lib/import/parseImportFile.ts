@@ -6,13 +6,12 @@ import type { ParsedImport } from '@/types/import';
 import { appCsvFormat } from './appCsv/appCsvFormat';
 import { readCsvTable } from './csv/readCsvTable';
 import { decodeText } from './decodeText';
+import { findJsonText } from './findJsonText';
 import { ImportError } from './ImportError';
 import { ticktickFormat } from './ticktick/ticktickFormat';
 import { todoistFormat } from './todoist/todoistFormat';
 
 const CSV_FORMATS = [appCsvFormat, todoistFormat, ticktickFormat];
-/** An object, or an array that starts as JSON does. A CSV title such as `[Draft] Tasks` does not match. */
-const JSON_START_PATTERN = /^\s*(\{|\[\s*[[\]{"])/;
 
 /**
  * Recognizes a backup, the app's CSV, a Todoist export or a TickTick export by its content, and resolves to its
@@ -21,7 +20,8 @@ const JSON_START_PATTERN = /^\s*(\{|\[\s*[[\]{"])/;
 export async function parseImportFile(bytes: Uint8Array, now: Date): Promise<ParsedImport> {
 	if (bytes.byteLength > MAX_IMPORT_FILE_BYTES) throw new ImportError('fileTooLarge');
 	const text = decodeText(bytes);
-	if (JSON_START_PATTERN.test(text)) return { ...parseBackup(text), format: 'backup', warnings: [] };
+	const jsonText = findJsonText(text);
+	if (jsonText !== null) return { ...parseBackup(jsonText), format: 'backup', warnings: [] };
 	const { format, table } = readCsvTable(text, CSV_FORMATS);
 	return format.parseTable(table, createMoment(now));
 }

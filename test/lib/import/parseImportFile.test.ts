@@ -30,6 +30,31 @@ test('recognizes a backup that has a byte order mark', async () => {
 	expect(parsed).toMatchObject({ format: 'backup', cards, warnings: [] });
 });
 
+test.each([
+	['in a Markdown fence', '```json\n', '```\n'],
+	['in a fence with CRLF line ends', '```\r\n', '\r\n```\r\n'],
+	['after a comment line', '// Saved from my old phone {2027}\n', ''],
+	['inside a message', 'Here is the backup: ', 'Sent from my phone'],
+])('reads a backup %s', async (_description, prefix, suffix) => {
+	const cards = [buildTestCard('Call Mum')];
+	const parsed = await parseLines(prefix + serializeAsBackup(buildRowSet({ cards })) + suffix);
+	expect(parsed).toMatchObject({ format: 'backup', cards });
+});
+
+test('a truncated backup in a fence is rejected as damaged', async () => {
+	const backupText = serializeAsBackup(buildRowSet({ cards: [buildTestCard('Call Mum')] }));
+	await expect(parseLines('```json', backupText.slice(0, -20), '```')).rejects.toMatchObject({ code: 'invalidJson' });
+});
+
+test('other JSON in a fence is rejected as not a backup', async () => {
+	await expect(parseLines('```json', '{ "tasks": [] }', '```')).rejects.toMatchObject({ code: 'notBackup' });
+});
+
+test('a CSV file whose notes quote a backup is read as CSV', async () => {
+	const parsed = await parseLines('title,notes', 'Keep,"{""format"": ""handful-backup""}"');
+	expect(parsed).toMatchObject({ format: 'csv' });
+});
+
 test('a title row in brackets is not mistaken for JSON', async () => {
 	expect(await parseLines('[Draft] Tasks', 'title', 'Call Mum')).toMatchObject({ cards: [{ title: 'Call Mum' }] });
 });
