@@ -20,43 +20,53 @@ function quoteName(name: string): string {
 	return `"${name}"`;
 }
 
+function encodeValue(type: ColumnType, value: unknown): SqlValue {
+	if (type === 'boolean') return value ? 1 : 0;
+	return type === 'json' ? JSON.stringify(value) : (value as SqlValue);
+}
+
 /** Converts between the rows of one SQL table and typed objects. */
 export class SqlTable<Row extends object> {
-	private readonly columnNames: (keyof Row & string)[];
+	private readonly columns: { name: keyof Row & string; type: ColumnType }[];
+	private readonly derivedValueGetters: ((row: Row) => SqlValue)[];
+	private readonly selectClause: string;
+	private readonly insertClause: string;
+	private readonly rowPlaceholders: string;
+	private readonly conflictClause: string;
 
 	constructor(private readonly definition: TableDefinition<Row>) {
-		this.columnNames = Object.keys(definition.columns) as (keyof Row & string)[];
+		const { name: tableName, primaryKey, columns, derivedColumns = {} } = definition;
+		const columnNames = Object.keys(columns) as (keyof Row & string)[];
+		const writtenNames = [...columnNames, ...Object.keys(derivedColumns)];
+		// Assigning to a key column would make SQLite check every row that references it.
+		const assignments = writtenNames
+			.filter(name => !primaryKey.some(key => key === name))
+			.map(name => `${quoteName(name)} = excluded.${quoteName(name)}`);
+
+		this.columns = columnNames.map(name => ({ name, type: columns[name] }));
+		this.derivedValueGetters = Object.values(derivedColumns);
+		this.selectClause = `SELECT ${columnNames.map(quoteName).join()} FROM ${tableName}`;
+		this.insertClause = `INSERT INTO ${tableName} (${writtenNames.map(quoteName).join()})`;
+		this.rowPlaceholders = `(${writtenNames.map(() => '?').join()})`;
+		this.conflictClause = `ON CONFLICT (${primaryKey.join()}) DO UPDATE SET ${assignments.join()}`;
 	}
 
 	/** `clause` is the SQL after `FROM table`, such as `WHERE status = ?`. */
 	async select(sql: SqlExecutor, clause = '', parameters: SqlValue[] = []): Promise<Row[]> {
-		const { name, columns } = this.definition;
-		const statement = `SELECT ${this.columnNames.map(quoteName).join()} FROM ${name} ${clause}`;
-		const rows = await sql.query<Record<string, unknown>>(statement, parameters);
-		for (const column of this.columnNames) {
-			if (columns[column] === 'boolean') for (const row of rows) row[column] = row[column] === 1;
-			if (columns[column] === 'json') for (const row of rows) row[column] = JSON.parse(String(row[column]));
+		const rows = await sql.query<Record<string, unknown>>(`${this.selectClause} ${clause}`, parameters);
+		for (const { name, type } of this.columns) {
+			if (type === 'boolean') for (const row of rows) row[name] = row[name] === 1;
+			if (type === 'json') for (const row of rows) row[name] = JSON.parse(String(row[name]));
 		}
 		return rows as Row[];
 	}
 
 	/** Inserts `rows` and updates those that exist. `onBatch` receives the row count of each statement. */
 	async upsert(sql: SqlExecutor, rows: readonly Row[], onBatch?: (rowCount: number) => void): Promise<void> {
-		const { name, primaryKey, derivedColumns = {} } = this.definition;
-		const names = [...this.columnNames, ...Object.keys(derivedColumns)];
-		const placeholders = `(${names.map(() => '?').join()})`;
-		// Assigning to a key column would make SQLite check every row that references it.
-		const assignments = names
-			.filter(column => !primaryKey.some(key => key === column))
-			.map(column => `${quoteName(column)} = excluded.${quoteName(column)}`);
-
 		for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
 			const batch = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
-			await sql.run(
-				`INSERT INTO ${name} (${names.map(quoteName).join()}) VALUES ${batch.map(() => placeholders).join()}
-				ON CONFLICT (${primaryKey.join()}) DO UPDATE SET ${assignments.join()}`,
-				batch.flatMap(row => this.encodeRow(row)),
-			);
+			const placeholders = batch.map(() => this.rowPlaceholders).join();
+			await sql.run(`${this.insertClause} VALUES ${placeholders} ${this.conflictClause}`, this.encodeRows(batch));
 			onBatch?.(batch.length);
 		}
 	}
@@ -66,13 +76,12 @@ export class SqlTable<Row extends object> {
 		await sql.run(`DELETE FROM ${this.definition.name} WHERE ${column} IN ${JSON_LIST}`, [JSON.stringify(values)]);
 	}
 
-	private encodeRow(row: Row): SqlValue[] {
-		const { columns, derivedColumns = {} } = this.definition;
-		const values = this.columnNames.map(column => {
-			if (columns[column] === 'boolean') return row[column] ? 1 : 0;
-			if (columns[column] === 'json') return JSON.stringify(row[column]);
-			return row[column] as SqlValue;
-		});
-		return [...values, ...Object.values(derivedColumns).map(deriveValue => deriveValue(row))];
+	private encodeRows(rows: readonly Row[]): SqlValue[] {
+		const values: SqlValue[] = [];
+		for (const row of rows) {
+			for (const { name, type } of this.columns) values.push(encodeValue(type, row[name]));
+			for (const getValue of this.derivedValueGetters) values.push(getValue(row));
+		}
+		return values;
 	}
 }

@@ -3,6 +3,9 @@ import * as z from 'zod';
 import { foldCell } from './foldCell';
 import { parseDateCell, type DateOrder } from './parseDateCell';
 
+/** Accepts any cell as it is. */
+export const textCell = z.string();
+
 /** An empty cell yields null. `parseText` returns undefined to reject the text. */
 function createCellSchema<Value>(
 	parseText: (text: string) => Value | undefined,

@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { isExists } from 'date-fns/isExists';
 
-import { createLocalDate, isValidLocalDate, parseLocalDate } from '@/lib/dates/localDate';
-import { createLocalTime, createMoment } from '@/lib/dates/localTime';
+import { createLocalDate, parseLocalDate, toLocalDate } from '@/lib/dates/localDate';
+import { createLocalTime, toLocalTime } from '@/lib/dates/localTime';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -73,8 +74,11 @@ function addTime(date: LocalDate, timeText: string): DateCell | null {
 	const time = createLocalTime(hour, Number(minuteText));
 	const isoText = `${date}T${time}:${secondText ?? '00'}.${fraction.padEnd(3, '0').slice(0, 3)}`;
 	if (offsetText !== undefined) {
-		const epochMs = Date.parse(`${isoText}Z`) - parseOffsetMinutes(offsetText) * millisecondsInMinute;
-		return { ...createMoment(new Date(epochMs)), hasOffset: true };
+		const offsetMs = parseOffsetMinutes(offsetText) * millisecondsInMinute;
+		const moment = new Date(Date.parse(`${isoText}Z`) - offsetMs);
+		// Exports write UTC, and `toISOString` is the slowest step here.
+		const instant = offsetMs === 0 ? `${isoText}Z` : moment.toISOString();
+		return { date: toLocalDate(moment), time: toLocalTime(moment), instant, hasOffset: true };
 	}
 	// Spreadsheets write a date without a time as 00:00:00. The app writes a real midnight as 00:00.
 	const isDateOnly = time === '00:00' && secondText === '00';
@@ -86,8 +90,8 @@ export function parseDateCell(text: string, order: DateOrder | null): DateCell |
 	const [yearText, month, day, timeText] = splitDate(text.replace(WEEKDAY_PREFIX_PATTERN, ''), order);
 	if (yearText === undefined) return null;
 	const year = Number(yearText.length === 2 ? `20${yearText}` : yearText);
+	if (year < MIN_YEAR || year > MAX_YEAR || !isExists(year, Number(month) - 1, Number(day))) return null;
 	const date = createLocalDate(year, Number(month), Number(day));
-	if (year < MIN_YEAR || year > MAX_YEAR || !isValidLocalDate(date)) return null;
 	if (timeText) return addTime(date, timeText);
 	return { date, time: null, instant: parseLocalDate(date).toISOString(), hasOffset: false };
 }

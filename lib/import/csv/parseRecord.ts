@@ -1,11 +1,14 @@
 import * as z from 'zod';
 
 import { ImportError, type ImportErrorCode } from '../ImportError';
+import { textCell } from './cellSchemas';
 import { countLineFeeds, type CsvRecord } from './readCsvRecords';
 import type { CsvTable } from './readCsvTable';
 
 /** Keywords, numbers and dates are at most this long, and repeat from row to row. */
 const MAX_CACHED_CELL_LENGTH = 32;
+/** Stops the cache of a column of unique values, such as ids or timestamps, from growing with the file. */
+const MAX_CACHED_CELL_COUNT = 2000;
 
 /** Returns an empty string when the table or the record lacks `column`. */
 export function getCell(table: CsvTable, record: CsvRecord, column: string): string {
@@ -26,6 +29,8 @@ export function createCellError(
 
 function createCellParser(table: CsvTable, column: string, schema: z.core.$ZodType): (record: CsvRecord) => unknown {
 	const cellIndex = table.columns.indexOf(column);
+	if (schema === textCell) return record => record.cells[cellIndex] ?? '';
+
 	const valuesByText = new Map<string, unknown>();
 	return record => {
 		const text = record.cells[cellIndex] ?? '';
@@ -37,7 +42,8 @@ function createCellParser(table: CsvTable, column: string, schema: z.core.$ZodTy
 			const code = result.error.issues[0]?.message === 'invalidDate' ? 'invalidDate' : 'invalidValue';
 			throw createCellError(text === '' ? 'missingValue' : code, table, record, column);
 		}
-		if (text.length <= MAX_CACHED_CELL_LENGTH) valuesByText.set(text, result.data);
+		const isCached = text.length <= MAX_CACHED_CELL_LENGTH && valuesByText.size < MAX_CACHED_CELL_COUNT;
+		if (isCached) valuesByText.set(text, result.data);
 		return result.data;
 	};
 }

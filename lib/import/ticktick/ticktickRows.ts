@@ -2,12 +2,12 @@ import * as z from 'zod';
 
 import type { LocalDate } from '@/types/dates';
 
-import { createDateReader, type WallClock } from './ticktickDates';
-import { booleanCell, createDateCell, createKeywordCell } from '../csv/cellSchemas';
+import { booleanCell, createDateCell, createKeywordCell, textCell } from '../csv/cellSchemas';
 import { detectDateOrder } from '../csv/detectDateOrder';
 import type { DateOrder } from '../csv/parseDateCell';
 import { createRecordParser } from '../csv/parseRecord';
 import type { CsvTable } from '../csv/readCsvTable';
+import { createDateReader, type WallClock } from './ticktickDates';
 
 const DATE_COLUMNS = ['Start Date', 'Due Date', 'Created Time', 'Completed Time'];
 
@@ -16,16 +16,16 @@ function createRowSchema(dateOrder: DateOrder | null) {
 	// A spreadsheet may save 12 as 12.0.
 	const taskId = z.string().transform(text => text.replace(/\.0+$/, ''));
 	return z.object({
-		'Folder Name': z.string(),
-		'List Name': z.string(),
-		'Column Name': z.string(),
-		Title: z.string(),
-		Tags: z.string(),
-		Content: z.string(),
+		'Folder Name': textCell,
+		'List Name': textCell,
+		'Column Name': textCell,
+		Title: textCell,
+		Tags: textCell,
+		Content: textCell,
 		'Start Date': date,
 		'Due Date': date,
-		Reminder: z.string(),
-		Repeat: z.string(),
+		Reminder: textCell,
+		Repeat: textCell,
 		Priority: createKeywordCell({ 0: 0, 1: 1, 3: 2, 5: 3, p3: 1, p2: 2, p1: 3 }),
 		// 1 is completed and 2 is archived in version 7.1; 2 is completed and -1 is abandoned in version 7.2.
 		Status: createKeywordCell({ 0: 'open', 1: 'done', 2: 'done', '-1': 'burned' }).pipe(
@@ -33,7 +33,7 @@ function createRowSchema(dateOrder: DateOrder | null) {
 		),
 		'Created Time': date,
 		'Completed Time': date,
-		Timezone: z.string(),
+		Timezone: textCell,
 		'Is All Day': booleanCell,
 		'Is Floating': booleanCell,
 		taskId,
@@ -73,7 +73,7 @@ export function findRootRows(rows: TickTickRow[]): Map<TickTickRow, TickTickRow>
 		return row.Status === 'open' && parent?.Status !== 'open' ? undefined : parent;
 	};
 	const rootsByRow = new Map<TickTickRow, TickTickRow>();
-	for (const row of rows) {
+	for (const row of rows.filter(getParent)) {
 		const path = new Set([row]);
 		let top = row;
 		for (let next = getParent(top); next && !path.has(next) && !rootsByRow.has(top); next = getParent(top)) {

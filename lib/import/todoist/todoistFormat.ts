@@ -8,7 +8,7 @@ import type { CardImport } from '@/types/import';
 
 import { buildCardImport } from '../buildCardImport';
 import { createIdFactory } from '../createIdFactory';
-import { amountCell, countCell, createKeywordCell } from '../csv/cellSchemas';
+import { amountCell, countCell, createKeywordCell, textCell } from '../csv/cellSchemas';
 import { detectDateOrder } from '../csv/detectDateOrder';
 import { parseDateCell } from '../csv/parseDateCell';
 import { createRecordParser } from '../csv/parseRecord';
@@ -21,18 +21,18 @@ const ROW_TYPES = { task: 'task', section: 'section', note: 'note', meta: 'meta'
 
 const rowSchema = z.object({
 	TYPE: createKeywordCell(ROW_TYPES).pipe(z.enum(ROW_TYPES)),
-	CONTENT: z.string(),
-	DESCRIPTION: z.string(),
+	CONTENT: textCell,
+	DESCRIPTION: textCell,
 	// In a CSV file 1 is Todoist's highest priority.
 	PRIORITY: createKeywordCell({ 1: 3, 2: 2, 3: 1, 4: 0 }),
 	INDENT: countCell,
-	RESPONSIBLE: z.string(),
-	DATE: z.string(),
-	DATE_LANG: z.string(),
+	RESPONSIBLE: textCell,
+	DATE: textCell,
+	DATE_LANG: textCell,
 	DURATION: amountCell,
 	DURATION_UNIT: createKeywordCell({ minute: 1, day: minutesInDay, none: 1 }),
-	DEADLINE: z.string(),
-	DEADLINE_LANG: z.string(),
+	DEADLINE: textCell,
+	DEADLINE_LANG: textCell,
 });
 
 type Row = z.output<typeof rowSchema>;
