@@ -34,5 +34,10 @@ export const sqliteDatabaseProvider: DatabaseProvider = {
 		excludeFromBackup(defaultDatabaseDirectory);
 		return wrapConnection(await openDatabaseAsync(DATABASE_NAME));
 	},
-	openInMemory: async bytes => wrapConnection(await deserializeDatabaseAsync(bytes, { useNewConnection: true })),
+	async openInMemory(bytes) {
+		const options = { useNewConnection: true };
+		// On both platforms expo-sqlite throws when it deserializes zero bytes.
+		if (bytes.length === 0) return wrapConnection(await openDatabaseAsync(':memory:', options));
+		return wrapConnection(await deserializeDatabaseAsync(bytes, options));
+	},
 };

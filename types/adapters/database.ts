@@ -19,6 +19,6 @@ export interface Database extends SqlExecutor {
 
 export interface DatabaseProvider {
 	open(): Promise<Database>;
-	/** Opens the output of `serialize` as a separate database that is discarded on `close`. */
+	/** Opens the output of `serialize` as a separate database that is discarded on `close`. No bytes give an empty one. */
 	openInMemory(bytes: Uint8Array): Promise<Database>;
 }
