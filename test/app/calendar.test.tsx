@@ -2,17 +2,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildDeadline } from '@/lib/cards/deadline';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const RUN_SERIES = buildTestSeries('Run', { freq: 'weekly', byWeekday: [4], startDate: '2027-01-14' });
 
 const renderCalendar = options => renderApp({ path: '/calendar', ...options });
 const getButton = name => screen.getByRole('button', { name });
-
-async function pressButton(app, name) {
-	await fireEvent.press(getButton(name));
-	await app.waitUntilIdle();
-}
 
 async function showMonth(app) {
 	await fireEvent.press(screen.getByRole('radio', { name: 'Month' }));
@@ -53,36 +49,36 @@ describe('week', () => {
 	});
 
 	test('Today returns from another week', async () => {
-		const app = await renderCalendar();
-		await pressButton(app, 'Next week');
+		await renderCalendar();
+		await pressButton('Next week');
 		expect(screen.queryByRole('img', { name: /^Now/ })).toBeNull();
-		await pressButton(app, 'Go to today');
+		await pressButton('Go to today');
 		expect(screen.getByRole('img', { name: /^Now/ })).toBeOnTheScreen();
 	});
 
 	test('opening a future occurrence does not store it', async () => {
 		const app = await renderCalendar({ rows: RUN_SERIES });
-		await pressButton(app, 'Run, repeats, Tomorrow');
+		await pressButton('Run, repeats, Tomorrow');
 		expect(app.router.getPathname()).toBe('/card/Run_2027-01-14');
 		expect((await app.readRows()).cards).toHaveLength(1);
 	});
 
 	test('the Move accessibility action moves only that occurrence', async () => {
-		const app = await renderCalendar({ rows: RUN_SERIES });
+		await renderCalendar({ rows: RUN_SERIES });
 		await fireEvent(getButton('Run, repeats, Tomorrow'), 'accessibilityAction', {
 			nativeEvent: { actionName: 'move' },
 		});
-		await pressButton(app, 'Weekend');
-		await pressButton(app, /^Move to Sat/);
+		await pressButton('Weekend');
+		await pressButton(/^Move to Sat/);
 		expect(getButton(/^Run, planned, Sat/)).toBeOnTheScreen();
-		await pressButton(app, 'Next week');
+		await pressButton('Next week');
 		expect(getButton(/^Run, repeats, Thu/)).toBeOnTheScreen();
 	});
 
 	test('the overflow count opens every card of the day', async () => {
 		const cards = ['A', 'B', 'C', 'D', 'E'].map(title => buildTestCard(title, { plannedDate: '2027-01-15' }));
-		const app = await renderCalendar({ rows: { cards } });
-		await pressButton(app, /^3 more on Friday/);
+		await renderCalendar({ rows: { cards } });
+		await pressButton(/^3 more on Friday/);
 		expect(await screen.findByRole('button', { name: 'Move E' })).toBeOnTheScreen();
 	});
 });
@@ -91,7 +87,7 @@ describe('month', () => {
 	test('selecting a day shows its lunar date and its cards', async () => {
 		const app = await renderCalendar({ rows: { cards: [buildTestCard('Visa', { plannedDate: '2027-01-30' })] } });
 		await showMonth(app);
-		await pressButton(app, /^Saturday.* 30\b.*1 card/);
+		await pressButton(/^Saturday.* 30\b.*1 card/);
 		expect(screen.getByText(/Lunar 12\/23/)).toBeOnTheScreen();
 		expect(await screen.findByRole('button', { name: 'Move Visa' })).toBeOnTheScreen();
 	});
