@@ -7,7 +7,7 @@ import { JSON_LIST } from './SqlTable';
 import { cardsTable, locationRemindersTable, stepsTable } from './tables';
 
 /** Cards with the rows that belong to them. */
-export type CardRows = Pick<RowSet, 'cards' | 'steps' | 'locationReminders'>;
+type CardRows = Pick<RowSet, 'cards' | 'steps' | 'locationReminders'>;
 
 /** `condition` is an SQL expression on the columns of `cards`. */
 export async function selectCardRows(sql: SqlExecutor, condition: string, parameters: SqlValue[]): Promise<CardRows> {

@@ -1,7 +1,7 @@
 import type { errors } from '@/locales/en/errors';
 import { i18n } from '@/locales/i18n';
 
-export type ValidationErrorCode = keyof typeof errors.validation;
+type ValidationErrorCode = keyof typeof errors.validation;
 
 /** Input that breaks a rule of the product. `code` selects the message that the user reads. */
 export class ValidationError extends Error {

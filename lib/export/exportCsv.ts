@@ -2,16 +2,12 @@ import Papa from 'papaparse';
 
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { APP_CSV_COLUMNS, ESCAPED_TEXT_PATTERN, formatNames, type AppCsvColumn } from '@/lib/import/appCsv/appCsvCells';
+import { formatWallClock } from '@/lib/import/formatWallClock';
 import { formatRruleText } from '@/lib/import/rruleText';
 import { formatSteps } from '@/lib/import/stepText';
 import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
-import type { LocalDate, LocalTime } from '@/types/dates';
 import type { RowSet } from '@/types/tables';
-
-function formatWallClock(date: LocalDate | null, time: LocalTime | null): string | null {
-	return date && time ? `${date} ${time}` : date;
-}
 
 /** Returns one record per card, with the byte order mark that spreadsheets need to recognize UTF-8. */
 export function exportCsv(rows: RowSet): string {

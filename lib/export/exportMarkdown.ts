@@ -4,10 +4,12 @@ import { findLocationReminder, findRule, listSteps } from '@/lib/cards/findCard'
 import { compareNullLast } from '@/lib/compare';
 import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
 import { listSnoozedCards } from '@/lib/deck/listOpenCards';
+import { formatWallClock } from '@/lib/import/formatWallClock';
 import { describeRule } from '@/lib/recurrence/describeRule';
+import { groupRows } from '@/lib/tables/groupRows';
 import { i18n } from '@/locales/i18n';
 import type { Card } from '@/types/card';
-import type { LocalDate, LocalTime } from '@/types/dates';
+import type { LocalDate } from '@/types/dates';
 import type { DisplayLocale } from '@/types/settings';
 import type { Tables } from '@/types/tables';
 
@@ -42,13 +44,8 @@ export function exportMarkdown(tables: Tables, today: LocalDate, locale: Display
 /** Latest first. */
 function groupDoneCardsByDate(tables: Tables): Map<LocalDate | null, Card[]> {
 	const doneCards = [...tables.cards.values()].filter(card => card.status === 'done' && !isTemplate(card));
-	const cardsByDate = new Map<LocalDate | null, Card[]>();
-	for (const card of doneCards.sort((first, second) => compareNullLast(second.doneAt, first.doneAt))) {
-		const cards = cardsByDate.get(card.doneDate) ?? [];
-		cards.push(card);
-		cardsByDate.set(card.doneDate, cards);
-	}
-	return cardsByDate;
+	doneCards.sort((first, second) => compareNullLast(second.doneAt, first.doneAt));
+	return groupRows(doneCards, card => card.doneDate);
 }
 
 function formatList(source: Source, cards: Card[]): string {
@@ -78,14 +75,13 @@ function listLabels(card: Card): string[] {
 function listPlanDetails({ tables, today, locale }: Source, card: Card): string[] {
 	const t = i18n.getFixedT(locale.language);
 	const { plannedDate, plannedTime, snoozeUntil, priority, estimateMin, delegatedTo } = card;
-	const formatDate = (date: LocalDate, time: LocalTime | null) => (time === null ? date : `${date} ${time}`);
 	const dueDate = getDueDate(card);
 	const rule = findRule(tables, card);
 	const location = findLocationReminder(tables, today, card);
 	const details = [
 		priority > 0 && '!'.repeat(priority),
-		plannedDate && t('backup.files.planned', { date: formatDate(plannedDate, plannedTime) }),
-		dueDate && t('backup.files.due', { date: formatDate(dueDate, getDueTime(card)) }),
+		plannedDate && t('backup.files.planned', { date: formatWallClock(plannedDate, plannedTime) }),
+		dueDate && t('backup.files.due', { date: formatWallClock(dueDate, getDueTime(card)) }),
 		snoozeUntil && snoozeUntil > today && t('backup.files.snoozedUntil', { date: snoozeUntil }),
 		rule && describeRule(rule, locale),
 		estimateMin && t('common.duration.minutes', { minutes: estimateMin }),

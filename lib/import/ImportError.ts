@@ -28,7 +28,7 @@ export type ImportErrorCode =
 	| 'invalidBackupField'
 	| 'danglingReference';
 
-export interface ImportErrorDetails {
+interface ImportErrorDetails {
 	/** The 1-based physical line of the file. */
 	lineNumber?: number;
 	/** The CSV column name, or the path of the backup field, such as `cards[3].dueAt`. */

@@ -1,6 +1,6 @@
 import { LINK_SCHEME } from '@/config/capture';
 
-export interface LinkDelivery {
+interface LinkDelivery {
 	/** Differs for each delivery, so that a route that is already open notices the link. */
 	id: number;
 	/** True when the link started the app. */

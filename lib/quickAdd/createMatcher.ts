@@ -11,7 +11,7 @@ export const HAN_PATTERN = new RegExp(`[${HAN}]`);
 export type MatchGroups = Partial<Record<string, string>>;
 
 /** Returns null when the match is not a valid phrase, such as 30 February. */
-export type PhraseReader = (groups: MatchGroups, context: ParseContext, matchedText: string) => PhraseValue | null;
+type PhraseReader = (groups: MatchGroups, context: ParseContext, matchedText: string) => PhraseValue | null;
 
 export function createMatcher(source: string, readPhrase: PhraseReader, flags = ''): Matcher {
 	const pattern = new RegExp(source, `g${flags}`);
@@ -38,7 +38,7 @@ export function joinWords(words: readonly string[]): string {
 }
 
 /** A list of words or phrases, with its pattern and a value for each. */
-export interface WordTable<Value> {
+interface WordTable<Value> {
 	pattern: string;
 	getValue(word: string | undefined): Value | undefined;
 }

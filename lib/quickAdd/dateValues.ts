@@ -9,7 +9,7 @@ import type { QuickAddRule } from '@/types/quickAdd';
 import type { CalendarDuration, PhraseValue, ScheduleParts } from './phrase';
 import { toClockTime } from './resolveTime';
 
-export type ScheduleValue = Extract<PhraseValue, { kind: 'schedule' }>;
+type ScheduleValue = Extract<PhraseValue, { kind: 'schedule' }>;
 
 export const WEEKEND_DAYS = [6, 7];
 export const LAST = -1;

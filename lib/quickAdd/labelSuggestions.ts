@@ -1,11 +1,11 @@
 import { MAX_TITLE_LENGTH } from '@/config/limits';
 
-export interface KnownLabels {
+interface KnownLabels {
 	tags: string[];
 	people: string[];
 }
 
-export interface LabelCompletion {
+interface LabelCompletion {
 	kind: 'tag' | 'person';
 	name: string;
 	/** The draft text after the user picks this completion. */

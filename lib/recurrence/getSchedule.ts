@@ -7,7 +7,7 @@ import { createPeriodSequence, type PeriodSequence } from './createPeriodSequenc
 const MAX_DATE = '9999-12-31';
 
 /** A period sequence with the inclusive bounds that `startDate`, `count` and `until` give. */
-export interface Schedule extends PeriodSequence {
+interface Schedule extends PeriodSequence {
 	startDate: LocalDate;
 	endDate: LocalDate;
 }

@@ -13,7 +13,7 @@ export function getHeatLevel(doneCount: number): number {
 	return HEAT_LEVEL_THRESHOLDS.findLastIndex(threshold => doneCount >= threshold);
 }
 
-export interface ActivitySummary extends ActivityTotals {
+interface ActivitySummary extends ActivityTotals {
 	/** The number of dates with a completed card. */
 	activeDayCount: number;
 }

@@ -1,6 +1,7 @@
 import { readContents, replaceContents } from '@/db/contents';
 import { readAllRows } from '@/db/rowSet';
 import { mergeRows, type MergeCounts } from '@/lib/backup/mergeRows';
+import { TABLE_NAMES } from '@/lib/tables/changeSet';
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
@@ -13,9 +14,7 @@ export type ProgressListener = (fraction: number) => void;
 
 /** Returns an `onBatch` callback for `upsertRows` that reports the written fraction of `rows` at each whole percent. */
 export function createBatchListener(rows: RowSet, onProgress?: ProgressListener): (rowCount: number) => void {
-	const { cards, steps, rules, exceptions, hands, focusSessions, locationReminders } = rows;
-	const tables = [cards, steps, rules, exceptions, hands, focusSessions, locationReminders];
-	const totalCount = tables.reduce((count, table) => count + table.length, 0);
+	const totalCount = TABLE_NAMES.reduce((count, name) => count + rows[name].length, 0);
 	let writtenCount = 0;
 	let reportedPercent = 0;
 	return rowCount => {

@@ -8,7 +8,7 @@ import type { AppContext } from '@/services/app/AppContext';
 import type { CardFields, CardSource } from '@/types/card';
 import type { RecurrencePattern } from '@/types/recurrence';
 
-export interface NewCard extends Partial<CardFields> {
+interface NewCard extends Partial<CardFields> {
 	title: string;
 	/** Defaults to `typed`. */
 	source?: CardSource;

@@ -15,7 +15,7 @@ import type { Card, Step } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
 
 /** A step as the user edits it. A new one gets an id unless it brings its own. */
-export interface StepInput {
+interface StepInput {
 	id?: string;
 	text: string;
 }

@@ -8,7 +8,7 @@ import type { AppContext } from '@/services/app/AppContext';
 import type { Card, CardFields } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
 
-export interface UpdateOptions {
+interface UpdateOptions {
 	/** Applies only to an open occurrence. Defaults to `single`. */
 	scope?: EditScope;
 	/** The card as the editor found it. However often one visit saves, `rescheduleCount` rises at most once. */

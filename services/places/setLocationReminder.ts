@@ -9,7 +9,7 @@ import type { AppContext } from '@/services/app/AppContext';
 import { requestPermission } from '@/services/app/permissions';
 import type { LocationReminder } from '@/types/location';
 
-export type LocationFields = Pick<LocationReminder, 'label' | 'lat' | 'lng' | 'radiusM'>;
+type LocationFields = Pick<LocationReminder, 'label' | 'lat' | 'lng' | 'radiusM'>;
 
 /** Sets the location reminder of a card, or of its whole series. */
 export function setLocationReminder(context: AppContext, cardId: string, fields: LocationFields) {

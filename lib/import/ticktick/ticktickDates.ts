@@ -11,7 +11,7 @@ export interface WallClock {
 	time: LocalTime | null;
 }
 
-export interface DateSettings {
+interface DateSettings {
 	timeZone: string;
 	isAllDay: boolean | null;
 	isFloating: boolean | null;

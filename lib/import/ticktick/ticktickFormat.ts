@@ -8,6 +8,7 @@ import type { CardImport } from '@/types/import';
 import { buildCardImport } from '../buildCardImport';
 import { createIdFactory, type IdFactory } from '../createIdFactory';
 import type { CsvFormat, CsvTable } from '../csv/readCsvTable';
+import { formatWallClock } from '../formatWallClock';
 import {
 	addSubtask,
 	buildCompletion,
@@ -17,7 +18,6 @@ import {
 	type ImportedStep,
 	type ImportedTask,
 } from '../importedTask';
-import type { WallClock } from './ticktickDates';
 import { findRootRows, parseTickTickRows, TICKTICK_COLUMNS, type TickTickRow } from './ticktickRows';
 
 /** The lists and columns that TickTick creates itself. They say nothing about a task. */
@@ -80,14 +80,10 @@ function createTask(row: TickTickRow, createId: IdFactory, now: Moment): Importe
 	return task;
 }
 
-function formatWallClock(wallClock: WallClock | null): string {
-	return wallClock ? `${wallClock.date} ${wallClock.time ?? ''}`.trim() : '';
-}
-
 function addChildRow(parent: ImportedTask, row: TickTickRow): void {
 	const { notes, steps } = splitContent(row.Content);
 	addSubtask(parent, { text: row.Title, done: row.Status !== 'open' }, [
-		...new Set([formatWallClock(row.start), formatWallClock(row.due)]),
+		...new Set([row.start, row.due].map(value => (value ? formatWallClock(value.date, value.time) : ''))),
 		row.Repeat,
 		row.Priority ? i18n.t('importing.notes.priority', { value: row.Priority }) : '',
 		row.Tags,

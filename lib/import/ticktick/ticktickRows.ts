@@ -2,12 +2,12 @@ import * as z from 'zod';
 
 import type { LocalDate } from '@/types/dates';
 
+import { createDateReader, type WallClock } from './ticktickDates';
 import { booleanCell, createDateCell, createKeywordCell, textCell } from '../csv/cellSchemas';
 import { detectDateOrder } from '../csv/detectDateOrder';
 import type { DateOrder } from '../csv/parseDateCell';
 import { createRecordParser } from '../csv/parseRecord';
 import type { CsvTable } from '../csv/readCsvTable';
-import { createDateReader, type WallClock } from './ticktickDates';
 
 const DATE_COLUMNS = ['Start Date', 'Due Date', 'Created Time', 'Completed Time'];
 

@@ -7,7 +7,7 @@ const ATTACHMENT_PATTERN = /\[\[file (\{[^\n]{0,10000}?\})\]\]/g;
 
 const attachmentSchema = z.object({ file_name: z.string().nullish(), file_url: z.string() });
 
-export interface TodoistContent {
+interface TodoistContent {
 	title: string;
 	labels: string[];
 	/** The addresses of the title's Markdown links. */
