@@ -17,6 +17,14 @@ const sharedConfig = {
 delete sharedConfig.passWithNoTests;
 delete sharedConfig.maxWorkers;
 
+// Compiled for Hermes, as in a phone bundle. The preset's default target also lowers classes and async functions.
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const [babelTransformer, babelOptions] = expoPreset.transform[SOURCE_PATTERN];
+const hermesBabelOptions = { ...babelOptions, caller: { ...babelOptions.caller, engine: 'hermes' } };
+
+// Reading a global through Jest's sandbox is slow. Fake timers do not replace an injected `Date`.
+const FREQUENT_GLOBALS = ['Array', 'Date', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Promise', 'Set', 'String'];
+
 const REACT_NATIVE_DIRECTORIES = ['app', 'components', 'hooks', 'adapters'].map(name => `<rootDir>/test/${name}/`);
 
 module.exports = {
@@ -30,6 +38,8 @@ module.exports = {
 			testPathIgnorePatterns: REACT_NATIVE_DIRECTORIES,
 			testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
 			setupFiles: [],
+			transform: { [SOURCE_PATTERN]: [babelTransformer, hermesBabelOptions] },
+			sandboxInjectedGlobals: FREQUENT_GLOBALS,
 			setupFilesAfterEnv: ['<rootDir>/test/support/setUpLogic.ts'],
 		},
 		{

@@ -3,6 +3,8 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { isTemplate } from '@/lib/cards/cardState';
+import { exportCsv } from '@/lib/export/exportCsv';
+import { parseImportFile } from '@/lib/import/parseImportFile';
 import { undoAction } from '@/services/actions/undoAction';
 import { mergeBackup, replaceWithBackup } from '@/services/backup/importBackup';
 import { createCards } from '@/services/cards/createCards';
@@ -10,6 +12,7 @@ import { purgeCard } from '@/services/cards/purgeCards';
 import { listDeletedCards, restoreCard } from '@/services/cards/softDeleteCard';
 import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
 import { dealAdditionalCards, dealCardOverBudget } from '@/services/hand/dealAdditionalCards';
+import { importCards } from '@/services/import/importCards';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
@@ -23,7 +26,16 @@ const CLOCK_JUMPS_MS = [
 
 function exportBackup({ app, rows }) {
 	const exportedAt = app.fakes.clock.getNow().toISOString();
-	return parseBackup(serializeBackup({ ...rows, settings: app.state.tables.settings, exportedAt }));
+	return parseBackup(serializeBackup({ ...rows, exportedAt }));
+}
+
+function mergeOwnBackup(world) {
+	return mergeBackup(world.context, exportBackup(world));
+}
+
+async function importOwnCsv({ app, context, rows }) {
+	const bytes = new TextEncoder().encode(exportCsv(rows));
+	await importCards(context, await parseImportFile(bytes, app.fakes.clock.getNow()));
 }
 
 async function pickDeletedCard({ context, random }) {
@@ -81,7 +93,7 @@ export const APP_ACTIONS = {
 		if (await attemptWrite(replaceWithBackup(context, backup))) model.cards = new Map(cards);
 	},
 
-	mergeOwnBackup: world => attemptWrite(mergeBackup(world.context, exportBackup(world))),
+	importOwnExport: world => attemptWrite(world.random.pickItem([mergeOwnBackup, importOwnCsv])(world)),
 
 	updateSettings({ context, random }) {
 		const changes = random.pickItem([

@@ -1,21 +1,22 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { MAX_SCHEDULED_REMINDER_COUNT } from '@/config/limits';
-import { loadTables } from '@/db/loadTables';
 import { checkIntegrity } from '@/lib/backup/checkIntegrity';
 import { isTemplate } from '@/lib/cards/cardState';
 import { addDays } from '@/lib/dates/localDate';
 import { createMoment } from '@/lib/dates/localTime';
 import { listCardsInRange } from '@/lib/deck/listCardsInRange';
 import { listOpenCards } from '@/lib/deck/listOpenCards';
-import { createFormatter } from '@/lib/format/createFormatter';
-import { buildReminderNotification } from '@/lib/reminders/buildNotifications';
+import { toInstant } from '@/lib/reminders/cardReminders';
 import { shouldKeepPending } from '@/lib/reminders/notificationValidity';
 import { planReminders } from '@/lib/reminders/planReminders';
+import { listCurrentOccurrenceIds } from '@/lib/series/currentOccurrence';
 import { TABLE_NAMES } from '@/lib/tables/changeSet';
-import { runQuery } from '@/services/actions/runQuery';
-import { selectLocale } from '@/store/selectors';
 import { buildTables } from '@/test/support/buildTables';
+
+function isRunning(session) {
+	return session.endedAt === null;
+}
 
 function listVisibleIds(tables, date) {
 	const listIds = cards => cards.map(card => card.id).sort();
@@ -25,27 +26,50 @@ function listVisibleIds(tables, date) {
 	};
 }
 
-/** Every row in the store equals its row in the database, and the store shows what a new launch would. */
-function* findStoreViolations({ app, rows }, launchTables) {
+/** Returns, per table, the keys of the database rows that the store must hold on `date`. */
+function listRequiredKeys(databaseTables, tables, date) {
+	const listKeys = (name, isRequired) =>
+		[...databaseTables[name]].filter(([key, row]) => isRequired(row, key)).map(([key]) => key);
+	const referencedIds = new Set([
+		...(databaseTables.hands.get(date)?.cardIds ?? []),
+		...listCurrentOccurrenceIds(databaseTables, date),
+		...[...databaseTables.focusSessions.values()].filter(isRunning).map(session => session.cardId),
+	]);
+	const belongsToStoreCard = (_row, cardId) => tables.cards.has(cardId);
+	return {
+		cards: listKeys(
+			'cards',
+			card => card.status === 'open' || card.occurrenceDate >= date || referencedIds.has(card.id),
+		),
+		steps: listKeys('steps', belongsToStoreCard),
+		locationReminders: listKeys('locationReminders', belongsToStoreCard),
+		rules: [...databaseTables.rules.keys()],
+		exceptions: [...databaseTables.exceptions.keys()],
+		hands: listKeys('hands', hand => hand.date === date),
+		focusSessions: listKeys('focusSessions', isRunning),
+	};
+}
+
+/** Every row in the store equals its row in the database, and the store shows what the whole database would. */
+function* findStoreViolations({ app }, databaseTables, visibleIds) {
 	const { tables, date } = app.state;
-	const databaseTables = buildTables(rows);
+	const requiredKeys = listRequiredKeys(databaseTables, tables, date);
 	for (const name of TABLE_NAMES) {
 		for (const [key, value] of tables[name]) {
 			if (!isDeepStrictEqual(value, databaseTables[name].get(key))) yield `${name}[${key}] differs from the database`;
 		}
-		for (const key of launchTables[name].keys()) {
+		for (const key of requiredKeys[name]) {
 			if (!tables[name].has(key)) yield `${name}[${key}] is missing from the store`;
 		}
 	}
-	if (!isDeepStrictEqual(tables.settings, launchTables.settings)) yield 'settings differ from the database';
-	if (!isDeepStrictEqual(listVisibleIds(tables, date), listVisibleIds(databaseTables, date))) {
+	if (!isDeepStrictEqual(tables.settings, databaseTables.settings)) yield 'settings differ from the database';
+	if (!isDeepStrictEqual(visibleIds, listVisibleIds(databaseTables, date))) {
 		yield 'the visible cards differ from those that the whole database gives';
 	}
 }
 
 /** No card is lost or doubled, and one that was finished, deleted or purged is not shown as open. */
-function* findCardViolations({ app, rows, model }) {
-	const { deck, calendar } = listVisibleIds(app.state.tables, app.state.date);
+function* findCardViolations({ rows, model }, { deck, calendar }) {
 	for (const cardIds of [deck, calendar, ...rows.hands.map(hand => hand.cardIds)]) {
 		if (new Set(cardIds).size !== cardIds.length) yield `a card is doubled in ${cardIds}`;
 	}
@@ -62,10 +86,12 @@ function* findCardViolations({ app, rows, model }) {
 }
 
 /** The phone holds the earliest reminders that the database calls for, and no stale one. */
-function* findReminderViolations({ app }, launchTables) {
+function* findReminderViolations({ app }, databaseTables) {
 	const now = createMoment(app.fakes.clock.getNow());
-	const formatter = createFormatter(selectLocale(app.state), now.date);
-	const planned = planReminders(launchTables, now).map(reminder => buildReminderNotification(reminder, formatter));
+	const planned = planReminders(databaseTables, now).map(({ kind, card, fireAt }) => ({
+		id: `${kind}:${card.id}`,
+		fireAt: toInstant(fireAt),
+	}));
 	const { pending } = app.fakes.notifier;
 	const toKey = ({ id, fireAt }) => `${id} at ${fireAt}`;
 	const pendingKeys = new Set(pending.map(toKey));
@@ -79,17 +105,19 @@ function* findReminderViolations({ app }, launchTables) {
 	}
 	for (const notification of pending) {
 		const isAtLimit = planned.length === MAX_SCHEDULED_REMINDER_COUNT && notification.fireAt >= planned.at(-1).fireAt;
-		const isExpected = plannedKeys.has(toKey(notification)) || shouldKeepPending(launchTables, now, notification);
+		const isExpected = plannedKeys.has(toKey(notification)) || shouldKeepPending(databaseTables, now, notification);
 		if (!isExpected && !isAtLimit) yield `${toKey(notification)} is stale`;
 	}
 }
 
-export async function listViolations(world) {
-	const launchTables = await runQuery(world.context, sql => loadTables(sql, world.app.state.date));
-	checkIntegrity(world.rows);
+export function listViolations(world) {
+	const { app, rows } = world;
+	const databaseTables = buildTables(rows, rows.settings);
+	const visibleIds = listVisibleIds(app.state.tables, app.state.date);
+	checkIntegrity(rows);
 	return [
-		...findStoreViolations(world, launchTables),
-		...findCardViolations(world),
-		...findReminderViolations(world, launchTables),
+		...findStoreViolations(world, databaseTables, visibleIds),
+		...findCardViolations(world, visibleIds),
+		...findReminderViolations(world, databaseTables),
 	];
 }

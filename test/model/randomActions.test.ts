@@ -1,3 +1,5 @@
+import { readContents } from '@/db/contents';
+import { runQuery } from '@/services/actions/runQuery';
 import { createRandom } from '@/test/support/createRandom';
 import { createTestAdapters, TestApp } from '@/test/support/startTestApp';
 
@@ -23,7 +25,7 @@ async function createWorld(seed) {
 		},
 		model: new Model(),
 		random: createRandom(seed),
-		rows: await app.readRows(),
+		rows: await runQuery(app.context, readContents),
 	};
 }
 
@@ -66,8 +68,8 @@ test.each(SEEDS)(`the invariants hold after each of ${ACTIONS_PER_SEED} random a
 		const description = await runRandomAction(world);
 		await world.app.waitUntilIdle();
 		log.push(`${world.app.state.date} ${world.app.state.time} ${description}`);
-		world.rows = await world.app.readRows();
-		violations = await listViolations(world);
+		world.rows = await runQuery(world.context, readContents);
+		violations = listViolations(world);
 	}
 	expect(violations.length > 0 ? [...log.slice(-LOGGED_ACTION_COUNT), ...violations] : []).toEqual([]);
 });

@@ -1,23 +1,54 @@
-import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase, type Statement } from 'sql.js';
 
 import type { Database, DatabaseProvider, SqlValue } from '@/types/adapters/database';
 
-function queryRows<Row>(connection: SqlJsDatabase, sql: string, parameters: SqlValue[]): Row[] {
-	const statement = connection.prepare(sql, parameters);
-	try {
-		const rows: Row[] = [];
-		while (statement.step()) rows.push(statement.getAsObject() as Row);
-		return rows;
-	} finally {
-		statement.free();
+/** Longer statements are bulk writes. They are compiled each time, as on a phone, so that benchmarks include it. */
+const MAX_CACHED_SQL_LENGTH = 2000;
+
+/** Runs statements and keeps them compiled. On small tables compiling costs more than running. */
+class StatementCache {
+	private readonly statementsBySql = new Map<string, Statement>();
+
+	constructor(private readonly connection: SqlJsDatabase) {}
+
+	run<Row>(sql: string, parameters: SqlValue[] = []): Row[] {
+		const statement = this.statementsBySql.get(sql) ?? this.connection.prepare(sql);
+		const isCached = sql.length <= MAX_CACHED_SQL_LENGTH;
+		if (isCached) this.statementsBySql.set(sql, statement);
+		try {
+			statement.bind(parameters);
+			return readRows(statement);
+		} finally {
+			if (isCached) statement.reset();
+			else statement.free();
+		}
+	}
+
+	clear(): void {
+		this.statementsBySql.clear();
 	}
 }
 
+function readRows<Row>(statement: Statement): Row[] {
+	const rows: Row[] = [];
+	let columnNames: string[] | undefined;
+	while (statement.step()) {
+		columnNames ??= statement.getColumnNames();
+		const values = statement.get();
+		const row: Record<string, unknown> = {};
+		columnNames.forEach((name, index) => (row[name] = values[index]));
+		// V8 stores an object that was built key by key as a hash table. Its copy is several times faster to use.
+		rows.push({ ...row } as Row);
+	}
+	return rows;
+}
+
 function wrapConnection(connection: SqlJsDatabase): Omit<Database, 'close'> {
+	const statements = new StatementCache(connection);
 	return {
 		execute: async sql => void connection.exec(sql),
-		run: async (sql, parameters = []) => void connection.run(sql, parameters),
-		query: async (sql, parameters = []) => queryRows(connection, sql, parameters),
+		run: async (sql, parameters) => void statements.run(sql, parameters),
+		query: async (sql, parameters) => statements.run(sql, parameters),
 		async runTransaction(work) {
 			connection.run('BEGIN');
 			try {
@@ -29,9 +60,10 @@ function wrapConnection(connection: SqlJsDatabase): Omit<Database, 'close'> {
 			}
 		},
 		async serialize() {
-			// sql.js reopens the connection to export it, which resets the pragmas.
-			const [pragmas] = queryRows<{ foreign_keys: number }>(connection, 'PRAGMA foreign_keys', []);
+			// sql.js reopens the connection to export it, which resets the pragmas and frees the statements.
+			const [pragmas] = statements.run<{ foreign_keys: number }>('PRAGMA foreign_keys');
 			const bytes = connection.export();
+			statements.clear();
 			connection.run(`PRAGMA foreign_keys = ${pragmas?.foreign_keys}`);
 			return bytes;
 		},
@@ -40,13 +72,13 @@ function wrapConnection(connection: SqlJsDatabase): Omit<Database, 'close'> {
 
 /** Real SQLite in memory. The data outlives `close`, as a file does. */
 export class FakeDatabaseProvider implements DatabaseProvider {
-	private connection: SqlJsDatabase | null = null;
+	private database: Omit<Database, 'close'> | null = null;
 
 	constructor(private readonly initialBytes: Uint8Array | null = null) {}
 
 	async open(): Promise<Database> {
-		this.connection ??= new (await initSqlJs()).Database(this.initialBytes?.slice());
-		return { ...wrapConnection(this.connection), close: async () => undefined };
+		this.database ??= wrapConnection(new (await initSqlJs()).Database(this.initialBytes?.slice()));
+		return { ...this.database, close: async () => undefined };
 	}
 
 	async openInMemory(bytes: Uint8Array): Promise<Database> {

@@ -1,3 +1,4 @@
+import { compareNullLast } from '@/lib/compare';
 import { Emitter } from '@/test/fakes/core/Emitter';
 import type { Clock, Unsubscribe } from '@/types/adapters/core';
 import type {
@@ -11,7 +12,7 @@ import type {
 } from '@/types/adapters/reminders';
 import type { Instant } from '@/types/dates';
 
-export interface NotifierCall {
+interface NotifierCall {
 	method: 'schedule' | 'cancel' | 'reschedule' | 'present' | 'dismiss';
 	id: string;
 	fireAt?: Instant;
@@ -34,7 +35,7 @@ export class FakeNotifier implements Notifier {
 	/** Earliest first. */
 	get pending(): CardNotification[] {
 		this.deliverDueNotifications();
-		return [...this.pendingById.values()].sort((first, second) => first.fireAt.localeCompare(second.fireAt));
+		return [...this.pendingById.values()].sort((first, second) => compareNullLast(first.fireAt, second.fireAt));
 	}
 
 	get delivered(): CardNotification[] {
@@ -119,8 +120,9 @@ export class FakeNotifier implements Notifier {
 
 	private deliverDueNotifications(): void {
 		if (this.isDeliveryDelayed) return;
+		const now = this.getNow();
 		for (const notification of this.pendingById.values()) {
-			if (notification.fireAt > this.getNow()) continue;
+			if (notification.fireAt > now) continue;
 			this.pendingById.delete(notification.id);
 			this.deliveredById.set(notification.id, notification);
 		}
