@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import {
 	MAX_BUDGET_MIN,
@@ -16,7 +16,8 @@ import {
 	MIN_RADIUS_M,
 } from '@/config/limits';
 import { cleanText } from '@/lib/cards/normalizeCardFields';
-import { isValidLocalTime } from '@/lib/dates/localTime';
+import { isValidLocalDate } from '@/lib/dates/localDate';
+import { getDatePart, isValidLocalTime } from '@/lib/dates/localTime';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { CARD_SOURCES, CARD_STATUSES, PRIORITIES, type Card, type Hand, type Step } from '@/types/card';
 import type { FocusSession } from '@/types/focus';
@@ -26,147 +27,174 @@ import { LANGUAGES, type Settings } from '@/types/settings';
 
 // Each schema is annotated with its domain type, so a field added to a type fails to compile until it is backed up.
 
-// SQLite cuts text off at a NUL character. Text loses the character; an id that has one is rejected.
-const text = z.string().overwrite(cleanText);
-const id = z.string().regex(/^[^\0]+$/);
-const count = z.int().min(0);
-const localDate = z.iso.date();
-const localTime = z.iso.time({ precision: -1 });
-const localDateTime = z.iso.datetime({ local: true, precision: -1 }).length('YYYY-MM-DDTHH:mm'.length);
-// Instants are compared as strings, so another offset or precision is converted to the format of `toISOString`.
-const canonicalInstant = z.iso.datetime({ precision: 3 });
-const instant = canonicalInstant.or(
-	z.iso
-		.datetime({ offset: true })
-		.transform(value => new Date(value).toISOString())
-		.pipe(canonicalInstant),
-);
-const month = z.int().min(1).max(12);
+const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
-function createPositionSchema(maximum: number) {
-	return z.int().min(1).max(maximum).or(z.literal(-1));
+function createIntegerSchema(minimum: number, maximum = Number.MAX_SAFE_INTEGER) {
+	return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
 }
 
-export const cardSchema: z.ZodType<Card> = z
-	.object({
+function createNumberSchema(minimum: number, maximum: number) {
+	return v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
+}
+
+function createPositionSchema(maximum: number) {
+	return v.union([createIntegerSchema(1, maximum), v.literal(-1)]);
+}
+
+// SQLite cuts text off at a NUL character. Text loses the character; an id that has one is rejected.
+const text = v.pipe(v.string(), v.transform(cleanText));
+const id = v.pipe(v.string(), v.regex(/^[^\0]+$/));
+const count = createIntegerSchema(0);
+const month = createIntegerSchema(1, 12);
+const localDate = v.pipe(v.string(), v.check(isValidLocalDate));
+const localTime = v.pipe(v.string(), v.check(isValidLocalTime));
+const localDateTime = v.pipe(
+	v.string(),
+	v.check(value => value[10] === 'T' && isValidLocalDate(getDatePart(value)) && isValidLocalTime(value.slice(11))),
+);
+// Instants are compared as strings, so another offset or precision is converted to the format of `toISOString`.
+const instant = v.pipe(
+	v.string(),
+	v.regex(INSTANT_PATTERN),
+	v.check(value => isValidLocalDate(getDatePart(value)) && !Number.isNaN(Date.parse(value))),
+	v.transform(value => new Date(value).toISOString()),
+	v.length('YYYY-MM-DDTHH:mm:ss.sssZ'.length),
+);
+
+export const cardSchema: v.GenericSchema<unknown, Card> = v.pipe(
+	v.object({
 		id,
-		// `max` counts code points, and the editor counts UTF-16 code units.
-		title: text.min(1).refine(title => title.length <= MAX_TITLE_LENGTH),
-		notes: text.max(MAX_NOTES_LENGTH),
-		dueAt: localDateTime.nullable(),
-		isDueAllDay: z.boolean(),
-		plannedDate: localDate.nullable(),
-		plannedTime: localTime.nullable(),
-		priority: z.literal(PRIORITIES),
-		estimateMin: z.int().min(1).max(MAX_ESTIMATE_MIN).nullable(),
-		tags: z.array(z.string()),
-		people: z.array(z.string()),
-		source: z.enum(CARD_SOURCES),
-		status: z.enum(CARD_STATUSES),
+		title: v.pipe(text, v.nonEmpty(), v.maxLength(MAX_TITLE_LENGTH)),
+		notes: v.pipe(text, v.maxCodePoints(MAX_NOTES_LENGTH)),
+		dueAt: v.nullable(localDateTime),
+		isDueAllDay: v.boolean(),
+		plannedDate: v.nullable(localDate),
+		plannedTime: v.nullable(localTime),
+		priority: v.picklist(PRIORITIES),
+		estimateMin: v.nullable(createIntegerSchema(1, MAX_ESTIMATE_MIN)),
+		tags: v.array(v.string()),
+		people: v.array(v.string()),
+		source: v.picklist(CARD_SOURCES),
+		status: v.picklist(CARD_STATUSES),
 		createdAt: instant,
 		updatedAt: instant,
 		lastTouchedAt: instant,
-		lastDealtDate: localDate.nullable(),
-		doneAt: instant.nullable(),
-		doneDate: localDate.nullable(),
-		burnedAt: instant.nullable(),
-		snoozeUntil: localDate.nullable(),
+		lastDealtDate: v.nullable(localDate),
+		doneAt: v.nullable(instant),
+		doneDate: v.nullable(localDate),
+		burnedAt: v.nullable(instant),
+		snoozeUntil: v.nullable(localDate),
 		rescheduleCount: count,
-		ruleId: id.nullable(),
-		occurrenceDate: localDate.nullable(),
-		isCustomized: z.boolean(),
-		locationId: id.nullable(),
-		delegatedTo: text.nullable(),
-	})
-	.refine(card => card.status !== 'done' || card.doneAt !== null, { path: ['doneAt'] })
-	.refine(card => card.status !== 'done' || card.doneDate !== null, { path: ['doneDate'] })
-	.refine(card => card.status !== 'burned' || card.burnedAt !== null, { path: ['burnedAt'] });
+		ruleId: v.nullable(id),
+		occurrenceDate: v.nullable(localDate),
+		isCustomized: v.boolean(),
+		locationId: v.nullable(id),
+		delegatedTo: v.nullable(text),
+	}),
+	v.forward(
+		v.check(card => card.status !== 'done' || card.doneAt !== null),
+		['doneAt'],
+	),
+	v.forward(
+		v.check(card => card.status !== 'done' || card.doneDate !== null),
+		['doneDate'],
+	),
+	v.forward(
+		v.check(card => card.status !== 'burned' || card.burnedAt !== null),
+		['burnedAt'],
+	),
+);
 
-export const stepSchema: z.ZodType<Step> = z.object({
+export const stepSchema: v.GenericSchema<unknown, Step> = v.object({
 	id,
 	cardId: id,
 	text,
 	order: count,
-	done: z.boolean(),
+	done: v.boolean(),
 });
 
-export const ruleSchema: z.ZodType<RecurrenceRule> = z
-	.object({
+export const ruleSchema: v.GenericSchema<unknown, RecurrenceRule> = v.pipe(
+	v.object({
 		id,
-		freq: z.enum(FREQUENCIES),
+		freq: v.picklist(FREQUENCIES),
 		startDate: localDate,
-		interval: z.int().min(1),
-		byWeekday: z.array(z.int().min(1).max(7)),
-		byMonthDay: createPositionSchema(31).nullable(),
-		bySetPos: createPositionSchema(5).nullable(),
-		byMonth: month.nullable(),
-		lunarMonth: month.nullable(),
-		lunarDay: z.int().min(1).max(30).nullable(),
-		lunarLeap: z.boolean(),
-		count: count.nullable(),
-		until: localDate.nullable(),
-		isCompletionBased: z.boolean(),
+		interval: createIntegerSchema(1),
+		byWeekday: v.array(createIntegerSchema(1, 7)),
+		byMonthDay: v.nullable(createPositionSchema(31)),
+		bySetPos: v.nullable(createPositionSchema(5)),
+		byMonth: v.nullable(month),
+		lunarMonth: v.nullable(month),
+		lunarDay: v.nullable(createIntegerSchema(1, 30)),
+		lunarLeap: v.boolean(),
+		count: v.nullable(count),
+		until: v.nullable(localDate),
+		isCompletionBased: v.boolean(),
 		updatedAt: instant,
-	})
-	.refine(rule => rule.freq !== 'lunarYearly' || findLunarDate(rule.startDate) !== null, { path: ['startDate'] });
+	}),
+	v.forward(
+		v.check(rule => rule.freq !== 'lunarYearly' || findLunarDate(rule.startDate) !== null),
+		['startDate'],
+	),
+);
 
-export const exceptionSchema: z.ZodType<RecurrenceException> = z.object({
+export const exceptionSchema: v.GenericSchema<unknown, RecurrenceException> = v.object({
 	ruleId: id,
 	occurrenceDate: localDate,
-	kind: z.enum(['deleted', 'moved']),
-	movedTo: localDateTime.nullable(),
+	kind: v.picklist(['deleted', 'moved']),
+	movedTo: v.nullable(localDateTime),
 	recordedDate: localDate,
 });
 
-export const handSchema: z.ZodType<Hand> = z.object({
+export const handSchema: v.GenericSchema<unknown, Hand> = v.object({
 	date: localDate,
-	cardIds: z.array(id),
+	cardIds: v.array(id),
 	dealtAt: instant,
 });
 
-export const focusSessionSchema: z.ZodType<FocusSession> = z.object({
+export const focusSessionSchema: v.GenericSchema<unknown, FocusSession> = v.object({
 	id,
-	cardId: id.nullable(),
+	cardId: v.nullable(id),
 	startedAt: instant,
 	localDate,
-	endedAt: instant.nullable(),
+	endedAt: v.nullable(instant),
 	plannedMin: count,
 	minutes: count,
-	completed: z.boolean(),
-	pausedAt: instant.nullable(),
+	completed: v.boolean(),
+	pausedAt: v.nullable(instant),
 	pausedMs: count,
-	calendarEventId: z.string().nullable(),
+	calendarEventId: v.nullable(v.string()),
 });
 
-export const locationReminderSchema: z.ZodType<LocationReminder> = z.object({
+export const locationReminderSchema: v.GenericSchema<unknown, LocationReminder> = v.object({
 	id,
 	cardId: id,
 	label: text,
-	lat: z.number().min(-90).max(90),
-	lng: z.number().min(-180).max(180),
-	radiusM: z.number().min(MIN_RADIUS_M).max(MAX_RADIUS_M),
-	onEnter: z.boolean(),
+	lat: createNumberSchema(-90, 90),
+	lng: createNumberSchema(-180, 180),
+	radiusM: createNumberSchema(MIN_RADIUS_M, MAX_RADIUS_M),
+	onEnter: v.boolean(),
 });
 
-const settingsSchema: z.ZodType<Settings> = z.object({
-	dealSize: z.int().min(MIN_DEAL_SIZE).max(MAX_DEAL_SIZE),
-	budgetMin: z.int().min(MIN_BUDGET_MIN).max(MAX_BUDGET_MIN).nullable(),
-	decayOn: z.boolean(),
-	closingTime: z
-		.string()
-		.refine(time => time === MAX_CLOSING_TIME || (isValidLocalTime(time) && time >= MIN_CLOSING_TIME)),
-	autoCompleteSteps: z.boolean(),
-	holidaysOn: z.boolean(),
-	focusCalendarOn: z.boolean(),
-	focusMin: z.int().min(MIN_FOCUS_MIN).max(MAX_FOCUS_MIN),
-	language: z.enum([...LANGUAGES, 'system']),
+const settingsSchema: v.GenericSchema<unknown, Settings> = v.object({
+	dealSize: createIntegerSchema(MIN_DEAL_SIZE, MAX_DEAL_SIZE),
+	budgetMin: v.nullable(createIntegerSchema(MIN_BUDGET_MIN, MAX_BUDGET_MIN)),
+	decayOn: v.boolean(),
+	closingTime: v.pipe(
+		v.string(),
+		v.check(time => time === MAX_CLOSING_TIME || (isValidLocalTime(time) && time >= MIN_CLOSING_TIME)),
+	),
+	autoCompleteSteps: v.boolean(),
+	holidaysOn: v.boolean(),
+	focusCalendarOn: v.boolean(),
+	focusMin: createIntegerSchema(MIN_FOCUS_MIN, MAX_FOCUS_MIN),
+	language: v.picklist([...LANGUAGES, 'system']),
 });
 
-const uncheckedRows = z.array(z.unknown());
+const uncheckedRows = v.array(v.unknown());
 
 /** The top level of a backup. Rows are checked one at a time afterwards, so that the first bad row ends the work. */
-export const documentSchema = z.object({
-	version: z.int().min(1),
+export const documentSchema = v.object({
+	version: createIntegerSchema(1),
 	exportedAt: instant,
 	settings: settingsSchema,
 	cards: uncheckedRows,

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { ImportError } from '@/lib/import/ImportError';
 import type { Backup } from '@/types/backup';
@@ -16,7 +16,7 @@ import {
 import { checkIntegrity } from './checkIntegrity';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './serializeBackup';
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown().optional() });
+const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.optional(v.unknown()) });
 
 /** Returns the contents of a JSON backup, or throws an `ImportError` with the first cause for rejecting it. */
 export function parseBackup(text: string): Backup {
@@ -48,31 +48,35 @@ function parseJson(text: string): unknown {
 
 /** Runs before the other checks, because a later version may have any structure. */
 function checkHeader(json: unknown): void {
-	const header = headerSchema.safeParse(json);
+	const header = v.safeParse(headerSchema, json);
 	if (!header.success) throw new ImportError('notBackup');
-	const { version } = header.data;
+	const { version } = header.output;
 	if (typeof version === 'number' && version > BACKUP_VERSION) {
 		throw new ImportError('newerBackupVersion', { value: String(version) });
 	}
 }
 
-function parseRows<Row>(schema: z.ZodType<Row>, rows: unknown[], tableName: string): Row[] {
+function parseRows<Row>(schema: v.GenericSchema<unknown, Row>, rows: unknown[], tableName: string): Row[] {
 	return rows.map((row, index) => parseValue(schema, row, [tableName, index]));
 }
 
-function parseValue<Value>(schema: z.ZodType<Value>, input: unknown, parentPath: PropertyKey[]): Value {
-	const result = schema.safeParse(input);
-	if (result.success) return result.data;
+function parseValue<Value>(schema: v.GenericSchema<unknown, Value>, input: unknown, parentKeys: unknown[]): Value {
+	const result = v.safeParse(schema, input, { abortEarly: true });
+	if (result.success) return result.output;
 
-	const [issue] = result.error.issues;
-	const path = issue?.path ?? [];
-	const column = z.core.toDotPath([...parentPath, ...path]);
-	if (issue?.code === 'too_big' && path[0] === 'notes') throw new ImportError('notesTooLong', { column });
-	throw new ImportError('invalidBackupField', { column, value: describeValue(getValueAtPath(input, path)) });
+	const [{ type, path = [] }] = result.issues;
+	const column = formatPath([...parentKeys, ...path.map(({ key }) => key)]);
+	if (type === 'max_code_points') throw new ImportError('notesTooLong', { column });
+	const value = path.length === 0 ? input : path.at(-1)?.value;
+	throw new ImportError('invalidBackupField', { column, value: describeValue(value) });
 }
 
-function getValueAtPath(root: unknown, path: PropertyKey[]): unknown {
-	return path.reduce<unknown>((value, key) => Reflect.get(Object(value), key), root);
+/** Returns a path such as `cards[3].title`. */
+function formatPath(keys: unknown[]): string {
+	return keys
+		.map(key => (typeof key === 'number' ? `[${key}]` : `.${key}`))
+		.join('')
+		.slice(1);
 }
 
 /** Returns undefined for a field that is absent. */

@@ -1,7 +1,5 @@
 import type { LocalDate } from '@/types/dates';
 
-// The reminders adapter loads this module at launch, so it must not import zod.
-
 /** In ISO order. */
 export const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { WORKDAYS } from '@/config/weekdays';
 import { isValidLocalDate, toLocalDate } from '@/lib/dates/localDate';
@@ -32,44 +32,45 @@ function parseBasicDate(text: string): LocalDate {
 	return isoText.endsWith('Z') ? toLocalDate(new Date(isoText)) : isoText.replace(/T[\d:]+$/, '');
 }
 
-const integer = z
-	.string()
-	.regex(/^[+-]?\d{1,6}$/)
-	.transform(Number);
-const date = z.string().transform(parseBasicDate).refine(isValidLocalDate);
-const list = z.string().transform(text => text.split(','));
-const weekday = z
-	.string()
-	.regex(new RegExp(`^(\\+?[1-5]|-1)?(${WEEKDAY_CODES.join('|')})$`))
-	.transform(text => ({ weekday: WEEKDAY_CODES.indexOf(text.slice(-2)) + 1, position: Number(text.slice(0, -2)) }));
+const integer = v.pipe(v.string(), v.regex(/^[+-]?\d{1,6}$/), v.transform(Number));
+const date = v.pipe(v.string(), v.transform(parseBasicDate), v.check(isValidLocalDate));
+const list = v.pipe(
+	v.string(),
+	v.transform(text => (text === '' ? [] : text.split(','))),
+);
+const weekday = v.pipe(
+	v.string(),
+	v.regex(new RegExp(`^(\\+?[1-5]|-1)?(${WEEKDAY_CODES.join('|')})$`)),
+	v.transform(text => ({ weekday: WEEKDAY_CODES.indexOf(text.slice(-2)) + 1, position: Number(text.slice(0, -2)) })),
+);
 
 function createPositionSchema(maximum: number) {
-	return integer.refine(position => position === -1 || (position >= 1 && position <= maximum));
+	return v.pipe(
+		integer,
+		v.check(position => position === -1 || (position >= 1 && position <= maximum)),
+	);
 }
 
 /** Strict, because ignoring a part such as BYHOUR would change the dates. */
-const partsSchema = z.strictObject({
-	FREQ: z.enum(['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY']),
-	INTERVAL: integer.pipe(z.int().min(1).max(MAX_INTERVAL)).default(1),
-	BYDAY: list.pipe(z.array(weekday)).default([]),
-	BYMONTHDAY: createPositionSchema(31).optional(),
-	BYSETPOS: createPositionSchema(5).optional(),
-	BYMONTH: z
-		.string()
-		.regex(/^(0?[1-9]|1[0-2])L?$/)
-		.optional(),
-	COUNT: integer.pipe(z.int().min(0).max(MAX_COUNT)).optional(),
-	UNTIL: date.optional(),
-	DTSTART: date.optional(),
-	WKST: z.enum(WEEKDAY_CODES).default('MO'),
-	RSCALE: z.literal('CHINESE').optional(),
-	TT_SKIP: z.literal('WEEKEND').optional(),
-	'X-FROM': z.literal('COMPLETION').optional(),
-	'X-EXCEPT': list.pipe(z.array(date)).optional(),
-	'X-ID': z.string().min(1).optional(),
+const partsSchema = v.strictObject({
+	FREQ: v.picklist(['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY']),
+	INTERVAL: v.optional(v.pipe(integer, v.minValue(1), v.maxValue(MAX_INTERVAL)), '1'),
+	BYDAY: v.optional(v.pipe(list, v.array(weekday)), ''),
+	BYMONTHDAY: v.optional(createPositionSchema(31)),
+	BYSETPOS: v.optional(createPositionSchema(5)),
+	BYMONTH: v.optional(v.pipe(v.string(), v.regex(/^(0?[1-9]|1[0-2])L?$/))),
+	COUNT: v.optional(v.pipe(integer, v.minValue(0), v.maxValue(MAX_COUNT))),
+	UNTIL: v.optional(date),
+	DTSTART: v.optional(date),
+	WKST: v.optional(v.picklist(WEEKDAY_CODES), 'MO'),
+	RSCALE: v.optional(v.literal('CHINESE')),
+	TT_SKIP: v.optional(v.literal('WEEKEND')),
+	'X-FROM': v.optional(v.literal('COMPLETION')),
+	'X-EXCEPT': v.optional(v.pipe(list, v.array(date))),
+	'X-ID': v.optional(v.pipe(v.string(), v.nonEmpty())),
 });
 
-type Parts = z.output<typeof partsSchema>;
+type Parts = v.InferOutput<typeof partsSchema>;
 type Selectors = ImportedRecurrence['pattern'];
 
 function splitParts(text: string): Record<string, string> {
@@ -133,9 +134,11 @@ function getSelectors(parts: Parts): Selectors | null {
 
 /** Returns null for text that is not an RRULE, or that selects dates which no rule of the app can. */
 export function parseRruleText(text: string): ImportedRecurrence | null {
-	const { data: parts } = partsSchema.safeParse(splitParts(text));
-	const selectors = parts && getSelectors(parts);
-	if (!parts || !selectors) return null;
+	const result = v.safeParse(partsSchema, splitParts(text));
+	if (!result.success) return null;
+	const parts = result.output;
+	const selectors = getSelectors(parts);
+	if (!selectors) return null;
 	return {
 		text,
 		pattern: {

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { buildDeadline } from '@/lib/cards/deadline';
 import { CARD_SOURCES } from '@/types/card';
@@ -20,11 +20,11 @@ import { linkOccurrences } from './linkOccurrences';
 const DATE_COLUMNS = ['due', 'planned', 'snooze_until', 'created_at', 'completed_at'];
 
 function createRowSchema(dateOrder: DateOrder | null) {
-	const text = z.string().transform(unescapeText);
+	const text = v.pipe(v.string(), v.transform(unescapeText));
 	const date = createDateCell(dateOrder);
-	return z.object({
+	return v.object({
 		id: text,
-		title: z.string().min(1).transform(unescapeText),
+		title: v.pipe(v.string(), v.nonEmpty(), v.transform(unescapeText)),
 		notes: text,
 		status: createKeywordCell({ open: 'open', todo: 'open', done: 'done', completed: 'done', burned: 'burned' }),
 		priority: createKeywordCell({ 0: 0, 1: 1, 2: 2, 3: 3, none: 0, low: 1, medium: 2, high: 3 }),
@@ -44,7 +44,7 @@ function createRowSchema(dateOrder: DateOrder | null) {
 	});
 }
 
-type Row = z.output<ReturnType<typeof createRowSchema>>;
+type Row = v.InferOutput<ReturnType<typeof createRowSchema>>;
 
 /** A row number is not an identity: two unrelated spreadsheets both count from 1. */
 function getCardId(row: Row, createId: IdFactory): string {

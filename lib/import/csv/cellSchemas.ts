@@ -1,23 +1,26 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { foldCell } from './foldCell';
 import { parseDateCell, type DateOrder } from './parseDateCell';
 
 /** Accepts any cell as it is. */
-export const textCell = z.string();
+export const textCell = v.string();
 
 /** An empty cell yields null. `parseText` returns undefined to reject the text. */
 function createCellSchema<Value>(
 	parseText: (text: string) => Value | undefined,
 	errorCode: 'invalidValue' | 'invalidDate' = 'invalidValue',
 ) {
-	return z.string().transform((text, context) => {
-		if (text === '') return null;
-		const value = parseText(foldCell(text));
-		if (value !== undefined) return value;
-		context.issues.push({ code: 'custom', input: text, message: errorCode });
-		return z.NEVER;
-	});
+	return v.pipe(
+		v.string(),
+		v.rawTransform(({ dataset: { value: text }, addIssue, NEVER }) => {
+			if (text === '') return null;
+			const value = parseText(foldCell(text));
+			if (value !== undefined) return value;
+			addIssue({ message: errorCode });
+			return NEVER;
+		}),
+	);
 }
 
 /** Accepts `12`, `12.0`, `12,5` and `1.2e1`. It rejects `1,200` and `1.200`, which differ between regions. */
@@ -32,7 +35,10 @@ export const amountCell = createCellSchema(text => {
 	return number !== undefined && number >= 0 ? number : undefined;
 });
 
-export const countCell = amountCell.refine(count => count === null || Number.isInteger(count));
+export const countCell = v.pipe(
+	amountCell,
+	v.check(count => count === null || Number.isInteger(count)),
+);
 
 /** `valuesByKeyword` has lower-case keys. A numeric key also matches other spellings of its number. */
 export function createKeywordCell<const Value>(valuesByKeyword: Record<string, Value>) {

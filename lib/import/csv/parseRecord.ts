@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { ImportError, type ImportErrorCode } from '../ImportError';
 import { textCell } from './cellSchemas';
@@ -27,7 +27,7 @@ export function createCellError(
 	return new ImportError(code, { lineNumber, column, value: getCell(table, record, column) });
 }
 
-function createCellParser(table: CsvTable, column: string, schema: z.core.$ZodType): (record: CsvRecord) => unknown {
+function createCellParser(table: CsvTable, column: string, schema: v.GenericSchema): (record: CsvRecord) => unknown {
 	const cellIndex = table.columns.indexOf(column);
 	if (schema === textCell) return record => record.cells[cellIndex] ?? '';
 
@@ -37,29 +37,29 @@ function createCellParser(table: CsvTable, column: string, schema: z.core.$ZodTy
 		const cachedValue = valuesByText.get(text);
 		if (cachedValue !== undefined) return cachedValue;
 
-		const result = z.safeParse(schema, text);
+		const result = v.safeParse(schema, text);
 		if (!result.success) {
-			const code = result.error.issues[0]?.message === 'invalidDate' ? 'invalidDate' : 'invalidValue';
+			const code = result.issues[0].message === 'invalidDate' ? 'invalidDate' : 'invalidValue';
 			throw createCellError(text === '' ? 'missingValue' : code, table, record, column);
 		}
 		const isCached = text.length <= MAX_CACHED_CELL_LENGTH && valuesByText.size < MAX_CACHED_CELL_COUNT;
-		if (isCached) valuesByText.set(text, result.data);
-		return result.data;
+		if (isCached) valuesByText.set(text, result.output);
+		return result.output;
 	};
 }
 
 /** Returns a function that parses the cells that `schema` names, and throws an `ImportError` for a rejected one. */
-export function createRecordParser<Schema extends z.ZodObject>(
+export function createRecordParser<Schema extends v.ObjectSchema<Record<string, v.GenericSchema>, undefined>>(
 	schema: Schema,
 	table: CsvTable,
-): (record: CsvRecord) => z.output<Schema> {
-	const cellParsers = Object.entries(schema.shape).map(([column, cellSchema]) => ({
+): (record: CsvRecord) => v.InferOutput<Schema> {
+	const cellParsers = Object.entries(schema.entries).map(([column, cellSchema]) => ({
 		column,
 		parseCell: createCellParser(table, column, cellSchema),
 	}));
 	return record => {
 		const row: Record<string, unknown> = {};
 		for (const { column, parseCell } of cellParsers) row[column] = parseCell(record);
-		return row as z.output<Schema>;
+		return row as v.InferOutput<Schema>;
 	};
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import type { LocalDate } from '@/types/dates';
 
@@ -14,8 +14,11 @@ const DATE_COLUMNS = ['Start Date', 'Due Date', 'Created Time', 'Completed Time'
 function createRowSchema(dateOrder: DateOrder | null) {
 	const date = createDateCell(dateOrder);
 	// A spreadsheet may save 12 as 12.0.
-	const taskId = z.string().transform(text => text.replace(/\.0+$/, ''));
-	return z.object({
+	const taskId = v.pipe(
+		v.string(),
+		v.transform(text => text.replace(/\.0+$/, '')),
+	);
+	return v.object({
 		'Folder Name': textCell,
 		'List Name': textCell,
 		'Column Name': textCell,
@@ -28,9 +31,7 @@ function createRowSchema(dateOrder: DateOrder | null) {
 		Repeat: textCell,
 		Priority: createKeywordCell({ 0: 0, 1: 1, 3: 2, 5: 3, p3: 1, p2: 2, p1: 3 }),
 		// 1 is completed and 2 is archived in version 7.1; 2 is completed and -1 is abandoned in version 7.2.
-		Status: createKeywordCell({ 0: 'open', 1: 'done', 2: 'done', '-1': 'burned' }).pipe(
-			z.enum(['open', 'done', 'burned']),
-		),
+		Status: v.nonNullable(createKeywordCell({ 0: 'open', 1: 'done', 2: 'done', '-1': 'burned' })),
 		'Created Time': date,
 		'Completed Time': date,
 		Timezone: textCell,
@@ -41,13 +42,13 @@ function createRowSchema(dateOrder: DateOrder | null) {
 	});
 }
 
-export type TickTickRow = z.output<ReturnType<typeof createRowSchema>> & {
+export type TickTickRow = v.InferOutput<ReturnType<typeof createRowSchema>> & {
 	lineNumber: number;
 	start: WallClock | null;
 	due: WallClock | null;
 };
 
-export const TICKTICK_COLUMNS = Object.keys(createRowSchema(null).shape);
+export const TICKTICK_COLUMNS = Object.keys(createRowSchema(null).entries);
 
 export function parseTickTickRows(table: CsvTable, today: LocalDate): TickTickRow[] {
 	const parseRecord = createRecordParser(createRowSchema(detectDateOrder(table, DATE_COLUMNS, today)), table);

@@ -1,5 +1,5 @@
 import { minutesInDay } from 'date-fns/constants';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { buildDeadline } from '@/lib/cards/deadline';
 import { i18n } from '@/locales/i18n';
@@ -17,10 +17,8 @@ import { addSubtask, appendNotes, createImportedTask, keepInNotes, type Imported
 import { createTodoistDateReader, isRecurrenceText, type TodoistDate, type TodoistDateReader } from './todoistDates';
 import { getPersonName, splitComment, splitContent } from './todoistText';
 
-const ROW_TYPES = { task: 'task', section: 'section', note: 'note', meta: 'meta' } as const;
-
-const rowSchema = z.object({
-	TYPE: createKeywordCell(ROW_TYPES).pipe(z.enum(ROW_TYPES)),
+const rowSchema = v.object({
+	TYPE: v.nonNullable(createKeywordCell({ task: 'task', section: 'section', note: 'note', meta: 'meta' })),
 	CONTENT: textCell,
 	DESCRIPTION: textCell,
 	// In a CSV file 1 is Todoist's highest priority.
@@ -35,7 +33,7 @@ const rowSchema = z.object({
 	DEADLINE_LANG: textCell,
 });
 
-type Row = z.output<typeof rowSchema>;
+type Row = v.InferOutput<typeof rowSchema>;
 
 function getEstimateMin(row: Row): number {
 	return (row.DURATION ?? 0) * (row.DURATION_UNIT ?? 1);
@@ -139,7 +137,7 @@ function parseTable(table: CsvTable, now: Moment): CardImport {
 }
 
 export const todoistFormat: CsvFormat = {
-	columns: Object.keys(rowSchema.shape),
+	columns: Object.keys(rowSchema.entries),
 	requiredColumns: ['TYPE', 'CONTENT'],
 	allowsUnknownColumns: true,
 	parseTable,

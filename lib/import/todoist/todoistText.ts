@@ -1,11 +1,11 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 /** A label follows white space, which sets it apart from an email address. */
 const LABEL_PATTERN = /(^|\s)@([^\s@]+)/g;
 const MARKDOWN_LINK_PATTERN = /\[([^[\]]+)\]\((https?:\/\/[^\s()]+)\)/g;
 const ATTACHMENT_PATTERN = /\[\[file (\{[^\n]{0,10000}?\})\]\]/g;
 
-const attachmentSchema = z.object({ file_name: z.string().nullish(), file_url: z.string() });
+const attachmentSchema = v.object({ file_name: v.nullish(v.string()), file_url: v.string() });
 
 interface TodoistContent {
 	title: string;
@@ -35,7 +35,7 @@ export function splitContent(content: string): TodoistContent {
 /** Returns the file's name and address, or `json` itself when it does not have them. */
 function describeAttachment(json: string): string {
 	try {
-		const attachment = attachmentSchema.parse(JSON.parse(json));
+		const attachment = v.parse(attachmentSchema, JSON.parse(json));
 		return `${attachment.file_name ?? ''} ${attachment.file_url}`.trim();
 	} catch {
 		return json;
