@@ -31,6 +31,12 @@ export const LITERAL_MATCHERS = [
 		].join('|'),
 		readLiteral,
 	),
+	// No rule repeats by the lunar month, and a Gregorian one would fall on other days.
+	createMatcher(
+		`(?:[农阴旧]历的?每个?月的?|每个?月的?[农阴旧]历的?|每个?月的?(?=初[一二三四五六七八九十](?![次个些下起定点])))` +
+			String.raw`(?:[、和与及]?[初廿一二三四五六七八九十\d]{1,4}[日号]?(?![点时:\d])){0,4}`,
+		readLiteral,
+	),
 	// A past week or month describes the task and does not schedule it.
 	createMatcher(
 		String.raw`(?<![早晚马网线路])上+个?(?:(?:周|星期|礼拜)[一二三四五六日天末]|月(?:\d+[号日]|[底末初]))`,

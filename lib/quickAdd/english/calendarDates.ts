@@ -14,8 +14,8 @@ function createChrono(isDayFirst: boolean): Chrono {
 const MONTH_FIRST_CHRONO = createChrono(false);
 const DAY_FIRST_CHRONO = createChrono(true);
 
-/** Text without a month name or joined numbers has no calendar date, and skips chrono's patterns. */
-const DATE_HINT_PATTERN = new RegExp(String.raw`(?<![a-z])${MONTHS.pattern}(?![a-z])|\d[/.-]\d`, 'i');
+const MONTH_NAME_PATTERN = new RegExp(`(?<![a-z])${MONTHS.pattern}(?![a-z])`, 'i');
+const JOINED_NUMBERS_PATTERN = /\d[/.-]\d/;
 const FRACTION_PATTERN = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
 const FULL_YEAR_PATTERN = /\b(?:19|20|21)\d\d\b/;
 const SLASH_DATE_PATTERN = /^\d+\/\d+(?:\/\d+)?$/;
@@ -23,10 +23,23 @@ const SLASH_DATE_PATTERN = /^\d+\/\d+(?:\/\d+)?$/;
 const IDENTIFIER_PREFIX_PATTERN =
 	/(?:\b(?:v|version|chapters?|pages?|part|size|score[ds]?|rated?|room|unit|flat|apt|steps?|episode)\.? ?|[\w第])$/i;
 
-function isCalendarDate({ start, text }: ParsedResult): boolean {
+function hasLetter({ text }: ParsedResult): boolean {
+	return /[a-z]/i.test(text);
+}
+
+/** The order of day and month applies to numbers alone. Day-first chrono would take "Jan 24" for January 2024. */
+function parseDates(text: string, today: Date, isDayFirst: boolean): ParsedResult[] {
+	const results = MONTH_FIRST_CHRONO.parse(text, today);
+	if (!isDayFirst || !JOINED_NUMBERS_PATTERN.test(text)) return results;
+	const numericResults = DAY_FIRST_CHRONO.parse(text, today).filter(result => !hasLetter(result));
+	return [...results.filter(hasLetter), ...numericResults].sort((first, second) => first.index - second.index);
+}
+
+function isCalendarDate(result: ParsedResult): boolean {
+	const { start, text } = result;
 	if (!start.isCertain('day') || !start.isCertain('month') || start.isCertain('weekday')) return false;
 	// Without a full year, numbers joined by dots or hyphens are versions or ranges.
-	return /[a-z]/i.test(text) || FULL_YEAR_PATTERN.test(text) || SLASH_DATE_PATTERN.test(text);
+	return hasLetter(result) || FULL_YEAR_PATTERN.test(text) || SLASH_DATE_PATTERN.test(text);
 }
 
 function getPosition(dateText: string): StandalonePosition {
@@ -36,8 +49,9 @@ function getPosition(dateText: string): StandalonePosition {
 
 /** Dates with a month name or in numbers, read by chrono-node: "March 8", "the 5th of May", "2028-02-29", "1/15". */
 export const matchCalendarDates: Matcher = (text, { now, isDayFirst }) => {
-	if (!DATE_HINT_PATTERN.test(text)) return [];
-	const results = (isDayFirst ? DAY_FIRST_CHRONO : MONTH_FIRST_CHRONO).parse(text, parseLocalDate(now.date));
+	// Other text has no calendar date, and skips chrono's patterns.
+	if (!MONTH_NAME_PATTERN.test(text) && !JOINED_NUMBERS_PATTERN.test(text)) return [];
+	const results = parseDates(text, parseLocalDate(now.date), isDayFirst);
 	const phrases: ReturnType<Matcher> = [];
 	for (const result of results.filter(isCalendarDate)) {
 		const textBefore = text.slice(0, result.index);

@@ -89,9 +89,20 @@ test('a relative time counts elapsed minutes across the start of DST', () => {
 	expect(parseFields('check the oven in 1 hour', '2027-03-14T01:30').plannedTime).toBe('03:30');
 });
 
+test.each(['每月初一 上香', '每月农历初一 上香', '农历每月十五 吃素', '每月初一、十五 吃素', '每个月农历15号 上香'])(
+	'the lunar monthly repeat in %s stays in the title',
+	text => {
+		expect(parseFields(text)).toEqual({ title: text });
+	},
+);
+
 describe('options', () => {
 	test('isDayFirst reads 5/3 as 5 March', () => {
 		expect(parseFields('dentist 5/3', undefined, { isDayFirst: true }).plannedDate).toBe('2027-03-05');
+	});
+
+	test('isDayFirst still reads a month name before its day', () => {
+		expect(parseFields('Flight Jan 24', undefined, { isDayFirst: true }).plannedDate).toBe('2027-01-24');
 	});
 
 	test('a time in the text keeps the default date', () => {
