@@ -63,7 +63,7 @@ export class CardEditSession {
 			const changedNames = this.listValidChanges(values);
 			// At midnight the next occurrence can supersede the one that is being edited.
 			if (changedNames.length > 0 && isOccurrence(initialCard) && !this.findStoredCard()) {
-				const { isSaved } = await restoreLapsedOccurrence(context, initialCard);
+				const { isSaved } = await restoreLapsedOccurrence(context, initialCard.id);
 				if (!isSaved) return false;
 			}
 			const fieldNames = changedNames.filter(name => name !== 'steps');

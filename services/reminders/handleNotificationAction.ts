@@ -1,9 +1,20 @@
+import type { ActionResult } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { completeCard } from '@/services/cards/completeCard';
 import { postponeCard } from '@/services/cards/rescheduleCard';
+import { restoreLapsedOccurrence } from '@/services/series/restoreLapsedOccurrence';
 import type { NotificationActionEvent } from '@/types/adapters/reminders';
 
-const CARD_ACTIONS = { complete: completeCard, postpone: postponeCard };
+import { resolveTappedCardId } from './resolveTappedCardId';
+
+/** Done on last night's reminder of a daily card completes last night's occurrence, although it has lapsed. */
+async function completeNotifiedCard(context: AppContext, cardId: string): Promise<ActionResult<unknown>> {
+	const hasLapsed = (await resolveTappedCardId(context, cardId)) !== cardId;
+	if (hasLapsed && !(await restoreLapsedOccurrence(context, cardId)).isSaved) return { isSaved: false };
+	return completeCard(context, cardId);
+}
+
+const CARD_ACTIONS = { complete: completeNotifiedCard, postpone: postponeCard };
 
 /** Idempotent, because Android reports one press to both the background task and the listener. */
 export async function handleNotificationAction(context: AppContext, event: NotificationActionEvent): Promise<void> {

@@ -1,24 +1,27 @@
 import { selectCardRowsById } from '@/db/cards';
-import type { Occurrence } from '@/lib/cards/cardState';
 import { customizeCard } from '@/lib/cards/writeCard';
-import { findSegment } from '@/lib/series/listSeries';
+import { indexSeries } from '@/lib/series/listSeries';
+import { parseOccurrenceId } from '@/lib/series/occurrenceId';
 import { buildOccurrence } from '@/lib/series/virtualOccurrences';
 import { type ActionResult, runAction } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 
-/** Materializes `card` again after the next occurrence superseded it. It does nothing if `card` is stored or deleted. */
-export function restoreLapsedOccurrence(context: AppContext, card: Occurrence): Promise<ActionResult> {
+/** Materializes an occurrence after the next one superseded it. It does nothing if it is stored or deleted. */
+export function restoreLapsedOccurrence(context: AppContext, cardId: string): Promise<ActionResult> {
 	let isStored = false;
 	return runAction(
 		context,
 		draft => {
-			const segment = findSegment(draft.tables, draft.now.date, card);
-			if (!segment || isStored || draft.tables.exceptions.has(card.id)) return;
-			customizeCard(draft, buildOccurrence(segment, card.occurrenceDate));
+			const parsedId = parseOccurrenceId(cardId);
+			if (!parsedId || isStored || draft.tables.exceptions.has(cardId)) return;
+			const { seriesId, occurrenceDate } = parsedId;
+			const segments = indexSeries(draft.tables, draft.now.date).get(seriesId)?.segments ?? [];
+			const segment = segments.findLast(({ rule }) => rule.startDate <= occurrenceDate) ?? segments[0];
+			if (segment) customizeCard(draft, buildOccurrence(segment, occurrenceDate));
 		},
 		{
 			async loadRows() {
-				isStored = (await selectCardRowsById(context.database, [card.id])).cards.length > 0;
+				isStored = (await selectCardRowsById(context.database, [cardId])).cards.length > 0;
 			},
 		},
 	);
