@@ -6,7 +6,10 @@ import { isTemplate } from '@/lib/cards/cardState';
 import { exportCsv } from '@/lib/export/exportCsv';
 import { parseImportFile } from '@/lib/import/parseImportFile';
 import { undoAction } from '@/services/actions/undoAction';
+import { deleteAllData } from '@/services/backup/deleteAllData';
 import { mergeBackup, replaceWithBackup } from '@/services/backup/importBackup';
+import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
+import { createSnapshot, listSnapshots } from '@/services/backup/snapshots';
 import { createCards } from '@/services/cards/createCards';
 import { purgeCard } from '@/services/cards/purgeCards';
 import { listDeletedCards, restoreCard } from '@/services/cards/softDeleteCard';
@@ -91,6 +94,24 @@ export const APP_ACTIONS = {
 		const { backup, cards } = model.savedBackup ?? { backup: exportBackup(world), cards: new Map(model.cards) };
 		model.savedBackup = model.savedBackup ? null : { backup, cards };
 		if (await attemptWrite(replaceWithBackup(context, backup))) model.cards = new Map(cards);
+	},
+
+	async restoreSnapshot({ context, rows }) {
+		// A database without cards gets no restore point.
+		if (rows.cards.length === 0) return;
+		await createSnapshot(context, 'daily');
+		const snapshots = await listSnapshots(context.adapters);
+		const createdAt = context.adapters.clock.getNow().toISOString();
+		const snapshot = snapshots.find(
+			other => other.createdAt === createdAt && other.cardCount === rows.cards.length && other.reason === 'daily',
+		);
+		await attemptWrite(restoreSnapshot(context, snapshot));
+	},
+
+	async deleteAllData({ context, model, random }) {
+		// Deleting more often would keep the deck too small to be of interest.
+		if (!random.getBoolean(0.2) || !(await attemptWrite(deleteAllData(context)))) return;
+		model.cards = new Map();
 	},
 
 	importOwnExport: world => attemptWrite(world.random.pickItem([mergeOwnBackup, importOwnCsv])(world)),

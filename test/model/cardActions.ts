@@ -10,10 +10,11 @@ import { addCardToHand, moveCardToTop } from '@/services/hand/addCardToHand';
 import { removeLocationReminder, setLocationReminder } from '@/services/places/setLocationReminder';
 import { setRecurrence } from '@/services/series/setRecurrence';
 import { delegateCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
+import { POST_OFFICE } from '@/test/support/reminders';
 
 import { pickDate, pickFields, pickPattern, pickTime } from './randomValues';
 
-const LOCATION = { label: 'Post office', lat: 31.230416, lng: 121.473701, radiusM: 200 };
+const LOCATION = { label: 'Post office', ...POST_OFFICE, radiusM: 200 };
 
 function pickScope({ random }) {
 	return random.pickItem(['single', 'following']);

@@ -1,10 +1,11 @@
 import { readContents } from '@/db/contents';
 import { runQuery } from '@/services/actions/runQuery';
 import { createRandom } from '@/test/support/createRandom';
-import { createTestAdapters, TestApp } from '@/test/support/startTestApp';
+import { startPermittedApp } from '@/test/support/reminders';
 
 import { APP_ACTIONS, SYSTEM_EVENTS } from './appActions';
 import { CARD_ACTIONS } from './cardActions';
+import { EXTERNAL_ACTIONS } from './externalActions';
 import { listViolations } from './invariants';
 import { Model } from './Model';
 import { pickCard } from './randomValues';
@@ -15,9 +16,7 @@ const FAILURE_INTERVAL = 10;
 const LOGGED_ACTION_COUNT = 12;
 
 async function createWorld(seed) {
-	const fakes = await createTestAdapters();
-	fakes.permissions.statuses.notifications = 'granted';
-	const app = await new TestApp(fakes).launch();
+	const app = await startPermittedApp();
 	return {
 		app,
 		get context() {
@@ -49,13 +48,15 @@ async function runNamedAction(world, actions) {
 /** Runs one random action and returns its description. */
 async function runRandomAction(world) {
 	const { app, random } = world;
-	const kind = random.pickItem(['system', 'app', 'app', 'card', 'card', 'card', 'card']);
+	const kind = random.pickItem(['system', 'external', 'app', 'app', 'card', 'card', 'card', 'card']);
 	if (kind === 'system') return runNamedAction(world, SYSTEM_EVENTS);
 
 	const isFailing = random.getInteger(1, FAILURE_INTERVAL) === 1;
 	app.fakes.databaseFaults.isNextWriteFailing = isFailing;
 	const card = kind === 'card' ? pickCard(world) : undefined;
-	const description = card ? await runCardAction(world, card) : await runNamedAction(world, APP_ACTIONS);
+	const description = card
+		? await runCardAction(world, card)
+		: await runNamedAction(world, kind === 'external' ? EXTERNAL_ACTIONS : APP_ACTIONS);
 	app.fakes.databaseFaults.isNextWriteFailing = false;
 	return isFailing ? `${description} (failing write)` : description;
 }
