@@ -19,7 +19,7 @@ export function DataSettingsSection() {
 		<Section title={t('backup.settings.title')}>
 			<Row
 				icon="file-export"
-				label={t('backup.settings.export')}
+				label={t('backup.export.title')}
 				value={
 					lastBackup
 						? t('backup.settings.lastBackup', { date: formatShortDate(lastBackup.date) })
@@ -29,7 +29,7 @@ export function DataSettingsSection() {
 			/>
 			<Row
 				icon="file-import"
-				label={t('backup.settings.import')}
+				label={t('importing.title')}
 				value={t('backup.settings.importFormats')}
 				onPress={() => router.navigate('/import')}
 			/>

@@ -27,7 +27,7 @@ export function SnapshotRow({ snapshot: { createdAt, reason, cardCount }, fill, 
 			leading={<Icon name={REASON_ICONS[reason]} color="textMuted" />}
 			fill={fill}
 			title={formatInstant(createdAt)}
-			detail={`${t(`backup.snapshots.reasons.${reason}`)} · ${t('backup.cardCount', { count: cardCount })}`}
+			detail={`${t(`backup.snapshots.reasons.${reason}`)} · ${t('common.cardCount', { count: cardCount })}`}
 			trailing={<Icon name="rotate-left" color="actionComplete" />}
 			onPress={onPress}
 		/>

@@ -15,7 +15,7 @@ export function CountScreen() {
 	const router = useRouter();
 	const { openCards, doneCards } = useTables(summarizeHand);
 	const [topCard] = openCards;
-	const title = topCard ? t('capture.count.left', { count: openCards.length }) : t('capture.count.empty');
+	const title = topCard ? t('today.status.leftLabel', { count: openCards.length }) : t('today.empty.title');
 	const emptyMessage =
 		doneCards.length > 0 ? t('capture.count.allDone', { count: doneCards.length }) : t('capture.count.noneDealt');
 

@@ -88,13 +88,13 @@ export function FinishScreen() {
 		<Screen>
 			<BackHeader
 				title={t('common.today')}
-				detail={t('capture.count.left', { count: openCards.length })}
+				detail={t('today.status.leftLabel', { count: openCards.length })}
 				backIcon="xmark"
 				backLabel={t('common.close')}
 			/>
 			{cardId === null && (
 				<EmptyState
-					title={t('capture.count.empty')}
+					title={t('today.empty.title')}
 					message={t('capture.finish.nothingToFinish')}
 					color="actionComplete"
 					action={{ label: t('capture.openToday'), variant: 'fill', onPress: openToday }}

@@ -28,7 +28,7 @@ export function useTokenChip(): (token: QuickAddToken, result: QuickAddResult) =
 				return { label: formatTime(plannedTime), fill: 'actionSchedule', icon: 'clock' };
 			case 'deadline': {
 				const when = formatDateTime(dueDate, dueTime ?? null);
-				return { label: t('capture.deadline', { when }), fill: 'actionPrimary', icon: 'flag' };
+				return { label: t('deck.row.due', { date: when }), fill: 'actionPrimary', icon: 'flag' };
 			}
 			case 'rule': {
 				const pattern = getPattern(result);

@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 const LINKS = [
 	{ href: '/snoozed', labelKey: 'deck.snoozed.title', icon: 'moon' },
-	{ href: '/triage', labelKey: 'deck.triage', icon: 'inbox' },
+	{ href: '/triage', labelKey: 'triage.title', icon: 'inbox' },
 	{ href: '/deleted', labelKey: 'deck.deleted.title', icon: 'fire' },
 ] as const;
 

@@ -27,7 +27,7 @@ export function DeckScreen() {
 				<EmptyState
 					title={t('deck.emptyTitle')}
 					message={t('deck.emptyMessage')}
-					action={{ label: t('deck.addCard'), icon: 'plus', onPress: () => router.navigate('/add') }}
+					action={{ label: t('common.addCard'), icon: 'plus', onPress: () => router.navigate('/add') }}
 				/>
 			)}
 			<DeckLinks />

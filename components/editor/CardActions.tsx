@@ -74,13 +74,13 @@ export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm
 			{isOpen && (
 				<SegmentBar>
 					<SegmentButton
-						label={t('editor.focus')}
+						label={t('today.focus')}
 						icon="stopwatch"
 						iconColor="actionFocus"
 						onPress={() => void runAfterSave(() => openFocus(card.id))}
 					/>
 					<SegmentButton
-						label={t('editor.snooze')}
+						label={t('today.snooze')}
 						icon="moon"
 						iconColor="actionSnooze"
 						onPress={() => void runAfterSave(() => setOpenSheet('snooze'))}

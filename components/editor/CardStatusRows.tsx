@@ -43,7 +43,7 @@ export function CardStatusRows({ card }: { card: Card }) {
 
 	if (card.status === 'burned') return <StatusRow icon="fire" color="actionDelete" text={t('editor.status.burned')} />;
 	if (card.doneAt !== null) {
-		const text = t('editor.status.done', { date: formatInstant(card.doneAt) });
+		const text = t('deck.row.doneOn', { date: formatInstant(card.doneAt) });
 		return <StatusRow icon="circle-check" color="actionComplete" text={text} />;
 	}
 	return (
@@ -52,7 +52,7 @@ export function CardStatusRows({ card }: { card: Card }) {
 				<StatusRow
 					icon="user-clock"
 					color="actionSnooze"
-					text={t('editor.status.waiting', { person: card.delegatedTo })}
+					text={t('deck.row.waitingOn', { name: card.delegatedTo })}
 					action={{ label: t('editor.status.stopWaiting'), onPress: () => void clearDelegation(context, card.id) }}
 				/>
 			)}
@@ -60,8 +60,8 @@ export function CardStatusRows({ card }: { card: Card }) {
 				<StatusRow
 					icon="moon"
 					color="actionSnooze"
-					text={t('editor.status.snoozed', { date: formatDate(card.snoozeUntil) })}
-					action={{ label: t('editor.status.wake'), onPress: () => void unsnoozeCard(context, card.id) }}
+					text={t('deck.row.snoozedUntil', { date: formatDate(card.snoozeUntil) })}
+					action={{ label: t('deck.snoozed.wake'), onPress: () => void unsnoozeCard(context, card.id) }}
 				/>
 			)}
 		</>

@@ -21,7 +21,7 @@ export function LeaveGuard({ cardForm }: { cardForm: CardForm }) {
 		<ConfirmDialog
 			title={t('editor.unsaved.title')}
 			message={t('editor.unsaved.message')}
-			confirmLabel={t('editor.unsaved.discard')}
+			confirmLabel={t('common.discard')}
 			color="actionDelete"
 			onConfirm={() => {
 				setBlockedNavigation(null);

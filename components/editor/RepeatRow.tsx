@@ -51,7 +51,7 @@ export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['
 		<>
 			<Row
 				icon="repeat"
-				label={t('editor.repeat')}
+				label={t('recurrence.builder.title')}
 				value={rule ? describeRuleBriefly(rule, locale) : t('editor.neverRepeats')}
 				onPress={() => void openBuilder()}
 			/>

@@ -11,7 +11,7 @@ export function FocusEmptyState() {
 			title={t('focus.empty.title')}
 			message={t('focus.empty.message')}
 			color="actionFocus"
-			action={{ label: t('focus.empty.action'), color: 'actionFocus', onPress: () => router.dismissTo('/') }}
+			action={{ label: t('common.goToToday'), color: 'actionFocus', onPress: () => router.dismissTo('/') }}
 		/>
 	);
 }

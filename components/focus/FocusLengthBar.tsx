@@ -19,7 +19,7 @@ export function FocusLengthBar({ lengthMin, onChange }: FocusLengthBarProps) {
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const minimumNote = lengthMin <= MIN_FOCUS_MIN ? t('focus.shortest') : null;
 	const maximumNote = lengthMin >= MAX_FOCUS_MIN ? t('focus.longest') : null;
-	const lengthText = t('focus.minutes', { count: lengthMin });
+	const lengthText = t('common.duration.minutes', { minutes: lengthMin });
 	return (
 		<>
 			<SegmentBar>

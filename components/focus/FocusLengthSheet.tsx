@@ -22,7 +22,7 @@ export function FocusLengthSheet({ lengthMin, onChange, onClose }: FocusLengthSh
 			color="actionFocus"
 			values={LENGTHS_MIN}
 			initialValue={lengthMin}
-			formatValue={count => t('focus.minutes', { count })}
+			formatValue={minutes => t('common.duration.minutes', { minutes })}
 			onConfirm={value => {
 				onChange(value);
 				onClose();

@@ -29,7 +29,7 @@ export function FocusScreen({ requestedCardId, onRequestHandled }: FocusScreenPr
 	}
 
 	function getHeaderDetail() {
-		if (isActive) return t('focus.minutes', { count: view.session.plannedMin });
+		if (isActive) return t('common.duration.minutes', { minutes: view.session.plannedMin });
 		if (requestedCardId || !view) return undefined;
 		return t(view.session.completed ? 'focus.finished' : 'focus.stopped');
 	}

@@ -63,7 +63,7 @@ export function FocusSettingsSection() {
 			<Row
 				label={t('focus.length')}
 				icon="stopwatch"
-				value={t('focus.minutes', { count: focusMin })}
+				value={t('common.duration.minutes', { minutes: focusMin })}
 				onPress={() => setIsSheetOpen(true)}
 			/>
 			<CalendarLogRow />

@@ -47,7 +47,7 @@ export function BackupPreview({ preview, fileName, onMerge, onReplace, onCancel 
 	return (
 		<ImportPage
 			headline={[
-				{ text: t('importing.preview.cardCount', { count: backup.cards.length }), color: 'actionComplete' },
+				{ text: t('common.cardCount', { count: backup.cards.length }), color: 'actionComplete' },
 				{ text: t('importing.backup.headlineEnd') },
 			]}
 			message={t('importing.backup.from', { fileName, date: formatInstant(backup.exportedAt) })}

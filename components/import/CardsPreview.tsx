@@ -63,7 +63,7 @@ export function CardsPreview({ preview, fileName, onConfirm, onCancel }: CardsPr
 	return (
 		<ImportPage
 			headline={[
-				{ text: t('importing.preview.cardCount', { count: rows.cards.length }), color: 'actionComplete' },
+				{ text: t('common.cardCount', { count: rows.cards.length }), color: 'actionComplete' },
 				{ text: t('importing.preview.ready') },
 			]}
 			message={t(`importing.preview.from.${rows.format}`, { fileName })}

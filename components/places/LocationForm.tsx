@@ -119,7 +119,7 @@ export function LocationForm({ card }: { card: Card }) {
 				<ConfirmDialog
 					title={t('places.discard.title')}
 					message={t('places.discard.message')}
-					confirmLabel={t('places.discard.confirm')}
+					confirmLabel={t('common.discard')}
 					color="actionDelete"
 					onConfirm={leaveScreen}
 					onClose={() => setIsConfirmingDiscard(false)}

@@ -21,7 +21,7 @@ export function DoneCardRow({ card: { id, title, doneAt } }: { card: Card }) {
 	const time = doneAt === null ? '' : formatTime(toLocalTime(new Date(doneAt)));
 	return (
 		<Segment style={styles.row}>
-			<Checkbox label={t('review.reopen', { title })} isChecked onChange={() => void reopenCard(context, id)} />
+			<Checkbox label={t('deck.row.reopen', { title })} isChecked onChange={() => void reopenCard(context, id)} />
 			<Touchable
 				label={t('review.openCard', { title, time })}
 				onPress={() => router.navigate({ pathname: '/card/[id]', params: { id } })}

@@ -30,7 +30,7 @@ function DayCell({ date, totals, isSelected, onSelect }: DayCellProps) {
 	const label = totals
 		? t('review.daySummary', {
 				date: formatLongDate(date),
-				cards: t('review.cardCount', { count: totals.doneCount }),
+				cards: t('common.cardCount', { count: totals.doneCount }),
 				focus: formatDuration(totals.focusMinutes),
 			})
 		: t('review.noActivity', { period: formatLongDate(date) });

@@ -52,7 +52,7 @@ export const MonthHeatMap = memo(function MonthHeatMap({ month, activity, onOpen
 	const label = hasActivity
 		? t('review.monthSummary', {
 				month: formatMonthYear(month),
-				cards: t('review.cardCount', { count: doneCount }),
+				cards: t('common.cardCount', { count: doneCount }),
 				days: t('review.dayCount', { count: activeDayCount }),
 				focus: formatDuration(focusMinutes),
 			})

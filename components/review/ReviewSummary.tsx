@@ -46,7 +46,7 @@ export function ReviewSummary() {
 				title={t('review.empty.title')}
 				message={t('review.empty.message')}
 				color="actionComplete"
-				action={{ label: t('review.empty.action'), onPress: () => router.navigate('/') }}
+				action={{ label: t('common.goToToday'), onPress: () => router.navigate('/') }}
 			/>
 		);
 	}

@@ -58,7 +58,7 @@ export function DailyHandSection() {
 			<Row
 				icon="hourglass-half"
 				label={t('shell.settings.budget')}
-				value={settings.budgetMin === null ? t('common.off') : formatDuration(settings.budgetMin)}
+				value={settings.budgetMin === null ? t('shell.settings.noBudget') : formatDuration(settings.budgetMin)}
 				onPress={() => setOpenSheet('budget')}
 			/>
 			<Row
@@ -86,7 +86,7 @@ export function DailyHandSection() {
 					values={BUDGET_MINUTES}
 					initialValue={settings.budgetMin ?? SUGGESTED_BUDGET_MIN}
 					formatValue={formatDuration}
-					clearLabel={t('common.off')}
+					clearLabel={t('shell.settings.noBudget')}
 					onClear={settings.budgetMin === null ? undefined : () => saveSettings({ budgetMin: null })}
 					onConfirm={budgetMin => saveSettings({ budgetMin })}
 					onClose={() => setOpenSheet(null)}

@@ -30,7 +30,7 @@ function useCardFacts(card: Card): { label: string; value: string }[] {
 		{ label: t('today.back.source'), value: t(`today.sources.${card.source}`) },
 		{ label: t('today.back.recorded'), value: formatInstant(card.createdAt) },
 		{
-			label: t('today.back.due'),
+			label: t('editor.due'),
 			value: dueDate ? formatDateTime(dueDate, getDueTime(card)) : t('today.back.noDeadline'),
 		},
 		{ label: t('today.back.repeats'), value: rule ? describeRule(rule, locale) : t('today.back.noRepeat') },

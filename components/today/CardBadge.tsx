@@ -30,7 +30,7 @@ export function CardBadge({ card }: { card: Card }) {
 			isUpperCase
 			icon="flag"
 			fill={daysToDue <= DUE_SOON_DAY_COUNT ? 'actionPrimary' : 'cardTint'}
-			label={t('today.dueOn', { date: formatRelativeDate(dueDate, 'long') })}
+			label={t('deck.row.due', { date: formatRelativeDate(dueDate, 'long') })}
 		/>
 	);
 }

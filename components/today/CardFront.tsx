@@ -37,7 +37,7 @@ function CardLabels({ card }: { card: Card }) {
 	const { today, formatTime } = useFormatter();
 	const labels = [
 		...(card.plannedTime !== null && card.plannedDate === today ? [formatTime(card.plannedTime)] : []),
-		...(card.delegatedTo === null ? [] : [t('today.waitingOn', { person: card.delegatedTo })]),
+		...(card.delegatedTo === null ? [] : [t('deck.row.waitingOn', { name: card.delegatedTo })]),
 		...card.tags.map(tag => `#${tag}`),
 		...card.people.map(person => `@${person}`),
 	];

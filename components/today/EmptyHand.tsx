@@ -31,7 +31,7 @@ export function EmptyHand() {
 			/>
 			<SegmentBar roundEdge="bottom">
 				<ActionButton {...button} icon={isDeckEmpty ? undefined : button.icon} />
-				{isDeckEmpty && <ActionButton label={t('today.empty.addCard')} onPress={() => router.navigate('/add')} />}
+				{isDeckEmpty && <ActionButton label={t('common.addCard')} onPress={() => router.navigate('/add')} />}
 			</SegmentBar>
 		</>
 	);

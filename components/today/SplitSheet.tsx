@@ -84,7 +84,7 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 									<TextInput
 										isOnCard
 										multiline
-										label={t('today.splitSheet.step', { number: index + 1 })}
+										label={t('editor.steps.text', { number: index + 1 })}
 										placeholder={t('today.splitSheet.placeholder')}
 										autoFocus={field.text === ''}
 										returnKeyType="next"
@@ -108,20 +108,14 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 					{isAtLimit ? (
 						<Note icon="circle-info">{t('errors.validation.tooManySteps', { limit: MAX_STEP_COUNT })}</Note>
 					) : (
-						<Row
-							icon="plus"
-							iconColor="actionSplit"
-							fill="surface"
-							label={t('today.splitSheet.addStep')}
-							onPress={addRow}
-						/>
+						<Row icon="plus" iconColor="actionSplit" fill="surface" label={t('editor.steps.add')} onPress={addRow} />
 					)}
 				</View>
 			</Sheet>
 			{isDiscardAsked && (
 				<ConfirmDialog
 					title={t('today.splitSheet.discardTitle')}
-					confirmLabel={t('today.splitSheet.discard')}
+					confirmLabel={t('common.discard')}
 					color="actionDelete"
 					onConfirm={onClose}
 					onClose={() => setIsDiscardAsked(false)}

@@ -28,7 +28,7 @@ function UndealtCardRow({ card }: { card: Card }) {
 	const addButton = (
 		<RowButton
 			icon={isPending ? 'check' : 'plus'}
-			text={t('today.undealtSheet.hand')}
+			text={t('editor.addToHandShort')}
 			label={t('today.undealtSheet.addToHand', { title: card.title })}
 			onPress={startAction}
 		/>

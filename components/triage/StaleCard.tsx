@@ -15,7 +15,7 @@ export function StaleCard({ card, size }: { card: Card; size: CardSize }) {
 	const touchedDate = toLocalDate(new Date(card.lastTouchedAt));
 	const [firstTag] = card.tags;
 	const badgeLabel =
-		(card.delegatedTo && t('today.waitingOn', { person: card.delegatedTo })) ??
+		(card.delegatedTo && t('deck.row.waitingOn', { name: card.delegatedTo })) ??
 		describeDeadline(card, formatter)?.accessibleText ??
 		(firstTag && `#${firstTag}`);
 

@@ -38,7 +38,7 @@ export function TriageScreen() {
 					title={t('triage.empty.title')}
 					message={t('triage.empty.message', { dayCount: STALE_DAY_COUNT })}
 					color="actionSnooze"
-					action={{ label: t('triage.empty.leave'), onPress: () => goBack() }}
+					action={{ label: t('deck.backToDeck'), onPress: () => goBack() }}
 				/>
 			)}
 		</Screen>

@@ -1,12 +1,8 @@
 export const backup = {
-	cardCount_one: '{{count}} card',
-	cardCount_other: '{{count}} cards',
 	settings: {
 		title: 'Your data',
-		export: 'Export',
 		lastBackup: 'Last backup {{date}}',
 		noBackup: 'No backup yet',
-		import: 'Import',
 		importFormats: 'CSV, JSON, other apps',
 	},
 	export: {
@@ -26,7 +22,7 @@ export const backup = {
 				description: 'A list to read, with steps as checklists.',
 				action: 'Export Markdown',
 			},
-			csv: { name: 'Spreadsheet', description: 'CSV. One row a card; it imports again.', action: 'Export CSV' },
+			csv: { name: 'Spreadsheet', description: 'CSV. One row per card; can be imported.', action: 'Export CSV' },
 			ical: { name: 'Deadlines', description: 'iCal. Open cards, for any calendar app.', action: 'Export iCal' },
 		},
 		problems: {
@@ -69,7 +65,7 @@ export const backup = {
 		emptyMessage: 'Once you have cards, Handful keeps a copy each day you open it, and before each import.',
 		errorTitle: 'Couldn’t load',
 		errorMessage: 'The restore points couldn’t be read. Your cards are untouched.',
-		confirmTitle: 'Go back to {{date}}?',
+		confirmTitle: 'Go back to “{{date}}”?',
 		confirmMessage:
 			'Your current cards and settings are saved as a new restore point first, so you can change your mind.',
 		restore: 'Restore',

@@ -12,7 +12,6 @@ export const capture = {
 	openEditor: 'Add and edit details',
 	clear: 'Clear the text',
 	earlierDraft: 'Draft: {{text}}',
-	deadline: 'Due {{when}}',
 	needsTitle: 'Type what the card is for.',
 	hasNotes: 'The start becomes the title. The rest is kept in the notes.',
 	tooLong: 'A card holds up to {{limit}} characters. Shorten the text to add it.',
@@ -35,10 +34,7 @@ export const capture = {
 	},
 	openToday: 'Open Today',
 	count: {
-		left_one: '{{count}} card left',
-		left_other: '{{count}} cards left',
 		topCard: 'On top: {{title}}',
-		empty: 'Hand empty',
 		allDone_one: '{{count}} card done today, and none left.',
 		allDone_other: '{{count}} cards done today, and none left.',
 		noneDealt: 'There are no cards in your hand right now.',

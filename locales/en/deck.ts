@@ -7,9 +7,7 @@ export const deck = {
 	bucketLabel: '{{bucket}}, {{cardCount}}',
 	emptyTitle: 'Deck empty',
 	emptyMessage: 'Put everything on your mind in the deck. No date needed.',
-	addCard: 'Add a card',
 	backToDeck: 'Back to the deck',
-	triage: 'Triage',
 	row: {
 		complete: 'Complete {{title}}',
 		reopen: 'Reopen {{title}}',
@@ -41,7 +39,7 @@ export const deck = {
 		restoreCard: 'Restore {{title}}',
 		purgeCard: 'Delete {{title}} forever',
 		purgeTitle: 'Delete forever?',
-		purgeMessage: '“{{title}}” cannot be restored afterwards.',
+		purgeMessage: '“{{title}}” can’t be restored afterwards.',
 		purge: 'Delete',
 		emptyTitle: 'No ashes',
 		emptyMessage: 'A card that you burn can be restored from here for {{dayCount}} days.',

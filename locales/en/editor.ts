@@ -10,24 +10,17 @@ export const editor = {
 	due: 'Due',
 	estimate: 'Estimate',
 	dueBeforePlanned: 'That is before the planned date ({{plan}}).',
-	repeat: 'Repeat',
 	neverRepeats: 'Never',
 	burn: 'Burn',
 	complete: 'Complete',
 	reopen: 'Reopen',
 	restore: 'Restore',
-	focus: 'Focus',
-	snooze: 'Snooze',
 	addToHand: 'Add to hand',
 	addToHandShort: 'Hand',
 	inHand: 'In hand',
 	alreadyInHand: 'This card is already in your hand.',
 	status: {
-		done: 'Done {{date}}',
 		burned: 'In the ash heap',
-		snoozed: 'Snoozed until {{date}}',
-		wake: 'Wake',
-		waiting: 'Waiting on {{person}}',
 		stopWaiting: 'Clear',
 	},
 	steps: {
@@ -55,7 +48,6 @@ export const editor = {
 	unsaved: {
 		title: 'Changes not saved',
 		message: 'Cancel to keep editing, or discard them and leave.',
-		discard: 'Discard',
 	},
 	missing: {
 		title: 'Card not found',

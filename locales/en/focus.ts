@@ -1,6 +1,5 @@
 export const focus = {
 	title: 'Focus',
-	minutes: '{{count}} min',
 	start: 'Start',
 	pause: 'Pause',
 	resume: 'Resume',
@@ -26,16 +25,15 @@ export const focus = {
 	cardDone: 'This card is done.',
 	cardDeleted: 'This card was burned.',
 	notificationsDenied: 'Notifications are off, so no alert will sound.',
-	scheduleFailed: 'The timer is running, but the phone could not show it outside the app.',
+	scheduleFailed: 'The timer is running, but the phone couldn’t show it outside the app.',
 	conflict: {
-		title: 'A session is already on',
+		title: 'A session is under way',
 		message: 'Stop it to focus on “{{title}}”? Its minutes will be logged.',
 		replace: 'Switch',
 	},
 	empty: {
 		title: 'No session',
 		message: 'Pick a card and tap Focus to give it your full attention.',
-		action: 'Go to Today',
 	},
 	countdownChannel: 'Focus countdown',
 	alertChannel: 'End of focus',
@@ -44,7 +42,7 @@ export const focus = {
 		name: 'Handful Focus',
 		eventNotes: '{{count}} min of focus',
 		failed: 'The session is logged here, but not in your calendar.',
-		unavailable: 'Your calendars could not be read. Try again.',
+		unavailable: 'Your calendars couldn’t be read. Try again.',
 		turnedOff: 'Calendar logging is now off, because it would sync to {{account}}. You can allow that in Settings.',
 	},
 	settings: {

@@ -32,7 +32,7 @@ export const places = {
 	save: 'Set place',
 	remove: 'Remove',
 	removed: 'Place removed',
-	discard: { title: 'Discard changes?', message: 'This place hasn’t been set.', confirm: 'Discard' },
+	discard: { title: 'Discard changes?', message: 'This place hasn’t been set.' },
 	alert: {
 		arrived: 'You’re near {{place}}',
 		deferred: 'You passed {{place}} last night',

@@ -6,7 +6,6 @@ export const review = {
 	nothingToday: 'Cards you finish today appear here.',
 	nothingOnDay: 'No cards were finished on this day.',
 	showAll: 'Show all {{count}}',
-	reopen: 'Reopen {{title}}',
 	openCard: '{{title}}, done at {{time}}',
 	longestStreak: 'Longest streak',
 	currentStreak: 'Current streak',
@@ -14,8 +13,6 @@ export const review = {
 	focusHours: 'Focus hours',
 	legend: 'Cards a day',
 	legendDescription: 'The brighter a day, the more cards were done: none, 1, 2, 3 to 4, or 5 and more.',
-	cardCount_one: '{{count}} card',
-	cardCount_other: '{{count}} cards',
 	dayCount_one: '{{count}} day',
 	dayCount_other: '{{count}} days',
 	monthSummary: '{{month}}: {{cards}} done on {{days}}, {{focus}} of focus',
@@ -26,7 +23,6 @@ export const review = {
 	empty: {
 		title: 'No history yet',
 		message: 'Finish a card or a focus session, and your year starts to fill in.',
-		action: 'Go to Today',
 	},
 	error: { title: 'History didn’t load', message: 'Your cards are safe. Give it another go.' },
 };

@@ -15,6 +15,7 @@ export const shell = {
 		dailyHand: 'Daily hand',
 		dealSize: 'Cards a day',
 		budget: 'Minute budget',
+		noBudget: 'Off',
 		budgetMessage: 'The deal skips a card that would go over. A card without an estimate counts as {{duration}}.',
 		closingTime: 'Closing time',
 		neverCloses: 'Never',

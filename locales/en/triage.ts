@@ -29,6 +29,5 @@ export const triage = {
 	empty: {
 		title: 'Nothing stale',
 		message: 'Cards show up here after {{dayCount}} days untouched.',
-		leave: 'Back to the deck',
 	},
 };

@@ -10,7 +10,7 @@ export const actions: typeof english = {
 	deleted: '已烧掉：{{title}}',
 	restored: '已恢复：{{title}}',
 	addedToHand: '已加入手牌：{{title}}',
-	plannedToday: '已计划到今天：{{title}}',
+	plannedToday: '已安排在今天：{{title}}',
 	delegated: '已交给{{person}}：{{title}}',
 	stepsAdded_one: '已添加 {{count}} 个步骤',
 	stepsAdded_other: '已添加 {{count}} 个步骤',

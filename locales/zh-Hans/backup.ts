@@ -1,14 +1,10 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-	cardCount_one: '{{count}} 张卡片',
-	cardCount_other: '{{count}} 张卡片',
 	settings: {
 		title: '你的数据',
-		export: '导出',
 		lastBackup: '上次备份：{{date}}',
 		noBackup: '还没有备份',
-		import: '导入',
 		importFormats: 'CSV、JSON、其他应用',
 	},
 	export: {
@@ -23,7 +19,7 @@ export const backup: typeof english = {
 		formats: {
 			json: { name: '完整备份', description: 'JSON，全部数据，可导入。', action: '导出备份' },
 			markdown: { name: 'Markdown', description: '便于阅读的清单，步骤可勾选。', action: '导出 Markdown' },
-			csv: { name: '表格', description: 'CSV，每卡一行，可导入。', action: '导出 CSV' },
+			csv: { name: '表格', description: 'CSV，每张卡片一行，可导入。', action: '导出 CSV' },
 			ical: { name: '截止日期', description: 'iCal，把未完成的卡片放进日历。', action: '导出 iCal' },
 		},
 		problems: {
@@ -80,7 +76,7 @@ export const backup: typeof english = {
 		startEmpty: '从空牌堆开始',
 		startEmptyDescription: '如果有备份，之后可以导入。',
 		startEmptyTitle: '从空牌堆开始？',
-		startEmptyMessage: '打不开的文件和恢复点都会留在这部手机上。',
+		startEmptyMessage: '打不开的文件和恢复点都会保留。',
 		start: '开始',
 	},
 	deleteAll: {

@@ -14,7 +14,6 @@ export const capture: typeof english = {
 	openEditor: '添加并编辑详情',
 	clear: '清空文字',
 	earlierDraft: '草稿：{{text}}',
-	deadline: '{{when}} 截止',
 	needsTitle: '再写上要做的事。',
 	hasNotes: '开头作为标题，其余内容保存在备注里。',
 	tooLong: '一张卡片最多 {{limit}} 个字，删减后才能添加。',
@@ -37,10 +36,7 @@ export const capture: typeof english = {
 	},
 	openToday: '查看今天',
 	count: {
-		left_one: '还剩 {{count}} 张',
-		left_other: '还剩 {{count}} 张',
 		topCard: '最上面一张：{{title}}',
-		empty: '手牌已空',
 		allDone_one: '今天完成了 {{count}} 张，没有剩下的了。',
 		allDone_other: '今天完成了 {{count}} 张，没有剩下的了。',
 		noneDealt: '现在手里没有卡片。',

@@ -2,7 +2,6 @@ import type { focus as english } from '../en/focus';
 
 export const focus: typeof english = {
 	title: '专注',
-	minutes: '{{count}} 分钟',
 	start: '开始',
 	pause: '暂停',
 	resume: '继续',
@@ -30,14 +29,13 @@ export const focus: typeof english = {
 	notificationsDenied: '通知已关闭，时间到时不会提醒。',
 	scheduleFailed: '计时已开始，但手机无法在应用之外显示它。',
 	conflict: {
-		title: '已有一次专注在进行',
+		title: '已有专注正在进行',
 		message: '要结束它，改为专注于“{{title}}”吗？已用的时间会记录下来。',
 		replace: '切换',
 	},
 	empty: {
 		title: '还没开始',
-		message: '选一张卡片，轻点“专注”，一次只做一件事。',
-		action: '回到今天',
+		message: '选一张卡片，轻点“专注”即可开始。',
 	},
 	countdownChannel: '专注倒计时',
 	alertChannel: '专注结束',
@@ -52,9 +50,9 @@ export const focus: typeof english = {
 	settings: {
 		calendar: '记到我的日历',
 		calendarOn: '专注会记在单独的日历“一手牌专注”里。',
-		calendarDenied: '日历权限已关闭，专注只记录在应用里。',
+		calendarDenied: '没有日历权限，专注只记在应用里。',
 		consentTitle: '记到 {{account}} 吗？',
 		consentMessage: '这部手机的日历保存在 {{account}}，专注的标题和时间会同步到那里。',
-		consentConfirm: '记到那里',
+		consentConfirm: '允许同步',
 	},
 };

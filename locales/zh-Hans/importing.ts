@@ -3,7 +3,7 @@ import type { importing as english } from '../en/importing';
 export const importing: typeof english = {
 	title: '导入',
 	untitled: '无标题',
-	otherSource: '导入别的内容',
+	otherSource: '导入其他内容',
 	confirm: '导入',
 	sources: {
 		headline: '把你的任务',
@@ -31,17 +31,15 @@ export const importing: typeof english = {
 		preview: '预览',
 		noneSelected: '请选择列表',
 		emptyTitle: '没有未完成的提醒',
-		emptyBody: '“提醒事项”里的列表都是空的，或者已经完成。',
+		emptyBody: '所有列表都是空的，或已全部完成。',
 		deniedTitle: '无法读取提醒事项',
-		deniedBody: '要导入提醒，请在手机设置中允许一手牌读取提醒事项。导入文件不需要这项权限。',
+		deniedBody: '请在手机设置中允许一手牌读取提醒事项，也可以改为导入文件。',
 	},
 	reading: '正在读取…',
 	writing: '正在导入…',
 	writingBody: '已完成 {{percent}}%，请不要退出一手牌。',
 	preview: {
-		cardCount_one: '{{count, number}} 张卡片',
-		cardCount_other: '{{count, number}} 张卡片',
-		ready: '可以加入',
+		ready: '可以导入',
 		from: {
 			csv: '来自表格“{{fileName}}”。确认之前不会有任何改动。',
 			todoist: '来自 Todoist 导出的“{{fileName}}”。确认之前不会有任何改动。',
@@ -67,7 +65,7 @@ export const importing: typeof english = {
 	},
 	backup: {
 		headlineEnd: '在这份备份里',
-		from: '“{{fileName}}”导出于 {{date}}。确认之前不会有任何改动。',
+		from: '“{{fileName}}”导出于{{date}}。确认之前不会有任何改动。',
 		sessions: '专注',
 		modeTitle: '导入方式',
 		merge: '合并',
@@ -81,8 +79,8 @@ export const importing: typeof english = {
 		confirmBody: '这部手机上现有的内容会先存为恢复点。',
 	},
 	result: {
-		added_one: '已加入 {{count}} 张卡片',
-		added_other: '已加入 {{count, number}} 张卡片',
+		added_one: '已导入 {{count, number}} 张卡片',
+		added_other: '已导入 {{count, number}} 张卡片',
 		restored_one: '已恢复 {{count}} 张卡片',
 		restored_other: '已恢复 {{count, number}} 张卡片',
 		merged_zero: '备份已合并',

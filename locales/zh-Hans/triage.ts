@@ -7,9 +7,9 @@ export const triage: typeof english = {
 	banner_other: '整理 {{count}} 张旧卡片',
 	dismissBanner: '今天先不整理',
 	progress: '{{position}} / {{total}}',
-	untouchedSince: '上次动它\n{{date}}',
+	untouchedSince: '上次改动\n{{date}}',
 	dayUnit: '天',
-	actions: { doNow: '现在做', schedule: '排日程', delegate: '交给别人', burn: '烧掉' },
+	actions: { doNow: '现在做', schedule: '安排时间', delegate: '交给别人', burn: '烧掉' },
 	scheduleTitle: '安排到',
 	delegateSheet: {
 		title: '交给谁？',
@@ -28,5 +28,5 @@ export const triage: typeof english = {
 		tenMore: '再来十张',
 		more: '再来 {{count}} 张',
 	},
-	empty: { title: '没有旧卡片', message: '{{dayCount}} 天没动过的卡片会出现在这里。', leave: '回到牌堆' },
+	empty: { title: '没有旧卡片', message: '{{dayCount}} 天没动过的卡片会出现在这里。' },
 };

@@ -74,7 +74,7 @@ describe('a CSV file', () => {
 		const app = await openFile('title\nCall Mum');
 		app.fakes.databaseFaults.isNextWriteFailing = true;
 		await pressControl(app, 'Import');
-		expect(await screen.findByRole('alert')).toHaveTextContent(/could not be saved/);
+		expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t be saved/);
 		await pressControl(app, 'Try again');
 		expect(await listTitles(app)).toEqual(['Call Mum']);
 	});
@@ -100,7 +100,7 @@ test('a file that cannot be read is reported', async () => {
 	const app = await renderApp({ path: '/import' });
 	app.fakes.filePicker.selectFile('Home.csv', '', { readBytes: () => Promise.reject(new Error('ENOENT')) });
 	await pressControl(app, 'Choose a file');
-	expect(await screen.findByRole('alert')).toHaveTextContent(/could not be opened/);
+	expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t be opened/);
 });
 
 describe('a backup', () => {
@@ -162,6 +162,6 @@ describe('system reminders', () => {
 
 	test('that cannot be read are reported', async () => {
 		await openReminders(fakes => (fakes.systemReminderStore.readError = new Error('EKErrorDomain 29')));
-		expect(await screen.findByRole('alert')).toHaveTextContent('Your reminders could not be read.');
+		expect(await screen.findByRole('alert')).toHaveTextContent('Your reminders couldn’t be read.');
 	});
 });

@@ -22,7 +22,7 @@ async function importBackupFile(page, filePath) {
 	await page.getByRole('button', { name: 'Choose a file' }).click();
 	await (await chooser).setFiles(filePath);
 	await page.getByRole('button', { name: 'Import', exact: true }).click();
-	await expect(page.getByRole('button', { name: 'Open the deck' })).toBeVisible();
+	await expect(page.getByRole('button', { name: 'Open deck' })).toBeVisible();
 }
 
 test('acceptance 12: after export, delete all data and import, cards, rules, steps and sessions are identical', async ({

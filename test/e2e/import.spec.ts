@@ -9,7 +9,7 @@ test('a Todoist export is in the deck after a relaunch', async ({ app, page }) =
 	await chooseImportFile(page, `${FIXTURE_DIRECTORY}/todoist.csv`);
 	await expect(page.getByText('From the Todoist export “todoist.csv”')).toBeVisible();
 	await page.getByRole('button', { name: 'Import', exact: true }).tap();
-	await page.getByRole('button', { name: 'Open the deck' }).tap();
+	await page.getByRole('button', { name: 'Open deck' }).tap();
 	await expect(page).toHaveURL(/\/deck$/);
 	await app.relaunch();
 

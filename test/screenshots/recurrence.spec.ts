@@ -4,7 +4,7 @@ import { test } from './support/fixtures';
 
 async function openBuilder({ app, page, t }, cardId, rows) {
 	await app.open({ path: `/card/${cardId}`, rows });
-	await page.getByRole('button', { name: `${t('editor.repeat')}, ` }).tap();
+	await page.getByRole('button', { name: `${t('recurrence.builder.title')}, ` }).tap();
 	return key => page.getByRole('radio', { name: t(`recurrence.builder.${key}`), exact: true }).tap();
 }
 
