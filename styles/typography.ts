@@ -56,14 +56,13 @@ interface TextStyleOptions {
 export function getTextStyle(variant: TextVariant, { isChinese, isCompact, size }: TextStyleOptions): TextStyle {
 	const spec: TypeSpec = TYPE_SPECS[variant];
 	const fontSize = size ?? (isCompact ? spec.compactSize : undefined) ?? spec.size;
-	const textTransform = spec.isUpperCase ? 'uppercase' : 'none';
 	if (!isChinese) {
 		return {
 			fontFamily: FONT_FAMILIES[spec.weight],
 			fontSize,
 			lineHeight: Math.round(fontSize * spec.lineHeightRatio),
 			letterSpacing: spec.letterSpacing,
-			textTransform,
+			textTransform: spec.isUpperCase ? 'uppercase' : 'none',
 		};
 	}
 	const chineseFontSize = fontSize >= LARGE_FONT_SIZE ? Math.round(fontSize * LARGE_CHINESE_SCALE) : fontSize;
@@ -71,6 +70,7 @@ export function getTextStyle(variant: TextVariant, { isChinese, isCompact, size 
 		fontWeight: spec.weight,
 		fontSize: chineseFontSize,
 		lineHeight: Math.round(chineseFontSize * Math.max(MIN_CHINESE_LINE_HEIGHT_RATIO, spec.lineHeightRatio + 0.1)),
-		textTransform,
+		// Chinese has no upper case, and the Latin names within it, such as Siri and iCal, keep theirs.
+		textTransform: 'none',
 	};
 }

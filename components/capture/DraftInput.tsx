@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { TextInput, type TextInputHandle, useInputTextStyle } from '@/components/ui/TextInput';
 import { MAX_TITLE_LENGTH } from '@/config/limits';
 import { useTheme } from '@/hooks/useTheme';
@@ -12,6 +13,7 @@ import { SIZES, SPACING } from '@/styles/tokens';
 import { ListeningIndicator } from './ListeningIndicator';
 
 const VISIBLE_LINE_COUNTS = { title: 3, body: 5 };
+const NO_BREAK_SPACE = '\u00a0';
 
 interface DraftInputProps {
 	text: string;
@@ -27,24 +29,30 @@ export function DraftInput({ text, isListening, onChangeText, onSubmit, ref }: D
 	const { colors } = useTheme();
 	// A pasted passage or list is set smaller, so that more of it shows.
 	const variant = text.length > MAX_TITLE_LENGTH || text.trim().includes('\n') ? 'body' : 'title';
-	const { lineHeight = 0 } = useInputTextStyle(variant);
+	const textStyle = useInputTextStyle(variant);
 	return (
 		<View style={[styles.card, { backgroundColor: colors.card }]}>
-			<TextInput
-				ref={ref}
-				label={t('capture.inputLabel')}
-				placeholder={t(isListening ? 'capture.listeningPlaceholder' : 'capture.placeholder')}
-				variant={variant}
-				isOnCard
-				autoFocus
-				multiline
-				enterKeyHint="done"
-				submitBehavior="submit"
-				value={text}
-				onChangeText={onChangeText}
-				onSubmitEditing={onSubmit}
-				style={[styles.input, { height: lineHeight * VISIBLE_LINE_COUNTS[variant] }]}
-			/>
+			<View style={styles.field}>
+				{/* Blank lines set the input's height, which then follows the phone's text size. */}
+				<Text aria-hidden variant={variant} style={textStyle}>
+					{Array(VISIBLE_LINE_COUNTS[variant]).fill(NO_BREAK_SPACE).join('\n')}
+				</Text>
+				<TextInput
+					ref={ref}
+					label={t('capture.inputLabel')}
+					placeholder={t(isListening ? 'capture.listeningPlaceholder' : 'capture.placeholder')}
+					variant={variant}
+					isOnCard
+					autoFocus
+					multiline
+					enterKeyHint="done"
+					submitBehavior="submit"
+					value={text}
+					onChangeText={onChangeText}
+					onSubmitEditing={onSubmit}
+					style={styles.input}
+				/>
+			</View>
 			<View style={styles.corner}>
 				{isListening && <ListeningIndicator />}
 				{!isListening && text !== '' && (
@@ -70,6 +78,7 @@ const styles = StyleSheet.create({
 		paddingLeft: SPACING.inset,
 		paddingRight: SIZES.touchTarget,
 	},
-	input: { flexShrink: 1, textAlignVertical: 'top' },
+	field: { flexShrink: 1, overflow: 'hidden' },
+	input: { position: 'absolute', inset: 0, textAlignVertical: 'top' },
 	corner: { position: 'absolute', right: 0, bottom: 0 },
 });

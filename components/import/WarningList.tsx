@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { SegmentButton } from '@/components/ui/Segment';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 import type { ImportWarning } from '@/types/import';
 
@@ -23,7 +24,8 @@ const DATE_WARNING_CODES: readonly ImportWarning['code'][] = [
 	'recurrenceStartsLater',
 ];
 
-function WarningRow({ warning: { code, lineNumber, title, value } }: { warning: ImportWarning }) {
+function WarningRow({ warning, fill }: { warning: ImportWarning; fill?: ColorName }) {
+	const { code, lineNumber, title, value } = warning;
 	const { t } = useTranslation();
 	const { formatDate } = useFormatter();
 	const valueText = DATE_WARNING_CODES.includes(code) ? formatDate(value) : shortenQuotation(value);
@@ -31,6 +33,7 @@ function WarningRow({ warning: { code, lineNumber, title, value } }: { warning: 
 	const isRrule = code === 'unsupportedRecurrence' && value.includes('=');
 	return (
 		<DetailRow
+			fill={fill}
 			leading={<Icon name="triangle-exclamation" size={15} color="actionPrimary" />}
 			title={lineNumber === null ? title : t('importing.preview.warningAtLine', { lineNumber, title })}
 			detail={t(`importing.warnings.${isRrule ? 'unsupportedRrule' : code}`, { value: valueText })}
@@ -64,7 +67,14 @@ export function WarningList({ warnings }: { warnings: ImportWarning[] }) {
 					onClose={closeSheet}
 				>
 					<View style={[styles.list, { height: height * SHEET_LIST_HEIGHT_FRACTION }]}>
-						<FlashList data={warnings} renderItem={({ item }) => <WarningRow warning={item} />} />
+						<FlashList
+							data={warnings}
+							renderItem={({ item }) => (
+								<View style={styles.item}>
+									<WarningRow warning={item} fill="surface" />
+								</View>
+							)}
+						/>
 					</View>
 				</Sheet>
 			)}
@@ -72,4 +82,7 @@ export function WarningList({ warnings }: { warnings: ImportWarning[] }) {
 	);
 }
 
-const styles = StyleSheet.create({ list: { flexShrink: 1, marginHorizontal: -SPACING.segmentGap } });
+const styles = StyleSheet.create({
+	list: { flexShrink: 1 },
+	item: { paddingBottom: SPACING.rowGap },
+});

@@ -47,10 +47,10 @@ interface RulePreviewProps {
 
 export function RulePreview({ pattern, dates, error }: RulePreviewProps) {
 	const { t } = useTranslation();
-	const { isCompact } = useTheme();
+	const { colors, isCompact } = useTheme();
 	const { locale } = useFormatter();
 	return (
-		<View style={styles.preview}>
+		<View style={[styles.preview, { borderColor: colors.surface }]}>
 			<Text variant="title" size={isCompact ? 17 : 24} aria-live="polite" numberOfLines={3} style={styles.sentence}>
 				{describeRule(pattern, locale)}
 			</Text>
@@ -70,7 +70,12 @@ export function RulePreview({ pattern, dates, error }: RulePreviewProps) {
 }
 
 const styles = StyleSheet.create({
-	preview: { gap: SPACING.groupGap, paddingVertical: SPACING.segmentGap },
+	preview: {
+		gap: SPACING.groupGap,
+		paddingTop: SPACING.groupGap,
+		paddingBottom: SPACING.segmentGap,
+		borderTopWidth: 1,
+	},
 	sentence: { paddingHorizontal: SPACING.segmentGap },
 	dates: { flexDirection: 'row', gap: SPACING.segmentGap },
 	card: { ...SHAPES.card, width: '24%', padding: SPACING.groupGap, borderWidth: 1, borderStyle: 'dashed' },

@@ -31,16 +31,22 @@ export function CardSteps({ cardId, steps, onChange }: CardStepsProps) {
 	const { t } = useTranslation();
 	const router = useRouter();
 	const [height, setHeight] = useState(INITIAL_ROW_COUNT * SIZES.touchTarget);
-	const hasAllSteps = steps.length * SIZES.touchTarget <= height + SUMMARY_HEIGHT;
-	const rowCount = hasAllSteps
-		? steps.length
-		: Math.max(1, Math.floor((height - SUMMARY_HEIGHT / 2) / SIZES.touchTarget));
+	// The tallest row so far. A step on two lines of large text exceeds the minimum.
+	const [rowHeight, setRowHeight] = useState<number>(SIZES.touchTarget);
+	const hasAllSteps = steps.length * rowHeight <= height + SUMMARY_HEIGHT;
+	const rowCount = hasAllSteps ? steps.length : Math.max(1, Math.floor((height - SUMMARY_HEIGHT / 2) / rowHeight));
 	const summary = t('today.stepSummary', { done: steps.filter(step => step.done).length, total: steps.length });
 
 	return (
 		<View style={styles.steps} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}>
 			{selectVisibleSteps(steps, rowCount).map(step => (
-				<StepRow key={step.id} text={step.text} isDone={step.done} onChange={isDone => onChange(step.id, isDone)} />
+				<View
+					key={step.id}
+					style={styles.row}
+					onLayout={({ nativeEvent: { layout } }) => setRowHeight(tallest => Math.max(tallest, layout.height))}
+				>
+					<StepRow text={step.text} isDone={step.done} onChange={isDone => onChange(step.id, isDone)} />
+				</View>
 			))}
 			{rowCount < steps.length && (
 				<Touchable
@@ -59,4 +65,5 @@ export function CardSteps({ cardId, steps, onChange }: CardStepsProps) {
 
 const styles = StyleSheet.create({
 	steps: { flex: 1, minHeight: 0, alignItems: 'flex-start', pointerEvents: 'box-none' },
+	row: { maxWidth: '100%' },
 });

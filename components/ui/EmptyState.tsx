@@ -9,6 +9,9 @@ import { CardFan } from './CardFan';
 import { SegmentBar } from './SegmentBar';
 import { Text } from './Text';
 
+/** A message can quote a card title or a file name, which would push the action off a small screen. */
+const MAX_MESSAGE_LINE_COUNT = 5;
+
 interface EmptyStateProps {
 	title: string;
 	message: string;
@@ -28,7 +31,7 @@ export function EmptyState({ title, message, color, action, children }: EmptySta
 				<Text role="heading" variant="headline" maxFontSizeMultiplier={1} style={styles.centered}>
 					{title}
 				</Text>
-				<Text color="textMuted" style={[styles.centered, styles.message]}>
+				<Text color="textMuted" numberOfLines={MAX_MESSAGE_LINE_COUNT} style={[styles.centered, styles.message]}>
 					{message}
 				</Text>
 				{children}

@@ -15,7 +15,7 @@ const CONTENT_GAP = 12;
 
 export interface RowProps extends Pick<TouchableProps, 'label' | 'role' | 'aria-checked' | 'disabledReason'> {
 	icon?: IconName;
-	/** Right-aligned text. It is appended to the accessible name: "Due, Tomorrow". */
+	/** Right-aligned, or under the label if both do not fit. It is appended to the accessible name: "Due, Tomorrow". */
 	value?: string;
 	/** Replaces the visible `value`. */
 	trailing?: ReactNode;
@@ -39,15 +39,25 @@ export function Row(props: RowProps) {
 					<Icon name={icon} size={16} color={iconColor ?? color ?? 'textMuted'} />
 				</View>
 			)}
-			<Text variant="rowTitle" color={color} style={value === undefined ? styles.loneLabel : styles.label}>
-				{label}
-			</Text>
-			{trailing ??
-				(value !== undefined && (
-					<Text color="textMuted" numberOfLines={2} style={styles.value}>
-						{value}
+			{trailing === undefined ? (
+				<View style={styles.labelAndValue}>
+					<Text variant="rowTitle" color={color}>
+						{label}
 					</Text>
-				))}
+					{value !== undefined && (
+						<Text color="textMuted" numberOfLines={2}>
+							{value}
+						</Text>
+					)}
+				</View>
+			) : (
+				<>
+					<Text variant="rowTitle" color={color} style={value === undefined ? styles.loneLabel : styles.label}>
+						{label}
+					</Text>
+					{trailing}
+				</>
+			)}
 		</>
 	);
 	return (
@@ -86,7 +96,14 @@ const styles = StyleSheet.create({
 	icon: { width: ICON_WIDTH, alignItems: 'center' },
 	loneLabel: { flex: 1 },
 	label: { maxWidth: '62%' },
-	value: { flex: 1, textAlign: 'right' },
+	labelAndValue: {
+		flex: 1,
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		justifyContent: 'space-between',
+		columnGap: CONTENT_GAP,
+	},
 	note: { marginTop: -4, paddingHorizontal: SPACING.inset, paddingBottom: 10 },
 	indentedNote: { paddingLeft: SPACING.inset + ICON_WIDTH + CONTENT_GAP },
 });

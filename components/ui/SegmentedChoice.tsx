@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import type { ColorName } from '@/styles/palettes';
+import { SPACING } from '@/styles/tokens';
 
 import { SegmentButton } from './Segment';
 import { SegmentBar } from './SegmentBar';
@@ -39,9 +42,12 @@ export function SegmentedChoice<Value extends string | number>(props: SegmentedC
 						fill={isSelected ? selectedFill : fill}
 						color={isSelected ? undefined : 'textMuted'}
 						onPress={() => onSelect(choice.value)}
+						style={styles.choice}
 					/>
 				);
 			})}
 		</SegmentBar>
 	);
 }
+
+const styles = StyleSheet.create({ choice: { paddingHorizontal: SPACING.rowGap } });

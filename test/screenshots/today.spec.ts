@@ -54,7 +54,10 @@ test('today with long text and many cards', async ({ app, page, t, capture }) =>
 		buildTestCard('notes', { title: 'Call the bank', notes: LONG_TITLE.repeat(5), priority: 2 }),
 		...Array.from({ length: 40 }, (_, index) => buildTestCard(`Errand ${index + 1}`, { plannedDate: TODAY })),
 	];
-	const steps = buildTestSteps('steps', [LONG_TITLE, ...Array.from({ length: 30 }, (_, index) => `Box ${index + 1}`)]);
+	const steps = buildTestSteps(
+		'steps',
+		Array.from({ length: 31 }, (_, index) => `Box ${index + 1}: ${LONG_TITLE}`),
+	);
 	await app.open({ rows: { cards, steps }, settings: { dealSize: 9, budgetMin: 720 } });
 	await capture('today-long-title');
 	await getButton(page, t('today.showBack')).tap({ position: { x: 100, y: 30 } });

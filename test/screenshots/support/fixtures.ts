@@ -67,6 +67,8 @@ export const test = baseTest.extend<Fixtures>({
 			if (variant.isLargeText) await page.evaluate(applyFontScaleLimits);
 			// Reanimated runs in JavaScript here, so Playwright cannot fast-forward its animations.
 			await page.waitForTimeout(SETTLE_DURATION_MS);
+			// Covers the text that appeared during the wait.
+			if (variant.isLargeText) await page.evaluate(applyFontScaleLimits);
 			await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
 			const controls = await page.evaluate(listInaccessibleControls);
 			expect.soft(controls, `controls without a role or name in ${variant.name}/${name}`).toEqual([]);
