@@ -37,7 +37,7 @@ export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
 	const today = useAppStore(state => state.date);
 	const getDeadlineNote = useDeadlineNote(topCard);
 	const [openPicker, setOpenPicker] = useState<TriageAction | null>(null);
-	const { motion, gesture, sendCard, target, burnProgress } = useTriageDrag(topCard.id, handleDrop);
+	const { motion, gesture, sendCard, target, boxProgress, burnProgress } = useTriageDrag(topCard.id, handleDrop);
 
 	function handleDrop(action: TriageAction) {
 		onChoose(topCard.id, action);
@@ -57,7 +57,7 @@ export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
 	}
 
 	const renderBox = (action: TriageAction) => (
-		<TriageBox action={action} target={target} progress={motion.progress} onPress={() => sendCard(action)} />
+		<TriageBox action={action} target={target} progress={boxProgress} onPress={() => sendCard(action)} />
 	);
 
 	return (

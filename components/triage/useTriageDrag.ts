@@ -1,6 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { useDerivedValue, useReducedMotion, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import {
+	Easing,
+	useDerivedValue,
+	useReducedMotion,
+	useSharedValue,
+	withSpring,
+	withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { dismissCard, returnCard } from '@/components/stack/animations';
@@ -43,7 +50,7 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		motion.progress.set(withTiming(0));
 		flameHeight.set(0);
 		flameHeight.set(
-			withTiming(1, { duration: BURN_DURATION_MS }, isFinished => {
+			withTiming(1, { duration: BURN_DURATION_MS, easing: Easing.linear }, isFinished => {
 				const ash = { x: 0, y: -ASH_RISE, scale: 0.9, opacity: 0 };
 				if (isFinished) dismissCard(motion, ash, false, onDrop, 'burn');
 			}),
@@ -87,5 +94,8 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		return isBurning ? flameHeight.get() : 0;
 	});
 
-	return { motion, gesture, sendCard, target, burnProgress };
+	// The card returns to the stack to burn, while its box stays filled.
+	const boxProgress = useDerivedValue(() => (burnProgress.get() > 0 ? 1 : motion.progress.get()));
+
+	return { motion, gesture, sendCard, target, boxProgress, burnProgress };
 }
