@@ -4,22 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { CardFace } from '@/components/stack/CardFace';
 import type { CardSize } from '@/components/stack/CardStack';
 import { type CardMotion, isAtRest } from '@/components/stack/useCardMotion';
-import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useTables';
-import { useTheme } from '@/hooks/useTheme';
 import { setStepDone } from '@/services/cards/steps';
-import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
 import { CardBadge } from './CardBadge';
+import { CardLabels } from './CardLabels';
 import { CardSteps } from './CardSteps';
 
-const MAX_CHIP_COUNT = 3;
-const MAX_COMPACT_CHIP_COUNT = 2;
 const NOTES_EXCERPT_LENGTH = 400;
 const NOTES_LINE_HEIGHT_SHARE = 60;
 const MIN_HEIGHT_FOR_STEPS_AND_LABELS = 240;
@@ -30,29 +25,6 @@ interface CardFrontProps {
 	size: CardSize;
 	motion: CardMotion;
 	onFlip: () => void;
-}
-
-function CardLabels({ card }: { card: Card }) {
-	const { t } = useTranslation();
-	const { today, formatTime } = useFormatter();
-	const labels = [
-		...(card.plannedTime !== null && card.plannedDate === today ? [formatTime(card.plannedTime)] : []),
-		...(card.delegatedTo === null ? [] : [t('deck.row.waitingOn', { name: card.delegatedTo })]),
-		...card.tags.map(tag => `#${tag}`),
-		...card.people.map(person => `@${person}`),
-	];
-	const maxCount = useTheme().isCompact ? MAX_COMPACT_CHIP_COUNT : MAX_CHIP_COUNT;
-	const shownLabels = labels.length > maxCount ? labels.slice(0, maxCount - 1) : labels;
-	return (
-		<View style={styles.labels}>
-			{shownLabels.map(label => (
-				<Chip key={label} label={label} fill="cardTint" />
-			))}
-			{labels.length > shownLabels.length && (
-				<Text variant="chip" color="cardTextMuted">{`+${labels.length - shownLabels.length}`}</Text>
-			)}
-		</View>
-	);
 }
 
 export function CardFront({ card, size, motion, onFlip }: CardFrontProps) {
@@ -95,6 +67,5 @@ export function CardFront({ card, size, motion, onFlip }: CardFrontProps) {
 }
 
 const styles = StyleSheet.create({
-	labels: { flexDirection: 'row', alignItems: 'center', gap: SPACING.segmentGap },
 	notes: { flexShrink: 1, overflow: 'hidden', pointerEvents: 'none' },
 });

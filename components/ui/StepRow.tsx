@@ -29,7 +29,7 @@ export function StepRow({ text, isDone, onChange }: StepRowProps) {
 }
 
 const styles = StyleSheet.create({
-	row: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 11 },
+	row: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 11, paddingVertical: 3 },
 	text: { flexShrink: 1 },
 	done: { textDecorationLine: 'line-through' },
 });

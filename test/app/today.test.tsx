@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { buildTestCard, buildTestSeries, buildTestSteps } from '@/test/support/builders';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
@@ -87,5 +87,24 @@ describe('an empty hand', () => {
 		await pressButton('Deal one anyway');
 		await app.waitUntilIdle();
 		expect(app.listHandTitles()).toEqual(['First']);
+	});
+});
+
+describe('the front of a card', () => {
+	const fireLayout = (element, height) =>
+		fireEvent(element, 'layout', { nativeEvent: { layout: { width: 200, height } } });
+
+	test('a chip that wraps is replaced by a count', async () => {
+		await renderApp({ rows: { cards: [buildTestCard('First', { tags: ['home', 'admin', 'urgent'] })] } });
+		await fireLayout(screen.getByText('#home'), 56);
+		expect(screen.queryByText('#urgent')).toBeNull();
+		expect(screen.getByText('+1')).toBeOnTheScreen();
+	});
+
+	test('taller steps reduce the number shown', async () => {
+		await renderApp({ rows: { cards, steps: buildTestSteps('First', ['Pack', 'Label', 'Post']) } });
+		expect(screen.getByRole('checkbox', { name: 'Post' })).toBeOnTheScreen();
+		await fireLayout(screen.getByRole('checkbox', { name: 'Pack' }), 60);
+		expect(screen.queryByRole('checkbox', { name: 'Post' })).toBeNull();
 	});
 });

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { SPACING } from '@/styles/tokens';
+import type { Card } from '@/types/card';
+
+const MAX_CHIP_COUNT = 3;
+/** More than one line of chips at the largest text size, and less than two at the smallest. */
+const MAX_LINE_HEIGHT = 40;
+
+/** As many chips as fit on one line, and the count of the rest. Only a lone chip is truncated. */
+function ChipLine({ labels }: { labels: string[] }) {
+	const [chipCount, setChipCount] = useState(Math.min(labels.length, MAX_CHIP_COUNT));
+
+	function removeChipIfWrapped({ nativeEvent: { layout } }: LayoutChangeEvent) {
+		if (chipCount > 1 && layout.height > MAX_LINE_HEIGHT) setChipCount(chipCount - 1);
+	}
+
+	// The key forces a layout event for each count, even if the height stays the same.
+	return (
+		<View key={chipCount} onLayout={removeChipIfWrapped} style={[styles.line, chipCount > 1 && styles.wrapping]}>
+			{labels.slice(0, chipCount).map(label => (
+				<Chip key={label} label={label} fill="cardTint" />
+			))}
+			{labels.length > chipCount && <Text variant="chip" color="cardTextMuted">{`+${labels.length - chipCount}`}</Text>}
+		</View>
+	);
+}
+
+/** The planned time, the delegate, the tags and the people of a card. */
+export function CardLabels({ card }: { card: Card }) {
+	const { t } = useTranslation();
+	const { today, formatTime } = useFormatter();
+	const labels = [
+		...(card.plannedTime !== null && card.plannedDate === today ? [formatTime(card.plannedTime)] : []),
+		...(card.delegatedTo === null ? [] : [t('deck.row.waitingOn', { name: card.delegatedTo })]),
+		...card.tags.map(tag => `#${tag}`),
+		...card.people.map(person => `@${person}`),
+	];
+	return <ChipLine key={labels.join()} labels={labels} />;
+}
+
+const styles = StyleSheet.create({
+	line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.segmentGap },
+	wrapping: { flexWrap: 'wrap' },
+});
