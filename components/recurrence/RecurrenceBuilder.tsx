@@ -40,18 +40,20 @@ export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClos
 	const { t } = useTranslation();
 	const { today } = useFormatter();
 	const [form, setForm] = useState(() => createRuleForm(pattern, defaultStartDate));
-	const updateForm = (changes: Partial<RuleForm>) => setForm(current => ({ ...current, ...changes }));
+	const [isEditingEnd, setIsEditingEnd] = useState(false);
+
+	function updateForm(changes: Partial<RuleForm>, isEndChange = false) {
+		setForm(current => ({ ...current, ...changes }));
+		setIsEditingEnd(isEndChange);
+	}
 
 	const editedPattern = buildPattern(form);
 	const upcomingDates = listUpcomingDates(editedPattern, today, PREVIEW_DATE_COUNT);
 
-	// Choosing an end adds a row at the bottom, which the preview would otherwise cover.
+	// An end adds a row at the bottom and lengthens the preview, which would otherwise cover that row.
 	const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-	const hasEnd = form.endMode !== 'never';
-	const hadEnd = useRef(hasEnd);
 	function revealEndRow() {
-		if (hasEnd && !hadEnd.current) scrollRef.current?.scrollToEnd({ animated: false });
-		hadEnd.current = hasEnd;
+		if (isEditingEnd) scrollRef.current?.scrollToEnd({ animated: false });
 	}
 
 	function getError(): string | null {
@@ -66,6 +68,7 @@ export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClos
 			<ScrollView
 				ref={scrollRef}
 				onContentSizeChange={revealEndRow}
+				onLayout={revealEndRow}
 				indicatorStyle="white"
 				contentContainerStyle={styles.fields}
 			>
@@ -98,7 +101,7 @@ export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClos
 					/>
 				</Section>
 				{!form.isCompletionBased && <DayFields form={form} onChange={updateForm} />}
-				<EndFields form={form} onChange={updateForm} />
+				<EndFields form={form} onChange={changes => updateForm(changes, true)} />
 			</ScrollView>
 			<RulePreview pattern={editedPattern} dates={upcomingDates} error={error} />
 			<SegmentBar roundEdge="bottom">

@@ -31,7 +31,14 @@ function DateCard({ date }: { date: LocalDate }) {
 					{formatWeekdayName(getIsoWeekday(date))}
 				</Text>
 			</View>
-			<Text variant="label" size={isCompact ? 11 : 13} color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+			<Text
+				variant="label"
+				size={isCompact ? 11 : 13}
+				color="textMuted"
+				numberOfLines={1}
+				maxFontSizeMultiplier={1}
+				adjustsFontSizeToFit
+			>
 				{isThisYear ? formatMonthName(Number(date.slice(5, 7)), 'short') : formatMonthYear(date, 'short')}
 			</Text>
 		</View>
