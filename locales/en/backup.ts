@@ -16,14 +16,14 @@ export const backup = {
 		format: 'Format',
 		preparing: 'Preparing the file',
 		formats: {
-			json: { name: 'Full backup', description: 'JSON. Everything, ready to import again.', action: 'Export backup' },
+			json: { name: 'Full backup', description: 'JSON. Everything, for restoring.', action: 'Export backup' },
 			markdown: {
 				name: 'Markdown',
-				description: 'A list to read, with steps as checklists.',
+				description: 'A readable list, with steps.',
 				action: 'Export Markdown',
 			},
-			csv: { name: 'Spreadsheet', description: 'CSV. One row per card; can be imported.', action: 'Export CSV' },
-			ical: { name: 'Deadlines', description: 'iCal. Open cards, for any calendar app.', action: 'Export iCal' },
+			csv: { name: 'Spreadsheet', description: 'CSV. Can be imported again.', action: 'Export CSV' },
+			ical: { name: 'Deadlines', description: 'iCal, for any calendar app.', action: 'Export iCal' },
 		},
 		problems: {
 			empty: 'No open card has a deadline, so there is nothing to export.',

@@ -8,7 +8,7 @@ export const deck: typeof english = {
 	buckets: { today: '今天', thisWeek: '本周', someday: '以后', noDate: '无日期' },
 	bucketLabel: '{{bucket}}，{{cardCount}}',
 	emptyTitle: '牌堆是空的',
-	emptyMessage: '把惦记的事都放进牌堆，不必先定日期。',
+	emptyMessage: '把惦记的事放进来，不必定日期。',
 	backToDeck: '回到牌堆',
 	row: {
 		complete: '完成“{{title}}”',
@@ -23,7 +23,7 @@ export const deck: typeof english = {
 	},
 	snoozed: {
 		title: '已暂缓',
-		explanation: '到了日子，这些卡片会自己回到牌堆。',
+		explanation: '到了日子，它们会自己回到牌堆。',
 		returns: '{{date}}回到牌堆',
 		wake: '唤醒',
 		wakeCard: '唤醒“{{title}}”',
@@ -44,7 +44,7 @@ export const deck: typeof english = {
 		purgeMessage: '“{{title}}”删除后无法恢复。',
 		purge: '删除',
 		emptyTitle: '没有灰烬',
-		emptyMessage: '烧掉的卡片在 {{dayCount}} 天内可以从这里恢复。',
+		emptyMessage: '烧掉的卡片 {{dayCount}} 天内可在此恢复。',
 	},
 	search: {
 		label: '搜索卡片',

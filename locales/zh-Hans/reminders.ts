@@ -7,7 +7,7 @@ export const reminders: typeof english = {
 		due: { timed: '{{time}} 截止', deferred: '已于昨天 {{time}} 截止', untimed: '今天截止' },
 	},
 	deferredNote: '{{time}} 已过收工时间，次日 {{morningTime}} 提醒。',
-	scheduleFailed: '没能设好提醒，稍后会自动重试。',
+	scheduleFailed: '提醒设置失败，稍后自动重试。',
 	settings: {
 		notifications: '通知',
 		on: '开',

@@ -24,7 +24,7 @@ export const review: typeof english = {
 	notYet: '这段时间还没到。',
 	empty: {
 		title: '还没有记录',
-		message: '完成一张卡片或一次专注，这一年就会慢慢亮起来。',
+		message: '完成卡片或专注，这一年就会亮起来。',
 	},
 	error: { title: '记录没能加载', message: '卡片都还在，再试一次吧。' },
 };

@@ -26,7 +26,7 @@ export const shell: typeof english = {
 		general: '通用',
 		language: '语言',
 		systemLanguage: '跟随手机',
-		privacy: '没有账号，没有广告，没有追踪。你的卡片只保存在这部手机上。',
+		privacy: '没有账号，没有广告，没有追踪。\n你的卡片只保存在这部手机上。',
 	},
 	databaseError: {
 		title: '打不开牌堆',
@@ -39,6 +39,6 @@ export const shell: typeof english = {
 	},
 	notFound: {
 		title: '这里没有内容',
-		message: '这个链接在一手牌里没有对应的页面。',
+		message: '这个链接没有对应的页面。',
 	},
 };

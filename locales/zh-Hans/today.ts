@@ -47,7 +47,7 @@ export const today: typeof english = {
 	undealtSheet: {
 		title: '今天另有',
 		message: '今天截止、计划或重复，但没有发到手里。',
-		closedMessage: '今晚不再加牌，这些仍然可以直接完成。',
+		closedMessage: '今晚不再加牌，但仍可直接完成。',
 		emptyMessage: '今天没有别的安排了。',
 		addToHand: '加入手牌：{{title}}',
 	},
@@ -55,7 +55,7 @@ export const today: typeof english = {
 	splitSheet: {
 		title: '拆分成步骤',
 		preview: '从标题和备注拆出，可以先修改。',
-		nothingToCut: '没有可拆分的地方，请直接输入步骤。',
+		nothingToCut: '没有可拆的内容，请直接输入。',
 		removeStep: '移除步骤 {{number}}',
 		placeholder: '先做一小步',
 		confirm_one: '添加 {{count}} 个步骤',

@@ -13,7 +13,7 @@ export const triage: typeof english = {
 	scheduleTitle: '安排到',
 	delegateSheet: {
 		title: '交给谁？',
-		message: '它会在{{date}}回来，方便你跟进。',
+		message: '它会在{{date}}回到你这里。',
 		name: '名字',
 		confirm: '交出去',
 	},

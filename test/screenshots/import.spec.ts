@@ -3,6 +3,7 @@ import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { chooseImportFile } from '@/test/e2e/support/chooseImportFile';
 import { createDataset } from '@/test/support/createDataset';
 
+import { applyFontScaleLimits } from './support/applyFontScaleLimits';
 import { expect, test } from './support/fixtures';
 
 const LONG_TITLE =
@@ -73,6 +74,7 @@ test('import of a large file', async ({ app, page, t, variant, capture }) => {
 	});
 	await page.getByRole('button', { name: t('importing.confirm'), exact: true }).tap();
 	await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '66');
+	if (variant.isLargeText) await page.evaluate(applyFontScaleLimits);
 	await page.screenshot({ path: `screenshots/${variant.name}/import-progress.png` });
 });
 
