@@ -14,16 +14,18 @@ interface TypeSpec {
 	/** The size in a window narrower than `COMPACT_WIDTH`. */
 	compactSize?: number;
 	lineHeightRatio: number;
+	/** Replaces `MAX_FONT_SCALE` for type that shares a bar with other segments. */
+	maxScale?: number;
 	letterSpacing?: number;
 	isUpperCase?: boolean;
 }
 
 const TYPE_SPECS = {
-	display: { weight: '900', size: 56, compactSize: 42, lineHeightRatio: 1.02, letterSpacing: -1, isUpperCase: true },
+	display: { weight: '900', size: 54, compactSize: 42, lineHeightRatio: 1.02, letterSpacing: -1, isUpperCase: true },
 	headline: { weight: '900', size: 44, compactSize: 34, lineHeightRatio: 1.06, letterSpacing: -1, isUpperCase: true },
-	action: { weight: '900', size: 23, compactSize: 19, lineHeightRatio: 1.2, isUpperCase: true },
+	action: { weight: '900', size: 23, compactSize: 19, lineHeightRatio: 1.2, maxScale: 1.1, isUpperCase: true },
 	title: { weight: '600', size: 27, compactSize: 24, lineHeightRatio: 1.18 },
-	label: { weight: '600', size: 18, compactSize: 16, lineHeightRatio: 1.25, isUpperCase: true },
+	label: { weight: '600', size: 18, compactSize: 16, lineHeightRatio: 1.25, maxScale: 1.1, isUpperCase: true },
 	rowTitle: { weight: '600', size: 18, compactSize: 17, lineHeightRatio: 1.25 },
 	chip: { weight: '600', size: 15, lineHeightRatio: 1.25 },
 	labelSmall: { weight: '600', size: 14, lineHeightRatio: 1.25, letterSpacing: 0.8, isUpperCase: true },
@@ -37,7 +39,7 @@ export type TextVariant = keyof typeof TYPE_SPECS;
 /** Upper-case variants label bars and tiles, which have no width to spare in a compact window. */
 export function getMaxFontScale(variant: TextVariant, isCompact: boolean): number {
 	const spec: TypeSpec = TYPE_SPECS[variant];
-	return isCompact && spec.isUpperCase ? 1 : MAX_FONT_SCALE;
+	return isCompact && spec.isUpperCase ? 1 : (spec.maxScale ?? MAX_FONT_SCALE);
 }
 
 const MIN_CHINESE_LINE_HEIGHT_RATIO = 1.3;

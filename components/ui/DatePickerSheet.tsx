@@ -78,7 +78,7 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
 							onPress={() => selectDate(shortcut.date)}
 							style={styles.shortcut}
 						>
-							<Text variant="label" size={isCompact ? 14 : 17} color={shortcut.date === date ? color : 'text'}>
+							<Text variant="label" size={isCompact ? 14 : 16} color={shortcut.date === date ? color : 'text'}>
 								{t(SHORTCUT_LABEL_KEYS[shortcut.name])}
 							</Text>
 						</SegmentButton>

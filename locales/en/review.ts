@@ -24,5 +24,5 @@ export const review = {
 		title: 'No history yet',
 		message: 'Finish a card or a focus session, and your year starts to fill in.',
 	},
-	error: { title: 'Couldn’t load', message: 'Your cards are safe. Give it another go.' },
+	error: { title: 'Couldn’t load', message: 'Your cards are safe. Try again.' },
 };

@@ -7,7 +7,7 @@ export const shell = {
 		dealSizeLine2: 'cards a day?',
 		dealSizeMessage: 'Everything goes into the deck. Each morning you are dealt a few, and the rest stay out of sight.',
 		closingLine1: 'When does',
-		closingLine2: 'your day end?',
+		closingLine2: 'the day end?',
 		closingMessage: 'After closing time no new cards are dealt, the screen dims, and reminders wait until morning.',
 		start: 'Start',
 	},

@@ -9,6 +9,7 @@ const DEFAULT_VARIANT_NAMES = [
 	'en-night-430',
 	'en-day-320',
 	'en-day-320-large',
+	'en-day-390-large',
 	'zh-day-390',
 	'zh-day-430',
 	'zh-night-320',
