@@ -1,12 +1,8 @@
 export const backup = {
-	cardCount_one: '{{count}} card',
-	cardCount_other: '{{count}} cards',
 	settings: {
 		title: 'Your data',
-		export: 'Export',
 		lastBackup: 'Last backup {{date}}',
 		noBackup: 'No backup yet',
-		import: 'Import',
 		importFormats: 'CSV, JSON, other apps',
 	},
 	export: {
@@ -20,14 +16,14 @@ export const backup = {
 		format: 'Format',
 		preparing: 'Preparing the file',
 		formats: {
-			json: { name: 'Full backup', description: 'JSON. Everything, ready to import again.', action: 'Export backup' },
+			json: { name: 'Full backup', description: 'JSON. Everything, for restoring.', action: 'Export backup' },
 			markdown: {
 				name: 'Markdown',
-				description: 'A list to read, with steps as checklists.',
+				description: 'A readable list, with steps.',
 				action: 'Export Markdown',
 			},
-			csv: { name: 'Spreadsheet', description: 'CSV. One row a card; it imports again.', action: 'Export CSV' },
-			ical: { name: 'Deadlines', description: 'iCal. Open cards, for any calendar app.', action: 'Export iCal' },
+			csv: { name: 'Spreadsheet', description: 'CSV. Can be imported again.', action: 'Export CSV' },
+			ical: { name: 'Deadlines', description: 'iCal, for any calendar app.', action: 'Export iCal' },
 		},
 		problems: {
 			empty: 'No open card has a deadline, so there is nothing to export.',
@@ -69,7 +65,7 @@ export const backup = {
 		emptyMessage: 'Once you have cards, Handful keeps a copy each day you open it, and before each import.',
 		errorTitle: 'Couldn’t load',
 		errorMessage: 'The restore points couldn’t be read. Your cards are untouched.',
-		confirmTitle: 'Go back to {{date}}?',
+		confirmTitle: 'Go back to “{{date}}”?',
 		confirmMessage:
 			'Your current cards and settings are saved as a new restore point first, so you can change your mind.',
 		restore: 'Restore',

@@ -8,7 +8,7 @@ export const reminders: typeof english = {
 		atLimit: '{{when}}。打开一手牌，才能继续收到提醒。',
 	},
 	deferredNote: '{{time}} 已过收工时间，次日 {{morningTime}} 提醒。',
-	scheduleFailed: '没能设好提醒，稍后会自动重试。',
+	scheduleFailed: '提醒设置失败，稍后自动重试。',
 	settings: {
 		notifications: '通知',
 		on: '开',

@@ -17,15 +17,16 @@ export const shell: typeof english = {
 		dailyHand: '每日手牌',
 		dealSize: '每天发牌张数',
 		budget: '时间预算',
-		budgetMessage: '发牌时会跳过超出预算的卡片。没有预估用时的卡片按 {{duration}}计算。',
+		noBudget: '不限',
+		budgetMessage: '发牌时会跳过超出预算的卡片。没有预计用时的卡片按 {{duration}}计算。',
 		closingTime: '收工时间',
 		neverCloses: '不收工',
 		decay: '淡化逾期很久的卡片',
-		autoComplete: '做完所有步骤即完成卡片',
+		autoComplete: '步骤做完即完成卡片',
 		general: '通用',
 		language: '语言',
 		systemLanguage: '跟随手机',
-		privacy: '没有账号，没有广告，没有追踪。你的卡片只保存在这台手机上。',
+		privacy: '没有账号，没有广告，没有追踪。\n你的卡片只保存在这部手机上。',
 	},
 	databaseError: {
 		title: '打不开牌堆',
@@ -38,6 +39,6 @@ export const shell: typeof english = {
 	},
 	notFound: {
 		title: '这里没有内容',
-		message: '这个链接在一手牌里没有对应的页面。',
+		message: '这个链接没有对应的页面。',
 	},
 };
