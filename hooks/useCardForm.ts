@@ -17,12 +17,8 @@ export type SaveResult = 'saved' | 'failed' | 'cancelled';
 
 type ScopeAnswerer = (scope: EditScope | null) => void;
 
-/** The functions keep their identity, so that a change of `status` need not render the fields. */
 export interface CardForm {
 	form: UseFormReturn<CardFormValues>;
-	status: SaveStatus;
-	/** Set while the scope question is open. Null cancels it. */
-	answerScope: ScopeAnswerer | null;
 	/** Saves now, after asking for the scope if that is needed. */
 	saveForm(): Promise<SaveResult>;
 	/** Saves now without a question; edits to an occurrence then apply to that one only. */
@@ -32,7 +28,15 @@ export interface CardForm {
 	discardChanges(): void;
 }
 
-function createFormActions(
+interface CardFormState {
+	/** Keeps its identity, so that a change of `status` need not render the fields. */
+	cardForm: CardForm;
+	status: SaveStatus;
+	/** Set while the scope question is open. Null cancels it. */
+	answerScope: ScopeAnswerer | null;
+}
+
+function createCardForm(
 	form: CardForm['form'],
 	session: CardEditSession,
 	setStatus: (status: SaveStatus) => void,
@@ -74,22 +78,22 @@ function createFormActions(
 		form.clearErrors();
 	}
 
-	return { applyExternalChanges, saveSilently, saveForm, changeFields, discardChanges };
+	return { form, applyExternalChanges, saveSilently, saveForm, changeFields, discardChanges };
 }
 
 /** The editor's form. Typing is saved after a pause, on leaving the foreground and on unmounting. */
-export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
+export function useCardForm(card: Card, steps: readonly Step[]): CardFormState {
 	const context = useAppContext();
 	const form = useForm<CardFormValues>({ defaultValues: toFormValues(card, steps), mode: 'onChange' });
 	const [session] = useState(() => new CardEditSession(context, card, steps));
 	const [status, setStatus] = useState<SaveStatus>('saved');
 	const [answerScope, setAnswerScope] = useState<ScopeAnswerer | null>(null);
-	const [actions] = useState(() => createFormActions(form, session, setStatus, setAnswerScope));
+	const [cardForm] = useState(() => createCardForm(form, session, setStatus, setAnswerScope));
 
-	useEffect(() => actions.applyExternalChanges(), [actions, card, steps]);
+	useEffect(() => cardForm.applyExternalChanges(), [cardForm, card, steps]);
 
 	useEffect(() => {
-		const saveInBackground = () => void actions.saveSilently();
+		const saveInBackground = () => void cardForm.saveSilently();
 		let timer: ReturnType<typeof setTimeout> | undefined;
 		const unsubscribeFromForm = form.subscribe({
 			formState: { values: true },
@@ -109,7 +113,7 @@ export function useCardForm(card: Card, steps: readonly Step[]): CardForm {
 			unsubscribeFromLifecycle();
 			void session.save(form.getValues());
 		};
-	}, [actions, context, form, session]);
+	}, [cardForm, context, form, session]);
 
-	return { ...actions, form, status, answerScope };
+	return { cardForm, status, answerScope };
 }

@@ -37,7 +37,7 @@ export function DaySheet({ page, date, actions, onClose }: DaySheetProps) {
 			title={formatLongDate(date)}
 			message={useDayDetail(page, date)}
 			isScrollable={false}
-			actions={<ActionButton icon="plus" label={t('calendar.addCard')} onPress={addCard} />}
+			actions={<ActionButton icon="plus" label={t('common.addCard')} onPress={addCard} />}
 			onClose={onClose}
 		>
 			<View style={{ height: listHeight, flexShrink: 1 }}>

@@ -32,7 +32,7 @@ import type { LocalDate } from '@/types/dates';
 
 const MIN_BLOCK_WIDTH = 56;
 const MIN_BLOCK_HEIGHT = 36;
-const LABEL_WIDTH = 170;
+const LABEL_WIDTH = 240;
 const LABEL_HEIGHT = 30;
 const EDGE_HINT_HEIGHT = 56;
 

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { PRIORITY_LABEL_KEYS } from '@/components/ui/PriorityDots';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getPattern } from '@/lib/quickAdd/readDraft';
-import { describeRuleBriefly } from '@/lib/recurrence/describeRule';
+import { describeRule } from '@/lib/recurrence/describeRule';
 import { type ColorName, PRIORITY_COLORS } from '@/styles/palettes';
 import type { QuickAddResult, QuickAddToken } from '@/types/quickAdd';
 
@@ -32,7 +32,7 @@ export function useTokenChip(): (token: QuickAddToken, result: QuickAddResult) =
 			}
 			case 'rule': {
 				const pattern = getPattern(result);
-				return { label: pattern ? describeRuleBriefly(pattern, locale) : '', fill: 'actionSchedule', icon: 'repeat' };
+				return { label: pattern ? describeRule(pattern, locale, 'short') : '', fill: 'actionSchedule', icon: 'repeat' };
 			}
 			case 'person':
 				return { label: `@${name}`, fill: 'actionSplit' };

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,7 @@ import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 import type { DeleteScope } from '@/types/recurrence';
 
-export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm }) {
+export const CardActions = memo(function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm }) {
 	const { t } = useTranslation();
 	const context = useAppContext();
 	const goBack = useGoBack();
@@ -124,7 +124,7 @@ export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm
 			{openSheet === 'deleteScope' && <DeleteScopeDialog onSelect={deleteInScope} onClose={() => setOpenSheet(null)} />}
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	actions: { gap: SPACING.segmentGap },

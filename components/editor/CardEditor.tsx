@@ -1,77 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { PlaceRow } from '@/components/places/PlaceRow';
-import { ReminderNote } from '@/components/reminders/ReminderNote';
 import { EditScopeDialog } from '@/components/series/ScopeDialogs';
 import { BackHeader } from '@/components/ui/Header';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { useAppContext } from '@/hooks/useAppContext';
+import { Screen } from '@/components/ui/Screen';
 import { useCardForm } from '@/hooks/useCardForm';
-import { useTheme } from '@/hooks/useTheme';
-import { setStepDone } from '@/services/cards/steps';
-import { SHAPES } from '@/styles/shapes';
-import { RADII, SPACING } from '@/styles/tokens';
 import type { Card, Step } from '@/types/card';
 
 import { CardActions } from './CardActions';
-import { CardStatusRows } from './CardStatusRows';
-import { DateRows } from './DateRows';
-import { EstimateRow } from './EstimateRow';
-import { LabelRow } from './LabelRow';
+import { EditorFields } from './EditorFields';
 import { LeaveGuard } from './LeaveGuard';
-import { PriorityBar } from './PriorityBar';
-import { RepeatRow } from './RepeatRow';
-import { StepList } from './StepList';
-import { TextFields } from './TextFields';
 
 export function CardEditor({ card, steps }: { card: Card; steps: readonly Step[] }) {
 	const { t } = useTranslation();
-	const { colors } = useTheme();
-	const context = useAppContext();
-	const cardForm = useCardForm(card, steps);
-	const { form, status, answerScope, saveForm, changeFields } = cardForm;
-	const fieldProps = { control: form.control, onChange: changeFields };
-	const isOpen = card.status === 'open';
-
-	async function checkStep(stepId: string, isDone: boolean) {
-		// A step that was just typed must be stored before it can be checked.
-		if ((await saveForm()) !== 'cancelled') await setStepDone(context, card.id, stepId, isDone);
-	}
-
+	const { cardForm, status, answerScope } = useCardForm(card, steps);
 	return (
 		<Screen>
 			<BackHeader title={t('editor.heading')} detail={t(`editor.${status}`)} />
-			<ScreenScrollView>
-				<CardStatusRows card={card} />
-				<View style={[styles.card, { backgroundColor: colors.card }]}>
-					<TextFields control={form.control} card={card} />
-					<StepList form={form} storedSteps={steps} onCheck={(stepId, isDone) => void checkStep(stepId, isDone)} />
-				</View>
-				<PriorityBar {...fieldProps} />
-				<Section>
-					<DateRows {...fieldProps} />
-					<ReminderNote card={card} />
-					<EstimateRow {...fieldProps} />
-					{isOpen && <RepeatRow card={card} saveForm={saveForm} />}
-					{isOpen && <PlaceRow card={card} />}
-					<LabelRow name="tags" {...fieldProps} />
-					<LabelRow name="people" {...fieldProps} />
-				</Section>
-			</ScreenScrollView>
+			<EditorFields card={card} steps={steps} cardForm={cardForm} />
 			<CardActions card={card} cardForm={cardForm} />
-			<LeaveGuard cardForm={cardForm} />
+			<LeaveGuard cardForm={cardForm} hasUnsavedChanges={status !== 'saved'} />
 			{answerScope && <EditScopeDialog onSelect={answerScope} onClose={() => answerScope(null)} />}
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	card: {
-		...SHAPES.segment,
-		borderBottomRightRadius: RADII.outer,
-		paddingTop: SPACING.groupGap,
-		paddingBottom: SPACING.segmentGap,
-	},
-});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,12 +21,15 @@ interface DateTimeRowProps {
 	color: ColorName;
 	date: LocalDate | null;
 	time: LocalTime | null;
+	/** Where the picker opens while there is no `date`. Defaults to today. */
+	suggestedDate?: LocalDate | null;
 	note?: string | null;
 	getPickerNote: (date: LocalDate, time: LocalTime | null) => string | null;
 	onChange: (date: LocalDate | null, time: LocalTime | null) => void;
 }
 
-function DateTimeRow({ label, icon, color, date, time, note, getPickerNote, onChange }: DateTimeRowProps) {
+function DateTimeRow(props: DateTimeRowProps) {
+	const { label, icon, color, date, time, suggestedDate, note, getPickerNote, onChange } = props;
 	const { t } = useTranslation();
 	const { formatDateTime } = useFormatter();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -50,7 +53,7 @@ function DateTimeRow({ label, icon, color, date, time, note, getPickerNote, onCh
 					hasTime
 					title={label}
 					color={color}
-					initialDate={date}
+					initialDate={date ?? suggestedDate}
 					initialTime={time}
 					getNote={getPickerNote}
 					onConfirm={selectValue}
@@ -62,9 +65,9 @@ function DateTimeRow({ label, icon, color, date, time, note, getPickerNote, onCh
 	);
 }
 
-export function DateRows({ control, onChange }: FieldProps) {
+export const DateRows = memo(function DateRows({ control, onChange }: FieldProps) {
 	const { t } = useTranslation();
-	const { formatDateTime } = useFormatter();
+	const { today, formatDateTime } = useFormatter();
 	const [plannedDate, plannedTime, dueAt, isDueAllDay] = useWatch({
 		control,
 		name: ['plannedDate', 'plannedTime', 'dueAt', 'isDueAllDay'],
@@ -95,9 +98,10 @@ export function DateRows({ control, onChange }: FieldProps) {
 				color="actionPrimary"
 				date={getDueDate(deadline)}
 				time={getDueTime(deadline)}
+				suggestedDate={plannedDate !== null && plannedDate > today ? plannedDate : null}
 				getPickerNote={getDeadlineNote}
 				onChange={(date, time) => onChange(buildDeadline(date, time))}
 			/>
 		</>
 	);
-}
+});

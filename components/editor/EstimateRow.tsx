@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import type { FieldProps } from './fieldProps';
 
 const ESTIMATE_MINUTES = listDurations(1, MAX_ESTIMATE_MIN);
 
-export function EstimateRow({ control, onChange }: FieldProps) {
+export const EstimateRow = memo(function EstimateRow({ control, onChange }: FieldProps) {
 	const { t } = useTranslation();
 	const { formatDuration } = useFormatter();
 	const estimateMin = useWatch({ control, name: 'estimateMin' });
@@ -45,4 +45,4 @@ export function EstimateRow({ control, onChange }: FieldProps) {
 			)}
 		</>
 	);
-}
+});

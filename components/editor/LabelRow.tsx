@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ import type { FieldProps } from './fieldProps';
 import { LABEL_KINDS, type LabelKind } from './labelKinds';
 import { LabelSheet } from './LabelSheet';
 
-export function LabelRow({ name, control, onChange }: FieldProps & { name: LabelKind }) {
+export const LabelRow = memo(function LabelRow({ name, control, onChange }: FieldProps & { name: LabelKind }) {
 	const { t } = useTranslation();
 	const labels = useWatch({ control, name });
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -42,7 +42,7 @@ export function LabelRow({ name, control, onChange }: FieldProps & { name: Label
 			)}
 		</>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.segmentGap },

@@ -6,11 +6,11 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import type { CardForm } from '@/hooks/useCardForm';
 
 /** Saves before the editor closes by any means, and asks before closing with changes that could not be saved. */
-export function LeaveGuard({ cardForm }: { cardForm: CardForm }) {
+export function LeaveGuard({ cardForm, hasUnsavedChanges }: { cardForm: CardForm; hasUnsavedChanges: boolean }) {
 	const { t } = useTranslation();
 	const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
 
-	usePreventRemove(cardForm.status !== 'saved', async ({ repeat }) => {
+	usePreventRemove(hasUnsavedChanges, async ({ repeat }) => {
 		const result = await cardForm.saveForm();
 		if (result === 'saved') repeat();
 		if (result === 'failed') setBlockedNavigation({ repeat });

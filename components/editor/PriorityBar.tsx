@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { PRIORITIES } from '@/types/card';
 
 import type { FieldProps } from './fieldProps';
 
-export function PriorityBar({ control, onChange }: FieldProps) {
+export const PriorityBar = memo(function PriorityBar({ control, onChange }: FieldProps) {
 	const { t } = useTranslation();
 	const selectedPriority = useWatch({ control, name: 'priority' });
 	return (
@@ -34,4 +35,4 @@ export function PriorityBar({ control, onChange }: FieldProps) {
 			})}
 		</SegmentBar>
 	);
-}
+});

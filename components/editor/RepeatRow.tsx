@@ -13,7 +13,7 @@ import type { CardForm } from '@/hooks/useCardForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getDueDate } from '@/lib/cards/deadline';
 import { findRule } from '@/lib/cards/findCard';
-import { describeRuleBriefly } from '@/lib/recurrence/describeRule';
+import { describeRule } from '@/lib/recurrence/describeRule';
 import { getRemainingPattern } from '@/lib/series/seriesRange';
 import { setRecurrence } from '@/services/series/setRecurrence';
 import type { Card } from '@/types/card';
@@ -52,7 +52,7 @@ export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['
 			<Row
 				icon="repeat"
 				label={t('recurrence.builder.title')}
-				value={rule ? describeRuleBriefly(rule, locale) : t('editor.neverRepeats')}
+				value={rule ? describeRule(rule, locale, 'short') : t('editor.neverRepeats')}
 				onPress={() => void openBuilder()}
 			/>
 			{isBuilderOpen && (

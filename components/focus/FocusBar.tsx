@@ -16,7 +16,7 @@ import { acknowledgeSession, selectAcknowledgedSessionId } from '@/services/focu
 import { pauseFocus, resumeFocus } from '@/services/focus/sessionActions';
 import { SPACING } from '@/styles/tokens';
 
-/** The minimized session. A completed one stays until the user has seen or dismissed it. */
+/** The minimized session. A completed one stays until the user has seen it, dismissed it or finished its card. */
 export function FocusBar() {
 	const { t } = useTranslation();
 	const context = useAppContext();
@@ -26,7 +26,8 @@ export function FocusBar() {
 	if (!view) return null;
 
 	const { session, card, remainingMs } = view;
-	const isVisible = session.completed ? session.id !== acknowledgedSessionId : session.endedAt === null;
+	const isSummaryPending = session.id !== acknowledgedSessionId && card?.status === 'open';
+	const isVisible = session.completed ? isSummaryPending : session.endedAt === null;
 	if (!isVisible) return null;
 
 	const isPaused = session.pausedAt !== null;

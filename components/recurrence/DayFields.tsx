@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Note } from '@/components/ui/Note';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { ISO_WEEKDAYS } from '@/config/weekdays';
+import { ISO_WEEKDAYS, WORKDAYS } from '@/config/weekdays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { formatLunarDay, formatLunarMonth } from '@/lib/lunar/lunarLabels';
-import { getPositionKey, isWorkweek, WORKWEEK } from '@/lib/recurrence/describeRule';
+import { getPositionKey, isWorkweek } from '@/lib/recurrence/describeRule';
 import { DAY_MODES, toggleWeekday } from '@/lib/recurrence/ruleForm';
 
 import { FieldGroup, NumberRow, type FieldsProps } from './FormRows';
@@ -52,7 +52,7 @@ function PositionFields({ form, onChange }: FieldsProps) {
 				icon="briefcase"
 				label={t('recurrence.builder.anyWorkday')}
 				value={isWorkweek(positionWeekdays)}
-				onChange={isOn => onChange({ positionWeekdays: isOn ? WORKWEEK : WORKWEEK.slice(0, 1) })}
+				onChange={isOn => onChange({ positionWeekdays: isOn ? WORKDAYS : WORKDAYS.slice(0, 1) })}
 			/>
 			{form.position === 5 && positionWeekdays.length === 1 && (
 				<Note icon="circle-info">{t('recurrence.builder.fifthWeekdayNote')}</Note>

@@ -22,7 +22,7 @@ export function SearchScreen() {
 			<BackHeader>
 				<TextInput
 					label={t('deck.search.label')}
-					placeholder={t('deck.search.placeholder')}
+					placeholder={t('common.search')}
 					variant="rowTitle"
 					value={query}
 					onChangeText={setQuery}

@@ -24,7 +24,7 @@ export function SettingsScreen() {
 				<DailyHandSection />
 				<FocusSettingsSection />
 				<ReminderSettings />
-				<Section title={t('shell.tabs.calendar')}>
+				<Section title={t('calendar.title')}>
 					<HolidaySettings />
 				</Section>
 				<LinksSettingsSection />

@@ -15,7 +15,9 @@ function RenderErrorScreen({ onRetry, onLeave }: { onRetry: () => void; onLeave?
 		<Screen>
 			<EmptyState title={t('shell.renderError.title')} message={t('shell.renderError.message')} color="actionDelete" />
 			<SegmentBar roundEdge="bottom">
-				{onLeave && <ActionButton label={t('shell.goToToday')} variant="outline" color="textMuted" onPress={onLeave} />}
+				{onLeave && (
+					<ActionButton label={t('common.goToToday')} variant="outline" color="textMuted" onPress={onLeave} />
+				)}
 				<ActionButton label={t('common.retry')} onPress={onRetry} />
 			</SegmentBar>
 		</Screen>

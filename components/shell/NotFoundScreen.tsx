@@ -13,7 +13,7 @@ export function NotFoundScreen() {
 				title={t('shell.notFound.title')}
 				message={t('shell.notFound.message')}
 				color="priorityNone"
-				action={{ label: t('shell.goToToday'), variant: 'fill', onPress: () => router.dismissTo('/') }}
+				action={{ label: t('common.goToToday'), variant: 'fill', onPress: () => router.dismissTo('/') }}
 			/>
 		</Screen>
 	);

@@ -15,10 +15,10 @@ import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 
 const TABS = {
-	index: { labelKey: 'shell.tabs.today', icon: 'clone' },
-	deck: { labelKey: 'shell.tabs.deck', icon: 'layer-group' },
-	calendar: { labelKey: 'shell.tabs.calendar', icon: 'calendar' },
-	review: { labelKey: 'shell.tabs.review', icon: 'chart-simple' },
+	index: { labelKey: 'common.today', icon: 'clone' },
+	deck: { labelKey: 'deck.title', icon: 'layer-group' },
+	calendar: { labelKey: 'calendar.title', icon: 'calendar' },
+	review: { labelKey: 'review.title', icon: 'chart-simple' },
 } as const;
 
 export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
@@ -62,7 +62,7 @@ export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
 				{renderTab('index')}
 				{renderTab('deck')}
 				<Touchable
-					label={t('shell.tabs.add')}
+					label={t('common.addCard')}
 					onPress={() => router.navigate('/add')}
 					style={[styles.addButton, { backgroundColor: colors.actionPrimary }]}
 				>

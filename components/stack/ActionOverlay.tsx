@@ -8,24 +8,34 @@ import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 
 const MAX_OPACITY = 0.96;
+const FONT_SIZE = 42;
+const COMPACT_FONT_SIZE = 34;
 
 interface ActionOverlayProps {
 	word: string;
 	color: ColorName;
 	/** From 0, hidden, to 1, at the action's threshold. */
 	strength: DerivedValue<number>;
-	size?: number;
+	/** The edge of the card that stays on the screen during the swipe. */
+	edge: 'left' | 'right';
 }
 
 /** The color and word that the top card takes on as it nears an action. */
-export function ActionOverlay({ word, color, strength, size }: ActionOverlayProps) {
-	const { colors } = useTheme();
+export function ActionOverlay({ word, color, strength, edge }: ActionOverlayProps) {
+	const { colors, isCompact } = useTheme();
 	const animatedStyle = useAnimatedStyle(() => ({ opacity: strength.get() * MAX_OPACITY }));
 	return (
-		<Animated.View aria-hidden style={[styles.overlay, { backgroundColor: colors[color] }, animatedStyle]}>
+		<Animated.View
+			aria-hidden
+			style={[
+				styles.overlay,
+				{ backgroundColor: colors[color], alignItems: edge === 'left' ? 'flex-start' : 'flex-end' },
+				animatedStyle,
+			]}
+		>
 			<Text
 				variant="display"
-				size={size}
+				size={isCompact ? COMPACT_FONT_SIZE : FONT_SIZE}
 				color="onAccent"
 				numberOfLines={1}
 				maxFontSizeMultiplier={1}
@@ -42,9 +52,8 @@ const styles = StyleSheet.create({
 		...SHAPES.card,
 		position: 'absolute',
 		inset: 0,
-		alignItems: 'center',
 		justifyContent: 'center',
-		padding: SPACING.groupGap,
+		padding: SPACING.inset,
 		pointerEvents: 'none',
 	},
 });

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useTables } from '@/hooks/useTables';
-import { listDealCandidates } from '@/lib/deal/candidates';
+import { listDealCandidates, listUndealtTodayCards } from '@/lib/deal/candidates';
 import { summarizeHand } from '@/lib/deal/hand';
 
 import { useDealAction } from './useDealAction';
@@ -16,10 +16,15 @@ export function EmptyHand() {
 	const { availability, reason, button } = useDealAction();
 	const doneCount = useTables(summarizeHand).doneCards.length;
 	const waitingCount = useTables(listDealCandidates).length;
+	const undealtCount = useTables(listUndealtTodayCards).length;
 	const isDeckEmpty = availability === 'deckEmpty';
 
-	const nextStep =
-		reason ?? t(doneCount > 0 ? 'today.empty.dayIsDone' : 'today.empty.waiting', { count: waitingCount });
+	function describeNextStep(): string {
+		if (doneCount === 0) return t('today.empty.waiting', { count: waitingCount });
+		return undealtCount > 0 ? t('today.empty.undealt', { count: undealtCount }) : t('today.empty.dayIsDone');
+	}
+
+	const nextStep = reason ?? describeNextStep();
 	const message = doneCount > 0 ? t('today.empty.doneCount', { count: doneCount, nextStep }) : nextStep;
 
 	return (

@@ -79,7 +79,7 @@ export function HandStatusBar() {
 					onPress={() => setSheetName('hand')}
 					style={[styles.segment, styles.leftSegment]}
 				>
-					<Text variant="label" maxFontSizeMultiplier={1}>
+					<Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.leftCount}>
 						{openCards.length}
 						<TextSpan color="textMuted">{` ${t('today.status.left')}`}</TextSpan>
 					</Text>
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
 		justifyContent: 'space-between',
 		paddingHorizontal: SPACING.screenMargin,
 	},
+	leftCount: { flexShrink: 0 },
 	narrow: { flexGrow: 0, gap: 6, paddingHorizontal: 10 },
 	pips: { flexShrink: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: 2, overflow: 'hidden' },
 	pip: { ...SHAPES.segment, width: 11, height: 15, flexShrink: 1, minWidth: 1 },

@@ -36,8 +36,8 @@ export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 				renderCard={(card, size) => <FlippableCard card={card} motion={motion} {...size} />}
 				overlay={
 					<>
-						<ActionOverlay word={t('common.tomorrow')} color="actionSchedule" strength={leftStrength} />
-						<ActionOverlay word={t('today.done')} color="actionComplete" strength={rightStrength} size={72} />
+						<ActionOverlay word={t('common.tomorrow')} color="actionSchedule" strength={leftStrength} edge="right" />
+						<ActionOverlay word={t('common.done')} color="actionComplete" strength={rightStrength} edge="left" />
 					</>
 				}
 			/>
@@ -56,7 +56,7 @@ export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 						color="actionComplete"
 						icon="arrow-right"
 						iconPosition="end"
-						label={t('today.done')}
+						label={t('common.done')}
 						onPress={() => swipeCard(RIGHT)}
 					/>
 				</SegmentBar>

@@ -4,6 +4,7 @@ import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDeadlineNote } from '@/hooks/useDeadlineNote';
+import { isOccurrence } from '@/lib/cards/cardState';
 import { addDays } from '@/lib/dates/localDate';
 import { snoozeCard } from '@/services/cards/snoozeCard';
 import type { Card } from '@/types/card';
@@ -23,6 +24,7 @@ export function SnoozeSheet({ card, onClose }: { card: Card; onClose: () => void
 	return (
 		<DatePickerSheet
 			title={t('today.snoozeSheet.title')}
+			message={isOccurrence(card) ? t('today.snoozeSheet.repeatMessage') : undefined}
 			color="actionSnooze"
 			initialDate={card.snoozeUntil}
 			minimumDate={addDays(today, 1)}

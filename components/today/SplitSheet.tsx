@@ -3,6 +3,7 @@ import { Controller, useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EditScopeDialog } from '@/components/series/ScopeDialogs';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,6 +24,7 @@ import { restoreLapsedOccurrence } from '@/services/series/restoreLapsedOccurren
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
+import type { EditScope } from '@/types/recurrence';
 
 /** An editable preview of the steps cut from a card. Nothing is saved until the user confirms. */
 export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void }) {
@@ -38,13 +40,14 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 	const texts = useWatch({ control, name: 'steps' })
 		.map(step => step.text.trim())
 		.filter(text => text !== '');
-	const [isDiscardAsked, setIsDiscardAsked] = useState(false);
+	const [openDialog, setOpenDialog] = useState<'discard' | 'scope' | null>(null);
 	const hasEdits = formState.isDirty && texts.length > 0;
 	const isAtLimit = fields.length >= maxCount;
 
-	const saveSteps = useSingleFlight(async () => {
-		if (isOccurrence(card)) await restoreLapsedOccurrence(context, card);
-		const result = await appendSteps(context, card.id, texts);
+	const saveSteps = useSingleFlight(async (scope: EditScope) => {
+		setOpenDialog(null);
+		if (isOccurrence(card)) await restoreLapsedOccurrence(context, card.id);
+		const result = await appendSteps(context, card.id, texts, scope);
 		if (result.isSaved) onClose();
 	});
 
@@ -57,7 +60,7 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 			<Sheet
 				title={t('today.splitSheet.title')}
 				message={t(suggestions.length > 0 ? 'today.splitSheet.preview' : 'today.splitSheet.nothingToCut')}
-				onClose={() => (hasEdits ? setIsDiscardAsked(true) : onClose())}
+				onClose={() => (hasEdits ? setOpenDialog('discard') : onClose())}
 				actions={
 					<ActionButton
 						color="actionSplit"
@@ -67,7 +70,7 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 								: t('today.splitSheet.confirmEmpty')
 						}
 						disabledReason={texts.length > 0 ? null : t('today.splitSheet.needsStep')}
-						onPress={saveSteps}
+						onPress={() => (isOccurrence(card) ? setOpenDialog('scope') : saveSteps('single'))}
 					/>
 				}
 			>
@@ -112,13 +115,14 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 					)}
 				</View>
 			</Sheet>
-			{isDiscardAsked && (
+			{openDialog === 'scope' && <EditScopeDialog onSelect={saveSteps} onClose={() => setOpenDialog(null)} />}
+			{openDialog === 'discard' && (
 				<ConfirmDialog
 					title={t('today.splitSheet.discardTitle')}
 					confirmLabel={t('common.discard')}
 					color="actionDelete"
 					onConfirm={onClose}
-					onClose={() => setIsDiscardAsked(false)}
+					onClose={() => setOpenDialog(null)}
 				/>
 			)}
 		</>

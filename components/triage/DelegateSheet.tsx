@@ -81,6 +81,7 @@ export function DelegateSheet({ onClose, ...formProps }: DelegateFormProps & { o
 	return (
 		<Sheet
 			title={t('triage.delegateSheet.title')}
+			subject={formProps.card.title}
 			message={t('triage.delegateSheet.message', { date })}
 			onClose={onClose}
 		>

@@ -7,20 +7,17 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { TRIAGE_DISMISSED_FLAG, TRIAGE_WEEKDAY } from '@/config/triage';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { listStaleCards } from '@/lib/triage/listStaleCards';
 import { setFlag } from '@/services/app/flags';
 
-/** Offers triage on Sundays while cards are stale, until it is dismissed for the day. */
-export function TriageBanner() {
+function StaleCountBanner() {
 	const { t } = useTranslation();
 	const router = useRouter();
 	const context = useAppContext();
 	const today = useAppStore(state => state.date);
-	const staleCount = useAppStore(({ tables, date, flags }) => {
-		const isOffered = getIsoWeekday(date) === TRIAGE_WEEKDAY && flags[TRIAGE_DISMISSED_FLAG] !== date;
-		return isOffered ? listStaleCards(tables, date).length : 0;
-	});
+	const staleCount = useDeferredTables(listStaleCards).length;
 	if (staleCount === 0) return null;
 
 	return (
@@ -39,4 +36,12 @@ export function TriageBanner() {
 			/>
 		</SegmentBar>
 	);
+}
+
+/** Offers triage on Sundays while cards are stale, until it is dismissed for the day. */
+export function TriageBanner() {
+	const isOffered = useAppStore(
+		({ date, flags }) => getIsoWeekday(date) === TRIAGE_WEEKDAY && flags[TRIAGE_DISMISSED_FLAG] !== date,
+	);
+	return isOffered && <StaleCountBanner />;
 }

@@ -82,6 +82,7 @@ export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
 				<DatePickerSheet
 					hasTime
 					title={t('triage.scheduleTitle')}
+					subject={topCard.title}
 					initialDate={addDays(today, 1)}
 					minimumDate={today}
 					getNote={getDeadlineNote}

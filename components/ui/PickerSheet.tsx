@@ -10,6 +10,7 @@ import { Sheet } from './Sheet';
 /** The props that every picker sheet shares. The caller unmounts the sheet in each callback. */
 export interface PickerSheetOptions {
 	title: string;
+	subject?: string;
 	message?: string;
 	color?: ColorName;
 	/** Adds a button that removes the value. */

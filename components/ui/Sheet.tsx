@@ -13,6 +13,8 @@ interface SheetProps {
 	title: string;
 	/** Keeps `title` as the accessible name only. */
 	isTitleHidden?: boolean;
+	/** The title of the card that the sheet is about, on one line above `title`. */
+	subject?: string;
 	message?: string;
 	/** A warning under the title. The sheet grows upward, so its controls do not move when one appears. */
 	note?: string | null;
@@ -29,12 +31,17 @@ interface SheetProps {
  * update one commit after their parent, so a controlled input must keep its state in a component inside the sheet.
  */
 export function Sheet(props: SheetProps) {
-	const { title, isTitleHidden, message, note, isScrollable = true, actions, onClose, children } = props;
+	const { title, isTitleHidden, subject, message, note, isScrollable = true, actions, onClose, children } = props;
 	// The keyboard of an input underneath would stay open. An input in the sheet mounts, and can focus, afterwards.
 	useLayoutEffect(() => Keyboard.dismiss(), []);
 
 	const header = !isTitleHidden && (
 		<View style={styles.header}>
+			{subject !== undefined && (
+				<Text variant="rowTitle" color="textMuted" numberOfLines={1}>
+					{subject}
+				</Text>
+			)}
 			<Text role="heading" variant="title" size={24} numberOfLines={3}>
 				{title}
 			</Text>

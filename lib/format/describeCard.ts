@@ -80,5 +80,7 @@ export function describeDeadline(card: Card, formatter: Formatter): DeadlineDesc
 	}
 	const dueTime = getDueTime(card);
 	const text = daysToDue === 0 && dueTime ? formatter.formatTime(dueTime) : formatter.formatRelativeDate(dueDate);
-	return { text, accessibleText: t('deck.row.due', { date: text }), urgency: daysToDue <= 1 ? 'soon' : 'later' };
+	const isDueToday = daysToDue === 0 && dueTime === null;
+	const accessibleText = isDueToday ? t('today.score.dueToday') : t('deck.row.due', { date: text });
+	return { text, accessibleText, urgency: daysToDue <= 1 ? 'soon' : 'later' };
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { WORKDAYS } from '@/config/weekdays';
 import { createLocalDate, isValidLocalDate } from '@/lib/dates/localDate';
 import { getMonthName, getWeekdayName } from '@/lib/format/dateNames';
 import { buildDateText } from '@/lib/format/dateText';
@@ -10,7 +11,6 @@ import type { DisplayLocale } from '@/types/settings';
 
 import { fillPatternDefaults } from './fillPatternDefaults';
 
-export const WORKWEEK = [1, 2, 3, 4, 5];
 const POSITION_KEYS = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
 /** A leap year has every month and day. */
 const LEAP_YEAR = 2024;
@@ -28,7 +28,7 @@ export function getPositionKey(position: number) {
 }
 
 export function isWorkweek(weekdays: number[]): boolean {
-	return weekdays.join() === WORKWEEK.join();
+	return weekdays.join() === WORKDAYS.join();
 }
 
 function describeWeekdays({ pattern, style, locale, t }: Description, conjunction: 'allOf' | 'anyOf'): string {
@@ -104,17 +104,21 @@ function describeFrequency(pattern: RecurrencePattern, locale: DisplayLocale, st
 	return isCompletionBased ? t('recurrence.fromCompletion', { rule }) : rule;
 }
 
-/** Returns the whole rule as a sentence, such as "The second Tuesday of each month, 3 times". */
-export function describeRule(pattern: RecurrencePattern, locale: DisplayLocale): string {
+/** Returns the whole rule: "The second Tuesday of each month, 3 times", or in short "Monthly, 2nd Tue, 3 times". */
+export function describeRule(
+	pattern: RecurrencePattern,
+	locale: DisplayLocale,
+	style: Description['style'] = 'long',
+): string {
 	const t = i18n.getFixedT(locale.language);
-	let rule = describeFrequency(pattern, locale, 'long');
+	let rule = describeFrequency(pattern, locale, style);
 	if (pattern.count) rule = t('recurrence.withCount', { rule, count: pattern.count });
 	if (!pattern.until) return rule;
 	const date = buildDateText(pattern.until, locale, { width: 'short', hasWeekday: false, hasYear: true });
 	return t('recurrence.withUntil', { rule, date });
 }
 
-/** Returns the rule without its end, for rows and chips, such as "Monthly, 2nd Tue". */
+/** Returns the rule without its end, for the rows of a list, such as "Monthly, 2nd Tue". */
 export function describeRuleBriefly(pattern: RecurrencePattern, locale: DisplayLocale): string {
 	return describeFrequency(pattern, locale, 'short');
 }

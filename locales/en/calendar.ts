@@ -20,7 +20,6 @@ export const calendar = {
 	lunarLeapDate: 'Lunar leap {{month}}/{{day}}',
 	outsideLunarRange: 'Lunar dates cover 1900 to 2100.',
 	emptyDay: 'Nothing planned or due.',
-	addCard: 'Add a card',
 	addCardOn: 'Add a card on {{date}}',
 	move: 'Move',
 	moveCard: 'Move {{title}}',

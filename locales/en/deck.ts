@@ -46,7 +46,6 @@ export const deck = {
 	},
 	search: {
 		label: 'Search cards',
-		placeholder: 'Search',
 		clear: 'Clear search',
 		hint: 'Find any card by its title, notes, tags or people, finished ones too.',
 		open: 'Open',

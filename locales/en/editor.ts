@@ -40,7 +40,7 @@ export const editor = {
 		editTitle: 'This card repeats',
 		editMessage: 'Which cards should the changes apply to?',
 		deleteTitle: 'Burn a repeating card',
-		deleteMessage: 'Cards that you have finished stay in your history.',
+		deleteMessage: '“This and following” ends the repeat for good. Finished cards stay in your history.',
 		single: 'Only this',
 		following: 'This and following',
 		series: 'The whole series',

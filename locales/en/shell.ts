@@ -1,7 +1,5 @@
 export const shell = {
-	tabs: { today: 'Today', deck: 'Deck', calendar: 'Calendar', review: 'Review', add: 'Add a card' },
 	dismissToast: 'Dismisses the message.',
-	goToToday: 'Go to Today',
 	onboarding: {
 		dealSizeLine1: 'How many',
 		dealSizeLine2: 'cards a day?',

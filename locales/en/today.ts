@@ -1,6 +1,5 @@
 export const today = {
 	closed: 'Closed',
-	done: 'Done',
 	focus: 'Focus',
 	snooze: 'Snooze',
 	split: 'Split',
@@ -33,6 +32,8 @@ export const today = {
 		waiting_other: '{{count}} cards are waiting in the deck.',
 		doneCount_one: '{{count}} card done. {{nextStep}}',
 		doneCount_other: '{{count}} cards done. {{nextStep}}',
+		undealt_one: '{{count}} more is set for today.',
+		undealt_other: '{{count}} more are set for today.',
 		dayIsDone: 'That is the day, unless you want more.',
 	},
 	handSheet: {
@@ -49,7 +50,11 @@ export const today = {
 		emptyMessage: 'Nothing else is set for today.',
 		addToHand: 'Add to hand: {{title}}',
 	},
-	snoozeSheet: { title: 'Snooze until', confirm: 'Snooze to {{date}}' },
+	snoozeSheet: {
+		title: 'Snooze until',
+		repeatMessage: 'Only this one. Later repeats still come.',
+		confirm: 'Snooze to {{date}}',
+	},
 	splitSheet: {
 		title: 'Split into steps',
 		preview: 'Cut from the title and notes. Edit freely.',

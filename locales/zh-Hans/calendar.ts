@@ -22,7 +22,6 @@ export const calendar: typeof english = {
 	lunarLeapDate: '{{monthName}}{{dayName}}',
 	outsideLunarRange: '农历只支持1900年至2100年。',
 	emptyDay: '这天没有计划或截止的卡片。',
-	addCard: '添加卡片',
 	addCardOn: '在{{date}}添加卡片',
 	move: '改期',
 	moveCard: '改期：{{title}}',

@@ -48,7 +48,6 @@ export const deck: typeof english = {
 	},
 	search: {
 		label: '搜索卡片',
-		placeholder: '搜索',
 		clear: '清空搜索',
 		hint: '按标题、备注、标签或人名查找，已完成的卡片也能找到。',
 		open: '未完成',

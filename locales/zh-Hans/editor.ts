@@ -42,7 +42,7 @@ export const editor: typeof english = {
 		editTitle: '这是一张重复卡片',
 		editMessage: '要把修改应用到哪些卡片？',
 		deleteTitle: '烧掉重复卡片',
-		deleteMessage: '已经完成的卡片会留在历史记录中。',
+		deleteMessage: '“这一次及以后”会就此结束重复。已完成的卡片会留在历史记录中。',
 		single: '仅这一次',
 		following: '这一次及以后',
 		series: '整个系列',

@@ -1,9 +1,7 @@
 import type { shell as english } from '../en/shell';
 
 export const shell: typeof english = {
-	tabs: { today: '今天', deck: '牌堆', calendar: '日历', review: '回顾', add: '添加卡片' },
 	dismissToast: '关闭这条提示。',
-	goToToday: '回到今天',
 	onboarding: {
 		dealSizeLine1: '每天',
 		dealSizeLine2: '发几张牌？',

@@ -2,7 +2,6 @@ import type { today as english } from '../en/today';
 
 export const today: typeof english = {
 	closed: '已收工',
-	done: '完成',
 	focus: '专注',
 	snooze: '暂缓',
 	split: '拆分',
@@ -15,7 +14,7 @@ export const today: typeof english = {
 	dealMore: '再发几张',
 	dealOneAnyway: '还是发一张',
 	status: {
-		left: '张',
+		left: '张待办',
 		leftLabel_one: '还剩 {{count}} 张',
 		leftLabel_other: '还剩 {{count}} 张',
 		minutesLabel: '手牌共 {{usedMin}} 分钟',
@@ -35,6 +34,8 @@ export const today: typeof english = {
 		waiting_other: '牌堆里有 {{count}} 张在等你。',
 		doneCount_one: '完成了 {{count}} 张。{{nextStep}}',
 		doneCount_other: '完成了 {{count}} 张。{{nextStep}}',
+		undealt_one: '今天另有 {{count}} 张没发到手里。',
+		undealt_other: '今天另有 {{count}} 张没发到手里。',
 		dayIsDone: '今天就到这里，除非你还想再来几张。',
 	},
 	handSheet: {
@@ -51,7 +52,7 @@ export const today: typeof english = {
 		emptyMessage: '今天没有别的安排了。',
 		addToHand: '加入手牌：{{title}}',
 	},
-	snoozeSheet: { title: '暂缓到', confirm: '暂缓到{{date}}' },
+	snoozeSheet: { title: '暂缓到', repeatMessage: '只暂缓这一次，之后的重复照常。', confirm: '暂缓到{{date}}' },
 	splitSheet: {
 		title: '拆分成步骤',
 		preview: '从标题和备注拆出，可以先修改。',

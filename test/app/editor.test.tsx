@@ -84,6 +84,12 @@ test('a deadline takes a date and a time', async () => {
 	expect(await readSavedCard(app)).toMatchObject({ dueAt: '2027-01-15T10:00', isDueAllDay: false });
 });
 
+test('the picker of a new deadline opens on the planned date', async () => {
+	await renderEditor({ plannedDate: '2027-01-22' });
+	await pressButton('Due, None');
+	expect(screen.getByRole('button', { name: 'Set Fri 22 Jan' })).toBeOnTheScreen();
+});
+
 test('clearing the planned date clears its time', async () => {
 	const app = await renderEditor({ plannedDate: '2027-01-14', plannedTime: '10:00' });
 	await pressButton('Planned, Tomorrow, 10:00');

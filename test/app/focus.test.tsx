@@ -166,6 +166,13 @@ describe('the bar', () => {
 		expect(app.router.getPathname()).toBe('/focus');
 	});
 
+	test('goes once the time is up and the card is done', async () => {
+		await app.setClock('2027-01-13T10:25');
+		await pressControl('Done');
+		await app.advanceTimers(1000);
+		expect(screen.queryByRole('button', { name: /^Open focus/ })).toBeNull();
+	});
+
 	test('pauses the session', async () => {
 		await pressControl('Pause');
 		expect(app.fakes.focusCountdown.content.timer.isPaused).toBe(true);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import * as reminderNoteModule from '@/components/reminders/ReminderNote';
+import * as rootStackModule from '@/components/shell/RootStack';
 import { buildTestCard } from '@/test/support/builders';
 import { pressButton, pressControl, replaceText } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
@@ -35,4 +36,15 @@ test('a retry shows the screen again with the text typed before the error', asyn
 	jest.mocked(reminderNoteModule.ReminderNote).mockRestore();
 	await pressButton('Try again');
 	expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Two pages');
+});
+
+test('a retry after an error outside every screen shows the hand again', async () => {
+	jest.spyOn(rootStackModule, 'RootStack').mockImplementation(() => {
+		throw new Error('Injected failure: render error');
+	});
+	await renderApp({ rows: { cards: [buildTestCard('Report')] } });
+	await screen.findByRole('heading', { name: 'Something went wrong' });
+	jest.mocked(rootStackModule.RootStack).mockRestore();
+	await pressButton('Try again');
+	expect(await screen.findByRole('heading', { name: 'Report' })).toBeOnTheScreen();
 });

@@ -31,11 +31,29 @@ test('snoozing past the deadline shows a note', async () => {
 	expect(screen.getByText('That is after its deadline (Fri 15 Jan, 18:00).')).toBeOnTheScreen();
 });
 
+test('a split can apply to the following occurrences', async () => {
+	const app = await renderApp({ rows: buildTestSeries('Pack, post', { freq: 'daily', startDate: '2027-01-13' }) });
+	await pressButton('Split');
+	await pressButton('Add 2 steps');
+	await pressButton('This and following');
+	await app.setClock('2027-01-14T09:00');
+	expect(app.state.tables.steps.get('Pack, post_2027-01-14')).toHaveLength(2);
+});
+
+test('an emptied hand mentions the cards that are still set for today', async () => {
+	const rows = { cards: [cards[0], buildTestCard('Post', { plannedDate: '2027-01-13' })] };
+	const app = await renderApp({ rows, settings: { dealSize: 1 } });
+	await pressButton('Done');
+	await app.advanceTimers(ANIMATION_MS);
+	expect(screen.getByText('1 card done. 1 more is set for today.')).toBeOnTheScreen();
+});
+
 test('steps typed for a daily card are kept when midnight passes before the confirmation', async () => {
 	const app = await renderApp({ rows: buildTestSeries('Pack, post', { freq: 'daily', startDate: '2027-01-13' }) });
 	await pressButton('Split');
 	await app.setClock('2027-01-14T00:01');
 	await pressButton('Add 2 steps');
+	await pressButton('Only this');
 	await app.waitUntilIdle();
 	expect(app.state.tables.steps.get('Pack, post_2027-01-13')).toHaveLength(2);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildTestCard } from '@/test/support/builders';
 import { pressButton } from '@/test/support/interactions';
@@ -40,6 +40,12 @@ describe('the banner', () => {
 		await app.setClock('2027-01-24T09:00');
 		expect(screen.getByRole('button', { name: /old card/ })).toBeOnTheScreen();
 	});
+});
+
+test.each(['Schedule', 'Delegate'])('the sheet of %s names the card that it is about', async boxName => {
+	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
+	await sendToBox(app, boxName);
+	expect(within(screen.getByRole('dialog')).getByText('Card 1')).toBeOnTheScreen();
 });
 
 test('undo returns the card and the progress', async () => {

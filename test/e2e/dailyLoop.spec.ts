@@ -20,6 +20,7 @@ async function addCards(page: Page, lines: string[]) {
 		await expect(page.getByRole('textbox', { name: 'New card' })).toBeEmpty();
 	}
 	await page.getByRole('button', { name: 'Close' }).tap({ position: { x: 20, y: 120 } });
+	await page.waitForURL(url => url.pathname !== '/add');
 }
 
 async function expectHand(page: Page, titles: string[]) {

@@ -41,7 +41,7 @@ test('today', async ({ app, page, t, capture }) => {
 		await getButton(page, t('common.close')).tap({ position: { x: 20, y: 10 } });
 	}
 
-	await getButton(page, t('today.done')).tap();
+	await getButton(page, t('common.done')).tap();
 	await capture('today-undo');
 });
 
@@ -63,7 +63,7 @@ test('today with long text and many cards', async ({ app, page, t, capture }) =>
 	await getButton(page, t('today.showBack')).tap({ position: { x: 100, y: 30 } });
 	await capture('today-long-back');
 	for (const name of ['today-many-steps', 'today-long-notes']) {
-		await getButton(page, t('today.done')).tap();
+		await getButton(page, t('common.done')).tap();
 		await page.waitForTimeout(500);
 		await capture(name);
 	}
@@ -80,7 +80,7 @@ test('empty hands', async ({ app, page, t, capture }) => {
 	await getButton(page, t('today.split')).tap();
 	await capture('today-split-nothing-to-cut');
 	await getButton(page, t('common.close')).tap({ position: { x: 20, y: 10 } });
-	await getButton(page, t('today.done')).tap();
+	await getButton(page, t('common.done')).tap();
 	await page.getByRole('heading', { name: t('today.empty.title') }).waitFor();
 	await capture('today-empty-budget-spent');
 });

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PlaceRow } from '@/components/places/PlaceRow';
+import { ReminderNote } from '@/components/reminders/ReminderNote';
+import { ScreenScrollView } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useAppContext } from '@/hooks/useAppContext';
+import type { CardForm } from '@/hooks/useCardForm';
+import { useTheme } from '@/hooks/useTheme';
+import { setStepDone } from '@/services/cards/steps';
+import { SHAPES } from '@/styles/shapes';
+import { RADII, SPACING } from '@/styles/tokens';
+import type { Card, Step } from '@/types/card';
+
+import { CardStatusRows } from './CardStatusRows';
+import { DateRows } from './DateRows';
+import { EstimateRow } from './EstimateRow';
+import { LabelRow } from './LabelRow';
+import { PriorityBar } from './PriorityBar';
+import { RepeatRow } from './RepeatRow';
+import { StepList } from './StepList';
+import { TextFields } from './TextFields';
+
+interface EditorFieldsProps {
+	card: Card;
+	steps: readonly Step[];
+	cardForm: CardForm;
+}
+
+export const EditorFields = memo(function EditorFields({ card, steps, cardForm }: EditorFieldsProps) {
+	const { colors } = useTheme();
+	const context = useAppContext();
+	const { form, saveForm, changeFields } = cardForm;
+	const fieldProps = { control: form.control, onChange: changeFields };
+	const isOpen = card.status === 'open';
+
+	async function checkStep(stepId: string, isDone: boolean) {
+		// A step that was just typed must be stored before it can be checked.
+		if ((await saveForm()) !== 'cancelled') await setStepDone(context, card.id, stepId, isDone);
+	}
+
+	return (
+		<ScreenScrollView>
+			<CardStatusRows card={card} />
+			<View style={[styles.card, { backgroundColor: colors.card }]}>
+				<TextFields control={form.control} card={card} />
+				<StepList form={form} storedSteps={steps} onCheck={(stepId, isDone) => void checkStep(stepId, isDone)} />
+			</View>
+			<PriorityBar {...fieldProps} />
+			<Section>
+				<DateRows {...fieldProps} />
+				<ReminderNote card={card} />
+				<EstimateRow {...fieldProps} />
+				{isOpen && <RepeatRow card={card} saveForm={saveForm} />}
+				{isOpen && <PlaceRow card={card} />}
+				<LabelRow name="tags" {...fieldProps} />
+				<LabelRow name="people" {...fieldProps} />
+			</Section>
+		</ScreenScrollView>
+	);
+});
+
+const styles = StyleSheet.create({
+	card: {
+		...SHAPES.segment,
+		borderBottomRightRadius: RADII.outer,
+		paddingTop: SPACING.groupGap,
+		paddingBottom: SPACING.segmentGap,
+	},
+});
