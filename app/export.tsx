@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { ExportForm } from '@/components/backup/ExportForm';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslator } from '@/hooks/useTranslator';
 
 export default function ExportScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<Screen>
 			<BackHeader title={t('backup.export.title')} />

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { SnapshotList } from '@/components/backup/SnapshotList';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslator } from '@/hooks/useTranslator';
 
 export default function SnapshotsScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<Screen>
 			<BackHeader title={t('backup.snapshots.title')} />

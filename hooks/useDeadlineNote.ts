@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { type Deadline, getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { isPastDeadline } from '@/lib/editor/isPastDeadline';
 import type { LocalDate, LocalTime } from '@/types/dates';
 
 import { useFormatter } from './useFormatter';
+import { useTranslator } from './useTranslator';
 
 /** Returns a function that gives the remark for planning or snoozing to a date after `deadline`, or null. */
 export function useDeadlineNote(deadline: Deadline): (date: LocalDate, time: LocalTime | null) => string | null {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatDateTime } = useFormatter();
 	const dueDate = getDueDate(deadline);
 	return (date, time) => {

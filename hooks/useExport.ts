@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_IMPORT_FILE_MEGABYTES } from '@/config/limits';
 import { createMoment } from '@/lib/dates/localTime';
@@ -10,6 +9,7 @@ import type { Moment } from '@/types/dates';
 import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
 import { useExclusiveTask } from './useExclusiveTask';
+import { useTranslator } from './useTranslator';
 
 export function useLastBackupMoment(): Moment | null {
 	const instant = useAppStore(state => state.flags[LAST_BACKUP_FLAG]);
@@ -17,7 +17,7 @@ export function useLastBackupMoment(): Moment | null {
 }
 
 export function useExport() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const { isRunning, runTask } = useExclusiveTask();
 	const [outcome, setOutcome] = useState<ExportOutcome | null>(null);

@@ -20,6 +20,9 @@ void i18n.init({
 	lng: 'en',
 	fallbackLng: 'en',
 	initAsync: false,
+	// With one namespace and exact language names, i18next can skip these lookups on every call.
+	nsSeparator: false,
+	load: 'currentOnly',
 	resources: { en: { translation: englishMessages }, 'zh-Hans': { translation: chineseMessages } },
 	// Values are rendered as text, never as HTML.
 	interpolation: { escapeValue: false },

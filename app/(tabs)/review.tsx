@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { ReviewSummary } from '@/components/review/ReviewSummary';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 
 export default function ReviewScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, formatDate } = useFormatter();
 	return (
 		<Screen isTab>

@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useLastBackupMoment } from '@/hooks/useExport';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 
 import { DeleteAllDialog } from './DeleteAllDialog';
 
 export function DataSettingsSection() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatShortDate } = useFormatter();
 	const router = useRouter();
 	const lastBackup = useLastBackupMoment();

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Icon } from '@/components/ui/Icon';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useExport, useLastBackupMoment } from '@/hooks/useExport';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
 import { backupExporter } from '@/services/backup/backupExporter';
@@ -14,7 +13,7 @@ import { ErrorNote } from './ErrorNote';
 import { TaskDialog } from './TaskDialog';
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatInstant } = useFormatter();
 	const context = useAppContext();
 	const lastBackup = useLastBackupMoment();

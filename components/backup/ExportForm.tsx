@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CheckMark } from '@/components/ui/Checkbox';
@@ -9,6 +8,7 @@ import { ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useExport } from '@/hooks/useExport';
+import { useTranslator } from '@/hooks/useTranslator';
 import { EXPORTERS } from '@/services/backup/exporters';
 import { EXPORT_FORMATS, type ExportFormat } from '@/types/backup';
 
@@ -24,7 +24,7 @@ const FORMAT_ICONS: Record<ExportFormat, IconName> = {
 };
 
 export function ExportForm() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('json');
 	const { isExporting, errorMessage, clearError, startExport } = useExport();
 

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Headline } from '@/components/ui/Headline';
 import { Text } from '@/components/ui/Text';
 import { useLastBackupMoment } from '@/hooks/useExport';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 
 export function LastBackupHeadline() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatRelativeDate, formatTime } = useFormatter();
 	const lastBackup = useLastBackupMoment();
 	return (

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSnapshots } from '@/hooks/useSnapshots';
+import { useTranslator } from '@/hooks/useTranslator';
 import { recoverDatabase } from '@/services/backup/restoreSnapshot';
 import type { DatabaseSnapshot } from '@/types/backup';
 
@@ -24,7 +24,7 @@ interface RecoverySheetProps {
 
 /** Offers the restore points on the database error screen. It uses the adapters only, not the running app. */
 export function RecoverySheet({ onRecovered, onClose }: RecoverySheetProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatInstant } = useFormatter();
 	const adapters = useAdapters();
 	const { snapshots } = useSnapshots();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,6 +9,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSnapshots } from '@/hooks/useSnapshots';
+import { useTranslator } from '@/hooks/useTranslator';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
 import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
@@ -20,7 +20,7 @@ import { SnapshotRow } from './SnapshotRow';
 import { TaskDialog } from './TaskDialog';
 
 export function SnapshotList() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatInstant } = useFormatter();
 	const context = useAppContext();
 	const goBack = useGoBack();

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { ColorName } from '@/styles/palettes';
 import type { DatabaseSnapshot, SnapshotReason } from '@/types/backup';
 
@@ -20,7 +19,7 @@ interface SnapshotRowProps {
 }
 
 export function SnapshotRow({ snapshot: { createdAt, reason, cardCount }, fill, onPress }: SnapshotRowProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatInstant } = useFormatter();
 	return (
 		<DetailRow

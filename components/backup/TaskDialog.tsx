@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { ColorName } from '@/styles/palettes';
 
 import { BusyIndicator } from './BusyIndicator';
@@ -29,7 +29,7 @@ interface TaskDialogProps {
 /** A confirmation that stays open while its task runs, and reports a failure in place. */
 export function TaskDialog(props: TaskDialogProps) {
 	const { title, message, confirmLabel, color, busyLabel, errorMessage, pendingLabel, task, onClose, children } = props;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { isRunning, hasFailed, runTask } = useExclusiveTask();
 	const statusLabel = isRunning ? busyLabel : pendingLabel;
 	const buttons = [

@@ -1,5 +1,4 @@
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { DRAG_DELAY_MS, DragHandleContext } from '@/hooks/useCalendarDrag';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarItem } from '@/lib/calendar/calendarItems';
 import { PRIORITY_COLORS, type ColorName } from '@/styles/palettes';
 import { RADII } from '@/styles/tokens';
@@ -43,7 +43,7 @@ interface CalendarBlockProps {
 
 /** A card on the calendar: white when planned, dashed when virtual, flagged when due and struck through when done. */
 export function CalendarBlock({ item, height, isTimed = false, style }: CalendarBlockProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { today, formatDateTime } = useFormatter();
 	const { openCard, moveCard } = useCalendarActions();
@@ -116,7 +116,7 @@ interface OverflowButtonProps {
 
 /** Stands for the cards of `date` that do not fit, and shows them all when pressed. */
 export function OverflowButton({ date, count, style }: OverflowButtonProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatLongDate } = useFormatter();
 	const { showDay } = useCalendarActions();
 	return (

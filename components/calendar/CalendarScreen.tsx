@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useCalendarItems } from '@/hooks/useCalendarItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHolidays } from '@/hooks/useHolidays';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import {
 	getAdjacentPageDate,
@@ -29,7 +29,7 @@ import { WeekView } from './WeekView';
 const NO_HOLIDAYS: HolidaysByDate = new Map();
 
 export function CalendarScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	const { today, formatDateRange, formatMonthYear } = useFormatter();
 	const [mode, setMode] = useState<CalendarMode>('week');
@@ -67,10 +67,10 @@ export function CalendarScreen() {
 		[router, mode],
 	);
 
-	function goToToday() {
+	const goToToday = useCallback(() => {
 		setChosenDate(null);
 		setResetCount(count => count + 1);
-	}
+	}, []);
 
 	const yearSuffix = end.slice(0, 4) === today.slice(0, 4) ? '' : ` ${end.slice(0, 4)}`;
 	const rangeText = mode === 'week' ? formatDateRange(start, end) + yearSuffix : formatMonthYear(start, 'short');

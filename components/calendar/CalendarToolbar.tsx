@@ -1,9 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useTranslator } from '@/hooks/useTranslator';
 import { CALENDAR_MODES, type CalendarMode, type PageDirection } from '@/lib/calendar/calendarRange';
 import { SIZES } from '@/styles/tokens';
 
@@ -14,8 +15,9 @@ interface CalendarToolbarProps {
 	onGoToToday: () => void;
 }
 
-export function CalendarToolbar({ mode, onChangeMode, onTurnPage, onGoToToday }: CalendarToolbarProps) {
-	const { t } = useTranslation();
+export const CalendarToolbar = memo(function CalendarToolbar(props: CalendarToolbarProps) {
+	const { mode, onChangeMode, onTurnPage, onGoToToday } = props;
+	const t = useTranslator();
 	return (
 		<SegmentBar>
 			<IconButton
@@ -51,7 +53,7 @@ export function CalendarToolbar({ mode, onChangeMode, onTurnPage, onGoToToday }:
 			/>
 		</SegmentBar>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	arrow: { width: SIZES.touchTarget },

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { Holiday } from '@/lib/calendar/holidays';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { formatLunarCellLabel } from '@/lib/lunar/lunarLabels';
@@ -22,7 +21,7 @@ export function HolidayMark({
 	holiday: Holiday;
 	color?: ColorName;
 }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<Text variant="label" size={FONT_SIZE + 1} color={color} maxFontSizeMultiplier={1}>
 			{t(`calendar.holidays.marks.${holiday.kind}`)}
@@ -44,7 +43,7 @@ export function LunarDayLabel({ date, color = 'textMuted' }: { date: LocalDate; 
 
 /** Returns the accessible name of a day, such as "Friday 1 January, 2 cards, 元旦, rest day". */
 export function useDayLabel(date: LocalDate, cardCount: number, holiday: Holiday | undefined): string {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatLongDate } = useFormatter();
 	const label = t('calendar.day', { date: formatLongDate(date), count: cardCount });
 	return holiday ? `${label}, ${t(`calendar.holidays.descriptions.${holiday.kind}`, { name: holiday.name })}` : label;

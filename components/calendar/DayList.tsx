@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/deck/CardList';
 import { CardRow } from '@/components/deck/CardRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarItem, CalendarPage } from '@/lib/calendar/calendarItems';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { formatLunarDay, formatLunarMonth } from '@/lib/lunar/lunarLabels';
@@ -14,9 +14,12 @@ import type { LocalDate } from '@/types/dates';
 
 import type { CalendarActions } from './CalendarActions';
 
+/** Under the month's grid few rows show, and each page turn would render all those within the default distance. */
+const DRAW_DISTANCE_UNDER_HEADER = 100;
+
 /** Returns the lunar date of `date`, followed by its holiday if it has one. */
 export function useDayDetail(page: CalendarPage, date: LocalDate): string {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const lunarDate = findLunarDate(date);
 	const holiday = page.holidays.get(date);
 	const lunarText = lunarDate
@@ -38,7 +41,7 @@ interface DayRowProps {
 }
 
 function DayRow({ item: { card, kind, date }, fill, onMove }: DayRowProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<View style={styles.row}>
 			<View style={styles.card}>
@@ -66,10 +69,11 @@ interface DayListProps {
 }
 
 export function DayList({ items, actions, header, rowFill = 'surfaceLow' }: DayListProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<CardList
 			data={items}
+			drawDistance={header ? DRAW_DISTANCE_UNDER_HEADER : undefined}
 			keyExtractor={item => item.key}
 			renderItem={({ item }) => <DayRow item={item} fill={rowFill} onMove={actions.moveCard} />}
 			showsVerticalScrollIndicator={!header}

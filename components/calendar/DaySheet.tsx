@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import type { LocalDate } from '@/types/dates';
 
@@ -21,7 +21,7 @@ interface DaySheetProps {
 }
 
 export function DaySheet({ page, date, actions, onClose }: DaySheetProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatLongDate } = useFormatter();
 	const windowHeight = useWindowDimensions().height;
 	const items = page.itemsByDate.get(date) ?? [];

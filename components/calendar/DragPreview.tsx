@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
 	clamp,
@@ -17,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { useDragEdges, type DragEdgeOptions } from '@/hooks/useDragEdges';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import {
 	findDropTarget,
 	getColumnWidth,
@@ -48,7 +48,7 @@ function DropLabel({
 	pageStart,
 	geometry,
 }: DragPreviewProps & { target: DerivedValue<DropTarget | null> }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatDate, formatTime } = useFormatter();
 	const [shownTarget, setShownTarget] = useState<DropTarget | null>();
 	useAnimatedReaction(

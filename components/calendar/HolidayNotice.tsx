@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
 import { SegmentButton } from '@/components/ui/Segment';
 import { Text } from '@/components/ui/Text';
 import type { HolidayState } from '@/hooks/useHolidays';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 
 /** Says why holidays are on but not shown, and leads to the setting. */
 export function HolidayNotice({ status }: { status: HolidayState['status'] }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	if (status === 'off' || status === 'loading' || status === 'ready') return null;
 	const message = t(`calendar.holidays.notices.${status}`);

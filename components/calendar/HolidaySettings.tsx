@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
@@ -10,11 +9,12 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHolidays } from '@/hooks/useHolidays';
+import { useTranslator } from '@/hooks/useTranslator';
 import { setFlag } from '@/services/app/flags';
 import { HOLIDAY_CALENDAR_FLAG, setHolidaysOn, type HolidayResult } from '@/services/calendar/holidays';
 
 function CalendarRow({ result }: { result: Exclude<HolidayResult, { status: 'failed' }> }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 	const calendar = result.status === 'ready' ? result.calendar : null;
@@ -66,7 +66,7 @@ function CalendarRow({ result }: { result: Exclude<HolidayResult, { status: 'fai
 
 /** The rows of the holiday overlay, for a `Section` of Settings. */
 export function HolidaySettings() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const year = useFormatter().today.slice(0, 4);
 	const { state, reloadHolidays } = useHolidays({ start: `${year}-01-01`, end: `${year}-12-31` });

@@ -1,6 +1,5 @@
 import { minutesInDay } from 'date-fns/constants';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -8,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { type CalendarItem, truncateItems } from '@/lib/calendar/calendarItems';
 import type { Holiday } from '@/lib/calendar/holidays';
 import { toMinuteOfDay } from '@/lib/dates/localTime';
@@ -28,7 +28,7 @@ export const MIN_CELL_HEIGHT = HEADING_HEIGHT + 2 * LINE_HEIGHT + CELL_GAP;
 
 /** A bar along the bottom of today's cell whose length is the part of the day that has passed. */
 function NowMark() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { formatTime } = useFormatter();
 	const time = useAppStore(state => state.time);
@@ -77,12 +77,10 @@ export const MonthCell = memo(function MonthCell({ date, items, holiday, height,
 				onPress={() => showDay(date)}
 				style={[styles.background, fill]}
 			>
-				<View style={styles.heading}>
-					<Text variant="chip" size={14} color={getNumberColor(date, today)} maxFontSizeMultiplier={1}>
-						{Number(date.slice(8))}
-					</Text>
-					{holiday ? <HolidayMark holiday={holiday} /> : <LunarDayLabel date={date} />}
-				</View>
+				<Text variant="chip" size={14} color={getNumberColor(date, today)} maxFontSizeMultiplier={1}>
+					{Number(date.slice(8))}
+				</Text>
+				{holiday ? <HolidayMark holiday={holiday} /> : <LunarDayLabel date={date} />}
 				{overflowCount > 0 && (
 					<OverflowCount
 						count={overflowCount}
@@ -106,8 +104,16 @@ const styles = StyleSheet.create({
 		paddingTop: HEADING_HEIGHT,
 		paddingHorizontal: 2,
 	},
-	background: { ...SHAPES.segment, position: 'absolute', inset: 0, borderWidth: BORDER_WIDTH },
-	heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: 1 },
-	overflow: { position: 'absolute', alignSelf: 'center' },
+	background: {
+		...SHAPES.segment,
+		position: 'absolute',
+		inset: 0,
+		borderWidth: BORDER_WIDTH,
+		flexDirection: 'row',
+		alignItems: 'baseline',
+		justifyContent: 'space-between',
+		paddingLeft: 1,
+	},
+	overflow: { position: 'absolute', left: 0, right: 0, textAlign: 'center' },
 	now: { position: 'absolute', left: 0, bottom: 0, height: 3, pointerEvents: 'none' },
 });

@@ -1,10 +1,10 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import type { PageDirection } from '@/lib/calendar/calendarRange';
 import { SPACING } from '@/styles/tokens';
@@ -24,8 +24,8 @@ interface MonthViewProps {
 }
 
 /** The grid scrolls away with the list under it, so that a full day can use the whole screen. */
-export function MonthView({ page, selectedDate, onTurnPage }: MonthViewProps) {
-	const { t } = useTranslation();
+export const MonthView = memo(function MonthView({ page, selectedDate, onTurnPage }: MonthViewProps) {
+	const t = useTranslator();
 	const { formatDate } = useFormatter();
 	const actions = useCalendarActions();
 	const dayDetail = useDayDetail(page, selectedDate);
@@ -64,7 +64,7 @@ export function MonthView({ page, selectedDate, onTurnPage }: MonthViewProps) {
 			{header && <DayList header={header} items={page.itemsByDate.get(selectedDate) ?? []} actions={actions} />}
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },

@@ -1,5 +1,4 @@
 import { memo, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 
@@ -8,6 +7,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { DateRange } from '@/lib/calendar/calendarRange';
 import { HOUR_HEIGHT, MINUTE_HEIGHT, TIMELINE_HEIGHT } from '@/lib/calendar/dragGeometry';
 import { getIsoWeekday } from '@/lib/dates/localDate';
@@ -40,7 +40,7 @@ const HourLines = memo(function HourLines({ gutterWidth }: { gutterWidth: number
 });
 
 function NowLine() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { today, formatTime } = useFormatter();
 	const time = useAppStore(state => state.time);

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarItem, CalendarPage } from '@/lib/calendar/calendarItems';
 import type { Holiday } from '@/lib/calendar/holidays';
 import { getIsoWeekday } from '@/lib/dates/localDate';
@@ -67,7 +67,7 @@ function DayHeading({ date, cardCount, holiday }: { date: LocalDate; cardCount: 
 
 /** The day headings and the all-day row. */
 export const WeekHeader = memo(function WeekHeader({ page, gutterWidth }: { page: CalendarPage; gutterWidth: number }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors, isCompact } = useTheme();
 	const { locale, formatLongDate } = useFormatter();
 	const { addCard } = useCalendarActions();

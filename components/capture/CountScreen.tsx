@@ -1,17 +1,17 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
 
 /** The answer to the count link. */
 export function CountScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	const { openCards, doneCards } = useTables(summarizeHand);
 	const [topCard] = openCards;

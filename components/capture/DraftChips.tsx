@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { MAX_TITLE_LENGTH } from '@/config/limits';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useDeferredTables } from '@/hooks/useDeferredTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
 import { listLabelCompletions, listNamedPeople } from '@/lib/quickAdd/labelSuggestions';
 import { openDraft, updateDraft } from '@/services/capture/drafts';
@@ -23,7 +23,7 @@ interface DraftChipsProps {
 
 /** The recognised fields as removable chips, followed by suggestions. */
 export function DraftChips({ draft, earlierDrafts, result, onRemoveToken, onChangeText }: DraftChipsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const getTokenChip = useTokenChip();
 	const knownLabels = useDeferredTables(listKnownLabels);

@@ -1,5 +1,4 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { TextInput, type TextInputHandle, useInputTextStyle } from '@/components/ui/TextInput';
 import { MAX_TITLE_LENGTH } from '@/config/limits';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
 
@@ -25,7 +25,7 @@ interface DraftInputProps {
 
 /** The white card to type on. Its value is never rewritten or styled in parts, which keeps pinyin composition intact. */
 export function DraftInput({ text, isListening, onChangeText, onSubmit, ref }: DraftInputProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	// A pasted passage or list is set smaller, so that more of it shows.
 	const variant = text.length > MAX_TITLE_LENGTH || text.trim().includes('\n') ? 'body' : 'title';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
 import { MAX_NOTES_LENGTH } from '@/config/limits';
+import { useTranslator } from '@/hooks/useTranslator';
 import { isPastDeadline } from '@/lib/editor/isPastDeadline';
 import { getCardFields } from '@/lib/quickAdd/readDraft';
 import { SPACING } from '@/styles/tokens';
@@ -24,7 +24,7 @@ function selectNote({ draft, result }: DraftNoteProps) {
 
 /** One line under the chips: what blocks the card, what happens to long text, or what can be typed. */
 export function DraftNote(props: DraftNoteProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const note = selectNote(props);
 	if (note === null) return null;
 	return (

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CardFace } from '@/components/stack/CardFace';
@@ -14,6 +13,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useCard } from '@/hooks/useCard';
 import { useFinishLink } from '@/hooks/useFinishLink';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import { CARD_ASPECT_RATIO, SPACING } from '@/styles/tokens';
@@ -22,7 +22,7 @@ const CARD_WIDTH_RATIO = 0.78;
 const MAX_CARD_HEIGHT_RATIO = 0.55;
 
 function LinkedCard({ cardId, onOpenToday }: { cardId: string; onOpenToday: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const windowSize = useWindowDimensions();
 	const context = useAppContext();
 	const { card } = useCard(cardId);
@@ -78,7 +78,7 @@ function LinkedCard({ cardId, onOpenToday }: { cardId: string; onOpenToday: () =
 
 /** The answer to the finish link: the card that it completed, or the one to confirm. */
 export function FinishScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	const cardId = useFinishLink();
 	const { openCards } = useTables(summarizeHand);

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useTranslator } from '@/hooks/useTranslator';
 import { updateDraft } from '@/services/capture/drafts';
 import { SPACING } from '@/styles/tokens';
 import type { QuickAddResult } from '@/types/quickAdd';
@@ -11,7 +11,7 @@ import type { QuickAddResult } from '@/types/quickAdd';
 import { useTokenChip } from './useTokenChip';
 
 export function LineModeChoice({ isCardPerLine }: { isCardPerLine: boolean }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	return (
 		<View style={styles.choice}>
@@ -32,7 +32,7 @@ export function LineModeChoice({ isCardPerLine }: { isCardPerLine: boolean }) {
 
 /** The first cards of a list, each with what was recognised in its line. */
 export function LinePreviewList({ previews, lineCount }: { previews: QuickAddResult[]; lineCount: number }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const getTokenChip = useTokenChip();
 	return (
 		<View style={styles.list}>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '@/components/ui/Header';
@@ -10,6 +9,7 @@ import { Segment } from '@/components/ui/Segment';
 import { Text } from '@/components/ui/Text';
 import { LINK_SCHEME } from '@/config/capture';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useTranslator } from '@/hooks/useTranslator';
 import { copyLink } from '@/services/capture/copyLink';
 import { SPACING } from '@/styles/tokens';
 
@@ -39,7 +39,7 @@ function InstructionList({ title, steps }: { title: string; steps: string[] }) {
 
 /** The Settings page with the links for assistants and how to set them up. */
 export function LinksScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	return (
 		<Screen>

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { useTranslator } from '@/hooks/useTranslator';
 
 export function LinksSettingsSection() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	return (
 		<Section title={t('capture.links.section')}>

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { RADII, SIZES } from '@/styles/tokens';
 
 const BAR_PERIODS_MS = [420, 300, 520, 360];
@@ -17,7 +17,7 @@ function LevelBar({ periodMs }: { periodMs: number }) {
 }
 
 export function ListeningIndicator() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<View accessible role="status" aria-live="polite" aria-label={t('capture.listening')} style={styles.indicator}>
 			{BAR_PERIODS_MS.map(periodMs => (

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -10,6 +9,7 @@ import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useDictation } from '@/hooks/useDictation';
 import { type DefaultPlan, useQuickAdd } from '@/hooks/useQuickAdd';
+import { useTranslator } from '@/hooks/useTranslator';
 import { updateDraft } from '@/services/capture/drafts';
 import { SIZES, SPACING } from '@/styles/tokens';
 
@@ -19,7 +19,7 @@ import { DraftNote } from './DraftNote';
 import { LineModeChoice, LinePreviewList } from './LineMode';
 
 export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const router = useRouter();
 	const inputRef = useRef<TextInputHandle>(null);

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Sheet } from '@/components/ui/Sheet';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useQuickAddParams } from '@/hooks/useQuickAddParams';
+import { useTranslator } from '@/hooks/useTranslator';
 
 import { QuickAddForm } from './QuickAddForm';
 
 export function QuickAddSheet() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const goBack = useGoBack();
 	const defaultPlan = useQuickAddParams();
 	return (

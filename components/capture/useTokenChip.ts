@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { IconName } from '@/components/ui/Icon';
 import { PRIORITY_LABEL_KEYS } from '@/components/ui/PriorityDots';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getPattern } from '@/lib/quickAdd/readDraft';
 import { describeRule } from '@/lib/recurrence/describeRule';
 import { type ColorName, PRIORITY_COLORS } from '@/styles/palettes';
@@ -16,7 +15,7 @@ interface TokenChip {
 
 /** Returns a function that gives the text, colour and icon of a token's chip. */
 export function useTokenChip(): (token: QuickAddToken, result: QuickAddResult) => TokenChip {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatDateTime, formatTime, formatDuration, today, locale } = useFormatter();
 
 	return ({ kind, name }, result) => {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { SegmentButton } from '@/components/ui/Segment';
 import { Text } from '@/components/ui/Text';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { Bucket } from '@/lib/deck/groupDeckCards';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
@@ -23,7 +23,7 @@ interface BucketHeaderProps {
 }
 
 export function BucketHeader({ bucket, cardCount, isExpanded, onPress }: BucketHeaderProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const name = t(`deck.buckets.${bucket}`);
 	return (
 		<SegmentButton

@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { Checkbox } from '@/components/ui/Checkbox';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useRowAction } from '@/hooks/useRowAction';
+import { useTranslator } from '@/hooks/useTranslator';
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import type { Card } from '@/types/card';
 
 /** Completes an open card and reopens a done one. */
 export function CardCheckbox({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const isDone = card.status === 'done';
 	const toggleCard = isDone ? reopenCard : completeCard;

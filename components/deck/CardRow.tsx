@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -10,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useCardRelations } from '@/hooks/useCardRelations';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { type CardRelations, describeDeadline, listDetailParts } from '@/lib/format/describeCard';
 import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
@@ -43,7 +43,7 @@ interface CardRowProps {
 
 export const CardRow = memo(function CardRow(props: CardRowProps) {
 	const { card, detail, leading, trailing, fill = 'surfaceLow', onPress } = props;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors, isCompact } = useTheme();
 	const router = useRouter();
 	const formatter = useFormatter();

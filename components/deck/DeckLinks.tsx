@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -7,6 +6,7 @@ import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 
 const LINKS = [
 	{ href: '/snoozed', labelKey: 'deck.snoozed.title', icon: 'moon' },
@@ -15,7 +15,7 @@ const LINKS = [
 ] as const;
 
 export function DeckLinks() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { isCompact } = useTheme();
 	const router = useRouter();
 	return (

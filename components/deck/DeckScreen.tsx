@@ -1,18 +1,18 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
 
 import { BucketList } from './BucketList';
 import { DeckLinks } from './DeckLinks';
 
 export function DeckScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { isCompact } = useTheme();
 	const router = useRouter();
 	const cardsByBucket = useDeferredTables(groupDeckCards);

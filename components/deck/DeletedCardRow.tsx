@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -6,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRowAction } from '@/hooks/useRowAction';
+import { useTranslator } from '@/hooks/useTranslator';
 import { isTemplate } from '@/lib/cards/cardState';
 import { countRetentionDaysLeft } from '@/lib/cards/retention';
 import { restoreCard } from '@/services/cards/softDeleteCard';
@@ -16,7 +16,7 @@ import { CardRow } from './CardRow';
 const EXPIRY_WARNING_DAYS = 7;
 
 function DaysLeft({ dayCount }: { dayCount: number }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const color = dayCount <= EXPIRY_WARNING_DAYS ? 'actionDelete' : 'textMuted';
 	return (
 		<View accessible role="img" aria-label={t('deck.deleted.daysLeft', { count: dayCount })} style={styles.daysLeft}>
@@ -31,7 +31,7 @@ function DaysLeft({ dayCount }: { dayCount: number }) {
 }
 
 export function DeletedCardRow({ card, onPurge }: { card: Card; onPurge: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const { formatDate } = useFormatter();
 	const { isPending, startAction } = useRowAction(card.id, () => restoreCard(context, card.id));

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { DELETED_CARD_RETENTION_DAYS } from '@/config/defaults';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useTranslator } from '@/hooks/useTranslator';
 import { purgeCard } from '@/services/cards/purgeCards';
 import { listDeletedCards } from '@/services/cards/softDeleteCard';
 import type { Card } from '@/types/card';
@@ -13,7 +13,7 @@ import { DeletedCardRow } from './DeletedCardRow';
 import { InactiveCardsScreen } from './InactiveCardsScreen';
 
 export function DeletedCardsScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const cards = useDatabaseQuery(listDeletedCards);
 	const [cardToPurge, setCardToPurge] = useState<Card | null>(null);

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,6 +6,7 @@ import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
@@ -29,7 +29,7 @@ interface InactiveCardsScreenProps {
 /** The layout of the snoozed cards and of the ash heap. */
 export function InactiveCardsScreen(props: InactiveCardsScreenProps) {
 	const { title, explanation, emptyTitle, emptyMessage, color, cards, renderRow, children } = props;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const goBack = useGoBack();
 	return (
 		<Screen>

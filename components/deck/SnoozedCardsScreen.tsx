@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SegmentButton } from '@/components/ui/Segment';
@@ -7,6 +6,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRowAction } from '@/hooks/useRowAction';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listSnoozedCards } from '@/lib/deck/listOpenCards';
 import { unsnoozeCard } from '@/services/cards/snoozeCard';
 import { SPACING } from '@/styles/tokens';
@@ -16,7 +16,7 @@ import { CardRow } from './CardRow';
 import { InactiveCardsScreen } from './InactiveCardsScreen';
 
 function SnoozedCardRow({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const { formatDate, today } = useFormatter();
 	const { isPending, startAction } = useRowAction(card.id, () => unsnoozeCard(context, card.id));
@@ -45,7 +45,7 @@ function SnoozedCardRow({ card }: { card: Card }) {
 }
 
 export function SnoozedCardsScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const tables = useAppStore(state => state.tables);
 	const today = useAppStore(state => state.date);
 	const cards = useMemo(() => listSnoozedCards(tables, today), [tables, today]);

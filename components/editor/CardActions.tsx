@@ -1,5 +1,4 @@
 import { memo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DeleteScopeDialog } from '@/components/series/ScopeDialogs';
@@ -12,6 +11,7 @@ import type { CardForm } from '@/hooks/useCardForm';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useOpenFocus } from '@/hooks/useOpenFocus';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { isOccurrence, isTemplate } from '@/lib/cards/cardState';
 import { getHandCardIds } from '@/lib/deal/hand';
 import type { ActionResult } from '@/services/actions/runAction';
@@ -23,7 +23,7 @@ import type { Card } from '@/types/card';
 import type { DeleteScope } from '@/types/recurrence';
 
 export const CardActions = memo(function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const goBack = useGoBack();
 	const openFocus = useOpenFocus();

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { EditScopeDialog } from '@/components/series/ScopeDialogs';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useCardForm } from '@/hooks/useCardForm';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { Card, Step } from '@/types/card';
 
 import { CardActions } from './CardActions';
@@ -11,7 +10,7 @@ import { EditorFields } from './EditorFields';
 import { LeaveGuard } from './LeaveGuard';
 
 export function CardEditor({ card, steps }: { card: Card; steps: readonly Step[] }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { cardForm, status, answerScope } = useCardForm(card, steps);
 	return (
 		<Screen>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -7,6 +6,7 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { isSnoozed } from '@/lib/cards/cardState';
 import { unsnoozeCard } from '@/services/cards/snoozeCard';
 import { clearDelegation } from '@/services/cards/updateCard';
@@ -37,7 +37,7 @@ function StatusRow({ icon, color, text, action }: StatusRowProps) {
 
 /** Says what keeps the card out of the deck: done, burned, snoozed or waiting on someone. */
 export function CardStatusRows({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, formatDate, formatInstant } = useFormatter();
 	const context = useAppContext();
 

@@ -1,6 +1,5 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import type { IconName } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { useDeadlineNote } from '@/hooks/useDeadlineNote';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { buildDeadline, getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { isPastDeadline } from '@/lib/editor/isPastDeadline';
 import type { ColorName } from '@/styles/palettes';
@@ -30,7 +30,7 @@ interface DateTimeRowProps {
 
 function DateTimeRow(props: DateTimeRowProps) {
 	const { label, icon, color, date, time, suggestedDate, note, getPickerNote, onChange } = props;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatDateTime } = useFormatter();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -66,7 +66,7 @@ function DateTimeRow(props: DateTimeRowProps) {
 }
 
 export const DateRows = memo(function DateRows({ control, onChange }: FieldProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, formatDateTime } = useFormatter();
 	const [plannedDate, plannedTime, dueAt, isDueAllDay] = useWatch({
 		control,

@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { NumberWheelSheet } from '@/components/ui/NumberWheelSheet';
 import { Row } from '@/components/ui/Row';
 import { DEFAULT_ESTIMATE_MIN } from '@/config/defaults';
 import { MAX_ESTIMATE_MIN } from '@/config/limits';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listDurations } from '@/lib/format/wheelValues';
 
 import type { FieldProps } from './fieldProps';
@@ -14,7 +14,7 @@ import type { FieldProps } from './fieldProps';
 const ESTIMATE_MINUTES = listDurations(1, MAX_ESTIMATE_MIN);
 
 export const EstimateRow = memo(function EstimateRow({ control, onChange }: FieldProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatDuration } = useFormatter();
 	const estimateMin = useWatch({ control, name: 'estimateMin' });
 	const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 
 import type { FieldProps } from './fieldProps';
@@ -12,7 +12,7 @@ import { LABEL_KINDS, type LabelKind } from './labelKinds';
 import { LabelSheet } from './LabelSheet';
 
 export const LabelRow = memo(function LabelRow({ name, control, onChange }: FieldProps & { name: LabelKind }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const labels = useWatch({ control, name });
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const { prefix, icon } = LABEL_KINDS[name];

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -11,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextInput, type TextInputHandle } from '@/components/ui/TextInput';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
 import { addTypedLabels, suggestLabels } from '@/lib/editor/labels';
 import { SIZES, SPACING } from '@/styles/tokens';
@@ -25,7 +25,7 @@ interface LabelSheetProps {
 }
 
 export function LabelSheet({ kind, labels, onChange, onClose }: LabelSheetProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const knownLabels = useTables(listKnownLabels)[kind];
 	const input = useRef<TextInputHandle>(null);
 	const [typedText, setTypedText] = useState('');

@@ -1,13 +1,13 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import type { CardForm } from '@/hooks/useCardForm';
+import { useTranslator } from '@/hooks/useTranslator';
 
 /** Saves before the editor closes by any means, and asks before closing with changes that could not be saved. */
 export function LeaveGuard({ cardForm, hasUnsavedChanges }: { cardForm: CardForm; hasUnsavedChanges: boolean }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
 
 	usePreventRemove(hasUnsavedChanges, async ({ repeat }) => {

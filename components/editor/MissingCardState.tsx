@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useTranslator } from '@/hooks/useTranslator';
 
 /** The content of a route whose card id matches no card. */
 export function MissingCardState() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const goBack = useGoBack();
 	return (
 		<EmptyState

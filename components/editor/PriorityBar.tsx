@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { PRIORITY_LABEL_KEYS, PriorityDots } from '@/components/ui/PriorityDots';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useTranslator } from '@/hooks/useTranslator';
 import { PRIORITY_COLORS } from '@/styles/palettes';
 import { PRIORITIES } from '@/types/card';
 
 import type { FieldProps } from './fieldProps';
 
 export const PriorityBar = memo(function PriorityBar({ control, onChange }: FieldProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const selectedPriority = useWatch({ control, name: 'priority' });
 	return (
 		<SegmentBar role="radiogroup" aria-label={t('editor.priority')}>

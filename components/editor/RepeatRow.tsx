@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useState, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { RecurrenceBuilder } from '@/components/recurrence/RecurrenceBuilder';
@@ -11,6 +10,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { CardForm } from '@/hooks/useCardForm';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getDueDate } from '@/lib/cards/deadline';
 import { findRule } from '@/lib/cards/findCard';
 import { describeRule } from '@/lib/recurrence/describeRule';
@@ -26,7 +26,7 @@ function BuilderOverlay(props: ComponentProps<typeof RecurrenceBuilder>) {
 }
 
 export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['saveForm'] }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { locale, today } = useFormatter();
 	const router = useRouter();
 	const context = useAppContext();

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { TextInput } from '@/components/ui/TextInput';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SIZES } from '@/styles/tokens';
 
 import { useStepDrag, type StepDragState } from './useStepDrag';
@@ -33,7 +33,7 @@ interface StepInputRowProps extends StepDragState {
 /** Memoized, so that a keystroke renders one row however many steps there are. */
 export const StepInputRow = memo(function StepInputRow(props: StepInputRowProps) {
 	const { stepId, stepIds, text, isDone, shouldFocus, handlers, drag, heightsById } = props;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { gesture, style, recordHeight } = useStepDrag({
 		drag,

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_STEP_COUNT } from '@/config/limits';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CardFormValues, StepDraft } from '@/lib/editor/cardFormValues';
 import { moveStep, setStepText } from '@/lib/editor/stepDrafts';
 import { SIZES } from '@/styles/tokens';
@@ -48,7 +48,7 @@ interface StepListProps {
 }
 
 export function StepList({ form, storedSteps, onCheck }: StepListProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { haptics, idGenerator } = useAdapters();
 	const steps = useWatch({ control: form.control, name: 'steps' });
 	const dragState = useStepDragState();

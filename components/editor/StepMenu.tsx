@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceDialog, type DialogChoice } from '@/components/ui/Dialog';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { StepDraft } from '@/lib/editor/cardFormValues';
 
 import type { StepHandlers } from './StepInputRow';
@@ -16,7 +15,7 @@ interface StepMenuProps {
 
 /** Deletes a step, or reorders it without a drag. */
 export function StepMenu({ step, steps, handlers, onClose }: StepMenuProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const index = steps.indexOf(step);
 	const choices: DialogChoice<StepCommand>[] = [];
 	if (index > 0) choices.push({ value: 'moveUp', icon: 'arrow-up', label: t('editor.steps.moveUp') });

@@ -1,10 +1,10 @@
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
 import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { type CardFormValues, findFieldError } from '@/lib/editor/cardFormValues';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
@@ -24,7 +24,7 @@ interface TextFieldProps extends TextFieldsProps, Omit<TextInputProps, 'label'> 
 
 // `maxLength` would cut pasted text off silently, so a value over the limit stays in the input with its error.
 function TextField({ control, card, name, style, ...inputProps }: TextFieldProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { field, fieldState } = useController({
 		control,

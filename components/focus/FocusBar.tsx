@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +10,7 @@ import { FOCUS_ROUTE } from '@/config/focus';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFocusSession } from '@/hooks/useFocusSession';
+import { useTranslator } from '@/hooks/useTranslator';
 import { formatCountdown } from '@/lib/focus/sessionTime';
 import { acknowledgeSession, selectAcknowledgedSessionId } from '@/services/focus/acknowledgeSession';
 import { pauseFocus, resumeFocus } from '@/services/focus/sessionActions';
@@ -18,7 +18,7 @@ import { SPACING } from '@/styles/tokens';
 
 /** The minimized session. A completed one stays until the user has seen it, dismissed it or finished its card. */
 export function FocusBar() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const router = useRouter();
 	const view = useFocusSession();

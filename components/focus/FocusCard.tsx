@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useCard } from '@/hooks/useCard';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { setStepDone } from '@/services/cards/steps';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
@@ -18,7 +18,7 @@ const LONG_TITLE_SIZE = 19;
 
 /** The card in focus, with its steps. It scrolls when they would crowd the ring. */
 export const FocusCard = memo(function FocusCard({ cardId }: { cardId: string }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const { colors } = useTheme();
 	const { height } = useWindowDimensions();

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useTranslator } from '@/hooks/useTranslator';
 
 export function FocusEmptyState() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	return (
 		<EmptyState

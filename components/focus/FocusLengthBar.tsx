@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { FOCUS_LENGTH_STEP_MIN } from '@/config/focus';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/config/limits';
+import { useTranslator } from '@/hooks/useTranslator';
 
 import { FocusLengthSheet } from './FocusLengthSheet';
 
@@ -15,7 +15,7 @@ interface FocusLengthBarProps {
 }
 
 export function FocusLengthBar({ lengthMin, onChange }: FocusLengthBarProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const minimumNote = lengthMin <= MIN_FOCUS_MIN ? t('focus.shortest') : null;
 	const maximumNote = lengthMin >= MAX_FOCUS_MIN ? t('focus.longest') : null;

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { NumberWheelSheet } from '@/components/ui/NumberWheelSheet';
 import { FOCUS_LENGTH_STEP_MIN } from '@/config/focus';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/config/limits';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listNumbers } from '@/lib/format/wheelValues';
 
 const LENGTHS_MIN = listNumbers(MIN_FOCUS_MIN, MAX_FOCUS_MIN, FOCUS_LENGTH_STEP_MIN);
@@ -15,7 +14,7 @@ interface FocusLengthSheetProps {
 }
 
 export function FocusLengthSheet({ lengthMin, onChange, onClose }: FocusLengthSheetProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<NumberWheelSheet
 			title={t('focus.lengthTitle')}

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useFocusSession } from '@/hooks/useFocusSession';
+import { useTranslator } from '@/hooks/useTranslator';
 
 import { FocusEmptyState } from './FocusEmptyState';
 import { FocusSetup } from './FocusSetup';
@@ -18,7 +17,7 @@ interface FocusScreenProps {
 }
 
 export function FocusScreen({ requestedCardId, onRequestHandled }: FocusScreenProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const view = useFocusSession();
 	const isActive = view?.session.endedAt === null;
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
@@ -8,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useTranslator } from '@/hooks/useTranslator';
 import { enableCalendarLog, enableSyncedCalendarLog } from '@/services/focus/calendarLog';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { selectSettings } from '@/store/selectors';
@@ -15,7 +15,7 @@ import { selectSettings } from '@/store/selectors';
 import { FocusLengthSheet } from './FocusLengthSheet';
 
 function CalendarLogRow() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const { focusCalendarOn } = useAppStore(selectSettings);
 	const permission = useAppStore(state => state.permissions.calendar);
@@ -54,7 +54,7 @@ function CalendarLogRow() {
 }
 
 export function FocusSettingsSection() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const { focusMin } = useAppStore(selectSettings);
 	const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,6 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -8,6 +7,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useCard } from '@/hooks/useCard';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { createLocalDateTime } from '@/lib/dates/localTime';
 import { describeEndTime } from '@/lib/focus/describeSession';
 import { canFocusOn } from '@/lib/focus/sessionState';
@@ -21,7 +21,7 @@ import { FocusRing } from './FocusRing';
 
 /** Chooses the length of one session. The default length is a setting. */
 export function FocusSetup({ cardId, onStarted }: { cardId: string; onStarted: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const formatter = useFormatter();
 	const { state, card } = useCard(cardId);

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { FocusSessionView } from '@/hooks/useFocusSession';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useTranslator } from '@/hooks/useTranslator';
 import { canFocusOn } from '@/lib/focus/sessionState';
 import { completeCard } from '@/services/cards/completeCard';
 import { acknowledgeSession } from '@/services/focus/acknowledgeSession';
@@ -17,7 +17,7 @@ import { FocusRing } from './FocusRing';
 
 /** The result of a session that has ended. */
 export function FocusSummary({ session, card }: FocusSessionView) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const goBack = useGoBack();
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -7,6 +6,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { FocusSessionView } from '@/hooks/useFocusSession';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { describeEndTime } from '@/lib/focus/describeSession';
 import { formatCountdown, getDurationMs, getPlannedEndMs } from '@/lib/focus/sessionTime';
 import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
@@ -18,7 +18,7 @@ import { FocusRing } from './FocusRing';
 
 /** Explains why the end alert would be missing or late. */
 function AlertNotice() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { notifications, exactAlarms } = useAppStore(state => state.permissions);
 	const isAlertLate = notifications === 'granted' && exactAlarms === 'denied';
 	if (notifications !== 'denied' && !isAlertLate) return null;
@@ -33,7 +33,7 @@ function AlertNotice() {
 }
 
 export function FocusTimer({ session, card, remainingMs }: FocusSessionView) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const formatter = useFormatter();
 	const isPaused = session.pausedAt !== null;

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useCard } from '@/hooks/useCard';
+import { useTranslator } from '@/hooks/useTranslator';
 import { stopFocus } from '@/services/focus/sessionActions';
 
 /** Asks whether to stop the active session in favor of the card `cardId`. */
 export function SwitchCardDialog({ cardId, onClose }: { cardId: string; onClose: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const { card } = useCard(cardId);
 	if (card?.status !== 'open') return null;

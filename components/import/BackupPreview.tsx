@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CheckMark } from '@/components/ui/Checkbox';
@@ -9,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { StatTile } from '@/components/ui/StatTile';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { BackupImportPreview } from '@/services/import/previewImport';
 
 import { ImportPage } from './ImportPage';
@@ -25,7 +25,7 @@ interface BackupPreviewProps {
 }
 
 export function BackupPreview({ preview, fileName, onMerge, onReplace, onCancel }: BackupPreviewProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatInstant } = useFormatter();
 	const { backup, mergeCounts } = preview;
 	const hasLocalCards = mergeCounts.localCardCount > 0;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -7,6 +6,7 @@ import { Note } from '@/components/ui/Note';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { StatTile } from '@/components/ui/StatTile';
 import { DELETED_CARD_RETENTION_DAYS } from '@/config/defaults';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CardImportPreview } from '@/services/import/previewImport';
 import { SPACING } from '@/styles/tokens';
 
@@ -22,7 +22,7 @@ interface CardsPreviewProps {
 }
 
 function PreviewNotes({ preview: { rows, presentCount } }: { preview: CardImportPreview }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const doneCount = rows.cards.filter(card => card.status === 'done').length;
 	const burnedCount = rows.cards.filter(card => card.status === 'burned').length;
 	const hasSessions = rows.warnings.some(warning => warning.code === 'focusSessionsOmitted');
@@ -42,7 +42,7 @@ function PreviewNotes({ preview: { rows, presentCount } }: { preview: CardImport
 }
 
 export function CardsPreview({ preview, fileName, onConfirm, onCancel }: CardsPreviewProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { rows, presentCount } = preview;
 	if (rows.cards.length === 0) {
 		return (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Text } from '@/components/ui/Text';
 import type { ImportFailure } from '@/hooks/useImportFlow';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 
@@ -12,7 +12,7 @@ import { describeImportError } from './describeImportError';
 import { ImportPage } from './ImportPage';
 
 export function ImportFailureView({ failure: { cause, fileName, retry } }: { failure: ImportFailure }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const lineNumber = typeof cause === 'string' ? null : cause.lineNumber;
 	const location = lineNumber === null ? fileName : t('importing.failure.atLine', { lineNumber, fileName });

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 
@@ -31,7 +31,7 @@ function ProgressBar({ fraction, label }: { fraction: number; label: string }) {
 
 /** A null `fraction` means that the source is being read. The native spinner turns even while JavaScript is busy. */
 export function ImportProgress({ fraction }: { fraction: number | null }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const title = t(fraction === null ? 'importing.reading' : 'importing.writing');
 	return (

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import type { ImportOutcome } from '@/hooks/useImportFlow';
+import { useTranslator } from '@/hooks/useTranslator';
 
 interface ImportResultProps {
 	outcome: ImportOutcome;
@@ -13,7 +13,7 @@ interface ImportResultProps {
 }
 
 export function ImportResult({ outcome, cardCount, onImportMore }: ImportResultProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	return (
 		<>

@@ -1,10 +1,10 @@
 import { usePreventRemove } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useImportFlow, type ImportFlow } from '@/hooks/useImportFlow';
+import { useTranslator } from '@/hooks/useTranslator';
 
 import { BackupPreview } from './BackupPreview';
 import { CardsPreview } from './CardsPreview';
@@ -55,7 +55,7 @@ function ImportStageView({ flow }: { flow: ImportFlow }) {
 }
 
 export function ImportScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const flow = useImportFlow();
 	const stageName = flow.stage.name;
 	const isBusy = stageName === 'reading' || stageName === 'writing';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useTranslator } from '@/hooks/useTranslator';
 
 import { ImportPage } from './ImportPage';
 
@@ -21,7 +20,7 @@ interface ImportSourcesProps {
 }
 
 export function ImportSources({ onChooseFile, onChooseReminders }: ImportSourcesProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { systemReminderStore } = useAdapters();
 	const chevron = <Icon name="chevron-right" size={13} color="textMuted" />;
 	return (

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CheckMark } from '@/components/ui/Checkbox';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { SystemReminderList } from '@/types/adapters/import';
 
 import { ImportPage } from './ImportPage';
@@ -17,7 +17,7 @@ interface ReminderListPickerProps {
 }
 
 export function ReminderListPicker({ lists, onConfirm, onCancel }: ReminderListPickerProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const [selectedLists, setSelectedLists] = useState(lists);
 	const toggleList = (toggledList: SystemReminderList) =>
 		setSelectedLists(lists.filter(list => selectedLists.includes(list) !== (list === toggledList)));

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useTranslator } from '@/hooks/useTranslator';
 
 /** Calls `onGranted` when the user returns from the phone's settings with the permission granted. */
 export function RemindersDenied({ onGranted }: { onGranted: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { permissions } = useAdapters();
 	const isGranted = useAppStore(state => state.permissions.systemReminders === 'granted');
 	useEffect(() => {

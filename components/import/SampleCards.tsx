@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { CardRow } from '@/components/deck/CardRow';
 import { Section } from '@/components/ui/Section';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { CardRelations } from '@/lib/format/describeCard';
 import type { Card } from '@/types/card';
 import type { RowSet } from '@/types/tables';
@@ -19,7 +18,7 @@ function getRelations(card: Card, rows: RowSet): Partial<CardRelations> {
 
 /** Shows how the first cards of an import were read, open ones first. */
 export function SampleCards({ rows }: { rows: RowSet }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const openCards = rows.cards.filter(card => card.status === 'open' && card.occurrenceDate === null);
 	const cards = (openCards.length > 0 ? openCards : rows.cards).slice(0, SAMPLE_CARD_COUNT);
 	return (

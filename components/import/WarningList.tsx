@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -10,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { SegmentButton } from '@/components/ui/Segment';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 import type { ImportWarning } from '@/types/import';
@@ -26,7 +26,7 @@ const DATE_WARNING_CODES: readonly ImportWarning['code'][] = [
 
 function WarningRow({ warning, fill }: { warning: ImportWarning; fill?: ColorName }) {
 	const { code, lineNumber, title, value } = warning;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatDate } = useFormatter();
 	const valueText = DATE_WARNING_CODES.includes(code) ? formatDate(value) : shortenQuotation(value);
 	// An RRULE is not in the user's words, so it is not quoted.
@@ -43,7 +43,7 @@ function WarningRow({ warning, fill }: { warning: ImportWarning; fill?: ColorNam
 
 /** Shows the first warnings, and all of them in a sheet. */
 export function WarningList({ warnings }: { warnings: ImportWarning[] }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { height } = useWindowDimensions();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const closeSheet = () => setIsSheetOpen(false);

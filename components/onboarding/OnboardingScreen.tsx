@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -14,6 +13,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useClosingTimeFormatter } from '@/hooks/useClosingTimeFormatter';
 import { ThemeContext, useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { setFlag } from '@/services/app/flags';
 import { updateSettings } from '@/services/settings/updateSettings';
@@ -27,7 +27,7 @@ import { OnboardingIntro } from './OnboardingIntro';
 const DEAL_SIZES = listNumbers(MIN_DEAL_SIZE, MAX_DEAL_SIZE);
 
 export function OnboardingScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const theme = useTheme();
 	const context = useAppContext();
 	const settings = useAppStore(selectSettings);

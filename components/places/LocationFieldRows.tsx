@@ -1,5 +1,4 @@
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
@@ -7,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { TextInput } from '@/components/ui/TextInput';
 import { MAX_LOCATION_LABEL_LENGTH } from '@/config/reminders';
+import { useTranslator } from '@/hooks/useTranslator';
 import { parseCoordinate, parseCoordinatePair, type CoordinateAxis } from '@/lib/places/coordinates';
 import { SIZES } from '@/styles/tokens';
 import type { Coordinates } from '@/types/adapters/reminders';
@@ -28,7 +28,7 @@ interface LocationFieldRowsProps {
 const COORDINATE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 function CoordinateRow({ axis, control, onPinChange }: LocationFieldRowsProps & { axis: CoordinateAxis }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const {
 		field: { ref, value, onChange, onBlur },
 		fieldState: { invalid },
@@ -67,7 +67,7 @@ function CoordinateRow({ axis, control, onPinChange }: LocationFieldRowsProps & 
 }
 
 export function LocationFieldRows(props: LocationFieldRowsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { field } = useController({ control: props.control, name: 'label' });
 	return (
 		<Section>

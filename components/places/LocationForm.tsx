@@ -1,7 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -17,6 +16,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { findLocationOwner, findLocationReminder } from '@/lib/cards/findCard';
 import { isLocationLimitReached } from '@/lib/places/activeLocations';
 import { formatCoordinate, parseCoordinates } from '@/lib/places/coordinates';
@@ -42,7 +42,7 @@ function getDefaultValues(location: LocationReminder | undefined): LocationFormV
 }
 
 export function LocationForm({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const goBack = useGoBack();
 	const notice = useLocationAlertNotice({ willRequest: true });

@@ -1,5 +1,4 @@
 import { Suspense, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
@@ -12,6 +11,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
 import { useLocationAvailability } from '@/hooks/useLocationAvailability';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { formatRadius } from '@/lib/places/formatLocation';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
@@ -22,7 +22,7 @@ import { RadiusDiagram } from './RadiusDiagram';
 /** The diagram or the map, with the two ways to set the pin without typing. The map mounts only after consent. */
 export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'onPinChange'>) {
 	const { pin, radiusM, onPinChange } = props;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { LocationMap } = useAdapters();
 	const availability = useLocationAvailability();

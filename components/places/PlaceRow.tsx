@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/Row';
 import { MAX_LOCATION_REMINDER_COUNT } from '@/config/limits';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { findLocationOwner, findLocationReminder } from '@/lib/cards/findCard';
 import { isLocationLimitReached } from '@/lib/places/activeLocations';
 import { formatLocationName } from '@/lib/places/formatLocation';
@@ -13,7 +13,7 @@ import { useLocationAlertNotice } from './useLocationAlertNotice';
 
 /** The card editor's row for the location reminder. */
 export function PlaceRow({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	const notice = useLocationAlertNotice();
 	const location = useTables((tables, today) => findLocationReminder(tables, today, card));

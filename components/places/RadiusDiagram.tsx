@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -6,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/config/limits';
 import { RADIUS_CHOICES_M } from '@/config/reminders';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { formatRadius } from '@/lib/places/formatLocation';
 
 const MIN_DRAWN_RADIUS = 24;
@@ -19,7 +19,7 @@ function getDrawnRadius(radiusM: number): number {
 
 /** Shows the radius without a map, and so without the network. */
 export function RadiusDiagram({ radiusM, hasPin }: { radiusM: number; hasPin: boolean }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const color = hasPin ? 'actionPrimary' : 'textMuted';
 	const label = hasPin ? t('places.diagram', { radius: formatRadius(radiusM) }) : t('places.noPin');

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Note } from '@/components/ui/Note';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocationAvailability } from '@/hooks/useLocationAvailability';
+import { useTranslator } from '@/hooks/useTranslator';
 
 /**
  * Returns the explanation of what prevents location alerts, or null when nothing does. With `willRequest`, a
  * permission that the system can still prompt for does not count.
  */
 export function useLocationAlertNotice({ willRequest = false } = {}): ReactElement | null {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const availability = useLocationAvailability();
 	const permissions = useAppStore(state => state.permissions);
 	const isMissing = (name: keyof typeof permissions) =>

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Note } from '@/components/ui/Note';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ISO_WEEKDAYS, WORKDAYS } from '@/config/weekdays';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { formatLunarDay, formatLunarMonth } from '@/lib/lunar/lunarLabels';
 import { getPositionKey, isWorkweek } from '@/lib/recurrence/describeRule';
@@ -20,7 +19,7 @@ const LUNAR_DAYS = listNumbers(1, 30);
 const SHORTEST_MONTH_LENGTH = 28;
 
 function WeekdayChoice({ value, onSelect }: { value: number | number[] | null; onSelect: (weekday: number) => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatWeekdayName } = useFormatter();
 	const choices = ISO_WEEKDAYS.map(weekday => ({
 		value: weekday,
@@ -33,7 +32,7 @@ function WeekdayChoice({ value, onSelect }: { value: number | number[] | null; o
 }
 
 function PositionFields({ form, onChange }: FieldsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { positionWeekdays } = form;
 	const choices = POSITIONS.map(value => ({
 		value,
@@ -62,7 +61,7 @@ function PositionFields({ form, onChange }: FieldsProps) {
 }
 
 function MonthDayFields({ form, onChange }: FieldsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatMonthName } = useFormatter();
 	const formatMonthDay = (count: number) =>
 		count === LAST ? t('recurrence.builder.lastDay') : t('recurrence.monthDay', { count, ordinal: true });
@@ -102,7 +101,7 @@ function MonthDayFields({ form, onChange }: FieldsProps) {
 }
 
 function LunarFields({ form, onChange }: FieldsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<>
 			<NumberRow
@@ -135,7 +134,7 @@ function LunarFields({ form, onChange }: FieldsProps) {
 
 /** The controls that choose the days within each period of the rule. */
 export function DayFields({ form, onChange }: FieldsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	if (form.freq === 'daily') return null;
 	return (
 		<FieldGroup title={t('recurrence.builder.on')}>

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { END_MODES } from '@/lib/recurrence/ruleForm';
 
@@ -9,7 +8,7 @@ import { DateRow, FieldGroup, NumberRow, type FieldsProps } from './FormRows';
 const COUNTS = listNumbers(1, 365);
 
 export function EndFields({ form, onChange }: FieldsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<FieldGroup title={t('recurrence.builder.ends')}>
 			<SegmentedChoice

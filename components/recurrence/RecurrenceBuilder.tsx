@@ -1,5 +1,4 @@
 import { useRef, useState, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -10,6 +9,7 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { buildPattern, createRuleForm, listUpcomingDates, type RuleForm } from '@/lib/recurrence/ruleForm';
@@ -37,7 +37,7 @@ interface RecurrenceBuilderProps {
 
 /** A full screen that edits a pattern. It writes nothing itself. */
 export function RecurrenceBuilder({ pattern, defaultStartDate, onConfirm, onClose }: RecurrenceBuilderProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today } = useFormatter();
 	const [form, setForm] = useState(() => createRuleForm(pattern, defaultStartDate));
 	const [isEditingEnd, setIsEditingEnd] = useState(false);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { describeRule } from '@/lib/recurrence/describeRule';
 import { SHAPES } from '@/styles/shapes';
@@ -53,7 +53,7 @@ interface RulePreviewProps {
 }
 
 export function RulePreview({ pattern, dates, error }: RulePreviewProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors, isCompact } = useTheme();
 	const { locale } = useFormatter();
 	return (

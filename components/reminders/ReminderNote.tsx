@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
@@ -8,6 +7,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMoment } from '@/hooks/useMoment';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { isUpcoming, listCardReminders } from '@/lib/reminders/cardReminders';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
@@ -15,7 +15,7 @@ import type { Card } from '@/types/card';
 
 /** Says when an upcoming reminder of `card` will not arrive at its time, and why. */
 export function ReminderNote({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatTime } = useFormatter();
 	const { colors } = useTheme();
 	const now = useMoment();

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLocationAlertNotice } from '@/components/places/useLocationAlertNotice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
@@ -12,13 +11,14 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMoment } from '@/hooks/useMoment';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listActiveLocations } from '@/lib/places/activeLocations';
 import { toInstant } from '@/lib/reminders/cardReminders';
 import { planReminders } from '@/lib/reminders/planReminders';
 import { requestPermission } from '@/services/app/permissions';
 
 function NotificationsRow() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatTime } = useFormatter();
 	const context = useAppContext();
 	const status = useAppStore(state => state.permissions.notifications);
@@ -44,7 +44,7 @@ function NotificationsRow() {
 }
 
 function NextReminderRow() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatInstant } = useFormatter();
 	const now = useMoment();
 	const tables = useAppStore(state => state.tables);
@@ -54,14 +54,14 @@ function NextReminderRow() {
 }
 
 function PlacesRow({ count }: { count: number }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const notice = useLocationAlertNotice();
 	const value = t('reminders.settings.placeCount', { used: count, limit: MAX_LOCATION_REMINDER_COUNT });
 	return <Row icon="location-dot" label={t('reminders.settings.places')} value={value} note={notice} />;
 }
 
 export function ReminderSettings() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { notifications, exactAlarms } = useAppStore(state => state.permissions);
 	const locationCount = useTables(listActiveLocations).length;
 	return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Segment } from '@/components/ui/Segment';
@@ -6,11 +5,12 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 import type { DayReview } from '@/types/review';
 
 export function DayTotals({ day: { date, doneCount, focusMinutes } }: { day: DayReview }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const isToday = date === useFormatter().today;
 	return (
 		<View style={styles.totals}>

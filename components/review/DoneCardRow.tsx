@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -8,13 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { toLocalTime } from '@/lib/dates/localTime';
 import { reopenCard } from '@/services/cards/completeCard';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
 export function DoneCardRow({ card: { id, title, doneAt } }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatTime } = useFormatter();
 	const context = useAppContext();
 	const router = useRouter();

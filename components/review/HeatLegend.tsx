@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { HEAT_LEVEL_THRESHOLDS } from '@/lib/review/activity';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
@@ -15,7 +15,7 @@ function formatLevelRange(minimum: number, nextMinimum: number | undefined): str
 }
 
 export function HeatLegend() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	return (
 		<View accessible role="img" aria-label={t('review.legendDescription')} style={styles.legend}>

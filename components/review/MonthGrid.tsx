@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -6,6 +5,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listMonthWeeks } from '@/lib/dates/localMonth';
 import { getHeatLevel } from '@/lib/review/activity';
 import { SHAPES } from '@/styles/shapes';
@@ -23,7 +23,7 @@ interface DayCellProps {
 }
 
 function DayCell({ date, totals, isSelected, onSelect }: DayCellProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { today, formatDuration, formatLongDate } = useFormatter();
 	const { fill, opacity, textColor } = getHeatStyle(getHeatLevel(totals?.doneCount ?? 0));

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getMonthEnd, listMonthWeeks } from '@/lib/dates/localMonth';
 import { getHeatLevel, HEAT_LEVEL_THRESHOLDS, summarizeActivity } from '@/lib/review/activity';
 import { SPACING } from '@/styles/tokens';
@@ -42,7 +42,7 @@ interface MonthHeatMapProps {
 }
 
 export const MonthHeatMap = memo(function MonthHeatMap({ month, activity, onOpen }: MonthHeatMapProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { today, formatDuration, formatMonthName, formatMonthYear } = useFormatter();
 	const weeks = listMonthWeeks(month);

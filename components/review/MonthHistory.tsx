@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '@/components/ui/Header';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
+import { useTranslator } from '@/hooks/useTranslator';
 import { isValidLocalDate } from '@/lib/dates/localDate';
 import { addMonths, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
 import { readMonthReview } from '@/services/review/readReview';
@@ -27,7 +27,7 @@ interface MonthOverviewProps {
 }
 
 function MonthOverview({ review: { day, activity, firstDate }, onSelect }: MonthOverviewProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, formatMonthYear } = useFormatter();
 	const month = getMonthStart(day.date);
 
@@ -55,7 +55,7 @@ function MonthOverview({ review: { day, activity, firstDate }, onSelect }: Month
 
 /** A month of the heat map, with the cards and focus time of its selected date. `initialDate` may come from a link. */
 export function MonthHistory({ initialDate = '' }: { initialDate?: string }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, formatShortDate } = useFormatter();
 	const [date, setDate] = useState(isValidLocalDate(initialDate) ? initialDate : today);
 	const { value, hasFailed, reload } = useReviewQuery(

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { Segment } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text } from '@/components/ui/Text';
+import { useTranslator } from '@/hooks/useTranslator';
 
 interface PeriodPagerProps {
 	title: string;
@@ -15,7 +14,7 @@ interface PeriodPagerProps {
 }
 
 export function PeriodPager({ title, previousLabel, nextLabel, hasPrevious, hasNext, onPage }: PeriodPagerProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<SegmentBar>
 			<IconButton

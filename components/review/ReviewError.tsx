@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useTranslator } from '@/hooks/useTranslator';
 
 export function ReviewError({ onRetry }: { onRetry: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<EmptyState
 			title={t('review.error.title')}

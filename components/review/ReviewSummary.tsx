@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Screen';
@@ -8,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { SegmentButton } from '@/components/ui/Segment';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
+import { useTranslator } from '@/hooks/useTranslator';
 import { readDayReview, readYearReview } from '@/services/review/readReview';
 import type { SqlExecutor } from '@/types/adapters/database';
 
@@ -20,7 +20,7 @@ import { YearView } from './YearView';
 const MAX_VISIBLE_CARD_COUNT = 5;
 
 export function ReviewSummary() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today } = useFormatter();
 	const router = useRouter();
 	// Null follows the current year across New Year.

@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { StatTile } from '@/components/ui/StatTile';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { createLocalDate } from '@/lib/dates/localDate';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { getInitialDate, summarizeActivity, toRoundedHours } from '@/lib/review/activity';
@@ -26,7 +26,7 @@ interface YearViewProps {
 
 export function YearView({ review, onChangeYear }: YearViewProps) {
 	const { year, activity, firstDate, longestStreakLength, currentStreakLength } = review;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today } = useFormatter();
 	const router = useRouter();
 	const yearStart = createLocalDate(year, 1, 1);

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CardList } from '@/components/deck/CardList';
@@ -9,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCardSearch } from '@/hooks/useCardSearch';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listWordsOutsideTitle } from '@/lib/search/filterCards';
 import { createExcerpt } from '@/lib/search/matchText';
 import { SPACING } from '@/styles/tokens';
@@ -34,7 +34,7 @@ interface SearchResultsProps {
 }
 
 export const SearchResults = memo(function SearchResults({ query, onChangeQuery }: SearchResultsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { words, openCards, doneCards, labelCounts, isLoading, loadMoreDoneCards } = useCardSearch(query);
 	const items = useMemo(
 		() => [...listSectionItems('open', openCards), ...listSectionItems('done', doneCards)],

@@ -1,5 +1,4 @@
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -8,12 +7,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TextInput } from '@/components/ui/TextInput';
 import { MAX_TITLE_LENGTH } from '@/config/limits';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SIZES, SPACING } from '@/styles/tokens';
 
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const [query, setQuery] = useState('');
 	// The input answers each keystroke first; the results render at a lower priority.
 	const deferredQuery = useDeferredValue(query);

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceDialog } from '@/components/ui/Dialog';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { DeleteScope, EditScope } from '@/types/recurrence';
 
 interface ScopeDialogProps<Scope> {
@@ -9,7 +8,7 @@ interface ScopeDialogProps<Scope> {
 }
 
 export function EditScopeDialog(props: ScopeDialogProps<EditScope>) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<ChoiceDialog<EditScope>
 			title={t('editor.scope.editTitle')}
@@ -24,7 +23,7 @@ export function EditScopeDialog(props: ScopeDialogProps<EditScope>) {
 }
 
 export function DeleteScopeDialog(props: ScopeDialogProps<DeleteScope>) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<ChoiceDialog<DeleteScope>
 			title={t('editor.scope.deleteTitle')}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NumberWheelSheet } from '@/components/ui/NumberWheelSheet';
@@ -20,6 +19,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useClosingTimeFormatter } from '@/hooks/useClosingTimeFormatter';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { fromMinuteOfDay, toMinuteOfDay } from '@/lib/dates/localTime';
 import { listDurations, listNumbers } from '@/lib/format/wheelValues';
 import { updateSettings } from '@/services/settings/updateSettings';
@@ -33,7 +33,7 @@ const SUGGESTED_BUDGET_MIN = 90;
 const CLOSING_MINUTES = listNumbers(toMinuteOfDay(MIN_CLOSING_TIME), toMinuteOfDay(MAX_CLOSING_TIME), 15);
 
 export function DailyHandSection() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatDuration } = useFormatter();
 	const formatClosingTime = useClosingTimeFormatter();
 	const context = useAppContext();

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceDialog, type DialogChoice } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useTranslator } from '@/hooks/useTranslator';
 import { updateSettings } from '@/services/settings/updateSettings';
 import type { Settings } from '@/types/settings';
 
 export function LanguageRow() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const selectedLanguage = useAppStore(state => state.tables.settings.language);
 	const [isDialogOpen, setIsDialogOpen] = useState(false);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DataSettingsSection } from '@/components/backup/DataSettingsSection';
@@ -10,13 +9,14 @@ import { BackHeader } from '@/components/ui/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 
 import { DailyHandSection } from './DailyHandSection';
 import { LanguageRow } from './LanguageRow';
 
 export function SettingsScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<Screen>
 			<BackHeader title={t('common.settings')} />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecoverySheet } from '@/components/backup/RecoverySheet';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useTranslator } from '@/hooks/useTranslator';
 
 interface DatabaseErrorScreenProps {
 	hasRetried: boolean;
@@ -14,7 +14,7 @@ interface DatabaseErrorScreenProps {
 }
 
 export function DatabaseErrorScreen({ hasRetried, onRetry }: DatabaseErrorScreenProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const [isRecoveryOpen, setIsRecoveryOpen] = useState(false);
 
 	function finishRecovery() {

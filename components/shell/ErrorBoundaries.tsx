@@ -1,16 +1,16 @@
 import { usePathname, useRouter, type ErrorBoundaryProps } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useTranslator } from '@/hooks/useTranslator';
 
 import { DeviceDisplayProvider } from './DisplayProvider';
 import { RootProviders } from './RootProviders';
 
 function RenderErrorScreen({ onRetry, onLeave }: { onRetry: () => void; onLeave?: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return (
 		<Screen>
 			<EmptyState title={t('shell.renderError.title')} message={t('shell.renderError.message')} color="actionDelete" />

@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslator } from '@/hooks/useTranslator';
 
 export function NotFoundScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	return (
 		<Screen>

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FocusBar } from '@/components/focus/FocusBar';
@@ -11,6 +10,7 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 
@@ -22,7 +22,7 @@ const TABS = {
 } as const;
 
 export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { paddingBottom } = useScreenPadding();
 	const router = useRouter();

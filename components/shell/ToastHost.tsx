@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { dismissToast } from '@/services/actions/toasts';
 import { undoAction } from '@/services/actions/undoAction';
 import type { ColorName } from '@/styles/palettes';
@@ -28,7 +28,7 @@ const TONE_STYLES: Record<ToastTone, { fill: ColorName; icon: IconName }> = {
 
 /** Shows the store's toast over the header. Pressing the message uncovers the header again. */
 export function ToastHost() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const { paddingTop } = useScreenPadding();
 	const context = useAppContext();

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,6 +8,7 @@ import { useFocusMinutes } from '@/hooks/useFocusMinutes';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { findRule } from '@/lib/cards/findCard';
 import { describeRule } from '@/lib/recurrence/describeRule';
@@ -19,7 +19,7 @@ import type { Card } from '@/types/card';
 import { ScoreBreakdownPanel } from './ScoreBreakdownPanel';
 
 function useCardFacts(card: Card): { label: string; value: string }[] {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { locale, formatDateTime, formatDuration, formatInstant } = useFormatter();
 	const rule = useTables(tables => findRule(tables, card));
 	const focusMinutes = useFocusMinutes(card.id);
@@ -43,7 +43,7 @@ function useCardFacts(card: Card): { label: string; value: string }[] {
 }
 
 export function CardBack({ card, onFlip }: { card: Card; onFlip: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const router = useRouter();
 	const facts = useCardFacts(card);

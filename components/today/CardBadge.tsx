@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Chip } from '@/components/ui/Chip';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getDueDate } from '@/lib/cards/deadline';
 import { findRule } from '@/lib/cards/findCard';
 import { countDaysBetween } from '@/lib/dates/localDate';
@@ -13,7 +12,7 @@ const DUE_SOON_DAY_COUNT = 6;
 
 /** The chip at the top of a card: its deadline or, without one, its recurrence. */
 export function CardBadge({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, locale, formatRelativeDate } = useFormatter();
 	const rule = useTables(tables => findRule(tables, card));
 	const dueDate = getDueDate(card);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardFace } from '@/components/stack/CardFace';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { setStepDone } from '@/services/cards/steps';
 import type { Card } from '@/types/card';
 
@@ -28,7 +28,7 @@ interface CardFrontProps {
 }
 
 export function CardFront({ card, size, motion, onFlip }: CardFrontProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const steps = useTables(tables => tables.steps.get(card.id));
 	const notes = card.notes.slice(0, NOTES_EXCERPT_LENGTH).trim();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
@@ -33,7 +33,7 @@ function ChipLine({ labels }: { labels: string[] }) {
 
 /** The planned time, the delegate, the tags and the people of a card. */
 export function CardLabels({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, formatTime } = useFormatter();
 	const labels = [
 		...(card.plannedTime !== null && card.plannedDate === today ? [formatTime(card.plannedTime)] : []),

@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StepRow } from '@/components/ui/StepRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SIZES } from '@/styles/tokens';
 import type { Step } from '@/types/card';
 
@@ -28,7 +28,7 @@ function selectVisibleSteps(steps: readonly Step[], rowCount: number): readonly 
 
 /** As many of a card's steps as fit its remaining height, and a link to all of them. */
 export function CardSteps({ cardId, steps, onChange }: CardStepsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	const [height, setHeight] = useState(INITIAL_ROW_COUNT * SIZES.touchTarget);
 	// The tallest row so far. A step on two lines of large text exceeds the minimum.

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useOpenFocus } from '@/hooks/useOpenFocus';
+import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
 import type { Card } from '@/types/card';
 
@@ -23,7 +23,7 @@ export interface ToolSheet {
 
 /** Focus, Snooze and Split. They read the top card when pressed, so a swipe does not render them. */
 export const CardToolBar = memo(function CardToolBar({ onOpenSheet }: { onOpenSheet: (sheet: ToolSheet) => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { store } = useAppContext();
 	const openFocus = useOpenFocus();
 

@@ -1,17 +1,17 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listDealCandidates, listUndealtTodayCards } from '@/lib/deal/candidates';
 import { summarizeHand } from '@/lib/deal/hand';
 
 import { useDealAction } from './useDealAction';
 
 export function EmptyHand() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	const { availability, reason, button } = useDealAction();
 	const doneCount = useTables(summarizeHand).doneCards.length;

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { CardRow } from '@/components/deck/CardRow';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Note } from '@/components/ui/Note';
@@ -7,6 +5,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
 import { moveCardToTop } from '@/services/hand/addCardToHand';
 
@@ -15,7 +14,7 @@ import { useDealAction } from './useDealAction';
 
 /** The whole hand, from which any open card can be brought to the top. */
 export function HandSheet({ onClose }: { onClose: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const { openCards, doneCards } = useTables(summarizeHand);
 	const { reason, button } = useDealAction();

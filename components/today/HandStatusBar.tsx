@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { Text, TextSpan } from '@/components/ui/Text';
 import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listUndealtTodayCards } from '@/lib/deal/candidates';
 import { summarizeHand } from '@/lib/deal/hand';
 import { SHAPES } from '@/styles/shapes';
@@ -37,9 +37,10 @@ function HandPips({ doneCount, openCount }: { doneCount: number; openCount: numb
 	);
 }
 
-function BudgetSegment({ usedMin, isNarrow }: { usedMin: number; isNarrow: boolean }) {
-	const { t } = useTranslation();
+const BudgetSegment = memo(function BudgetSegment({ isNarrow }: { isNarrow: boolean }) {
+	const t = useTranslator();
 	const { colors } = useTheme();
+	const usedMin = useTables((tables, today) => summarizeHand(tables, today).usedMin);
 	const budgetMin = useTables(tables => tables.settings.budgetMin);
 	const label = t(budgetMin === null ? 'today.status.minutesLabel' : 'today.status.budgetLabel', {
 		usedMin,
@@ -61,43 +62,57 @@ function BudgetSegment({ usedMin, isNarrow }: { usedMin: number; isNarrow: boole
 			)}
 		</Segment>
 	);
-}
+});
+
+const OpenCountSegment = memo(function OpenCountSegment({ onPress }: { onPress: () => void }) {
+	const t = useTranslator();
+	const openCount = useTables((tables, today) => summarizeHand(tables, today).openCards.length);
+	const doneCount = useTables((tables, today) => summarizeHand(tables, today).doneCards.length);
+	return (
+		<SegmentButton
+			label={t('today.status.leftLabel', { count: openCount })}
+			onPress={onPress}
+			style={[styles.segment, styles.leftSegment]}
+		>
+			<Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.leftCount}>
+				{openCount}
+				<TextSpan color="textMuted">{` ${t('today.status.left')}`}</TextSpan>
+			</Text>
+			<HandPips doneCount={doneCount} openCount={openCount} />
+		</SegmentButton>
+	);
+});
+
+const UndealtSegment = memo(function UndealtSegment({ count, onPress }: { count: number; onPress: () => void }) {
+	const t = useTranslator();
+	return (
+		<SegmentButton
+			label={t('today.status.alsoLabel', { count })}
+			onPress={onPress}
+			style={[styles.segment, styles.narrow]}
+		>
+			<Text variant="label" color="actionPrimary" maxFontSizeMultiplier={1}>
+				{t('today.status.also', { count })}
+			</Text>
+			<Icon name="chevron-right" size={12} color="actionPrimary" />
+		</SegmentButton>
+	);
+});
 
 /** Cards left, minutes used, and the count of today's cards outside the hand. */
 export function HandStatusBar() {
-	const { t } = useTranslation();
-	const { openCards, doneCards, usedMin } = useTables(summarizeHand);
 	const undealtCount = useDeferredTables(listUndealtTodayCards).length;
 	const [sheetName, setSheetName] = useState<'hand' | 'undealt' | null>(null);
+	const openHandSheet = useCallback(() => setSheetName('hand'), []);
+	const openUndealtSheet = useCallback(() => setSheetName('undealt'), []);
 	const closeSheet = () => setSheetName(null);
 
 	return (
 		<>
 			<SegmentBar>
-				<SegmentButton
-					label={t('today.status.leftLabel', { count: openCards.length })}
-					onPress={() => setSheetName('hand')}
-					style={[styles.segment, styles.leftSegment]}
-				>
-					<Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.leftCount}>
-						{openCards.length}
-						<TextSpan color="textMuted">{` ${t('today.status.left')}`}</TextSpan>
-					</Text>
-					<HandPips doneCount={doneCards.length} openCount={openCards.length} />
-				</SegmentButton>
-				<BudgetSegment usedMin={usedMin} isNarrow={undealtCount > 0} />
-				{undealtCount > 0 && (
-					<SegmentButton
-						label={t('today.status.alsoLabel', { count: undealtCount })}
-						onPress={() => setSheetName('undealt')}
-						style={[styles.segment, styles.narrow]}
-					>
-						<Text variant="label" color="actionPrimary" maxFontSizeMultiplier={1}>
-							{t('today.status.also', { count: undealtCount })}
-						</Text>
-						<Icon name="chevron-right" size={12} color="actionPrimary" />
-					</SegmentButton>
-				)}
+				<OpenCountSegment onPress={openHandSheet} />
+				<BudgetSegment isNarrow={undealtCount > 0} />
+				{undealtCount > 0 && <UndealtSegment count={undealtCount} onPress={openUndealtSheet} />}
 			</SegmentBar>
 			{sheetName === 'hand' && <HandSheet onClose={closeSheet} />}
 			{sheetName === 'undealt' && <UndealtTodaySheet onClose={closeSheet} />}

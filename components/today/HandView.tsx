@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionOverlay } from '@/components/stack/ActionOverlay';
 import { CardStack } from '@/components/stack/CardStack';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
@@ -23,7 +23,7 @@ interface HandViewProps {
 
 /** The stack of today's cards with the actions for the top one. */
 export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { motion, gesture, swipeCard, leftStrength, rightStrength } = useSwipe(topCard.id);
 
 	return (

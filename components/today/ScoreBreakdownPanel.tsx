@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PRIORITY_LABEL_KEYS } from '@/components/ui/PriorityDots';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { calculateScore, MAX_SCORE } from '@/lib/deal/score';
 import { PRIORITY_COLORS } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
@@ -20,7 +20,7 @@ function describeUrgency(t: TFunction, daysToDue: number | null): string {
 
 /** "Why this card": the parts of its score. */
 export function ScoreBreakdownPanel({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const today = useAppStore(state => state.date);
 	const decayOn = useAppStore(state => state.tables.settings.decayOn);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDeadlineNote } from '@/hooks/useDeadlineNote';
+import { useTranslator } from '@/hooks/useTranslator';
 import { isOccurrence } from '@/lib/cards/cardState';
 import { addDays } from '@/lib/dates/localDate';
 import { snoozeCard } from '@/services/cards/snoozeCard';
@@ -11,7 +10,7 @@ import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 
 export function SnoozeSheet({ card, onClose }: { card: Card; onClose: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const today = useAppStore(state => state.date);
 	const getDeadlineNote = useDeadlineNote(card);

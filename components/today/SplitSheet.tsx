@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Controller, useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EditScopeDialog } from '@/components/series/ScopeDialogs';
@@ -17,6 +16,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { isOccurrence } from '@/lib/cards/cardState';
 import { suggestSteps } from '@/lib/cards/splitText';
 import { appendSteps } from '@/services/cards/steps';
@@ -28,7 +28,7 @@ import type { EditScope } from '@/types/recurrence';
 
 /** An editable preview of the steps cut from a card. Nothing is saved until the user confirms. */
 export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const context = useAppContext();
 	const existingTexts = useTables(tables => tables.steps.get(card.id))?.map(step => step.text) ?? [];

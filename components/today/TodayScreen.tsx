@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { TriageBanner } from '@/components/triage/TriageBanner';
@@ -7,6 +6,7 @@ import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
 import { selectIsClosed } from '@/store/selectors';
 
@@ -18,7 +18,7 @@ import { SnoozeSheet } from './SnoozeSheet';
 import { SplitSheet } from './SplitSheet';
 
 export function TodayScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, formatDate } = useFormatter();
 	const isClosed = useAppStore(selectIsClosed);
 	const openCards = useAppStore(useShallow(state => summarizeHand(state.tables, state.date).openCards));

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CardList } from '@/components/deck/CardList';
@@ -9,6 +8,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useRowAction } from '@/hooks/useRowAction';
 import { useTables } from '@/hooks/useTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listUndealtTodayCards } from '@/lib/deal/candidates';
 import { addCardToHand } from '@/services/hand/addCardToHand';
 import { selectIsClosed } from '@/store/selectors';
@@ -21,7 +21,7 @@ const MAX_UNRECYCLED_ROW_COUNT = 12;
 const LIST_HEIGHT_RATIO = 0.6;
 
 function UndealtCardRow({ card }: { card: Card }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const isClosed = useAppStore(selectIsClosed);
 	const { isPending, startAction } = useRowAction(card.id, () => addCardToHand(context, card.id));
@@ -38,7 +38,7 @@ function UndealtCardRow({ card }: { card: Card }) {
 
 /** "Also today": the day's commitments that the deal left out. */
 export function UndealtTodaySheet({ onClose }: { onClose: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { height } = useWindowDimensions();
 	const cards = useTables(listUndealtTodayCards);
 	const isClosed = useAppStore(selectIsClosed);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ActionButtonProps } from '@/components/ui/ActionButton';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTranslator } from '@/hooks/useTranslator';
 import { type DealAvailability, getDealAvailability } from '@/lib/deal/candidates';
 import { dealAdditionalCards, dealCardOverBudget } from '@/services/hand/dealAdditionalCards';
 import { selectIsClosed } from '@/store/selectors';
@@ -17,7 +16,7 @@ interface DealAction {
 
 /** Returns the "Deal more" button for the current state, which is "Deal one anyway" once the budget is spent. */
 export function useDealAction(): DealAction {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const availability = useAppStore(state => getDealAvailability(state.tables, state.date, selectIsClosed(state)));
 	const isBudgetSpent = availability === 'budgetSpent';

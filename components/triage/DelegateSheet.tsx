@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -12,6 +11,7 @@ import { DELEGATION_SNOOZE_DAY_COUNT } from '@/config/triage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
 import { addDays } from '@/lib/dates/localDate';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
@@ -29,7 +29,7 @@ interface DelegateFormProps {
 
 /** Holds the typed name inside the sheet, where the input gets its value in the same commit. */
 function DelegateForm({ card, onConfirm }: DelegateFormProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const [text, setText] = useState('');
 	const [name = ''] = normalizeLabels([text]);
@@ -75,7 +75,7 @@ function DelegateForm({ card, onConfirm }: DelegateFormProps) {
 }
 
 export function DelegateSheet({ onClose, ...formProps }: DelegateFormProps & { onClose: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { today, formatDate } = useFormatter();
 	const date = formatDate(addDays(today, DELEGATION_SNOOZE_DAY_COUNT));
 	return (

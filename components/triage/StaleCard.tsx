@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { CardFace } from '@/components/stack/CardFace';
 import type { CardSize } from '@/components/stack/CardStack';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { countDaysBetween, toLocalDate } from '@/lib/dates/localDate';
 import { describeDeadline } from '@/lib/format/describeCard';
 import type { Card } from '@/types/card';
 
 export function StaleCard({ card, size }: { card: Card; size: CardSize }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const formatter = useFormatter();
 	const touchedDate = toLocalDate(new Date(card.lastTouchedAt));
 	const [firstTag] = card.tags;

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentButton } from '@/components/ui/Segment';
@@ -8,12 +7,13 @@ import { TRIAGE_DISMISSED_FLAG, TRIAGE_WEEKDAY } from '@/config/triage';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDeferredTables } from '@/hooks/useDeferredTables';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { listStaleCards } from '@/lib/triage/listStaleCards';
 import { setFlag } from '@/services/app/flags';
 
 function StaleCountBanner() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	const context = useAppContext();
 	const today = useAppStore(state => state.date);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { returnCard } from '@/components/stack/animations';
 import { CardStack } from '@/components/stack/CardStack';
@@ -8,6 +7,7 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDeadlineNote } from '@/hooks/useDeadlineNote';
+import { useTranslator } from '@/hooks/useTranslator';
 import { addDays } from '@/lib/dates/localDate';
 import type { ActionResult } from '@/services/actions/runAction';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
@@ -32,7 +32,7 @@ interface TriageBoardProps {
 
 /** The stack between the four boxes. */
 export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const today = useAppStore(state => state.date);
 	const getDeadlineNote = useDeadlineNote(topCard);

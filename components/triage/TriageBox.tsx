@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -6,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SegmentButton } from '@/components/ui/Segment';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import type { ColorName } from '@/styles/palettes';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { TriageAction } from '@/types/triage';
@@ -25,7 +25,7 @@ interface TriageBoxProps {
 }
 
 export function TriageBox({ action, target, progress, onPress }: TriageBoxProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const height = useWindowDimensions().height * HEIGHT_RATIO;
 	const { icon, color } = TRIAGE_STYLES[action];

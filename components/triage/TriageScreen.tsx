@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { STALE_DAY_COUNT, TRIAGE_WEEKDAY } from '@/config/triage';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 
 import { TriageBoard } from './TriageBoard';
@@ -14,7 +13,7 @@ import { TriageSummary } from './TriageSummary';
 import { useTriageBatch } from './useTriageBatch';
 
 export function TriageScreen() {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const goBack = useGoBack();
 	const isTriageDay = useAppStore(state => getIsoWeekday(state.date) === TRIAGE_WEEKDAY);
 	const { batchSize, pendingCards, staleCount, chosenActions, recordAction, startNextBatch } = useTriageBatch();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -9,6 +8,7 @@ import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { TRIAGE_BATCH_SIZE } from '@/config/triage';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 import type { TriageAction } from '@/types/triage';
 
@@ -22,7 +22,7 @@ interface TriageSummaryProps {
 }
 
 export function TriageSummary({ chosenActions, staleCount, onContinue }: TriageSummaryProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const goBack = useGoBack();
 	const hasMore = staleCount > 0;
 	const continueLabel =

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { TRIAGE_BATCH_SIZE } from '@/config/triage';
 import { useTables } from '@/hooks/useTables';
-import { listStaleCards } from '@/lib/triage/listStaleCards';
+import { listOldestCards, listStaleCards } from '@/lib/triage/listStaleCards';
 import type { Card } from '@/types/card';
 import type { TriageAction } from '@/types/triage';
 
 function takeBatchIds(staleCards: readonly Card[]): string[] {
-	return staleCards.slice(0, TRIAGE_BATCH_SIZE).map(card => card.id);
+	return listOldestCards(staleCards, TRIAGE_BATCH_SIZE).map(card => card.id);
 }
 
 /** One round of triage. A card is pending for as long as it is stale, so an undo puts it back by itself. */
@@ -15,7 +15,10 @@ export function useTriageBatch() {
 	const staleCards = useTables(listStaleCards);
 	const [batchIds, setBatchIds] = useState(() => takeBatchIds(staleCards));
 	const [actionsById, setActionsById] = useState<Record<string, TriageAction>>({});
-	const pendingCards = staleCards.filter(card => batchIds.includes(card.id));
+	const pendingCards = listOldestCards(
+		staleCards.filter(card => batchIds.includes(card.id)),
+		TRIAGE_BATCH_SIZE,
+	);
 
 	const sortedIds = batchIds.filter(cardId => !pendingCards.some(card => card.id === cardId));
 

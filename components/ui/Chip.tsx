@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { getForegroundColor, type ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES } from '@/styles/tokens';
@@ -21,7 +21,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, icon, fill = 'surface', isUpperCase = false, onPress, onRemove }: ChipProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const color = getForegroundColor(fill);
 	const handlePress = onRemove ?? onPress;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { listDateShortcuts } from '@/lib/format/dateShortcuts';
 import type { LocalDate, LocalTime } from '@/types/dates';
 
@@ -40,7 +40,7 @@ interface DatePickerSheetProps extends PickerSheetOptions {
 export function DatePickerSheet(props: DatePickerSheetProps) {
 	const { initialDate, initialTime = null, hasTime, minimumDate, getNote, getConfirmLabel, ...rest } = props;
 	const { color = 'actionSchedule', onConfirm, ...options } = rest;
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { isCompact } = useTheme();
 	const { today, formatDate, formatTime } = useFormatter();
 	const preferredDate = initialDate ?? today;

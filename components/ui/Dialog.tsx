@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '@/hooks/useTranslator';
 import type { ColorName } from '@/styles/palettes';
 
 import { ActionButton } from './ActionButton';
@@ -17,7 +17,7 @@ interface DialogProps {
 }
 
 function CancelButton({ onPress }: { onPress: () => void }) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	return <ActionButton label={t('common.cancel')} variant="outline" color="textMuted" onPress={() => onPress()} />;
 }
 

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -19,7 +19,7 @@ interface TabHeaderProps {
 }
 
 export const TabHeader = memo(function TabHeader({ title, detail, detailIcon }: TabHeaderProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const router = useRouter();
 	return (
 		<SegmentBar roundEdge="top">
@@ -51,7 +51,7 @@ interface BackHeaderProps {
 }
 
 export function BackHeader({ title, detail, backIcon = 'chevron-left', backLabel, onBack, children }: BackHeaderProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const goBack = useGoBack();
 	return (
 		<SegmentBar roundEdge="top">

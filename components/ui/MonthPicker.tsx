@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ISO_WEEKDAYS } from '@/config/weekdays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { addMonths, getMonthEnd, listMonthWeeks } from '@/lib/dates/localMonth';
 import { listNumbers } from '@/lib/format/wheelValues';
 import type { ColorName } from '@/styles/palettes';
@@ -31,7 +31,7 @@ interface MonthPickerProps {
 }
 
 export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeMonth, onSelect }: MonthPickerProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors, isCompact } = useTheme();
 	const { today, formatDate, formatLongDate, formatMonthYear, formatWeekdayName } = useFormatter();
 	const weeks = listMonthWeeks(month);

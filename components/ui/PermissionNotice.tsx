@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useTranslator } from '@/hooks/useTranslator';
 import { requestPermission } from '@/services/app/permissions';
 import { SIZES } from '@/styles/tokens';
 import type { PermissionName } from '@/types/adapters/permissions';
@@ -18,7 +18,7 @@ interface PermissionNoticeProps {
 
 /** Explains a missing permission and offers the system prompt or the phone's settings. It fits a row's `note`. */
 export function PermissionNotice({ permission, explanation }: PermissionNoticeProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const context = useAppContext();
 	const canPrompt = useAppStore(state => state.permissions[permission] === 'undetermined');
 	const actionLabel = t(canPrompt ? 'common.allow' : 'common.openPhoneSettings');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslator } from '@/hooks/useTranslator';
 import type { ColorName } from '@/styles/palettes';
 
 import { ActionButton } from './ActionButton';
@@ -28,7 +28,7 @@ interface PickerSheetProps extends PickerSheetOptions {
 }
 
 export function PickerSheet({ color, confirmLabel, onConfirm, clearLabel, onClear, ...sheetProps }: PickerSheetProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const actions = [
 		onClear && (
 			<ActionButton

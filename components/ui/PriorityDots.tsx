@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { PRIORITY_COLORS, type ColorName } from '@/styles/palettes';
 import type { Priority } from '@/types/card';
 
@@ -22,7 +22,7 @@ interface PriorityDotsProps {
 }
 
 export function PriorityDots({ priority, color = PRIORITY_COLORS[priority], size = 7 }: PriorityDotsProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors } = useTheme();
 	const dotStyle = { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[color] };
 	return (

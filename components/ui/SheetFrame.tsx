@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -15,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
 import { DURATIONS_MS, OPACITY, RADII, SIZES, SPACING } from '@/styles/tokens';
 
 import { useOverlayStatus } from './OverlayHost';
@@ -33,7 +33,7 @@ interface SheetFrameProps {
 
 /** The scrim, the panel and their motion. */
 export function SheetFrame({ label, header, onClose, children }: SheetFrameProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { colors, isCompact } = useTheme();
 	const { isClosing, isActive } = useOverlayStatus();
 	const { paddingTop, paddingBottom } = useScreenPadding();

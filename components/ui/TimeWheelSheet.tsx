@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslator } from '@/hooks/useTranslator';
 import { createLocalTime, toMinuteOfDay } from '@/lib/dates/localTime';
 import { includeNumber, listNumbers } from '@/lib/format/wheelValues';
 import type { LocalTime } from '@/types/dates';
@@ -19,7 +19,7 @@ interface TimeWheelSheetProps extends PickerSheetOptions {
 }
 
 export function TimeWheelSheet({ initialTime, onConfirm, ...options }: TimeWheelSheetProps) {
-	const { t } = useTranslation();
+	const t = useTranslator();
 	const { formatHour } = useFormatter();
 	const initialMinute = toMinuteOfDay(initialTime) % 60;
 	const [hour, setHour] = useState(Math.floor(toMinuteOfDay(initialTime) / 60));

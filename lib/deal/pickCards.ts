@@ -31,13 +31,11 @@ interface ScoredCard {
 	score: number;
 }
 
-function findBestCard(scoredCards: Set<ScoredCard>, today: LocalDate, remainingMin: number): ScoredCard | undefined {
-	let best: ScoredCard | undefined;
-	for (const entry of scoredCards) {
-		if ((best && entry.score < best.score) || getBudgetCost(entry.card) > remainingMin) continue;
-		if (!best || entry.score > best.score || compareTiedCards(entry.card, best.card, today) < 0) best = entry;
-	}
-	return best;
+function findBestCard(scoredCards: ScoredCard[], today: LocalDate, remainingMin: number): ScoredCard | undefined {
+	return scoredCards.reduce<ScoredCard | undefined>((best, entry) => {
+		if ((best && entry.score < best.score) || getBudgetCost(entry.card) > remainingMin) return best;
+		return !best || entry.score > best.score || compareTiedCards(entry.card, best.card, today) < 0 ? entry : best;
+	}, undefined);
 }
 
 /**
@@ -45,13 +43,13 @@ function findBestCard(scoredCards: Set<ScoredCard>, today: LocalDate, remainingM
  * A hand is so small that one scan per card is faster than sorting the deck.
  */
 export function pickCards(candidates: Card[], today: LocalDate, decayOn: boolean, limits: DealLimits): Card[] {
-	const scoredCards = new Set(candidates.map(card => ({ card, score: calculateScore(card, today, decayOn).total })));
+	const scoredCards = candidates.map(card => ({ card, score: calculateScore(card, today, decayOn).total }));
 	const pickedCards: Card[] = [];
 	let { remainingMin } = limits;
 	while (pickedCards.length < limits.cardCount) {
 		const best = findBestCard(scoredCards, today, remainingMin);
 		if (!best) break;
-		scoredCards.delete(best);
+		scoredCards.splice(scoredCards.indexOf(best), 1);
 		pickedCards.push(best.card);
 		remainingMin -= getBudgetCost(best.card);
 	}

@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import { countDaysBetween, getIsoWeekday, toLocalDate } from '@/lib/dates/localDate';
 import { toLocalTime } from '@/lib/dates/localTime';
 import { i18n } from '@/locales/i18n';
@@ -15,6 +17,8 @@ const MIN_DURATION_IN_HOURS_MIN = 120;
 export interface Formatter {
 	locale: DisplayLocale;
 	today: LocalDate;
+	/** Translates into the language of `locale`. */
+	t: TFunction;
 	/** "Fri 15 Jan" */
 	formatDate(date: LocalDate): string;
 	/** "15 Jan" */
@@ -81,6 +85,7 @@ export function createFormatter(locale: DisplayLocale, today: LocalDate): Format
 	return {
 		locale,
 		today,
+		t,
 		formatDate: date => formatCalendarDate(date, 'short', true),
 		formatShortDate: date => formatCalendarDate(date, 'short', false),
 		formatLongDate: date => formatCalendarDate(date, 'long', true),

@@ -2,7 +2,6 @@ import { isSnoozed } from '@/lib/cards/cardState';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { countDaysBetween } from '@/lib/dates/localDate';
 import { describeRuleBriefly } from '@/lib/recurrence/describeRule';
-import { i18n } from '@/locales/i18n';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrenceRule } from '@/types/recurrence';
@@ -32,7 +31,7 @@ export interface DeadlineDescription {
 }
 
 function describeSchedule(card: Card, formatter: Formatter, impliedDate: LocalDate): string {
-	const t = i18n.getFixedT(formatter.locale.language);
+	const { t } = formatter;
 	if (card.doneDate !== null) return t('deck.row.doneOn', { date: formatter.formatShortDate(card.doneDate) });
 	if (card.snoozeUntil !== null && isSnoozed(card, formatter.today)) {
 		return t('deck.row.snoozedUntil', { date: formatter.formatShortDate(card.snoozeUntil) });
@@ -49,7 +48,7 @@ export function listDetailParts(
 	formatter: Formatter,
 	impliedDate: LocalDate = formatter.today,
 ): DetailPart[] {
-	const t = i18n.getFixedT(formatter.locale.language);
+	const { t } = formatter;
 	const isOpen = card.status === 'open';
 	const parts: DetailPart[] = [
 		{ text: describeSchedule(card, formatter, impliedDate) },
@@ -72,7 +71,7 @@ export function describeDeadline(card: Card, formatter: Formatter): DeadlineDesc
 	const dueDate = getDueDate(card);
 	if (dueDate === null || card.status !== 'open') return null;
 
-	const t = i18n.getFixedT(formatter.locale.language);
+	const { t } = formatter;
 	const daysToDue = countDaysBetween(formatter.today, dueDate);
 	if (daysToDue < 0) {
 		const text = t('deck.row.daysLate', { count: -daysToDue });

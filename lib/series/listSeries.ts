@@ -26,13 +26,9 @@ export interface Series {
 
 /** Returns the series that are not burned, by series id. */
 export const indexSeries = memoizeSelector((tables, today): ReadonlyMap<string, Series> => {
-	const templates = new Map<string, Card>();
-	const occurrences: Occurrence[] = [];
-	for (const card of tables.cards.values()) {
-		if (card.ruleId === null || card.status !== 'open') continue;
-		if (isTemplate(card)) templates.set(card.ruleId, card);
-		if (isOccurrence(card)) occurrences.push(card);
-	}
+	const seriesCards = Array.from(tables.cards.values()).filter(card => card.ruleId !== null && card.status === 'open');
+	const templates = new Map(seriesCards.filter(isTemplate).map(card => [card.ruleId, card]));
+	const occurrences = seriesCards.filter(isOccurrence);
 
 	const seriesById = new Map<string, Series>();
 	for (const [id, rules] of groupRulesBySeries(tables)) {
