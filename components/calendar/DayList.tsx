@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/deck/CardList';
@@ -14,8 +14,8 @@ import type { LocalDate } from '@/types/dates';
 
 import type { CalendarActions } from './CalendarActions';
 
-/** Under the month's grid few rows show, and each page turn would render all those within the default distance. */
-const DRAW_DISTANCE_UNDER_HEADER = 100;
+/** More rows than show under the month's grid. The rest wait for a scroll, so that a page turn need not render them. */
+const ROW_COUNT_UNDER_HEADER = 5;
 
 /** Returns the lunar date of `date`, followed by its holiday if it has one. */
 export function useDayDetail(page: CalendarPage, date: LocalDate): string {
@@ -70,10 +70,11 @@ interface DayListProps {
 
 export function DayList({ items, actions, header, rowFill = 'surfaceLow' }: DayListProps) {
 	const t = useTranslator();
+	const [isScrolled, setIsScrolled] = useState(false);
 	return (
 		<CardList
-			data={items}
-			drawDistance={header ? DRAW_DISTANCE_UNDER_HEADER : undefined}
+			data={header && !isScrolled ? items.slice(0, ROW_COUNT_UNDER_HEADER) : items}
+			onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
 			keyExtractor={item => item.key}
 			renderItem={({ item }) => <DayRow item={item} fill={rowFill} onMove={actions.moveCard} />}
 			showsVerticalScrollIndicator={!header}

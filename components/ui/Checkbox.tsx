@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -14,7 +15,7 @@ interface CheckMarkProps {
 }
 
 /** The circle of a checkbox, without a touch target. */
-export function CheckMark({ isChecked, isOnCard = false }: CheckMarkProps) {
+export const CheckMark = memo(function CheckMark({ isChecked, isOnCard = false }: CheckMarkProps) {
 	const { colors } = useTheme();
 	const surfaceColor = isChecked ? colors.actionComplete : colors.textMuted;
 	const color = isOnCard ? colors.cardTextMuted : surfaceColor;
@@ -23,7 +24,7 @@ export function CheckMark({ isChecked, isOnCard = false }: CheckMarkProps) {
 			{isChecked && <Icon name="check" size={11} color={isOnCard ? 'card' : 'onAccent'} />}
 		</View>
 	);
-}
+});
 
 interface CheckboxProps extends CheckMarkProps {
 	label: string;

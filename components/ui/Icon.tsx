@@ -1,5 +1,6 @@
 import { createIconSet } from '@react-native-vector-icons/common';
 import solidGlyphs from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_solid.json';
+import { memo } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/styles/palettes';
@@ -17,7 +18,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessible name. */
-export function Icon({ name, color = 'text', size = 17 }: IconProps) {
+export const Icon = memo(function Icon({ name, color = 'text', size = 17 }: IconProps) {
 	const { colors } = useTheme();
 	return <SolidIcon aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

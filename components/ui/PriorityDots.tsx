@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -21,7 +22,11 @@ interface PriorityDotsProps {
 	size?: number;
 }
 
-export function PriorityDots({ priority, color = PRIORITY_COLORS[priority], size = 7 }: PriorityDotsProps) {
+export const PriorityDots = memo(function PriorityDots({
+	priority,
+	color = PRIORITY_COLORS[priority],
+	size = 7,
+}: PriorityDotsProps) {
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const dotStyle = { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[color] };
@@ -32,7 +37,7 @@ export function PriorityDots({ priority, color = PRIORITY_COLORS[priority], size
 			))}
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	dots: { flexDirection: 'row', gap: 4 },

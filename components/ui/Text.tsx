@@ -1,4 +1,4 @@
-import { isValidElement, type ComponentProps, type ReactNode } from 'react';
+import { memo, isValidElement, type ComponentProps, type ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -20,7 +20,7 @@ interface TextProps extends ComponentProps<typeof NativeText> {
 	size?: number;
 }
 
-export function Text({ variant = 'body', color = 'text', size, style, ...props }: TextProps) {
+export const Text = memo(function Text({ variant = 'body', color = 'text', size, style, ...props }: TextProps) {
 	const { colors, isCompact } = useTheme();
 	const textStyle = getTextStyle(variant, { isChinese: containsChinese(props.children), isCompact, size });
 	return (
@@ -30,7 +30,7 @@ export function Text({ variant = 'body', color = 'text', size, style, ...props }
 			{...props}
 		/>
 	);
-}
+});
 
 /** A colored run inside a `Text`, whose font it inherits. */
 export function TextSpan({ color, children }: { color: ColorName; children: ReactNode }) {
