@@ -16,6 +16,9 @@ import type { Card } from '@/types/card';
 
 import { LabelChips } from './LabelChips';
 
+/** Less than the default, because a keystroke can replace every rendered row. */
+const DRAW_DISTANCE = 100;
+
 /** A section's name stands for its label. */
 type Item = 'open' | 'done' | Card;
 
@@ -76,6 +79,7 @@ export const SearchResults = memo(function SearchResults({ query, onChangeQuery 
 			<LabelChips labelCounts={labelCounts} isSingleLine onSelect={replaceLastWord} />
 			<CardList
 				data={items}
+				drawDistance={DRAW_DISTANCE}
 				keyExtractor={getItemKey}
 				getItemType={item => typeof item}
 				renderItem={renderItem}

@@ -42,10 +42,14 @@ export function CardStack({ cards, motion, gesture, maxWidthRatio, renderCard, o
 	const [area, setArea] = useState<CardSize>({ width: 0, height: 0 });
 	const dealProgress = useSharedValue(0);
 	const size = fitCard(area, maxWidthRatio);
-	const layers = cards.slice(0, MAX_LAYER_COUNT);
-	// The overlay and the second card stay invisible until the next drag, so they are built in a later render.
-	const builtTopCardId = useDeferredValue(layers[0]?.id);
-	const builtSecondCardId = useDeferredValue(layers[1]?.id);
+	// The new top card answers a swipe. Its overlay, the second card's face and a new bottom layer follow later.
+	const builtCardIds = useDeferredValue(cards)
+		.slice(0, MAX_LAYER_COUNT)
+		.map(card => card.id);
+	const [builtTopCardId, builtSecondCardId] = builtCardIds;
+	const layers = cards
+		.slice(0, MAX_LAYER_COUNT)
+		.filter((card, depth) => depth < MAX_LAYER_COUNT - 1 || builtCardIds.includes(card.id));
 
 	useEffect(() => dealProgress.set(withTiming(1, { ...FADE, duration: DEAL_DURATION_MS })), [dealProgress]);
 
@@ -63,7 +67,7 @@ export function CardStack({ cards, motion, gesture, maxWidthRatio, renderCard, o
 							<StackLayer
 								key={card.id}
 								depth={depth}
-								layerCount={layers.length}
+								layerCount={Math.min(cards.length, MAX_LAYER_COUNT)}
 								topCardId={layers[0]?.id}
 								motion={motion}
 								dealProgress={dealProgress}
