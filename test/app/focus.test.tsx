@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/components/focus/FocusActions';
+import { completeCard } from '@/services/cards/completeCard';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { buildTestCard, buildTestSteps } from '@/test/support/builders';
 import { renderApp } from '@/test/support/renderApp';
@@ -168,8 +169,7 @@ describe('the bar', () => {
 
 	test('goes once the time is up and the card is done', async () => {
 		await app.setClock('2027-01-13T10:25');
-		await pressControl('Done');
-		await app.advanceTimers(1000);
+		await act(() => completeCard(app.context, 'Write'));
 		expect(screen.queryByRole('button', { name: /^Open focus/ })).toBeNull();
 	});
 

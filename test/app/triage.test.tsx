@@ -42,10 +42,13 @@ describe('the banner', () => {
 	});
 });
 
-test.each(['Schedule', 'Delegate'])('the sheet of %s names the card that it is about', async boxName => {
+test.each([
+	['Schedule', 'Schedule for'],
+	['Delegate', 'Who has it?'],
+])('the sheet of %s names the card that it is about', async (boxName, sheetTitle) => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
 	await sendToBox(app, boxName);
-	expect(within(screen.getByRole('dialog')).getByText('Card 1')).toBeOnTheScreen();
+	expect(within(screen.getByLabelText(sheetTitle)).getByText('Card 1')).toBeOnTheScreen();
 });
 
 test('undo returns the card and the progress', async () => {
