@@ -8,8 +8,13 @@ import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 
 const MAX_OPACITY = 0.96;
-const FONT_SIZE = 42;
-const COMPACT_FONT_SIZE = 34;
+const MAX_SHORT_WORD_LENGTH = 4;
+
+/** The word must fit into the part of the card that is still on the screen at the threshold. */
+function getFontSize(word: string, isCompact: boolean): number {
+	if (word.length <= MAX_SHORT_WORD_LENGTH) return isCompact ? 56 : 72;
+	return isCompact ? 34 : 42;
+}
 
 interface ActionOverlayProps {
 	word: string;
@@ -35,7 +40,7 @@ export function ActionOverlay({ word, color, strength, edge }: ActionOverlayProp
 		>
 			<Text
 				variant="display"
-				size={isCompact ? COMPACT_FONT_SIZE : FONT_SIZE}
+				size={getFontSize(word, isCompact)}
 				color="onAccent"
 				numberOfLines={1}
 				maxFontSizeMultiplier={1}

@@ -10,6 +10,7 @@ import { useDeadlineNote } from '@/hooks/useDeadlineNote';
 import { useTranslator } from '@/hooks/useTranslator';
 import { addDays } from '@/lib/dates/localDate';
 import type { ActionResult } from '@/services/actions/runAction';
+import { dismissToast } from '@/services/actions/toasts';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { delegateCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
 import type { Card } from '@/types/card';
@@ -43,7 +44,14 @@ export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
 		onChoose(topCard.id, action);
 		if (action === 'doNow') void finishAction(planCardForToday(context, topCard.id));
 		else if (action === 'burn') void finishAction(softDeleteCard(context, topCard.id));
-		else setOpenPicker(action);
+		else showPicker(action);
+	}
+
+	function showPicker(action: TriageAction) {
+		// Undoing the previous action would put another card under the picker.
+		const { toast } = context.store.getState();
+		if (toast) dismissToast(context, toast.id);
+		setOpenPicker(action);
 	}
 
 	async function finishAction(pendingResult: Promise<ActionResult<unknown>>) {

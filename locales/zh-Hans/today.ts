@@ -14,7 +14,7 @@ export const today: typeof english = {
 	dealMore: '再发几张',
 	dealOneAnyway: '还是发一张',
 	status: {
-		left: '张待办',
+		left: '张',
 		leftLabel_one: '还剩 {{count}} 张',
 		leftLabel_other: '还剩 {{count}} 张',
 		minutesLabel: '手牌共 {{usedMin}} 分钟',

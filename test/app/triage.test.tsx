@@ -51,6 +51,13 @@ test.each([
 	expect(within(screen.getByLabelText(sheetTitle)).getByText('Card 1')).toBeOnTheScreen();
 });
 
+test('opening a picker withdraws the undo of the previous card', async () => {
+	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
+	await sendToBox(app, 'Burn');
+	await sendToBox(app, 'Schedule');
+	expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('undo returns the card and the progress', async () => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(3) });
 	await sendToBox(app, 'Do now');

@@ -140,3 +140,14 @@ test('tapping an empty slot adds a card at that day and time', async ({ app, pag
 		.poll(async () => (await app.readRows()).cards)
 		.toMatchObject([{ title: 'Dentist', plannedDate: '2027-01-15', plannedTime: '11:30' }]);
 });
+
+test('scrolling the month reaches every card of a full day', async ({ app, page }) => {
+	const cards = [...'ABCDEFGHIJKL'].map(title => buildTestCard(title, { plannedDate: '2027-01-13' }));
+	await app.open({ path: '/calendar', rows: { cards } });
+	await page.getByRole('radio', { name: 'Month' }).tap();
+	await page.getByRole('button', { name: 'Move A' }).hover();
+	await expect(async () => {
+		await page.mouse.wheel(0, 400);
+		await expect(page.getByRole('button', { name: 'Move L' })).toBeInViewport({ timeout: 500 });
+	}).toPass();
+});
