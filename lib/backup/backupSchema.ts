@@ -17,7 +17,7 @@ import {
 } from '@/config/limits';
 import { cleanText } from '@/lib/cards/normalizeCardFields';
 import { isValidLocalDate } from '@/lib/dates/localDate';
-import { getDatePart, isValidLocalTime } from '@/lib/dates/localTime';
+import { getDatePart, getTimePart, isValidLocalTime } from '@/lib/dates/localTime';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { CARD_SOURCES, CARD_STATUSES, PRIORITIES, type Card, type Hand, type Step } from '@/types/card';
 import type { FocusSession } from '@/types/focus';
@@ -50,7 +50,7 @@ const localDate = v.pipe(v.string(), v.check(isValidLocalDate));
 const localTime = v.pipe(v.string(), v.check(isValidLocalTime));
 const localDateTime = v.pipe(
 	v.string(),
-	v.check(value => value[10] === 'T' && isValidLocalDate(getDatePart(value)) && isValidLocalTime(value.slice(11))),
+	v.check(value => value[10] === 'T' && isValidLocalDate(getDatePart(value)) && isValidLocalTime(getTimePart(value))),
 );
 // Instants are compared as strings, so another offset or precision is converted to the format of `toISOString`.
 const instant = v.pipe(

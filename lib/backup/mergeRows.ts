@@ -5,7 +5,7 @@ import type { FocusSession } from '@/types/focus';
 import type { RecurrenceException } from '@/types/recurrence';
 import type { RowSet } from '@/types/tables';
 
-import { mergeSeries } from './mergeSeries';
+import { getLastChange, mergeSeries } from './mergeSeries';
 
 export interface MergeCounts {
 	/** Incoming cards that are new. */
@@ -23,7 +23,13 @@ export interface MergeCounts {
  */
 export function mergeRows(local: RowSet, incoming: RowSet): { rows: RowSet; counts: MergeCounts } {
 	const exceptions = uniteRows(local.exceptions, incoming.exceptions, getExceptionKey, shouldReplaceException);
-	const cards = uniteRows(local.cards, omitPurgedOccurrences(incoming.cards, local.cards, exceptions), getId, isNewer);
+	// Where the two versions of a card belong to different rules, the loser takes its whole series with it.
+	const isCardNewer = (incomingCard: Card, localCard: Card) =>
+		incomingCard.ruleId === localCard.ruleId
+			? isNewer(incomingCard, localCard)
+			: getLastChange(incoming, incomingCard) > getLastChange(local, localCard);
+	const incomingCards = omitPurgedOccurrences(incoming.cards, local.cards, exceptions);
+	const cards = uniteRows(local.cards, incomingCards, getId, isCardNewer);
 
 	const localCards = new Set(local.cards);
 	const acceptedCardIds = new Set(cards.filter(card => !localCards.has(card)).map(getId));

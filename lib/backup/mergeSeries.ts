@@ -1,5 +1,7 @@
 import { isOccurrence, isPristine, isTemplate } from '@/lib/cards/cardState';
-import { getSeriesId } from '@/lib/series/occurrenceId';
+import { coversDate } from '@/lib/recurrence/coversDate';
+import { getAdvancedRule } from '@/lib/series/advanceCompletionRule';
+import { createOccurrenceId, getSeriesId } from '@/lib/series/occurrenceId';
 import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
 import type { Instant, LocalDate } from '@/types/dates';
@@ -13,6 +15,16 @@ type SeriesRows = Pick<RowSet, 'cards' | 'rules' | 'exceptions'>;
 
 function getLatestUpdate(rows: { updatedAt: Instant }[]): Instant {
 	return rows.reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), '');
+}
+
+/** Returns when `card` last changed in `rows`. For a template that is the last change to any part of its series. */
+export function getLastChange(rows: RowSet, card: Card): Instant {
+	if (!isTemplate(card)) return card.updatedAt;
+	const isInSeries = (ruleId: string) => getSeriesId(ruleId) === getSeriesId(card.ruleId);
+	return getLatestUpdate([
+		...rows.rules.filter(rule => isInSeries(rule.id)),
+		...rows.cards.filter(other => isTemplate(other) && isInSeries(other.ruleId)),
+	]);
 }
 
 /** Takes all the rules of a series from the side that last changed one of them. A tie keeps the local rules. */
@@ -40,7 +52,7 @@ function hasRule(rulesBySeries: RulesBySeries, ruleId: string): boolean {
 /** Returns the rule for the occurrence of `ruleId` on `date`, or undefined when its series is gone. */
 function findOwningRule(rulesBySeries: RulesBySeries, ruleId: string, date: LocalDate): RecurrenceRule | undefined {
 	const rules = rulesBySeries.get(getSeriesId(ruleId)) ?? [];
-	const coveringRule = rules.find(({ startDate, until }) => startDate <= date && date <= (until ?? date));
+	const coveringRule = rules.find(rule => coversDate(rule, date));
 	return coveringRule ?? rules.find(rule => rule.id === ruleId) ?? rules[0];
 }
 
@@ -72,15 +84,31 @@ function alignTemplateStatuses(cards: Card[]): Card[] {
 	});
 }
 
+/** A completion-based rule has one date. If the other side handled that occurrence, the series would end there. */
+function advanceHandledRules({ rules, cards, exceptions }: SeriesRows): RecurrenceRule[] {
+	const cardsById = new Map(cards.filter(isOccurrence).map(card => [card.id, card]));
+	const exceptionsById = new Map(exceptions.map(row => [createOccurrenceId(row.ruleId, row.occurrenceDate), row]));
+	const isIdUsed = (id: string) => cardsById.has(id) || exceptionsById.has(id);
+	return rules.map(rule => {
+		const { isCompletionBased, startDate } = rule;
+		if (!isCompletionBased || !coversDate(rule, startDate)) return rule;
+		const id = createOccurrenceId(rule.id, startDate);
+		const exception = exceptionsById.get(id);
+		const handledDate = exception?.kind === 'deleted' ? exception.recordedDate : cardsById.get(id)?.doneDate;
+		return (handledDate && getAdvancedRule(rule, startDate, handledDate, isIdUsed)) || rule;
+	});
+}
+
 /** Chooses the rules of each series, and makes the cards and exceptions in `merged` agree with them. */
 export function mergeSeries(local: RowSet, incoming: RowSet, merged: Omit<SeriesRows, 'rules'>): SeriesRows {
 	const rulesBySeries = selectRules(local.rules, incoming.rules);
 	for (const seriesId of listReplacedSeriesIds([...local.cards, ...incoming.cards], merged.cards)) {
 		rulesBySeries.delete(seriesId);
 	}
-	return {
+	const rows = {
 		rules: [...rulesBySeries.values()].flat(),
 		cards: alignTemplateStatuses(merged.cards).flatMap(card => relinkCard(rulesBySeries, card)),
 		exceptions: merged.exceptions.flatMap(exception => relinkException(rulesBySeries, exception)),
 	};
+	return { ...rows, rules: advanceHandledRules(rows) };
 }

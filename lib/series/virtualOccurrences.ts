@@ -1,6 +1,7 @@
 import type { Occurrence } from '@/lib/cards/cardState';
-import { type Deadline, shiftDeadline } from '@/lib/cards/deadline';
+import { buildDeadline, type Deadline, shiftDeadline } from '@/lib/cards/deadline';
 import { addDays, countDaysBetween } from '@/lib/dates/localDate';
+import { coversDate } from '@/lib/recurrence/coversDate';
 import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
 import { listOccurrences } from '@/lib/recurrence/listOccurrences';
 import type { Card, Step } from '@/types/card';
@@ -13,6 +14,7 @@ import { createOccurrenceId } from './occurrenceId';
 
 /** Returns the deadline that is as far from `date` as the template's deadline is from its own date. */
 function getOccurrenceDeadline({ rule, template }: SeriesSegment, date: LocalDate): Deadline {
+	if (template.dueAt === null) return buildDeadline(null, null);
 	return shiftDeadline(template, countDaysBetween(template.plannedDate ?? rule.startDate, date));
 }
 
@@ -83,8 +85,6 @@ export function findVirtualOccurrence(tables: Tables, series: Series, start?: Lo
 export function findCurrentVirtualOccurrence(tables: Tables, series: Series): Occurrence | undefined {
 	const { currentDate } = series;
 	if (currentDate === null || !isVirtualDate(tables, series, currentDate)) return undefined;
-	const segment = series.segments.findLast(
-		({ rule }) => rule.startDate <= currentDate && (rule.until ?? currentDate) >= currentDate,
-	);
+	const segment = series.segments.findLast(({ rule }) => coversDate(rule, currentDate));
 	return segment && getOccurrence(segment, currentDate);
 }

@@ -97,6 +97,27 @@ describe.each(['earlier', 'later'])('two phones changed one series, and the %s o
 		expect(listCalendarTitles(await mergePhones())).toEqual(['Water', 'Water', 'Water']);
 	});
 
+	test('a series that was edited later outlasts the plain version of its card', async () => {
+		await startPhones({ cards: [buildTestCard('Water')] });
+		const { value: occurrenceId } = await setRecurrence(earlier.context, 'Water', DAILY);
+		await updateCard(later.context, 'Water', { priority: 1 });
+		await earlier.setClock('2027-01-13T11:00');
+		const futureId = occurrenceId.replace('2027-01-13', '2027-01-16');
+		await updateCard(earlier.context, futureId, { title: 'Edited' }, { scope: 'following' });
+		expect(listCalendarTitles(await mergePhones())).toEqual(['Water', 'Water', 'Water', 'Edited', 'Edited']);
+	});
+
+	test.each([completeCard, softDeleteCard])(
+		'a completion-based series goes on after %p on one phone',
+		async handleCard => {
+			const pattern = { freq: 'daily', interval: 3, isCompletionBased: true, startDate: '2027-01-14' };
+			await startPhones(buildTestSeries('Water', pattern));
+			await handleCard(earlier.context, 'Water_2027-01-14');
+			await setRecurrence(later.context, 'Water_2027-01-14', { ...pattern, interval: 2 });
+			expect(listCalendarTitles(await mergePhones())).toEqual(['Water']);
+		},
+	);
+
 	test('a completed occurrence of a replaced series stays in the history', async () => {
 		await startPhones({ cards: [buildTestCard('Water')] });
 		const { value: occurrenceId } = await setRecurrence(earlier.context, 'Water', DAILY);
