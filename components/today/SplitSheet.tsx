@@ -20,7 +20,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { isOccurrence } from '@/lib/cards/cardState';
 import { suggestSteps } from '@/lib/cards/splitText';
 import { appendSteps } from '@/services/cards/steps';
-import { restoreLapsedOccurrence } from '@/services/series/restoreLapsedOccurrence';
+import { restoreLapsedOccurrence } from '@/services/series/lapsedOccurrence';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';

@@ -10,7 +10,7 @@ import {
 } from '@/lib/editor/cardFormValues';
 import type { AppContext } from '@/services/app/AppContext';
 import { TaskQueue } from '@/services/app/TaskQueue';
-import { restoreLapsedOccurrence } from '@/services/series/restoreLapsedOccurrence';
+import { restoreLapsedOccurrence } from '@/services/series/lapsedOccurrence';
 import type { Card, Step } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
 

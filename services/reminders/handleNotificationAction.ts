@@ -1,17 +1,15 @@
-import type { ActionResult } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { completeCard } from '@/services/cards/completeCard';
 import { postponeCard } from '@/services/cards/rescheduleCard';
-import { restoreLapsedOccurrence } from '@/services/series/restoreLapsedOccurrence';
+import { completeLapsedOccurrence } from '@/services/series/lapsedOccurrence';
 import type { NotificationActionEvent } from '@/types/adapters/reminders';
 
 import { resolveTappedCardId } from './resolveTappedCardId';
 
 /** Done on last night's reminder of a daily card completes last night's occurrence, although it has lapsed. */
-async function completeNotifiedCard(context: AppContext, cardId: string): Promise<ActionResult<unknown>> {
+async function completeNotifiedCard(context: AppContext, cardId: string) {
 	const hasLapsed = (await resolveTappedCardId(context, cardId)) !== cardId;
-	if (hasLapsed && !(await restoreLapsedOccurrence(context, cardId)).isSaved) return { isSaved: false };
-	return completeCard(context, cardId);
+	return (hasLapsed ? completeLapsedOccurrence : completeCard)(context, cardId);
 }
 
 const CARD_ACTIONS = { complete: completeNotifiedCard, postpone: postponeCard };
