@@ -5,15 +5,17 @@ import type { Tables } from '@/types/tables';
 
 import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
-import { useFocusedTables } from './useFocusedTables';
+import { useIsSelectedRoute } from './useIsSelectedRoute';
 
 /**
  * Like `useTables`, for a memoized `select` that scans the whole deck. After a write the screen answers first with
- * the previous value, and `select` runs in a later, interruptible render. A hidden screen catches up on its return.
+ * the previous value, and `select` runs in a later, interruptible render. Another tab catches up on its return.
  */
 export function useDeferredTables<Value>(select: (tables: Tables, today: LocalDate) => Value): Value {
 	const { store } = useAppContext();
-	const tables = useDeferredValue(useFocusedTables()) ?? store.getState().tables;
+	const isSelected = useIsSelectedRoute();
+	const selectedTables = useAppStore(state => (isSelected ? state.tables : null));
+	const tables = useDeferredValue(selectedTables) ?? store.getState().tables;
 	const today = useDeferredValue(useAppStore(state => state.date));
 	return select(tables, today);
 }

@@ -50,6 +50,11 @@ function getNumberColor(date: LocalDate, today: LocalDate): ColorName {
 	return date < today ? 'textMuted' : 'text';
 }
 
+/** Takes the width of a day that belongs to another month. */
+export function BlankCell() {
+	return <View style={styles.cell} />;
+}
+
 interface MonthCellProps {
 	date: LocalDate;
 	items: readonly CalendarItem[];
@@ -98,6 +103,7 @@ export const MonthCell = memo(function MonthCell({ date, items, holiday, height,
 
 const styles = StyleSheet.create({
 	cell: {
+		flex: 1,
 		gap: SPACING.rowGap,
 		marginHorizontal: CELL_GAP / 2,
 		marginBottom: CELL_GAP,

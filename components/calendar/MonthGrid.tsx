@@ -12,7 +12,7 @@ import { listMonthWeeks } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
 import { DragPreview } from './DragPreview';
-import { MIN_CELL_HEIGHT, MonthCell } from './MonthCell';
+import { BlankCell, MIN_CELL_HEIGHT, MonthCell } from './MonthCell';
 import { PageStack } from './PageStack';
 
 const WEEKDAYS_HEIGHT = 20;
@@ -34,19 +34,20 @@ function MonthWeeks({ page, selectedDate, preferredHeight }: Omit<MonthGridProps
 	const rowHeight = getRowHeight(preferredHeight, weeks.length);
 	return weeks.map((week, weekIndex) => (
 		<View key={weekIndex} style={styles.row}>
-			{week.map((date, dayIndex) => (
-				<View key={dayIndex} style={styles.column}>
-					{date && (
-						<MonthCell
-							date={date}
-							items={page.itemsByDate.get(date) ?? []}
-							holiday={page.holidays.get(date)}
-							height={rowHeight}
-							isSelected={date === selectedDate}
-						/>
-					)}
-				</View>
-			))}
+			{week.map((date, dayIndex) =>
+				date === null ? (
+					<BlankCell key={dayIndex} />
+				) : (
+					<MonthCell
+						key={dayIndex}
+						date={date}
+						items={page.itemsByDate.get(date) ?? []}
+						holiday={page.holidays.get(date)}
+						height={rowHeight}
+						isSelected={date === selectedDate}
+					/>
+				),
+			)}
 		</View>
 	));
 }

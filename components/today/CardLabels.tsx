@@ -17,7 +17,8 @@ function ChipLine({ labels }: { labels: string[] }) {
 	const [chipCount, setChipCount] = useState(Math.min(labels.length, MAX_CHIP_COUNT));
 
 	function removeChipIfWrapped({ nativeEvent: { layout } }: LayoutChangeEvent) {
-		if (chipCount > 1 && layout.height > MAX_LINE_HEIGHT) setChipCount(chipCount - 1);
+		// The first layout, before the stack knows its size, has no width.
+		if (chipCount > 1 && layout.width > 0 && layout.height > MAX_LINE_HEIGHT) setChipCount(chipCount - 1);
 	}
 
 	// The key forces a layout event for each count, even if the height stays the same.

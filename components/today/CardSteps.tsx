@@ -43,7 +43,9 @@ export function CardSteps({ cardId, steps, onChange }: CardStepsProps) {
 				<View
 					key={step.id}
 					style={styles.row}
-					onLayout={({ nativeEvent: { layout } }) => setRowHeight(tallest => Math.max(tallest, layout.height))}
+					onLayout={({ nativeEvent: { layout } }) =>
+						layout.width > 0 && setRowHeight(tallest => Math.max(tallest, layout.height))
+					}
 				>
 					<StepRow text={step.text} isDone={step.done} onChange={isDone => onChange(step.id, isDone)} />
 				</View>

@@ -15,10 +15,9 @@ export function useTriageBatch() {
 	const staleCards = useTables(listStaleCards);
 	const [batchIds, setBatchIds] = useState(() => takeBatchIds(staleCards));
 	const [actionsById, setActionsById] = useState<Record<string, TriageAction>>({});
-	const pendingCards = listOldestCards(
-		staleCards.filter(card => batchIds.includes(card.id)),
-		TRIAGE_BATCH_SIZE,
-	);
+	const pendingCards = staleCards
+		.filter(card => batchIds.includes(card.id))
+		.sort((first, second) => batchIds.indexOf(first.id) - batchIds.indexOf(second.id));
 
 	const sortedIds = batchIds.filter(cardId => !pendingCards.some(card => card.id === cardId));
 

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { type Href, useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -18,9 +18,13 @@ interface TabHeaderProps {
 	detailIcon?: IconName;
 }
 
+const LinkButton = memo(function LinkButton({ icon, label, href }: { icon: IconName; label: string; href: Href }) {
+	const router = useRouter();
+	return <IconButton icon={icon} label={label} onPress={() => router.navigate(href)} />;
+});
+
 export const TabHeader = memo(function TabHeader({ title, detail, detailIcon }: TabHeaderProps) {
 	const t = useTranslator();
-	const router = useRouter();
 	return (
 		<SegmentBar roundEdge="top">
 			<Segment fill="surface" style={styles.titleSegment}>
@@ -32,8 +36,8 @@ export const TabHeader = memo(function TabHeader({ title, detail, detailIcon }: 
 					{detail}
 				</Text>
 			</Segment>
-			<IconButton icon="magnifying-glass" label={t('common.search')} onPress={() => router.navigate('/search')} />
-			<IconButton icon="gear" label={t('common.settings')} onPress={() => router.navigate('/settings')} />
+			<LinkButton icon="magnifying-glass" label={t('common.search')} href="/search" />
+			<LinkButton icon="gear" label={t('common.settings')} href="/settings" />
 		</SegmentBar>
 	);
 });

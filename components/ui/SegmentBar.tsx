@@ -1,4 +1,4 @@
-import { Children, createContext, isValidElement, use, type ReactNode } from 'react';
+import { Children, createContext, isValidElement, use, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SHAPES } from '@/styles/shapes';
@@ -27,6 +27,18 @@ function getSegmentShape(roundEdge: RoundEdge | undefined, isFirst: boolean, isL
 	};
 }
 
+interface SegmentShapeProviderProps {
+	roundEdge: RoundEdge | undefined;
+	isFirst: boolean;
+	isLast: boolean;
+	children: ReactNode;
+}
+
+function SegmentShapeProvider({ roundEdge, isFirst, isLast, children }: SegmentShapeProviderProps) {
+	const shape = useMemo(() => getSegmentShape(roundEdge, isFirst, isLast), [roundEdge, isFirst, isLast]);
+	return <SegmentShapeContext value={shape}>{children}</SegmentShapeContext>;
+}
+
 interface SegmentBarProps extends ViewProps {
 	/** The edge whose two outer corners are round. */
 	roundEdge?: RoundEdge;
@@ -39,12 +51,14 @@ export function SegmentBar({ roundEdge, children, style, ...props }: SegmentBarP
 	return (
 		<View style={[styles.bar, style]} {...props}>
 			{segments.map((segment, index) => (
-				<SegmentShapeContext
+				<SegmentShapeProvider
 					key={segment.key}
-					value={getSegmentShape(roundEdge, index === 0, index === segments.length - 1)}
+					roundEdge={roundEdge}
+					isFirst={index === 0}
+					isLast={index === segments.length - 1}
 				>
 					{segment}
-				</SegmentShapeContext>
+				</SegmentShapeProvider>
 			))}
 		</View>
 	);

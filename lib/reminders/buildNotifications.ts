@@ -19,11 +19,11 @@ export function isLocationAlert({ id }: CardNotification): boolean {
 /** The text is relative to the moment at which it is read, not to the moment of scheduling. */
 export function buildReminderNotification(reminder: Reminder, formatter: Formatter): CardNotification {
 	const { card, kind, time, fireAt, isDeferred, isAtLimit } = reminder;
-	const when =
+	const scheduleText =
 		time === null
 			? i18n.t(`reminders.text.${kind}.untimed`)
 			: i18n.t(`reminders.text.${kind}.${isDeferred ? 'deferred' : 'timed'}`, { time: formatter.formatTime(time) });
-	const text = isAtLimit ? i18n.t('reminders.text.atLimit', { when }) : when;
+	const text = isAtLimit ? i18n.t('reminders.text.atLimit', { scheduleText }) : scheduleText;
 	return { id: `${kind}:${card.id}`, fireAt: toInstant(fireAt), body: { title: card.title, text, cardId: card.id } };
 }
 

@@ -7,7 +7,7 @@ export const reminders = {
 			untimed: 'Planned for today',
 		},
 		due: { timed: 'Due at {{time}}', deferred: 'Was due at {{time}} last night', untimed: 'Due today' },
-		atLimit: '{{when}}. Open Handful to keep reminders coming.',
+		atLimit: '{{scheduleText}}. Open Handful to keep reminders coming.',
 	},
 	deferredNote: '{{time}} is after closing time, so the reminder comes at {{morningTime}} the next morning.',
 	scheduleFailed: 'Couldn’t schedule reminders. Handful will try again.',

@@ -5,7 +5,7 @@ export const reminders: typeof english = {
 	text: {
 		planned: { timed: '计划在 {{time}}', deferred: '原计划在昨天 {{time}}', untimed: '计划在今天' },
 		due: { timed: '{{time}} 截止', deferred: '已于昨天 {{time}} 截止', untimed: '今天截止' },
-		atLimit: '{{when}}。打开一手牌，才能继续收到提醒。',
+		atLimit: '{{scheduleText}}。打开一手牌，才能继续收到提醒。',
 	},
 	deferredNote: '{{time}} 已过收工时间，次日 {{morningTime}} 提醒。',
 	scheduleFailed: '提醒设置失败，稍后自动重试。',

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { replaceText } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const ROW_ACTION_WAIT_MS = 400;
@@ -12,6 +13,22 @@ async function pressControl(app, role, name) {
 }
 
 describe('Deck', () => {
+	test('a new card shows behind the open quick add sheet', async () => {
+		const app = await renderApp({ path: '/deck', rows: { cards: [buildTestCard('Old')] } });
+		await pressControl(app, 'button', 'Add a card');
+		await replaceText('New card', 'Buy stamps');
+		await pressControl(app, 'button', 'Add to deck');
+		expect(screen.getByText('2 cards', { includeHiddenElements: true })).toBeOnTheScreen();
+	});
+
+	test('a card added on another tab shows on the return', async () => {
+		const app = await renderApp({ path: '/deck' });
+		await pressControl(app, 'tab', 'Review');
+		await act(() => app.addCard({ title: 'Buy stamps' }));
+		await pressControl(app, 'tab', 'Deck');
+		expect(screen.getByRole('button', { name: 'Buy stamps' })).toBeOnTheScreen();
+	});
+
 	test('each bucket counts its cards, without snoozed and burned ones', async () => {
 		const cards = [
 			buildTestCard('Tomorrow', { plannedDate: '2027-01-14' }),

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { foldCell } from './foldCell';
 import { parseDateCell, type DateOrder } from './parseDateCell';
 
-/** Accepts any cell as it is. */
+/** Accepts any cell as it is. `createRecordParser` recognizes this object and skips the validation. */
 export const textCell = v.string();
 
 /** An empty cell yields null. `parseText` returns undefined to reject the text. */

@@ -42,8 +42,8 @@ function createCellParser(table: CsvTable, column: string, schema: v.GenericSche
 			const code = result.issues[0].message === 'invalidDate' ? 'invalidDate' : 'invalidValue';
 			throw createCellError(text === '' ? 'missingValue' : code, table, record, column);
 		}
-		const isCached = text.length <= MAX_CACHED_CELL_LENGTH && valuesByText.size < MAX_CACHED_CELL_COUNT;
-		if (isCached) valuesByText.set(text, result.output);
+		const isCacheable = text.length <= MAX_CACHED_CELL_LENGTH && valuesByText.size < MAX_CACHED_CELL_COUNT;
+		if (isCacheable) valuesByText.set(text, result.output);
 		return result.output;
 	};
 }

@@ -13,13 +13,13 @@ class StatementCache {
 
 	run<Row>(sql: string, parameters: SqlValue[] = []): Row[] {
 		const statement = this.statementsBySql.get(sql) ?? this.connection.prepare(sql);
-		const isCached = sql.length <= MAX_CACHED_SQL_LENGTH;
-		if (isCached) this.statementsBySql.set(sql, statement);
+		const isCacheable = sql.length <= MAX_CACHED_SQL_LENGTH;
+		if (isCacheable) this.statementsBySql.set(sql, statement);
 		try {
 			statement.bind(parameters);
 			return readRows(statement);
 		} finally {
-			if (isCached) statement.reset();
+			if (isCacheable) statement.reset();
 			else statement.free();
 		}
 	}
