@@ -109,8 +109,17 @@ describe('an empty hand', () => {
 });
 
 describe('the front of a card', () => {
-	const fireLayout = (element, height) =>
-		fireEvent(element, 'layout', { nativeEvent: { layout: { width: 200, height } } });
+	/** Reports a size to the nearest view around `element` that measures itself. */
+	function fireLayout(element, height, width = 200) {
+		if (!element.props.onLayout) return fireLayout(element.parent, height, width);
+		return fireEvent(element, 'layout', { nativeEvent: { layout: { width, height } } });
+	}
+
+	test('chips stay through the first layout, which has no width', async () => {
+		await renderApp({ rows: { cards: [buildTestCard('First', { tags: ['home', 'admin'] })] } });
+		await fireLayout(screen.getByText('#home'), 56, 0);
+		expect(screen.getByText('#admin')).toBeOnTheScreen();
+	});
 
 	test('a chip that wraps is replaced by a count', async () => {
 		await renderApp({ rows: { cards: [buildTestCard('First', { tags: ['home', 'admin', 'urgent'] })] } });
