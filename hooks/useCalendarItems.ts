@@ -15,13 +15,13 @@ export function useCalendarItems(mode: CalendarMode, { start, end }: DateRange):
 	const { store } = useAppContext();
 	const tables = useFocusedTables() ?? store.getState().tables;
 	const today = useAppStore(state => state.date);
-	const doneCards = useDatabaseQuery(
-		useCallback(
-			(context: AppContext) =>
-				readDoneCardsByRange(context, [{ start, end }, ...listAdjacentRanges(mode, { start, end })]),
-			[mode, start, end],
-		),
-	)?.get(getRangeKey({ start, end }));
+	const readDoneCards = useCallback(
+		(context: AppContext) =>
+			readDoneCardsByRange(context, [{ start, end }, ...listAdjacentRanges(mode, { start, end })]),
+		[mode, start, end],
+	);
+	const doneCardsByRange = useDatabaseQuery(readDoneCards);
+	const doneCards = doneCardsByRange?.get(getRangeKey({ start, end }));
 
 	const itemsByDate = useMemo(() => groupItemsByDate(tables, today, { start, end }), [tables, today, start, end]);
 	return useMemo(() => addStoredDoneCards(itemsByDate, tables, doneCards ?? []), [itemsByDate, tables, doneCards]);

@@ -14,9 +14,6 @@ import type { LocalDate } from '@/types/dates';
 
 import type { CalendarActions } from './CalendarActions';
 
-/** More rows than show under the month's grid. The rest wait for a scroll, so that a page turn need not render them. */
-const ROW_COUNT_UNDER_HEADER = 5;
-
 /** Returns the lunar date of `date`, followed by its holiday if it has one. */
 export function useDayDetail(page: CalendarPage, date: LocalDate): string {
 	const t = useTranslator();
@@ -65,15 +62,17 @@ interface DayListProps {
 	items: readonly CalendarItem[];
 	actions: CalendarActions;
 	header?: ReactElement;
+	/** Later rows wait for a scroll, so that a page turn need not render them. This many must overflow the list. */
+	initialRowCount?: number;
 	rowFill?: 'surface' | 'surfaceLow';
 }
 
-export function DayList({ items, actions, header, rowFill = 'surfaceLow' }: DayListProps) {
+export function DayList({ items, actions, header, initialRowCount, rowFill = 'surfaceLow' }: DayListProps) {
 	const t = useTranslator();
 	const [isScrolled, setIsScrolled] = useState(false);
 	return (
 		<CardList
-			data={header && !isScrolled ? items.slice(0, ROW_COUNT_UNDER_HEADER) : items}
+			data={isScrolled ? items : items.slice(0, initialRowCount)}
 			onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
 			keyExtractor={item => item.key}
 			renderItem={({ item }) => <DayRow item={item} fill={rowFill} onMove={actions.moveCard} />}

@@ -7,7 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import type { PageDirection } from '@/lib/calendar/calendarRange';
-import { SPACING } from '@/styles/tokens';
+import { SIZES, SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
 import { useCalendarActions } from './CalendarActions';
@@ -16,6 +16,11 @@ import { MonthGrid } from './MonthGrid';
 
 /** The share of the view that the grid takes. The rest shows the start of the day's list. */
 const GRID_HEIGHT_RATIO = 0.71;
+
+/** Returns one row more than can show under the grid before the list is scrolled. */
+function countRowsUnderGrid(viewHeight: number): number {
+	return Math.ceil((viewHeight * (1 - GRID_HEIGHT_RATIO)) / SIZES.action) + 1;
+}
 
 interface MonthViewProps {
 	page: CalendarPage;
@@ -61,7 +66,14 @@ export const MonthView = memo(function MonthView({ page, selectedDate, onTurnPag
 			onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
 			style={styles.fill}
 		>
-			{header && <DayList header={header} items={page.itemsByDate.get(selectedDate) ?? []} actions={actions} />}
+			{header && (
+				<DayList
+					header={header}
+					initialRowCount={countRowsUnderGrid(size.height)}
+					items={page.itemsByDate.get(selectedDate) ?? []}
+					actions={actions}
+				/>
+			)}
 		</View>
 	);
 });
