@@ -77,3 +77,12 @@ test('editor states', async ({ app, page, t, capture }) => {
 	await page.getByRole('radio', { name: t('common.priority.high') }).tap();
 	await capture('editor-edit-scope');
 });
+
+test('a repeat with an end', async ({ app, page, t, capture }) => {
+	const pattern = { freq: 'weekly', byWeekday: [1, 3, 5], startDate: '2027-01-13', until: '2027-03-30' };
+	await app.open({ path: '/card/Run_2027-01-15', rows: buildTestSeries('Run', pattern) });
+	await page.getByRole('button', { name: new RegExp(`^${t('recurrence.builder.title')}`) }).scrollIntoViewIfNeeded();
+	await capture('editor-repeat-end');
+	await page.getByRole('button', { name: t('today.snooze') }).tap();
+	await capture('editor-repeat-snooze');
+});
