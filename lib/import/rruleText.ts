@@ -36,7 +36,7 @@ const integer = v.pipe(v.string(), v.regex(/^[+-]?\d{1,6}$/), v.transform(Number
 const date = v.pipe(v.string(), v.transform(parseBasicDate), v.check(isValidLocalDate));
 const list = v.pipe(
 	v.string(),
-	v.transform(text => (text === '' ? [] : text.split(','))),
+	v.transform(text => text.split(',')),
 );
 const weekday = v.pipe(
 	v.string(),
@@ -55,7 +55,7 @@ function createPositionSchema(maximum: number) {
 const partsSchema = v.strictObject({
 	FREQ: v.picklist(['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY']),
 	INTERVAL: v.optional(v.pipe(integer, v.minValue(1), v.maxValue(MAX_INTERVAL)), '1'),
-	BYDAY: v.optional(v.pipe(list, v.array(weekday)), ''),
+	BYDAY: v.optional(v.pipe(list, v.array(weekday))),
 	BYMONTHDAY: v.optional(createPositionSchema(31)),
 	BYSETPOS: v.optional(createPositionSchema(5)),
 	BYMONTH: v.optional(v.pipe(v.string(), v.regex(/^(0?[1-9]|1[0-2])L?$/))),
@@ -70,7 +70,7 @@ const partsSchema = v.strictObject({
 	'X-ID': v.optional(v.pipe(v.string(), v.nonEmpty())),
 });
 
-type Parts = v.InferOutput<typeof partsSchema>;
+type Parts = v.InferOutput<typeof partsSchema> & { BYDAY: v.InferOutput<typeof weekday>[] };
 type Selectors = ImportedRecurrence['pattern'];
 
 function splitParts(text: string): Record<string, string> {
@@ -136,7 +136,7 @@ function getSelectors(parts: Parts): Selectors | null {
 export function parseRruleText(text: string): ImportedRecurrence | null {
 	const result = v.safeParse(partsSchema, splitParts(text));
 	if (!result.success) return null;
-	const parts = result.output;
+	const parts = { ...result.output, BYDAY: result.output.BYDAY ?? [] };
 	const selectors = getSelectors(parts);
 	if (!selectors) return null;
 	return {
