@@ -5,6 +5,9 @@ export const DEFAULT_SETTINGS: Settings = {
 	budgetMin: null,
 	decayOn: true,
 	closingTime: '22:00',
+	dayStartTime: '00:00',
+	dailyHandNotificationTime: null,
+	tagSchedules: [],
 	autoCompleteSteps: true,
 	holidaysOn: false,
 	focusCalendarOn: false,
@@ -17,6 +20,9 @@ export const DEFAULT_ESTIMATE_MIN = 15;
 
 /** The time stored in `dueAt` for a deadline without a time. */
 export const ALL_DAY_DUE_TIME = '23:59';
+
+/** The run-up of a new series whose dates are deadlines. */
+export const DEFAULT_LEAD_DAYS = 7;
 
 export const DELETED_CARD_RETENTION_DAYS = 90;
 export const TOAST_DURATION_MS = 5000;

@@ -17,3 +17,10 @@ export const MIN_RADIUS_M = 100;
 export const MAX_RADIUS_M = 1000;
 export const MIN_CLOSING_TIME = '18:00';
 export const MAX_CLOSING_TIME = '24:00';
+export const MAX_DAY_START_TIME = '05:00';
+
+export const MAX_REMINDER_OFFSET_COUNT = 3;
+export const MAX_REMINDER_OFFSET_MIN = 365 * 24 * 60;
+
+/** Below the shortest gap between two dates, so that a card never lapses before its own deadline. */
+export const MAX_LEAD_DAYS = { daily: 0, weekly: 0, monthly: 27, yearly: 90, lunarYearly: 90 } as const;

@@ -1,7 +1,8 @@
+import { createMoment } from '@/lib/dates/localTime';
 import { listCurrentOccurrenceIds } from '@/lib/series/currentOccurrence';
 import { addRows, createEmptyTables } from '@/lib/tables/addRows';
 import type { SqlExecutor } from '@/types/adapters/database';
-import type { LocalDate } from '@/types/dates';
+import type { LocalDate, Moment } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
 import { selectCardRows, selectCardRowsById } from './cards';
@@ -22,13 +23,14 @@ export async function loadDate(sql: SqlExecutor, tables: Tables, today: LocalDat
 	return addRows(withHand, await selectCardRows(sql, 'occurrenceDate >= ?', [today]));
 }
 
-/** Reads the rows that `today` needs. Other finished cards and past sessions stay in the database. */
-export async function loadTables(sql: SqlExecutor, today: LocalDate): Promise<Tables> {
+/** Reads the rows that the planning date at `now` needs. Other finished cards and past sessions stay in the database. */
+export async function loadState(sql: SqlExecutor, now: Date): Promise<{ tables: Tables } & Omit<Moment, 'instant'>> {
 	const tables = addRows(createEmptyTables(await readSettings(sql)), {
 		...(await selectCardRows(sql, `status = 'open'`, [])),
 		rules: await rulesTable.select(sql),
 		exceptions: await exceptionsTable.select(sql),
 		focusSessions: await focusSessionsTable.select(sql, 'WHERE endedAt IS NULL'),
 	});
-	return loadDate(sql, tables, today);
+	const { calendarDate, planningDate, time } = createMoment(now, tables.settings.dayStartTime);
+	return { tables: await loadDate(sql, tables, planningDate), calendarDate, planningDate, time };
 }

@@ -125,4 +125,21 @@ export const MIGRATIONS: readonly string[] = [
 	CREATE INDEX doneCardsByCalendarDate ON cards (coalesce(plannedDate, substr(dueAt, 1, 10))) WHERE status = 'done';
 	CREATE INDEX doneCardsWithSearchText ON cards (doneDate, doneAt, searchText) WHERE status = 'done';
 	`,
+	`
+	ALTER TABLE rules ADD COLUMN effectiveDate TEXT;
+	ALTER TABLE rules ADD COLUMN pausedUntil TEXT;
+	ALTER TABLE rules ADD COLUMN leadDays INTEGER NOT NULL DEFAULT 0;
+	ALTER TABLE rules ADD COLUMN usesHolidayCalendar INTEGER NOT NULL DEFAULT 0;
+	ALTER TABLE rules ADD COLUMN holidays TEXT NOT NULL DEFAULT '{}';
+
+	ALTER TABLE cards ADD COLUMN customizedFields TEXT NOT NULL DEFAULT '[]';
+	ALTER TABLE cards ADD COLUMN reminderOffsets TEXT NOT NULL DEFAULT 'null';
+	ALTER TABLE cards ADD COLUMN repeatsReminder INTEGER NOT NULL DEFAULT 0;
+	ALTER TABLE cards ADD COLUMN ignoresClosingTime INTEGER NOT NULL DEFAULT 0;
+	ALTER TABLE cards ADD COLUMN extraReminderAt TEXT;
+	ALTER TABLE cards ADD COLUMN pinnedDate TEXT;
+	ALTER TABLE cards ADD COLUMN doneUtcOffsetMin INTEGER;
+	UPDATE cards SET customizedFields = '["plannedDate"]' WHERE isCustomized;
+	ALTER TABLE cards DROP COLUMN isCustomized;
+	`,
 ];

@@ -22,7 +22,7 @@ export async function purgeCardRows(sql: SqlExecutor, cardIds: string[]): Promis
 	const ruleIds = templates.map(template => template.ruleId);
 	await cardsTable.deleteWhereIn(sql, 'id', cardIds);
 	await sql.run(
-		`UPDATE cards SET ruleId = NULL, occurrenceDate = NULL, isCustomized = 0 WHERE ruleId IN ${JSON_LIST}`,
+		`UPDATE cards SET ruleId = NULL, occurrenceDate = NULL, customizedFields = '[]' WHERE ruleId IN ${JSON_LIST}`,
 		[JSON.stringify(ruleIds)],
 	);
 	await rulesTable.deleteWhereIn(sql, 'id', ruleIds);

@@ -14,7 +14,7 @@ import { useFocusedTables } from './useFocusedTables';
 export function useCalendarItems(mode: CalendarMode, { start, end }: DateRange): ItemsByDate {
 	const { store } = useAppContext();
 	const tables = useFocusedTables() ?? store.getState().tables;
-	const today = useAppStore(state => state.date);
+	const today = useAppStore(state => state.planningDate);
 	const readDoneCards = useCallback(
 		(context: AppContext) =>
 			readDoneCardsByRange(context, [{ start, end }, ...listAdjacentRanges(mode, { start, end })]),

@@ -15,7 +15,7 @@ export type CardLookup =
 export function useCard(cardId: string): CardLookup {
 	const context = useAppContext();
 	const tables = useAppStore(state => state.tables);
-	const today = useAppStore(state => state.date);
+	const today = useAppStore(state => state.planningDate);
 	const [loadedCardId, setLoadedCardId] = useState<string | null>(null);
 
 	const card = useMemo(() => findCard(tables, today, cardId), [tables, today, cardId]);

@@ -8,7 +8,7 @@ import { useAppStore } from './useAppStore';
 
 export function useCardRelations(card: Card): CardRelations {
 	return useAppStore(
-		useShallow(({ tables, date }) => {
+		useShallow(({ tables, planningDate: date }) => {
 			const steps = listSteps(tables, date, card);
 			return {
 				stepCount: steps.length,

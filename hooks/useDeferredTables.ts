@@ -16,6 +16,6 @@ export function useDeferredTables<Value>(select: (tables: Tables, today: LocalDa
 	const isSelected = useIsSelectedRoute();
 	const selectedTables = useAppStore(state => (isSelected ? state.tables : null));
 	const tables = useDeferredValue(selectedTables) ?? store.getState().tables;
-	const today = useDeferredValue(useAppStore(state => state.date));
+	const today = useDeferredValue(useAppStore(state => state.planningDate));
 	return select(tables, today);
 }

@@ -7,6 +7,7 @@ import { useAppStore } from './useAppStore';
 
 /** Returns the start of the current minute. */
 export function useMoment(): Moment {
-	const dateTime = useAppStore(state => createLocalDateTime(state.date, state.time));
-	return useMemo(() => createMoment(new Date(dateTime)), [dateTime]);
+	const dateTime = useAppStore(state => createLocalDateTime(state.calendarDate, state.time));
+	const dayStartTime = useAppStore(state => state.tables.settings.dayStartTime);
+	return useMemo(() => createMoment(new Date(dateTime), dayStartTime), [dateTime, dayStartTime]);
 }

@@ -5,5 +5,5 @@ import { useAppStore } from './useAppStore';
 
 /** Returns `select(tables, today)`. `select` must be memoized, or return a row or a primitive. */
 export function useTables<Value>(select: (tables: Tables, today: LocalDate) => Value): Value {
-	return useAppStore(state => select(state.tables, state.date));
+	return useAppStore(state => select(state.tables, state.planningDate));
 }

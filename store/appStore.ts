@@ -9,7 +9,8 @@ import type { Toast } from '@/types/toast';
 export interface AppState {
 	tables: Tables;
 	/** Today's date. It changes together with the rows that the new date needs. */
-	date: LocalDate;
+	planningDate: LocalDate;
+	calendarDate: LocalDate;
 	time: LocalTime;
 	isForeground: boolean;
 	deviceLocale: DeviceLocale;

@@ -1,4 +1,4 @@
-import { isAfterClosing } from '@/lib/dates/localTime';
+import { isClosedAt } from '@/lib/dates/localTime';
 import { resolveDisplayLocale } from '@/lib/resolveDisplayLocale';
 import type { DisplayLocale, Settings } from '@/types/settings';
 
@@ -9,7 +9,7 @@ export function selectSettings(state: AppState): Settings {
 }
 
 export function selectIsClosed(state: AppState): boolean {
-	return isAfterClosing(state.time, state.tables.settings.closingTime);
+	return isClosedAt(state.time, state.tables.settings);
 }
 
 /** Returns a new object on each call; in a component, wrap it in zustand's `useShallow`. */

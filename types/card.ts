@@ -25,7 +25,31 @@ export interface CardFields {
 	tags: string[];
 	/** Without the leading `@`. */
 	people: string[];
+	/** The minutes before the deadline, or else the plan, at which to remind. Null means the default reminders. */
+	reminderOffsets: number[] | null;
+	/** Repeats the last reminder until the card is handled. */
+	repeatsReminder: boolean;
+	/** Exempts the card's reminders from the move out of the closed period. */
+	ignoresClosingTime: boolean;
 }
+
+/** What an occurrence can hold apart from its series. `dueAt` includes `isDueAllDay`. */
+export const CUSTOMIZABLE_FIELDS = [
+	'title',
+	'notes',
+	'dueAt',
+	'plannedDate',
+	'plannedTime',
+	'priority',
+	'estimateMin',
+	'tags',
+	'people',
+	'reminderOffsets',
+	'repeatsReminder',
+	'ignoresClosingTime',
+	'steps',
+] as const;
+export type CustomizableField = (typeof CUSTOMIZABLE_FIELDS)[number];
 
 /**
  * A task. With `ruleId` and no `occurrenceDate` it is the template of a recurrence rule, and its
@@ -40,17 +64,23 @@ export interface Card extends CardFields {
 	/** The time of the last user action on the card. Dealing does not change it. */
 	lastTouchedAt: Instant;
 	lastDealtDate: LocalDate | null;
+	/** The date of the hand for which the user picked the card. */
+	pinnedDate: LocalDate | null;
+	/** One further reminder, requested from a notification. */
+	extraReminderAt: Instant | null;
 	/** Kept while a done card is burned, so that restoring returns it to `done`. */
 	doneAt: Instant | null;
-	/** The local date at `doneAt`, in the time zone of the completion. */
+	/** The planning date at `doneAt`, in the time zone of the completion. */
 	doneDate: LocalDate | null;
+	/** The minutes by which that time zone was ahead of UTC. Null when unknown, as after an import. */
+	doneUtcOffsetMin: number | null;
 	burnedAt: Instant | null;
 	snoozeUntil: LocalDate | null;
 	rescheduleCount: number;
 	ruleId: string | null;
 	occurrenceDate: LocalDate | null;
-	/** True for an occurrence that the user has edited. The next occurrence does not supersede it. */
-	isCustomized: boolean;
+	/** The fields that the user set on this occurrence. A series edit leaves them, and with any it does not lapse. */
+	customizedFields: CustomizableField[];
 	locationId: string | null;
 	delegatedTo: string | null;
 }

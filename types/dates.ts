@@ -13,6 +13,9 @@ export type Instant = string;
 /** One reading of the clock, as an instant and as wall-clock values. */
 export interface Moment {
 	instant: Instant;
-	date: LocalDate;
+	/** The date that the phone's clock shows. */
+	calendarDate: LocalDate;
 	time: LocalTime;
+	/** The user's "today": until `dayStartTime` it is the day before `calendarDate`. */
+	planningDate: LocalDate;
 }

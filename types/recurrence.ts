@@ -3,6 +3,9 @@ import type { Instant, LocalDate, LocalDateTime } from './dates';
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly', 'lunarYearly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
+export const HOLIDAY_KINDS = ['restDay', 'workday'] as const;
+export type HolidayKind = (typeof HOLIDAY_KINDS)[number];
+
 /** The dates of a series. A selector that is absent, null or empty takes its value from `startDate`. */
 export interface RecurrencePattern {
 	freq: Frequency;
@@ -25,6 +28,16 @@ export interface RecurrencePattern {
 	until?: LocalDate | null;
 	/** When true, `startDate` is the only occurrence; completing it moves `startDate` forward. */
 	isCompletionBased?: boolean;
+	/** The rule has no occurrence before this date, on which it was created or last changed. */
+	effectiveDate?: LocalDate | null;
+	/** The rule has no occurrence before this date. Skipped dates use up `count`. */
+	pausedUntil?: LocalDate | null;
+	/** The days by which each card of a monthly, yearly or lunar rule with a deadline is planned ahead of its date. */
+	leadDays?: number;
+	/** Makes a Monday-to-Friday rule skip the rest days in `holidays` and include its workdays. */
+	usesHolidayCalendar?: boolean;
+	/** The days last read from the phone's holiday calendar. */
+	holidays?: Readonly<Record<LocalDate, HolidayKind>>;
 }
 
 export interface RecurrenceRule extends Required<RecurrencePattern> {

@@ -22,7 +22,7 @@ export function DataSettingsSection() {
 				label={t('backup.export.title')}
 				value={
 					lastBackup
-						? t('backup.settings.lastBackup', { date: formatShortDate(lastBackup.date) })
+						? t('backup.settings.lastBackup', { date: formatShortDate(lastBackup.calendarDate) })
 						: t('backup.settings.noBackup')
 				}
 				onPress={() => router.navigate('/export')}

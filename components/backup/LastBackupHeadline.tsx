@@ -18,7 +18,7 @@ export function LastBackupHeadline() {
 					lastBackup
 						? [
 								{ text: t('backup.export.lastBackup') },
-								{ text: formatRelativeDate(lastBackup.date), color: 'actionComplete' },
+								{ text: formatRelativeDate(lastBackup.calendarDate), color: 'actionComplete' },
 							]
 						: [
 								{ text: t('backup.export.noBackupFirstLine'), color: 'actionPrimary' },

@@ -47,7 +47,7 @@ function SnoozedCardRow({ card }: { card: Card }) {
 export function SnoozedCardsScreen() {
 	const t = useTranslator();
 	const tables = useAppStore(state => state.tables);
-	const today = useAppStore(state => state.date);
+	const today = useAppStore(state => state.planningDate);
 	const cards = useMemo(() => listSnoozedCards(tables, today), [tables, today]);
 	return (
 		<InactiveCardsScreen

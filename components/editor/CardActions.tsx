@@ -14,7 +14,7 @@ import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isOccurrence, isTemplate } from '@/lib/cards/cardState';
 import { getHandCardIds } from '@/lib/deal/hand';
-import type { ActionResult } from '@/services/actions/runAction';
+import { type ActionResult, isSuccess } from '@/services/actions/runAction';
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import { restoreCard, softDeleteCard } from '@/services/cards/softDeleteCard';
 import { addCardToHand } from '@/services/hand/addCardToHand';
@@ -39,7 +39,7 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 	async function runAndLeave(action: () => Promise<ActionResult<unknown>>) {
 		if (isLeaving.current) return;
 		isLeaving.current = true;
-		if ((await action()).isSaved) goBack();
+		if (isSuccess(await action())) goBack();
 		else isLeaving.current = false;
 	}
 
@@ -48,7 +48,7 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 		void runAndLeave(async () => {
 			await cardForm.saveSilently();
 			const result = await softDeleteCard(context, card.id, scope);
-			if (result.isSaved) cardForm.discardChanges();
+			if (isSuccess(result)) cardForm.discardChanges();
 			return result;
 		});
 	}

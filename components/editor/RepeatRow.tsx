@@ -15,6 +15,7 @@ import { getDueDate } from '@/lib/cards/deadline';
 import { findRule } from '@/lib/cards/findCard';
 import { describeRule } from '@/lib/recurrence/describeRule';
 import { getRemainingPattern } from '@/lib/series/seriesRange';
+import { isSuccess } from '@/services/actions/runAction';
 import { setRecurrence } from '@/services/series/setRecurrence';
 import type { Card } from '@/types/card';
 import type { RecurrencePattern } from '@/types/recurrence';
@@ -41,7 +42,7 @@ export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['
 
 	async function applyPattern(pattern: RecurrencePattern | null) {
 		const result = await setRecurrence(context, card.id, pattern);
-		if (!result.isSaved) return;
+		if (!isSuccess(result)) return;
 		setIsBuilderOpen(false);
 		// The series' first occurrence takes over from the card.
 		if (result.value !== undefined && result.value !== card.id) router.setParams({ id: result.value });

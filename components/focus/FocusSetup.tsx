@@ -25,7 +25,7 @@ export function FocusSetup({ cardId, onStarted }: { cardId: string; onStarted: (
 	const context = useAppContext();
 	const formatter = useFormatter();
 	const { state, card } = useCard(cardId);
-	const nowMs = useAppStore(({ date, time }) => Date.parse(createLocalDateTime(date, time)));
+	const nowMs = useAppStore(({ calendarDate, time }) => Date.parse(createLocalDateTime(calendarDate, time)));
 	const [lengthMin, setLengthMin] = useState(() => context.store.getState().tables.settings.focusMin);
 
 	if (state === 'loading') return null;

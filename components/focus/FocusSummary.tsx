@@ -7,6 +7,7 @@ import type { FocusSessionView } from '@/hooks/useFocusSession';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslator } from '@/hooks/useTranslator';
 import { canFocusOn } from '@/lib/focus/sessionState';
+import { isSuccess } from '@/services/actions/runAction';
 import { completeCard } from '@/services/cards/completeCard';
 import { acknowledgeSession } from '@/services/focus/acknowledgeSession';
 import { startFocus } from '@/services/focus/sessionActions';
@@ -26,7 +27,7 @@ export function FocusSummary({ session, card }: FocusSessionView) {
 	}, [context, session.id, session.completed]);
 
 	async function completeAndClose(cardId: string) {
-		if ((await completeCard(context, cardId)).isSaved) goBack();
+		if (isSuccess(await completeCard(context, cardId))) goBack();
 	}
 
 	return (

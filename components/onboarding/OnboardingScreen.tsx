@@ -15,6 +15,7 @@ import { useClosingTimeFormatter } from '@/hooks/useClosingTimeFormatter';
 import { ThemeContext, useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { listNumbers } from '@/lib/format/wheelValues';
+import { isSuccess } from '@/services/actions/runAction';
 import { setFlag } from '@/services/app/flags';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { selectSettings } from '@/store/selectors';
@@ -38,7 +39,7 @@ export function OnboardingScreen() {
 	useAndroidBackButton(step === 'closingTime', () => setStep('dealSize'));
 
 	async function finishOnboarding() {
-		const { isSaved } = await updateSettings(context, { dealSize, closingTime });
+		const isSaved = isSuccess(await updateSettings(context, { dealSize, closingTime }));
 		if (isSaved) await setFlag(context, ONBOARDED_FLAG, 'true');
 	}
 

@@ -21,6 +21,7 @@ import { findLocationOwner, findLocationReminder } from '@/lib/cards/findCard';
 import { isLocationLimitReached } from '@/lib/places/activeLocations';
 import { formatCoordinate, parseCoordinates } from '@/lib/places/coordinates';
 import { formatRadius } from '@/lib/places/formatLocation';
+import { isSuccess } from '@/services/actions/runAction';
 import {
 	removeLocationReminder,
 	requestLocationAlertPermissions,
@@ -74,13 +75,13 @@ export function LocationForm({ card }: { card: Card }) {
 
 	async function saveLocation(values: LocationFormValues): Promise<void> {
 		const pin = parseCoordinates(values);
-		if (!pin || !(await setLocationReminder(context, card.id, { ...values, ...pin })).isSaved) return;
+		if (!pin || !isSuccess(await setLocationReminder(context, card.id, { ...values, ...pin }))) return;
 		leaveScreen();
 		await requestLocationAlertPermissions(context);
 	}
 
 	async function removeLocation(): Promise<void> {
-		if ((await removeLocationReminder(context, card.id)).isSaved) leaveScreen();
+		if (isSuccess(await removeLocationReminder(context, card.id))) leaveScreen();
 	}
 
 	return (

@@ -17,7 +17,7 @@ import { ScreenLayers } from './ScreenLayers';
 
 function RunningApp({ children }: { children: ReactNode }) {
 	const locale = useAppStore(useShallow(selectLocale));
-	const today = useAppStore(state => state.date);
+	const today = useAppStore(state => state.planningDate);
 	const isClosed = useAppStore(selectIsClosed);
 	const isOnboarded = useAppStore(state => ONBOARDED_FLAG in state.flags);
 	useToastLifecycle();

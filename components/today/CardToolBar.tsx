@@ -28,7 +28,7 @@ export const CardToolBar = memo(function CardToolBar({ onOpenSheet }: { onOpenSh
 	const openFocus = useOpenFocus();
 
 	function openTool(name: ToolName) {
-		const { tables, date } = store.getState();
+		const { tables, planningDate: date } = store.getState();
 		const [card] = summarizeHand(tables, date).openCards;
 		if (!card) return;
 		if (name === 'focus') openFocus(card.id);

@@ -22,7 +22,7 @@ function describeUrgency(t: TFunction, daysToDue: number | null): string {
 export function ScoreBreakdownPanel({ card }: { card: Card }) {
 	const t = useTranslator();
 	const { colors } = useTheme();
-	const today = useAppStore(state => state.date);
+	const today = useAppStore(state => state.planningDate);
 	const decayOn = useAppStore(state => state.tables.settings.decayOn);
 	const { priority, urgency, decay, total, daysToDue } = calculateScore(card, today, decayOn);
 

@@ -12,7 +12,7 @@ import type { LocalDate } from '@/types/dates';
 export function SnoozeSheet({ card, onClose }: { card: Card; onClose: () => void }) {
 	const t = useTranslator();
 	const context = useAppContext();
-	const today = useAppStore(state => state.date);
+	const today = useAppStore(state => state.planningDate);
 	const getDeadlineNote = useDeadlineNote(card);
 
 	function confirmDate(date: LocalDate) {

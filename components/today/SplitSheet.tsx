@@ -19,8 +19,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isOccurrence } from '@/lib/cards/cardState';
 import { suggestSteps } from '@/lib/cards/splitText';
+import { isSuccess } from '@/services/actions/runAction';
 import { appendSteps } from '@/services/cards/steps';
-import { restoreLapsedOccurrence } from '@/services/series/lapsedOccurrence';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
@@ -46,9 +46,8 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 
 	const saveSteps = useSingleFlight(async (scope: EditScope) => {
 		setOpenDialog(null);
-		if (isOccurrence(card)) await restoreLapsedOccurrence(context, card.id);
 		const result = await appendSteps(context, card.id, texts, scope);
-		if (result.isSaved) onClose();
+		if (isSuccess(result)) onClose();
 	});
 
 	function addRow() {

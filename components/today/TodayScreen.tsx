@@ -21,7 +21,7 @@ export function TodayScreen() {
 	const t = useTranslator();
 	const { today, formatDate } = useFormatter();
 	const isClosed = useAppStore(selectIsClosed);
-	const openCards = useAppStore(useShallow(state => summarizeHand(state.tables, state.date).openCards));
+	const openCards = useAppStore(useShallow(state => summarizeHand(state.tables, state.planningDate).openCards));
 	const [topCard] = openCards;
 	// A sheet stays open, on the card for which it opened, when midnight replaces the hand.
 	const [sheet, setSheet] = useState<ToolSheet | null>(null);

@@ -18,7 +18,9 @@ interface DealAction {
 export function useDealAction(): DealAction {
 	const t = useTranslator();
 	const context = useAppContext();
-	const availability = useAppStore(state => getDealAvailability(state.tables, state.date, selectIsClosed(state)));
+	const availability = useAppStore(state =>
+		getDealAvailability(state.tables, state.planningDate, selectIsClosed(state)),
+	);
 	const isBudgetSpent = availability === 'budgetSpent';
 	const reason = availability === 'available' ? null : t(`today.cannotDeal.${availability}`);
 	const deal = useSingleFlight(() => (isBudgetSpent ? dealCardOverBudget : dealAdditionalCards)(context));

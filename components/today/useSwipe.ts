@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { dismissCard, returnCard } from '@/components/stack/animations';
 import { useCardMotion } from '@/components/stack/useCardMotion';
 import { useAppContext } from '@/hooks/useAppContext';
+import { isSuccess } from '@/services/actions/runAction';
 import { completeCard } from '@/services/cards/completeCard';
 import { postponeCard } from '@/services/cards/rescheduleCard';
 
@@ -30,7 +31,7 @@ export function useSwipe(cardId: string) {
 
 	async function finishSwipe(swipeDirection: Direction) {
 		const result = await (swipeDirection === RIGHT ? completeCard : postponeCard)(context, cardId);
-		if (!result.isSaved) returnCard(motion);
+		if (!isSuccess(result)) returnCard(motion);
 	}
 	const playThresholdHaptic = () => context.adapters.haptics.play('impact');
 

@@ -16,7 +16,7 @@ function StaleCountBanner() {
 	const t = useTranslator();
 	const router = useRouter();
 	const context = useAppContext();
-	const today = useAppStore(state => state.date);
+	const today = useAppStore(state => state.planningDate);
 	const staleCount = useDeferredTables(listStaleCards).length;
 	if (staleCount === 0) return null;
 
@@ -41,7 +41,7 @@ function StaleCountBanner() {
 /** Offers triage on Sundays while cards are stale, until it is dismissed for the day. */
 export function TriageBanner() {
 	const isOffered = useAppStore(
-		({ date, flags }) => getIsoWeekday(date) === TRIAGE_WEEKDAY && flags[TRIAGE_DISMISSED_FLAG] !== date,
+		({ planningDate: date, flags }) => getIsoWeekday(date) === TRIAGE_WEEKDAY && flags[TRIAGE_DISMISSED_FLAG] !== date,
 	);
 	return isOffered && <StaleCountBanner />;
 }

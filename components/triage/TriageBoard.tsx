@@ -9,7 +9,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useDeadlineNote } from '@/hooks/useDeadlineNote';
 import { useTranslator } from '@/hooks/useTranslator';
 import { addDays } from '@/lib/dates/localDate';
-import type { ActionResult } from '@/services/actions/runAction';
+import { type ActionResult, isSuccess } from '@/services/actions/runAction';
 import { dismissToast } from '@/services/actions/toasts';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { delegateCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
@@ -35,7 +35,7 @@ interface TriageBoardProps {
 export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
 	const t = useTranslator();
 	const context = useAppContext();
-	const today = useAppStore(state => state.date);
+	const today = useAppStore(state => state.planningDate);
 	const getDeadlineNote = useDeadlineNote(topCard);
 	const [openPicker, setOpenPicker] = useState<TriageAction | null>(null);
 	const { motion, gesture, sendCard, target, boxProgress, burnProgress } = useTriageDrag(topCard.id, handleDrop);
@@ -56,7 +56,7 @@ export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
 
 	async function finishAction(pendingResult: Promise<ActionResult<unknown>>) {
 		setOpenPicker(null);
-		if (!(await pendingResult).isSaved) returnCard(motion);
+		if (!isSuccess(await pendingResult)) returnCard(motion);
 	}
 
 	function cancelPicker() {

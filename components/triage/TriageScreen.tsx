@@ -15,7 +15,7 @@ import { useTriageBatch } from './useTriageBatch';
 export function TriageScreen() {
 	const t = useTranslator();
 	const goBack = useGoBack();
-	const isTriageDay = useAppStore(state => getIsoWeekday(state.date) === TRIAGE_WEEKDAY);
+	const isTriageDay = useAppStore(state => getIsoWeekday(state.planningDate) === TRIAGE_WEEKDAY);
 	const { batchSize, pendingCards, staleCount, chosenActions, recordAction, startNextBatch } = useTriageBatch();
 	const [topCard] = pendingCards;
 

@@ -7,7 +7,7 @@ import { type ControlsProps, PanelCheckbox, PanelList, PanelSection } from './Pa
 const LISTED_WIDGET_ENTRY_COUNT = 3;
 
 function formatInstant(instant: Instant): string {
-	const { date, time } = createMoment(new Date(instant));
+	const { calendarDate: date, time } = createMoment(new Date(instant));
 	return `${date} ${time}`;
 }
 

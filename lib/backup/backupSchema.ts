@@ -1,13 +1,17 @@
+import { minutesInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 
 import {
 	MAX_BUDGET_MIN,
 	MAX_CLOSING_TIME,
+	MAX_DAY_START_TIME,
 	MAX_DEAL_SIZE,
 	MAX_ESTIMATE_MIN,
 	MAX_FOCUS_MIN,
 	MAX_NOTES_LENGTH,
 	MAX_RADIUS_M,
+	MAX_REMINDER_OFFSET_COUNT,
+	MAX_REMINDER_OFFSET_MIN,
 	MAX_TITLE_LENGTH,
 	MIN_BUDGET_MIN,
 	MIN_CLOSING_TIME,
@@ -19,10 +23,18 @@ import { cleanText } from '@/lib/cards/normalizeCardFields';
 import { isValidLocalDate } from '@/lib/dates/localDate';
 import { getDatePart, getTimePart, isValidLocalTime } from '@/lib/dates/localTime';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
-import { CARD_SOURCES, CARD_STATUSES, PRIORITIES, type Card, type Hand, type Step } from '@/types/card';
+import {
+	CARD_SOURCES,
+	CARD_STATUSES,
+	CUSTOMIZABLE_FIELDS,
+	PRIORITIES,
+	type Card,
+	type Hand,
+	type Step,
+} from '@/types/card';
 import type { FocusSession } from '@/types/focus';
 import type { LocationReminder } from '@/types/location';
-import { FREQUENCIES, type RecurrenceException, type RecurrenceRule } from '@/types/recurrence';
+import { FREQUENCIES, HOLIDAY_KINDS, type RecurrenceException, type RecurrenceRule } from '@/types/recurrence';
 import { LANGUAGES, type Settings } from '@/types/settings';
 
 // Each schema is annotated with its domain type, so a field added to a type fails to compile until it is backed up.
@@ -87,7 +99,15 @@ export const cardSchema: v.GenericSchema<unknown, Card> = v.pipe(
 		rescheduleCount: count,
 		ruleId: v.nullable(id),
 		occurrenceDate: v.nullable(localDate),
-		isCustomized: v.boolean(),
+		customizedFields: v.array(v.picklist(CUSTOMIZABLE_FIELDS)),
+		reminderOffsets: v.nullable(
+			v.pipe(v.array(createIntegerSchema(0, MAX_REMINDER_OFFSET_MIN)), v.maxLength(MAX_REMINDER_OFFSET_COUNT)),
+		),
+		repeatsReminder: v.boolean(),
+		ignoresClosingTime: v.boolean(),
+		extraReminderAt: v.nullable(instant),
+		pinnedDate: v.nullable(localDate),
+		doneUtcOffsetMin: v.nullable(createNumberSchema(-minutesInDay, minutesInDay)),
 		locationId: v.nullable(id),
 		delegatedTo: v.nullable(text),
 	}),
@@ -129,6 +149,11 @@ export const ruleSchema: v.GenericSchema<unknown, RecurrenceRule> = v.pipe(
 		count: v.nullable(count),
 		until: v.nullable(localDate),
 		isCompletionBased: v.boolean(),
+		effectiveDate: v.nullable(localDate),
+		pausedUntil: v.nullable(localDate),
+		leadDays: count,
+		usesHolidayCalendar: v.boolean(),
+		holidays: v.record(localDate, v.picklist(HOLIDAY_KINDS)),
 		updatedAt: instant,
 	}),
 	v.forward(
@@ -175,7 +200,7 @@ export const locationReminderSchema: v.GenericSchema<unknown, LocationReminder> 
 	onEnter: v.boolean(),
 });
 
-const settingsSchema: v.GenericSchema<unknown, Settings> = v.object({
+export const settingsSchema: v.GenericSchema<unknown, Settings> = v.object({
 	dealSize: createIntegerSchema(MIN_DEAL_SIZE, MAX_DEAL_SIZE),
 	budgetMin: v.nullable(createIntegerSchema(MIN_BUDGET_MIN, MAX_BUDGET_MIN)),
 	decayOn: v.boolean(),
@@ -183,6 +208,9 @@ const settingsSchema: v.GenericSchema<unknown, Settings> = v.object({
 		v.string(),
 		v.check(time => time === MAX_CLOSING_TIME || (isValidLocalTime(time) && time >= MIN_CLOSING_TIME)),
 	),
+	dayStartTime: v.pipe(localTime, v.maxValue(MAX_DAY_START_TIME)),
+	dailyHandNotificationTime: v.nullable(localTime),
+	tagSchedules: v.array(v.object({ tag: v.string(), weekdays: v.array(createIntegerSchema(1, 7)) })),
 	autoCompleteSteps: v.boolean(),
 	holidaysOn: v.boolean(),
 	focusCalendarOn: v.boolean(),
@@ -196,7 +224,7 @@ const uncheckedRows = v.array(v.unknown());
 export const documentSchema = v.object({
 	version: createIntegerSchema(1),
 	exportedAt: instant,
-	settings: settingsSchema,
+	settings: v.unknown(),
 	cards: uncheckedRows,
 	steps: uncheckedRows,
 	rules: uncheckedRows,

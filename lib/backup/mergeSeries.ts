@@ -64,7 +64,7 @@ function relinkCard(rulesBySeries: RulesBySeries, card: Card): Card[] {
 	const rule = findOwningRule(rulesBySeries, card.ruleId, card.occurrenceDate);
 	if (rule) return [{ ...card, ruleId: rule.id }];
 	if (card.status === 'open' && isPristine(card)) return [];
-	return [{ ...card, ruleId: null, occurrenceDate: null, isCustomized: false }];
+	return [{ ...card, ruleId: null, occurrenceDate: null, customizedFields: [] }];
 }
 
 function relinkException(rulesBySeries: RulesBySeries, exception: RecurrenceException): RecurrenceException[] {

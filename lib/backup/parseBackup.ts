@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { ImportError } from '@/lib/import/ImportError';
 import type { Backup } from '@/types/backup';
+import type { TableName } from '@/types/tables';
 
 import {
 	cardSchema,
@@ -11,10 +12,12 @@ import {
 	handSchema,
 	locationReminderSchema,
 	ruleSchema,
+	settingsSchema,
 	stepSchema,
 } from './backupSchema';
 import { checkIntegrity } from './checkIntegrity';
-import { BACKUP_FORMAT, BACKUP_VERSION } from './serializeBackup';
+import { BACKUP_FORMAT } from './serializeBackup';
+import { BACKUP_VERSION, upgradeValue } from './upgradeBackup';
 
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.optional(v.unknown()) });
 
@@ -23,16 +26,20 @@ export function parseBackup(text: string): Backup {
 	const json = parseJson(text);
 	checkHeader(json);
 	const document = parseValue(documentSchema, json, []);
+	const parseRows = <Row>(schema: v.GenericSchema<unknown, Row>, tableName: TableName) =>
+		document[tableName].map((row, index) =>
+			parseValue(schema, upgradeValue(tableName, row, document.version), [tableName, index]),
+		);
 	const backup: Backup = {
 		exportedAt: document.exportedAt,
-		settings: document.settings,
-		cards: parseRows(cardSchema, document.cards, 'cards'),
-		steps: parseRows(stepSchema, document.steps, 'steps'),
-		rules: parseRows(ruleSchema, document.rules, 'rules'),
-		exceptions: parseRows(exceptionSchema, document.exceptions, 'exceptions'),
-		hands: parseRows(handSchema, document.hands, 'hands'),
-		focusSessions: parseRows(focusSessionSchema, document.focusSessions, 'focusSessions'),
-		locationReminders: parseRows(locationReminderSchema, document.locationReminders, 'locationReminders'),
+		settings: parseValue(settingsSchema, upgradeValue('settings', document.settings, document.version), ['settings']),
+		cards: parseRows(cardSchema, 'cards'),
+		steps: parseRows(stepSchema, 'steps'),
+		rules: parseRows(ruleSchema, 'rules'),
+		exceptions: parseRows(exceptionSchema, 'exceptions'),
+		hands: parseRows(handSchema, 'hands'),
+		focusSessions: parseRows(focusSessionSchema, 'focusSessions'),
+		locationReminders: parseRows(locationReminderSchema, 'locationReminders'),
 	};
 	checkIntegrity(backup);
 	return backup;
@@ -54,10 +61,6 @@ function checkHeader(json: unknown): void {
 	if (typeof version === 'number' && version > BACKUP_VERSION) {
 		throw new ImportError('newerBackupVersion', { value: String(version) });
 	}
-}
-
-function parseRows<Row>(schema: v.GenericSchema<unknown, Row>, rows: unknown[], tableName: string): Row[] {
-	return rows.map((row, index) => parseValue(schema, row, [tableName, index]));
 }
 
 function parseValue<Value>(schema: v.GenericSchema<unknown, Value>, input: unknown, parentKeys: unknown[]): Value {

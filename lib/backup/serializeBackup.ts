@@ -1,9 +1,8 @@
 import type { Backup } from '@/types/backup';
 
-export const BACKUP_FORMAT = 'handful-backup';
+import { BACKUP_VERSION } from './upgradeBackup';
 
-/** Increment it when a field is added or changes meaning, and keep `parseBackup` reading the earlier versions. */
-export const BACKUP_VERSION = 1;
+export const BACKUP_FORMAT = 'handful-backup';
 
 /** Returns the backup as JSON with one row per line, which is compact and still readable in a text editor. */
 export function serializeBackup({ exportedAt, settings, ...tables }: Backup): string {

@@ -13,7 +13,7 @@ export function isTemplate(card: Card): card is Card & { ruleId: string } {
 
 /** Returns whether `card` is still exactly what its rule produced, so that dropping it loses nothing. */
 export function isPristine(card: Occurrence): boolean {
-	return !card.isCustomized && card.plannedDate === card.occurrenceDate && card.snoozeUntil === null;
+	return card.customizedFields.length === 0 && card.plannedDate === card.occurrenceDate && card.snoozeUntil === null;
 }
 
 export function isSnoozed(card: Card, today: LocalDate): boolean {

@@ -1,7 +1,7 @@
 import { isValidLocalDate } from '@/lib/dates/localDate';
 import { findSegment, findSeries, indexSeries } from '@/lib/series/listSeries';
 import { parseOccurrenceId } from '@/lib/series/occurrenceId';
-import { copySteps, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
+import { copySteps, getOccurrence, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
 import type { Card, Step } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { LocationReminder } from '@/types/location';
@@ -19,6 +19,18 @@ export function findCard(tables: Tables, today: LocalDate, cardId: string): Card
 	const series = parsedId && indexSeries(tables, today).get(parsedId.seriesId);
 	if (!series || !isValidLocalDate(parsedId.occurrenceDate)) return undefined;
 	return listVirtualOccurrences(tables, series, parsedId.occurrenceDate, parsedId.occurrenceDate)[0];
+}
+
+/**
+ * Like `findCard`, but it also rebuilds an occurrence that has lapsed, for a screen or a notification that still
+ * shows it. Load the card first: a finished occurrence that is not in `tables` would be rebuilt as open.
+ */
+export function resolveCard(tables: Tables, today: LocalDate, cardId: string): Card | undefined {
+	const card = findCard(tables, today, cardId);
+	const parsedId = parseOccurrenceId(cardId);
+	if (card || !parsedId || tables.exceptions.has(cardId) || parsedId.occurrenceDate >= today) return card;
+	const segment = indexSeries(tables, today).get(parsedId.seriesId)?.segments[0];
+	return segment && getOccurrence(segment, parsedId.occurrenceDate);
 }
 
 /** Returns whether `card` is an occurrence that exists only through its rule. */

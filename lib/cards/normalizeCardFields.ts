@@ -1,4 +1,10 @@
-import { MAX_ESTIMATE_MIN, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/config/limits';
+import {
+	MAX_ESTIMATE_MIN,
+	MAX_NOTES_LENGTH,
+	MAX_REMINDER_OFFSET_COUNT,
+	MAX_REMINDER_OFFSET_MIN,
+	MAX_TITLE_LENGTH,
+} from '@/config/limits';
 import { isValidLocalDate } from '@/lib/dates/localDate';
 import { getDatePart, getTimePart, isValidLocalTime } from '@/lib/dates/localTime';
 import { ValidationError } from '@/lib/errors';
@@ -20,6 +26,18 @@ export function normalizeLabels(labels: readonly string[]): string[] {
 		if (label !== '' && !labelsByKey.has(label.toLowerCase())) labelsByKey.set(label.toLowerCase(), label);
 	}
 	return [...labelsByKey.values()];
+}
+
+/** Returns the distinct `offsets`, the earliest reminder first. */
+function normalizeReminderOffsets(offsets: number[]): number[] {
+	const distinctOffsets = [...new Set(offsets)].sort((first, second) => second - first);
+	if (distinctOffsets.length > MAX_REMINDER_OFFSET_COUNT) {
+		throw new ValidationError('tooManyReminders', { limit: MAX_REMINDER_OFFSET_COUNT });
+	}
+	if (!offsets.every(offset => Number.isInteger(offset) && offset >= 0 && offset <= MAX_REMINDER_OFFSET_MIN)) {
+		throw new ValidationError('reminderOutOfRange');
+	}
+	return distinctOffsets;
 }
 
 export function validateDate(date: LocalDate): void {
@@ -54,6 +72,9 @@ export function normalizeCardFields(fields: CardFields): CardFields {
 		estimateMin: fields.estimateMin,
 		tags: normalizeLabels(fields.tags),
 		people: normalizeLabels(fields.people),
+		reminderOffsets: fields.reminderOffsets && normalizeReminderOffsets(fields.reminderOffsets),
+		repeatsReminder: fields.repeatsReminder,
+		ignoresClosingTime: fields.ignoresClosingTime,
 	};
 	validateCardFields(normalizedFields);
 	return normalizedFields;

@@ -9,19 +9,24 @@ import { validateDate } from './normalizeCardFields';
 import { customizeCard, touchCard } from './writeCard';
 
 export function markDone(draft: Draft, card: Card): Card {
-	const doneCard = touchCard(draft, card, { status: 'done', doneAt: draft.now.instant, doneDate: draft.now.date });
-	if (isOccurrence(card)) advanceCompletionRule(draft, card, draft.now.date);
+	const doneCard = touchCard(draft, card, {
+		status: 'done',
+		doneAt: draft.now.instant,
+		doneDate: draft.now.planningDate,
+		doneUtcOffsetMin: 0 - new Date(draft.now.instant).getTimezoneOffset(),
+	});
+	if (isOccurrence(card)) advanceCompletionRule(draft, card, draft.now.planningDate);
 	return doneCard;
 }
 
 /** Writes a card that the user brought back. A past occurrence must not be superseded the moment it returns. */
 function reactivateCard(draft: Draft, card: Card, changes: Partial<Card>): Card {
-	const isPastOccurrence = isOccurrence(card) && card.occurrenceDate < draft.now.date;
+	const isPastOccurrence = isOccurrence(card) && card.occurrenceDate < draft.now.planningDate;
 	return isPastOccurrence ? customizeCard(draft, card, changes) : touchCard(draft, card, changes);
 }
 
 export function markOpen(draft: Draft, card: Card): Card {
-	return reactivateCard(draft, card, { status: 'open', doneAt: null, doneDate: null });
+	return reactivateCard(draft, card, { status: 'open', doneAt: null, doneDate: null, doneUtcOffsetMin: null });
 }
 
 export function markDeleted(draft: Draft, card: Card): Card {
@@ -35,7 +40,7 @@ export function markRestored(draft: Draft, card: Card): Card {
 
 export function markSnoozed(draft: Draft, card: Card, until: LocalDate): Card {
 	validateDate(until);
-	if (until > draft.now.date) removeFromHand(draft, card.id);
+	if (until > draft.now.planningDate) removeFromHand(draft, card.id);
 	return touchCard(draft, card, { snoozeUntil: until });
 }
 
@@ -47,8 +52,8 @@ export function planCard(draft: Draft, card: Card, date: LocalDate | null, time:
 		plannedDate: date,
 		plannedTime,
 		rescheduleCount: card.rescheduleCount + (date === card.plannedDate ? 0 : 1),
-		isCustomized: card.isCustomized || (isOccurrence(card) && plannedTime !== card.plannedTime),
+		customizedFields: isOccurrence(card) && plannedTime !== card.plannedTime ? ['plannedTime'] : card.customizedFields,
 	});
-	if (card.status === 'open' && isPlannedLater(plannedCard, draft.now.date)) removeFromHand(draft, card.id);
+	if (card.status === 'open' && isPlannedLater(plannedCard, draft.now.planningDate)) removeFromHand(draft, card.id);
 	return plannedCard;
 }

@@ -8,7 +8,7 @@ import { isVirtual, listSteps } from './findCard';
 
 function buildException(draft: Draft, card: Occurrence): RecurrenceException | null {
 	const { ruleId, occurrenceDate, plannedDate, plannedTime } = card;
-	const exception = { ruleId, occurrenceDate, recordedDate: draft.now.date };
+	const exception = { ruleId, occurrenceDate, recordedDate: draft.now.planningDate };
 	if (card.status === 'burned') return { ...exception, kind: 'deleted', movedTo: null };
 	if (card.status === 'done' || plannedDate === null || plannedDate === occurrenceDate) return null;
 	return { ...exception, kind: 'moved', movedTo: createLocalDateTime(plannedDate, plannedTime ?? '00:00') };
@@ -23,7 +23,7 @@ export function saveSteps(draft: Draft, cardId: string, steps: readonly Step[]):
  * an occurrence's exception follows its status and date.
  */
 export function saveCard(draft: Draft, card: Card, changes: Partial<Card> = {}): Card {
-	if (isVirtual(draft.tables, card)) saveSteps(draft, card.id, listSteps(draft.tables, draft.now.date, card));
+	if (isVirtual(draft.tables, card)) saveSteps(draft, card.id, listSteps(draft.tables, draft.now.planningDate, card));
 	const savedCard = { ...card, ...changes };
 	draft.set('cards', card.id, savedCard);
 	if (isOccurrence(savedCard)) draft.set('exceptions', card.id, buildException(draft, savedCard));
@@ -40,7 +40,7 @@ export function touchCard(draft: Draft, card: Card, changes: Partial<Card> = {})
 
 /** Like `touchCard`, for a change to the card's content: an occurrence then outlasts the next one. */
 export function customizeCard(draft: Draft, card: Card, changes: Partial<Card> = {}): Card {
-	return touchCard(draft, card, { ...changes, isCustomized: isOccurrence(card) });
+	return touchCard(draft, card, { ...changes, customizedFields: isOccurrence(card) ? ['plannedDate'] : [] });
 }
 
 /** Deletes an open card and every reference to it. */

@@ -1,6 +1,8 @@
+import { MAX_CLOSING_TIME } from '@/config/limits';
 import type { LocalDate, LocalDateTime, LocalTime, Moment } from '@/types/dates';
+import type { Settings } from '@/types/settings';
 
-import { toLocalDate } from './localDate';
+import { addDays, toLocalDate } from './localDate';
 
 export function createLocalTime(hour: number, minute: number): LocalTime {
 	return `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
@@ -35,11 +37,18 @@ export function getTimePart(dateTime: LocalDateTime): LocalTime {
 	return dateTime.slice(11);
 }
 
-export function createMoment(date: Date): Moment {
-	return { instant: date.toISOString(), date: toLocalDate(date), time: toLocalTime(date) };
+/** Without `dayStartTime`, the planning date is the calendar date. For the present, services use `readMoment`. */
+export function createMoment(date: Date, dayStartTime: LocalTime = '00:00'): Moment {
+	const calendarDate = toLocalDate(date);
+	const time = toLocalTime(date);
+	const planningDate = time < dayStartTime ? addDays(calendarDate, -1) : calendarDate;
+	return { instant: date.toISOString(), calendarDate, time, planningDate };
 }
 
-/** Returns whether `time` is in the closed period, from `closingTime` until midnight. */
-export function isAfterClosing(time: LocalTime, closingTime: LocalTime): boolean {
-	return time >= closingTime;
+/** Returns whether `time` is in the closed period, from `closingTime` until `dayStartTime`. 24:00 never closes. */
+export function isClosedAt(
+	time: LocalTime,
+	{ closingTime, dayStartTime }: Pick<Settings, 'closingTime' | 'dayStartTime'>,
+): boolean {
+	return closingTime !== MAX_CLOSING_TIME && (time >= closingTime || time < dayStartTime);
 }

@@ -31,12 +31,12 @@ export const summarizeHand = memoizeSelector((tables, today): HandSummary => {
 });
 
 export function setHandCardIds(draft: Draft, cardIds: string[]): void {
-	const { date, instant } = draft.now;
+	const { planningDate: date, instant } = draft.now;
 	draft.set('hands', date, { date, dealtAt: draft.tables.hands.get(date)?.dealtAt ?? instant, cardIds });
 }
 
 export function removeFromHand(draft: Draft, cardId: string): void {
-	const cardIds = getHandCardIds(draft.tables, draft.now.date);
+	const cardIds = getHandCardIds(draft.tables, draft.now.planningDate);
 	if (!cardIds.includes(cardId)) return;
 	setHandCardIds(
 		draft,

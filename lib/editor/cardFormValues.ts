@@ -23,6 +23,9 @@ export function toFormValues(card: Card, steps: readonly Step[]): CardFormValues
 		estimateMin: card.estimateMin,
 		tags: card.tags,
 		people: card.people,
+		reminderOffsets: card.reminderOffsets,
+		repeatsReminder: card.repeatsReminder,
+		ignoresClosingTime: card.ignoresClosingTime,
 		steps: steps.map(({ id, text }) => ({ id, text })),
 	};
 }

@@ -16,7 +16,7 @@ export function buildSession(fields: Pick<FocusSession, 'id' | 'cardId' | 'plann
 	return {
 		...fields,
 		startedAt: now.instant,
-		localDate: now.date,
+		localDate: now.planningDate,
 		endedAt: null,
 		minutes: 0,
 		completed: false,

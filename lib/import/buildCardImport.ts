@@ -76,7 +76,7 @@ function limitSteps(task: ImportedTask): void {
 /** Returns null when the recurrence has no date on or after the task's date. */
 function createRule(task: ImportedTask, recurrence: ImportedRecurrence, now: Moment): RecurrenceRule | null {
 	const { id, plannedDate, dueAt, snoozeUntil } = task.card;
-	const startDate = recurrence.startDate ?? plannedDate ?? (dueAt ? getDatePart(dueAt) : now.date);
+	const startDate = recurrence.startDate ?? plannedDate ?? (dueAt ? getDatePart(dueAt) : now.planningDate);
 	if (recurrence.pattern.freq === 'lunarYearly' && findLunarDate(startDate) === null) return null;
 	const pattern = fillPatternDefaults({ ...recurrence.pattern, startDate });
 	// An exported rule is restored as it was, even one that has ended, because its occurrences refer to it.
@@ -100,7 +100,13 @@ function addSeries(result: CardImport, task: ImportedTask, recurrence: ImportedR
 	task.card.ruleId = rule.id;
 	result.rules.push(rule);
 	for (const occurrenceDate of new Set(recurrence.deletedDates)) {
-		result.exceptions.push({ ruleId: rule.id, occurrenceDate, kind: 'deleted', movedTo: null, recordedDate: now.date });
+		result.exceptions.push({
+			ruleId: rule.id,
+			occurrenceDate,
+			kind: 'deleted',
+			movedTo: null,
+			recordedDate: now.planningDate,
+		});
 	}
 }
 

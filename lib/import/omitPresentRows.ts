@@ -27,7 +27,7 @@ export function omitPresentRows(rows: CardImport, stored: StoredIds): CardImport
 	const hasRule = ({ ruleId }: Card) => ruleId === null || newRuleIds.has(ruleId) || stored.ruleIds.has(ruleId);
 	const cards = rows.cards
 		.filter(isNew)
-		.map(card => (hasRule(card) ? card : { ...card, ruleId: null, occurrenceDate: null, isCustomized: false }));
+		.map(card => (hasRule(card) ? card : { ...card, ruleId: null, occurrenceDate: null, customizedFields: [] }));
 	const newCardIds = new Set(cards.map(card => card.id));
 	return {
 		...rows,

@@ -33,7 +33,7 @@ export function addDuration(date: LocalDate, { amount, unit }: CalendarDuration)
 
 /** Returns the wall-clock date and time after `minuteCount` elapsed minutes. */
 export function createMinuteOffset(now: Moment, minuteCount: number): ScheduleParts {
-	const { date, time } = createMoment(new Date(Date.parse(now.instant) + minuteCount * 60_000));
+	const { calendarDate: date, time } = createMoment(new Date(Date.parse(now.instant) + minuteCount * 60_000));
 	return { date, clock: toClockTime(time) };
 }
 

@@ -53,5 +53,8 @@ export function getCardFields(result: QuickAddResult): CardFields {
 		estimateMin: result.estimateMin ?? null,
 		tags: result.tags ?? [],
 		people: result.people ?? [],
+		reminderOffsets: null,
+		repeatsReminder: false,
+		ignoresClosingTime: false,
 	};
 }

@@ -50,7 +50,8 @@ function findTime(groups: ScheduleGroup[], dayGroup: ScheduleGroup | undefined) 
 
 /** Midnight ends the stated day. A period without a time, as in "by tonight", leaves the deadline all-day. */
 function resolveDeadline(parts: ScheduleParts, now: Moment): Pick<QuickAddFields, 'dueDate' | 'dueTime'> {
-	if (resolveMinuteOfDay(parts) === minutesInDay) return { dueDate: parts.date ?? now.date, dueTime: ALL_DAY_DUE_TIME };
+	if (resolveMinuteOfDay(parts) === minutesInDay)
+		return { dueDate: parts.date ?? now.planningDate, dueTime: ALL_DAY_DUE_TIME };
 	const { date, time } = resolveDateTime(parts.clock || parts.period === 'noon' ? parts : { date: parts.date }, now);
 	return { dueDate: date, ...(time && { dueTime: time }) };
 }
@@ -137,9 +138,12 @@ function resolveRecurringSchedule(groups: ScheduleGroup[], phrases: Phrase[], no
 	);
 	const time = findTime(groups, timedGroup);
 	const minuteOfDay = resolveMinuteOfDay(time.parts);
-	const plannedTime = minuteOfDay === undefined ? undefined : addMinutesToDate(now.date, minuteOfDay).time;
-	const hasPassedToday = time.parts.clock && resolveDateTime(time.parts, now).date > now.date;
-	const startDate = findFirstOccurrence(baseRule, startGroup?.parts.date ?? addDays(now.date, hasPassedToday ? 1 : 0));
+	const plannedTime = minuteOfDay === undefined ? undefined : addMinutesToDate(now.planningDate, minuteOfDay).time;
+	const hasPassedToday = time.parts.clock && resolveDateTime(time.parts, now).date > now.planningDate;
+	const startDate = findFirstOccurrence(
+		baseRule,
+		startGroup?.parts.date ?? addDays(now.planningDate, hasPassedToday ? 1 : 0),
+	);
 	if (!startDate) return null;
 
 	const endGroup = groups.find(({ role, parts }) => role === 'ruleEnd' && parts.date && parts.date >= startDate);

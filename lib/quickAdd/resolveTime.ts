@@ -81,12 +81,12 @@ export function addMinutesToDate(date: LocalDate, minuteOfDay: number): Required
 
 /** A time without a date is today if it is still ahead, else tomorrow. */
 export function resolveDateTime(parts: ScheduleParts, now: Moment): ResolvedDateTime {
-	const { date = now.date, clock, period } = parts;
+	const { date = now.planningDate, clock, period } = parts;
 	const minuteOfDay = resolveMinuteOfDay(parts);
 	if (minuteOfDay === undefined) return { date };
 
 	const currentMinute = toMinuteOfDay(now.time);
-	if (date !== now.date || minuteOfDay > currentMinute) return addMinutesToDate(date, minuteOfDay);
+	if (date !== now.planningDate || minuteOfDay > currentMinute) return addMinutesToDate(date, minuteOfDay);
 
 	// The default hour of the period has passed, so only the day remains.
 	if (!clock && period && (parts.date || currentMinute < PERIOD_HOURS[period].endHour * 60)) return { date };

@@ -63,5 +63,10 @@ export function fillPatternDefaults(pattern: RecurrencePattern): Required<Recurr
 		count: pattern.count ?? null,
 		until: pattern.until ?? null,
 		isCompletionBased: pattern.isCompletionBased ?? false,
+		effectiveDate: pattern.effectiveDate ?? null,
+		pausedUntil: pattern.pausedUntil ?? null,
+		leadDays: pattern.leadDays ?? 0,
+		usesHolidayCalendar: pattern.usesHolidayCalendar ?? false,
+		holidays: pattern.holidays ?? {},
 	};
 }

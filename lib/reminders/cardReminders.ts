@@ -2,7 +2,7 @@ import { DEFERRED_REMINDER_TIME, UNTIMED_REMINDER_TIME } from '@/config/reminder
 import { isSnoozed } from '@/lib/cards/cardState';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { addDays } from '@/lib/dates/localDate';
-import { createLocalDateTime, getDatePart, isAfterClosing } from '@/lib/dates/localTime';
+import { createLocalDateTime, getDatePart, isClosedAt } from '@/lib/dates/localTime';
 import { isInfrequentOccurrence } from '@/lib/series/isInfrequentOccurrence';
 import type { Card } from '@/types/card';
 import type { Instant, LocalDate, LocalDateTime, LocalTime, Moment } from '@/types/dates';
@@ -32,13 +32,13 @@ export function toInstant(dateTime: LocalDateTime): Instant {
 
 export function isUpcoming({ fireAt }: Reminder, now: Moment): boolean {
 	const fireDate = getDatePart(fireAt);
-	return fireDate === now.date ? toInstant(fireAt) > now.instant : fireDate > now.date;
+	return fireDate === now.planningDate ? toInstant(fireAt) > now.instant : fireDate > now.planningDate;
 }
 
 /** Returns the reminders that the dates of `card` imply, past ones included and whatever its status. */
 export function listCardReminders(tables: Tables, card: Card): Reminder[] {
 	function buildReminder(kind: Reminder['kind'], date: LocalDate, time: LocalTime | null): Reminder {
-		const isDeferred = time !== null && isAfterClosing(time, tables.settings.closingTime);
+		const isDeferred = time !== null && isClosedAt(time, tables.settings);
 		const fireAt = isDeferred ? getNextMorning(date) : createLocalDateTime(date, time ?? UNTIMED_REMINDER_TIME);
 		return { card, kind, date, time, fireAt, isDeferred };
 	}

@@ -49,10 +49,10 @@ export function listDismissibleNotifications(
  */
 export function shouldKeepPending(tables: Tables, now: Moment, notification: CardNotification): boolean {
 	const delayMs = Date.parse(now.instant) - Date.parse(notification.fireAt);
-	if (delayMs > MAX_DELIVERY_DELAY_MS || isObsolete(tables, now.date, notification)) return false;
-	const card = findCard(tables, now.date, notification.body.cardId);
+	if (delayMs > MAX_DELIVERY_DELAY_MS || isObsolete(tables, now.planningDate, notification)) return false;
+	const card = findCard(tables, now.planningDate, notification.body.cardId);
 	const fireDate = toLocalDate(new Date(notification.fireAt));
-	if (!card) return fireDate <= now.date;
+	if (!card) return fireDate <= now.planningDate;
 	if (!isLocationAlert(notification)) return delayMs >= 0;
-	return !isSnoozed(card, fireDate) && findLocationReminder(tables, now.date, card) !== undefined;
+	return !isSnoozed(card, fireDate) && findLocationReminder(tables, now.planningDate, card) !== undefined;
 }

@@ -35,8 +35,9 @@ export function planReminders(tables: Tables, now: Moment): Reminder[] {
 		}
 	}
 
-	for (const card of listTimelineCards(tables, now.date)) listCardReminders(tables, card).forEach(insertReminder);
-	for (const series of listSeries(tables, now.date)) {
+	for (const card of listTimelineCards(tables, now.planningDate))
+		listCardReminders(tables, card).forEach(insertReminder);
+	for (const series of listSeries(tables, now.planningDate)) {
 		for (const segment of series.segments) insertVirtualReminders(series, segment);
 	}
 	return plan.map((reminder, index) =>

@@ -18,6 +18,11 @@ export function buildRule(id: string, pattern: RecurrencePattern, updatedAt: Ins
 		count: pattern.count ?? null,
 		until: pattern.until ?? null,
 		isCompletionBased: pattern.isCompletionBased ?? false,
+		effectiveDate: pattern.effectiveDate ?? null,
+		pausedUntil: pattern.pausedUntil ?? null,
+		leadDays: pattern.leadDays ?? 0,
+		usesHolidayCalendar: pattern.usesHolidayCalendar ?? false,
+		holidays: pattern.holidays ?? {},
 		updatedAt,
 	};
 }

@@ -65,7 +65,7 @@ export function changePattern(
 	card: Occurrence,
 	requestedPattern: RecurrencePattern,
 ): string {
-	const today = draft.now.date;
+	const today = draft.now.planningDate;
 	const cutoffDate = getCutoffDate(series, card, today);
 	const pattern = skipHandledStart(draft, series, requestedPattern, cutoffDate);
 	const firstDate = getFirstDate(pattern);
@@ -102,8 +102,8 @@ function moveLocationReminder(draft: Draft, source: Card, target: Card): void {
 
 /** Turns `card` into an ordinary card and ends its series before it. */
 export function stopRepeating(draft: Draft, series: Series, card: Occurrence): void {
-	const locationOwner = findLocationOwner(draft.tables, draft.now.date, card);
-	const detachedCard = touchCard(draft, card, { ruleId: null, occurrenceDate: null, isCustomized: false });
+	const locationOwner = findLocationOwner(draft.tables, draft.now.planningDate, card);
+	const detachedCard = touchCard(draft, card, { ruleId: null, occurrenceDate: null, customizedFields: [] });
 	draft.set('exceptions', card.id, null);
 	moveLocationReminder(draft, locationOwner, detachedCard);
 

@@ -13,7 +13,7 @@ import { endRuleBefore, keepLapsedOccurrencesAbsent, listOpenOccurrencesFrom } f
 
 function softDeleteSingle(draft: Draft, card: Occurrence): void {
 	markDeleted(draft, card);
-	const skippedDate = card.occurrenceDate > draft.now.date ? card.occurrenceDate : draft.now.date;
+	const skippedDate = card.occurrenceDate > draft.now.planningDate ? card.occurrenceDate : draft.now.planningDate;
 	if (card.status === 'open') advanceCompletionRule(draft, card, skippedDate);
 }
 
@@ -31,7 +31,7 @@ function softDeleteSeries(draft: Draft, { segments, openOccurrences }: Series): 
 }
 
 export function softDeleteOccurrences(draft: Draft, card: Occurrence, scope: DeleteScope): void {
-	const series = findSeries(draft.tables, draft.now.date, card);
+	const series = findSeries(draft.tables, draft.now.planningDate, card);
 	if (!series || scope === 'single') softDeleteSingle(draft, card);
 	else if (scope === 'following') softDeleteFollowing(draft, series, card);
 	else softDeleteSeries(draft, series);

@@ -12,7 +12,7 @@ import { copySteps } from './virtualOccurrences';
 
 /** Returns the templates and the other open occurrences that follow `card`, splitting its series at it first. */
 function listFollowingCards(draft: Draft, card: Occurrence): Card[] {
-	const today = draft.now.date;
+	const today = draft.now.planningDate;
 	const seriesBeforeSplit = findSeries(draft.tables, today, card);
 	const segment = findSegment(draft.tables, today, card);
 	if (!seriesBeforeSplit || !segment) return [];
@@ -52,7 +52,7 @@ export function copyFieldsToFollowing(draft: Draft, card: Occurrence, changedNam
 /** Gives the occurrences that follow `card` unchecked copies of `steps`. One that the user has edited keeps its own. */
 export function copyStepsToFollowing(draft: Draft, card: Occurrence, steps: readonly Step[]): void {
 	for (const target of listFollowingCards(draft, card)) {
-		if (target.isCustomized) continue;
+		if (target.customizedFields.length > 0) continue;
 		touchCard(draft, target);
 		saveSteps(draft, target.id, copySteps(steps, target));
 	}

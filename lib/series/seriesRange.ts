@@ -37,7 +37,7 @@ export function keepLapsedOccurrencesAbsent(
 	previousSeries: Series,
 	cutoffDate = previousSeries.currentDate,
 ): void {
-	const series = indexSeries(draft.tables, draft.now.date).get(previousSeries.id);
+	const series = indexSeries(draft.tables, draft.now.planningDate).get(previousSeries.id);
 	const card = series && findCurrentVirtualOccurrence(draft.tables, series);
 	if (!card || card.occurrenceDate === previousSeries.currentDate) return;
 	if (cutoffDate === null || card.occurrenceDate >= cutoffDate) return;
@@ -47,7 +47,7 @@ export function keepLapsedOccurrencesAbsent(
 		occurrenceDate,
 		kind: 'deleted',
 		movedTo: null,
-		recordedDate: draft.now.date,
+		recordedDate: draft.now.planningDate,
 	});
 }
 

@@ -32,7 +32,7 @@ function getTemplateDeadline(card: Card, firstDate: LocalDate): Deadline {
  * card's progress: its checked steps, its snooze, its focus sessions and, unless it is later, its slot in the hand.
  */
 export function startSeries(draft: Draft, card: Card, pattern: RecurrencePattern): string {
-	const today = draft.now.date;
+	const today = draft.now.planningDate;
 	const firstDate = getFirstDate(pattern);
 	const rule = buildRule(draft.createId(), pattern, draft.now.instant);
 	const steps = listSteps(draft.tables, today, card);
@@ -40,7 +40,7 @@ export function startSeries(draft: Draft, card: Card, pattern: RecurrencePattern
 	const template = touchCard(draft, card, {
 		ruleId: rule.id,
 		occurrenceDate: null,
-		isCustomized: false,
+		customizedFields: [],
 		plannedDate: firstDate,
 		...getTemplateDeadline(card, firstDate),
 		snoozeUntil: null,
@@ -55,7 +55,12 @@ export function startSeries(draft: Draft, card: Card, pattern: RecurrencePattern
 	const hasProgress = steps.some(step => step.done) || sessions.length > 0;
 	if (staysInHand || hasProgress || card.snoozeUntil !== null) {
 		const { snoozeUntil, delegatedTo, lastDealtDate } = card;
-		touchCard(draft, occurrence, { snoozeUntil, delegatedTo, lastDealtDate, isCustomized: hasProgress });
+		touchCard(draft, occurrence, {
+			snoozeUntil,
+			delegatedTo,
+			lastDealtDate,
+			customizedFields: hasProgress ? ['steps'] : [],
+		});
 		const occurrenceSteps = copySteps(steps, occurrence).map(step => ({ ...step, done: !!steps[step.order]?.done }));
 		saveSteps(draft, occurrence.id, occurrenceSteps);
 	}

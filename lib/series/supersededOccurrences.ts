@@ -13,7 +13,13 @@ function isSupersededOn(tables: Tables, card: Occurrence, date: LocalDate): bool
 	const isMovedAhead = (card.plannedDate ?? date) > date || (card.snoozeUntil ?? date) > date;
 	const isDeleted = tables.exceptions.get(createOccurrenceId(card.ruleId, date))?.kind === 'deleted';
 	const isCompletionBased = tables.rules.get(card.ruleId)?.isCompletionBased;
-	return card.occurrenceDate < date && !card.isCustomized && !isMovedAhead && !isDeleted && !isCompletionBased;
+	return (
+		card.occurrenceDate < date &&
+		card.customizedFields.length === 0 &&
+		!isMovedAhead &&
+		!isDeleted &&
+		!isCompletionBased
+	);
 }
 
 /** Returns whether `card` was moved onto the date of a later occurrence, which will replace it on that date. */
@@ -25,8 +31,8 @@ export function isMovedOntoLaterOccurrence(tables: Tables, series: Series, card:
 
 /** Deletes the open occurrences that a later one has replaced, so that missed ones do not pile up. */
 export function deleteSupersededOccurrences(draft: Draft): void {
-	const handCardIds = draft.tables.hands.get(draft.now.date)?.cardIds ?? [];
-	for (const { currentDate, openOccurrences } of listSeries(draft.tables, draft.now.date)) {
+	const handCardIds = draft.tables.hands.get(draft.now.planningDate)?.cardIds ?? [];
+	for (const { currentDate, openOccurrences } of listSeries(draft.tables, draft.now.planningDate)) {
 		if (currentDate === null) continue;
 		for (const card of openOccurrences) {
 			if (isSupersededOn(draft.tables, card, currentDate) && !handCardIds.includes(card.id)) deleteCard(draft, card.id);

@@ -1,13 +1,14 @@
 import { WIDGET_URL } from '@/config/focus';
 import { MAX_CLOSING_TIME } from '@/config/limits';
 import { addDays, listDates } from '@/lib/dates/localDate';
-import { createLocalDateTime, isAfterClosing } from '@/lib/dates/localTime';
+import { createLocalDateTime, isClosedAt } from '@/lib/dates/localTime';
 import type { HandSummary } from '@/lib/deal/hand';
 import type { Formatter } from '@/lib/format/createFormatter';
 import { i18n } from '@/locales/i18n';
 import { DAY_PALETTE, NIGHT_PALETTE, type Palette, PRIORITY_COLORS } from '@/styles/palettes';
 import type { Card } from '@/types/card';
 import type { LocalDate, LocalTime, Moment } from '@/types/dates';
+import type { Settings } from '@/types/settings';
 import type { WidgetContent, WidgetEntry, WidgetTimeline } from '@/types/widget';
 
 /** The days after today that have dated entries. One undated entry follows them. */
@@ -72,21 +73,23 @@ function buildEntry(date: LocalDate, time: LocalTime, content: WidgetContent): W
 /** Returns what the widget shows from `now` on if the app stays closed. No entry after midnight has a card. */
 export function buildWidgetTimeline(
 	hand: HandSummary,
-	closingTime: LocalTime,
+	settings: Settings,
 	now: Moment,
 	formatter: Formatter,
 ): WidgetTimeline {
+	const { closingTime } = settings;
+
 	function listClosingEntries(date: LocalDate, dateHand: HandSummary): WidgetEntry[] {
 		if (closingTime === MAX_CLOSING_TIME) return [];
 		return [buildEntry(date, closingTime, buildContent(dateHand, true, formatter.formatDate(date)))];
 	}
 
-	const isClosed = isAfterClosing(now.time, closingTime);
-	const lastDate = addDays(now.date, DATED_DAY_COUNT);
+	const isClosed = isClosedAt(now.time, settings);
+	const lastDate = addDays(now.planningDate, DATED_DAY_COUNT);
 	return [
-		{ startsAt: now.instant, content: buildContent(hand, isClosed, formatter.formatDate(now.date)) },
-		...(isClosed ? [] : listClosingEntries(now.date, hand)),
-		...listDates(addDays(now.date, 1), lastDate).flatMap(date => [
+		{ startsAt: now.instant, content: buildContent(hand, isClosed, formatter.formatDate(now.planningDate)) },
+		...(isClosed ? [] : listClosingEntries(now.planningDate, hand)),
+		...listDates(addDays(now.planningDate, 1), lastDate).flatMap(date => [
 			buildEntry(date, '00:00', buildContent(UNDEALT_HAND, false, formatter.formatDate(date))),
 			...listClosingEntries(date, UNDEALT_HAND),
 		]),

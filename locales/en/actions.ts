@@ -10,6 +10,8 @@ export const actions = {
 	addedToHand: 'In your hand: {{title}}',
 	plannedToday: 'Planned for today: {{title}}',
 	delegated: 'With {{person}}: {{title}}',
+	added: 'Added: {{title}}',
+	updated: 'Changed: {{title}}',
 	stepsAdded_one: '{{count}} step added',
 	stepsAdded_other: '{{count}} steps added',
 };

@@ -1,7 +1,10 @@
 export const errors = {
 	writeFailed: 'Couldn’t save that. Nothing was changed.',
 	readFailed: 'Couldn’t read your cards. Try again.',
+	cardNotFound: 'That card is no longer here.',
 	validation: {
+		tooManyReminders: 'A card can have up to {{limit}} reminders.',
+		reminderOutOfRange: 'A reminder can be up to a year before.',
 		titleEmpty: 'A card needs a title.',
 		titleTooLong: 'A title can have up to {{limit}} characters.',
 		notesTooLong: 'Notes can have up to {{limit}} characters.',

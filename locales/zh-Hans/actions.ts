@@ -12,6 +12,8 @@ export const actions: typeof english = {
 	addedToHand: '已加入手牌：{{title}}',
 	plannedToday: '已安排在今天：{{title}}',
 	delegated: '已交给{{person}}：{{title}}',
+	added: '已添加：{{title}}',
+	updated: '已修改：{{title}}',
 	stepsAdded_one: '已添加 {{count}} 个步骤',
 	stepsAdded_other: '已添加 {{count}} 个步骤',
 };

@@ -3,7 +3,10 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
 	writeFailed: '没能保存，内容未改动。',
 	readFailed: '没能读取卡片，请重试。',
+	cardNotFound: '这张卡片已经不在了。',
 	validation: {
+		tooManyReminders: '一张卡片最多可设 {{limit}} 个提醒。',
+		reminderOutOfRange: '提醒最多可提前一年。',
 		titleEmpty: '卡片需要一个标题。',
 		titleTooLong: '标题最多 {{limit}} 个字。',
 		notesTooLong: '备注最多 {{limit}} 个字。',

@@ -4,6 +4,8 @@ import type { Card } from '@/types/card';
 import type { ToastContent, ToastTone } from '@/types/toast';
 
 const TONES = {
+	added: 'primary',
+	updated: 'info',
 	completed: 'complete',
 	reopened: 'info',
 	postponed: 'schedule',
@@ -16,7 +18,10 @@ const TONES = {
 	plannedToday: 'complete',
 } satisfies Partial<Record<keyof typeof actions, ToastTone>>;
 
-/** Returns a `describeForUndo` function whose toast names the card. */
-export function describeCardAction(action: keyof typeof TONES): (card: Card) => ToastContent {
-	return ({ title }) => ({ tone: TONES[action], message: i18n.t(`actions.${action}`, { title }) });
+/** Returns a `describeForUndo` function whose toast names one card, or counts many. */
+export function describeCardAction(action: keyof typeof TONES) {
+	return (card: Pick<Card, 'title'>, cardCount = 1): ToastContent => {
+		const title = cardCount === 1 ? card.title : i18n.t('common.cardCount', { count: cardCount });
+		return { tone: TONES[action], message: i18n.t(`actions.${action}`, { title }) };
+	};
 }

@@ -7,7 +7,17 @@ import type { Toast, ToastContent } from '@/types/toast';
 import { syncClock } from './syncClock';
 import { createToast, showWriteError } from './toasts';
 
-export type ActionResult<Value = void> = { isSaved: true; value: Value } | { isSaved: false };
+interface ActionSuccess<Value> {
+	status: 'saved' | 'unchanged';
+	value: Value;
+}
+
+export type ActionResult<Value = void> = ActionSuccess<Value> | { status: 'notFound' | 'failed' };
+
+/** Returns whether the data is now as the action asked, whether or not that took a write. */
+export function isSuccess<Value>(result: ActionResult<Value>): result is ActionSuccess<Value> {
+	return result.status === 'saved' || result.status === 'unchanged';
+}
 
 export interface ActionOptions<Value> {
 	/** Loads rows that the store may lack. It runs inside the queue, before `compute`. */
@@ -50,11 +60,12 @@ export function runAction<Value = void>(
 			await loadRows?.();
 			const draft = new Draft(context.store.getState().tables, now, () => context.adapters.idGenerator.createId());
 			const value = compute(draft);
-			if (!isChangeSetEmpty(draft.changes)) await commitDraft(context, draft, describeForUndo?.(value) ?? null);
-			return { isSaved: true, value };
+			if (isChangeSetEmpty(draft.changes)) return { status: 'unchanged', value };
+			await commitDraft(context, draft, describeForUndo?.(value) ?? null);
+			return { status: 'saved', value };
 		} catch (error) {
 			showWriteError(context, error);
-			return { isSaved: false };
+			return { status: 'failed' };
 		}
 	});
 }

@@ -1,13 +1,11 @@
-import { loadTables } from '@/db/loadTables';
-import { createMoment } from '@/lib/dates/localTime';
+import { loadState } from '@/db/loadTables';
 import type { AppContext } from '@/services/app/AppContext';
 import { refreshDay } from '@/services/hand/refreshDay';
 import type { SqlExecutor } from '@/types/adapters/database';
 
 /** Replaces the store's rows with the database's, and drops the pending undo. Call it inside the queue. */
 async function reloadStore({ adapters, database, store }: AppContext): Promise<void> {
-	const { date, time } = createMoment(adapters.clock.getNow());
-	store.setState({ tables: await loadTables(database, date), date, time, toast: null });
+	store.setState({ ...(await loadState(database, adapters.clock.getNow())), toast: null });
 }
 
 /**

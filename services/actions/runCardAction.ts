@@ -1,69 +1,100 @@
 import { selectCardRowsById, selectSeriesCardRows } from '@/db/cards';
-import { findCard } from '@/lib/cards/findCard';
+import { resolveCard } from '@/lib/cards/findCard';
 import { groupRulesBySeries } from '@/lib/series/currentOccurrence';
 import { getSeriesId } from '@/lib/series/occurrenceId';
 import { addRows } from '@/lib/tables/addRows';
 import type { Draft } from '@/lib/tables/Draft';
+import { i18n } from '@/locales/i18n';
 import type { AppContext } from '@/services/app/AppContext';
 import type { Card } from '@/types/card';
 import type { RowSet } from '@/types/tables';
 import type { ToastContent } from '@/types/toast';
 
-import { type ActionResult, runAction } from './runAction';
+import { type ActionResult, isSuccess, runAction } from './runAction';
+import { showToast } from './toasts';
 
-export interface CardActionOptions {
-	/** Describes the action in a toast that offers undo. */
-	describeForUndo?: (card: Card) => ToastContent | null;
+/** The id of one card, or the ids of many. */
+export type CardIds = string | readonly string[];
+
+export interface CardActionOptions<Value> {
+	/**
+	 * Describes the action in a toast that offers undo. `card` is the first card that changed, as it was before,
+	 * and `value` is what `compute` returned for it.
+	 */
+	describeForUndo?: (card: Card, changedCardCount: number, value: Value) => ToastContent | null;
 	/** Set it for an action on a series as a whole, which also needs the series' finished cards. */
 	loadsSeries?: boolean;
 }
 
-function findStoreCard({ store }: AppContext, cardId: string): Card | undefined {
-	const { tables, date } = store.getState();
-	return findCard(tables, date, cardId);
+interface CardOutcome<Value> {
+	card: Card;
+	value: Value;
+	isChanged: boolean;
 }
 
 function addRowsToStore({ store }: AppContext, rows: Partial<RowSet>): void {
 	store.setState(state => ({ tables: addRows(state.tables, rows) }));
 }
 
-async function loadCardRows(context: AppContext, cardId: string): Promise<void> {
-	if (findStoreCard(context, cardId)) return;
-	const rows = await selectCardRowsById(context.database, [cardId]);
+async function loadCardRows(context: AppContext, cardIds: readonly string[]): Promise<void> {
+	const { cards } = context.store.getState().tables;
+	const missingIds = cardIds.filter(cardId => !cards.has(cardId));
+	if (missingIds.length === 0) return;
+	const rows = await selectCardRowsById(context.database, missingIds);
 	if (rows.cards.length > 0) addRowsToStore(context, rows);
 }
 
 async function loadSeriesRows(context: AppContext, cardId: string): Promise<void> {
-	const { tables, date } = context.store.getState();
-	const card = findStoreCard(context, cardId);
+	const { tables, planningDate } = context.store.getState();
+	const card = resolveCard(tables, planningDate, cardId);
 	if (!card?.ruleId) return;
 	const ruleIds = (groupRulesBySeries(tables).get(getSeriesId(card.ruleId)) ?? []).map(rule => rule.id);
-	const startDate = card.occurrenceDate !== null && card.occurrenceDate < date ? card.occurrenceDate : date;
-	addRowsToStore(context, await selectSeriesCardRows(context.database, ruleIds, startDate));
+	addRowsToStore(context, await selectSeriesCardRows(context.database, ruleIds, planningDate));
 }
 
 /** Puts a finished card into the store, so that a screen can show it. It does nothing for an unknown id. */
 export function loadCard(context: AppContext, cardId: string): Promise<void> {
-	return context.databaseQueue.enqueue(() => loadCardRows(context, cardId));
+	return context.databaseQueue.enqueue(() => loadCardRows(context, [cardId]));
 }
 
 /**
- * Runs an action on one card, which may be finished or virtual. If the card no longer exists, `compute` does not
- * run and the value is undefined.
+ * Runs `compute` on each card, in one transaction with one undo. A card may be finished, virtual or a lapsed
+ * occurrence; one that no longer exists is skipped. The value is what `compute` returned for the first card.
  */
-export function runCardAction<Value = void>(
+export async function runCardAction<Value = void>(
 	context: AppContext,
-	cardId: string,
+	cardIds: CardIds,
 	compute: (draft: Draft, card: Card) => Value,
-	{ describeForUndo, loadsSeries = false }: CardActionOptions = {},
-): Promise<ActionResult<Value | undefined>> {
-	let card: Card | undefined;
-	return runAction(context, draft => card && compute(draft, card), {
+	{ describeForUndo, loadsSeries = false }: CardActionOptions<Value> = {},
+): Promise<ActionResult<Value>> {
+	const ids = [...new Set([cardIds].flat())];
+
+	function computeOutcomes(draft: Draft): CardOutcome<Value>[] {
+		return ids.flatMap(cardId => {
+			const { tables } = draft;
+			const card = resolveCard(tables, draft.now.planningDate, cardId);
+			return card ? [{ card, value: compute(draft, card), isChanged: draft.tables !== tables }] : [];
+		});
+	}
+
+	const result = await runAction(context, computeOutcomes, {
 		async loadRows() {
-			await loadCardRows(context, cardId);
-			if (loadsSeries) await loadSeriesRows(context, cardId);
-			card = findStoreCard(context, cardId);
+			await loadCardRows(context, ids);
+			if (loadsSeries) for (const cardId of ids) await loadSeriesRows(context, cardId);
 		},
-		describeForUndo: () => (card && describeForUndo?.(card)) ?? null,
+		describeForUndo(outcomes) {
+			const changedOutcomes = outcomes.filter(outcome => outcome.isChanged);
+			const [first] = changedOutcomes;
+			return (first && describeForUndo?.(first.card, changedOutcomes.length, first.value)) ?? null;
+		},
 	});
+	if (!isSuccess(result)) return result;
+	const [firstOutcome] = result.value;
+	if (firstOutcome) return { status: result.status, value: firstOutcome.value };
+
+	// The message must not cost the user a pending undo.
+	if (!context.store.getState().toast?.undoChanges) {
+		showToast(context, { tone: 'info', message: i18n.t('errors.cardNotFound') });
+	}
+	return { status: 'notFound' };
 }

@@ -3,14 +3,21 @@ import { createMoment } from '@/lib/dates/localTime';
 import type { AppContext } from '@/services/app/AppContext';
 import type { Moment } from '@/types/dates';
 
-/** Brings the store's date and time up to the clock, loading what a new date needs. Call it inside the queue. */
-export async function syncClock({ adapters, database, store }: AppContext): Promise<Moment> {
-	const now = createMoment(adapters.clock.getNow());
-	const { tables, date, time } = store.getState();
-	if (now.date !== date) {
-		store.setState({ tables: await loadDate(database, tables, now.date), date: now.date, time: now.time });
-	} else if (now.time !== time) {
-		store.setState({ time: now.time });
+/** Returns the current moment. Its planning date follows the user's day start. */
+export function readMoment({ adapters, store }: AppContext): Moment {
+	return createMoment(adapters.clock.getNow(), store.getState().tables.settings.dayStartTime);
+}
+
+/** Brings the store's dates and time up to the clock, loading what a new date needs. Call it inside the queue. */
+export async function syncClock(context: AppContext): Promise<Moment> {
+	const { database, store } = context;
+	const now = readMoment(context);
+	const { calendarDate, planningDate, time } = now;
+	const state = store.getState();
+	if (planningDate !== state.planningDate) {
+		store.setState({ tables: await loadDate(database, state.tables, planningDate), calendarDate, planningDate, time });
+	} else if (time !== state.time || calendarDate !== state.calendarDate) {
+		store.setState({ calendarDate, time });
 	}
 	return now;
 }

@@ -1,6 +1,5 @@
-import { loadTables } from '@/db/loadTables';
+import { loadState } from '@/db/loadTables';
 import { prepareDatabase } from '@/db/prepareDatabase';
-import { createMoment } from '@/lib/dates/localTime';
 import { saveSnapshot } from '@/services/backup/snapshots';
 import { purgeExpiredCards } from '@/services/cards/purgeCards';
 import { refreshDay } from '@/services/hand/refreshDay';
@@ -18,16 +17,13 @@ const runningApps = new WeakMap<Adapters, Promise<AppContext>>();
 
 async function createContext(adapters: Adapters, database: Database): Promise<AppContext> {
 	await prepareDatabase(database, { onBeforeMigration: () => saveSnapshot(adapters, database, 'migration') });
-	const { date, time } = createMoment(adapters.clock.getNow());
-	const [tables, flags, permissions] = await Promise.all([
-		loadTables(database, date),
+	const [storedState, flags, permissions] = await Promise.all([
+		loadState(database, adapters.clock.getNow()),
 		adapters.flagStorage.readAll(),
 		readPermissions(adapters.permissions),
 	]);
 	const store = createAppStore({
-		tables,
-		date,
-		time,
+		...storedState,
 		flags,
 		permissions,
 		isForeground: adapters.lifecycle.isForeground(),

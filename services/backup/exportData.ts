@@ -1,5 +1,5 @@
 import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
-import { createMoment } from '@/lib/dates/localTime';
+import { readMoment } from '@/services/actions/syncClock';
 import type { AppContext } from '@/services/app/AppContext';
 import type { SharedFile } from '@/types/adapters/backup';
 import type { Moment } from '@/types/dates';
@@ -18,14 +18,14 @@ export type ExportOutcome = 'shared' | 'empty' | 'tooLarge' | 'failed';
 /** Builds a file with `exporter` and opens the share sheet. It never rejects. */
 export async function exportData(context: AppContext, exporter: Exporter): Promise<ExportOutcome> {
 	const { fileNameSuffix, mimeType, uti, isImportable } = exporter;
-	const now = createMoment(context.adapters.clock.getNow());
+	const now = readMoment(context);
 	try {
 		const text = await exporter.buildText(context, now);
 		if (text === null) return 'empty';
 		const bytes = new TextEncoder().encode(text);
 		if (isImportable && bytes.length > MAX_IMPORT_FILE_BYTES) return 'tooLarge';
 		await context.adapters.fileSharer.shareFile({
-			name: `handful-${now.date}-${fileNameSuffix}`,
+			name: `handful-${now.planningDate}-${fileNameSuffix}`,
 			bytes,
 			mimeType,
 			uti,

@@ -24,7 +24,7 @@ export const EXPORTERS: Record<ExportFormat, Exporter> = {
 		async buildText(context, now) {
 			const contents = await runQuery(context, readContents);
 			const tables = addRows(createEmptyTables(contents.settings), contents);
-			return exportMarkdown(tables, now.date, selectLocale(context.store.getState()));
+			return exportMarkdown(tables, now.planningDate, selectLocale(context.store.getState()));
 		},
 	},
 	csv: {
@@ -40,7 +40,7 @@ export const EXPORTERS: Record<ExportFormat, Exporter> = {
 		uti: 'com.apple.ical.ics',
 		isImportable: false,
 		async buildText({ store }, now) {
-			const cards = listDeadlineCards(store.getState().tables, now.date);
+			const cards = listDeadlineCards(store.getState().tables, now.planningDate);
 			return cards.length > 0 ? exportIcal(cards, i18n.t('backup.files.calendarName')) : null;
 		},
 	},

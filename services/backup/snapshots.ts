@@ -17,7 +17,7 @@ export async function saveSnapshot(adapters: Adapters, database: Database, reaso
 	if (cardCount === 0) return;
 
 	const now = createMoment(adapters.clock.getNow());
-	const metadata = { createdAt: now.instant, localDate: now.date, reason, cardCount };
+	const metadata = { createdAt: now.instant, localDate: now.planningDate, reason, cardCount };
 	const snapshot = { ...metadata, fileName: createSnapshotFileName(metadata) };
 	await adapters.snapshotStorage.writeFile(snapshot.fileName, await database.serialize());
 

@@ -9,7 +9,7 @@ export const DAILY_SNAPSHOT_DELAY_MS = 3000;
 
 async function createDailySnapshot(context: AppContext): Promise<void> {
 	try {
-		const { date } = context.store.getState();
+		const { planningDate: date } = context.store.getState();
 		const snapshots = await listSnapshots(context.adapters);
 		if (snapshots.some(snapshot => snapshot.reason === 'daily' && snapshot.localDate === date)) return;
 		await createSnapshot(context, 'daily');
@@ -31,7 +31,8 @@ export function startDailySnapshots(context: AppContext): void {
 
 	subscriptions.push(
 		store.subscribe((state, previousState) => {
-			if (state.date !== previousState.date || state.isForeground !== previousState.isForeground) scheduleSnapshot();
+			if (state.planningDate !== previousState.planningDate || state.isForeground !== previousState.isForeground)
+				scheduleSnapshot();
 		}),
 		() => clearTimeout(timer),
 	);

@@ -1,5 +1,6 @@
 import type { DateRange } from '@/lib/calendar/calendarRange';
 import { groupHolidaysByDate, isLikelyHolidayCalendar, type HolidaysByDate } from '@/lib/calendar/holidays';
+import { isSuccess } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { requestPermission } from '@/services/app/permissions';
 import { updateSettings } from '@/services/settings/updateSettings';
@@ -14,7 +15,7 @@ export type HolidayResult =
 	| { status: 'failed' };
 
 export async function setHolidaysOn(context: AppContext, holidaysOn: boolean): Promise<void> {
-	const { isSaved } = await updateSettings(context, { holidaysOn });
+	const isSaved = isSuccess(await updateSettings(context, { holidaysOn }));
 	if (isSaved && holidaysOn) await requestPermission(context, 'calendar');
 }
 

@@ -1,6 +1,7 @@
 import { MAX_LIST_LINE_COUNT } from '@/config/capture';
 import { getCardFields, getPattern, listLines, readDraft, readLine } from '@/lib/quickAdd/readDraft';
 import { i18n } from '@/locales/i18n';
+import { isSuccess } from '@/services/actions/runAction';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 import { createCards } from '@/services/cards/createCards';
@@ -33,7 +34,7 @@ export async function addDraftCards(context: AppContext, options: QuickAddOption
 		context,
 		results.map(result => ({ ...getCardFields(result), pattern: getPattern(result), source: draft.source })),
 	);
-	if (!outcome.isSaved) {
+	if (!isSuccess(outcome)) {
 		openDraft(context, draft);
 		return [];
 	}

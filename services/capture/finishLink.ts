@@ -33,7 +33,7 @@ export async function handleFinishLink(context: AppContext, isLaunch: boolean): 
 	const nowMs = context.adapters.clock.getNow().getTime();
 	if (record && Math.abs(nowMs - record.finishedAtMs) < FINISH_LINK_DUPLICATE_WINDOW_MS) return record.cardId;
 
-	const { tables, date } = context.store.getState();
+	const { tables, planningDate: date } = context.store.getState();
 	const [topCard] = summarizeHand(tables, date).openCards;
 	if (!topCard) return null;
 

@@ -8,9 +8,9 @@ import {
 	pickFields,
 	toFormValues,
 } from '@/lib/editor/cardFormValues';
+import { isSuccess } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { TaskQueue } from '@/services/app/TaskQueue';
-import { restoreLapsedOccurrence } from '@/services/series/lapsedOccurrence';
 import type { Card, Step } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
 
@@ -61,20 +61,15 @@ export class CardEditSession {
 			const { context, initialCard } = this;
 			const scope = this.scope ?? 'single';
 			const changedNames = this.listValidChanges(values);
-			// At midnight the next occurrence can supersede the one that is being edited.
-			if (changedNames.length > 0 && isOccurrence(initialCard) && !this.findStoredCard()) {
-				const { isSaved } = await restoreLapsedOccurrence(context, initialCard.id);
-				if (!isSaved) return false;
-			}
 			const fieldNames = changedNames.filter(name => name !== 'steps');
 			if (fieldNames.length > 0) {
 				const options = { scope, baseline: initialCard };
-				const { isSaved } = await updateCard(context, initialCard.id, pickFields(values, fieldNames), options);
+				const isSaved = isSuccess(await updateCard(context, initialCard.id, pickFields(values, fieldNames), options));
 				if (!isSaved) return false;
 				this.markSaved(values, fieldNames);
 			}
 			if (changedNames.includes('steps')) {
-				const { isSaved } = await setSteps(context, initialCard.id, values.steps, scope);
+				const isSaved = isSuccess(await setSteps(context, initialCard.id, values.steps, scope));
 				if (!isSaved) return false;
 				this.markSaved(values, ['steps']);
 			}
@@ -104,12 +99,12 @@ export class CardEditSession {
 	}
 
 	private findStoredCard(): Card | undefined {
-		const { tables, date } = this.context.store.getState();
+		const { tables, planningDate: date } = this.context.store.getState();
 		return findCard(tables, date, this.initialCard.id);
 	}
 
 	private readStoredValues(): CardFormValues {
-		const { tables, date } = this.context.store.getState();
+		const { tables, planningDate: date } = this.context.store.getState();
 		const card = this.findStoredCard();
 		return card ? toFormValues(card, listSteps(tables, date, card)) : this.storedValues;
 	}

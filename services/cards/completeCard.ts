@@ -1,14 +1,14 @@
 import { isTemplate } from '@/lib/cards/cardState';
 import { markDone, markOpen } from '@/lib/cards/transitions';
 import { describeCardAction } from '@/services/actions/describeCardAction';
-import { runCardAction } from '@/services/actions/runCardAction';
+import { type CardIds, runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
 
 /** Completes an open card, or one occurrence of a series. A second call does nothing. */
-export function completeCard(context: AppContext, cardId: string) {
+export function completeCard(context: AppContext, cardIds: CardIds) {
 	return runCardAction(
 		context,
-		cardId,
+		cardIds,
 		(draft, card) => {
 			if (card.status === 'open' && !isTemplate(card)) markDone(draft, card);
 		},
@@ -16,10 +16,10 @@ export function completeCard(context: AppContext, cardId: string) {
 	);
 }
 
-export function reopenCard(context: AppContext, cardId: string) {
+export function reopenCard(context: AppContext, cardIds: CardIds) {
 	return runCardAction(
 		context,
-		cardId,
+		cardIds,
 		(draft, card) => {
 			if (card.status === 'done') markOpen(draft, card);
 		},

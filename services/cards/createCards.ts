@@ -1,8 +1,12 @@
 import { buildCard } from '@/lib/cards/buildCard';
+import { findCard } from '@/lib/cards/findCard';
 import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
 import { saveCard } from '@/lib/cards/writeCard';
+import { appendToHand, isClosed } from '@/lib/deal/dealCards';
+import { ValidationError } from '@/lib/errors';
 import { startSeries } from '@/lib/series/startSeries';
 import type { Draft } from '@/lib/tables/Draft';
+import { describeCardAction } from '@/services/actions/describeCardAction';
 import { type ActionResult, runAction } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import type { CardFields, CardSource } from '@/types/card';
@@ -23,7 +27,27 @@ function insertCard(draft: Draft, { pattern, ...fields }: NewCard): string {
 	return pattern ? startSeries(draft, savedCard, pattern) : savedCard.id;
 }
 
-/** Adds all of `newCards` or none. The value holds their ids; for a series, that of its first occurrence. */
-export function createCards(context: AppContext, newCards: NewCard[]): Promise<ActionResult<string[]>> {
-	return runAction(context, draft => newCards.map(newCard => insertCard(draft, newCard)));
+/** Adds all of `newCards` or none, with undo. The value holds their ids; for a series, that of its first occurrence. */
+export function createCards(
+	context: AppContext,
+	newCards: NewCard[],
+	{ addsToHand = false } = {},
+): Promise<ActionResult<string[]>> {
+	const describeAction = describeCardAction(addsToHand ? 'addedToHand' : 'added');
+	return runAction(
+		context,
+		draft => {
+			if (addsToHand && isClosed(draft)) throw new ValidationError('handClosed');
+			const cardIds = newCards.map(newCard => insertCard(draft, newCard));
+			if (addsToHand) {
+				const cards = cardIds.flatMap(cardId => findCard(draft.tables, draft.now.planningDate, cardId) ?? []);
+				appendToHand(
+					draft,
+					cards.map(card => ({ ...card, pinnedDate: draft.now.planningDate })),
+				);
+			}
+			return cardIds;
+		},
+		{ describeForUndo: () => (newCards[0] ? describeAction(newCards[0], newCards.length) : null) },
+	);
 }

@@ -1,14 +1,14 @@
 import { markSnoozed } from '@/lib/cards/transitions';
 import { touchCard } from '@/lib/cards/writeCard';
 import { describeCardAction } from '@/services/actions/describeCardAction';
-import { runCardAction } from '@/services/actions/runCardAction';
+import { type CardIds, runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
 import type { LocalDate } from '@/types/dates';
 
-export function snoozeCard(context: AppContext, cardId: string, until: LocalDate) {
+export function snoozeCard(context: AppContext, cardIds: CardIds, until: LocalDate) {
 	return runCardAction(
 		context,
-		cardId,
+		cardIds,
 		(draft, card) => {
 			if (card.status === 'open' && card.snoozeUntil !== until) markSnoozed(draft, card, until);
 		},
@@ -16,10 +16,10 @@ export function snoozeCard(context: AppContext, cardId: string, until: LocalDate
 	);
 }
 
-export function unsnoozeCard(context: AppContext, cardId: string) {
+export function unsnoozeCard(context: AppContext, cardIds: CardIds) {
 	return runCardAction(
 		context,
-		cardId,
+		cardIds,
 		(draft, card) => {
 			if (card.snoozeUntil !== null) touchCard(draft, card, { snoozeUntil: null });
 		},

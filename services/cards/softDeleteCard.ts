@@ -3,17 +3,17 @@ import { isOccurrence, isTemplate } from '@/lib/cards/cardState';
 import { markDeleted, markRestored } from '@/lib/cards/transitions';
 import { collapseDeletedSeries, restoreSeries, softDeleteOccurrences } from '@/lib/series/deleteOccurrences';
 import { describeCardAction } from '@/services/actions/describeCardAction';
-import { runCardAction } from '@/services/actions/runCardAction';
+import { type CardIds, runCardAction } from '@/services/actions/runCardAction';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
 import type { Card } from '@/types/card';
 import type { DeleteScope } from '@/types/recurrence';
 
 /** Burns a card. `scope` applies only to an occurrence. */
-export function softDeleteCard(context: AppContext, cardId: string, scope: DeleteScope = 'single') {
+export function softDeleteCard(context: AppContext, cardIds: CardIds, scope: DeleteScope = 'single') {
 	return runCardAction(
 		context,
-		cardId,
+		cardIds,
 		(draft, card) => {
 			if (card.status === 'burned' || isTemplate(card)) return;
 			if (isOccurrence(card)) softDeleteOccurrences(draft, card, scope);
@@ -24,10 +24,10 @@ export function softDeleteCard(context: AppContext, cardId: string, scope: Delet
 }
 
 /** Restores a burned card or, given its template, a burned series. */
-export function restoreCard(context: AppContext, cardId: string) {
+export function restoreCard(context: AppContext, cardIds: CardIds) {
 	return runCardAction(
 		context,
-		cardId,
+		cardIds,
 		(draft, card) => {
 			if (card.status !== 'burned') return;
 			if (isTemplate(card)) restoreSeries(draft, card);

@@ -21,7 +21,7 @@ interface StepInput {
 }
 
 function replaceSteps(draft: Draft, card: Card, inputs: readonly StepInput[], scope: EditScope): void {
-	const currentSteps = listSteps(draft.tables, draft.now.date, card);
+	const currentSteps = listSteps(draft.tables, draft.now.planningDate, card);
 	const checkedIds = new Set(currentSteps.filter(step => step.done).map(step => step.id));
 	const steps = inputs
 		.map(({ id = draft.createId(), text }) => ({ id, text: cleanText(text).trim() }))
@@ -53,7 +53,7 @@ export function appendSteps(context: AppContext, cardId: string, texts: string[]
 		context,
 		cardId,
 		(draft, card) => {
-			const inputs = [...listSteps(draft.tables, draft.now.date, card), ...texts.map(text => ({ text }))];
+			const inputs = [...listSteps(draft.tables, draft.now.planningDate, card), ...texts.map(text => ({ text }))];
 			replaceSteps(draft, card, inputs, scope);
 		},
 		{ describeForUndo: () => ({ tone: 'split', message: i18n.t('actions.stepsAdded', { count: texts.length }) }) },
@@ -67,7 +67,7 @@ export function setStepDone(context: AppContext, cardId: string, stepId: string,
 		context,
 		cardId,
 		(draft, card) => {
-			const currentSteps = listSteps(draft.tables, draft.now.date, card);
+			const currentSteps = listSteps(draft.tables, draft.now.planningDate, card);
 			if (!currentSteps.some(step => step.id === stepId && step.done !== done)) return;
 			const steps = currentSteps.map(step => (step.id === stepId ? { ...step, done } : step));
 			const savedCard = customizeCard(draft, card);

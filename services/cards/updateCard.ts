@@ -3,7 +3,7 @@ import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
 import { customizeCard, touchCard } from '@/lib/cards/writeCard';
 import { removeFromHand } from '@/lib/deal/hand';
 import { copyFieldsToFollowing } from '@/lib/series/editFollowing';
-import { runCardAction } from '@/services/actions/runCardAction';
+import { type CardIds, runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
 import type { Card, CardFields } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
@@ -23,11 +23,11 @@ function listChangedNames(card: Card, fields: CardFields): (keyof CardFields)[] 
 /** Saves `changes` and leaves every other field as it is. */
 export function updateCard(
 	context: AppContext,
-	cardId: string,
+	cardIds: CardIds,
 	changes: Partial<CardFields>,
 	options: UpdateOptions = {},
 ) {
-	return runCardAction(context, cardId, (draft, card) => {
+	return runCardAction(context, cardIds, (draft, card) => {
 		const fields = normalizeCardFields({ ...card, ...changes });
 		const changedNames = listChangedNames(card, fields);
 		if (changedNames.length === 0) return;
@@ -42,8 +42,8 @@ export function updateCard(
 		const writeCard = appliesToFollowing || isOnlyMoved ? touchCard : customizeCard;
 		const savedCard = writeCard(draft, card, { ...fields, rescheduleCount });
 
-		if (isDateChanged && card.status === 'open' && isPlannedLater(savedCard, draft.now.date)) {
-			removeFromHand(draft, cardId);
+		if (isDateChanged && card.status === 'open' && isPlannedLater(savedCard, draft.now.planningDate)) {
+			removeFromHand(draft, card.id);
 		}
 		if (appliesToFollowing && isOccurrence(savedCard)) copyFieldsToFollowing(draft, savedCard, changedNames);
 	});

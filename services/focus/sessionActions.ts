@@ -10,7 +10,7 @@ import {
 	resumeSession,
 } from '@/lib/focus/sessionState';
 import { validateSettings } from '@/lib/validateSettings';
-import { runAction } from '@/services/actions/runAction';
+import { runAction, isSuccess } from '@/services/actions/runAction';
 import { runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { runInBackground } from '@/services/app/backgroundTasks';
@@ -36,10 +36,10 @@ async function updateActiveSession(
 		draft.set('focusSessions', session.id, session);
 		return session;
 	});
-	const session = result.isSaved ? result.value : undefined;
+	const session = isSuccess(result) ? result.value : undefined;
 	if (session?.completed) context.adapters.haptics.play('success');
 	if (session?.endedAt) runInBackground(context, () => writeCalendarEvent(context, session));
-	return result.isSaved;
+	return isSuccess(result);
 }
 
 /** Logs the active session if its time has run out or its card is no longer open. */
@@ -71,7 +71,7 @@ export async function startFocus(context: AppContext, cardId: string, plannedMin
 		draft.set('focusSessions', session.id, session);
 		return true;
 	});
-	const isStarted = result.isSaved && result.value === true;
+	const isStarted = isSuccess(result) && result.value === true;
 	if (isStarted) void requestPermission(context, 'notifications');
 	return isStarted;
 }

@@ -42,7 +42,9 @@ async function updateLockScreen(context: AppContext): Promise<void> {
 	const hasAlert = session.pausedAt === null && state.permissions.notifications === 'granted';
 	const results = await Promise.allSettled([
 		hasAlert ? focusAlert.schedule(buildAlertRequest(session, card.title)) : focusAlert.cancel(),
-		focusCountdown.show(buildCountdownContent(session, card.title, createFormatter(selectLocale(state), state.date))),
+		focusCountdown.show(
+			buildCountdownContent(session, card.title, createFormatter(selectLocale(state), state.planningDate)),
+		),
 	]);
 	// iOS refuses to start a live activity in the background; the next foreground tries again.
 	if (state.isForeground && results.some(result => result.status === 'rejected')) {

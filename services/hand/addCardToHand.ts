@@ -14,7 +14,7 @@ export function addCardToHand(context: AppContext, cardId: string) {
 		context,
 		cardId,
 		(draft, card) => {
-			const isInHand = getHandCardIds(draft.tables, draft.now.date).includes(cardId);
+			const isInHand = getHandCardIds(draft.tables, draft.now.planningDate).includes(cardId);
 			if (card.status !== 'open' || isTemplate(card) || isInHand) return;
 			if (isClosed(draft)) throw new ValidationError('handClosed');
 			appendToHand(draft, [touchCard(draft, card, { snoozeUntil: null })]);
@@ -25,7 +25,7 @@ export function addCardToHand(context: AppContext, cardId: string) {
 
 export function moveCardToTop(context: AppContext, cardId: string) {
 	return runAction(context, draft => {
-		const cardIds = getHandCardIds(draft.tables, draft.now.date);
+		const cardIds = getHandCardIds(draft.tables, draft.now.planningDate);
 		if (cardIds.indexOf(cardId) > 0) setHandCardIds(draft, [cardId, ...cardIds.filter(id => id !== cardId)]);
 	});
 }

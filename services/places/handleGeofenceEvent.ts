@@ -26,7 +26,9 @@ function sendAlert({ adapters: { notifier }, store }: AppContext, card: Card, lo
 	const id = getLocationAlertId(card.id);
 	const isDeferred = selectIsClosed(state);
 	const body = buildLocationAlertBody(card, location, isDeferred);
-	return isDeferred ? notifier.schedule(id, toInstant(getNextMorning(state.date)), body) : notifier.present(id, body);
+	return isDeferred
+		? notifier.schedule(id, toInstant(getNextMorning(state.planningDate)), body)
+		: notifier.present(id, body);
 }
 
 /** Records whether the phone is inside a region, and alerts on an outside-to-inside transition. */
@@ -34,7 +36,7 @@ export function handleGeofenceEvent(context: AppContext, event: GeofenceEvent): 
 	return context.backgroundQueue.enqueue(async () => {
 		// The store's clock does not advance while the process is suspended.
 		await refreshDay(context);
-		const { tables, date, permissions } = context.store.getState();
+		const { tables, planningDate: date, permissions } = context.store.getState();
 		const location = listActiveLocations(tables, date).find(({ id }) => id === event.regionId);
 		if (!location) return;
 

@@ -14,8 +14,8 @@ type LocationFields = Pick<LocationReminder, 'label' | 'lat' | 'lng' | 'radiusM'
 /** Sets the location reminder of a card, or of its whole series. */
 export function setLocationReminder(context: AppContext, cardId: string, fields: LocationFields) {
 	return runCardAction(context, cardId, (draft, card) => {
-		const owner = findLocationOwner(draft.tables, draft.now.date, card);
-		if (isLocationLimitReached(draft.tables, draft.now.date, owner)) {
+		const owner = findLocationOwner(draft.tables, draft.now.planningDate, card);
+		if (isLocationLimitReached(draft.tables, draft.now.planningDate, owner)) {
 			throw new ValidationError('tooManyLocations', { limit: MAX_LOCATION_REMINDER_COUNT });
 		}
 		const { label, lat, lng, radiusM } = fields;
@@ -34,7 +34,7 @@ export function removeLocationReminder(context: AppContext, cardId: string) {
 		context,
 		cardId,
 		(draft, card) => {
-			const owner = findLocationOwner(draft.tables, draft.now.date, card);
+			const owner = findLocationOwner(draft.tables, draft.now.planningDate, card);
 			if (!draft.tables.locationReminders.has(owner.id)) return;
 			draft.set('locationReminders', owner.id, null);
 			touchCard(draft, owner, { locationId: null });

@@ -9,7 +9,7 @@ import type { LocationReminder } from '@/types/location';
 import { readGeofenceStates, writeGeofenceStates } from './geofenceStates';
 
 function listLocations({ store }: AppContext): LocationReminder[] {
-	const { tables, date } = store.getState();
+	const { tables, planningDate: date } = store.getState();
 	return listActiveLocations(tables, date);
 }
 
@@ -79,7 +79,7 @@ export function startGeofences(context: AppContext): void {
 	);
 	startReconciler(
 		context,
-		({ tables, date, isForeground, permissions }) => [tables, date, isForeground, permissions],
+		({ tables, planningDate: date, isForeground, permissions }) => [tables, date, isForeground, permissions],
 		reportFirstFailure(context, reconcileGeofences, 'places.monitoringFailed'),
 	);
 }

@@ -1,6 +1,6 @@
 import { MAX_PENDING_NOTIFICATION_COUNT } from '@/config/reminders';
-import { createMoment } from '@/lib/dates/localTime';
 import { listDismissibleNotifications, shouldKeepPending } from '@/lib/reminders/notificationValidity';
+import { readMoment } from '@/services/actions/syncClock';
 import type { AppContext } from '@/services/app/AppContext';
 import type { CardNotification, Notifier } from '@/types/adapters/reminders';
 
@@ -15,13 +15,14 @@ function applyNotification(notifier: Notifier, expected: CardNotification, pendi
  * With `shouldReplaceAll` it also schedules those that the phone already lists.
  */
 export async function reconcileNotifications(
-	{ adapters: { clock, notifier }, store }: AppContext,
+	context: AppContext,
 	planned: CardNotification[],
 	shouldReplaceAll: boolean,
 ): Promise<void> {
-	const { tables } = store.getState();
+	const { notifier } = context.adapters;
+	const { tables } = context.store.getState();
 	const [pending, delivered] = await Promise.all([notifier.listPending(), notifier.listDelivered()]);
-	const now = createMoment(clock.getNow());
+	const now = readMoment(context);
 
 	const upcoming = planned.filter(({ fireAt }) => fireAt > now.instant);
 	const upcomingIds = new Set(upcoming.map(({ id }) => id));
@@ -33,5 +34,7 @@ export async function reconcileNotifications(
 	await Promise.all(pending.filter(({ id }) => !validIds.has(id)).map(({ id }) => notifier.cancel(id)));
 	const pendingById = new Map(shouldReplaceAll ? [] : pending.map(entry => [entry.id, entry]));
 	await Promise.all(expected.map(entry => applyNotification(notifier, entry, pendingById.get(entry.id))));
-	await Promise.all(listDismissibleNotifications(tables, now.date, delivered).map(({ id }) => notifier.dismiss(id)));
+	await Promise.all(
+		listDismissibleNotifications(tables, now.planningDate, delivered).map(({ id }) => notifier.dismiss(id)),
+	);
 }

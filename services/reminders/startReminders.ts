@@ -1,8 +1,8 @@
-import { createMoment } from '@/lib/dates/localTime';
 import { createFormatter } from '@/lib/format/createFormatter';
 import { buildReminderNotification } from '@/lib/reminders/buildNotifications';
 import { planReminders } from '@/lib/reminders/planReminders';
 import { i18n } from '@/locales/i18n';
+import { readMoment } from '@/services/actions/syncClock';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 import { runInBackground, startReconciler } from '@/services/app/backgroundTasks';
@@ -17,16 +17,24 @@ import { handleNotificationAction } from './handleNotificationAction';
 import { reconcileNotifications } from './reconcileNotifications';
 import { reportFirstFailure } from './reportFirstFailure';
 
-function selectInputs({ tables, date, time, isForeground, deviceLocale, permissions, flags }: AppState): unknown[] {
+function selectInputs({
+	tables,
+	planningDate: date,
+	time,
+	isForeground,
+	deviceLocale,
+	permissions,
+	flags,
+}: AppState): unknown[] {
 	// A change of geofence state may add a deferred alert, which counts towards the pending limit.
 	// The time refills the set as reminders fire, and brings past ones back when the clock is set back.
 	return [tables, date, time, isForeground, deviceLocale, permissions, flags[GEOFENCE_STATES_FLAG]];
 }
 
-function planNotifications({ adapters, store }: AppContext): CardNotification[] {
-	const state = store.getState();
-	const formatter = createFormatter(selectLocale(state), state.date);
-	const reminders = planReminders(state.tables, createMoment(adapters.clock.getNow()));
+function planNotifications(context: AppContext): CardNotification[] {
+	const state = context.store.getState();
+	const formatter = createFormatter(selectLocale(state), state.planningDate);
+	const reminders = planReminders(state.tables, readMoment(context));
 	return reminders.map(reminder => buildReminderNotification(reminder, formatter));
 }
 

@@ -16,8 +16,8 @@ export function setRecurrence(context: AppContext, cardId: string, pattern: Recu
 		cardId,
 		(draft, card) => {
 			if (card.status !== 'open' || isTemplate(card)) return cardId;
-			const series = findSeries(draft.tables, draft.now.date, card);
-			const segment = findSegment(draft.tables, draft.now.date, card);
+			const series = findSeries(draft.tables, draft.now.planningDate, card);
+			const segment = findSegment(draft.tables, draft.now.planningDate, card);
 			if (!isOccurrence(card) || !series || !segment) return pattern ? startSeries(draft, card, pattern) : cardId;
 
 			if (pattern) return changePattern(draft, series, segment, card, pattern);

@@ -1,5 +1,5 @@
 import { validateSettings } from '@/lib/validateSettings';
-import { type ActionResult, runAction } from '@/services/actions/runAction';
+import { type ActionResult, runAction, isSuccess } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { refreshDay } from '@/services/hand/refreshDay';
 import type { Settings } from '@/types/settings';
@@ -11,6 +11,6 @@ export async function updateSettings(context: AppContext, changes: Partial<Setti
 		draft.setSettings(settings);
 	});
 	// A later closing time can reopen a date that has no hand yet.
-	if (result.isSaved && 'closingTime' in changes) await refreshDay(context);
+	if (isSuccess(result) && 'closingTime' in changes) await refreshDay(context);
 	return result;
 }

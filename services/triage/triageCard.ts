@@ -17,7 +17,7 @@ export function planCardForToday(context: AppContext, cardId: string) {
 		cardId,
 		(draft, card) => {
 			if (card.status !== 'open') return;
-			const today = draft.now.date;
+			const today = draft.now.planningDate;
 			const plannedCard = planCard(draft, card, today, card.plannedDate === today ? card.plannedTime : null);
 			if (!isClosed(draft)) appendToHand(draft, [plannedCard]);
 		},
@@ -46,7 +46,11 @@ export function delegateCard(context: AppContext, cardId: string, name: string) 
 		(draft, card) => {
 			if (person === undefined) throw new ValidationError('personEmpty');
 			if (card.status !== 'open') return;
-			markSnoozed(draft, { ...card, delegatedTo: person }, addDays(draft.now.date, DELEGATION_SNOOZE_DAY_COUNT));
+			markSnoozed(
+				draft,
+				{ ...card, delegatedTo: person },
+				addDays(draft.now.planningDate, DELEGATION_SNOOZE_DAY_COUNT),
+			);
 		},
 		{ describeForUndo: ({ title }) => ({ tone: 'snooze', message: i18n.t('actions.delegated', { person, title }) }) },
 	);

@@ -8,10 +8,17 @@ import type { AppState } from '@/store/appStore';
 import { selectIsClosed, selectLocale } from '@/store/selectors';
 
 function selectInputs(state: AppState): unknown[] {
-	const { isDealt, openCards, doneCards } = summarizeHand(state.tables, state.date);
+	const { isDealt, openCards, doneCards } = summarizeHand(state.tables, state.planningDate);
 	const { language, languageTag } = selectLocale(state);
 	const handInputs = [isDealt, openCards[0], openCards.length, doneCards.length];
-	return [...handInputs, state.date, selectIsClosed(state), state.tables.settings.closingTime, language, languageTag];
+	return [
+		...handInputs,
+		state.planningDate,
+		selectIsClosed(state),
+		state.tables.settings.closingTime,
+		language,
+		languageTag,
+	];
 }
 
 /** Keeps the home-screen widget equal to today's hand. */
@@ -19,8 +26,8 @@ export function startWidgetSync(context: AppContext): void {
 	startReconciler(context, selectInputs, async () => {
 		const now = await context.databaseQueue.enqueue(() => syncClock(context));
 		const state = context.store.getState();
-		const hand = summarizeHand(state.tables, now.date);
-		const formatter = createFormatter(selectLocale(state), now.date);
-		context.adapters.homeWidget.update(buildWidgetTimeline(hand, state.tables.settings.closingTime, now, formatter));
+		const hand = summarizeHand(state.tables, now.planningDate);
+		const formatter = createFormatter(selectLocale(state), now.planningDate);
+		context.adapters.homeWidget.update(buildWidgetTimeline(hand, state.tables.settings, now, formatter));
 	});
 }

@@ -5,6 +5,7 @@ import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { isTemplate } from '@/lib/cards/cardState';
 import { exportCsv } from '@/lib/export/exportCsv';
 import { parseImportFile } from '@/lib/import/parseImportFile';
+import { isSuccess } from '@/services/actions/runAction';
 import { undoAction } from '@/services/actions/undoAction';
 import { deleteAllData } from '@/services/backup/deleteAllData';
 import { mergeBackup, replaceWithBackup } from '@/services/backup/importBackup';
@@ -58,7 +59,7 @@ function attemptWrite(write) {
 export const APP_ACTIONS = {
 	async createCard(world) {
 		const result = await createCards(world.context, [{ title: 'New', ...pickFields(world) }]);
-		if (result.isSaved) world.model.setStatus(result.value[0], 'open');
+		if (isSuccess(result)) world.model.setStatus(result.value[0], 'open');
 	},
 
 	createSeries: world =>
@@ -69,7 +70,7 @@ export const APP_ACTIONS = {
 		const card = await pickDeletedCard(world);
 		if (!card) return;
 		const entry = model.cards.get(card.id);
-		const { isSaved } = await restoreCard(context, card.id);
+		const isSaved = isSuccess(await restoreCard(context, card.id));
 		if (!isSaved) return;
 		model.recordUndo(world.app.state.toast.id, card.id, entry);
 		if (entry?.status === 'burned') model.setStatus(card.id, entry.previousStatus);
@@ -86,7 +87,7 @@ export const APP_ACTIONS = {
 	async undo({ app, context, model }) {
 		const { toast } = app.state;
 		if (!toast?.undoChanges) return;
-		if ((await undoAction(context, toast.id)).isSaved) model.undo(toast.id);
+		if (isSuccess(await undoAction(context, toast.id))) model.undo(toast.id);
 	},
 
 	async replaceWithBackup(world) {

@@ -1,4 +1,5 @@
 import { listSteps } from '@/lib/cards/findCard';
+import { isSuccess } from '@/services/actions/runAction';
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import { postponeCard, rescheduleCard } from '@/services/cards/rescheduleCard';
 import { snoozeCard, unsnoozeCard } from '@/services/cards/snoozeCard';
@@ -21,24 +22,24 @@ function pickScope({ random }) {
 }
 
 function listCardSteps({ app }, card) {
-	return listSteps(app.state.tables, app.state.date, card);
+	return listSteps(app.state.tables, app.state.planningDate, card);
 }
 
 /** Actions on one card. Each one that changes a status also records the expected result in the model. */
 export const CARD_ACTIONS = {
 	async completeCard({ context, model }, card) {
-		const { isSaved } = await completeCard(context, card.id);
+		const isSaved = isSuccess(await completeCard(context, card.id));
 		if (isSaved) model.setStatus(card.id, 'done');
 	},
 
 	async reopenCard({ context, model }, card) {
-		const { isSaved } = await reopenCard(context, card.id);
+		const isSaved = isSuccess(await reopenCard(context, card.id));
 		if (isSaved) model.setStatus(card.id, 'open');
 	},
 
 	async softDeleteCard({ app, context, model, random }, card) {
 		const scope = card.status === 'open' ? random.pickItem(['single', 'single', 'following', 'series']) : 'single';
-		const { isSaved } = await softDeleteCard(context, card.id, scope);
+		const isSaved = isSuccess(await softDeleteCard(context, card.id, scope));
 		const burnedAtMs = app.fakes.clock.getNow().getTime();
 		if (isSaved && (scope !== 'series' || card.ruleId === null)) {
 			model.setStatus(card.id, 'burned', { previousStatus: card.status, burnedAtMs });
@@ -50,7 +51,7 @@ export const CARD_ACTIONS = {
 		const steps = listCardSteps(world, card);
 		if (steps.length === 0) return;
 		const step = random.pickItem(steps);
-		const { isSaved } = await setStepDone(context, card.id, step.id, !step.done);
+		const isSaved = isSuccess(await setStepDone(context, card.id, step.id, !step.done));
 		const isLastOpenStep = !step.done && steps.every(other => other.done || other === step);
 		if (isSaved && step.done) model.setStatus(card.id, 'open');
 		if (isSaved && isLastOpenStep && app.state.tables.settings.autoCompleteSteps) model.setStatus(card.id, 'done');

@@ -52,7 +52,7 @@ function listRequiredKeys(databaseTables, tables, date) {
 
 /** Every row in the store equals its row in the database, and the store shows what the whole database would. */
 function* findStoreViolations({ app }, databaseTables, visibleIds) {
-	const { tables, date } = app.state;
+	const { tables, planningDate: date } = app.state;
 	const requiredKeys = listRequiredKeys(databaseTables, tables, date);
 	for (const name of TABLE_NAMES) {
 		for (const [key, value] of tables[name]) {
@@ -113,7 +113,7 @@ function* findReminderViolations({ app }, databaseTables) {
 export function listViolations(world) {
 	const { app, rows } = world;
 	const databaseTables = buildTables(rows, rows.settings);
-	const visibleIds = listVisibleIds(app.state.tables, app.state.date);
+	const visibleIds = listVisibleIds(app.state.tables, app.state.planningDate);
 	checkIntegrity(rows);
 	return [
 		...findStoreViolations(world, databaseTables, visibleIds),

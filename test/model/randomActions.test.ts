@@ -68,7 +68,7 @@ test.each(SEEDS)(`the invariants hold after each of ${ACTIONS_PER_SEED} random a
 	while (log.length < ACTIONS_PER_SEED && violations.length === 0) {
 		const description = await runRandomAction(world);
 		await world.app.waitUntilIdle();
-		log.push(`${world.app.state.date} ${world.app.state.time} ${description}`);
+		log.push(`${world.app.state.planningDate} ${world.app.state.time} ${description}`);
 		world.rows = await runQuery(world.context, readContents);
 		violations = listViolations(world);
 	}

@@ -8,7 +8,7 @@ const TIMES = [null, null, '00:00', '02:30', '09:00', '21:45', '23:30'];
 const TITLES = ['Pay rent', '评审稿', `It's 100% "done"`, '😀', 'a, b. c'];
 
 export function pickDate({ app, random }, minimumOffset = -3) {
-	return addDays(app.state.date, random.getInteger(minimumOffset, 12));
+	return addDays(app.state.planningDate, random.getInteger(minimumOffset, 12));
 }
 
 export function pickTime({ random }) {
@@ -38,13 +38,13 @@ export function pickPattern(world) {
 		{ freq: 'monthly', byWeekday: [2], bySetPos: 2 },
 		{ freq: 'lunarYearly', lunarMonth: 12, lunarDay: 23 },
 	]);
-	const end = random.pickItem([{}, { count: 1 }, { count: 5 }, { until: addDays(world.app.state.date, 20) }]);
+	const end = random.pickItem([{}, { count: 1 }, { count: 5 }, { until: addDays(world.app.state.planningDate, 20) }]);
 	return { ...selectors, ...end, startDate: pickDate(world, 0) };
 }
 
 /** Returns a card that the user can reach: open, on the calendar in the next two weeks, or finished. */
 export function pickCard({ app, random, rows }) {
-	const { tables, date } = app.state;
+	const { tables, planningDate: date } = app.state;
 	const cards = random.pickItem([
 		listOpenCards(tables, date),
 		listOpenCards(tables, date),

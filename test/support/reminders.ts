@@ -39,7 +39,7 @@ export async function startPermittedApp(options) {
 /** Returns the local date and time of each pending notification, earliest first. */
 export function listPendingTimes({ notifier }) {
 	return notifier.pending.map(({ fireAt }) => {
-		const { date, time } = createMoment(new Date(fireAt));
+		const { calendarDate: date, time } = createMoment(new Date(fireAt));
 		return createLocalDateTime(date, time);
 	});
 }

@@ -4,6 +4,7 @@ import { readAllRows, upsertRows } from '@/db/rowSet';
 import { writeSettings } from '@/db/settings';
 import { findCard } from '@/lib/cards/findCard';
 import { summarizeHand } from '@/lib/deal/hand';
+import { isSuccess } from '@/services/actions/runAction';
 import { loadCard } from '@/services/actions/runCardAction';
 import { runQuery } from '@/services/actions/runQuery';
 import { undoAction } from '@/services/actions/undoAction';
@@ -70,19 +71,19 @@ export class TestApp {
 	/** Creates a card through the service and returns its id. */
 	async addCard(newCard) {
 		const result = await createCards(this.context, [newCard]);
-		if (!result.isSaved) throw new Error(`createCards failed: ${this.state.toast.message}`);
+		if (!isSuccess(result)) throw new Error(`createCards failed: ${this.state.toast.message}`);
 		return result.value[0];
 	}
 
 	/** Returns a card of any status, or a virtual occurrence. */
 	async getCard(cardId) {
 		await loadCard(this.context, cardId);
-		return findCard(this.state.tables, this.state.date, cardId);
+		return findCard(this.state.tables, this.state.planningDate, cardId);
 	}
 
 	/** Applies a selector that takes `(tables, today)`. */
 	select(selector) {
-		return selector(this.state.tables, this.state.date);
+		return selector(this.state.tables, this.state.planningDate);
 	}
 
 	listHandTitles() {

@@ -86,7 +86,10 @@ function createTask(id: string, row: Row, lineNumber: number, now: Moment): Impo
 }
 
 function parseTable(table: CsvTable, now: Moment): CardImport {
-	const parseRecord = createRecordParser(createRowSchema(detectDateOrder(table, DATE_COLUMNS, now.date)), table);
+	const parseRecord = createRecordParser(
+		createRowSchema(detectDateOrder(table, DATE_COLUMNS, now.planningDate)),
+		table,
+	);
 	const createId = createIdFactory('csv');
 	const cardIds = new Set<string>();
 	const ruleIds = new Set<string>();

@@ -28,7 +28,7 @@ export function linkOccurrences(rows: CardImport): CardImport {
 		const rule = seriesRules?.findLast(({ startDate }) => startDate <= occurrenceDate) ?? seriesRules?.[0];
 		if (rule === undefined) return card;
 		const isCustomized = startedCardIds.has(card.id) || differsFromTemplate(card, templatesByRuleId.get(rule.id));
-		return { ...card, ruleId: rule.id, occurrenceDate, isCustomized };
+		return { ...card, ruleId: rule.id, occurrenceDate, customizedFields: isCustomized ? ['plannedDate' as const] : [] };
 	});
 	// Rules of one series share their occurrence ids, and an exception is stored under that id.
 	const exceptionsById = new Map(rows.exceptions.map(row => [createOccurrenceId(row.ruleId, row.occurrenceDate), row]));

@@ -15,7 +15,7 @@ function createTask(id: string, reminder: SystemReminder, listTitle: string): Im
 		notes: cleanText(reminder.notes).trim(),
 		tags: [listTitle],
 		createdAt: reminder.createdAt ?? undefined,
-		plannedDate: due?.date ?? null,
+		plannedDate: due?.calendarDate ?? null,
 		plannedTime: due === null || due.time === '00:00' ? null : due.time,
 	});
 	appendNotes(task, reminder.url);

@@ -93,7 +93,7 @@ function addChildRow(parent: ImportedTask, row: TickTickRow): void {
 }
 
 function parseTable(table: CsvTable, now: Moment): CardImport {
-	const rows = parseTickTickRows(table, now.date);
+	const rows = parseTickTickRows(table, now.planningDate);
 	const rootsByRow = findRootRows(rows);
 	const createId = createIdFactory('ticktick');
 	const tasksByRow = new Map(

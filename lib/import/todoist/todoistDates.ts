@@ -57,7 +57,7 @@ function parseFreeText(text: string, now: Moment, isDayFirst: boolean): TodoistD
 	if (rule) return { date, time, rule, assumption: isStartOpen(text, rule) ? 'assumedStartDate' : null };
 
 	const previousDate = addMonths(date, -12);
-	const overdueDays = countDaysBetween(previousDate, now.date);
+	const overdueDays = countDaysBetween(previousDate, now.planningDate);
 	if (isMonthDayWithoutYear(text) && overdueDays > 0 && overdueDays <= MAX_OVERDUE_DAYS) {
 		return { date: previousDate, time, rule, assumption: 'assumedPastDate' };
 	}
@@ -68,7 +68,7 @@ function parseTodoistDate(text: string, language: string, order: DateOrder | nul
 	const cell = parseDateCell(text.toLowerCase(), order);
 	if (cell) return { date: cell.date, time: cell.time, rule: null, assumption: null };
 	const [pastText, dayCount = 1] = PAST_DATE_PATTERN.exec(text) ?? [];
-	if (pastText) return { date: addDays(now.date, -Number(dayCount)), time: null, rule: null, assumption: null };
+	if (pastText) return { date: addDays(now.planningDate, -Number(dayCount)), time: null, rule: null, assumption: null };
 	if (!READABLE_LANGUAGE_PATTERN.test(language)) return null;
 
 	const result = parseFreeText(text, now, order === 'dayFirst');

@@ -102,7 +102,7 @@ function createCommentTask(id: string, content: string, section: string, lineNum
 }
 
 function parseTable(table: CsvTable, now: Moment): CardImport {
-	const dateOrder = detectDateOrder(table, ['DATE', 'DEADLINE'], now.date);
+	const dateOrder = detectDateOrder(table, ['DATE', 'DEADLINE'], now.planningDate);
 	const readDate = createTodoistDateReader(dateOrder, now);
 	const parseRecord = createRecordParser(rowSchema, table);
 	const createId = createIdFactory('todoist');

@@ -56,7 +56,7 @@ export const CHINESE_NTH_WEEKDAY_MATCHER = createMatcher(
 		const selector = createNthWeekdaySelector(weekOfMonth, isoWeekday ? [isoWeekday] : WORKDAYS, byMonth);
 		if (!month && !monthOffset) return { kind: 'schedule', selector };
 		const offset = MONTH_OFFSETS.getValue(monthOffset);
-		return selectNextDate(selector, offset ? addMonths(getMonthStart(now.date), offset) : now.date);
+		return selectNextDate(selector, offset ? addMonths(getMonthStart(now.planningDate), offset) : now.planningDate);
 	},
 );
 
@@ -64,25 +64,30 @@ export const CHINESE_CALENDAR_DATE_MATCHERS = [
 	createMatcher(
 		String.raw`(?:${NAMED_MONTH}|${RELATIVE_MONTH})的? ?(?<day>${NUMBER})(?: ?(?<unit>[号日])|(?![\d十点时:天周年折]|${CLASSIFIER}))`,
 		(groups, { now }) =>
-			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), now.date), {
+			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), now.planningDate), {
 				position: groups.unit ? 'anywhere' : 'edge',
 			}),
 	),
 	createMatcher(
 		`(?:${NAMED_MONTH}|${RELATIVE_MONTH})(?:的|月)?(?<boundary>${MONTH_BOUNDARIES.pattern})(?![心国午文学级稿])`,
-		(groups, { now }) => selectDay(groups, MONTH_BOUNDARIES.getValue(groups.boundary) ?? LAST, now.date),
+		(groups, { now }) => selectDay(groups, MONTH_BOUNDARIES.getValue(groups.boundary) ?? LAST, now.planningDate),
 	),
 	createMatcher(`月(?<boundary>[初底末])|(?<dayName>最后一天|第一天)`, (groups, { now }) => {
-		const value = selectMonthDay(now.date, MONTH_BOUNDARIES.getValue(groups.boundary ?? groups.dayName) ?? LAST);
+		const value = selectMonthDay(
+			now.planningDate,
+			MONTH_BOUNDARIES.getValue(groups.boundary ?? groups.dayName) ?? LAST,
+		);
 		if (groups.dayName) return { kind: 'schedule', selector: value?.selector };
 		return extendSchedule(value, { position: 'edge' });
 	}),
 	createMatcher(`(?:(?<yearOffset>${YEAR_OFFSETS.pattern})年?|年)[底末]`, (groups, { now }) =>
-		extendSchedule(selectYearDay(now.date, 12, LAST, readYear(groups, now.date)), { position: 'clauseEnd' }),
+		extendSchedule(selectYearDay(now.planningDate, 12, LAST, readYear(groups, now.planningDate)), {
+			position: 'clauseEnd',
+		}),
 	),
 	createMatcher(`${RELATIVE_MONTH}(?![饼亮子度报薪])(?<within>之?内(?![容部]))?`, (groups, { now }) => {
 		const isCurrentMonth = MONTH_OFFSETS.getValue(groups.monthOffset) === 0;
-		const { date } = selectDay(groups, groups.within || isCurrentMonth ? LAST : 1, now.date) ?? {};
+		const { date } = selectDay(groups, groups.within || isCurrentMonth ? LAST : 1, now.planningDate) ?? {};
 		if (groups.within) return { kind: 'schedule', date, isDeadline: true };
 		return { kind: 'schedule', date, position: isCurrentMonth ? 'none' : 'clauseEnd' };
 	}),
@@ -90,14 +95,14 @@ export const CHINESE_CALENDAR_DATE_MATCHERS = [
 	createMatcher(
 		String.raw`(?<![\w.])(?<month>\d{1,2})\.(?<day>\d{1,2})(?:(?<unit>[号日])|(?<=^[\d.]+)(?= ?[${HAN}])(?! ?(?:[版元折万倍米寸]|公|小时|英寸|${CLASSIFIER})))`,
 		(groups, { now }) =>
-			extendSchedule(selectDay(groups, Number(groups.day), now.date), {
+			extendSchedule(selectDay(groups, Number(groups.day), now.planningDate), {
 				position: groups.unit ? 'anywhere' : 'clauseEnd',
 			}),
 	),
 	createMatcher(
 		`(?<![路街巷弄道栋每隔]|${NUMBER}月)${NUMBER_START}(?<day>${NUMBER}) ?(?<unit>${DAY_UNIT})`,
 		(groups, { now }) =>
-			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), now.date), {
+			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), now.planningDate), {
 				// A spelled numeral before 日 is usually a duration or an idiom: 一日三餐.
 				position: groups.unit === '日' && !/^\d/.test(groups.day ?? '') ? 'none' : 'edge',
 			}),

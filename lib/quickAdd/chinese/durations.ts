@@ -43,7 +43,7 @@ export const CHINESE_OFFSET_MATCHERS = [
 	createMatcher(`${OFFSET_PREFIX}(?<!月|完成)${CALENDAR_DURATION}${OFFSET_SUFFIX}`, (groups, { now }) =>
 		groups.prefix || groups.suffix
 			? createSchedule({
-					date: addDuration(now.date, readCalendarDuration(groups)),
+					date: addDuration(now.planningDate, readCalendarDuration(groups)),
 					position: groups.suffix ? 'anywhere' : 'edge',
 					...(groups.within && { isDeadline: true }),
 				})

@@ -74,23 +74,23 @@ export const CHINESE_LUNAR_MATCHERS = [
 			const hasLunarWording = groups.prefix ?? groups.leap ?? groups.early ?? namedMonth;
 			if (!hasLunarWording && !groups.day?.startsWith('廿') && !isFestivalName(groups)) return null;
 			const month = namedMonth ?? parseChineseNumber(groups.month);
-			const startDate = getSearchStart(groups, now.date, true);
+			const startDate = getSearchStart(groups, now.planningDate, true);
 			const value = selectLunarDay(startDate, month, parseChineseNumber(groups.day), Boolean(groups.leap));
 			return groups.yearly ? extendSchedule(value, { repetition: { interval: 1 } }) : value;
 		},
 	),
 	createMatcher(String.raw`${LUNAR_PREFIX}(?<month>\d{1,2})[/.-](?<day>\d{1,2})`, ({ month, day }, { now }) =>
-		selectLunarDay(now.date, Number(month), Number(day)),
+		selectLunarDay(now.planningDate, Number(month), Number(day)),
 	),
 	createMatcher(`${YEAR}?(?:大|(?<![今明去每]))年初(?<day>[一二三四五六七八九十])(?![个些下起定])`, (groups, { now }) =>
-		selectLunarDay(getSearchStart(groups, now.date, true), 1, parseChineseNumber(groups.day)),
+		selectLunarDay(getSearchStart(groups, now.planningDate, true), 1, parseChineseNumber(groups.day)),
 	),
 	// A festival after a verb or before a noun is the topic of the task: 买元宵, 中秋月饼.
 	createMatcher(
 		`${YEAR}?(?<![买煮吃包做过聊讲写解绍备祝])${LUNAR_PREFIX}?(?<name>${FESTIVAL_NAMES.pattern})(?:[节夜]|(?![节夜]))(?<day>[当那]天)?(?!${FESTIVAL_NOUN})`,
 		(groups, { now }) => {
 			const selector = FESTIVAL_NAMES.getValue(groups.name);
-			const value = selector ? selectNextDate(selector, getSearchStart(groups, now.date, false)) : null;
+			const value = selector ? selectNextDate(selector, getSearchStart(groups, now.planningDate, false)) : null;
 			return extendSchedule(value, { position: groups.day ? 'anywhere' : 'edge' });
 		},
 	),

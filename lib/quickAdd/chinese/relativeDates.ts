@@ -14,7 +14,7 @@ export const CHINESE_RELATIVE_DATE_MATCHERS = [
 		`(?<day>${DAY_OFFSETS.pattern})${NOT_IN_WORD}(?:天(?!性)|儿个?|(?<!后)(?<formal>日)|(?<!后)(?<period>[早晚夜])(?:上(?=[\\d一二两三四五六七八九十]))?)(?<within>之?内(?![容部存衣科]))?`,
 		({ day, formal, period, within }, { now }) =>
 			createSchedule({
-				date: addDays(now.date, DAY_OFFSETS.getValue(day) ?? 0),
+				date: addDays(now.planningDate, DAY_OFFSETS.getValue(day) ?? 0),
 				...(period && { period: DAY_PERIODS.getValue(period) }),
 				...(within && { isDeadline: true }),
 				// The written forms 今日 and 明日 start many names of apps, shows and games.

@@ -58,10 +58,10 @@ export const CHINESE_WEEKDAY_MATCHERS = [
 	createMatcher(
 		`(?:${WEEK_PREFIX}(?:${WEEK}[的 ]?)?|${NOT_A_DURATION}${NOT_A_SURNAME})${WEEK}(?<weekday>${WEEKDAY})`,
 		({ offset, weekday }, { now }) =>
-			selectWeekday(now.date, WEEKDAYS.getValue(weekday) ?? 1, WEEK_OFFSETS.getValue(offset)),
+			selectWeekday(now.planningDate, WEEKDAYS.getValue(weekday) ?? 1, WEEK_OFFSETS.getValue(offset)),
 	),
 	createMatcher(`${WEEK_PREFIX}?周?周末`, ({ offset }, { now }) => ({
-		...selectWeekend(now.date, WEEK_OFFSETS.getValue(offset)),
+		...selectWeekend(now.planningDate, WEEK_OFFSETS.getValue(offset)),
 		position: offset ? 'anywhere' : 'edge',
 	})),
 	createMatcher(`(?<!${NUMBER}个)工作日`, () =>
@@ -71,7 +71,7 @@ export const CHINESE_WEEKDAY_MATCHERS = [
 		`${WEEK_PREFIX}${WEEK}(?![报年边围期记刊会岁])(?<within>之?内(?![容部]))?`,
 		({ offset, within }, { now }) => {
 			const weekOffset = WEEK_OFFSETS.getValue(offset) ?? 0;
-			const { date } = selectWeekday(now.date, within || weekOffset === 0 ? 7 : 1, weekOffset);
+			const { date } = selectWeekday(now.planningDate, within || weekOffset === 0 ? 7 : 1, weekOffset);
 			if (within) return createSchedule({ date, isDeadline: true });
 			return createSchedule({ date, position: weekOffset === 0 ? 'none' : 'clauseEnd' });
 		},

@@ -51,7 +51,7 @@ function getPosition(dateText: string): StandalonePosition {
 export const matchCalendarDates: Matcher = (text, { now, isDayFirst }) => {
 	// Other text has no calendar date, and skips chrono's patterns.
 	if (!MONTH_NAME_PATTERN.test(text) && !JOINED_NUMBERS_PATTERN.test(text)) return [];
-	const results = parseDates(text, parseLocalDate(now.date), isDayFirst);
+	const results = parseDates(text, parseLocalDate(now.planningDate), isDayFirst);
 	const phrases: ReturnType<Matcher> = [];
 	for (const result of results.filter(isCalendarDate)) {
 		const textBefore = text.slice(0, result.index);
@@ -60,7 +60,7 @@ export const matchCalendarDates: Matcher = (text, { now, isDayFirst }) => {
 
 		const { start } = result;
 		const year = start.isCertain('year') ? (start.get('year') ?? undefined) : undefined;
-		const value = selectYearDay(now.date, start.get('month') ?? 0, start.get('day') ?? 0, year);
+		const value = selectYearDay(now.planningDate, start.get('month') ?? 0, start.get('day') ?? 0, year);
 		if (!value) continue;
 
 		const articleLength = /\bof\b/i.test(result.text) ? (/\bthe $/i.exec(textBefore)?.[0].length ?? 0) : 0;

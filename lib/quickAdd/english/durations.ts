@@ -43,7 +43,7 @@ export const ENGLISH_OFFSET_MATCHERS = [
 	createWordMatcher(`${OFFSET_PREFIX}${CALENDAR_DURATION}${OFFSET_SUFFIX}`, (groups, { now }) =>
 		groups.prefix || groups.suffix
 			? createSchedule({
-					date: addDuration(now.date, readCalendarDuration(groups)),
+					date: addDuration(now.planningDate, readCalendarDuration(groups)),
 					...(groups.within && { isDeadline: true }),
 				})
 			: null,

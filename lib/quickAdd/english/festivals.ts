@@ -47,14 +47,14 @@ export const ENGLISH_FESTIVAL_MATCHERS = [
 				FESTIVAL_NAMES.getValue(name) ?? FESTIVAL_NAMES.getValue(name.replace(/'?s(?= (?:day|eve)$)/i, ''));
 			// "Christmas" alone is a season as often as a day.
 			const position = /(?:day|eve|festival)$/i.test(text) ? 'clauseEnd' : 'none';
-			return selector ? extendSchedule(selectNextDate(selector, now.date), { position }) : null;
+			return selector ? extendSchedule(selectNextDate(selector, now.planningDate), { position }) : null;
 		},
 	),
 	createWordMatcher(
 		`(?:the )?(?<day>${ORDINAL})(?: day)? of the (?<month>${ORDINAL}) lunar month`,
-		({ day, month }, { now }) => selectLunarDay(now.date, parseEnglishNumber(month), parseEnglishNumber(day)),
+		({ day, month }, { now }) => selectLunarDay(now.planningDate, parseEnglishNumber(month), parseEnglishNumber(day)),
 	),
 	createWordMatcher(String.raw`lunar (?<month>\d{1,2})[/-](?<day>\d{1,2})`, ({ day, month }, { now }) =>
-		selectLunarDay(now.date, Number(month), Number(day)),
+		selectLunarDay(now.planningDate, Number(month), Number(day)),
 	),
 ];

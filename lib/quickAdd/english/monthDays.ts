@@ -37,7 +37,7 @@ export const ENGLISH_NTH_WEEKDAY_MATCHER = createWordMatcher(
 		const selector = createNthWeekdaySelector(weekOfMonth, weekday ? [weekday] : WORKDAYS, month);
 		// Without a month, "last Friday" is in the past, so it counts only as part of a rule.
 		if (!groups.ofMonth && !month) return { kind: 'schedule', selector };
-		return selectNextDate(selector, groups.next ? addMonths(getMonthStart(now.date), 1) : now.date);
+		return selectNextDate(selector, groups.next ? addMonths(getMonthStart(now.planningDate), 1) : now.planningDate);
 	},
 );
 
@@ -46,7 +46,7 @@ export const ENGLISH_MONTH_DAY_MATCHERS = [
 	createWordMatcher(
 		`(?<month>${MONTHS.pattern}) (?:the (?<ordinal>${ORDINAL})|(?<cardinal>${NUMBER_WORD}))${CLAUSE_END}`,
 		({ month, ordinal, cardinal }, { now }) =>
-			selectYearDay(now.date, MONTHS.getValue(month) ?? 0, parseEnglishNumber(ordinal ?? cardinal)),
+			selectYearDay(now.planningDate, MONTHS.getValue(month) ?? 0, parseEnglishNumber(ordinal ?? cardinal)),
 	),
 	createWordMatcher(
 		`(?<!'s |\\b(?:his|her|my|our|their|at|in) )(?<nextBefore>next month,? (?:on )?)?(?<article>the )?(?<ordinal>${ORDINAL}|last(?= day))(?: day)?` +
@@ -54,7 +54,7 @@ export const ENGLISH_MONTH_DAY_MATCHERS = [
 		(groups, { now }) => {
 			const hasMonth = Boolean(groups.ofMonth ?? groups.nextBefore);
 			const hasDigits = /^\d/.test(groups.ordinal ?? '');
-			const value = selectMonthDay(now.date, readOrdinal(groups.ordinal), readMonthOffset(groups));
+			const value = selectMonthDay(now.planningDate, readOrdinal(groups.ordinal), readMonthOffset(groups));
 			if (hasMonth || (groups.article && hasDigits)) return value;
 			// A bare word such as "first" is usually an adverb.
 			if (!groups.article && !hasDigits) return value && { kind: 'schedule', selector: value.selector };

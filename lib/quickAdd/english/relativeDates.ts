@@ -39,41 +39,46 @@ export const ENGLISH_DATE_OFFSET_MATCHER = createWordMatcher(
 	(groups, { now }) => {
 		const weekday = WEEKDAYS.getValue(groups.weekday);
 		const baseDate = weekday
-			? selectWeekday(now.date, weekday, groups.next ? 1 : 0).date
-			: addDays(now.date, DAY_OFFSETS.getValue(groups.day) ?? 0);
+			? selectWeekday(now.planningDate, weekday, groups.next ? 1 : 0).date
+			: addDays(now.planningDate, DAY_OFFSETS.getValue(groups.day) ?? 0);
 		return baseDate ? createSchedule({ date: addDuration(baseDate, readCalendarDuration(groups)) }) : null;
 	},
 );
 
 export const ENGLISH_RELATIVE_DATE_MATCHERS = [
 	createWordMatcher(`(?<day>${DAY_OFFSETS.pattern})`, ({ day }, { now }) =>
-		createSchedule({ date: addDays(now.date, DAY_OFFSETS.getValue(day) ?? 0) }),
+		createSchedule({ date: addDays(now.planningDate, DAY_OFFSETS.getValue(day) ?? 0) }),
 	),
 	createWordMatcher(`tonight|tonite|this (?<period>morning|afternoon|evening)`, ({ period }, { now }) =>
-		createSchedule({ date: now.date, period: DAY_PERIODS.getValue(period) ?? 'night' }),
+		createSchedule({ date: now.planningDate, period: DAY_PERIODS.getValue(period) ?? 'night' }),
 	),
 	createWordMatcher('eod|cob|(?:the )?end of (?:the )?day|close of business', () =>
 		createSchedule({ isDeadline: true, position: 'clauseEnd' }),
 	),
 	createWordMatcher(`${END_OF}week|eow`, ({ next }, { now }) =>
-		extendSchedule(selectWeekday(now.date, FRIDAY, next ? 1 : 0), { position: 'edge' }),
+		extendSchedule(selectWeekday(now.planningDate, FRIDAY, next ? 1 : 0), { position: 'edge' }),
 	),
 	createWordMatcher(`${END_OF}month|eom|month[ -]end`, ({ next }, { now }) =>
-		extendSchedule(selectMonthDay(now.date, LAST, next ? 1 : 0), { position: 'clauseEnd' }),
+		extendSchedule(selectMonthDay(now.planningDate, LAST, next ? 1 : 0), { position: 'clauseEnd' }),
 	),
 	createWordMatcher(`${END_OF}(?:year|(?<month>${MONTHS.pattern}))|eoy|year[ -]end`, ({ next, month }, { now }) =>
 		extendSchedule(
-			selectYearDay(now.date, MONTHS.getValue(month) ?? 12, LAST, next ? getYear(now.date) + 1 : undefined),
+			selectYearDay(
+				now.planningDate,
+				MONTHS.getValue(month) ?? 12,
+				LAST,
+				next ? getYear(now.planningDate) + 1 : undefined,
+			),
 			{ position: 'clauseEnd' },
 		),
 	),
 	createWordMatcher('(?:early |sometime )?next week|(?<afterNext>(?:the )?week after next)', ({ afterNext }, { now }) =>
-		createSchedule({ date: addDays(getWeekStart(now.date), afterNext ? 14 : 7), position: 'edge' }),
+		createSchedule({ date: addDays(getWeekStart(now.planningDate), afterNext ? 14 : 7), position: 'edge' }),
 	),
 	createWordMatcher('(?:early |sometime |(?:the )?(?:start|beginning) of )?next month', (_groups, { now }) =>
-		createSchedule({ date: addMonths(getMonthStart(now.date), 1), position: 'edge' }),
+		createSchedule({ date: addMonths(getMonthStart(now.planningDate), 1), position: 'edge' }),
 	),
 	createWordMatcher('(?<=(?:by|due|within) )this (?<unit>week|month)', ({ unit = '' }, { now }) =>
-		/week/i.test(unit) ? selectWeekday(now.date, 7) : selectMonthDay(now.date, LAST, 0),
+		/week/i.test(unit) ? selectWeekday(now.planningDate, 7) : selectMonthDay(now.planningDate, LAST, 0),
 	),
 ];

@@ -18,7 +18,7 @@ function listWeekdays(text: string): number[] {
 export const ENGLISH_WEEKDAY_MATCHERS = [
 	createWordMatcher(
 		'(?:this(?: coming)?|(?:on|over|at) the|(?<next>next)|(?<=(?:by|before) )the) weekend',
-		({ next }, { now }) => selectWeekend(now.date, next ? 1 : 0),
+		({ next }, { now }) => selectWeekend(now.planningDate, next ? 1 : 0),
 	),
 	createWordMatcher(`(?:from )?${WEEKDAY}(?: ?[-–] ?| (?:to|through|thru) )${WEEKDAY}`, (_groups, _context, text) => {
 		const [first = 1, last = 1] = listWeekdays(text);
@@ -46,7 +46,7 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 		'(?<= (?:(?!Next|This|Last)[A-Z][a-z]+|him|them|mom|mum|dad) )(?<weekday>[A-Za-z]+day)(?= [a-z])(?! (?:of|next|this|after)\\b)',
 		({ weekday }, { now }) => {
 			const isoWeekday = WEEKDAYS.getValue(weekday);
-			return isoWeekday ? selectWeekday(now.date, isoWeekday) : null;
+			return isoWeekday ? selectWeekday(now.planningDate, isoWeekday) : null;
 		},
 		'',
 	),
@@ -55,7 +55,7 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 			'(?<suffix> this week|(?<nextWeek> (?:of )?next week)|(?<afterNext> after next))?',
 		({ prefix, next, weekday = '', suffix, nextWeek, afterNext }, { now }) => {
 			const weekOffset = afterNext ? 2 : next || nextWeek ? 1 : 0;
-			const value = selectWeekday(now.date, WEEKDAYS.getValue(weekday) ?? 1, weekOffset);
+			const value = selectWeekday(now.planningDate, WEEKDAYS.getValue(weekday) ?? 1, weekOffset);
 			if (prefix || suffix) return value;
 			if (!AMBIGUOUS_ABBREVIATION_PATTERN.test(weekday)) return { ...value, position: 'edge' };
 			return { ...value, position: weekday === weekday.toUpperCase() ? 'none' : 'clauseEnd' };

@@ -14,7 +14,7 @@ async function readDoneCards(app) {
 }
 
 function flattenItems(app, doneCards) {
-	const { tables, date } = app.state;
+	const { tables, planningDate: date } = app.state;
 	return [...addStoredDoneCards(groupItemsByDate(tables, date, WEEK), tables, doneCards).values()].flat();
 }
 

@@ -76,5 +76,5 @@ test('an occurrence re-imports as an occurrence of its rule', async () => {
 	const { rules, cards } = buildTestSeries('Run', { freq: 'daily', startDate: '2027-01-04' });
 	const link = { id: 'Run_2027-01-13', ruleId: 'Run', occurrenceDate: '2027-01-13' };
 	const imported = await reimportRows({ rules, cards: [buildTestCard('Run', link), ...cards] });
-	expect(imported.cards[0]).toMatchObject({ ...link, isCustomized: false });
+	expect(imported.cards[0]).toMatchObject({ ...link, customizedFields: [] });
 });

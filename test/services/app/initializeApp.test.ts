@@ -1,4 +1,5 @@
 import { i18n } from '@/locales/i18n';
+import { isSuccess } from '@/services/actions/runAction';
 import { initializeApp } from '@/services/app/initializeApp';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { buildTestCard } from '@/test/support/builders';
@@ -62,5 +63,5 @@ test.each([
 
 test.each([{ dealSize: 10 }, { closingTime: '17:30' }, { focusMin: 4 }])('the setting %j is refused', async changes => {
 	const app = await startTestApp();
-	expect((await updateSettings(app.context, changes)).isSaved).toBe(false);
+	expect(isSuccess(await updateSettings(app.context, changes))).toBe(false);
 });

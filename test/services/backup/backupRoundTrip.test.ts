@@ -59,7 +59,8 @@ async function burnAndPurge({ context }, cardId, deleteScope) {
 const ACTIONS = {
 	create: (app, _, { fields }) => createCards(app.context, [fields]),
 	edit: (app, cardId, input) => updateCard(app.context, cardId, input.fields, { scope: input.scope }),
-	repeat: (app, cardId, input) => setRecurrence(app.context, cardId, { ...input.pattern, startDate: app.state.date }),
+	repeat: (app, cardId, input) =>
+		setRecurrence(app.context, cardId, { ...input.pattern, startDate: app.state.planningDate }),
 	stopRepeating: (app, cardId) => setRecurrence(app.context, cardId, null),
 	addSteps: (app, cardId, input) => appendSteps(app.context, cardId, input.fields.tags, input.scope),
 	addToHand: (app, cardId) => addCardToHand(app.context, cardId),
@@ -67,14 +68,14 @@ const ACTIONS = {
 	complete: (app, cardId) => completeCard(app.context, cardId),
 	reopen: (app, cardId) => reopenCard(app.context, cardId),
 	postpone: (app, cardId) => postponeCard(app.context, cardId),
-	snooze: (app, cardId) => snoozeCard(app.context, cardId, addDays(app.state.date, 3)),
+	snooze: (app, cardId) => snoozeCard(app.context, cardId, addDays(app.state.planningDate, 3)),
 	burn: (app, cardId, input) => softDeleteCard(app.context, cardId, input.scope),
 	burnSeries: (app, cardId) => softDeleteCard(app.context, cardId, 'series'),
 	restore: (app, cardId) => restoreCard(app.context, cardId),
 	purge: (app, cardId, input) => burnAndPurge(app, cardId, input.scope),
 	changeSettings: (app, _, { fields }) => updateSettings(app.context, { dealSize: fields.priority + 1 }),
-	advanceOneDay: app => app.setClock(`${addDays(app.state.date, 1)}T09:00`),
-	expireBurnedCards: app => app.relaunch(`${addDays(app.state.date, 91)}T09:00`),
+	advanceOneDay: app => app.setClock(`${addDays(app.state.planningDate, 1)}T09:00`),
+	expireBurnedCards: app => app.relaunch(`${addDays(app.state.planningDate, 91)}T09:00`),
 };
 
 const actionList = fc.array(

@@ -1,3 +1,4 @@
+import { isSuccess } from '@/services/actions/runAction';
 import { createCards } from '@/services/cards/createCards';
 import { postponeCard, rescheduleCard } from '@/services/cards/rescheduleCard';
 import { snoozeCard } from '@/services/cards/snoozeCard';
@@ -72,7 +73,7 @@ test.each([
 ])('invalid input %# is refused with its cause', async (changes, expectedMessage) => {
 	const app = await startWithCard();
 	const result = await updateCard(app.context, 'a', changes);
-	expect([result.isSaved, app.state.toast.message]).toEqual([false, expectedMessage]);
+	expect([isSuccess(result), app.state.toast.message]).toEqual([false, expectedMessage]);
 });
 
 test('one invalid card stops a whole batch', async () => {

@@ -75,7 +75,7 @@ describe('a session on an occurrence', () => {
 		const app = await startTestApp({ rows });
 		await startFocus(app.context, 'Stretch_2027-01-15', 25);
 		expect((await app.readRows()).cards).toContainEqual(
-			expect.objectContaining({ id: 'Stretch_2027-01-15', isCustomized: true }),
+			expect.objectContaining({ id: 'Stretch_2027-01-15', customizedFields: ['plannedDate'] }),
 		);
 	});
 

@@ -99,5 +99,5 @@ test('flying west into a date that has a hand reuses that hand', async () => {
 	await app.relaunch('2027-01-14T08:00');
 	setTimeZone('America/New_York');
 	await app.relaunch();
-	expect([app.state.date, app.listHandTitles()]).toEqual(['2027-01-13', ['b']]);
+	expect([app.state.planningDate, app.listHandTitles()]).toEqual(['2027-01-13', ['b']]);
 });

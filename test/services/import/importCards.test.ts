@@ -24,7 +24,7 @@ async function importText(app, text, onProgress) {
 }
 
 const listIdsOnDate = (app, date) =>
-	listCardsInRange(app.state.tables, app.state.date, date, date).map(card => card.id);
+	listCardsInRange(app.state.tables, app.state.planningDate, date, date).map(card => card.id);
 
 test('a preview changes nothing', async () => {
 	const app = await startTestApp();

@@ -1,3 +1,4 @@
+import { isSuccess } from '@/services/actions/runAction';
 import { completeCard } from '@/services/cards/completeCard';
 import { GEOFENCE_STATES_FLAG } from '@/services/places/geofenceStates';
 import { handleGeofenceEvent } from '@/services/places/handleGeofenceEvent';
@@ -70,13 +71,13 @@ describe('registration', () => {
 
 	test('a 21st place is refused with the limit', async () => {
 		const app = await startPermittedApp({ rows: buildManyPlaceRows(20) });
-		expect(await setLocationReminder(app.context, 'Extra', FIELDS)).toEqual({ isSaved: false });
+		expect(await setLocationReminder(app.context, 'Extra', FIELDS)).toEqual({ status: 'failed' });
 		expect(app.state.toast.message).toMatch(/20 places/);
 	});
 
 	test('one of 20 places can still be edited', async () => {
 		const app = await startPermittedApp({ rows: buildManyPlaceRows(20) });
-		expect((await setLocationReminder(app.context, 'Card 0', { ...FIELDS, radiusM: 500 })).isSaved).toBe(true);
+		expect(isSuccess(await setLocationReminder(app.context, 'Card 0', { ...FIELDS, radiusM: 500 }))).toBe(true);
 	});
 
 	test('of 25 restored places 20 are monitored', async () => {

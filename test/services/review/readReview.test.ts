@@ -9,12 +9,12 @@ import { buildTestCard } from '@/test/support/builders';
 import { startTestApp } from '@/test/support/startTestApp';
 import { setTimeZone } from '@/test/support/timeZones';
 
-function readDay(app, date = app.state.date) {
+function readDay(app, date = app.state.planningDate) {
 	return runQuery(app.context, sql => readDayReview(sql, date));
 }
 
 function readYear(app, year = 2027) {
-	return runQuery(app.context, sql => readYearReview(sql, year, app.state.date));
+	return runQuery(app.context, sql => readYearReview(sql, year, app.state.planningDate));
 }
 
 /** Completes one new card at each local time, through the services. */

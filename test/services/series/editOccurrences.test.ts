@@ -55,7 +55,7 @@ describe('editing fields', () => {
 		const app = await startSeriesApp(DAILY);
 		await setSteps(app.context, TODAY_ID, [{ text: 'stretch' }], 'following');
 		const card = await app.getCard('s_2027-02-01');
-		expect(listSteps(app.state.tables, app.state.date, card)).toMatchObject([{ text: 'stretch' }]);
+		expect(listSteps(app.state.tables, app.state.planningDate, card)).toMatchObject([{ text: 'stretch' }]);
 	});
 });
 

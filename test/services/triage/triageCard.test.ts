@@ -1,5 +1,6 @@
 import { listDeckCards } from '@/lib/deck/listOpenCards';
 import { listStaleCards } from '@/lib/triage/listStaleCards';
+import { isSuccess } from '@/services/actions/runAction';
 import { delegateCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
 import { buildTestCard } from '@/test/support/builders';
 import { startTestApp } from '@/test/support/startTestApp';
@@ -42,5 +43,5 @@ test.each([
 
 test('delegating to nobody is refused', async () => {
 	const app = await startTriage();
-	expect((await delegateCard(app.context, 'stale', '@')).isSaved).toBe(false);
+	expect(isSuccess(await delegateCard(app.context, 'stale', '@'))).toBe(false);
 });
