@@ -3,42 +3,93 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { AppState } from '@/store/appStore';
 
 import type { AppContext } from './AppContext';
+import { withTimeout } from './withTimeout';
 
-/** Queues work that no caller awaits. A task reports expected failures itself; anything else is logged. */
-export function runInBackground(context: AppContext, task: () => Promise<unknown>): void {
-	context.backgroundQueue.enqueue(task).catch((error: unknown) => console.error('Background task failed:', error));
+/** Below the 30 seconds that iOS and Android give a task without an interface. */
+export const BACKGROUND_TASK_TIMEOUT_MS = 20_000;
+
+export interface BackgroundTaskOptions {
+	/** Identifies the task in the error log. */
+	name?: string;
+	timeoutMs?: number;
+	/** Called when the task rejects or times out. A reconciler calls it once for consecutive failures. */
+	onFailure?: () => void;
+}
+
+const DEFAULT_TASK_NAME = 'Background task';
+
+function trackTask({ backgroundQueue }: AppContext, task: Promise<void>): void {
+	void backgroundQueue.enqueue(() => task);
+}
+
+async function runWithTimeout(task: () => Promise<unknown>, options: BackgroundTaskOptions): Promise<void> {
+	await withTimeout(task(), options.timeoutMs ?? BACKGROUND_TASK_TIMEOUT_MS, options.name ?? DEFAULT_TASK_NAME);
+}
+
+function reportFailure(error: unknown, { name = DEFAULT_TASK_NAME, onFailure }: BackgroundTaskOptions): void {
+	console.error(`${name} failed:`, error);
+	onFailure?.();
+}
+
+/** Starts work that no caller awaits. Tasks run concurrently, so one that hangs delays no other. */
+export function runInBackground(
+	context: AppContext,
+	task: () => Promise<unknown>,
+	options: BackgroundTaskOptions = {},
+): void {
+	trackTask(
+		context,
+		runWithTimeout(task, options).catch((error: unknown) => reportFailure(error, options)),
+	);
 }
 
 /**
- * Runs `reconcile` now and whenever an element of `selectInputs(state)` changes. It runs after pending writes
- * have been committed or rolled back, and once for a burst of changes.
+ * Runs `reconcile` now and whenever an element of `selectInputs(state)` changes: after pending writes have been
+ * committed or rolled back, one run at a time, and once for a burst of changes. After a rejection or a timeout it
+ * also runs each minute and on each change of `isForeground`, until it succeeds. Returns a function that requests a run.
  */
 export function startReconciler(
 	context: AppContext,
 	selectInputs: (state: AppState) => unknown[],
 	reconcile: () => Promise<void>,
-): void {
-	let isQueued = false;
+	options: BackgroundTaskOptions = {},
+): () => void {
+	let lastRun = Promise.resolve();
+	let isRequested = false;
+	let isFailing = false;
 
-	function queueReconciliation() {
-		if (isQueued) return;
-		isQueued = true;
-		runInBackground(context, async () => {
-			await context.databaseQueue.waitUntilIdle();
-			isQueued = false;
-			await reconcile();
-		});
+	async function runReconciliation(): Promise<void> {
+		await context.databaseQueue.waitUntilIdle();
+		isRequested = false;
+		try {
+			await runWithTimeout(reconcile, options);
+			isFailing = false;
+		} catch (error) {
+			if (!isFailing) reportFailure(error, options);
+			isFailing = true;
+		}
+	}
+
+	function requestReconciliation(): void {
+		if (isRequested) return;
+		isRequested = true;
+		lastRun = lastRun.then(runReconciliation);
+		trackTask(context, lastRun);
 	}
 
 	context.subscriptions.push(
 		context.store.subscribe((state, previousState) => {
-			if (!shallow(selectInputs(state), selectInputs(previousState))) queueReconciliation();
+			const isRetryTime = state.time !== previousState.time || state.isForeground !== previousState.isForeground;
+			if ((isFailing && isRetryTime) || !shallow(selectInputs(state), selectInputs(previousState))) {
+				requestReconciliation();
+			}
 		}),
 	);
-	queueReconciliation();
+	requestReconciliation();
+	return requestReconciliation;
 }
 
-/** Resolves when every write and all the work that follows from it has finished. Headless tasks await it. */
+/** Resolves when every write and all the work that follows from it has finished or timed out. */
 export async function waitUntilIdle({ databaseQueue, backgroundQueue }: AppContext): Promise<void> {
 	while (!databaseQueue.isIdle || !backgroundQueue.isIdle) {
 		await databaseQueue.waitUntilIdle();

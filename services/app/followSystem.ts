@@ -4,8 +4,9 @@ import type { AppState } from '@/store/appStore';
 import { selectLocale } from '@/store/selectors';
 
 import type { AppContext } from './AppContext';
-import { runInBackground } from './backgroundTasks';
-import { refreshPermissions } from './permissions';
+import { BACKGROUND_TASK_TIMEOUT_MS, runInBackground } from './backgroundTasks';
+import { startPermissionSync } from './permissions';
+import { withTimeout } from './withTimeout';
 
 /** Keeps the language of `i18n` equal to the store's. */
 export function followLanguage({ store, subscriptions }: AppContext): void {
@@ -28,16 +29,17 @@ export function followSystemEvents(context: AppContext): void {
 
 		if (device.getTimeZone() !== launchTimeZone) {
 			// `Date` on Hermes keeps the launch zone until a reload. Drafts were saved on leaving the foreground.
-			runInBackground(context, () => context.databaseQueue.enqueue(() => device.reloadApp()));
+			const reloadApp = () => withTimeout(device.reloadApp(), BACKGROUND_TASK_TIMEOUT_MS, 'reloadApp');
+			runInBackground(context, () => context.databaseQueue.enqueue(reloadApp));
 			return;
 		}
 		context.store.setState({ deviceLocale: device.getLocale() });
 		void refreshDay(context);
-		runInBackground(context, () => refreshPermissions(context));
 	}
 
 	context.subscriptions.push(
 		clock.subscribe(() => void refreshDay(context)),
 		lifecycle.subscribe(handleLifecycleChange),
 	);
+	startPermissionSync(context);
 }
