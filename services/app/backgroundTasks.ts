@@ -31,16 +31,15 @@ function reportFailure(error: unknown, { name = DEFAULT_TASK_NAME, onFailure }: 
 	onFailure?.();
 }
 
-/** Starts work that no caller awaits. Tasks run concurrently, so one that hangs delays no other. */
+/** Starts `task` at once, so that one that hangs delays no other. Resolves when it has finished, failed or timed out. */
 export function runInBackground(
 	context: AppContext,
 	task: () => Promise<unknown>,
 	options: BackgroundTaskOptions = {},
-): void {
-	trackTask(
-		context,
-		runWithTimeout(task, options).catch((error: unknown) => reportFailure(error, options)),
-	);
+): Promise<void> {
+	const run = runWithTimeout(task, options).catch((error: unknown) => reportFailure(error, options));
+	trackTask(context, run);
+	return run;
 }
 
 /**

@@ -38,7 +38,7 @@ async function updateActiveSession(
 	});
 	const session = isSuccess(result) ? result.value : undefined;
 	if (session?.completed) context.adapters.haptics.play('success');
-	if (session?.endedAt) runInBackground(context, () => writeCalendarEvent(context, session));
+	if (session?.endedAt) void runInBackground(context, () => writeCalendarEvent(context, session));
 	return isSuccess(result);
 }
 

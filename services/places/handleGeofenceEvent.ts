@@ -3,6 +3,7 @@ import { findAlertCard, listActiveLocations } from '@/lib/places/activeLocations
 import { buildLocationAlertBody, getLocationAlertId } from '@/lib/reminders/buildNotifications';
 import { getNextMorning, toInstant } from '@/lib/reminders/cardReminders';
 import type { AppContext } from '@/services/app/AppContext';
+import { runInBackground } from '@/services/app/backgroundTasks';
 import { refreshDay } from '@/services/hand/refreshDay';
 import { selectIsClosed } from '@/store/selectors';
 import type { GeofenceEvent } from '@/types/adapters/reminders';
@@ -31,23 +32,34 @@ function sendAlert({ adapters: { notifier }, store }: AppContext, card: Card, lo
 		: notifier.present(id, body);
 }
 
+function saveState(context: AppContext, cardId: string, changes: Partial<GeofenceState>): Promise<void> {
+	const states = readGeofenceStates(context);
+	const state = states.get(cardId);
+	return state ? writeGeofenceStates(context, states.set(cardId, { ...state, ...changes })) : Promise.resolve();
+}
+
+async function processEvent(context: AppContext, event: GeofenceEvent): Promise<void> {
+	// The store's clock does not advance while the process is suspended.
+	await refreshDay(context);
+	const { tables, planningDate, permissions } = context.store.getState();
+	const location = listActiveLocations(tables, planningDate).find(({ id }) => id === event.regionId);
+	if (!location) return;
+
+	const now = context.adapters.clock.getNow();
+	const states = readGeofenceStates(context);
+	const previous = states.get(location.cardId);
+	// The store takes the new state before the next await, so a duplicate event is no second arrival.
+	states.set(location.cardId, { ...event, notifiedAt: previous?.notifiedAt ?? null });
+	void runInBackground(context, () => writeGeofenceStates(context, states), { name: 'Geofence state' });
+
+	const canAlert = permissions.notifications === 'granted' && isAlertDue(previous, event, now);
+	const card = canAlert ? findAlertCard(tables, planningDate, location) : undefined;
+	if (!card) return;
+	await sendAlert(context, card, location);
+	await saveState(context, location.cardId, { notifiedAt: now.toISOString() });
+}
+
 /** Records whether the phone is inside a region, and alerts on an outside-to-inside transition. */
 export function handleGeofenceEvent(context: AppContext, event: GeofenceEvent): Promise<void> {
-	return context.backgroundQueue.enqueue(async () => {
-		// The store's clock does not advance while the process is suspended.
-		await refreshDay(context);
-		const { tables, planningDate: date, permissions } = context.store.getState();
-		const location = listActiveLocations(tables, date).find(({ id }) => id === event.regionId);
-		if (!location) return;
-
-		const now = context.adapters.clock.getNow();
-		const states = readGeofenceStates(context);
-		const previous = states.get(location.cardId);
-		const canAlert = permissions.notifications === 'granted' && isAlertDue(previous, event, now);
-		const card = canAlert ? findAlertCard(tables, date, location) : undefined;
-		if (card) await sendAlert(context, card, location);
-
-		const notifiedAt = card ? now.toISOString() : (previous?.notifiedAt ?? null);
-		await writeGeofenceStates(context, states.set(location.cardId, { ...event, notifiedAt }));
-	});
+	return runInBackground(context, () => processEvent(context, event), { name: 'Geofence event' });
 }

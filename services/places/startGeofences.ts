@@ -1,16 +1,17 @@
 import { listActiveLocations } from '@/lib/places/activeLocations';
 import { calculateDistanceM } from '@/lib/places/coordinates';
+import { i18n } from '@/locales/i18n';
+import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 import { runInBackground, startReconciler } from '@/services/app/backgroundTasks';
-import { reportFirstFailure } from '@/services/reminders/reportFirstFailure';
 import type { Coordinates, GeofenceRegion } from '@/types/adapters/reminders';
 import type { LocationReminder } from '@/types/location';
 
 import { readGeofenceStates, writeGeofenceStates } from './geofenceStates';
 
 function listLocations({ store }: AppContext): LocationReminder[] {
-	const { tables, planningDate: date } = store.getState();
-	return listActiveLocations(tables, date);
+	const { tables, planningDate } = store.getState();
+	return listActiveLocations(tables, planningDate);
 }
 
 function listUnseededLocations(context: AppContext): LocationReminder[] {
@@ -30,7 +31,7 @@ function seedStates(context: AppContext, position: Coordinates): Promise<void> {
 	return writeGeofenceStates(context, states);
 }
 
-/** A fix can take many seconds, so it is awaited outside the background queue. */
+/** A fix can take many seconds, so the reconciler does not await it. */
 function seedStatesFromPosition(context: AppContext): void {
 	if (!context.store.getState().isForeground || listUnseededLocations(context).length === 0) return;
 	context.adapters.locationMonitor.getCurrentPosition().then(
@@ -71,15 +72,21 @@ export function startGeofences(context: AppContext): void {
 		seedStatesFromPosition(context);
 	}
 
+	const requestReconciliation = startReconciler(
+		context,
+		({ tables, planningDate, permissions }) => [tables, planningDate, permissions],
+		reconcileGeofences,
+		{
+			name: 'Geofences',
+			onFailure: () => showToast(context, { tone: 'error', message: i18n.t('places.monitoringFailed') }),
+		},
+	);
 	context.subscriptions.push(
 		context.adapters.lifecycle.subscribe(isForeground => {
+			if (!isForeground) return;
 			// Android silently drops its geofences when location is switched off, so each return registers them again.
-			if (isForeground) registrationKey = null;
+			registrationKey = null;
+			requestReconciliation();
 		}),
-	);
-	startReconciler(
-		context,
-		({ tables, planningDate: date, isForeground, permissions }) => [tables, date, isForeground, permissions],
-		reportFirstFailure(context, reconcileGeofences, 'places.monitoringFailed'),
 	);
 }

@@ -1,4 +1,3 @@
-import { refreshPermissions } from '@/services/app/permissions';
 import { completeCard } from '@/services/cards/completeCard';
 import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
 import { updateSettings } from '@/services/settings/updateSettings';
@@ -70,7 +69,7 @@ test('without the notification permission the session runs with no alert', async
 test('granting the permission later schedules the alert', async () => {
 	const app = await startFocusedApp({ prepare: denyNotifications });
 	app.fakes.permissions.statuses.notifications = 'granted';
-	await runAt(app, '10:05', refreshPermissions);
+	await runAt(app, '10:05', () => app.fakes.lifecycle.setForeground(true));
 	expect(app.fakes.focusAlert.request.fireAt).toBe(toInstant('10:25'));
 });
 
