@@ -36,18 +36,19 @@ const UNUSED_PERMISSIONS = [
 const OVERLAY_PERMISSION = 'android.permission.SYSTEM_ALERT_WINDOW';
 const INTERNET_PERMISSION = 'android.permission.INTERNET';
 
-// On Android 12 and later `allowBackup="false"` does not cover device-to-device transfer.
 const EXCLUDE_ALL_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external']
 	.map(domain => `\t\t<exclude domain="${domain}" path="." />`)
 	.join('\n');
 
+// On Android 12 and later `allowBackup="false"` does not cover device-to-device transfer, and these rules decide.
+// The transfer takes the database and the restore points. The flags refer to this phone's calendars and directories.
 const DATA_EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>
 	<cloud-backup>
 ${EXCLUDE_ALL_DOMAINS}
 	</cloud-backup>
 	<device-transfer>
-${EXCLUDE_ALL_DOMAINS}
+		<include domain="file" path="SQLite" />
 	</device-transfer>
 </data-extraction-rules>
 `;
@@ -70,7 +71,7 @@ const withSourceFile: ConfigPlugin<{ relativePath: string; content: string }> = 
 		},
 	]);
 
-/** Removes unused permissions, disables system backups, and removes INTERNET from release builds. */
+/** Removes unused permissions, disables cloud backup, and removes INTERNET from release builds. */
 const withAndroidPrivacy: ConfigPlugin<{ isInternetAllowed: boolean }> = (config, { isInternetAllowed }) => {
 	config = AndroidConfig.Permissions.withBlockedPermissions(config, UNUSED_PERMISSIONS);
 	config = withSourceFile(config, {

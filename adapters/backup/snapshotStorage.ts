@@ -24,6 +24,7 @@ export function createSnapshotStorage(): SnapshotStorage {
 		async listFileNames() {
 			return snapshotDirectory.exists ? snapshotDirectory.list().map(entry => entry.name) : [];
 		},
+		getFileSize: async fileName => new File(snapshotDirectory, fileName).size,
 		readFile: fileName => new File(snapshotDirectory, fileName).bytes(),
 		async writeFile(fileName, bytes) {
 			const temporaryFile = await writeTemporaryFile(bytes);

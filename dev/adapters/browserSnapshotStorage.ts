@@ -7,6 +7,10 @@ async function openDirectory(): Promise<FileSystemDirectoryHandle> {
 	return (await navigator.storage.getDirectory()).getDirectoryHandle('snapshots', { create: true });
 }
 
+async function openFile(fileName: string): Promise<File> {
+	return (await (await openDirectory()).getFileHandle(fileName)).getFile();
+}
+
 async function writeFile(fileName: string, bytes: Uint8Array): Promise<void> {
 	const handle = await (await openDirectory()).getFileHandle(fileName, { create: true });
 	const stream = await handle.createWritable();
@@ -23,10 +27,8 @@ export function createBrowserSnapshotStorage(databaseFaults: DatabaseFaults): Sn
 			for await (const fileName of (await openDirectory()).keys()) fileNames.push(fileName);
 			return fileNames;
 		},
-		async readFile(fileName) {
-			const handle = await (await openDirectory()).getFileHandle(fileName);
-			return new Uint8Array(await (await handle.getFile()).arrayBuffer());
-		},
+		getFileSize: async fileName => (await openFile(fileName)).size,
+		readFile: async fileName => new Uint8Array(await (await openFile(fileName)).arrayBuffer()),
 		async deleteFile(fileName) {
 			await (await openDirectory()).removeEntry(fileName);
 		},

@@ -15,6 +15,7 @@ export function createDownloadFileSharer(): FileSharer {
 			await deleteSharedFiles();
 			fileUrl = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
 			Object.assign(document.createElement('a'), { href: fileUrl, download: name }).click();
+			return 'shared';
 		},
 	};
 }

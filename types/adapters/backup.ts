@@ -7,8 +7,8 @@ export interface SharedFile {
 }
 
 export interface FileSharer {
-	/** Opens the share sheet and resolves when it closes, whether or not the user saved the file. */
-	shareFile(file: SharedFile): Promise<void>;
+	/** Opens the share sheet and resolves when it closes. Only iOS reports a cancellation. */
+	shareFile(file: SharedFile): Promise<'shared' | 'cancelled'>;
 	/** Deletes the temporary copy that `shareFile` leaves for the receiving app. */
 	deleteSharedFiles(): Promise<void>;
 }
@@ -16,6 +16,8 @@ export interface FileSharer {
 /** Copies of the database file. It works while the database does not open. */
 export interface SnapshotStorage {
 	listFileNames(): Promise<string[]>;
+	/** Returns the size in bytes. */
+	getFileSize(fileName: string): Promise<number>;
 	readFile(fileName: string): Promise<Uint8Array>;
 	/** The file appears complete or not at all. */
 	writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
@@ -27,7 +29,31 @@ export interface SnapshotStorage {
 	replaceDatabaseFile(bytes: Uint8Array, archiveFileName: string): Promise<void>;
 }
 
+/** A directory outside the app that the user has chosen. */
+export interface ExternalDirectory {
+	/** Opaque, and valid across launches on this phone. */
+	reference: string;
+	/** Null if the directory's provider gives no readable name. */
+	name: string | null;
+}
+
+/** An `ExternalDirectory` to which access is open. Its `reference` replaces the one with which it was opened. */
+export interface OpenDirectory extends ExternalDirectory {
+	/** Creates a file and resolves to an id for `deleteFile`. A failure leaves no file. */
+	writeFile(file: SharedFile): Promise<string>;
+	/** Does nothing if the file is gone. */
+	deleteFile(fileId: string): Promise<void>;
+}
+
+export interface ExternalStorage {
+	/** Opens the system's picker, and resolves to null if the user cancels. */
+	pickDirectory(): Promise<ExternalDirectory | null>;
+	/** Rejects if the directory is gone or access to it was withdrawn. */
+	openDirectory(reference: string): Promise<OpenDirectory>;
+}
+
 export interface BackupAdapters {
+	externalStorage: ExternalStorage;
 	fileSharer: FileSharer;
 	snapshotStorage: SnapshotStorage;
 }

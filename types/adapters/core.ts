@@ -18,6 +18,8 @@ export interface DeviceLocale {
 	/** The user's BCP 47 tags, most preferred first. */
 	languageTags: string[];
 	uses24HourClock: boolean;
+	/** The ISO weekday on which the phone's weeks start: 1 is Monday. */
+	firstWeekday: number;
 }
 
 export interface Device {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { impactAsync } from 'expo-haptics';
 import { clearInitialURL } from 'expo-linking';
@@ -17,7 +18,7 @@ jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(() => Promise.reject(new
 jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn() }));
 jest.mock('expo-localization', () => ({
 	getLocales: () => [{ languageTag: 'zh-Hans-CN' }, { languageTag: 'en-US' }],
-	getCalendars: () => [{ uses24hourClock: false, timeZone: 'Asia/Shanghai' }],
+	getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1, timeZone: 'Asia/Shanghai' }],
 }));
 
 describe('systemClock', () => {
@@ -54,8 +55,21 @@ test('asyncFlagStorage reads what was written and not removed', async () => {
 	expect(await asyncFlagStorage.readAll()).toEqual({ kept: 'a' });
 });
 
-test('expoDevice reports the phone’s languages and clock', () => {
-	expect(expoDevice.getLocale()).toEqual({ languageTags: ['zh-Hans-CN', 'en-US'], uses24HourClock: false });
+test('asyncFlagStorage reads the other flags when one value cannot be read', async () => {
+	await AsyncStorage.clear();
+	await asyncFlagStorage.write('oversized', 'a');
+	await asyncFlagStorage.write('kept', 'b');
+	AsyncStorage.multiGet.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
+	AsyncStorage.getItem.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
+	expect(await asyncFlagStorage.readAll()).toEqual({ kept: 'b' });
+});
+
+test('expoDevice reports the phone’s languages, clock and first weekday', () => {
+	expect(expoDevice.getLocale()).toEqual({
+		languageTags: ['zh-Hans-CN', 'en-US'],
+		uses24HourClock: false,
+		firstWeekday: 7,
+	});
 });
 
 test('expoDevice clears the last opened URL before it reloads the app', async () => {

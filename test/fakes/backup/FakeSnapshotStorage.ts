@@ -10,6 +10,10 @@ export class FakeSnapshotStorage implements SnapshotStorage {
 		return [...this.files.keys()];
 	}
 
+	async getFileSize(fileName: string): Promise<number> {
+		return (await this.readFile(fileName)).length;
+	}
+
 	async readFile(fileName: string): Promise<Uint8Array> {
 		const bytes = this.files.get(fileName);
 		if (!bytes) throw new Error(`File "${fileName}" does not exist.`);

@@ -1,7 +1,7 @@
 import type { Device, DeviceLocale } from '@/types/adapters/core';
 
 export class FakeDevice implements Device {
-	locale: DeviceLocale = { languageTags: ['en-GB'], uses24HourClock: true };
+	locale: DeviceLocale = { languageTags: ['en-GB'], uses24HourClock: true, firstWeekday: 1 };
 	timeZone = 'America/New_York';
 	reloadCount = 0;
 	isSplashScreenVisible = true;
