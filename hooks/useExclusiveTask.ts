@@ -1,20 +1,21 @@
 import { useState } from 'react';
 
-import { useSingleFlight } from './useSingleFlight';
-
-/** `useSingleFlight` for a long task, whose progress and failure the screen shows. */
+/** Runs one long task at a time, and reports its progress and failure to the screen. */
 export function useExclusiveTask() {
 	const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+	const isRunning = status === 'running';
 
-	const runTask = useSingleFlight(async (task: () => Promise<void>) => {
+	function runTask(task: () => Promise<void>): void {
+		if (isRunning) return;
 		setStatus('running');
 		// Lets the spinner reach the screen before the task occupies the JavaScript thread.
-		await new Promise(resolve => requestAnimationFrame(resolve));
-		await task().then(
-			() => setStatus('idle'),
-			() => setStatus('failed'),
-		);
-	});
+		requestAnimationFrame(() => {
+			task().then(
+				() => setStatus('idle'),
+				() => setStatus('failed'),
+			);
+		});
+	}
 
-	return { isRunning: status === 'running', hasFailed: status === 'failed', runTask };
+	return { isRunning, hasFailed: status === 'failed', runTask };
 }

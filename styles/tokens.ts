@@ -26,6 +26,9 @@ export const OPACITY = { pressed: 0.6, disabled: 0.4, scrim: 0.7 } as const;
 
 export const DURATIONS_MS = { fast: 150, normal: 250 } as const;
 
+/** A tap that starts within `timeoutMs` and `radius` points of the previous one is the second half of a double tap. */
+export const DOUBLE_TAP = { timeoutMs: 350, radius: 30 } as const;
+
 /** Width divided by height. */
 export const CARD_ASPECT_RATIO = 5 / 7;
 

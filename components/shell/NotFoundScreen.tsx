@@ -12,7 +12,7 @@ export function NotFoundScreen() {
 			<EmptyState
 				title={t('shell.notFound.title')}
 				message={t('shell.notFound.message')}
-				color="priorityNone"
+				illustration="notFound"
 				action={{ label: t('common.goToToday'), variant: 'fill', onPress: () => router.dismissTo('/') }}
 			/>
 		</Screen>

@@ -6,6 +6,7 @@ import { SPACING } from '@/styles/tokens';
 
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { CardFan } from './CardFan';
+import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { SegmentBar } from './SegmentBar';
 import { Text } from './Text';
 
@@ -15,7 +16,9 @@ const MAX_MESSAGE_LINE_COUNT = 5;
 interface EmptyStateProps {
 	title: string;
 	message: string;
-	/** The color on the illustration's cards. */
+	/** Each state has its own. */
+	illustration?: IllustrationName;
+	/** The color of the fan that stands in for a missing `illustration`. */
 	color?: ColorName;
 	action?: ActionButtonProps;
 	/** Shown under the message. */
@@ -23,11 +26,11 @@ interface EmptyStateProps {
 }
 
 /** Fills the remaining height, with its action at the bottom. */
-export function EmptyState({ title, message, color, action, children }: EmptyStateProps) {
+export function EmptyState({ title, message, illustration, color, action, children }: EmptyStateProps) {
 	return (
 		<View style={styles.container}>
 			<View style={styles.content}>
-				<CardFan color={color} />
+				{illustration ? <Illustration name={illustration} /> : <CardFan color={color} />}
 				<Text role="heading" variant="headline" maxFontSizeMultiplier={1} style={styles.centered}>
 					{title}
 				</Text>

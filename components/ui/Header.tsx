@@ -1,16 +1,28 @@
 import { type Href, useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { SPACING } from '@/styles/tokens';
+import { SIZES, SPACING } from '@/styles/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Segment } from './Segment';
-import { SegmentBar } from './SegmentBar';
+import { SegmentBar, useSegmentShape } from './SegmentBar';
 import { Text } from './Text';
+import { ToastSlot } from './ToastSlot';
+
+/** The text segment of a header's `SegmentBar`. The toast appears in its place, so it must hold no control. */
+export function HeaderTitle({ children }: { children: ReactNode }) {
+	const { colors } = useTheme();
+	return (
+		<ToastSlot style={[useSegmentShape(), { backgroundColor: colors.surface }]}>
+			<View style={styles.title}>{children}</View>
+		</ToastSlot>
+	);
+}
 
 interface TabHeaderProps {
 	title: string;
@@ -27,7 +39,7 @@ export const TabHeader = memo(function TabHeader({ title, detail, detailIcon }: 
 	const t = useTranslator();
 	return (
 		<SegmentBar roundEdge="top">
-			<Segment fill="surface" style={styles.titleSegment}>
+			<HeaderTitle>
 				<Text role="heading" variant="label" numberOfLines={1}>
 					{title}
 				</Text>
@@ -35,7 +47,7 @@ export const TabHeader = memo(function TabHeader({ title, detail, detailIcon }: 
 				<Text variant="label" color="textMuted" numberOfLines={1} adjustsFontSizeToFit style={styles.shrinkable}>
 					{detail}
 				</Text>
-			</Segment>
+			</HeaderTitle>
 			<LinkButton icon="magnifying-glass" label={t('common.search')} href="/search" />
 			<LinkButton icon="gear" label={t('common.settings')} href="/settings" />
 		</SegmentBar>
@@ -50,7 +62,7 @@ interface BackHeaderProps {
 	backLabel?: string;
 	/** Defaults to leaving the route. */
 	onBack?: () => void;
-	/** Replaces the title and the detail, for example with an input. */
+	/** Replaces the title and the detail, for example with an input. The screen then needs its own `ToastSlot`. */
 	children?: ReactNode;
 }
 
@@ -60,24 +72,33 @@ export function BackHeader({ title, detail, backIcon = 'chevron-left', backLabel
 	return (
 		<SegmentBar roundEdge="top">
 			<IconButton icon={backIcon} label={backLabel ?? t('common.back')} onPress={() => (onBack ?? goBack)()} />
-			<Segment fill="surface" style={styles.titleSegment}>
-				{children ?? (
-					<>
-						<Text role="heading" variant="label" numberOfLines={1} style={styles.backTitle}>
-							{title}
-						</Text>
-						<Text variant="label" color="textMuted" numberOfLines={1}>
-							{detail}
-						</Text>
-					</>
-				)}
-			</Segment>
+			{children ? (
+				<Segment fill="surface" style={styles.title}>
+					{children}
+				</Segment>
+			) : (
+				<HeaderTitle>
+					<Text role="heading" variant="label" numberOfLines={1} style={styles.backTitle}>
+						{title}
+					</Text>
+					<Text variant="label" color="textMuted" numberOfLines={1}>
+						{detail}
+					</Text>
+				</HeaderTitle>
+			)}
 		</SegmentBar>
 	);
 }
 
 const styles = StyleSheet.create({
-	titleSegment: { justifyContent: 'flex-start', paddingHorizontal: SPACING.inset },
+	title: {
+		minHeight: SIZES.segment,
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'flex-start',
+		gap: SPACING.groupGap,
+		paddingHorizontal: SPACING.inset,
+	},
 	shrinkable: { flexShrink: 1 },
 	backTitle: { flex: 1 },
 });

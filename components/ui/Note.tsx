@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 
+import { useAnnouncement } from './announcements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -14,8 +15,9 @@ interface NoteProps {
 
 /** An inline remark, warning or field error. */
 export function Note({ children, icon, color = 'textMuted' }: NoteProps) {
+	useAnnouncement(children);
 	return (
-		<View aria-live="polite" style={styles.note}>
+		<View style={styles.note}>
 			{icon && <Icon name={icon} size={12} color={color} />}
 			<Text variant="caption" color={color} style={styles.text}>
 				{children}

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DURATIONS_MS } from '@/styles/tokens';
 
-// Overlays are plain views instead of native modals: iOS cannot present two sibling modals, and a native
-// modal would cover the toast.
+// Overlays are plain views instead of native modals, because iOS cannot present two sibling modals.
 
 interface Overlay {
 	id: string;
@@ -21,7 +20,7 @@ interface OverlayRegistry {
 interface OverlayStatus {
 	/** True while the exit animation runs, after the overlay's `Portal` has unmounted. */
 	isClosing: boolean;
-	/** True for the top overlay of the focused screen. */
+	/** True for the top layer of the focused screen: its last overlay, or without one the screen itself. */
 	isActive: boolean;
 }
 
@@ -84,12 +83,14 @@ export function OverlayHost({ isFocused = true, children }: { isFocused?: boolea
 		[],
 	);
 	const topOverlay = overlays.findLast(overlay => !overlay.isClosing);
+	const isBaseActive = isFocused && topOverlay === undefined;
+	const baseStatus = useMemo(() => ({ isClosing: false, isActive: isBaseActive }), [isBaseActive]);
 
 	return (
 		<OverlayRegistryContext value={registry}>
 			<View style={styles.host}>
 				<View aria-hidden={topOverlay !== undefined} collapsable={false} style={styles.host}>
-					{children}
+					<OverlayStatusContext value={baseStatus}>{children}</OverlayStatusContext>
 				</View>
 				{overlays.map(overlay => (
 					<OverlayLayer key={overlay.id} overlay={overlay} isActive={isFocused && overlay === topOverlay} />
@@ -101,6 +102,5 @@ export function OverlayHost({ isFocused = true, children }: { isFocused?: boolea
 
 const styles = StyleSheet.create({
 	host: { flex: 1, overflow: 'hidden' },
-	// The second tap of a double tap must reach neither the overlay nor the screen underneath.
-	closing: { pointerEvents: 'box-only' },
+	closing: { pointerEvents: 'none' },
 });

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
 import { SIZES, SPACING } from '@/styles/tokens';
+
+import { AnnouncementScope } from './announcements';
 
 /** Returns the distances that keep content clear of the status bar and the home bar. */
 export function useScreenPadding(): { paddingTop: number; paddingBottom: number } {
@@ -27,15 +29,16 @@ export function Screen({ isTab = false, children }: ScreenProps) {
 	const padding = useScreenPadding();
 	return (
 		<View style={[styles.screen, { backgroundColor: colors.background }, padding, isTab && styles.tab]}>
-			{children}
+			<AnnouncementScope>{children}</AnnouncementScope>
 		</View>
 	);
 }
 
 /** The scrolling part of a `Screen`. It keeps the focused input above the keyboard. */
-export function ScreenScrollView({ children }: { children: ReactNode }) {
+export function ScreenScrollView({ children, ref }: { children: ReactNode; ref?: Ref<KeyboardAwareScrollViewRef> }) {
 	return (
 		<KeyboardAwareScrollView
+			ref={ref}
 			bottomOffset={SIZES.touchTarget}
 			keyboardDismissMode="interactive"
 			keyboardShouldPersistTaps="handled"

@@ -1,13 +1,15 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/styles/tokens';
+import { SHAPES } from '@/styles/shapes';
+import { SIZES, SPACING } from '@/styles/tokens';
 
 import { Note } from './Note';
 import { Portal } from './OverlayHost';
 import { SegmentBar } from './SegmentBar';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
+import { ToastSlot } from './ToastSlot';
 
 interface SheetProps {
 	title: string;
@@ -35,22 +37,34 @@ export function Sheet(props: SheetProps) {
 	// The keyboard of an input underneath would stay open. An input in the sheet mounts, and can focus, afterwards.
 	useLayoutEffect(() => Keyboard.dismiss(), []);
 
-	const header = !isTitleHidden && (
+	const header = isTitleHidden ? (
+		<View style={styles.header}>
+			<ToastSlot style={styles.toastSlot} />
+		</View>
+	) : (
 		<View style={styles.header}>
 			{subject !== undefined && (
-				<Text variant="rowTitle" color="textMuted" numberOfLines={1}>
+				<Text variant="rowTitle" color="textMuted" numberOfLines={1} style={styles.subject}>
 					{subject}
 				</Text>
 			)}
-			<Text role="heading" variant="title" size={24} numberOfLines={3}>
-				{title}
-			</Text>
-			{message !== undefined && <Text color="textMuted">{message}</Text>}
-			{note ? (
-				<Note icon="circle-info" color="actionPrimary">
-					{note}
-				</Note>
-			) : null}
+			<ToastSlot style={styles.toastSlot}>
+				<View style={styles.title}>
+					<Text role="heading" variant="title" size={24} numberOfLines={3}>
+						{title}
+					</Text>
+				</View>
+			</ToastSlot>
+			{(message !== undefined || Boolean(note)) && (
+				<View style={styles.remarks}>
+					{message !== undefined && <Text color="textMuted">{message}</Text>}
+					{note ? (
+						<Note icon="circle-info" color="actionPrimary">
+							{note}
+						</Note>
+					) : null}
+				</View>
+			)}
 		</View>
 	);
 	return (
@@ -80,7 +94,11 @@ export function Sheet(props: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-	header: { gap: SPACING.segmentGap, paddingHorizontal: SPACING.groupGap, paddingBottom: SPACING.screenMargin },
+	header: { paddingBottom: SPACING.segmentGap },
+	subject: { paddingHorizontal: SPACING.groupGap, paddingTop: SPACING.segmentGap },
+	toastSlot: SHAPES.chip,
+	title: { minHeight: SIZES.segment, justifyContent: 'center', paddingHorizontal: SPACING.groupGap },
+	remarks: { gap: SPACING.segmentGap, paddingHorizontal: SPACING.groupGap, paddingBottom: SPACING.groupGap },
 	body: { flexGrow: 0, flexShrink: 1 },
 	content: { gap: SPACING.groupGap },
 	actions: { marginTop: SPACING.groupGap },

@@ -17,6 +17,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { DURATIONS_MS, OPACITY, RADII, SIZES, SPACING } from '@/styles/tokens';
 
+import { AnnouncementScope } from './announcements';
+import { useDoubleTapFilter } from './doubleTap';
 import { useOverlayStatus } from './OverlayHost';
 import { useScreenPadding } from './Screen';
 
@@ -41,6 +43,7 @@ export function SheetFrame({ label, header, onClose, children }: SheetFrameProps
 	const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
 	const progress = useSharedValue(0);
 	const dragOffset = useSharedValue(0);
+	const scrimHandlers = useDoubleTapFilter({ onPress: () => onClose() });
 
 	useEffect(() => {
 		const duration = isClosing ? DURATIONS_MS.fast : DURATIONS_MS.normal;
@@ -78,7 +81,7 @@ export function SheetFrame({ label, header, onClose, children }: SheetFrameProps
 	return (
 		<View style={[styles.container, { paddingTop }]}>
 			<Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, scrimStyle]}>
-				<Pressable role="button" aria-label={t('common.close')} onPress={() => onClose()} style={styles.scrimButton} />
+				<Pressable role="button" aria-label={t('common.close')} style={styles.scrimButton} {...scrimHandlers} />
 			</Animated.View>
 			<Animated.View
 				role="dialog"
@@ -86,13 +89,15 @@ export function SheetFrame({ label, header, onClose, children }: SheetFrameProps
 				onAccessibilityEscape={onClose}
 				style={[styles.panel, !isCompact && styles.belowHeader, { backgroundColor: colors.surfaceLow }, panelStyle]}
 			>
-				<GestureDetector gesture={dragGesture}>
-					<View collapsable={false}>
-						<View style={[styles.handle, { backgroundColor: colors.textMuted }]} />
-						{header}
-					</View>
-				</GestureDetector>
-				{children}
+				<AnnouncementScope>
+					<GestureDetector gesture={dragGesture}>
+						<View collapsable={false}>
+							<View style={[styles.handle, { backgroundColor: colors.textMuted }]} />
+							{header}
+						</View>
+					</GestureDetector>
+					{children}
+				</AnnouncementScope>
 				<Animated.View style={bottomSpacerStyle} />
 			</Animated.View>
 		</View>
@@ -110,5 +115,12 @@ const styles = StyleSheet.create({
 		borderTopRightRadius: RADII.outer,
 	},
 	belowHeader: { marginTop: SIZES.segment + SPACING.segmentGap },
-	handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, marginVertical: 10 },
+	handle: {
+		alignSelf: 'center',
+		width: 40,
+		height: 4,
+		borderRadius: 2,
+		marginTop: 10,
+		marginBottom: SPACING.segmentGap,
+	},
 });

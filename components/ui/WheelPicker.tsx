@@ -13,6 +13,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES } from '@/styles/tokens';
 
+import { useDoubleTapFilter } from './doubleTap';
 import { useInputTextStyle } from './TextInput';
 
 const ITEM_HEIGHT = SIZES.touchTarget;
@@ -25,8 +26,9 @@ const SelectIndexContext = createContext<(index: number) => void>(() => {});
 
 function PressableCell({ index, children }: { index: number; children: ReactNode }) {
 	const selectIndex = use(SelectIndexContext);
+	const pressHandlers = useDoubleTapFilter({ onPress: () => selectIndex(index - SIDE_ROW_COUNT) });
 	return (
-		<Pressable accessible={false} tabIndex={-1} onPress={() => selectIndex(index - SIDE_ROW_COUNT)}>
+		<Pressable accessible={false} tabIndex={-1} {...pressHandlers}>
 			{children}
 		</Pressable>
 	);

@@ -117,6 +117,7 @@ export class AppDriver {
 	private async connect(): Promise<void> {
 		this.session = await this.page.context().newCDPSession(this.page);
 		this.touch = new TouchScreen(this.page, this.session);
+		await this.touch.separateTaps();
 		const isNotched = this.page.viewportSize().height >= MIN_NOTCHED_PHONE_HEIGHT;
 		const insets = isNotched ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
 		await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets });

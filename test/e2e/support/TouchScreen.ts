@@ -1,7 +1,12 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { DOUBLE_TAP } from '@/styles/tokens';
 
 const MOVE_STEP_COUNT = 8;
 const REST_BEFORE_RELEASE_MS = 150;
+const DOUBLE_TAP_GAP_MS = 250;
+const RECENT_TOUCH_SELECTOR = 'html[data-recent-touch]';
 
 export interface Point {
 	x: number;
@@ -19,6 +24,17 @@ export async function resolvePoint(target: TouchTarget): Promise<Point> {
 	return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Runs in the page. Sets the attribute of `RECENT_TOUCH_SELECTOR` for `timeoutMs` after each touch. */
+function markRecentTouches(timeoutMs: number): void {
+	let timer: ReturnType<typeof setTimeout>;
+	function markTouch() {
+		document.documentElement.toggleAttribute('data-recent-touch', true);
+		clearTimeout(timer);
+		timer = setTimeout(() => document.documentElement.toggleAttribute('data-recent-touch', false), timeoutMs);
+	}
+	for (const type of ['pointerup', 'click']) window.addEventListener(type, markTouch, { capture: true });
+}
+
 /** One finger, sent through Chromium's own input pipeline. */
 export class TouchScreen {
 	private position: Point = { x: 0, y: 0 };
@@ -28,7 +44,29 @@ export class TouchScreen {
 		private readonly session: CDPSession,
 	) {}
 
+	/** Makes every Playwright action wait until the app would no longer take it for the second half of a double tap. */
+	async separateTaps(): Promise<void> {
+		await this.page.addInitScript(markRecentTouches, DOUBLE_TAP.timeoutMs);
+		const recentTouch = this.page.locator(RECENT_TOUCH_SELECTOR);
+		await this.page.addLocatorHandler(recentTouch, () => sleep(DOUBLE_TAP.timeoutMs), { noWaitAfter: true });
+	}
+
+	/** Taps `target`, and `gapMs` later `secondTarget`, which is by default whatever is then at the same point. */
+	async doubleTap(target: TouchTarget, { secondTarget = target, gapMs = DOUBLE_TAP_GAP_MS } = {}): Promise<void> {
+		await this.waitUntilTouchExpires();
+		const points = [await resolvePoint(target), await resolvePoint(secondTarget)];
+		const startTime = Date.now();
+		for (const [index, point] of points.entries()) {
+			await sleep(index * gapMs);
+			// The events carry their own times, so that a busy machine cannot stretch the gap.
+			const timestamp = (startTime + index * gapMs) / 1000;
+			await this.session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp });
+			await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+		}
+	}
+
 	async pressDown(target: TouchTarget): Promise<Point> {
+		await this.waitUntilTouchExpires();
 		this.position = await resolvePoint(target);
 		await this.session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [this.position] });
 		return this.position;
@@ -53,5 +91,9 @@ export class TouchScreen {
 	async release(): Promise<void> {
 		await this.holdStill(REST_BEFORE_RELEASE_MS);
 		await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+	}
+
+	private waitUntilTouchExpires(): Promise<void> {
+		return this.page.locator(RECENT_TOUCH_SELECTOR).waitFor({ state: 'detached' });
 	}
 }

@@ -1,19 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { useScreenPadding } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useAppStore } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { dismissToast } from '@/services/actions/toasts';
 import { undoAction } from '@/services/actions/undoAction';
 import type { ColorName } from '@/styles/palettes';
-import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
-import type { ToastTone } from '@/types/toast';
+import { MAX_FONT_SCALE } from '@/styles/typography';
+import type { Toast, ToastTone } from '@/types/toast';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const TONE_STYLES: Record<ToastTone, { fill: ColorName; icon: IconName }> = {
 	complete: { fill: 'actionComplete', icon: 'check' },
@@ -26,33 +25,40 @@ const TONE_STYLES: Record<ToastTone, { fill: ColorName; icon: IconName }> = {
 	error: { fill: 'actionDelete', icon: 'triangle-exclamation' },
 };
 
-/** Shows the store's toast over the header. Pressing the message uncovers the header again. */
-export function ToastHost() {
-	const t = useTranslator();
-	const { colors } = useTheme();
-	const { paddingTop } = useScreenPadding();
-	const context = useAppContext();
-	const toast = useAppStore(state => state.toast);
-	if (toast === null) return null;
+/** Two lines fit the height of a header, so a toast that follows an action moves nothing under the finger. */
+const UNDO_LINE_COUNT = 2;
+const MAX_LINE_COUNT = 6;
 
+/** The message, which a press dismisses, and Undo. */
+export function ToastBar({ toast }: { toast: Toast }) {
+	const t = useTranslator();
+	const { colors, isCompact } = useTheme();
+	const context = useAppContext();
 	const { fill, icon } = TONE_STYLES[toast.tone];
 	const hasUndo = toast.undoChanges !== null;
 	return (
-		<View role="alert" style={[styles.toast, { top: paddingTop, backgroundColor: colors[fill] }]}>
+		<View role="alert" style={[styles.toast, { backgroundColor: colors[fill] }]}>
 			<Touchable
 				label={toast.message}
 				accessibilityHint={t('shell.dismissToast')}
 				onPress={() => dismissToast(context, toast.id)}
 				style={[styles.target, styles.messageTarget]}
 			>
-				<Icon name={icon} size={15} color="onAccent" />
-				<Text variant="rowTitle" size={17} color="onAccent" numberOfLines={hasUndo ? 1 : 4} style={styles.message}>
+				{!(isCompact && hasUndo) && <Icon name={icon} size={14} color="onAccent" />}
+				<Text
+					variant="chip"
+					size={isCompact ? 14 : undefined}
+					color="onAccent"
+					numberOfLines={hasUndo ? UNDO_LINE_COUNT : MAX_LINE_COUNT}
+					maxFontSizeMultiplier={hasUndo ? 1 : MAX_FONT_SCALE}
+					style={styles.message}
+				>
 					{toast.message}
 				</Text>
 			</Touchable>
 			{hasUndo && (
 				<Touchable label={t('common.undo')} onPress={() => void undoAction(context, toast.id)} style={styles.target}>
-					<Text variant="action" size={18} color="onAccent">
+					<Text variant="action" size={isCompact ? 15 : 17} color="onAccent">
 						{t('common.undo')}
 					</Text>
 				</Touchable>
@@ -62,21 +68,15 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-	toast: {
-		...SHAPES.roundTop,
-		position: 'absolute',
-		left: SPACING.screenMargin,
-		right: SPACING.screenMargin,
-		flexDirection: 'row',
-	},
+	toast: { flexGrow: 1, flexDirection: 'row' },
 	target: {
 		minHeight: SIZES.segment,
+		minWidth: SIZES.touchTarget,
 		flexDirection: 'row',
 		alignItems: 'center',
-		gap: 10,
-		paddingHorizontal: SPACING.inset,
-		paddingVertical: 6,
+		gap: SPACING.groupGap,
+		paddingRight: 10,
 	},
-	messageTarget: { flex: 1 },
+	messageTarget: { flex: 1, paddingLeft: SPACING.screenMargin, paddingRight: 6, paddingVertical: SPACING.rowGap },
 	message: { flex: 1 },
 });
