@@ -27,7 +27,7 @@ export function BucketHeader({ bucket, cardCount, isExpanded, onPress }: BucketH
 	const name = t(`deck.buckets.${bucket}`);
 	return (
 		<SegmentButton
-			label={t('deck.bucketLabel', { bucket: name, cardCount: t('deck.cardCount', { count: cardCount }) })}
+			label={t('deck.nameWithDetail', { name, detail: t('deck.cardCount', { count: cardCount }) })}
 			aria-expanded={isExpanded}
 			fill="surface"
 			onPress={onPress}

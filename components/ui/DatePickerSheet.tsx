@@ -1,13 +1,17 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { listDateShortcuts } from '@/lib/format/dateShortcuts';
+import type { ColorName } from '@/styles/palettes';
+import { SPACING } from '@/styles/tokens';
 import type { LocalDate, LocalTime } from '@/types/dates';
 
+import { Icon } from './Icon';
 import { MonthPicker } from './MonthPicker';
+import { Note } from './Note';
 import { PickerSheet, type PickerSheetOptions } from './PickerSheet';
 import { Row } from './Row';
 import { SegmentButton } from './Segment';
@@ -23,6 +27,62 @@ const SHORTCUT_LABEL_KEYS = {
 	nextWeek: 'common.picker.nextWeek',
 } as const;
 
+interface DateShortcutBarProps {
+	minimumDate?: LocalDate;
+	color: ColorName;
+	/** A shortcut applies without a confirmation, so one whose date has a remark is flagged beforehand. */
+	getNote: (date: LocalDate) => string | null;
+	/** False while the sheet itself shows a remark. */
+	isNoteShown: boolean;
+	onSelect: (date: LocalDate) => void;
+}
+
+function DateShortcutBar({ minimumDate, color, getNote, isNoteShown, onSelect }: DateShortcutBarProps) {
+	const t = useTranslator();
+	const { isCompact } = useTheme();
+	const { today, formatShortDate } = useFormatter();
+	const shortcuts = listDateShortcuts(today, minimumDate).map(shortcut => ({
+		...shortcut,
+		note: getNote(shortcut.date),
+	}));
+	const firstNote = shortcuts.find(shortcut => shortcut.note !== null)?.note;
+	if (shortcuts.length === 0) return null;
+
+	return (
+		<>
+			<SegmentBar style={styles.bar}>
+				{shortcuts.map(({ name, date, note }) => (
+					<SegmentButton
+						key={name}
+						label={t(SHORTCUT_LABEL_KEYS[name])}
+						aria-valuetext={[formatShortDate(date), note].filter(Boolean).join(', ')}
+						fill="surface"
+						onPress={() => onSelect(date)}
+						style={styles.shortcut}
+					>
+						<Text variant="label" size={isCompact ? 14 : 16} color={color}>
+							{t(SHORTCUT_LABEL_KEYS[name])}
+						</Text>
+						<View style={styles.date}>
+							{note !== null && <Icon name="flag" size={10} color="actionPrimary" />}
+							<Text variant="caption" size={12} color="textMuted" maxFontSizeMultiplier={1.1}>
+								{formatShortDate(date)}
+							</Text>
+						</View>
+					</SegmentButton>
+				))}
+			</SegmentBar>
+			{isNoteShown && firstNote ? (
+				<View style={styles.note}>
+					<Note icon="flag" color="actionPrimary">
+						{firstNote}
+					</Note>
+				</View>
+			) : null}
+		</>
+	);
+}
+
 interface DatePickerSheetProps extends PickerSheetOptions {
 	/** Null selects today, or `minimumDate` if that is later. */
 	initialDate?: LocalDate | null;
@@ -34,25 +94,26 @@ interface DatePickerSheetProps extends PickerSheetOptions {
 	getNote?: (date: LocalDate, time: LocalTime | null) => string | null;
 	/** Receives the selected date as text, such as "Thu 21 Jan". */
 	getConfirmLabel?: (dateText: string) => string;
+	/** Shown above the shortcuts. */
+	leading?: ReactNode;
+	/** A shortcut calls it at once; a date in the grid needs the confirm button. */
 	onConfirm: (date: LocalDate, time: LocalTime | null) => void;
 }
 
 export function DatePickerSheet(props: DatePickerSheetProps) {
 	const { initialDate, initialTime = null, hasTime, minimumDate, getNote, getConfirmLabel, ...rest } = props;
-	const { color = 'actionSchedule', onConfirm, ...options } = rest;
+	const { color = 'actionSchedule', leading, onConfirm, ...options } = rest;
 	const t = useTranslator();
-	const { isCompact } = useTheme();
 	const { today, formatDate, formatTime } = useFormatter();
-	const preferredDate = initialDate ?? today;
-	const [date, setDate] = useState(minimumDate && minimumDate > preferredDate ? minimumDate : preferredDate);
-	const [month, setMonth] = useState(date);
+	const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
+	const [pickedMonth, setPickedMonth] = useState<LocalDate | null>(null);
 	const [time, setTime] = useState(initialTime);
 	const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
 
-	function selectDate(nextDate: LocalDate) {
-		setDate(nextDate);
-		setMonth(nextDate);
-	}
+	// Derived on each render, because `today` and `minimumDate` advance while the sheet is open at midnight.
+	const preferredDate = pickedDate ?? initialDate ?? today;
+	const date = minimumDate && minimumDate > preferredDate ? minimumDate : preferredDate;
+	const note = getNote?.(date, time);
 
 	function selectTime(nextTime: LocalTime | null) {
 		setTime(nextTime);
@@ -63,34 +124,27 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
 		<>
 			<PickerSheet
 				isScrollable
-				note={getNote?.(date, time)}
+				note={note}
 				color={color}
 				confirmLabel={getConfirmLabel?.(formatDate(date)) ?? t('common.picker.setTo', { date: formatDate(date) })}
 				onConfirm={() => onConfirm(date, time)}
 				{...options}
 			>
-				<SegmentBar style={styles.shortcuts}>
-					{listDateShortcuts(today, minimumDate).map(shortcut => (
-						<SegmentButton
-							key={shortcut.name}
-							label={t(SHORTCUT_LABEL_KEYS[shortcut.name])}
-							fill="surface"
-							onPress={() => selectDate(shortcut.date)}
-							style={styles.shortcut}
-						>
-							<Text variant="label" size={isCompact ? 14 : 16} color={shortcut.date === date ? color : 'text'}>
-								{t(SHORTCUT_LABEL_KEYS[shortcut.name])}
-							</Text>
-						</SegmentButton>
-					))}
-				</SegmentBar>
+				{leading}
+				<DateShortcutBar
+					minimumDate={minimumDate}
+					color={color}
+					getNote={shortcutDate => getNote?.(shortcutDate, time) ?? null}
+					isNoteShown={!note}
+					onSelect={shortcutDate => onConfirm(shortcutDate, time)}
+				/>
 				<MonthPicker
-					month={month}
+					month={pickedMonth ?? date}
 					selectedDate={date}
 					minimumDate={minimumDate}
 					color={color}
-					onChangeMonth={setMonth}
-					onSelect={selectDate}
+					onChangeMonth={setPickedMonth}
+					onSelect={setPickedDate}
 				/>
 				{hasTime && (
 					<Row
@@ -117,6 +171,8 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
 }
 
 const styles = StyleSheet.create({
-	shortcuts: { flexWrap: 'wrap' },
-	shortcut: { flexBasis: 'auto' },
+	bar: { flexWrap: 'wrap' },
+	shortcut: { flexBasis: 'auto', flexDirection: 'column', gap: 0, paddingVertical: SPACING.segmentGap },
+	date: { flexDirection: 'row', alignItems: 'center', gap: SPACING.segmentGap },
+	note: { paddingHorizontal: SPACING.groupGap },
 });

@@ -1,27 +1,51 @@
 import type { Card } from '@/types/card';
 
-export interface LabelCount {
-	/** With its `#` or `@`. */
+export interface CardLabel {
+	/** A tag with its `#`, or a person with its `@`. */
 	label: string;
+	/** `label` in lower case. Labels with the same key are the same label. */
+	key: string;
+}
+
+export interface LabelCount extends CardLabel {
 	cardCount: number;
+}
+
+// Cards are immutable, so the labels of each are built once.
+const labelsByCard = new WeakMap<Card, readonly CardLabel[]>();
+
+export function createLabel(label: string): CardLabel {
+	return { label, key: label.toLowerCase() };
+}
+
+function buildCardLabels({ tags, people, delegatedTo }: Card): CardLabel[] {
+	const labels = [...tags.map(tag => createLabel(`#${tag}`)), ...people.map(name => createLabel(`@${name}`))];
+	if (delegatedTo === null) return labels;
+	const delegate = createLabel(`@${delegatedTo}`);
+	return labels.some(({ key }) => key === delegate.key) ? labels : [...labels, delegate];
+}
+
+/** Returns the tags and people of `card`, including the person to whom it is delegated. */
+export function listCardLabels(card: Card): readonly CardLabel[] {
+	let labels = labelsByCard.get(card);
+	if (labels === undefined) {
+		labels = buildCardLabels(card);
+		labelsByCard.set(card, labels);
+	}
+	return labels;
 }
 
 /** Returns the tags and people of `cards` that contain the lower-case `word`, most used first. */
 export function countLabels(cards: readonly Card[], word = ''): LabelCount[] {
 	const countsByKey = new Map<string, LabelCount>();
-
-	function countLabel(label: string) {
-		const key = label.toLowerCase();
-		if (!key.includes(word)) return;
-		const count = countsByKey.get(key);
-		if (count) count.cardCount += 1;
-		else countsByKey.set(key, { label, cardCount: 1 });
+	for (const card of cards) {
+		for (const { label, key } of listCardLabels(card)) {
+			const count = countsByKey.get(key);
+			if (count) count.cardCount += 1;
+			else countsByKey.set(key, { label, key, cardCount: 1 });
+		}
 	}
-
-	for (const { tags, people, delegatedTo } of cards) {
-		for (const tag of tags) countLabel(`#${tag}`);
-		for (const name of people) countLabel(`@${name}`);
-		if (delegatedTo !== null && !people.includes(delegatedTo)) countLabel(`@${delegatedTo}`);
-	}
-	return [...countsByKey.values()].sort((first, second) => second.cardCount - first.cardCount);
+	return [...countsByKey.values()]
+		.filter(({ key }) => key.includes(word))
+		.sort((first, second) => second.cardCount - first.cardCount);
 }
