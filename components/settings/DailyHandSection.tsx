@@ -10,6 +10,7 @@ import { DEFAULT_ESTIMATE_MIN } from '@/config/defaults';
 import {
 	MAX_BUDGET_MIN,
 	MAX_CLOSING_TIME,
+	MAX_DAY_START_TIME,
 	MAX_DEAL_SIZE,
 	MIN_BUDGET_MIN,
 	MIN_CLOSING_TIME,
@@ -25,20 +26,24 @@ import { listDurations, listNumbers } from '@/lib/format/wheelValues';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { selectSettings } from '@/store/selectors';
 import { SPACING } from '@/styles/tokens';
+import type { LocalTime } from '@/types/dates';
 import type { Settings } from '@/types/settings';
 
 const DEAL_SIZE_CHOICES = listNumbers(MIN_DEAL_SIZE, MAX_DEAL_SIZE).map(value => ({ value, label: String(value) }));
 const BUDGET_MINUTES = listDurations(MIN_BUDGET_MIN, MAX_BUDGET_MIN);
 const SUGGESTED_BUDGET_MIN = 90;
 const CLOSING_MINUTES = listNumbers(toMinuteOfDay(MIN_CLOSING_TIME), toMinuteOfDay(MAX_CLOSING_TIME), 15);
+const DAY_START_MINUTES = listNumbers(0, toMinuteOfDay(MAX_DAY_START_TIME), 30);
 
 export function DailyHandSection() {
 	const t = useTranslator();
-	const { formatDuration } = useFormatter();
+	const { formatDuration, formatTime } = useFormatter();
 	const formatClosingTime = useClosingTimeFormatter();
 	const context = useAppContext();
 	const settings = useAppStore(selectSettings);
-	const [openSheet, setOpenSheet] = useState<'budget' | 'closingTime' | null>(null);
+	const [openSheet, setOpenSheet] = useState<'budget' | 'closingTime' | 'dayStartTime' | null>(null);
+
+	const formatDayStart = (time: LocalTime) => (time === '00:00' ? t('today.dayStart.midnight') : formatTime(time));
 
 	function saveSettings(changes: Partial<Settings>) {
 		setOpenSheet(null);
@@ -47,6 +52,7 @@ export function DailyHandSection() {
 
 	return (
 		<Section title={t('shell.settings.dailyHand')}>
+			<Row icon="clone" label={t('shell.settings.dealSize')} />
 			<View style={styles.dealSize}>
 				<SegmentedChoice
 					label={t('shell.settings.dealSize')}
@@ -66,6 +72,12 @@ export function DailyHandSection() {
 				label={t('shell.settings.closingTime')}
 				value={formatClosingTime(settings.closingTime)}
 				onPress={() => setOpenSheet('closingTime')}
+			/>
+			<Row
+				icon="sun"
+				label={t('today.dayStart.title')}
+				value={formatDayStart(settings.dayStartTime)}
+				onPress={() => setOpenSheet('dayStartTime')}
 			/>
 			<SwitchRow
 				icon="arrow-trend-down"
@@ -101,6 +113,17 @@ export function DailyHandSection() {
 					initialValue={toMinuteOfDay(settings.closingTime)}
 					formatValue={minuteOfDay => formatClosingTime(fromMinuteOfDay(minuteOfDay))}
 					onConfirm={minuteOfDay => saveSettings({ closingTime: fromMinuteOfDay(minuteOfDay) })}
+					onClose={() => setOpenSheet(null)}
+				/>
+			)}
+			{openSheet === 'dayStartTime' && (
+				<NumberWheelSheet
+					title={t('today.dayStart.title')}
+					message={t('today.dayStart.message')}
+					values={DAY_START_MINUTES}
+					initialValue={toMinuteOfDay(settings.dayStartTime)}
+					formatValue={minuteOfDay => formatDayStart(fromMinuteOfDay(minuteOfDay))}
+					onConfirm={minuteOfDay => saveSettings({ dayStartTime: fromMinuteOfDay(minuteOfDay) })}
 					onClose={() => setOpenSheet(null)}
 				/>
 			)}

@@ -8,7 +8,7 @@ import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 
 const MAX_OPACITY = 0.96;
-const MAX_SHORT_WORD_LENGTH = 4;
+const MAX_SHORT_WORD_LENGTH = 5;
 
 /** The word must fit into the part of the card that is still on the screen at the threshold. */
 function getFontSize(word: string, isCompact: boolean): number {
@@ -22,7 +22,7 @@ interface ActionOverlayProps {
 	/** From 0, hidden, to 1, at the action's threshold. */
 	strength: DerivedValue<number>;
 	/** The edge of the card that stays on the screen during the swipe. */
-	edge: 'left' | 'right';
+	edge: 'left' | 'right' | 'top';
 }
 
 /** The color and word that the top card takes on as it nears an action. */
@@ -32,11 +32,7 @@ export function ActionOverlay({ word, color, strength, edge }: ActionOverlayProp
 	return (
 		<Animated.View
 			aria-hidden
-			style={[
-				styles.overlay,
-				{ backgroundColor: colors[color], alignItems: edge === 'left' ? 'flex-start' : 'flex-end' },
-				animatedStyle,
-			]}
+			style={[styles.overlay, styles[edge], { backgroundColor: colors[color] }, animatedStyle]}
 		>
 			<Text
 				variant="display"
@@ -61,4 +57,7 @@ const styles = StyleSheet.create({
 		padding: SPACING.inset,
 		pointerEvents: 'none',
 	},
+	left: { alignItems: 'flex-start' },
+	right: { alignItems: 'flex-end' },
+	top: { alignItems: 'center', justifyContent: 'flex-start', paddingTop: SPACING.section },
 });

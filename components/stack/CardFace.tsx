@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { PriorityDots } from '@/components/ui/PriorityDots';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,6 +17,7 @@ const SHORT_CARD_HEIGHT = 340;
 const HEADER_HEIGHT = 28;
 const CORNER_HEIGHT_RATIO = 0.25;
 const MIN_CORNER_SIZE = 64;
+const TIME_LINE_HEIGHT_RATIO = 1.3;
 
 interface CardFaceProps {
 	card: Card;
@@ -24,6 +26,8 @@ interface CardFaceProps {
 	background?: ReactNode;
 	/** At the top right. */
 	badge: ReactNode;
+	/** The time of day, in large type above the title. */
+	timeText?: string;
 	/** At the bottom left. */
 	footer: ReactNode;
 	/** The figure in the quarter-circle. */
@@ -33,13 +37,15 @@ interface CardFaceProps {
 }
 
 /** The white side of a card: priority, title and the quarter-circle in the priority's color. */
-export function CardFace({ card, size, background, badge, footer, corner, children }: CardFaceProps) {
+export function CardFace({ card, size, background, badge, timeText, footer, corner, children }: CardFaceProps) {
 	const { colors } = useTheme();
 	const isShort = size.height < SHORT_CARD_HEIGHT;
 	const padding = isShort ? 14 : 20;
 	const cornerSize = Math.max(MIN_CORNER_SIZE, Math.round(size.height * CORNER_HEIGHT_RATIO));
 	const bodyTop = isShort ? SPACING.segmentGap : SPACING.inset;
-	const bodyHeight = size.height - padding - HEADER_HEIGHT - bodyTop - cornerSize;
+	const timeSize = isShort ? 22 : 34;
+	const timeHeight = timeText === undefined ? 0 : timeSize * TIME_LINE_HEIGHT_RATIO;
+	const bodyHeight = size.height - padding - HEADER_HEIGHT - bodyTop - timeHeight - cornerSize;
 	const titleHeight = bodyHeight * (children ? 0.45 : 0.95);
 	const title = fitTitle(card.title, size.width - 2 * padding, titleHeight, children ? 36 : 50);
 	const cornerStyle = { width: cornerSize, height: cornerSize, borderTopLeftRadius: cornerSize, padding: padding - 4 };
@@ -53,6 +59,14 @@ export function CardFace({ card, size, background, badge, footer, corner, childr
 			</View>
 			<View style={[styles.body, { marginTop: bodyTop }, !children && styles.titleOnly]}>
 				<View style={styles.passive}>
+					{timeText !== undefined && (
+						<View style={[styles.time, { height: timeHeight }]}>
+							<Icon name="clock" size={Math.round(timeSize * 0.65)} color="cardTextMuted" />
+							<Text variant="action" size={timeSize} color="cardTextMuted" maxFontSizeMultiplier={1}>
+								{timeText}
+							</Text>
+						</View>
+					)}
 					<Text
 						role="heading"
 						variant="title"
@@ -103,6 +117,7 @@ const styles = StyleSheet.create({
 	body: { flex: 1, gap: SPACING.groupGap, pointerEvents: 'box-none' },
 	titleOnly: { justifyContent: 'center' },
 	passive: { pointerEvents: 'none' },
+	time: { flexDirection: 'row', alignItems: 'center', gap: SPACING.groupGap },
 	footer: { justifyContent: 'flex-end', paddingRight: SPACING.groupGap, pointerEvents: 'none' },
 	corner: { position: 'absolute', right: 0, bottom: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
 	figure: { alignItems: 'flex-end' },

@@ -41,12 +41,12 @@ export function StackLayer({ depth, layerCount, topCardId, motion, dealProgress,
 	const layerStyle = useAnimatedStyle(() => {
 		const isMoving = cardId.get() === topCardId;
 		const isDragged = isTop && isMoving;
-		const arrival = clamp(dealProgress.get() * layerCount - (layerCount - 1 - depth), 0, 1);
-		const dealOffset = isMotionReduced ? 0 : (1 - arrival) * DEAL_DISTANCE;
+		const entryProgress = clamp(dealProgress.get() * layerCount - (layerCount - 1 - depth), 0, 1);
+		const dealOffset = isMotionReduced ? 0 : (1 - entryProgress) * DEAL_DISTANCE;
 		const stackOffset = Math.max(0, depth - (isMoving ? progress.get() : 0)) * LAYER_OFFSET;
 		const tilt = isDragged && !isMotionReduced ? clamp(x.get() / (windowWidth / 2), -1, 1) * MAX_TILT_DEGREES : 0;
 		return {
-			opacity: arrival * (isDragged ? opacity.get() : 1),
+			opacity: entryProgress * (isDragged ? opacity.get() : 1),
 			transform: [
 				{ translateX: stackOffset + (isDragged ? x.get() : 0) },
 				{ translateY: stackOffset + dealOffset + (isDragged ? y.get() : 0) },

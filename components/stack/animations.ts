@@ -1,14 +1,12 @@
 import { ReduceMotion, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { recordSwipe } from '@/components/ui/doubleTap';
 import { DURATIONS_MS } from '@/styles/tokens';
 
 import type { CardMotion } from './useCardMotion';
 
 const SPRING = { duration: 350, dampingRatio: 0.75 };
-
-/** An exit lasts this long, a little beyond its movement, so that a double tap cannot reach the next card. */
-const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 /** The timing of a fade, which also runs under reduced motion, where it replaces movement. */
 export const FADE = { duration: DURATIONS_MS.normal, reduceMotion: ReduceMotion.Never };
@@ -20,7 +18,7 @@ export interface Exit {
 	opacity: number;
 }
 
-export function returnCard(motion: CardMotion): void {
+export function resetCardPosition(motion: CardMotion): void {
 	'worklet';
 	motion.x.set(withSpring(0, SPRING));
 	motion.y.set(withSpring(0, SPRING));
@@ -30,15 +28,18 @@ export function returnCard(motion: CardMotion): void {
 	motion.isLeaving.set(false);
 }
 
-/** Moves the top card to `exit`, or fades it out under reduced motion, then calls `onGone(action)` on the JS thread. */
+export const returnCard = resetCardPosition;
+
+/** Moves the top card to `exit`, or fades it out under reduced motion, then calls `onExitComplete(action)` on the JS thread. */
 export function dismissCard<Action>(
 	motion: CardMotion,
 	exit: Exit,
 	isMotionReduced: boolean,
-	onGone: (action: Action) => void,
+	onExitComplete: (action: Action) => void,
 	action: Action,
 ): void {
 	'worklet';
+	recordSwipe();
 	motion.isLeaving.set(true);
 	if (!isMotionReduced) {
 		motion.x.set(withTiming(exit.x, FADE));
@@ -49,8 +50,8 @@ export function dismissCard<Action>(
 	motion.progress.set(withTiming(1, FADE));
 	motion.exitProgress.set(0);
 	motion.exitProgress.set(
-		withTiming(1, { ...FADE, duration: DOUBLE_TAP_TIMEOUT_MS }, isFinished => {
-			if (isFinished) scheduleOnRN(onGone, action);
+		withTiming(1, FADE, isFinished => {
+			if (isFinished) scheduleOnRN(onExitComplete, action);
 		}),
 	);
 }

@@ -18,10 +18,10 @@ export interface CardMotion {
 }
 
 /** A card that is displaced by more than this is being dragged, and ignores presses. */
-const REST_TOLERANCE = 6;
+const IDLE_TOLERANCE = 6;
 
-export function isAtRest({ x, y, isLeaving }: CardMotion): boolean {
-	return !isLeaving.get() && Math.hypot(x.get(), y.get()) <= REST_TOLERANCE;
+export function isMotionIdle({ x, y, isLeaving }: CardMotion): boolean {
+	return !isLeaving.get() && Math.hypot(x.get(), y.get()) <= IDLE_TOLERANCE;
 }
 
 function resetMotion(motion: CardMotion): void {

@@ -16,9 +16,10 @@ import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
+import { NoteLinks } from './NoteLinks';
 import { ScoreBreakdownPanel } from './ScoreBreakdownPanel';
 
-function useCardFacts(card: Card): { label: string; value: string }[] {
+function useCardMetadata(card: Card): { label: string; value: string }[] {
 	const t = useTranslator();
 	const { locale, formatDateTime, formatDuration, formatInstant } = useFormatter();
 	const rule = useTables(tables => findRule(tables, card));
@@ -33,6 +34,9 @@ function useCardFacts(card: Card): { label: string; value: string }[] {
 			label: t('editor.due'),
 			value: dueDate ? formatDateTime(dueDate, getDueTime(card)) : t('today.back.noDeadline'),
 		},
+		...(card.plannedDate === null
+			? []
+			: [{ label: t('today.back.planned'), value: formatDateTime(card.plannedDate, card.plannedTime) }]),
 		{ label: t('today.back.repeats'), value: rule ? describeRule(rule, locale) : t('today.back.noRepeat') },
 		{
 			label: t('today.back.rescheduled'),
@@ -46,7 +50,7 @@ export function CardBack({ card, onFlip }: { card: Card; onFlip: () => void }) {
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const router = useRouter();
-	const facts = useCardFacts(card);
+	const metadata = useCardMetadata(card);
 
 	return (
 		<ScrollView
@@ -69,9 +73,9 @@ export function CardBack({ card, onFlip }: { card: Card; onFlip: () => void }) {
 					onPress={() => router.navigate({ pathname: '/card/[id]', params: { id: card.id } })}
 				/>
 			</View>
-			<View style={styles.facts}>
-				{facts.map(({ label, value }) => (
-					<View key={label} accessible role="group" aria-label={`${label}, ${value}`} style={styles.fact}>
+			<View style={styles.metadata}>
+				{metadata.map(({ label, value }) => (
+					<View key={label} accessible role="group" aria-label={`${label}, ${value}`} style={styles.metadataRow}>
 						<Text color="cardTextMuted">{label}</Text>
 						<Text variant="rowTitle" size={17} color="cardText" style={styles.value}>
 							{value}
@@ -79,6 +83,7 @@ export function CardBack({ card, onFlip }: { card: Card; onFlip: () => void }) {
 					</View>
 				))}
 			</View>
+			<NoteLinks notes={card.notes} fill="card" />
 			<ScoreBreakdownPanel card={card} />
 		</ScrollView>
 	);
@@ -89,7 +94,7 @@ const styles = StyleSheet.create({
 	content: { flexGrow: 1, padding: 20, paddingTop: 10 },
 	header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.screenMargin, pointerEvents: 'box-none' },
 	title: { flex: 1, pointerEvents: 'none' },
-	facts: { flexGrow: 1, gap: SPACING.groupGap, paddingBottom: SPACING.inset, pointerEvents: 'none' },
-	fact: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.inset },
+	metadata: { flexGrow: 1, gap: SPACING.groupGap, paddingBottom: SPACING.inset, pointerEvents: 'none' },
+	metadataRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.inset },
 	value: { flex: 1, textAlign: 'right' },
 });

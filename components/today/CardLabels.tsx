@@ -3,7 +3,6 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
@@ -32,12 +31,10 @@ function ChipLine({ labels }: { labels: string[] }) {
 	);
 }
 
-/** The planned time, the delegate, the tags and the people of a card. */
+/** The delegate, the tags and the people of a card. */
 export function CardLabels({ card }: { card: Card }) {
 	const t = useTranslator();
-	const { today, formatTime } = useFormatter();
 	const labels = [
-		...(card.plannedTime !== null && card.plannedDate === today ? [formatTime(card.plannedTime)] : []),
 		...(card.delegatedTo === null ? [] : [t('deck.row.waitingOn', { name: card.delegatedTo })]),
 		...card.tags.map(tag => `#${tag}`),
 		...card.people.map(person => `@${person}`),

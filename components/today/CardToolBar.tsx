@@ -6,7 +6,8 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useOpenFocus } from '@/hooks/useOpenFocus';
 import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
-import type { Card } from '@/types/card';
+
+import type { TodaySheet } from './TodaySheets';
 
 const TOOLS = [
 	{ name: 'focus', icon: 'stopwatch', color: 'actionFocus' },
@@ -16,20 +17,15 @@ const TOOLS = [
 
 type ToolName = (typeof TOOLS)[number]['name'];
 
-export interface ToolSheet {
-	name: 'snooze' | 'split';
-	card: Card;
-}
-
 /** Focus, Snooze and Split. They read the top card when pressed, so a swipe does not render them. */
-export const CardToolBar = memo(function CardToolBar({ onOpenSheet }: { onOpenSheet: (sheet: ToolSheet) => void }) {
+export const CardToolBar = memo(function CardToolBar({ onOpenSheet }: { onOpenSheet: (sheet: TodaySheet) => void }) {
 	const t = useTranslator();
 	const { store } = useAppContext();
 	const openFocus = useOpenFocus();
 
 	function openTool(name: ToolName) {
-		const { tables, planningDate: date } = store.getState();
-		const [card] = summarizeHand(tables, date).openCards;
+		const { tables, planningDate } = store.getState();
+		const [card] = summarizeHand(tables, planningDate).openCards;
 		if (!card) return;
 		if (name === 'focus') openFocus(card.id);
 		else onOpenSheet({ name, card });

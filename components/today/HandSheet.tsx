@@ -1,3 +1,5 @@
+import { useRouter } from 'expo-router';
+
 import { CardRow } from '@/components/deck/CardRow';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Note } from '@/components/ui/Note';
@@ -9,26 +11,36 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
 import { moveCardToTop } from '@/services/hand/addCardToHand';
 
+import { ChoiceRow } from './ChoiceRow';
 import { RowButton } from './RowButton';
 import { useDealAction } from './useDealAction';
 
 /** The whole hand, from which any open card can be brought to the top. */
-export function HandSheet({ onClose }: { onClose: () => void }) {
+export function HandSheet({ onOpenDealFilter, onClose }: { onOpenDealFilter: () => void; onClose: () => void }) {
 	const t = useTranslator();
 	const context = useAppContext();
+	const router = useRouter();
 	const { openCards, doneCards } = useTables(summarizeHand);
-	const { reason, button } = useDealAction();
+	const { reason, dealButton, filterButton } = useDealAction();
 
 	function moveToTop(cardId: string) {
 		void moveCardToTop(context, cardId);
 		onClose();
 	}
 
+	function openNextHand() {
+		onClose();
+		router.navigate('/tomorrow');
+	}
+
 	return (
 		<Sheet
 			title={t('today.handSheet.title')}
 			message={t(openCards.length > 0 ? 'today.handSheet.message' : 'today.handSheet.emptyMessage')}
-			actions={<ActionButton {...button} />}
+			actions={[
+				filterButton && <ActionButton key="filter" {...filterButton} onPress={onOpenDealFilter} />,
+				<ActionButton key="deal" {...dealButton} />,
+			]}
 			onClose={onClose}
 		>
 			<Section>
@@ -51,6 +63,13 @@ export function HandSheet({ onClose }: { onClose: () => void }) {
 					/>
 				))}
 			</Section>
+			<ChoiceRow
+				icon="clone"
+				color="actionSchedule"
+				title={t('today.banner.nextHand.title')}
+				description={t('today.handSheet.nextHandDescription')}
+				onPress={openNextHand}
+			/>
 			{reason !== null && <Note icon="circle-info">{reason}</Note>}
 		</Sheet>
 	);

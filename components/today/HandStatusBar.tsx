@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -6,16 +6,18 @@ import { Segment, SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text, TextSpan } from '@/components/ui/Text';
 import { useDeferredTables } from '@/hooks/useDeferredTables';
+import { useMoment } from '@/hooks/useMoment';
 import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { listUndealtTodayCards } from '@/lib/deal/candidates';
 import { summarizeHand } from '@/lib/deal/hand';
+import { getUndealtCounter, listUndealtTodayCards, type UndealtCounter } from '@/lib/deal/undealtCards';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
+import type { LocalDate } from '@/types/dates';
+import type { Tables } from '@/types/tables';
 
-import { HandSheet } from './HandSheet';
-import { UndealtTodaySheet } from './UndealtTodaySheet';
+import type { TodaySheet } from './TodaySheets';
 
 const MAX_PIP_COUNT = 9;
 
@@ -37,7 +39,7 @@ function HandPips({ doneCount, openCount }: { doneCount: number; openCount: numb
 	);
 }
 
-const BudgetSegment = memo(function BudgetSegment({ isNarrow }: { isNarrow: boolean }) {
+function BudgetSegment({ isNarrow }: { isNarrow: boolean }) {
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const usedMin = useTables((tables, today) => summarizeHand(tables, today).usedMin);
@@ -62,9 +64,9 @@ const BudgetSegment = memo(function BudgetSegment({ isNarrow }: { isNarrow: bool
 			)}
 		</Segment>
 	);
-});
+}
 
-const OpenCountSegment = memo(function OpenCountSegment({ onPress }: { onPress: () => void }) {
+function OpenCountSegment({ onPress }: { onPress: () => void }) {
 	const t = useTranslator();
 	const openCount = useTables((tables, today) => summarizeHand(tables, today).openCards.length);
 	const doneCount = useTables((tables, today) => summarizeHand(tables, today).doneCards.length);
@@ -81,43 +83,52 @@ const OpenCountSegment = memo(function OpenCountSegment({ onPress }: { onPress: 
 			<HandPips doneCount={doneCount} openCount={openCount} />
 		</SegmentButton>
 	);
-});
+}
 
-const UndealtSegment = memo(function UndealtSegment({ count, onPress }: { count: number; onPress: () => void }) {
+function UndealtSegment({ kind, cardCount, onPress }: UndealtCounter & { onPress: () => void }) {
 	const t = useTranslator();
+	const color = kind === 'late' ? 'actionDelete' : 'actionPrimary';
 	return (
 		<SegmentButton
-			label={t('today.status.alsoLabel', { count })}
+			label={t(kind === 'late' ? 'today.status.lateLabel' : 'today.status.alsoLabel', { count: cardCount })}
 			onPress={onPress}
 			style={[styles.segment, styles.narrow]}
 		>
-			<Text variant="label" color="actionPrimary" maxFontSizeMultiplier={1}>
-				{t('today.status.also', { count })}
+			<Text variant="label" color={color} maxFontSizeMultiplier={1}>
+				{t(kind === 'late' ? 'today.status.late' : 'today.status.also', { count: cardCount })}
 			</Text>
-			<Icon name="chevron-right" size={12} color="actionPrimary" />
+			<Icon name="chevron-right" size={12} color={color} />
 		</SegmentButton>
+	);
+}
+
+/** Minutes mean nothing without a budget or any estimate. */
+function hasMinutes(tables: Tables, today: LocalDate): boolean {
+	const { openCards, doneCards } = summarizeHand(tables, today);
+	return tables.settings.budgetMin !== null || [...openCards, ...doneCards].some(card => card.estimateMin !== null);
+}
+
+interface HandStatusBarProps {
+	onOpenSheet: (sheet: TodaySheet) => void;
+}
+
+const StatusSegments = memo(function StatusSegments({ onOpenSheet, ...counter }: HandStatusBarProps & UndealtCounter) {
+	const isBudgetShown = useTables(hasMinutes);
+	const hasUndealtCards = counter.cardCount > 0;
+	return (
+		<SegmentBar>
+			<OpenCountSegment onPress={() => onOpenSheet({ name: 'hand' })} />
+			{isBudgetShown && <BudgetSegment isNarrow={hasUndealtCards} />}
+			{hasUndealtCards && <UndealtSegment {...counter} onPress={() => onOpenSheet({ name: 'undealt' })} />}
+		</SegmentBar>
 	);
 });
 
-/** Cards left, minutes used, and the count of today's cards outside the hand. */
-export function HandStatusBar() {
-	const undealtCount = useDeferredTables(listUndealtTodayCards).length;
-	const [sheetName, setSheetName] = useState<'hand' | 'undealt' | null>(null);
-	const openHandSheet = useCallback(() => setSheetName('hand'), []);
-	const openUndealtSheet = useCallback(() => setSheetName('undealt'), []);
-	const closeSheet = () => setSheetName(null);
-
-	return (
-		<>
-			<SegmentBar>
-				<OpenCountSegment onPress={openHandSheet} />
-				<BudgetSegment isNarrow={undealtCount > 0} />
-				{undealtCount > 0 && <UndealtSegment count={undealtCount} onPress={openUndealtSheet} />}
-			</SegmentBar>
-			{sheetName === 'hand' && <HandSheet onClose={closeSheet} />}
-			{sheetName === 'undealt' && <UndealtTodaySheet onClose={closeSheet} />}
-		</>
-	);
+/** Cards left, minutes used, and the count of the commitments outside the hand. */
+export function HandStatusBar({ onOpenSheet }: HandStatusBarProps) {
+	const decayOn = useTables(tables => tables.settings.decayOn);
+	const counter = getUndealtCounter(useDeferredTables(listUndealtTodayCards), useMoment(), decayOn);
+	return <StatusSegments {...counter} onOpenSheet={onOpenSheet} />;
 }
 
 const styles = StyleSheet.create({

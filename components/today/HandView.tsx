@@ -1,30 +1,53 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionOverlay } from '@/components/stack/ActionOverlay';
-import { CardStack } from '@/components/stack/CardStack';
+import { type CardSize, CardStack } from '@/components/stack/CardStack';
+import { FlipView } from '@/components/stack/FlipView';
+import { SwipeOverlay } from '@/components/stack/SwipeOverlay';
+import type { CardMotion } from '@/components/stack/useCardMotion';
+import { type SwipeDirection, useSwipe } from '@/components/stack/useSwipe';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SegmentBar } from '@/components/ui/SegmentBar';
+import { useAppContext } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useTranslator';
+import { completeCard } from '@/services/cards/completeCard';
+import { postponeCard } from '@/services/cards/rescheduleCard';
+import { moveCardToBottom } from '@/services/hand/addCardToHand';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
-import { CardToolBar, type ToolSheet } from './CardToolBar';
-import { FlippableCard } from './FlippableCard';
-import { LEFT, RIGHT, useSwipe } from './useSwipe';
+import { CardBack } from './CardBack';
+import { CardFront } from './CardFront';
+import { CardToolBar } from './CardToolBar';
+import type { TodaySheet } from './TodaySheets';
 
 const CARD_WIDTH_RATIO = 0.91;
+const SWIPE_ACTIONS = { left: postponeCard, right: completeCard, down: moveCardToBottom };
+
+const HandCard = memo(function HandCard({ card, motion, ...size }: CardSize & { card: Card; motion: CardMotion }) {
+	return (
+		<FlipView
+			motion={motion}
+			renderFront={flipCard => <CardFront card={card} size={size} motion={motion} onFlip={flipCard} />}
+			renderBack={flipCard => <CardBack card={card} onFlip={flipCard} />}
+		/>
+	);
+});
 
 interface HandViewProps {
 	topCard: Card;
 	/** The open cards of the hand, `topCard` first. */
 	cards: readonly Card[];
-	onOpenSheet: (sheet: ToolSheet) => void;
+	onOpenSheet: (sheet: TodaySheet) => void;
 }
 
 /** The stack of today's cards with the actions for the top one. */
 export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 	const t = useTranslator();
-	const { motion, gesture, swipeCard, leftStrength, rightStrength } = useSwipe(topCard.id);
+	const context = useAppContext();
+	const applySwipe = async (swipeDirection: SwipeDirection) =>
+		(await SWIPE_ACTIONS[swipeDirection](context, topCard.id)).status === 'saved';
+	const { motion, gesture, swipeCard, direction } = useSwipe(topCard.id, applySwipe, cards.length > 1);
 
 	return (
 		<>
@@ -33,13 +56,8 @@ export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 				motion={motion}
 				gesture={gesture}
 				maxWidthRatio={CARD_WIDTH_RATIO}
-				renderCard={(card, size) => <FlippableCard card={card} motion={motion} {...size} />}
-				overlay={
-					<>
-						<ActionOverlay word={t('common.tomorrow')} color="actionSchedule" strength={leftStrength} edge="right" />
-						<ActionOverlay word={t('common.done')} color="actionComplete" strength={rightStrength} edge="left" />
-					</>
-				}
+				renderCard={(card, size) => <HandCard card={card} motion={motion} {...size} />}
+				overlay={<SwipeOverlay cardId={topCard.id} motion={motion} direction={direction} />}
 			/>
 			<View style={styles.actions}>
 				<CardToolBar onOpenSheet={onOpenSheet} />
@@ -49,7 +67,7 @@ export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 						color="actionSchedule"
 						icon="arrow-left"
 						label={t('common.tomorrow')}
-						onPress={() => swipeCard(LEFT)}
+						onPress={() => swipeCard('left')}
 					/>
 					<ActionButton
 						variant="outline"
@@ -57,7 +75,7 @@ export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 						icon="arrow-right"
 						iconPosition="end"
 						label={t('common.done')}
-						onPress={() => swipeCard(RIGHT)}
+						onPress={() => swipeCard('right')}
 					/>
 				</SegmentBar>
 			</View>

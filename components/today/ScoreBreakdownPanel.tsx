@@ -4,31 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { PRIORITY_LABEL_KEYS } from '@/components/ui/PriorityDots';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
+import { getDealReason } from '@/lib/deal/dealReason';
 import { calculateScore, MAX_SCORE } from '@/lib/deal/score';
 import { PRIORITY_COLORS } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
-function describeUrgency(t: TFunction, daysToDue: number | null): string {
-	if (daysToDue === null) return t('today.back.noDeadline');
+function describeUrgency(t: TFunction, daysToDue: number): string {
 	if (daysToDue < 0) return t('deck.row.daysLate', { count: -daysToDue });
 	return daysToDue === 0 ? t('today.score.dueToday') : t('today.score.dueIn', { count: daysToDue });
 }
 
-/** "Why this card": the parts of its score. */
+/** "Why this card": the parts of its score, and the reason where those do not explain it. */
 export function ScoreBreakdownPanel({ card }: { card: Card }) {
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const today = useAppStore(state => state.planningDate);
 	const decayOn = useAppStore(state => state.tables.settings.decayOn);
+	const reason = useTables((tables, date) => getDealReason(tables, date, card));
 	const { priority, urgency, decay, total, daysToDue } = calculateScore(card, today, decayOn);
 
 	const parts = [
-		{ label: t(PRIORITY_LABEL_KEYS[card.priority]), points: `+${priority}` },
-		{ label: describeUrgency(t, daysToDue), points: `+${urgency}` },
+		...(priority > 0 ? [{ label: t(PRIORITY_LABEL_KEYS[card.priority]), points: `+${priority}` }] : []),
+		...(daysToDue !== null && urgency > 0 ? [{ label: describeUrgency(t, daysToDue), points: `+${urgency}` }] : []),
 		...(decay > 0 ? [{ label: t('today.score.decay'), points: `−${decay}` }] : []),
 	];
 	const barSegments = [
@@ -43,15 +45,19 @@ export function ScoreBreakdownPanel({ card }: { card: Card }) {
 				<Text variant="labelSmall" color="cardTextMuted">
 					{t('today.score.title')}
 				</Text>
-				<Text variant="headline" size={32} color="cardText">
-					{total}
-				</Text>
+				{parts.length > 0 && (
+					<Text variant="headline" size={32} color="cardText">
+						{total}
+					</Text>
+				)}
 			</View>
-			<View style={styles.bar}>
-				{barSegments.map((segment, index) => (
-					<View key={index} style={[SHAPES.segment, segment]} />
-				))}
-			</View>
+			{parts.length > 0 && (
+				<View style={styles.bar}>
+					{barSegments.map((segment, index) => (
+						<View key={index} style={[SHAPES.segment, segment]} />
+					))}
+				</View>
+			)}
 			{parts.map(({ label, points }) => (
 				<View key={label} accessible role="group" aria-label={`${label}, ${points}`} style={styles.line}>
 					<Text color="cardTextMuted" style={styles.label}>
@@ -62,6 +68,11 @@ export function ScoreBreakdownPanel({ card }: { card: Card }) {
 					</Text>
 				</View>
 			))}
+			{reason !== 'score' && (
+				<Text variant="rowTitle" size={17} color="cardText">
+					{t(`today.score.reasons.${reason}`)}
+				</Text>
+			)}
 		</View>
 	);
 }

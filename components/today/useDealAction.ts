@@ -1,9 +1,10 @@
 import type { ActionButtonProps } from '@/components/ui/ActionButton';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
-import { type DealAvailability, getDealAvailability } from '@/lib/deal/candidates';
+import { type DealAvailability, getDealAvailability, listDealCandidates } from '@/lib/deal/candidates';
+import { listDealtCards } from '@/lib/deal/hand';
 import { dealAdditionalCards, dealCardOverBudget } from '@/services/hand/dealAdditionalCards';
 import { selectIsClosed } from '@/store/selectors';
 
@@ -11,26 +12,41 @@ interface DealAction {
 	availability: DealAvailability;
 	/** Why "Deal more" can deal nothing; null when it can. */
 	reason: string | null;
-	button: ActionButtonProps;
+	/** True when cards are waiting and none has been dealt today. */
+	isFirstDeal: boolean;
+	dealButton: ActionButtonProps;
+	/** "Deal for…", without its handler. Null when no filter could deal a card. */
+	filterButton: ActionButtonProps | null;
 }
 
-/** Returns the "Deal more" button for the current state, which is "Deal one anyway" once the budget is spent. */
+/** Returns the deal buttons. "Deal more" is "Deal my hand" at first, and "Deal one anyway" once the budget is spent. */
 export function useDealAction(): DealAction {
 	const t = useTranslator();
 	const context = useAppContext();
 	const availability = useAppStore(state =>
 		getDealAvailability(state.tables, state.planningDate, selectIsClosed(state)),
 	);
+	const hasDealtCards = useTables((tables, today) => listDealtCards(tables, today).length > 0);
+	const hasCandidates = useTables((tables, today) => listDealCandidates(tables, today).length > 0);
 	const isBudgetSpent = availability === 'budgetSpent';
+	const isFirstDeal = availability === 'available' && !hasDealtCards;
 	const reason = availability === 'available' ? null : t(`today.cannotDeal.${availability}`);
-	const deal = useSingleFlight(() => (isBudgetSpent ? dealCardOverBudget : dealAdditionalCards)(context));
+	const regularLabel = t(isFirstDeal ? 'today.dealFirstHand' : 'today.dealMore');
 
-	const button: ActionButtonProps = {
-		label: t(isBudgetSpent ? 'today.dealOneAnyway' : 'today.dealMore'),
-		icon: 'clone',
-		variant: 'outline',
-		disabledReason: isBudgetSpent ? null : reason,
-		onPress: deal,
+	return {
+		availability,
+		reason,
+		isFirstDeal,
+		dealButton: {
+			label: isBudgetSpent ? t('today.dealOneAnyway') : regularLabel,
+			variant: isFirstDeal ? 'fill' : 'outline',
+			disabledReason: isBudgetSpent ? null : reason,
+			onPress: () => void (isBudgetSpent ? dealCardOverBudget : dealAdditionalCards)(context),
+			style: isBudgetSpent && { flexGrow: 1.5 },
+		},
+		filterButton:
+			hasCandidates && availability !== 'closed'
+				? { label: t('today.dealFilter.title'), variant: 'outline', color: 'textMuted' }
+				: null,
 	};
-	return { availability, reason, button };
 }

@@ -1,6 +1,6 @@
 import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { getDueDate } from '@/lib/cards/deadline';
-import { compareByTimeAndPriority, compareNullLast } from '@/lib/compare';
+import { getIsoWeekday } from '@/lib/dates/localDate';
 import { listOpenCards, listStoredOpenCards } from '@/lib/deck/listOpenCards';
 import { listSeries } from '@/lib/series/listSeries';
 import { findCurrentVirtualOccurrence } from '@/lib/series/virtualOccurrences';
@@ -13,10 +13,18 @@ import { getHandCardIds, summarizeHand } from './hand';
 import { getBudgetCost } from './pickCards';
 
 /** Whether "Deal more" can deal, or the reason why it cannot. */
-export type DealAvailability = 'available' | 'closed' | 'deckEmpty' | 'allPlannedLater' | 'budgetSpent';
+export type DealAvailability =
+	| 'available'
+	| 'closed'
+	| 'deckEmpty'
+	| 'allSnoozed'
+	| 'allPlannedLater'
+	| 'allSnoozedOrPlannedLater'
+	| 'outsideTagSchedule'
+	| 'budgetSpent';
 
 /** Returns the open, unsnoozed cards outside the hand, without the occurrences that are still to come. */
-function listCardsOutsideHand(tables: Tables, today: LocalDate): Card[] {
+export const listCardsOutsideHand = memoizeSelector((tables, today): readonly Card[] => {
 	const handCardIds = new Set(getHandCardIds(tables, today));
 	const storedCards = listStoredOpenCards(tables, today).filter(
 		card => !isSnoozed(card, today) && !handCardIds.has(card.id),
@@ -24,39 +32,51 @@ function listCardsOutsideHand(tables: Tables, today: LocalDate): Card[] {
 	return storedCards.concat(
 		listSeries(tables, today).flatMap(series => findCurrentVirtualOccurrence(tables, series) ?? []),
 	);
-}
+});
 
-export const listDealCandidates = memoizeSelector((tables, today) =>
+export const listDealCandidates = memoizeSelector((tables, today): readonly Card[] =>
 	listCardsOutsideHand(tables, today).filter(card => !isPlannedLater(card, today)),
 );
 
-/** Returns the cards outside the hand that are due, planned or recurring today, then the missed occurrences by priority. */
-export const listUndealtTodayCards = memoizeSelector((tables, today): readonly Card[] => {
-	const todayCards: Card[] = [];
-	const missedCards: Card[] = [];
-	for (const card of listCardsOutsideHand(tables, today)) {
-		if (card.plannedDate === today || getDueDate(card) === today) todayCards.push(card);
-		else if (card.occurrenceDate !== null && (card.plannedDate ?? card.occurrenceDate) <= today) missedCards.push(card);
-	}
-	todayCards.sort(compareByTimeAndPriority);
-	missedCards.sort(
-		(first, second) => second.priority - first.priority || compareNullLast(second.occurrenceDate, first.occurrenceDate),
-	);
-	return todayCards.concat(missedCards);
-});
+/** Drops the `cards` with a tag whose schedule excludes `date`, unless they are planned for it or due by it. */
+export function filterByTagSchedules(tables: Tables, date: LocalDate, cards: readonly Card[]): readonly Card[] {
+	const weekday = getIsoWeekday(date);
+	const excludedTags = tables.settings.tagSchedules
+		.filter(schedule => !schedule.weekdays.includes(weekday))
+		.map(schedule => schedule.tag.toLowerCase());
+	if (excludedTags.length === 0) return cards;
+
+	return cards.filter(card => {
+		const dueDate = getDueDate(card);
+		const isExempt = card.plannedDate === date || (dueDate !== null && dueDate <= date);
+		return isExempt || !card.tags.some(tag => excludedTags.includes(tag.toLowerCase()));
+	});
+}
+
+/** Returns the candidates that a deal may take without the user naming them. */
+export const listAutomaticCandidates = memoizeSelector((tables, today) =>
+	filterByTagSchedules(tables, today, listDealCandidates(tables, today)),
+);
 
 /** Returns `Infinity` without a budget, and a negative number when the hand exceeds it. */
 export function getRemainingBudget(tables: Tables, today: LocalDate): number {
 	return (tables.settings.budgetMin ?? Infinity) - summarizeHand(tables, today).usedMin;
 }
 
+function getNoCandidateReason(tables: Tables, today: LocalDate): DealAvailability {
+	const handCardIds = getHandCardIds(tables, today);
+	const otherCards = listOpenCards(tables, today).filter(card => !handCardIds.includes(card.id));
+	const snoozedCount = otherCards.filter(card => isSnoozed(card, today)).length;
+	if (otherCards.length === 0) return 'deckEmpty';
+	if (snoozedCount === otherCards.length) return 'allSnoozed';
+	return snoozedCount === 0 ? 'allPlannedLater' : 'allSnoozedOrPlannedLater';
+}
+
 export function getDealAvailability(tables: Tables, today: LocalDate, isClosed: boolean): DealAvailability {
 	if (isClosed) return 'closed';
-	const candidates = listDealCandidates(tables, today);
-	if (candidates.length === 0) {
-		const isDeckEmpty = listOpenCards(tables, today).length === summarizeHand(tables, today).openCards.length;
-		return isDeckEmpty ? 'deckEmpty' : 'allPlannedLater';
-	}
+	if (listDealCandidates(tables, today).length === 0) return getNoCandidateReason(tables, today);
+	const candidates = listAutomaticCandidates(tables, today);
+	if (candidates.length === 0) return 'outsideTagSchedule';
 	const remainingMin = getRemainingBudget(tables, today);
 	return candidates.some(card => getBudgetCost(card) <= remainingMin) ? 'available' : 'budgetSpent';
 }

@@ -1,34 +1,52 @@
 import { saveCard } from '@/lib/cards/writeCard';
 import { isClosedAt } from '@/lib/dates/localTime';
+import { findSegment } from '@/lib/series/listSeries';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card } from '@/types/card';
 
-import { getRemainingBudget, listDealCandidates } from './candidates';
-import { getHandCardIds, setHandCardIds } from './hand';
+import { getRemainingBudget, listAutomaticCandidates } from './candidates';
+import { insertIntoHand, setHandCardIds } from './hand';
 import { type DealLimits, pickCards } from './pickCards';
+import { selectDeal } from './selectDeal';
 
 export function isClosed({ now, tables }: Draft): boolean {
 	return isClosedAt(now.time, tables.settings);
 }
 
-/** Appends `cards` to today's hand, creating the hand if needed. */
-export function appendToHand(draft: Draft, cards: Card[]): void {
+/** Adds `cards` to today's hand, untimed ones before timed ones, and creates the hand if needed. */
+export function appendToHand(draft: Draft, cards: readonly Card[]): void {
 	const today = draft.now.planningDate;
-	for (const card of cards) saveCard(draft, card, { lastDealtDate: today });
-	setHandCardIds(draft, [...new Set([...getHandCardIds(draft.tables, today), ...cards.map(card => card.id)])]);
+	// A template records when its series was last dealt, which later occurrences need for the tie-break.
+	const templates = cards.flatMap(card => findSegment(draft.tables, today, card)?.template ?? []);
+	for (const card of cards) insertIntoHand(draft, saveCard(draft, card, { lastDealtDate: today }));
+	for (const template of templates) saveCard(draft, template, { lastDealtDate: today });
+}
+
+/** Adds `cards` to today's hand as the user's own choice. A pick for a later date is kept. */
+export function pinToHand(draft: Draft, cards: readonly Card[]): void {
+	const today = draft.now.planningDate;
+	const getPinnedDate = ({ pinnedDate }: Card) => (pinnedDate !== null && pinnedDate > today ? pinnedDate : today);
+	appendToHand(
+		draft,
+		cards.map(card => ({ ...card, pinnedDate: getPinnedDate(card) })),
+	);
 }
 
 /** Deals up to the deal size within the remaining budget, unless `limits` says otherwise. Returns the card count. */
 export function dealCards(draft: Draft, limits?: DealLimits): number {
-	const { tables, now } = draft;
-	const { dealSize, decayOn } = tables.settings;
-	const dealLimits = limits ?? { cardCount: dealSize, remainingMin: getRemainingBudget(tables, now.planningDate) };
-	const cards = pickCards(listDealCandidates(tables, now.planningDate), now.planningDate, decayOn, dealLimits);
+	const { tables } = draft;
+	const today = draft.now.planningDate;
+	const defaultLimits = { cardCount: tables.settings.dealSize, remainingMin: getRemainingBudget(tables, today) };
+	const cards = pickCards(tables, today, listAutomaticCandidates(tables, today), limits ?? defaultLimits);
 	appendToHand(draft, cards);
 	return cards.length;
 }
 
-/** Deals the date's one automatic hand, unless it exists or it is past closing time. */
+/** Deals the date's one automatic hand, which may be empty, unless it exists or it is past closing time. */
 export function dealDailyHand(draft: Draft): void {
-	if (!draft.tables.hands.has(draft.now.planningDate) && !isClosed(draft)) dealCards(draft);
+	const today = draft.now.planningDate;
+	if (draft.tables.hands.has(today) || isClosed(draft)) return;
+	const cards = selectDeal(draft.tables, today);
+	setHandCardIds(draft, []);
+	appendToHand(draft, cards);
 }

@@ -66,8 +66,11 @@ export function listDetailParts(
 	return presentParts;
 }
 
-/** Returns the short text of an open card's deadline, such as "Fri", "18:00" (today) or "2 days late". */
-export function describeDeadline(card: Card, formatter: Formatter): DeadlineDescription | null {
+/**
+ * Returns the short text of an open card's deadline, such as "Fri", "18:00" (today) or "2 days late". `isLate` is
+ * needed for a time that has passed today, which `formatter` does not know.
+ */
+export function describeDeadline(card: Card, formatter: Formatter, isLate = false): DeadlineDescription | null {
 	const dueDate = getDueDate(card);
 	if (dueDate === null || card.status !== 'open') return null;
 
@@ -78,6 +81,10 @@ export function describeDeadline(card: Card, formatter: Formatter): DeadlineDesc
 		return { text, accessibleText: text, urgency: 'overdue' };
 	}
 	const dueTime = getDueTime(card);
+	if (isLate && dueTime !== null) {
+		const time = formatter.formatTime(dueTime);
+		return { text: time, accessibleText: t('today.lateSince', { time }), urgency: 'overdue' };
+	}
 	const text = daysToDue === 0 && dueTime ? formatter.formatTime(dueTime) : formatter.formatRelativeDate(dueDate);
 	const isDueToday = daysToDue === 0 && dueTime === null;
 	const accessibleText = isDueToday ? t('today.score.dueToday') : t('deck.row.due', { date: text });

@@ -2,25 +2,47 @@ import { WIDGET_URL } from '@/config/focus';
 import { MAX_CLOSING_TIME } from '@/config/limits';
 import { addDays, listDates } from '@/lib/dates/localDate';
 import { createLocalDateTime, isClosedAt } from '@/lib/dates/localTime';
-import type { HandSummary } from '@/lib/deal/hand';
+import { listDealtCards, summarizeHand } from '@/lib/deal/hand';
+import { listUndealtTodayCards } from '@/lib/deal/undealtCards';
 import type { Formatter } from '@/lib/format/createFormatter';
 import { i18n } from '@/locales/i18n';
 import { DAY_PALETTE, NIGHT_PALETTE, type Palette, PRIORITY_COLORS } from '@/styles/palettes';
 import type { Card } from '@/types/card';
 import type { LocalDate, LocalTime, Moment } from '@/types/dates';
 import type { Settings } from '@/types/settings';
+import type { Tables } from '@/types/tables';
 import type { WidgetContent, WidgetEntry, WidgetTimeline } from '@/types/widget';
 
 /** The days after today that have dated entries. One undated entry follows them. */
 const DATED_DAY_COUNT = 7;
-const UNDEALT_HAND: HandSummary = { isDealt: false, openCards: [], doneCards: [], usedMin: 0 };
+
+/** What the widget shows of a date's hand. */
+export interface WidgetHand {
+	isDealt: boolean;
+	topCard: Card | undefined;
+	openCount: number;
+	/** True when every card dealt on the date is done and no commitment remains outside the hand. */
+	isAllDone: boolean;
+}
+
+const UNDEALT_HAND: WidgetHand = { isDealt: false, topCard: undefined, openCount: 0, isAllDone: false };
+
+export function getWidgetHand(tables: Tables, today: LocalDate): WidgetHand {
+	const { isDealt, openCards, doneCards } = summarizeHand(tables, today);
+	const isAllDone =
+		openCards.length === 0 &&
+		doneCards.length > 0 &&
+		listDealtCards(tables, today).every(card => card.status !== 'open') &&
+		listUndealtTodayCards(tables, today).length === 0;
+	return { isDealt, topCard: openCards[0], openCount: openCards.length, isAllDone };
+}
 
 type MessageName = 'newDay' | 'empty' | 'allDone' | 'closed';
 
-function selectMessage(hand: HandSummary, isClosed: boolean): MessageName {
+function selectMessage(hand: WidgetHand, isClosed: boolean): MessageName {
 	if (isClosed) return 'closed';
 	if (!hand.isDealt) return 'newDay';
-	return hand.doneCards.length > 0 ? 'allDone' : 'empty';
+	return hand.isAllDone ? 'allDone' : 'empty';
 }
 
 function buildMessageContent(name: MessageName, palette: Palette, dateLabel: string): WidgetContent {
@@ -54,10 +76,9 @@ function buildCardContent(card: Card, openCount: number, palette: Palette, dateL
 	};
 }
 
-function buildContent(hand: HandSummary, isClosed: boolean, dateLabel: string): WidgetContent {
+function buildContent(hand: WidgetHand, isClosed: boolean, dateLabel: string): WidgetContent {
 	const palette = isClosed ? NIGHT_PALETTE : DAY_PALETTE;
-	const [topCard] = hand.openCards;
-	if (topCard) return buildCardContent(topCard, hand.openCards.length, palette, dateLabel);
+	if (hand.topCard) return buildCardContent(hand.topCard, hand.openCount, palette, dateLabel);
 	return buildMessageContent(selectMessage(hand, isClosed), palette, dateLabel);
 }
 
@@ -70,16 +91,16 @@ function buildEntry(date: LocalDate, time: LocalTime, content: WidgetContent): W
 	return { startsAt: new Date(createLocalDateTime(date, time)).toISOString(), content };
 }
 
-/** Returns what the widget shows from `now` on if the app stays closed. No entry after midnight has a card. */
+/** Returns what the widget shows from `now` on if the app stays closed. No entry of a later date has a card. */
 export function buildWidgetTimeline(
-	hand: HandSummary,
+	hand: WidgetHand,
 	settings: Settings,
 	now: Moment,
 	formatter: Formatter,
 ): WidgetTimeline {
-	const { closingTime } = settings;
+	const { closingTime, dayStartTime } = settings;
 
-	function listClosingEntries(date: LocalDate, dateHand: HandSummary): WidgetEntry[] {
+	function listClosingEntries(date: LocalDate, dateHand: WidgetHand): WidgetEntry[] {
 		if (closingTime === MAX_CLOSING_TIME) return [];
 		return [buildEntry(date, closingTime, buildContent(dateHand, true, formatter.formatDate(date)))];
 	}
@@ -90,9 +111,9 @@ export function buildWidgetTimeline(
 		{ startsAt: now.instant, content: buildContent(hand, isClosed, formatter.formatDate(now.planningDate)) },
 		...(isClosed ? [] : listClosingEntries(now.planningDate, hand)),
 		...listDates(addDays(now.planningDate, 1), lastDate).flatMap(date => [
-			buildEntry(date, '00:00', buildContent(UNDEALT_HAND, false, formatter.formatDate(date))),
+			buildEntry(date, dayStartTime, buildContent(UNDEALT_HAND, false, formatter.formatDate(date))),
 			...listClosingEntries(date, UNDEALT_HAND),
 		]),
-		buildEntry(addDays(lastDate, 1), '00:00', buildUndatedContent()),
+		buildEntry(addDays(lastDate, 1), dayStartTime, buildUndatedContent()),
 	];
 }

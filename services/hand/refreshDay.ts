@@ -1,12 +1,26 @@
+import { LAST_ACTIVE_DATE_FLAG, PREVIOUS_ACTIVE_DATE_FLAG } from '@/config/today';
 import { dealDailyHand } from '@/lib/deal/dealCards';
 import { deleteSupersededOccurrences } from '@/lib/series/supersededOccurrences';
 import { type ActionResult, runAction } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
+import { setFlag } from '@/services/app/flags';
+
+async function recordActiveDate(context: AppContext): Promise<void> {
+	const { flags, planningDate, isForeground } = context.store.getState();
+	const lastDate = flags[LAST_ACTIVE_DATE_FLAG] ?? null;
+	if (!isForeground || lastDate === planningDate) return;
+	await Promise.all([
+		setFlag(context, PREVIOUS_ACTIVE_DATE_FLAG, lastDate),
+		setFlag(context, LAST_ACTIVE_DATE_FLAG, planningDate),
+	]);
+}
 
 /** Brings the store up to the clock and, in the foreground, deals the date's hand if it is due. */
-export function refreshDay(context: AppContext): Promise<ActionResult> {
-	return runAction(context, draft => {
+export async function refreshDay(context: AppContext): Promise<ActionResult> {
+	const result = await runAction(context, draft => {
 		deleteSupersededOccurrences(draft);
 		if (context.store.getState().isForeground) dealDailyHand(draft);
 	});
+	await recordActiveDate(context);
+	return result;
 }

@@ -1,5 +1,5 @@
 import { validateSettings } from '@/lib/validateSettings';
-import { type ActionResult, runAction, isSuccess } from '@/services/actions/runAction';
+import { type ActionResult, isSuccess, runAction } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { refreshDay } from '@/services/hand/refreshDay';
 import type { Settings } from '@/types/settings';
@@ -10,7 +10,7 @@ export async function updateSettings(context: AppContext, changes: Partial<Setti
 		validateSettings(settings);
 		draft.setSettings(settings);
 	});
-	// A later closing time can reopen a date that has no hand yet.
-	if (isSuccess(result) && 'closingTime' in changes) await refreshDay(context);
+	// Either time can reopen a date that has no hand yet, and the day start can change the planning date.
+	if (isSuccess(result) && ('closingTime' in changes || 'dayStartTime' in changes)) await refreshDay(context);
 	return result;
 }

@@ -1,10 +1,11 @@
 import { pickCards } from '@/lib/deal/pickCards';
 import { buildTestCard } from '@/test/support/builders';
+import { buildTables } from '@/test/support/buildTables';
 
 const TODAY = '2027-01-13';
 
 function pickTitles(cards, { cardCount = 9, remainingMin = Infinity } = {}) {
-	return pickCards(cards, TODAY, true, { cardCount, remainingMin }).map(card => card.title);
+	return pickCards(buildTables({ cards }), TODAY, cards, { cardCount, remainingMin }).map(card => card.title);
 }
 
 test('the highest scores are dealt, whatever the order of entry', () => {
@@ -29,6 +30,7 @@ test.each([
 	['the earlier deadline', { dueAt: '2027-06-01T09:00' }, { dueAt: '2027-07-01T09:00', plannedDate: TODAY }],
 	['a deadline over none', { dueAt: '2027-06-01T09:00' }, {}],
 	['the card planned for today', { plannedDate: TODAY, lastDealtDate: '2027-01-12' }, {}],
+	['a missed plan', { plannedDate: '2027-01-05', lastDealtDate: '2027-01-12' }, {}],
 	['the least recently dealt', { lastDealtDate: '2027-01-02' }, { lastDealtDate: '2027-01-12' }],
 	['a card that was never dealt', {}, { lastDealtDate: '2027-01-12', createdAt: '2020-01-01T00:00:00.000Z' }],
 	['the older card', { createdAt: '2020-01-01T00:00:00.000Z' }, {}],

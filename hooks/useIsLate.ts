@@ -1,0 +1,9 @@
+import { isLate } from '@/lib/deal/lateness';
+import type { Card } from '@/types/card';
+
+import { useAppStore } from './useAppStore';
+
+/** Renders again when the deadline of `card` passes, and not every minute. */
+export function useIsLate(card: Card): boolean {
+	return useAppStore(state => isLate(card, state));
+}
