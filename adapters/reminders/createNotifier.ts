@@ -1,10 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { toMinuteOfDay } from '@/lib/dates/localTime';
 import type { Unsubscribe } from '@/types/adapters/core';
 import {
 	NOTIFICATION_ACTIONS,
 	type CardNotification,
+	type DailyNotification,
 	type NotificationBody,
 	type NotificationLabels,
 	type Notifier,
@@ -16,6 +18,12 @@ import { NOTIFICATION_ACTION_TASK_NAME } from './taskNames';
 
 const CHANNEL_ID = 'reminders';
 const CATEGORY_ID = 'card';
+const DAILY_NOTIFICATION_ID = 'daily';
+const TODAY_ROUTE = '/';
+
+/** iOS discards notifications beyond its limit; Android's `AlarmManager` throws. */
+const IOS_PENDING_LIMIT = 64;
+const ANDROID_PENDING_LIMIT = 500;
 
 async function configureNotifications(labels: NotificationLabels): Promise<void> {
 	// Only Android runs an action in the background. iOS can lose one unless it opens the app.
@@ -39,8 +47,11 @@ async function configureNotifications(labels: NotificationLabels): Promise<void>
 
 /** `fireAt` is repeated in the data because iOS reports a date trigger back as an interval. */
 function buildContent(fireAt: Instant, body: NotificationBody): Notifications.NotificationContentInput {
-	const { title, text, cardId } = body;
-	return { title, body: text, sound: true, categoryIdentifier: CATEGORY_ID, data: { cardId, fireAt } };
+	const { title, text, cardId, scheduleKeys } = body;
+	const content = { title, body: text, sound: true };
+	return cardId === null
+		? { ...content, data: { url: TODAY_ROUTE, fireAt, scheduleKeys } }
+		: { ...content, categoryIdentifier: CATEGORY_ID, data: { cardId, fireAt, scheduleKeys } };
 }
 
 async function scheduleNotification(id: string, fireAt: Instant, body: NotificationBody): Promise<void> {
@@ -55,6 +66,22 @@ async function rescheduleNotification(id: string, fireAt: Instant): Promise<void
 	const notification = (await listPending()).find(pending => pending.id === id);
 	if (!notification) throw new Error(`No notification with id "${id}" is pending.`);
 	await scheduleNotification(id, fireAt, notification.body);
+}
+
+/** A daily trigger takes one slot, and repeats while the app stays closed. */
+async function setDailyNotification(notification: DailyNotification | null): Promise<void> {
+	if (!notification) return Notifications.cancelScheduledNotificationAsync(DAILY_NOTIFICATION_ID);
+	const minuteOfDay = toMinuteOfDay(notification.time);
+	await Notifications.scheduleNotificationAsync({
+		identifier: DAILY_NOTIFICATION_ID,
+		content: { title: notification.title, body: notification.text, sound: true, data: { url: TODAY_ROUTE } },
+		trigger: {
+			type: Notifications.SchedulableTriggerInputTypes.DAILY,
+			hour: Math.floor(minuteOfDay / 60),
+			minute: minuteOfDay % 60,
+			channelId: CHANNEL_ID,
+		},
+	});
 }
 
 async function presentNotification(id: string, body: NotificationBody): Promise<void> {
@@ -101,7 +128,9 @@ export function createNotifier(): Notifier {
 		}),
 	});
 	return {
+		pendingLimit: Platform.OS === 'ios' ? IOS_PENDING_LIMIT : ANDROID_PENDING_LIMIT,
 		configure: configureNotifications,
+		setDailyNotification,
 		schedule: scheduleNotification,
 		reschedule: rescheduleNotification,
 		present: presentNotification,

@@ -12,29 +12,40 @@ import {
 	type NotificationTarget,
 } from '@/types/adapters/reminders';
 
+/** The `data` of any notification of the app. Version 1.0 wrote no `scheduleKeys`. */
+interface NotificationData {
+	fireAt?: string;
+	cardId?: string;
+	scheduleKeys?: Record<string, string>;
+	url?: string;
+}
+
 /** Android hands background tasks the unparsed `dataString` in place of `data`. */
-function readData(content: NotificationContent & { dataString?: string }): Record<string, unknown> {
+function readData(content: NotificationContent & { dataString?: string }): NotificationData {
 	return content.data ?? JSON.parse(content.dataString ?? '{}');
 }
 
-/** Returns null for a notification that the `Notifier` did not create, such as the end-of-focus alert. */
+/** Returns null for a notification that is not about cards, such as the end-of-focus alert. */
 export function parseCardNotification({ identifier, content }: NotificationRequest): CardNotification | null {
-	const { cardId, fireAt } = readData(content);
-	if (typeof cardId !== 'string' || typeof fireAt !== 'string') return null;
-	return { id: identifier, fireAt, body: { title: content.title ?? '', text: content.body ?? '', cardId } };
+	const { fireAt, cardId = null, scheduleKeys = {} } = readData(content);
+	if (fireAt === undefined) return null;
+	const body = { title: content.title ?? '', text: content.body ?? '', cardId, scheduleKeys };
+	return { id: identifier, fireAt, body };
 }
 
 /** Returns null unless `response` is the press of an action button. */
 export function parseActionEvent(response: NotificationResponse): NotificationActionEvent | null {
 	const action = NOTIFICATION_ACTIONS.find(name => name === response.actionIdentifier);
 	const notification = parseCardNotification(response.notification.request);
-	return action && notification ? { action, notificationId: notification.id, cardId: notification.body.cardId } : null;
+	if (!action || !notification?.body.cardId) return null;
+	const { cardId, scheduleKeys } = notification.body;
+	return { action, notificationId: notification.id, cardId, scheduleKey: scheduleKeys[cardId] };
 }
 
 /** Returns null unless `response` is a tap on the notification itself. */
 export function parseTapTarget(response: NotificationResponse): NotificationTarget | null {
 	if (response.actionIdentifier !== DEFAULT_ACTION_IDENTIFIER) return null;
 	const { cardId, url } = readData(response.notification.request.content);
-	if (typeof cardId === 'string') return { cardId };
-	return typeof url === 'string' ? { url } : null;
+	if (cardId) return { cardId };
+	return url ? { url } : null;
 }

@@ -1,21 +1,27 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 
 import { useLocationAlertNotice } from '@/components/places/useLocationAlertNotice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TimeWheelSheet } from '@/components/ui/TimeWheelSheet';
 import { MAX_LOCATION_REMINDER_COUNT } from '@/config/limits';
-import { DEFERRED_REMINDER_TIME } from '@/config/reminders';
+import { DEFAULT_DAILY_HAND_TIME, DEFERRED_REMINDER_TIME } from '@/config/reminders';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMoment } from '@/hooks/useMoment';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
+import { isClosedAt } from '@/lib/dates/localTime';
 import { listActiveLocations } from '@/lib/places/activeLocations';
-import { toInstant } from '@/lib/reminders/cardReminders';
 import { planReminders } from '@/lib/reminders/planReminders';
 import { requestPermission } from '@/services/app/permissions';
+import { CLOSING_HISTORY_FLAG, parseFormerClosedPeriods } from '@/services/reminders/closingHistory';
+import { setDailyHandNotification } from '@/services/reminders/dailyHandNotification';
+import { selectSettings } from '@/store/selectors';
+import type { LocalTime } from '@/types/dates';
 
 function NotificationsRow() {
 	const t = useTranslator();
@@ -43,17 +49,68 @@ function NotificationsRow() {
 	);
 }
 
-function NextReminderRow() {
-	const t = useTranslator();
-	const { formatInstant } = useFormatter();
-	const now = useMoment();
-	const tables = useAppStore(state => state.tables);
-	const [nextReminder] = useMemo(() => planReminders(tables, now), [tables, now]);
-	const value = nextReminder ? formatInstant(toInstant(nextReminder.fireAt)) : t('common.none');
-	return <Row icon="clock" label={t('reminders.settings.next')} value={value} />;
+function DailyHandRows() {
+	const { t, formatTime } = useFormatter();
+	const context = useAppContext();
+	const settings = useAppStore(selectSettings);
+	const isDenied = useAppStore(state => state.permissions.notifications === 'denied');
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const time = isDenied ? null : settings.dailyHandNotificationTime;
+
+	function selectTime(nextTime: LocalTime | null) {
+		setIsSheetOpen(false);
+		void setDailyHandNotification(context, nextTime);
+	}
+
+	return (
+		<>
+			<SwitchRow
+				icon="sun"
+				label={t('reminders.dailyHand.label')}
+				note={t(isDenied ? 'reminders.dailyHand.denied' : 'reminders.dailyHand.explanation')}
+				disabledReason={isDenied ? t('reminders.dailyHand.denied') : null}
+				value={time !== null}
+				onChange={isOn => selectTime(isOn ? DEFAULT_DAILY_HAND_TIME : null)}
+			/>
+			{time !== null && (
+				<Row
+					icon="clock"
+					label={t('reminders.dailyHand.time')}
+					value={formatTime(time)}
+					note={
+						isClosedAt(time, settings) &&
+						t('reminders.dailyHand.deferred', { time: formatTime(DEFERRED_REMINDER_TIME) })
+					}
+					onPress={() => setIsSheetOpen(true)}
+				/>
+			)}
+			{time !== null && isSheetOpen && (
+				<TimeWheelSheet
+					title={t('reminders.dailyHand.label')}
+					initialTime={time}
+					onConfirm={selectTime}
+					onClose={() => setIsSheetOpen(false)}
+				/>
+			)}
+		</>
+	);
 }
 
-function PlacesRow({ count }: { count: number }) {
+function NextReminderRow() {
+	const { t, formatInstant } = useFormatter();
+	const now = useMoment();
+	const tables = useAppStore(state => state.tables);
+	const closingHistory = useAppStore(state => state.flags[CLOSING_HISTORY_FLAG]);
+	// A single slot is not reserved, so it goes to the earliest notification.
+	const [next] = planReminders(tables, now, {
+		slotCount: 1,
+		formerClosedPeriods: parseFormerClosedPeriods(closingHistory),
+	});
+	const value = next ? formatInstant(new Date(next.fireAtMs).toISOString()) : t('common.none');
+	return <Row icon="hourglass-half" label={t('reminders.settings.next')} value={value} />;
+}
+
+function LocationCountRow({ count }: { count: number }) {
 	const t = useTranslator();
 	const notice = useLocationAlertNotice();
 	const value = t('reminders.settings.placeCount', { used: count, limit: MAX_LOCATION_REMINDER_COUNT });
@@ -76,7 +133,8 @@ export function ReminderSettings() {
 					note={<PermissionNotice permission="exactAlarms" explanation={t('permissions.exactAlarmsOff')} />}
 				/>
 			)}
-			{locationCount > 0 && <PlacesRow count={locationCount} />}
+			<DailyHandRows />
+			{locationCount > 0 && <LocationCountRow count={locationCount} />}
 		</Section>
 	);
 }

@@ -1,4 +1,4 @@
-import type { CardNotification } from '@/types/adapters/reminders';
+import { type CardNotification, NOTIFICATION_ACTIONS } from '@/types/adapters/reminders';
 import { format } from 'date-fns/format';
 
 import { PanelButton, PanelList, PanelSection, type ControlsProps } from './PanelControls';
@@ -10,7 +10,7 @@ function describeNotification({ fireAt, body }: CardNotification): string {
 }
 
 export function RemindersControls({ fakes: { notifier, clock } }: ControlsProps) {
-	const { pending, delivered } = notifier;
+	const { pending, delivered, dailyNotification } = notifier;
 	const [nextNotification] = pending;
 	return (
 		<>
@@ -20,8 +20,14 @@ export function RemindersControls({ fakes: { notifier, clock } }: ControlsProps)
 						<>
 							{describeNotification(notification)}
 							<PanelButton label="Open" onPress={() => notifier.tapNotification(notification.id)} />
-							<PanelButton label="Done" onPress={() => notifier.pressAction(notification.id, 'complete')} />
-							<PanelButton label="Tomorrow" onPress={() => notifier.pressAction(notification.id, 'postpone')} />
+							{notification.body.cardId !== null &&
+								NOTIFICATION_ACTIONS.map(action => (
+									<PanelButton
+										key={action}
+										label={notifier.labels?.[action] ?? action}
+										onPress={() => notifier.pressAction(notification.id, action)}
+									/>
+								))}
 						</>
 					))}
 				/>
@@ -29,6 +35,7 @@ export function RemindersControls({ fakes: { notifier, clock } }: ControlsProps)
 			<PanelSection title="Scheduled notifications">
 				<PanelList items={pending.slice(0, LISTED_PENDING_COUNT).map(describeNotification)} />
 				{pending.length > LISTED_PENDING_COUNT && <p>and {pending.length - LISTED_PENDING_COUNT} more</p>}
+				{dailyNotification && <p>{`Daily ${dailyNotification.time} · ${dailyNotification.title}`}</p>}
 				{nextNotification && (
 					<PanelButton label="Skip to the next one" onPress={() => clock.setNow(nextNotification.fireAt)} />
 				)}

@@ -31,17 +31,12 @@ export const listActiveLocations = memoizeSelector((tables, today): LocationRemi
 		.sort((first, second) => compareNullLast(first.id, second.id)),
 );
 
-/** Returns the card to announce at an active `location`: its owner, or the occurrence of its series that has arrived. */
+/** Returns the owner of `location`, or an occurrence of its series, that is neither snoozed nor planned for later. */
 export function findAlertCard(tables: Tables, today: LocalDate, location: LocationReminder): Card | undefined {
 	const owner = tables.cards.get(location.cardId);
 	const series = owner && isTemplate(owner) ? findSeries(tables, today, owner) : undefined;
-	const candidates = series
-		? [
-				findCurrentVirtualOccurrence(tables, series),
-				...series.openOccurrences.filter(card => !isPlannedLater(card, today)),
-			]
-		: [owner];
-	return candidates.find(card => card && !isSnoozed(card, today));
+	const candidates = series ? [findCurrentVirtualOccurrence(tables, series), ...series.openOccurrences] : [owner];
+	return candidates.find(card => card && !isSnoozed(card, today) && !isPlannedLater(card, today));
 }
 
 /** Returns whether the locations of other cards leave no room for one on `owner`. */

@@ -1,12 +1,26 @@
+import type { ParseKeys } from 'i18next';
+
+import { DEFERRED_REMINDER_TIME, MAX_CLOSING_SUMMARY_LINE_COUNT } from '@/config/reminders';
+import { countDaysBetween, toLocalDate } from '@/lib/dates/localDate';
+import { isClosedAt } from '@/lib/dates/localTime';
 import type { Formatter } from '@/lib/format/createFormatter';
-import { i18n } from '@/locales/i18n';
-import type { CardNotification, NotificationBody } from '@/types/adapters/reminders';
+import type { CardNotification, DailyNotification, NotificationBody } from '@/types/adapters/reminders';
 import type { Card } from '@/types/card';
 import type { LocationReminder } from '@/types/location';
+import type { Settings } from '@/types/settings';
 
-import { toInstant, type Reminder } from './cardReminders';
+import { getSubjectMs, type Reminder } from './cardReminders';
+import type { CardReminder, PlannedNotification } from './planReminders';
 
 const LOCATION_ALERT_PREFIX = 'location:';
+
+const DAY_NAME_KEYS = new Map<number, ParseKeys>([
+	[-1, 'reminders.text.yesterday'],
+	[0, 'reminders.text.today'],
+	[1, 'reminders.text.tomorrow'],
+]);
+
+type Translate = (key: ParseKeys, values?: Record<string, string | number>) => string;
 
 export function getLocationAlertId(cardId: string): string {
 	return LOCATION_ALERT_PREFIX + cardId;
@@ -16,19 +30,106 @@ export function isLocationAlert({ id }: CardNotification): boolean {
 	return id.startsWith(LOCATION_ALERT_PREFIX);
 }
 
-/** The text is relative to the moment at which it is read, not to the moment of scheduling. */
-export function buildReminderNotification(reminder: Reminder, formatter: Formatter): CardNotification {
-	const { card, kind, time, fireAt, isDeferred, isAtLimit } = reminder;
-	const scheduleText =
-		time === null
-			? i18n.t(`reminders.text.${kind}.untimed`)
-			: i18n.t(`reminders.text.${kind}.${isDeferred ? 'deferred' : 'timed'}`, { time: formatter.formatTime(time) });
-	const text = isAtLimit ? i18n.t('reminders.text.atLimit', { scheduleText }) : scheduleText;
-	return { id: `${kind}:${card.id}`, fireAt: toInstant(fireAt), body: { title: card.title, text, cardId: card.id } };
+/** Returns a value that changes when `card` is re-planned, snoozed or given another deadline. */
+export function getScheduleKey({ plannedDate, plannedTime, dueAt, snoozeUntil }: Card): string {
+	return [plannedDate, plannedTime, dueAt, snoozeUntil].join();
 }
 
-export function buildLocationAlertBody(card: Card, { label }: LocationReminder, isDeferred: boolean): NotificationBody {
-	const locationLabel = label || i18n.t('places.alert.unnamed');
-	const text = i18n.t(isDeferred ? 'places.alert.deferred' : 'places.alert.arrived', { place: locationLabel });
-	return { title: card.title, text, cardId: card.id };
+function buildCardBody(card: Card, text: string): NotificationBody {
+	return { title: card.title, text, cardId: card.id, scheduleKeys: { [card.id]: getScheduleKey(card) } };
+}
+
+/** A plan repeats a few texts hundreds of times, and translating each would take longer than planning. */
+function createCachingTranslator({ t }: Formatter): Translate {
+	const texts = new Map<string, string>();
+	return (key, values = {}) => {
+		const cacheKey = `${key}\n${Object.values(values).join('\n')}`;
+		const text = texts.get(cacheKey) ?? t(key, values);
+		texts.set(cacheKey, text);
+		return text;
+	};
+}
+
+/** The text is relative to the moment at which it is read, not to the moment of scheduling. */
+function describeReminder(reminder: Reminder, formatter: Formatter, translate: Translate): string {
+	const { type, subject, offsetMin, fireAtMs, deferredFromMs } = reminder;
+	if (!subject) return translate('reminders.text.requested');
+
+	const dayOffset = countDaysBetween(toLocalDate(new Date(fireAtMs)), subject.date);
+	const isPast = subject.time === null ? dayOffset < 0 : fireAtMs > getSubjectMs(subject);
+	const kind = subject.kind === 'due' && isPast ? 'overdue' : subject.kind;
+	const dayKey = DAY_NAME_KEYS.get(dayOffset);
+	const day = dayKey ? translate(dayKey) : formatter.formatDate(subject.date);
+	if (subject.time === null) return translate(`reminders.text.${kind}.day`, { day });
+
+	const time = formatter.formatTime(subject.time);
+	if (kind !== 'due' && deferredFromMs !== null && dayOffset === -1) {
+		return translate(`reminders.text.${kind}.lastNight`, { time });
+	}
+	const isEarly = type === 'offset' && offsetMin > 0;
+	const format = dayOffset === 0 && !isEarly ? 'time' : 'dayAndTime';
+	return translate(`reminders.text.${kind}.${format}`, { day, time });
+}
+
+function compareSubjects(first: CardReminder, second: CardReminder): number {
+	const getTimeMs = ({ reminder }: CardReminder) => (reminder.subject ? getSubjectMs(reminder.subject) : 0);
+	return getTimeMs(first) - getTimeMs(second);
+}
+
+function buildBody({ entries }: PlannedNotification, formatter: Formatter, translate: Translate): NotificationBody {
+	const describeEntry = ({ reminder }: CardReminder) => describeReminder(reminder, formatter, translate);
+	const [first] = entries;
+	if (first.reminder.type !== 'summary') return buildCardBody(first.card, describeEntry(first));
+	if (entries.length === 1) {
+		return buildCardBody(first.card, translate('reminders.summary.single', { text: describeEntry(first) }));
+	}
+
+	const namedEntries = [...entries].sort(compareSubjects).slice(0, MAX_CLOSING_SUMMARY_LINE_COUNT);
+	const lines = namedEntries.map(entry => `${entry.card.title} · ${describeEntry(entry)}`);
+	const otherCount = entries.length - namedEntries.length;
+	if (otherCount > 0) lines.push(translate('reminders.summary.more', { count: otherCount }));
+	return {
+		title: translate('reminders.summary.title', { count: entries.length }),
+		text: lines.join('\n'),
+		cardId: null,
+		scheduleKeys: Object.fromEntries(namedEntries.map(({ card }) => [card.id, getScheduleKey(card)])),
+	};
+}
+
+/** A reminder at the time of its subject keeps the id that version 1.0 gave it, and so replaces that notification. */
+function getNotificationId({ entries: [{ card, reminder }], fireAtMs }: PlannedNotification): string {
+	const { type, subject, offsetMin } = reminder;
+	if (type === 'summary') return `summary:${toLocalDate(new Date(fireAtMs))}`;
+	const name = type === 'offset' && subject ? subject.kind : type;
+	return offsetMin === 0 ? `${name}:${card.id}` : `${name}-${offsetMin}:${card.id}`;
+}
+
+export function buildNotifications(plan: PlannedNotification[], formatter: Formatter): CardNotification[] {
+	const translate = createCachingTranslator(formatter);
+	return plan.map(planned => {
+		const body = buildBody(planned, formatter, translate);
+		if (planned.isAtLimit) body.text = translate('reminders.text.atLimit', { text: body.text });
+		return { id: getNotificationId(planned), fireAt: new Date(planned.fireAtMs).toISOString(), body };
+	});
+}
+
+export function buildLocationAlertBody(
+	card: Card,
+	{ label }: LocationReminder,
+	isDeferred: boolean,
+	{ t }: Formatter,
+): NotificationBody {
+	const place = label || t('places.alert.unnamed');
+	return buildCardBody(card, t(isDeferred ? 'places.alert.deferred' : 'places.alert.arrived', { place }));
+}
+
+/** The text names no card and no count, because it repeats unchanged while the app stays closed. */
+export function buildDailyHandNotification(settings: Settings, { t }: Formatter): DailyNotification | null {
+	const time = settings.dailyHandNotificationTime;
+	if (time === null) return null;
+	return {
+		time: isClosedAt(time, settings) ? DEFERRED_REMINDER_TIME : time,
+		title: t('reminders.dailyHand.notificationTitle'),
+		text: t('reminders.dailyHand.notificationText'),
+	};
 }

@@ -1,54 +1,151 @@
-import { DEFERRED_REMINDER_TIME, UNTIMED_REMINDER_TIME } from '@/config/reminders';
-import { isSnoozed } from '@/lib/cards/cardState';
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+
+import { DEFAULT_DEADLINE_OFFSETS_MIN, REPEAT_DELAYS_MIN, UNTIMED_REMINDER_TIME } from '@/config/reminders';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { addDays } from '@/lib/dates/localDate';
-import { createLocalDateTime, getDatePart, isClosedAt } from '@/lib/dates/localTime';
-import { isInfrequentOccurrence } from '@/lib/series/isInfrequentOccurrence';
-import type { Card } from '@/types/card';
-import type { Instant, LocalDate, LocalDateTime, LocalTime, Moment } from '@/types/dates';
-import type { Tables } from '@/types/tables';
+import type { Card, CardFields } from '@/types/card';
+import type { LocalDate, LocalTime } from '@/types/dates';
+import type { Frequency } from '@/types/recurrence';
 
-export interface Reminder {
-	card: Card;
+import { type ClosingHistory, findDeadlineSummaryMs, findDeferral, toEpochMs } from './closingTime';
+
+/** The fields with which the user chooses a card's reminders. */
+export type ReminderOptions = Pick<CardFields, 'reminderOffsets' | 'repeatsReminder' | 'ignoresClosingTime'>;
+
+/** The fields that decide when a card rings. A card that is not stored yet has no snooze and no extra reminder. */
+export type ReminderSchedule = ReminderOptions &
+	Pick<CardFields, 'plannedDate' | 'plannedTime' | 'dueAt' | 'isDueAllDay'> &
+	Partial<Pick<Card, 'snoozeUntil' | 'extraReminderAt'>>;
+
+/** The plan or deadline that a reminder is about. */
+export interface ReminderSubject {
 	kind: 'planned' | 'due';
-	/** The plan or deadline that the reminder is about. */
 	date: LocalDate;
 	time: LocalTime | null;
-	fireAt: LocalDateTime;
-	/** True when the closing time moved `fireAt` to the next morning. */
-	isDeferred: boolean;
-	/** True for the last reminder of a full plan. No later one fires until the app runs again. */
-	isAtLimit?: boolean;
 }
 
-export function getNextMorning(date: LocalDate): LocalDateTime {
-	return createLocalDateTime(addDays(date, 1), DEFERRED_REMINDER_TIME);
+export interface Reminder {
+	/** `summary` is the card's line in the closing summary; every other type is a notification of its own. */
+	type: 'offset' | 'extra' | 'repeat' | 'summary';
+	/** Null for an extra reminder of a card without dates, and for its repeats. */
+	subject: ReminderSubject | null;
+	/** The minutes before the subject for `offset`, and after the last reminder for `repeat`. Otherwise 0. */
+	offsetMin: number;
+	fireAtMs: number;
+	/** The time in the closed period from which the reminder was moved, or null. */
+	deferredFromMs: number | null;
 }
 
-/** A time that DST skips becomes the instant one hour later; a repeated time is its first instance. */
-export function toInstant(dateTime: LocalDateTime): Instant {
-	return new Date(dateTime).toISOString();
+/** Returns whether a series with `frequency` is a daily or weekly one. A one-off card has no frequency. */
+export function isFrequent(frequency: Frequency | undefined): boolean {
+	return frequency === 'daily' || frequency === 'weekly';
 }
 
-export function isUpcoming({ fireAt }: Reminder, now: Moment): boolean {
-	const fireDate = getDatePart(fireAt);
-	return fireDate === now.planningDate ? toInstant(fireAt) > now.instant : fireDate > now.planningDate;
+export function getSubjectMs({ date, time }: ReminderSubject): number {
+	return toEpochMs(date, time ?? UNTIMED_REMINDER_TIME);
 }
 
-/** Returns the reminders that the dates of `card` imply, past ones included and whatever its status. */
-export function listCardReminders(tables: Tables, card: Card): Reminder[] {
-	function buildReminder(kind: Reminder['kind'], date: LocalDate, time: LocalTime | null): Reminder {
-		const isDeferred = time !== null && isClosedAt(time, tables.settings);
-		const fireAt = isDeferred ? getNextMorning(date) : createLocalDateTime(date, time ?? UNTIMED_REMINDER_TIME);
-		return { card, kind, date, time, fireAt, isDeferred };
+function findPlan({ plannedDate, plannedTime }: ReminderSchedule): ReminderSubject | null {
+	return plannedDate === null ? null : { kind: 'planned', date: plannedDate, time: plannedTime };
+}
+
+/** Returns what `reminderOffsets` count back from: the deadline, or else the plan. */
+export function findMainSubject(schedule: ReminderSchedule): ReminderSubject | null {
+	const dueDate = getDueDate(schedule);
+	return dueDate === null ? findPlan(schedule) : { kind: 'due', date: dueDate, time: getDueTime(schedule) };
+}
+
+/** Whole days keep the wall-clock time across a change of DST; any other offset is elapsed time. */
+function buildOffsetReminder(subject: ReminderSubject, offsetMin: number): Reminder {
+	const fireAtMs =
+		offsetMin > 0 && offsetMin % minutesInDay === 0
+			? getSubjectMs({ ...subject, date: addDays(subject.date, -offsetMin / minutesInDay) })
+			: getSubjectMs(subject) - offsetMin * millisecondsInMinute;
+	return { type: 'offset', subject, offsetMin, fireAtMs, deferredFromMs: null };
+}
+
+function listOffsetReminders(schedule: ReminderSchedule, frequency: Frequency | undefined): Reminder[] {
+	const subject = findMainSubject(schedule);
+	if (subject === null) return [];
+	if (schedule.reminderOffsets) return schedule.reminderOffsets.map(offset => buildOffsetReminder(subject, offset));
+
+	const deadlineOffsets = subject.time === null ? [0] : DEFAULT_DEADLINE_OFFSETS_MIN;
+	const reminders = subject.kind === 'due' ? deadlineOffsets.map(offset => buildOffsetReminder(subject, offset)) : [];
+	const plan = findPlan(schedule);
+	const remindsWithoutTime = frequency !== undefined && !isFrequent(frequency);
+	if (plan && (plan.time !== null || remindsWithoutTime)) reminders.push(buildOffsetReminder(plan, 0));
+	return reminders;
+}
+
+function isSilencedBySnooze({ subject, fireAtMs }: Reminder, { snoozeUntil }: ReminderSchedule): boolean {
+	return !!snoozeUntil && subject?.kind === 'planned' && fireAtMs < toEpochMs(snoozeUntil, '00:00');
+}
+
+function buildSummaryLine(subject: ReminderSubject | null, fireAtMs: number): Reminder {
+	return { type: 'summary', subject, offsetMin: 0, fireAtMs, deferredFromMs: null };
+}
+
+/** Returns `reminder`, or what stands in for it when it falls in the closed period. */
+function applyClosingTime(reminder: Reminder, history: ClosingHistory): Reminder[] {
+	const night = findDeferral(reminder.fireAtMs, history);
+	if (!night) return [reminder];
+	const { type, subject, offsetMin, fireAtMs } = reminder;
+	const deferred = { ...reminder, fireAtMs: night.morningAtMs, deferredFromMs: fireAtMs };
+	if (type === 'repeat') return [deferred];
+	const summaryLine = buildSummaryLine(subject, night.summaryAtMs);
+	const isTooLate = subject !== null && offsetMin > 0 && night.morningAtMs >= getSubjectMs(subject);
+	return isTooLate ? [summaryLine] : [summaryLine, deferred];
+}
+
+function listDeadlineSummaryLines(subject: ReminderSubject | null, { current }: ClosingHistory): Reminder[] {
+	if (subject?.kind !== 'due' || subject.time === null) return [];
+	const summaryAtMs = findDeadlineSummaryMs(subject.date, subject.time, current);
+	return summaryAtMs === null ? [] : [buildSummaryLine(subject, summaryAtMs)];
+}
+
+function listRepeats(reminders: Reminder[]): Reminder[] {
+	const last = sortReminders(reminders).findLast(({ type }) => type !== 'summary');
+	if (!last) return [];
+	return REPEAT_DELAYS_MIN.map(offsetMin => ({
+		type: 'repeat',
+		subject: last.subject,
+		offsetMin,
+		fireAtMs: last.fireAtMs + offsetMin * millisecondsInMinute,
+		deferredFromMs: null,
+	}));
+}
+
+/** Returns the `reminders` earliest first. Of those that would fire together, the first in the list stays. */
+function sortReminders(reminders: Reminder[]): Reminder[] {
+	if (reminders.length < 2) return reminders;
+	const isDuplicate = (first: Reminder, second: Reminder) =>
+		first.fireAtMs === second.fireAtMs && (first.type === 'summary') === (second.type === 'summary');
+	return reminders
+		.filter((reminder, index) => reminders.findIndex(other => isDuplicate(reminder, other)) === index)
+		.sort((first, second) => first.fireAtMs - second.fireAtMs);
+}
+
+/** Returns each time at which an open card with `schedule` rings, past ones included, earliest first. */
+export function listReminders(
+	schedule: ReminderSchedule,
+	frequency: Frequency | undefined,
+	history: ClosingHistory,
+): Reminder[] {
+	const { extraReminderAt, ignoresClosingTime, repeatsReminder } = schedule;
+	const deferReminders = (list: Reminder[]) =>
+		ignoresClosingTime ? list : list.flatMap(reminder => applyClosingTime(reminder, history));
+
+	const requested = listOffsetReminders(schedule, frequency).filter(entry => !isSilencedBySnooze(entry, schedule));
+	if (requested.length === 0 && !extraReminderAt) return requested;
+
+	const subject = findMainSubject(schedule);
+	const reminders = deferReminders(requested);
+	if (requested.length > 0 && !ignoresClosingTime) reminders.unshift(...listDeadlineSummaryLines(subject, history));
+	// The user asked for this very time, so the closing time does not move it.
+	if (extraReminderAt) {
+		const fireAtMs = Date.parse(extraReminderAt);
+		reminders.push({ type: 'extra', subject, offsetMin: 0, fireAtMs, deferredFromMs: null });
 	}
-
-	const { plannedDate, plannedTime } = card;
-	const dueDate = getDueDate(card);
-	const reminders = dueDate === null ? [] : [buildReminder('due', dueDate, getDueTime(card))];
-	if (plannedDate === null || isSnoozed(card, plannedDate)) return reminders;
-	if (plannedTime === null && !isInfrequentOccurrence(tables, card)) return reminders;
-
-	const plannedReminder = buildReminder('planned', plannedDate, plannedTime);
-	return reminders[0]?.fireAt === plannedReminder.fireAt ? reminders : [...reminders, plannedReminder];
+	if (repeatsReminder) reminders.push(...deferReminders(listRepeats(reminders)));
+	return sortReminders(reminders);
 }

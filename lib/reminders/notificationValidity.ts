@@ -1,5 +1,5 @@
 import { MAX_DELIVERY_DELAY_MS } from '@/config/reminders';
-import { isSnoozed } from '@/lib/cards/cardState';
+import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { findCard, findLocationReminder } from '@/lib/cards/findCard';
 import { toLocalDate } from '@/lib/dates/localDate';
 import { indexSeries } from '@/lib/series/listSeries';
@@ -8,7 +8,7 @@ import type { CardNotification } from '@/types/adapters/reminders';
 import type { LocalDate, Moment } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
-import { isLocationAlert } from './buildNotifications';
+import { getScheduleKey, isLocationAlert } from './buildNotifications';
 
 /** Returns the id of the occurrence that has replaced the lapsed occurrence `cardId`, or null for any other card. */
 export function findSupersedingCardId(tables: Tables, today: LocalDate, cardId: string): string | null {
@@ -20,39 +20,57 @@ export function findSupersedingCardId(tables: Tables, today: LocalDate, cardId: 
 		: null;
 }
 
-/** Returns whether the card of `notification` is done, burned or gone. */
-function isObsolete(tables: Tables, today: LocalDate, { body: { cardId } }: CardNotification): boolean {
-	return findCard(tables, today, cardId)?.status !== 'open' && findSupersedingCardId(tables, today, cardId) === null;
+/** Returns whether the card is open and scheduled as it was for `notification`, or is an occurrence that has lapsed. */
+function isCardUnchanged(tables: Tables, today: LocalDate, cardId: string, notification: CardNotification): boolean {
+	const card = findCard(tables, today, cardId);
+	if (!card) return findSupersedingCardId(tables, today, cardId) !== null;
+	if (card.status !== 'open') return false;
+	const scheduleKey = notification.body.scheduleKeys[cardId];
+	// Without a key, any change that the user made after the notification fired may have been a new plan.
+	return scheduleKey === undefined ? card.lastTouchedAt <= notification.fireAt : scheduleKey === getScheduleKey(card);
 }
 
-/** Returns the `delivered` notifications that are obsolete, or lapsed while a later one of their series is shown. */
+/** Returns whether every card that `notification` names has been handled, re-planned or snoozed. */
+function isObsolete(tables: Tables, today: LocalDate, notification: CardNotification): boolean {
+	const { cardId, scheduleKeys } = notification.body;
+	const cardIds = cardId === null ? Object.keys(scheduleKeys) : [cardId];
+	return !cardIds.some(id => isCardUnchanged(tables, today, id, notification));
+}
+
+/** Returns the `delivered` notifications that are obsolete, or that a later one about the same thing replaces. */
 export function listDismissibleNotifications(
 	tables: Tables,
 	today: LocalDate,
 	delivered: CardNotification[],
 ): CardNotification[] {
-	const occurrences = delivered.flatMap(({ body }) => parseOccurrenceId(body.cardId) ?? []);
-
-	function isReplaced({ body: { cardId } }: CardNotification): boolean {
-		const lapsed = findSupersedingCardId(tables, today, cardId) === null ? null : parseOccurrenceId(cardId);
-		return occurrences.some(
-			({ seriesId, occurrenceDate }) => seriesId === lapsed?.seriesId && occurrenceDate > lapsed.occurrenceDate,
-		);
+	function isReplacedBy(notification: CardNotification, later: CardNotification): boolean {
+		const { cardId } = notification.body;
+		if (later.fireAt <= notification.fireAt) return false;
+		if (later.body.cardId === cardId) return true;
+		if (cardId === null || later.body.cardId === null || !findSupersedingCardId(tables, today, cardId)) return false;
+		return parseOccurrenceId(cardId)?.seriesId === parseOccurrenceId(later.body.cardId)?.seriesId;
 	}
 
-	return delivered.filter(notification => isObsolete(tables, today, notification) || isReplaced(notification));
+	return delivered.filter(
+		notification =>
+			isObsolete(tables, today, notification) || delivered.some(other => isReplacedBy(notification, other)),
+	);
 }
 
 /**
- * Returns whether a pending notification that the plan lacks must still fire. That is one that Android is delivering
- * late, a deferred location alert, or last night's deferred notification of an occurrence that lapsed at midnight.
+ * Returns whether a pending notification that no plan contains must still fire. That is one that Android is delivering
+ * late, a deferred location alert, or last night's deferred notification of an occurrence that has since lapsed.
  */
 export function shouldKeepPending(tables: Tables, now: Moment, notification: CardNotification): boolean {
+	const { planningDate } = now;
+	const { cardId } = notification.body;
 	const delayMs = Date.parse(now.instant) - Date.parse(notification.fireAt);
-	if (delayMs > MAX_DELIVERY_DELAY_MS || isObsolete(tables, now.planningDate, notification)) return false;
-	const card = findCard(tables, now.planningDate, notification.body.cardId);
+	if (delayMs >= 0) return delayMs <= MAX_DELIVERY_DELAY_MS && !isObsolete(tables, planningDate, notification);
+	if (cardId === null) return false;
+
 	const fireDate = toLocalDate(new Date(notification.fireAt));
-	if (!card) return fireDate <= now.planningDate;
-	if (!isLocationAlert(notification)) return delayMs >= 0;
-	return !isSnoozed(card, fireDate) && findLocationReminder(tables, now.planningDate, card) !== undefined;
+	if (fireDate <= now.calendarDate && findSupersedingCardId(tables, planningDate, cardId) !== null) return true;
+	const card = isLocationAlert(notification) ? findCard(tables, planningDate, cardId) : undefined;
+	if (card?.status !== 'open' || isSnoozed(card, fireDate) || isPlannedLater(card, fireDate)) return false;
+	return findLocationReminder(tables, planningDate, card) !== undefined;
 }

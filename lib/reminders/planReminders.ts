@@ -1,46 +1,145 @@
-import { MAX_SCHEDULED_REMINDER_COUNT } from '@/config/limits';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { RESERVED_SLOT_DAY_COUNT, RESERVED_SLOT_RATIO } from '@/config/reminders';
+import { findRule } from '@/lib/cards/findCard';
 import { addDays } from '@/lib/dates/localDate';
 import { listTimelineCards } from '@/lib/deck/listCardsInRange';
-import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
-import { listSeries, type Series, type SeriesSegment } from '@/lib/series/listSeries';
-import { getOccurrence, isVirtualDate } from '@/lib/series/virtualOccurrences';
-import type { Moment } from '@/types/dates';
+import { listSeries, type Series } from '@/lib/series/listSeries';
+import { findVirtualOccurrence, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
+import type { Card } from '@/types/card';
+import type { LocalDate, Moment } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
-import { isUpcoming, listCardReminders, type Reminder } from './cardReminders';
+import { isFrequent, listReminders, type Reminder } from './cardReminders';
+import { type ClosingHistory, type FormerClosedPeriod, toEpochMs } from './closingTime';
 
-/** Returns the earliest upcoming reminders of the open cards and of future occurrences, earliest first. */
-export function planReminders(tables: Tables, now: Moment): Reminder[] {
-	const plan: Reminder[] = [];
+/** Series are expanded over each of these spans in turn, until their reminders fill the slots. */
+const EXPANSION_DAY_COUNTS = [15, 30, 60, 120, 240, 480, 730];
 
-	function isWithinLimit({ fireAt }: Reminder): boolean {
-		const lastReminder = plan[MAX_SCHEDULED_REMINDER_COUNT - 1];
-		return lastReminder === undefined || fireAt < lastReminder.fireAt;
+/** Which reminders get the reserved slots. A lower rank goes first, and `unreserved` gets none. */
+const RANKS = { firstDeadlineAlert: 0, reserved: 1, unreserved: 2 };
+
+export interface CardReminder {
+	card: Card;
+	reminder: Reminder;
+	rank: number;
+}
+
+export interface PlannedNotification {
+	fireAtMs: number;
+	/** One entry, or the lines of a closing summary. */
+	entries: [CardReminder, ...CardReminder[]];
+	/** True when the next notification got no slot, so the user must open the app to get them all. */
+	isAtLimit: boolean;
+}
+
+export interface PlanOptions {
+	/** The greatest number of notifications to return. */
+	slotCount: number;
+	formerClosedPeriods?: readonly FormerClosedPeriod[];
+}
+
+interface PlanInput {
+	tables: Tables;
+	today: LocalDate;
+	nowMs: number;
+	history: ClosingHistory;
+}
+
+function listUpcomingReminders({ tables, nowMs, history }: PlanInput, card: Card): CardReminder[] {
+	if (card.plannedDate === null && card.dueAt === null && card.extraReminderAt === null) return [];
+	const frequency = findRule(tables, card)?.freq;
+	const upcoming = listReminders(card, frequency, history).filter(({ fireAtMs }) => fireAtMs > nowMs);
+	const firstDeadlineAlert = upcoming.find(({ subject }) => subject?.kind === 'due');
+
+	function getRank(reminder: Reminder): number {
+		const isDistant = reminder.fireAtMs > nowMs + RESERVED_SLOT_DAY_COUNT * millisecondsInDay;
+		if (isDistant || (isFrequent(frequency) && reminder.type !== 'extra')) return RANKS.unreserved;
+		return reminder === firstDeadlineAlert ? RANKS.firstDeadlineAlert : RANKS.reserved;
 	}
 
-	function insertReminder(reminder: Reminder): void {
-		if (!isWithinLimit(reminder) || !isUpcoming(reminder, now)) return;
-		plan.splice(plan.findLastIndex(({ fireAt }) => fireAt <= reminder.fireAt) + 1, 0, reminder);
-		plan.splice(MAX_SCHEDULED_REMINDER_COUNT);
-	}
+	return upcoming.map(reminder => ({ card, reminder, rank: getRank(reminder) }));
+}
 
-	function insertVirtualReminders(series: Series, segment: SeriesSegment): void {
-		let date = findNextOccurrence(segment.rule, series.currentDate ?? segment.rule.startDate);
-		while (date !== null) {
-			const reminders = listCardReminders(tables, getOccurrence(segment, date));
-			// Later occurrences have later reminders, or likewise none.
-			if (!reminders.some(isWithinLimit)) return;
-			if (isVirtualDate(tables, series, date)) reminders.forEach(insertReminder);
-			date = findNextOccurrence(segment.rule, addDays(date, 1));
+/** Returns a function that lists the reminders of further occurrences, up to all that fire within `dayCount` days. */
+function createSeriesExpander(input: PlanInput, series: Series): (dayCount: number) => CardReminder[] {
+	const { tables, today, history } = input;
+	const sample = findVirtualOccurrence(tables, series);
+	const frequency = sample && findRule(tables, sample)?.freq;
+	const [firstReminder] = sample ? listReminders(sample, frequency, history) : [];
+	if (!sample || !firstReminder) return () => [];
+
+	// A reminder can precede its occurrence by weeks. The further day allows for DST.
+	const leadMs = toEpochMs(sample.occurrenceDate, '00:00') - firstReminder.fireAtMs;
+	const leadDayCount = Math.max(0, Math.ceil(leadMs / millisecondsInDay)) + 1;
+	let start = series.currentDate ?? today;
+
+	return dayCount => {
+		const spanDayCount = isFrequent(frequency) ? dayCount : Math.max(dayCount, RESERVED_SLOT_DAY_COUNT);
+		const end = addDays(today, spanDayCount + leadDayCount);
+		const occurrences = start > end ? [] : listVirtualOccurrences(tables, series, start, end);
+		start = addDays(end, 1);
+		return occurrences.flatMap(card => listUpcomingReminders(input, card));
+	};
+}
+
+/** Returns the upcoming reminders of the stored cards, and of enough occurrences to exceed `slotCount`. */
+function listCandidates(input: PlanInput, slotCount: number): CardReminder[] {
+	const { tables, today, nowMs } = input;
+	const expanders = listSeries(tables, today).map(series => createSeriesExpander(input, series));
+	let candidates = listTimelineCards(tables, today).flatMap(card => listUpcomingReminders(input, card));
+	for (const dayCount of EXPANSION_DAY_COUNTS) {
+		candidates = candidates.concat(expanders.flatMap(expandSeries => expandSeries(dayCount)));
+		const endMs = nowMs + dayCount * millisecondsInDay;
+		const expanded = candidates.filter(({ reminder }) => reminder.fireAtMs <= endMs && reminder.type !== 'summary');
+		if (expanded.length > slotCount) break;
+	}
+	return candidates;
+}
+
+/** Returns one notification per reminder, and one for all the summary lines of an evening, earliest first. */
+function groupNotifications(candidates: CardReminder[]): PlannedNotification[] {
+	const notifications: PlannedNotification[] = [];
+	const summariesByTime = new Map<number, PlannedNotification>();
+	for (const entry of candidates) {
+		const { type, fireAtMs } = entry.reminder;
+		const summary = type === 'summary' ? summariesByTime.get(fireAtMs) : undefined;
+		if (summary) {
+			summary.entries.push(entry);
+			continue;
 		}
+		const notification: PlannedNotification = { fireAtMs, entries: [entry], isAtLimit: false };
+		notifications.push(notification);
+		if (type === 'summary') summariesByTime.set(fireAtMs, notification);
 	}
+	return notifications.sort((first, second) => first.fireAtMs - second.fireAtMs);
+}
 
-	for (const card of listTimelineCards(tables, now.planningDate))
-		listCardReminders(tables, card).forEach(insertReminder);
-	for (const series of listSeries(tables, now.planningDate)) {
-		for (const segment of series.segments) insertVirtualReminders(series, segment);
-	}
-	return plan.map((reminder, index) =>
-		index === MAX_SCHEDULED_REMINDER_COUNT - 1 ? { ...reminder, isAtLimit: true } : reminder,
-	);
+/** Fills the reserved slots by rank, and all other slots with the earliest of the remaining `notifications`. */
+function allocateSlots(notifications: PlannedNotification[], slotCount: number): PlannedNotification[] {
+	if (notifications.length <= slotCount) return notifications;
+	const listRanked = (rank: number) => notifications.filter(({ entries }) => entries.some(each => each.rank === rank));
+	const ranked = new Set([...listRanked(RANKS.firstDeadlineAlert), ...listRanked(RANKS.reserved)]);
+	const reserved = [...ranked].slice(0, Math.floor(slotCount * RESERVED_SLOT_RATIO));
+	const reservedSet = new Set(reserved);
+	const others = notifications.filter(entry => !reservedSet.has(entry)).slice(0, slotCount - reserved.length);
+
+	const selected = new Set([...reserved, ...others]);
+	const lastOther = others.at(-1);
+	return notifications
+		.filter(entry => selected.has(entry))
+		.map(entry => (entry === lastOther ? { ...entry, isAtLimit: true } : entry));
+}
+
+/** Returns the notifications to have pending for the open cards and the future occurrences, earliest first. */
+export function planReminders(
+	tables: Tables,
+	now: Moment,
+	{ slotCount, formerClosedPeriods = [] }: PlanOptions,
+): PlannedNotification[] {
+	const nowMs = Date.parse(now.instant);
+	// An entry from the future is left over from before the clock was set back.
+	const former = formerClosedPeriods.filter(({ replacedAtMs }) => replacedAtMs <= nowMs);
+	const input = { tables, today: now.planningDate, nowMs, history: { current: tables.settings, former } };
+	return allocateSlots(groupNotifications(listCandidates(input, slotCount)), slotCount);
 }

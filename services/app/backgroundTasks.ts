@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { AppState } from '@/store/appStore';
 
 import type { AppContext } from './AppContext';
+import { recordError } from './errorLog';
 import { withTimeout } from './withTimeout';
 
 /** Below the 30 seconds that iOS and Android give a task without an interface. */
@@ -26,9 +27,9 @@ async function runWithTimeout(task: () => Promise<unknown>, options: BackgroundT
 	await withTimeout(task(), options.timeoutMs ?? BACKGROUND_TASK_TIMEOUT_MS, options.name ?? DEFAULT_TASK_NAME);
 }
 
-function reportFailure(error: unknown, { name = DEFAULT_TASK_NAME, onFailure }: BackgroundTaskOptions): void {
-	console.error(`${name} failed:`, error);
-	onFailure?.();
+function reportFailure({ adapters }: AppContext, error: unknown, options: BackgroundTaskOptions): void {
+	recordError(adapters, options.name ?? DEFAULT_TASK_NAME, error);
+	options.onFailure?.();
 }
 
 /** Starts `task` at once, so that one that hangs delays no other. Resolves when it has finished, failed or timed out. */
@@ -37,7 +38,7 @@ export function runInBackground(
 	task: () => Promise<unknown>,
 	options: BackgroundTaskOptions = {},
 ): Promise<void> {
-	const run = runWithTimeout(task, options).catch((error: unknown) => reportFailure(error, options));
+	const run = runWithTimeout(task, options).catch((error: unknown) => reportFailure(context, error, options));
 	trackTask(context, run);
 	return run;
 }
@@ -64,7 +65,7 @@ export function startReconciler(
 			await runWithTimeout(reconcile, options);
 			isFailing = false;
 		} catch (error) {
-			if (!isFailing) reportFailure(error, options);
+			if (!isFailing) reportFailure(context, error, options);
 			isFailing = true;
 		}
 	}

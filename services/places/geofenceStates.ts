@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+
+import { parseJsonFlag } from '@/lib/parseJsonFlag';
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';
 import type { Instant } from '@/types/dates';
@@ -12,9 +15,13 @@ export interface GeofenceState {
 	notifiedAt: Instant | null;
 }
 
+const STATES_SCHEMA = v.array(
+	v.tuple([v.string(), v.object({ regionId: v.string(), isInside: v.boolean(), notifiedAt: v.nullable(v.string()) })]),
+);
+
 /** Returns the states by the id of the card that owns the location reminder. */
 export function readGeofenceStates({ store }: AppContext): Map<string, GeofenceState> {
-	return new Map(JSON.parse(store.getState().flags[GEOFENCE_STATES_FLAG] ?? '[]'));
+	return new Map(parseJsonFlag(store.getState().flags[GEOFENCE_STATES_FLAG], STATES_SCHEMA));
 }
 
 export async function writeGeofenceStates(context: AppContext, states: Map<string, GeofenceState>): Promise<void> {

@@ -1,11 +1,12 @@
 import { LOCATION_ALERT_COOLDOWN_MS } from '@/config/reminders';
+import { createFormatter } from '@/lib/format/createFormatter';
 import { findAlertCard, listActiveLocations } from '@/lib/places/activeLocations';
 import { buildLocationAlertBody, getLocationAlertId } from '@/lib/reminders/buildNotifications';
-import { getNextMorning, toInstant } from '@/lib/reminders/cardReminders';
+import { findDeferral } from '@/lib/reminders/closingTime';
 import type { AppContext } from '@/services/app/AppContext';
 import { runInBackground } from '@/services/app/backgroundTasks';
 import { refreshDay } from '@/services/hand/refreshDay';
-import { selectIsClosed } from '@/store/selectors';
+import { selectLocale } from '@/store/selectors';
 import type { GeofenceEvent } from '@/types/adapters/reminders';
 import type { Card } from '@/types/card';
 import type { LocationReminder } from '@/types/location';
@@ -22,13 +23,16 @@ function isAlertDue(previous: GeofenceState | undefined, event: GeofenceEvent, n
 	);
 }
 
-function sendAlert({ adapters: { notifier }, store }: AppContext, card: Card, location: LocationReminder) {
+function sendAlert({ adapters, store }: AppContext, card: Card, location: LocationReminder): Promise<void> {
+	const { clock, notifier } = adapters;
 	const state = store.getState();
+	const history = { current: state.tables.settings, former: [] };
+	const deferral = card.ignoresClosingTime ? null : findDeferral(clock.getNow().getTime(), history);
+	const formatter = createFormatter(selectLocale(state), state.planningDate);
+	const body = buildLocationAlertBody(card, location, deferral !== null, formatter);
 	const id = getLocationAlertId(card.id);
-	const isDeferred = selectIsClosed(state);
-	const body = buildLocationAlertBody(card, location, isDeferred);
-	return isDeferred
-		? notifier.schedule(id, toInstant(getNextMorning(state.planningDate)), body)
+	return deferral
+		? notifier.schedule(id, new Date(deferral.morningAtMs).toISOString(), body)
 		: notifier.present(id, body);
 }
 

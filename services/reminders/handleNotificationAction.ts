@@ -1,13 +1,43 @@
+import { createFormatter } from '@/lib/format/createFormatter';
+import { getScheduleKey } from '@/lib/reminders/buildNotifications';
+import { delayReminder, postponeReminder } from '@/lib/reminders/postponeReminder';
+import { runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
+import { runInBackground } from '@/services/app/backgroundTasks';
 import { completeCard } from '@/services/cards/completeCard';
-import { postponeCard } from '@/services/cards/rescheduleCard';
+import { selectLocale } from '@/store/selectors';
 import type { NotificationActionEvent } from '@/types/adapters/reminders';
+import type { Card } from '@/types/card';
+import type { ToastContent } from '@/types/toast';
 
-const CARD_ACTIONS = { complete: completeCard, postpone: postponeCard };
+function describeNextReminder({ store }: AppContext, { title }: Card, fireAtMs: number): ToastContent {
+	const state = store.getState();
+	const { t, formatInstant } = createFormatter(selectLocale(state), state.planningDate);
+	const time = formatInstant(new Date(fireAtMs).toISOString());
+	return { tone: 'schedule', message: t('reminders.nextReminderSet', { title, time }) };
+}
+
+/** Does nothing to a card that was handled, re-planned or snoozed after its notification was built. */
+function moveReminder(context: AppContext, { action, cardId, scheduleKey }: NotificationActionEvent) {
+	const applyAction = action === 'postpone' ? postponeReminder : delayReminder;
+	return runCardAction(
+		context,
+		cardId,
+		(draft, card) => {
+			const isOutdated = scheduleKey !== undefined && scheduleKey !== getScheduleKey(card);
+			return card.status === 'open' && !isOutdated ? applyAction(draft, card) : null;
+		},
+		{ describeForUndo: (card, _, fireAtMs) => (fireAtMs ? describeNextReminder(context, card, fireAtMs) : null) },
+	);
+}
+
+async function applyNotificationAction(context: AppContext, event: NotificationActionEvent): Promise<void> {
+	const action = event.action === 'complete' ? completeCard(context, event.cardId) : moveReminder(context, event);
+	// After a failed write the notification stays, since a background task cannot show the error toast.
+	if ((await action).status !== 'failed') await context.adapters.notifier.dismiss(event.notificationId);
+}
 
 /** Idempotent, because Android reports one press to both the background task and the listener. */
-export async function handleNotificationAction(context: AppContext, event: NotificationActionEvent): Promise<void> {
-	const { status } = await CARD_ACTIONS[event.action](context, event.cardId);
-	// After a failed write the notification stays, since a background task cannot show the error toast.
-	if (status !== 'failed') await context.adapters.notifier.dismiss(event.notificationId);
+export function handleNotificationAction(context: AppContext, event: NotificationActionEvent): Promise<void> {
+	return runInBackground(context, () => applyNotificationAction(context, event), { name: 'Notification action' });
 }

@@ -1,13 +1,22 @@
 import type { ComponentType } from 'react';
 
-import type { Instant } from '../dates';
+import type { Instant, LocalTime } from '../dates';
 import type { LocationReminder } from '../location';
 import type { Unsubscribe } from './core';
 
 export interface NotificationBody {
 	title: string;
 	text: string;
-	cardId: string;
+	/** The card that a tap opens and the buttons act on. Null for a summary of several cards, which has no buttons. */
+	cardId: string | null;
+	/** The `getScheduleKey` of each named card, by card id. Empty in a notification that version 1.0 created. */
+	scheduleKeys: Record<string, string>;
+}
+
+export interface DailyNotification {
+	time: LocalTime;
+	title: string;
+	text: string;
 }
 
 export interface CardNotification {
@@ -16,13 +25,16 @@ export interface CardNotification {
 	body: NotificationBody;
 }
 
-export const NOTIFICATION_ACTIONS = ['complete', 'postpone'] as const;
+/** The system stores these identifiers in pending and delivered notifications. */
+export const NOTIFICATION_ACTIONS = ['complete', 'remindLater', 'postpone'] as const;
 export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
 
 export interface NotificationActionEvent {
 	action: NotificationAction;
 	notificationId: string;
 	cardId: string;
+	/** The card's entry in the notification's `scheduleKeys`. */
+	scheduleKey?: string;
 }
 
 /** What a tapped notification opens: its card, or the route in its `data.url`. */
@@ -32,6 +44,8 @@ export type NotificationLabels = Record<NotificationAction | 'channelName', stri
 
 /** Local notifications about cards. The lists omit notifications that were not created through this interface. */
 export interface Notifier {
+	/** How many notifications the platform lets the app have pending, whatever created them. */
+	readonly pendingLimit: number;
 	/** Creates or renames the Android channel and the action buttons. Call it before scheduling. */
 	configure(labels: NotificationLabels): Promise<void>;
 	/** Replaces any pending notification with the same `id`. `fireAt` must be in the future. */
@@ -39,6 +53,8 @@ export interface Notifier {
 	cancel(id: string): Promise<void>;
 	/** Rejects when no notification with `id` is pending. */
 	reschedule(id: string, fireAt: Instant): Promise<void>;
+	/** Replaces the one notification that repeats each day and opens Today. Null cancels it. */
+	setDailyNotification(notification: DailyNotification | null): Promise<void>;
 	/** Shows a notification immediately. */
 	present(id: string, body: NotificationBody): Promise<void>;
 	/** Removes a delivered notification from the notification centre. */

@@ -3,6 +3,7 @@ import { Emitter } from '@/test/fakes/core/Emitter';
 import type { Clock, Unsubscribe } from '@/types/adapters/core';
 import type {
 	CardNotification,
+	DailyNotification,
 	NotificationAction,
 	NotificationActionEvent,
 	NotificationBody,
@@ -21,7 +22,10 @@ interface NotifierCall {
 /** Records calls in memory, and delivers a notification when `clock` reaches its time. */
 export class FakeNotifier implements Notifier {
 	readonly calls: NotifierCall[] = [];
+	/** The limit of iOS. */
+	pendingLimit = 64;
 	labels: NotificationLabels | null = null;
+	dailyNotification: DailyNotification | null = null;
 	/** When true, due notifications stay pending, as Android's inexact alarms do for up to an hour. */
 	isDeliveryDelayed = false;
 
@@ -64,6 +68,10 @@ export class FakeNotifier implements Notifier {
 		this.setPending({ ...notification, fireAt });
 	}
 
+	async setDailyNotification(notification: DailyNotification | null): Promise<void> {
+		this.dailyNotification = notification;
+	}
+
 	async present(id: string, body: NotificationBody): Promise<void> {
 		this.calls.push({ method: 'present', id });
 		this.deliveredById.set(id, { id, fireAt: this.getNow(), body });
@@ -94,13 +102,14 @@ export class FakeNotifier implements Notifier {
 	tapNotification(id: string): void {
 		const { cardId } = this.getDelivered(id).body;
 		this.deliveredById.delete(id);
-		this.taps.emit({ cardId });
+		this.taps.emit(cardId === null ? { url: '/' } : { cardId });
 	}
 
 	/** Simulates a press of an action button. As on Android, the notification stays until it is dismissed. */
 	pressAction(id: string, action: NotificationAction): void {
-		const { cardId } = this.getDelivered(id).body;
-		this.actions.emit({ action, notificationId: id, cardId });
+		const { cardId, scheduleKeys } = this.getDelivered(id).body;
+		if (cardId === null) throw new Error(`The notification with id "${id}" has no buttons.`);
+		this.actions.emit({ action, notificationId: id, cardId, scheduleKey: scheduleKeys[cardId] });
 	}
 
 	private getNow(): Instant {

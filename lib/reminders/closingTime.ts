@@ -1,0 +1,71 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+import { MAX_CLOSING_TIME } from '@/config/limits';
+import { CLOSING_SUMMARY_LEAD_MIN, DEFERRED_REMINDER_TIME } from '@/config/reminders';
+import { addDays, toLocalDate } from '@/lib/dates/localDate';
+import { createLocalDateTime, isClosedAt, toLocalTime } from '@/lib/dates/localTime';
+import type { LocalDate, LocalTime } from '@/types/dates';
+import type { Settings } from '@/types/settings';
+
+export type ClosedPeriod = Pick<Settings, 'closingTime' | 'dayStartTime'>;
+
+export interface FormerClosedPeriod extends ClosedPeriod {
+	replacedAtMs: number;
+}
+
+/**
+ * The closed period now and before its recent changes. A past reminder is judged by the period that applied at its
+ * time, so a change neither drops one that waits for the morning nor defers one that has fired.
+ */
+export interface ClosingHistory {
+	current: ClosedPeriod;
+	/** Oldest first. */
+	former: readonly FormerClosedPeriod[];
+}
+
+/** The fire times that stand in for a time during the night. */
+export interface NightTimes {
+	summaryAtMs: number;
+	morningAtMs: number;
+}
+
+/** A time that DST skips becomes the instant one hour later; a repeated time is its first instance. */
+export function toEpochMs(date: LocalDate, time: LocalTime): number {
+	return new Date(createLocalDateTime(date, time)).getTime();
+}
+
+/** Returns `former` with `period` appended, without the entries that can no longer affect a reminder. */
+export function appendClosedPeriod(
+	former: readonly FormerClosedPeriod[],
+	{ closingTime, dayStartTime }: ClosedPeriod,
+	nowMs: number,
+): FormerClosedPeriod[] {
+	const recent = former.filter(({ replacedAtMs }) => replacedAtMs <= nowMs && replacedAtMs > nowMs - millisecondsInDay);
+	return [...recent, { closingTime, dayStartTime, replacedAtMs: nowMs }];
+}
+
+function findClosedPeriod({ current, former }: ClosingHistory, timeMs: number): ClosedPeriod {
+	return former.find(({ replacedAtMs }) => timeMs <= replacedAtMs) ?? current;
+}
+
+function getNightTimes(date: LocalDate, time: LocalTime, { closingTime }: ClosedPeriod): NightTimes {
+	const eveningDate = time < DEFERRED_REMINDER_TIME ? addDays(date, -1) : date;
+	return {
+		summaryAtMs: toEpochMs(eveningDate, closingTime) - CLOSING_SUMMARY_LEAD_MIN * millisecondsInMinute,
+		morningAtMs: toEpochMs(addDays(eveningDate, 1), DEFERRED_REMINDER_TIME),
+	};
+}
+
+/** Returns null unless `timeMs` is in the closed period. */
+export function findDeferral(timeMs: number, history: ClosingHistory): NightTimes | null {
+	const date = new Date(timeMs);
+	const time = toLocalTime(date);
+	const period = findClosedPeriod(history, timeMs);
+	return isClosedAt(time, period) ? getNightTimes(toLocalDate(date), time, period) : null;
+}
+
+/** Returns when the closing summary names a deadline, or null unless it falls between closing and the morning. */
+export function findDeadlineSummaryMs(date: LocalDate, time: LocalTime, period: ClosedPeriod): number | null {
+	const isOvernight = time >= period.closingTime || time < DEFERRED_REMINDER_TIME;
+	return isOvernight && period.closingTime !== MAX_CLOSING_TIME ? getNightTimes(date, time, period).summaryAtMs : null;
+}

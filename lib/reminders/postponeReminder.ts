@@ -1,0 +1,51 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
+
+import { REMIND_LATER_DELAY_MIN, UNTIMED_REMINDER_TIME } from '@/config/reminders';
+import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
+import { findRule } from '@/lib/cards/findCard';
+import { planCard } from '@/lib/cards/transitions';
+import { touchCard } from '@/lib/cards/writeCard';
+import { addDays } from '@/lib/dates/localDate';
+import type { Draft } from '@/lib/tables/Draft';
+import type { Card } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+
+import { listReminders, type Reminder } from './cardReminders';
+import { toEpochMs } from './closingTime';
+
+/** Writes the card's extra reminder and returns its time. The same time is not written twice. */
+function setExtraReminder(draft: Draft, card: Card, fireAtMs: number): number {
+	const extraReminderAt = new Date(fireAtMs).toISOString();
+	if (card.extraReminderAt !== extraReminderAt) touchCard(draft, card, { extraReminderAt });
+	return fireAtMs;
+}
+
+/** Makes `card` ring again after `REMIND_LATER_DELAY_MIN`, and returns that time. Its dates do not change. */
+export function delayReminder(draft: Draft, card: Card): number {
+	return setExtraReminder(draft, card, addMinutes(startOfMinute(draft.now.instant), REMIND_LATER_DELAY_MIN).getTime());
+}
+
+function findReminderOn({ tables }: Draft, card: Card, date: LocalDate): Reminder | undefined {
+	const { settings } = tables;
+	const startMs = toEpochMs(date, settings.dayStartTime);
+	const endMs = toEpochMs(addDays(date, 1), '00:00');
+	return listReminders(card, findRule(tables, card)?.freq, { current: settings, former: [] }).find(
+		({ type, fireAtMs }) => type !== 'summary' && fireAtMs >= startMs && fireAtMs < endMs,
+	);
+}
+
+/**
+ * Plans `card` for tomorrow, unless it is already planned for then or later, and wakes it by then. Returns the time
+ * at which it rings tomorrow: that of its own reminder, or else of an extra one in the morning.
+ */
+export function postponeReminder(draft: Draft, card: Card): number {
+	const today = draft.now.planningDate;
+	const tomorrow = addDays(today, 1);
+	const awakeCard = isSnoozed(card, tomorrow) ? touchCard(draft, card, { snoozeUntil: null }) : card;
+	const plannedCard = isPlannedLater(awakeCard, today)
+		? awakeCard
+		: planCard(draft, awakeCard, tomorrow, awakeCard.plannedTime);
+	const ownReminder = findReminderOn(draft, plannedCard, tomorrow);
+	return ownReminder?.fireAtMs ?? setExtraReminder(draft, plannedCard, toEpochMs(tomorrow, UNTIMED_REMINDER_TIME));
+}
