@@ -20,6 +20,7 @@ const SHEET_ROUTE_OPTIONS = {
 
 export function RootStack() {
 	const isMotionReduced = useReducedMotion();
+	const bottomUpOptions = { animation: isMotionReduced ? 'fade' : 'slide_from_bottom' } as const;
 	return (
 		<ThemeProvider value={NAVIGATION_THEME}>
 			<Stack
@@ -28,7 +29,8 @@ export function RootStack() {
 			>
 				<Stack.Screen name="(tabs)" />
 				<Stack.Screen name="add" options={SHEET_ROUTE_OPTIONS} />
-				<Stack.Screen name="focus" options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }} />
+				<Stack.Screen name="focus" options={bottomUpOptions} />
+				<Stack.Screen name="tomorrow" options={bottomUpOptions} />
 			</Stack>
 			<NotificationNavigator />
 			<SharedTextNavigator />

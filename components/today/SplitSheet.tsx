@@ -13,11 +13,10 @@ import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { MAX_STEP_COUNT } from '@/config/limits';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isOccurrence } from '@/lib/cards/cardState';
+import { listSteps } from '@/lib/cards/findCard';
 import { suggestSteps } from '@/lib/cards/splitText';
 import { isSuccess } from '@/services/actions/runAction';
 import { appendSteps } from '@/services/cards/steps';
@@ -31,7 +30,10 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const context = useAppContext();
-	const existingTexts = useTables(tables => tables.steps.get(card.id))?.map(step => step.text) ?? [];
+	const [existingTexts] = useState(() => {
+		const { tables, planningDate } = context.store.getState();
+		return listSteps(tables, planningDate, card).map(step => step.text);
+	});
 	const maxCount = MAX_STEP_COUNT - existingTexts.length;
 	const [suggestions] = useState(() => suggestSteps(card.title, card.notes, existingTexts));
 	const initialTexts = suggestions.length > 0 ? suggestions.slice(0, maxCount) : [''];
@@ -44,11 +46,11 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 	const hasEdits = formState.isDirty && texts.length > 0;
 	const isAtLimit = fields.length >= maxCount;
 
-	const saveSteps = useSingleFlight(async (scope: EditScope) => {
+	async function saveSteps(scope: EditScope) {
 		setOpenDialog(null);
 		const result = await appendSteps(context, card.id, texts, scope);
 		if (isSuccess(result)) onClose();
-	});
+	}
 
 	function addRow() {
 		if (!isAtLimit) append({ text: '' });
@@ -57,18 +59,14 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 	return (
 		<>
 			<Sheet
-				title={t('today.splitSheet.title')}
-				message={t(suggestions.length > 0 ? 'today.splitSheet.preview' : 'today.splitSheet.nothingToCut')}
+				title={t('split.title')}
+				message={t(suggestions.length > 0 ? 'split.preview' : 'split.nothingToCut')}
 				onClose={() => (hasEdits ? setOpenDialog('discard') : onClose())}
 				actions={
 					<ActionButton
 						color="actionSplit"
-						label={
-							texts.length > 0
-								? t('today.splitSheet.confirm', { count: texts.length })
-								: t('today.splitSheet.confirmEmpty')
-						}
-						disabledReason={texts.length > 0 ? null : t('today.splitSheet.needsStep')}
+						label={texts.length > 0 ? t('split.confirm', { count: texts.length }) : t('split.confirmEmpty')}
+						disabledReason={texts.length > 0 ? null : t('split.needsStep')}
 						onPress={() => (isOccurrence(card) ? setOpenDialog('scope') : saveSteps('single'))}
 					/>
 				}
@@ -87,7 +85,7 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 										isOnCard
 										multiline
 										label={t('editor.steps.text', { number: index + 1 })}
-										placeholder={t('today.splitSheet.placeholder')}
+										placeholder={t('split.placeholder')}
 										autoFocus={field.text === ''}
 										returnKeyType="next"
 										submitBehavior="submit"
@@ -102,7 +100,7 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 								icon="xmark"
 								fill={null}
 								color="cardTextMuted"
-								label={t('today.splitSheet.removeStep', { number: index + 1 })}
+								label={t('split.removeStep', { number: index + 1 })}
 								onPress={() => remove(index)}
 							/>
 						</View>
@@ -117,7 +115,7 @@ export function SplitSheet({ card, onClose }: { card: Card; onClose: () => void 
 			{openDialog === 'scope' && <EditScopeDialog onSelect={saveSteps} onClose={() => setOpenDialog(null)} />}
 			{openDialog === 'discard' && (
 				<ConfirmDialog
-					title={t('today.splitSheet.discardTitle')}
+					title={t('split.discardTitle')}
 					confirmLabel={t('common.discard')}
 					color="actionDelete"
 					onConfirm={onClose}

@@ -6,14 +6,17 @@ interface HeadlineProps {
 	/** One entry per line, each with its own color. */
 	lines: readonly { text: string; color?: ColorName }[];
 	variant?: 'display' | 'headline';
+	/** Joins `lines` with spaces, where height is short. */
+	isSingleLine?: boolean;
 }
 
-export function Headline({ lines, variant = 'headline' }: HeadlineProps) {
+export function Headline({ lines, variant = 'headline', isSingleLine = false }: HeadlineProps) {
+	const separator = isSingleLine ? ' ' : '\n';
 	return (
 		<Text role="heading" variant={variant} maxFontSizeMultiplier={1}>
 			{lines.map(({ text, color = 'text' }, index) => (
 				<TextSpan key={index} color={color}>
-					{index === 0 ? text : `\n${text}`}
+					{index === 0 ? text : `${separator}${text}`}
 				</TextSpan>
 			))}
 		</Text>

@@ -98,7 +98,12 @@ const styles = StyleSheet.create({
 	subject: { paddingHorizontal: SPACING.groupGap, paddingTop: SPACING.segmentGap },
 	toastSlot: SHAPES.chip,
 	title: { minHeight: SIZES.segment, justifyContent: 'center', paddingHorizontal: SPACING.groupGap },
-	remarks: { gap: SPACING.segmentGap, paddingHorizontal: SPACING.groupGap, paddingBottom: SPACING.groupGap },
+	remarks: {
+		gap: SPACING.segmentGap,
+		paddingTop: SPACING.rowGap,
+		paddingHorizontal: SPACING.groupGap,
+		paddingBottom: SPACING.groupGap,
+	},
 	body: { flexGrow: 0, flexShrink: 1 },
 	content: { gap: SPACING.groupGap },
 	actions: { marginTop: SPACING.groupGap },

@@ -8,12 +8,14 @@ import { editor } from './editor';
 import { errors } from './errors';
 import { focus } from './focus';
 import { importing } from './importing';
+import { nextHand } from './nextHand';
 import { permissions } from './permissions';
 import { places } from './places';
 import { recurrence } from './recurrence';
 import { reminders } from './reminders';
 import { review } from './review';
 import { shell } from './shell';
+import { split } from './split';
 import { today } from './today';
 import { triage } from './triage';
 import { widget } from './widget';
@@ -29,12 +31,14 @@ export const messages = {
 	errors,
 	focus,
 	importing,
+	nextHand,
 	permissions,
 	places,
 	recurrence,
 	reminders,
 	review,
 	shell,
+	split,
 	today,
 	triage,
 	widget,

@@ -51,20 +51,20 @@ export const EMPTY_DRAWINGS = {
 	),
 	nextHand: (
 		<>
-			<Dot y={0} radius={62} color="actionPrimary" />
+			<Shape d="M-58 4a58 58 0 0 1 116 0z" color="actionPrimary" />
 			<Stroke
-				d="M0 -78v-18M-45 -64l-10 -14M45 -64l10 -14M-74 -26l-17 -6M74 -26l17 -6"
+				d="M0 -70v-20M-44 -56l-12 -15M44 -56l12 -15M-70 -20l-19 -7M70 -20l19 -7"
 				color="actionPrimary"
 				width={7}
 			/>
-			<CardOutline x={-72} y={50} angle={-8} scale={0.58} />
-			<CardOutline y={44} scale={0.58} />
-			<CardOutline x={72} y={50} angle={8} scale={0.58} />
+			<CardBackShape x={-66} y={54} angle={-7} scale={0.52} />
+			<CardOutline y={52} scale={0.52} />
+			<CardBackShape x={66} y={54} angle={7} scale={0.52} />
 		</>
 	),
 	deck: (
 		<>
-			<CardOutline x={10} y={10} color="cardLayerBottom" />
+			<CardOutline x={10} y={10} color="cardTextMuted" />
 			<CardShape x={-6} y={-6}>
 				<Dot radius={33} color="actionPrimary" />
 				<Stroke d="M0 -15v30M-15 0h30" color="onAccent" />
@@ -141,7 +141,7 @@ export const EMPTY_DRAWINGS = {
 		<>
 			<Shape d="M-116 -68v-6q0 -22 22 -22h188q22 0 22 22v6z" color="actionSchedule" />
 			{AGENDA_CELLS.map(cell => (
-				<CardOutline key={`${cell.x},${cell.y}`} {...cell} scale={0.42} color="cardLayerBottom" />
+				<CardOutline key={`${cell.x},${cell.y}`} {...cell} scale={0.42} color="cardTextMuted" />
 			))}
 			<CardShape x={-30} y={-22} angle={-8} scale={0.5} accent="actionSchedule" />
 		</>
@@ -178,7 +178,7 @@ export const EMPTY_DRAWINGS = {
 	),
 	snapshots: (
 		<>
-			<CardOutline x={-66} y={-2} scale={0.7} color="cardLayerBottom" />
+			<CardOutline x={-66} y={-2} scale={0.7} color="cardTextMuted" />
 			<CardShape x={-26} y={-2} scale={0.85} fill="cardLayerMiddle" />
 			<CardShape x={24} y={-2} accent="actionComplete" />
 			<Badge x={84} y={-56} color="actionComplete">

@@ -17,7 +17,7 @@ export const ERROR_DRAWINGS = {
 	notFound: (
 		<>
 			<CardShape x={-84} y={36} angle={-12} scale={0.65} accent="priorityNone" />
-			<Stroke d="M-34 46q46 14 44 -22t-28 -30q-16 -50 54 -46" color="surface" width={6} />
+			<Stroke d="M-34 44c70 0 0 -78 66 -78" color="cardTextMuted" width={6} />
 			<CardOutline x={84} y={-30} angle={12} scale={0.65}>
 				<Stroke d="M-22 -22l44 44M22 -22l-44 44" color="textMuted" width={12} />
 			</CardOutline>

@@ -1,0 +1,1 @@
+export { NextHandScreen as default } from '@/components/nextHand/NextHandScreen';
