@@ -35,7 +35,7 @@ export async function selectActivity(sql: SqlExecutor, start: LocalDate, end: Lo
 }
 
 /**
- * Returns every streak. It seeks from each date to the next, so its cost follows the dates and not the cards.
+ * Returns every streak, in date order. It seeks from each date to the next, so its cost follows the dates and not the cards.
  * Consecutive dates have the same difference between their day number and their rank.
  */
 export function selectStreaks(sql: SqlExecutor): Promise<Streak[]> {
@@ -45,9 +45,16 @@ export function selectStreaks(sql: SqlExecutor): Promise<Streak[]> {
 			UNION ALL
 			SELECT (SELECT min(doneDate) FROM cards WHERE status = 'done' AND doneDate > date), rank + 1
 			FROM doneDates WHERE date IS NOT NULL
+		), streaks AS (
+			SELECT min(date) AS "start", max(date) AS "end", count(*) AS dayCount FROM doneDates
+			WHERE date IS NOT NULL GROUP BY julianday(date) - rank
 		)
-		SELECT min(date) AS "start", max(date) AS "end" FROM doneDates
-		WHERE date IS NOT NULL GROUP BY julianday(date) - rank`,
+		SELECT *,
+			(SELECT doneUtcOffsetMin FROM cards WHERE status = 'done' AND doneDate = streaks."start"
+				ORDER BY doneAt LIMIT 1) AS startUtcOffsetMin,
+			(SELECT doneUtcOffsetMin FROM cards WHERE status = 'done' AND doneDate = streaks."end"
+				ORDER BY doneAt DESC LIMIT 1) AS endUtcOffsetMin
+		FROM streaks ORDER BY "start"`,
 	);
 }
 

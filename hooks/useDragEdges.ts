@@ -9,14 +9,17 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { PageDirection } from '@/lib/calendar/calendarRange';
-import { getAutoScrollOffset, getPagingDirection, type DragGeometry } from '@/lib/calendar/dragGeometry';
+import {
+	getAutoScrollOffset,
+	getPagingDirection,
+	MAX_FRAME_DURATION_MS,
+	type DragGeometry,
+} from '@/lib/calendar/dragGeometry';
 
-import type { DragMotion } from './useCalendarDrag';
+import type { DragMotion } from './useItemDrag';
 
 const FIRST_PAGE_DELAY_MS = 600;
 const NEXT_PAGE_DELAY_MS = 1200;
-/** A stalled frame counts as this long, so that it neither skips a page nor makes the timeline jump. */
-const MAX_FRAME_DURATION_MS = 34;
 
 export interface TimelineScroll {
 	scrollRef: AnimatedRef<Animated.ScrollView>;

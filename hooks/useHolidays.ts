@@ -12,21 +12,23 @@ import { useAppStore } from './useAppStore';
 export type HolidayState = HolidayResult | { status: 'off' | 'noAccess' | 'loading' };
 
 /** Reads the holidays of a range while the screen is visible. It keeps the previous result while the next loads. */
-export function useHolidays({ start, end }: DateRange): { state: HolidayState; reloadHolidays: () => void } {
+export function useHolidays(
+	{ start, end }: DateRange,
+	isEnabled: boolean,
+): { state: HolidayState; reloadHolidays: () => void } {
 	const context = useAppContext();
 	const isFocused = useIsFocused();
 	const isForeground = useAppStore(state => state.isForeground);
-	const holidaysOn = useAppStore(state => state.tables.settings.holidaysOn);
 	const hasAccess = useAppStore(state => state.permissions.calendar === 'granted');
 	const calendarId = useAppStore(state => state.flags[HOLIDAY_CALENDAR_FLAG]);
 	const [result, setResult] = useState<HolidayResult>();
 	const [reloadCount, setReloadCount] = useState(0);
 
-	const shouldLoad = holidaysOn && hasAccess && isFocused && isForeground;
+	const shouldLoad = isEnabled && hasAccess && isFocused && isForeground;
 	useEffect(() => {
 		if (!shouldLoad) return;
 		let isCurrent = true;
-		void loadHolidays(context, calendarId, { start, end }).then(nextResult => isCurrent && setResult(nextResult));
+		void loadHolidays(context, { start, end }).then(nextResult => isCurrent && setResult(nextResult));
 		return () => {
 			isCurrent = false;
 		};
@@ -39,7 +41,7 @@ export function useHolidays({ start, end }: DateRange): { state: HolidayState; r
 	}, [context, hasFailed]);
 
 	function getState(): HolidayState {
-		if (!holidaysOn) return { status: 'off' };
+		if (!isEnabled) return { status: 'off' };
 		if (!hasAccess) return { status: 'noAccess' };
 		return result ?? { status: 'loading' };
 	}

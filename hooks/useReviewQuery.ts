@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
-import type { SqlExecutor } from '@/types/adapters/database';
+import { recordError } from '@/services/app/errorLog';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -14,10 +13,17 @@ interface ReviewQuery<Value> {
 }
 
 /** `useDatabaseQuery` for a screen that has nothing else to show, and so offers a retry. `read` must be stable. */
-export function useReviewQuery<Value>(read: (sql: SqlExecutor) => Promise<Value>): ReviewQuery<Value> {
+export function useReviewQuery<Value>(read: (context: AppContext) => Promise<Value>): ReviewQuery<Value> {
 	const [attempt, setAttempt] = useState(0);
 	const query = useMemo(
-		() => async (context: AppContext) => ({ attempt, value: await runQuery(context, read).catch(() => null) }),
+		() => async (context: AppContext) => {
+			try {
+				return { attempt, value: await read(context) };
+			} catch (error) {
+				recordError(context.adapters, 'readReview', error);
+				return { attempt, value: null };
+			}
+		},
 		[read, attempt],
 	);
 	const result = useDatabaseQuery(query);

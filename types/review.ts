@@ -13,6 +13,11 @@ export type ActivityByDate = ReadonlyMap<LocalDate, ActivityTotals>;
 export interface Streak {
 	start: LocalDate;
 	end: LocalDate;
+	/** The dates with a completed card, which excludes a date that travel skipped. */
+	dayCount: number;
+	/** The `doneUtcOffsetMin` of the first and of the last completion. */
+	startUtcOffsetMin: number | null;
+	endUtcOffsetMin: number | null;
 }
 
 export interface DayReview extends ActivityTotals {

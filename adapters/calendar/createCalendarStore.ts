@@ -21,10 +21,12 @@ export function createCalendarStore(): CalendarStore {
 	return {
 		async listCalendars() {
 			const calendars = await getCalendars(EntityTypes.EVENT);
-			return calendars.map(({ id, title, ownerAccount, source }) => ({
+			return calendars.map(({ id, title, ownerAccount, source, isVisible }) => ({
 				id,
 				title,
 				accountName: ownerAccount ?? source.name,
+				// iOS does not report `isVisible`, and reads hidden calendars too.
+				isHidden: isVisible === false,
 			}));
 		},
 

@@ -8,8 +8,10 @@ export interface CalendarActions {
 	addCard(date: LocalDate, time: LocalTime | null): void;
 	/** Opens a date picker, the alternative to dragging. */
 	moveCard(card: Card): void;
-	/** Shows every card of `date`: under the month's grid, or in a sheet over the week. */
-	showDay(date: LocalDate): void;
+	/** Widens `date` in the week, lists it under the month, or starts the agenda on it. */
+	selectDate(date: LocalDate): void;
+	/** Opens a sheet with every card of `date`. */
+	openDay(date: LocalDate): void;
 }
 
 export const CalendarActionsContext = createContext<CalendarActions | null>(null);

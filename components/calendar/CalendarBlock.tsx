@@ -1,108 +1,166 @@
-import { use } from 'react';
-import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { DRAG_DELAY_MS, DragHandleContext } from '@/hooks/useCalendarDrag';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarItem } from '@/lib/calendar/calendarItems';
-import { PRIORITY_COLORS, type ColorName } from '@/styles/palettes';
+import { truncateToWords } from '@/lib/format/fitTitle';
+import { type ColorName, PRIORITY_COLORS } from '@/styles/palettes';
 import { RADII } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
 import { useCalendarActions } from './CalendarActions';
+import { ItemButton } from './ItemButton';
 
-const DRAGGED_OPACITY = 0.25;
-const FONT_SIZE = 11;
-const LINE_HEIGHT = 13;
-const TIMED_PADDING_TOP = 4;
+const MONTH_FONT_SIZE = 11;
+const COMPACT_MONTH_FONT_SIZE = 10;
+const MONTH_PADDING = 2;
+const WEEK_FONT_SIZE = 13;
+const WEEK_LINE_HEIGHT = 16;
+const WEEK_PADDING = 5;
+const FLAG_WIDTH = 13;
+/** A block of this width shows even a very long word, with an ellipsis. */
+const MIN_ALWAYS_READABLE_WIDTH = 100;
+/** A shorter block gives every line to its title. */
+const MIN_DETAIL_LINE_COUNT = 3;
 
-function getColors({ kind, date }: CalendarItem, today: LocalDate): { fill: ColorName; color: ColorName } {
-	switch (kind) {
-		case 'plan':
-			return { fill: 'card', color: 'cardText' };
-		case 'virtual':
-			return { fill: 'surfaceLow', color: 'textMuted' };
-		case 'deadline':
-			return { fill: date < today ? 'actionDelete' : 'actionPrimary', color: 'onAccent' };
-		case 'done':
-			return { fill: 'surface', color: 'textMuted' };
-	}
+export function getDeadlineColor(date: LocalDate, today: LocalDate): ColorName {
+	return date < today ? 'actionDelete' : 'actionPrimary';
 }
 
-interface CalendarBlockProps {
+function getColors({ kind, date, isDue, isVirtual }: CalendarItem, today: LocalDate) {
+	const accent = isDue ? getDeadlineColor(date, today) : null;
+	if (kind === 'done') return { fill: 'surface', color: 'textMuted' } as const;
+	if (isVirtual) return { fill: 'surfaceLow', color: accent ?? 'textMuted' } as const;
+	return accent ? ({ fill: accent, color: 'onAccent' } as const) : ({ fill: 'card', color: 'cardText' } as const);
+}
+
+interface BlockProps {
 	item: CalendarItem;
+	style: StyleProp<ViewStyle>;
+	renderContent: (color: ColorName) => ReactNode;
+}
+
+/** White when planned, amber when due, red when late, indigo when done, and dashed when virtual. */
+function Block({ item, style, renderContent }: BlockProps) {
+	const { colors } = useTheme();
+	const { fill, color } = getColors(item, useFormatter().today);
+	return (
+		<ItemButton
+			item={item}
+			style={[
+				styles.block,
+				style,
+				{ backgroundColor: colors[fill] },
+				item.isVirtual && [styles.dashed, { borderColor: colors[color] }],
+			]}
+		>
+			{renderContent(color)}
+		</ItemButton>
+	);
+}
+
+/** Shows the whole words that fit `width`. A deadline also differs in shape, because a flag would displace its title. */
+export function MonthBlock({ item, width, height }: { item: CalendarItem; width: number; height: number }) {
+	const fontSize = useTheme().isCompact ? COMPACT_MONTH_FONT_SIZE : MONTH_FONT_SIZE;
+	const text = truncateToWords(item.card.title, width - 2 * MONTH_PADDING, fontSize);
+	return (
+		<Block
+			item={item}
+			style={[styles.monthBlock, item.isVirtual && styles.dashedMonthBlock, item.isDue && styles.dueShape, { height }]}
+			renderContent={color => (
+				<Text
+					variant="chip"
+					size={fontSize}
+					color={color}
+					numberOfLines={1}
+					maxFontSizeMultiplier={1}
+					style={item.kind === 'done' ? doneMonthTitleStyle : styles.monthTitle}
+				>
+					{text}
+				</Text>
+			)}
+		/>
+	);
+}
+
+interface WeekBlockProps {
+	item: CalendarItem;
+	width: number;
 	height: number;
-	/** True on the timeline, where the title wraps and the top edge shows the priority. */
-	isTimed?: boolean;
+	/** False in the week's narrow days. */
+	hasText: boolean;
 	style?: StyleProp<ViewStyle>;
 }
 
-/** A card on the calendar: white when planned, dashed when virtual, flagged when due and struck through when done. */
-export function CalendarBlock({ item, height, isTimed = false, style }: CalendarBlockProps) {
-	const t = useTranslator();
-	const { colors } = useTheme();
-	const { today, formatDateTime } = useFormatter();
-	const { openCard, moveCard } = useCalendarActions();
-	const dragHandle = use(DragHandleContext);
-	const { card, kind, isDue } = item;
-	const { fill, color } = getColors(item, today);
-	const labelKey = kind === 'plan' && isDue ? 'planAndDeadline' : kind;
-	const wholeLinesHeight = Math.floor((height - TIMED_PADDING_TOP) / LINE_HEIGHT) * LINE_HEIGHT;
-
+function WeekBlockText({ item, height, color }: Pick<WeekBlockProps, 'item' | 'height'> & { color: ColorName }) {
+	const { formatTime } = useFormatter();
+	const { card, time } = item;
+	const lineCount = Math.max(1, Math.floor((height - WEEK_PADDING) / WEEK_LINE_HEIGHT));
+	const hasDetail = time !== null && lineCount >= MIN_DETAIL_LINE_COUNT;
 	return (
-		<Touchable
-			label={t(`calendar.item.${labelKey}`, { title: card.title, when: formatDateTime(item.date, item.time) })}
-			accessibilityActions={item.isMovable ? [{ name: 'move', label: t('calendar.move') }] : undefined}
-			onAccessibilityAction={() => moveCard(card)}
-			onPress={() => openCard(card)}
-			// A long press belongs to the drag, so its release must not count as a press.
-			delayLongPress={DRAG_DELAY_MS}
-			onLongPress={() => {}}
-			onPressIn={() => dragHandle?.pressItem(item)}
-			onPressOut={() => dragHandle?.releaseItem(item)}
-			style={[
-				styles.block,
-				isTimed && styles.timed,
-				{ height, backgroundColor: colors[fill] },
-				kind === 'virtual' && [styles.dashed, { borderColor: colors.textMuted }],
-				dragHandle?.draggedItemKey === item.key && styles.dragged,
-				style,
-			]}
-		>
-			{isTimed && kind === 'plan' && card.priority > 0 && (
-				<View style={[styles.priority, { backgroundColor: colors[PRIORITY_COLORS[card.priority]] }]} />
-			)}
+		<View style={styles.weekText}>
 			<Text
 				variant="chip"
-				size={FONT_SIZE}
+				size={WEEK_FONT_SIZE}
 				color={color}
-				numberOfLines={isTimed ? undefined : 1}
+				numberOfLines={hasDetail ? lineCount - 1 : lineCount}
 				maxFontSizeMultiplier={1}
-				style={[
-					styles.title,
-					isTimed ? { maxHeight: wholeLinesHeight } : styles.singleLine,
-					kind === 'done' && styles.struck,
-				]}
+				style={[styles.weekLine, item.kind === 'done' && styles.struck]}
 			>
-				{isDue && (
-					<>
-						<Icon name="flag" size={8} color={color} />
-						{'\u00a0'}
-					</>
-				)}
 				{card.title}
 			</Text>
-		</Touchable>
+			{hasDetail && (
+				<Text
+					variant="chip"
+					size={WEEK_FONT_SIZE - 1}
+					color={color === 'cardText' ? 'cardTextMuted' : color}
+					numberOfLines={1}
+					maxFontSizeMultiplier={1}
+					style={styles.weekLine}
+				>
+					{[formatTime(time), ...card.tags.map(tag => `#${tag}`)].join(' · ')}
+				</Text>
+			)}
+		</View>
+	);
+}
+
+/** A block of the week's all-day row or timeline. It shows no text if its first word does not fit. */
+export function WeekBlock({ item, width, height, hasText, style }: WeekBlockProps) {
+	const { colors } = useTheme();
+	const { card, kind, time, isDue } = item;
+	const textWidth = width - 2 * WEEK_PADDING - (isDue ? FLAG_WIDTH : 0);
+	const isTextShown =
+		width >= MIN_ALWAYS_READABLE_WIDTH || (hasText && truncateToWords(card.title, textWidth, WEEK_FONT_SIZE) !== '');
+	const hasPriority = isTextShown && time !== null && kind === 'plan' && !item.isVirtual && card.priority > 0;
+	return (
+		<Block
+			item={item}
+			style={[styles.weekBlock, time !== null && styles.timed, !isTextShown && styles.textless, { height }, style]}
+			renderContent={color => (
+				<>
+					{hasPriority && (
+						<View style={[styles.priority, { backgroundColor: colors[PRIORITY_COLORS[card.priority]] }]} />
+					)}
+					{isDue && (
+						<View style={styles.flag}>
+							<Icon name="flag" size={10} color={color} />
+						</View>
+					)}
+					{isTextShown && <WeekBlockText item={item} height={height} color={color} />}
+				</>
+			)}
+		/>
 	);
 }
 
 export function OverflowCount({ count, style }: { count: number; style?: StyleProp<TextStyle> }) {
 	return (
-		<Text variant="chip" size={FONT_SIZE} color="textMuted" maxFontSizeMultiplier={1} style={[styles.title, style]}>
+		<Text variant="chip" size={MONTH_FONT_SIZE} color="textMuted" maxFontSizeMultiplier={1} style={style}>
 			{`+${count}`}
 		</Text>
 	);
@@ -111,41 +169,42 @@ export function OverflowCount({ count, style }: { count: number; style?: StylePr
 interface OverflowButtonProps {
 	date: LocalDate;
 	count: number;
+	hasText?: boolean;
 	style?: StyleProp<ViewStyle>;
 }
 
 /** Stands for the cards of `date` that do not fit, and shows them all when pressed. */
-export function OverflowButton({ date, count, style }: OverflowButtonProps) {
-	const t = useTranslator();
-	const { formatLongDate } = useFormatter();
-	const { showDay } = useCalendarActions();
+export function OverflowButton({ date, count, hasText = true, style }: OverflowButtonProps) {
+	const { t, formatLongDate } = useFormatter();
+	const { openDay } = useCalendarActions();
 	return (
 		<Touchable
 			label={t('calendar.overflow', { count, date: formatLongDate(date) })}
-			onPress={() => showDay(date)}
+			onPress={() => openDay(date)}
 			style={[styles.overflow, style]}
 		>
-			<OverflowCount count={count} />
+			{hasText && <OverflowCount count={count} />}
 		</Touchable>
 	);
 }
 
 const styles = StyleSheet.create({
-	block: {
-		justifyContent: 'center',
-		paddingHorizontal: 2,
-		borderRadius: RADII.segment,
-		overflow: 'hidden',
-		// A touch that starts on a block belongs to the drag.
-		touchAction: 'none',
-	},
-	timed: { justifyContent: 'flex-start', paddingTop: TIMED_PADDING_TOP, borderBottomRightRadius: RADII.card },
-	dashed: { borderWidth: 1, borderStyle: 'dashed', paddingHorizontal: 1 },
-	dragged: { opacity: DRAGGED_OPACITY },
-	priority: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
-	title: { lineHeight: LINE_HEIGHT, overflow: 'hidden' },
-	// The block clips the title, because an ellipsis would take a third of its width.
-	singleLine: { minWidth: '200%' },
+	block: { borderRadius: RADII.segment, overflow: 'hidden' },
+	dashed: { borderWidth: 1, borderStyle: 'dashed' },
 	struck: { textDecorationLine: 'line-through' },
+	monthBlock: { justifyContent: 'center', paddingHorizontal: MONTH_PADDING },
+	dashedMonthBlock: { paddingHorizontal: MONTH_PADDING - 1 },
+	dueShape: { borderTopLeftRadius: 6, borderBottomRightRadius: 6 },
+	// The width of a title is an estimate, and an ellipsis would replace a third of it.
+	monthTitle: { minWidth: '200%', lineHeight: 13 },
+	weekBlock: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: WEEK_PADDING },
+	timed: { alignItems: 'flex-start', paddingTop: WEEK_PADDING, borderBottomRightRadius: RADII.card },
+	textless: { justifyContent: 'center', paddingHorizontal: 0 },
+	flag: { height: WEEK_LINE_HEIGHT, justifyContent: 'center' },
+	weekText: { flex: 1 },
+	weekLine: { lineHeight: WEEK_LINE_HEIGHT },
+	priority: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
 	overflow: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.segment },
 });
+
+const doneMonthTitleStyle = [styles.monthTitle, styles.struck];

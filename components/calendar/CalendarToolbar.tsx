@@ -1,12 +1,29 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
-import { useTranslator } from '@/hooks/useTranslator';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
 import { CALENDAR_MODES, type CalendarMode, type PageDirection } from '@/lib/calendar/calendarRange';
 import { SIZES } from '@/styles/tokens';
+
+/** A calendar leaf that shows today's day of the month. */
+function TodayButton({ onPress }: { onPress: () => void }) {
+	const { t, today } = useFormatter();
+	const { colors } = useTheme();
+	return (
+		<SegmentButton label={t('calendar.goToToday')} onPress={onPress} style={styles.square}>
+			<View style={[styles.leaf, { borderColor: colors.actionPrimary }]}>
+				<Text variant="chip" size={13} color="actionPrimary" maxFontSizeMultiplier={1}>
+					{Number(today.slice(8))}
+				</Text>
+			</View>
+		</SegmentButton>
+	);
+}
 
 interface CalendarToolbarProps {
 	mode: CalendarMode;
@@ -17,15 +34,16 @@ interface CalendarToolbarProps {
 
 export const CalendarToolbar = memo(function CalendarToolbar(props: CalendarToolbarProps) {
 	const { mode, onChangeMode, onTurnPage, onGoToToday } = props;
-	const t = useTranslator();
+	const { t } = useFormatter();
 	return (
 		<SegmentBar>
 			<IconButton
 				icon="chevron-left"
+				isRepeatable
 				fill="surfaceLow"
 				label={t(`calendar.previous.${mode}`)}
 				onPress={() => onTurnPage(-1)}
-				style={styles.arrow}
+				style={styles.square}
 			/>
 			{CALENDAR_MODES.map(value => (
 				<SegmentButton
@@ -36,25 +54,32 @@ export const CalendarToolbar = memo(function CalendarToolbar(props: CalendarTool
 					fill={value === mode ? 'surface' : 'surfaceLow'}
 					color={value === mode ? 'text' : 'textMuted'}
 					onPress={() => onChangeMode(value)}
+					style={styles.mode}
 				/>
 			))}
-			<SegmentButton
-				label={t('calendar.goToToday')}
-				text={t('common.today')}
-				color="actionPrimary"
-				onPress={onGoToToday}
-			/>
+			<TodayButton onPress={onGoToToday} />
 			<IconButton
 				icon="chevron-right"
+				isRepeatable
 				fill="surfaceLow"
 				label={t(`calendar.next.${mode}`)}
 				onPress={() => onTurnPage(1)}
-				style={styles.arrow}
+				style={styles.square}
 			/>
 		</SegmentBar>
 	);
 });
 
 const styles = StyleSheet.create({
-	arrow: { width: SIZES.touchTarget },
+	square: { flexGrow: 0, flexBasis: 'auto', width: SIZES.touchTarget },
+	mode: { flexBasis: 'auto', flexShrink: 1, minWidth: SIZES.touchTarget, paddingHorizontal: 2 },
+	leaf: {
+		width: 24,
+		height: 24,
+		alignItems: 'center',
+		justifyContent: 'center',
+		borderRadius: 4,
+		borderWidth: 2,
+		borderTopWidth: 5,
+	},
 });

@@ -1,50 +1,46 @@
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTranslator } from '@/hooks/useTranslator';
 import type { Holiday } from '@/lib/calendar/holidays';
-import { findLunarDate } from '@/lib/lunar/lunarDate';
-import { formatLunarCellLabel } from '@/lib/lunar/lunarLabels';
+import { getLunarCellLabel } from '@/lib/calendar/lunarCellLabel';
 import type { ColorName } from '@/styles/palettes';
 import type { LocalDate } from '@/types/dates';
 
 const FONT_SIZE = 9;
+export const DAY_SUBTITLE_HEIGHT = 12;
 
-const HOLIDAY_COLORS: Record<Holiday['kind'], ColorName> = {
-	restDay: 'actionComplete',
-	workday: 'actionDelete',
-};
+const HOLIDAY_MARKS = {
+	restDay: { color: 'actionComplete', character: '休', icon: 'umbrella-beach' },
+	workday: { color: 'actionDelete', character: '班', icon: 'briefcase' },
+} as const;
 
-export function HolidayMark({
-	holiday,
-	color = HOLIDAY_COLORS[holiday.kind],
-}: {
-	holiday: Holiday;
-	color?: ColorName;
-}) {
-	const t = useTranslator();
+/** Returns whether dates have a lunar label, which they do in Chinese. */
+export function useHasLunarLabels(): boolean {
+	return useFormatter().locale.language === 'zh-Hans';
+}
+
+/** One character wide: 休 or 班 in Chinese, and otherwise an icon. */
+export function HolidayMark({ holiday, color }: { holiday: Holiday; color?: ColorName }) {
+	const mark = HOLIDAY_MARKS[holiday.kind];
+	if (!useHasLunarLabels()) return <Icon name={mark.icon} size={FONT_SIZE} color={color ?? mark.color} />;
 	return (
-		<Text variant="label" size={FONT_SIZE + 1} color={color} maxFontSizeMultiplier={1}>
-			{t(`calendar.holidays.marks.${holiday.kind}`)}
+		<Text variant="chip" size={FONT_SIZE} color={color ?? mark.color} maxFontSizeMultiplier={1}>
+			{mark.character}
 		</Text>
 	);
 }
 
-/** Shown only when the language is Chinese. */
 export function LunarDayLabel({ date, color = 'textMuted' }: { date: LocalDate; color?: ColorName }) {
-	const { locale } = useFormatter();
-	const lunarDate = locale.language === 'zh-Hans' ? findLunarDate(date) : null;
-	if (!lunarDate) return null;
 	return (
 		<Text variant="caption" size={FONT_SIZE} color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
-			{formatLunarCellLabel(lunarDate)}
+			{getLunarCellLabel(date)}
 		</Text>
 	);
 }
 
 /** Returns the accessible name of a day, such as "Friday 1 January, 2 cards, 元旦, rest day". */
 export function useDayLabel(date: LocalDate, cardCount: number, holiday: Holiday | undefined): string {
-	const t = useTranslator();
-	const { formatLongDate } = useFormatter();
+	const { t, formatLongDate } = useFormatter();
 	const label = t('calendar.day', { date: formatLongDate(date), count: cardCount });
 	return holiday ? `${label}, ${t(`calendar.holidays.descriptions.${holiday.kind}`, { name: holiday.name })}` : label;
 }

@@ -6,7 +6,8 @@ import { CardRow } from '@/components/deck/CardRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { CalendarItem, CalendarPage } from '@/lib/calendar/calendarItems';
+import type { CalendarItem } from '@/lib/calendar/calendarItems';
+import type { Holiday } from '@/lib/calendar/holidays';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import { formatLunarDay, formatLunarMonth } from '@/lib/lunar/lunarLabels';
 import { SIZES, SPACING } from '@/styles/tokens';
@@ -15,10 +16,9 @@ import type { LocalDate } from '@/types/dates';
 import type { CalendarActions } from './CalendarActions';
 
 /** Returns the lunar date of `date`, followed by its holiday if it has one. */
-export function useDayDetail(page: CalendarPage, date: LocalDate): string {
+export function useDayDetail(date: LocalDate, holiday: Holiday | undefined): string {
 	const t = useTranslator();
 	const lunarDate = findLunarDate(date);
-	const holiday = page.holidays.get(date);
 	const lunarText = lunarDate
 		? t(lunarDate.isLeapMonth ? 'calendar.lunarLeapDate' : 'calendar.lunarDate', {
 				month: lunarDate.month,

@@ -2,9 +2,10 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { useCalendarPage } from '@/hooks/useCalendarItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { CalendarPage } from '@/lib/calendar/calendarItems';
+import type { Holiday } from '@/lib/calendar/holidays';
 import type { LocalDate } from '@/types/dates';
 
 import type { CalendarActions } from './CalendarActions';
@@ -14,17 +15,17 @@ const ESTIMATED_ROW_HEIGHT = 66;
 const MAX_LIST_HEIGHT_RATIO = 0.55;
 
 interface DaySheetProps {
-	page: CalendarPage;
 	date: LocalDate;
+	holiday: Holiday | undefined;
 	actions: CalendarActions;
 	onClose: () => void;
 }
 
-export function DaySheet({ page, date, actions, onClose }: DaySheetProps) {
+export function DaySheet({ date, holiday, actions, onClose }: DaySheetProps) {
 	const t = useTranslator();
 	const { formatLongDate } = useFormatter();
 	const windowHeight = useWindowDimensions().height;
-	const items = page.itemsByDate.get(date) ?? [];
+	const items = useCalendarPage('week', date).itemsByDate.get(date) ?? [];
 	const listHeight = Math.min(Math.max(1, items.length) * ESTIMATED_ROW_HEIGHT, windowHeight * MAX_LIST_HEIGHT_RATIO);
 
 	function addCard() {
@@ -35,7 +36,7 @@ export function DaySheet({ page, date, actions, onClose }: DaySheetProps) {
 	return (
 		<Sheet
 			title={formatLongDate(date)}
-			message={useDayDetail(page, date)}
+			message={useDayDetail(date, holiday)}
 			isScrollable={false}
 			actions={<ActionButton icon="plus" label={t('common.addCard')} onPress={addCard} />}
 			onClose={onClose}

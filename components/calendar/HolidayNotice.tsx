@@ -17,7 +17,7 @@ export function HolidayNotice({ status }: { status: HolidayState['status'] }) {
 	return (
 		<SegmentButton
 			label={`${message} ${t('common.settings')}`}
-			onPress={() => router.navigate('/settings')}
+			onPress={() => router.navigate({ pathname: '/settings', params: { section: 'holidays' } })}
 			style={styles.notice}
 		>
 			<Note icon="circle-info">{message}</Note>

@@ -7,20 +7,27 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHolidays } from '@/hooks/useHolidays';
 import { useTranslator } from '@/hooks/useTranslator';
 import { setFlag } from '@/services/app/flags';
-import { HOLIDAY_CALENDAR_FLAG, setHolidaysOn, type HolidayResult } from '@/services/calendar/holidays';
+import {
+	HOLIDAY_CALENDAR_FLAG,
+	listHolidayRules,
+	setHolidaysOn,
+	type HolidayResult,
+} from '@/services/calendar/holidays';
 
 function CalendarRow({ result }: { result: Exclude<HolidayResult, { status: 'failed' }> }) {
 	const t = useTranslator();
 	const context = useAppContext();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
-	const calendar = result.status === 'ready' ? result.calendar : null;
+	const calendar = result.status === 'noCalendar' ? null : result.calendar;
 
 	function getNote(): string | null {
 		if (result.status === 'noCalendar') return t('calendar.holidays.noCalendar');
+		if (result.status === 'hidden') return t('calendar.holidays.hidden');
 		return result.holidays.size === 0 ? t('calendar.holidays.noMarkedDays') : null;
 	}
 
@@ -45,14 +52,15 @@ function CalendarRow({ result }: { result: Exclude<HolidayResult, { status: 'fai
 					onClose={() => setIsPickerOpen(false)}
 				>
 					<Section>
-						{result.calendars.map(({ id, title, accountName }) => (
+						{result.calendars.map(({ id, title, accountName, isHidden }) => (
 							<Row
 								key={id}
 								role="radio"
 								aria-checked={id === calendar?.id}
 								fill="surface"
 								label={title}
-								note={accountName}
+								note={isHidden ? t('calendar.holidays.hidden') : accountName}
+								disabledReason={isHidden ? t('calendar.holidays.hidden') : null}
 								trailing={id === calendar?.id && <Icon name="check" color="actionPrimary" />}
 								onPress={() => selectCalendar(id)}
 							/>
@@ -64,12 +72,15 @@ function CalendarRow({ result }: { result: Exclude<HolidayResult, { status: 'fai
 	);
 }
 
-/** The rows of the holiday overlay, for a `Section` of Settings. */
+/** The holiday rows for a `Section` of Settings. Rules use the calendar's row also while the overlay is off. */
 export function HolidaySettings() {
 	const t = useTranslator();
 	const context = useAppContext();
 	const year = useFormatter().today.slice(0, 4);
-	const { state, reloadHolidays } = useHolidays({ start: `${year}-01-01`, end: `${year}-12-31` });
+	const holidaysOn = useAppStore(state => state.tables.settings.holidaysOn);
+	const hasHolidayRule = useAppStore(state => listHolidayRules(state.tables).length > 0);
+	const range = { start: `${year}-01-01`, end: `${year}-12-31` };
+	const { state, reloadHolidays } = useHolidays(range, holidaysOn || hasHolidayRule);
 
 	return (
 		<>
@@ -83,8 +94,8 @@ export function HolidaySettings() {
 						t('calendar.holidays.explanation')
 					)
 				}
-				value={state.status !== 'off'}
-				onChange={holidaysOn => void setHolidaysOn(context, holidaysOn)}
+				value={holidaysOn}
+				onChange={isOn => void setHolidaysOn(context, isOn)}
 			/>
 			{state.status === 'failed' && (
 				<Row
@@ -95,7 +106,7 @@ export function HolidaySettings() {
 					onPress={reloadHolidays}
 				/>
 			)}
-			{(state.status === 'ready' || state.status === 'noCalendar') && <CalendarRow result={state} />}
+			{'calendars' in state && <CalendarRow result={state} />}
 		</>
 	);
 }

@@ -7,7 +7,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { useTranslator } from '@/hooks/useTranslator';
 import { type CalendarItem, truncateItems } from '@/lib/calendar/calendarItems';
 import type { Holiday } from '@/lib/calendar/holidays';
 import { toMinuteOfDay } from '@/lib/dates/localTime';
@@ -17,20 +16,30 @@ import { SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
 import { useCalendarActions } from './CalendarActions';
-import { CalendarBlock, OverflowCount } from './CalendarBlock';
-import { HolidayMark, LunarDayLabel, useDayLabel } from './DayLabels';
+import { MonthBlock, OverflowCount } from './CalendarBlock';
+import { HolidayMark, LunarDayLabel, useDayLabel, useHasLunarLabels } from './DayLabels';
 
-const HEADING_HEIGHT = 21;
+const NUMBER_HEIGHT = 20;
+const LUNAR_LABEL_HEIGHT = 11;
 const LINE_HEIGHT = 17;
+const MIN_LINE_COUNT = 2;
 const CELL_GAP = 2;
+const CELL_PADDING = 2;
 const BORDER_WIDTH = 2;
-export const MIN_CELL_HEIGHT = HEADING_HEIGHT + 2 * LINE_HEIGHT + CELL_GAP;
+const DAILY_MARK_SIZE = 9;
 
-/** A bar along the bottom of today's cell whose length is the part of the day that has passed. */
+function getHeadingHeight(hasLunarLabel: boolean): number {
+	return NUMBER_HEIGHT + (hasLunarLabel ? LUNAR_LABEL_HEIGHT : 0);
+}
+
+export function getMinCellHeight(hasLunarLabel: boolean): number {
+	return getHeadingHeight(hasLunarLabel) + MIN_LINE_COUNT * LINE_HEIGHT + CELL_GAP;
+}
+
+/** A bar along the bottom of a cell whose length is the part of the day that has passed. */
 function NowMark() {
-	const t = useTranslator();
 	const { colors } = useTheme();
-	const { formatTime } = useFormatter();
+	const { t, formatTime } = useFormatter();
 	const time = useAppStore(state => state.time);
 	return (
 		<View
@@ -59,44 +68,69 @@ interface MonthCellProps {
 	date: LocalDate;
 	items: readonly CalendarItem[];
 	holiday: Holiday | undefined;
-	/** Includes the gap under the cell. */
+	/** `width` and `height` include the gap between cells. */
+	width: number;
 	height: number;
 	isSelected: boolean;
+	hasNowMark: boolean;
 }
 
-export const MonthCell = memo(function MonthCell({ date, items, holiday, height, isSelected }: MonthCellProps) {
+/** The occurrences of daily series share one dashed mark, so that they leave the lines to the other cards. */
+export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
+	const { date, items, holiday, width, height, isSelected, hasNowMark } = props;
 	const { colors } = useTheme();
 	const { today } = useFormatter();
-	const { showDay } = useCalendarActions();
-	const lineCount = Math.floor((height - HEADING_HEIGHT - CELL_GAP) / LINE_HEIGHT);
-	const { visibleItems, overflowCount } = truncateItems(items, lineCount);
+	const { selectDate } = useCalendarActions();
+	const hasLunarLabel = useHasLunarLabels();
+	const headingHeight = getHeadingHeight(hasLunarLabel);
+	const lineCount = Math.floor((height - headingHeight - CELL_GAP) / LINE_HEIGHT);
+	const blockItems = items.filter(item => !item.isDaily);
+	const { visibleItems, overflowCount } = truncateItems(blockItems, lineCount);
 	const fill = {
 		backgroundColor: date === today ? colors.surface : colors.surfaceLow,
 		borderColor: isSelected ? colors.actionPrimary : 'transparent',
 	};
+
 	return (
-		<View style={[styles.cell, { height: height - CELL_GAP }]}>
+		<View style={[styles.cell, { height: height - CELL_GAP, paddingTop: headingHeight }]}>
 			<Touchable
 				label={useDayLabel(date, items.length, holiday)}
 				aria-selected={isSelected}
-				onPress={() => showDay(date)}
+				onPress={() => selectDate(date)}
 				style={[styles.background, fill]}
 			>
-				<Text variant="chip" size={14} color={getNumberColor(date, today)} maxFontSizeMultiplier={1}>
+				<Text variant="chip" size={14} color={getNumberColor(date, today)} maxFontSizeMultiplier={1} style={styles.day}>
 					{Number(date.slice(8))}
 				</Text>
-				{holiday ? <HolidayMark holiday={holiday} /> : <LunarDayLabel date={date} />}
+				{holiday && (
+					<View style={styles.mark}>
+						<HolidayMark holiday={holiday} />
+					</View>
+				)}
+				{items.some(item => item.isDaily && item.isVirtual) && (
+					<View testID="daily-mark" style={[styles.dailyMark, { borderColor: colors.textMuted }]} />
+				)}
+				{hasLunarLabel && (
+					<View style={styles.lunarLabel}>
+						<LunarDayLabel date={date} />
+					</View>
+				)}
 				{overflowCount > 0 && (
 					<OverflowCount
 						count={overflowCount}
-						style={[styles.overflow, { top: HEADING_HEIGHT + visibleItems.length * LINE_HEIGHT - BORDER_WIDTH }]}
+						style={[styles.overflow, { top: headingHeight + visibleItems.length * LINE_HEIGHT - BORDER_WIDTH }]}
 					/>
 				)}
 			</Touchable>
 			{visibleItems.map((item, index) => (
-				<CalendarBlock key={index} item={item} height={LINE_HEIGHT - SPACING.rowGap} />
+				<MonthBlock
+					key={index}
+					item={item}
+					width={width - CELL_GAP - 2 * CELL_PADDING}
+					height={LINE_HEIGHT - SPACING.rowGap}
+				/>
 			))}
-			{date === today && <NowMark />}
+			{hasNowMark && <NowMark />}
 		</View>
 	);
 });
@@ -107,8 +141,7 @@ const styles = StyleSheet.create({
 		gap: SPACING.rowGap,
 		marginHorizontal: CELL_GAP / 2,
 		marginBottom: CELL_GAP,
-		paddingTop: HEADING_HEIGHT,
-		paddingHorizontal: 2,
+		paddingHorizontal: CELL_PADDING,
 	},
 	background: {
 		...SHAPES.segment,
@@ -116,10 +149,20 @@ const styles = StyleSheet.create({
 		inset: 0,
 		borderWidth: BORDER_WIDTH,
 		flexDirection: 'row',
-		alignItems: 'baseline',
-		justifyContent: 'space-between',
-		paddingLeft: 1,
+		alignItems: 'flex-start',
+		gap: 1,
 	},
+	day: { flex: 1, paddingLeft: 1, lineHeight: NUMBER_HEIGHT - BORDER_WIDTH },
+	mark: { height: NUMBER_HEIGHT - BORDER_WIDTH, justifyContent: 'center' },
+	dailyMark: {
+		width: DAILY_MARK_SIZE,
+		height: DAILY_MARK_SIZE,
+		marginTop: (NUMBER_HEIGHT - BORDER_WIDTH - DAILY_MARK_SIZE) / 2,
+		borderRadius: DAILY_MARK_SIZE / 2,
+		borderWidth: 1,
+		borderStyle: 'dashed',
+	},
+	lunarLabel: { position: 'absolute', top: NUMBER_HEIGHT - 2 * BORDER_WIDTH, left: 1 },
 	overflow: { position: 'absolute', left: 0, right: 0, textAlign: 'center' },
 	now: { position: 'absolute', left: 0, bottom: 0, height: 3, pointerEvents: 'none' },
 });

@@ -2,37 +2,57 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/Text';
-import { ISO_WEEKDAYS } from '@/config/weekdays';
-import { DragHandleContext, useCalendarDrag } from '@/hooks/useCalendarDrag';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useGridGestures } from '@/hooks/useGridGestures';
+import { DragHandleContext } from '@/hooks/useItemDrag';
 import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import type { PageDirection } from '@/lib/calendar/calendarRange';
-import type { DragGeometry } from '@/lib/calendar/dragGeometry';
-import { listMonthWeeks } from '@/lib/dates/localMonth';
+import { type DragGeometry, listColumnEdges } from '@/lib/calendar/dragGeometry';
+import type { HolidaysByDate } from '@/lib/calendar/holidays';
+import { getGridColumnIndex, listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
+import { useHasLunarLabels } from './DayLabels';
 import { DragPreview } from './DragPreview';
-import { BlankCell, MIN_CELL_HEIGHT, MonthCell } from './MonthCell';
+import { BlankCell, getMinCellHeight, MonthCell } from './MonthCell';
 import { PageStack } from './PageStack';
 
 const WEEKDAYS_HEIGHT = 20;
 
-function getRowHeight(preferredHeight: number, rowCount: number): number {
-	return Math.max(MIN_CELL_HEIGHT, Math.floor((preferredHeight - WEEKDAYS_HEIGHT) / rowCount));
-}
-
-interface MonthGridProps {
+interface MonthWeeksProps {
 	page: CalendarPage;
 	selectedDate: LocalDate;
+	holidays: HolidaysByDate;
 	width: number;
 	preferredHeight: number;
-	onTurnPage: (direction: PageDirection) => void;
 }
 
-function MonthWeeks({ page, selectedDate, preferredHeight }: Omit<MonthGridProps, 'width' | 'onTurnPage'>) {
-	const weeks = listMonthWeeks(page.start);
-	const rowHeight = getRowHeight(preferredHeight, weeks.length);
-	return weeks.map((week, weekIndex) => (
+function useMonthGeometry({ page, width, preferredHeight }: MonthWeeksProps): DragGeometry {
+	const blankCellCount = getGridColumnIndex(page.start, useFirstWeekday());
+	const dayCount = page.itemsByDate.size;
+	const rowCount = Math.ceil((blankCellCount + dayCount) / 7);
+	const minRowHeight = getMinCellHeight(useHasLunarLabels());
+	const rowHeight = Math.max(minRowHeight, Math.floor((preferredHeight - WEEKDAYS_HEIGHT) / rowCount));
+	return {
+		width,
+		height: WEEKDAYS_HEIGHT + rowCount * rowHeight,
+		columnEdges: listColumnEdges(0, width),
+		gridTop: WEEKDAYS_HEIGHT,
+		rowCount,
+		rowHeight,
+		blankCellCount,
+		dayCount,
+		hasTimeline: false,
+	};
+}
+
+function MonthWeeks(props: MonthWeeksProps) {
+	const { page, selectedDate, holidays, width } = props;
+	const calendarDate = useAppStore(state => state.calendarDate);
+	const { rowHeight } = useMonthGeometry(props);
+	return listMonthWeeks(page.start, useFirstWeekday()).map((week, weekIndex) => (
 		<View key={weekIndex} style={styles.row}>
 			{week.map((date, dayIndex) =>
 				date === null ? (
@@ -42,9 +62,11 @@ function MonthWeeks({ page, selectedDate, preferredHeight }: Omit<MonthGridProps
 						key={dayIndex}
 						date={date}
 						items={page.itemsByDate.get(date) ?? []}
-						holiday={page.holidays.get(date)}
+						holiday={holidays.get(date)}
+						width={width / 7}
 						height={rowHeight}
 						isSelected={date === selectedDate}
+						hasNowMark={date === calendarDate}
 					/>
 				),
 			)}
@@ -52,27 +74,22 @@ function MonthWeeks({ page, selectedDate, preferredHeight }: Omit<MonthGridProps
 	));
 }
 
-export function MonthGrid({ page, selectedDate, width, preferredHeight, onTurnPage }: MonthGridProps) {
+export function MonthGrid({
+	onTurnPage,
+	...props
+}: MonthWeeksProps & { onTurnPage: (direction: PageDirection) => void }) {
+	const { page } = props;
 	const { formatWeekdayName } = useFormatter();
-	const rowCount = listMonthWeeks(page.start).length;
-	const rowHeight = getRowHeight(preferredHeight, rowCount);
-	const geometry: DragGeometry = {
-		width,
-		height: WEEKDAYS_HEIGHT + rowCount * rowHeight,
-		gridLeft: 0,
-		gridTop: WEEKDAYS_HEIGHT,
-		rowCount,
-		rowHeight,
-		hasTimeline: false,
-	};
-	const { gesture, handle, motion, source, originPage } = useCalendarDrag({ page, geometry, onTurnPage });
+	const weekdays = listGridWeekdays(useFirstWeekday());
+	const geometry = useMonthGeometry(props);
+	const { gesture, handle, motion, source, originPage } = useGridGestures({ page, geometry, onTurnPage });
 
 	return (
-		<GestureDetector gesture={gesture} touchAction="pan-y">
-			<View collapsable={false}>
+		<GestureDetector gesture={gesture}>
+			<View testID="month-grid" collapsable={false}>
 				<View aria-hidden style={[styles.row, styles.weekdays]}>
-					{ISO_WEEKDAYS.map(weekday => (
-						<Text key={weekday} variant="labelTiny" color="textMuted" style={[styles.column, styles.weekday]}>
+					{weekdays.map(weekday => (
+						<Text key={weekday} variant="labelTiny" color="textMuted" style={styles.weekday}>
 							{formatWeekdayName(weekday, 'narrow')}
 						</Text>
 					))}
@@ -81,9 +98,7 @@ export function MonthGrid({ page, selectedDate, width, preferredHeight, onTurnPa
 					<PageStack
 						page={page}
 						originPage={originPage}
-						renderPage={stackedPage => (
-							<MonthWeeks page={stackedPage} selectedDate={selectedDate} preferredHeight={preferredHeight} />
-						)}
+						renderPage={stackedPage => <MonthWeeks {...props} page={stackedPage} />}
 					/>
 				</DragHandleContext>
 				{source && (
@@ -102,7 +117,6 @@ export function MonthGrid({ page, selectedDate, width, preferredHeight, onTurnPa
 
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row' },
-	column: { flex: 1 },
 	weekdays: { height: WEEKDAYS_HEIGHT },
-	weekday: { textAlign: 'center' },
+	weekday: { flex: 1, textAlign: 'center' },
 });

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useCalendarPage } from '@/hooks/useCalendarItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import type { PageDirection } from '@/lib/calendar/calendarRange';
+import type { HolidaysByDate } from '@/lib/calendar/holidays';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
@@ -23,17 +24,18 @@ function countRowsUnderGrid(viewHeight: number): number {
 }
 
 interface MonthViewProps {
-	page: CalendarPage;
 	selectedDate: LocalDate;
+	holidays: HolidaysByDate;
 	onTurnPage: (direction: PageDirection) => void;
 }
 
 /** The grid scrolls away with the list under it, so that a full day can use the whole screen. */
-export const MonthView = memo(function MonthView({ page, selectedDate, onTurnPage }: MonthViewProps) {
+export const MonthView = memo(function MonthView({ selectedDate, holidays, onTurnPage }: MonthViewProps) {
 	const t = useTranslator();
 	const { formatDate } = useFormatter();
 	const actions = useCalendarActions();
-	const dayDetail = useDayDetail(page, selectedDate);
+	const page = useCalendarPage('month', selectedDate);
+	const dayDetail = useDayDetail(selectedDate, holidays.get(selectedDate));
 	const [size, setSize] = useState<{ width: number; height: number } | null>(null);
 
 	const header = size && (
@@ -41,6 +43,7 @@ export const MonthView = memo(function MonthView({ page, selectedDate, onTurnPag
 			<MonthGrid
 				page={page}
 				selectedDate={selectedDate}
+				holidays={holidays}
 				width={size.width}
 				preferredHeight={size.height * GRID_HEIGHT_RATIO}
 				onTurnPage={onTurnPage}

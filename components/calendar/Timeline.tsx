@@ -8,11 +8,11 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { DateRange } from '@/lib/calendar/calendarRange';
 import { HOUR_HEIGHT, MINUTE_HEIGHT, TIMELINE_HEIGHT } from '@/lib/calendar/dragGeometry';
-import { getIsoWeekday } from '@/lib/dates/localDate';
+import { countDaysBetween } from '@/lib/dates/localDate';
 import { toMinuteOfDay } from '@/lib/dates/localTime';
 import { listNumbers } from '@/lib/format/wheelValues';
+import type { LocalDate } from '@/types/dates';
 
 const HOURS = listNumbers(1, 24);
 /** The distance from the top of the timeline to the current time when the week opens. */
@@ -39,11 +39,16 @@ const HourLines = memo(function HourLines({ gutterWidth }: { gutterWidth: number
 	));
 });
 
-function NowLine() {
+/** Shown in the week of the calendar date, which is ahead of the planning date until the day starts. */
+function NowLine({ weekStart, columnEdges }: Pick<TimelineProps, 'weekStart' | 'columnEdges'>) {
 	const t = useTranslator();
 	const { colors } = useTheme();
-	const { today, formatTime } = useFormatter();
+	const { formatTime } = useFormatter();
+	const dayIndex = useAppStore(state => countDaysBetween(weekStart, state.calendarDate));
 	const time = useAppStore(state => state.time);
+	if (dayIndex < 0 || dayIndex > 6) return null;
+
+	const left = (columnEdges[dayIndex] ?? 0) - (columnEdges[0] ?? 0);
 	const fill = { backgroundColor: colors.actionFocus };
 	return (
 		<View
@@ -53,13 +58,14 @@ function NowLine() {
 			style={[styles.now, { top: toMinuteOfDay(time) * MINUTE_HEIGHT - NOW_DOT_SIZE / 2 }]}
 		>
 			<View style={[styles.line, fill]} />
-			<View style={[styles.nowDot, fill, { left: `${((getIsoWeekday(today) - 1) * 100) / 7}%` }]} />
+			<View style={[styles.nowDot, fill, { left }]} />
 		</View>
 	);
 }
 
 interface TimelineProps {
-	range: DateRange;
+	weekStart: LocalDate;
+	columnEdges: number[];
 	gutterWidth: number;
 	scrollRef: AnimatedRef<Animated.ScrollView>;
 	/** Fills the area right of the hour labels. */
@@ -67,9 +73,8 @@ interface TimelineProps {
 }
 
 /** The 24 hours of the week, opened at the current time. */
-export function Timeline({ range, gutterWidth, scrollRef, children }: TimelineProps) {
+export function Timeline({ weekStart, columnEdges, gutterWidth, scrollRef, children }: TimelineProps) {
 	const { store } = useAppContext();
-	const { today } = useFormatter();
 	const hasScrolledToNow = useRef(false);
 
 	function scrollToNow() {
@@ -91,7 +96,7 @@ export function Timeline({ range, gutterWidth, scrollRef, children }: TimelinePr
 			<HourLines gutterWidth={gutterWidth} />
 			<View style={[styles.days, { marginLeft: gutterWidth }]}>
 				{children}
-				{today >= range.start && today <= range.end && <NowLine />}
+				<NowLine weekStart={weekStart} columnEdges={columnEdges} />
 			</View>
 		</Animated.ScrollView>
 	);

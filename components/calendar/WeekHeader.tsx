@@ -5,105 +5,156 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { useTranslator } from '@/hooks/useTranslator';
-import type { CalendarItem, CalendarPage } from '@/lib/calendar/calendarItems';
-import type { Holiday } from '@/lib/calendar/holidays';
+import { type CalendarItem, type CalendarPage, truncateItems } from '@/lib/calendar/calendarItems';
+import type { Holiday, HolidaysByDate } from '@/lib/calendar/holidays';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
-import type { Language } from '@/types/settings';
 
 import { useCalendarActions } from './CalendarActions';
-import { HolidayMark, LunarDayLabel, useDayLabel } from './DayLabels';
-import { ItemStack } from './ItemStack';
+import { OverflowButton, WeekBlock } from './CalendarBlock';
+import { DAY_SUBTITLE_HEIGHT, HolidayMark, LunarDayLabel, useDayLabel, useHasLunarLabels } from './DayLabels';
 
-const DAYS_HEIGHT = 48;
-const SUBTITLE_HEIGHT = 12;
-const LINE_HEIGHT = 26;
+export const COLUMN_MARGIN = 1;
+const HEADING_HEIGHT = 48;
+const LINE_HEIGHT = 28;
 const MAX_LINE_COUNT = 3;
 const MAX_COMPACT_LINE_COUNT = 2;
+
+export interface WeekColumns {
+	/** The x coordinates of the eight edges. The hour labels are left of the first. */
+	edges: number[];
+	/** The index of the wide column. */
+	selectedIndex: number;
+}
+
+export function getColumnContentWidth({ edges }: WeekColumns, index: number): number {
+	return Math.max(0, (edges[index + 1] ?? 0) - (edges[index] ?? 0) - 2 * COLUMN_MARGIN);
+}
 
 function listAllDayItems(items: readonly CalendarItem[]): CalendarItem[] {
 	return items.filter(item => item.time === null);
 }
 
 /** The all-day row grows with its fullest day, up to a limit. */
-export function getWeekHeaderLayout(page: CalendarPage, language: Language, isCompact: boolean) {
+export function useWeekHeaderLayout(page: CalendarPage, holidays: HolidaysByDate) {
+	const maxLineCount = useTheme().isCompact ? MAX_COMPACT_LINE_COUNT : MAX_LINE_COUNT;
 	const itemCounts = [...page.itemsByDate.values()].map(items => listAllDayItems(items).length);
-	const lineCount = Math.min(isCompact ? MAX_COMPACT_LINE_COUNT : MAX_LINE_COUNT, Math.max(1, ...itemCounts));
-	const hasSubtitle = language === 'zh-Hans' || page.holidays.size > 0;
+	const lineCount = Math.min(maxLineCount, Math.max(1, ...itemCounts));
+	const hasSubtitle = useHasLunarLabels() || [...page.itemsByDate.keys()].some(date => holidays.has(date));
 	return {
 		lineCount,
-		daysHeight: DAYS_HEIGHT + (hasSubtitle ? SUBTITLE_HEIGHT : 0),
+		headingHeight: HEADING_HEIGHT + (hasSubtitle ? DAY_SUBTITLE_HEIGHT : 0),
 		allDayHeight: lineCount * LINE_HEIGHT + SPACING.rowGap,
 	};
 }
 
-function DayHeading({ date, cardCount, holiday }: { date: LocalDate; cardCount: number; holiday?: Holiday }) {
+interface DayProps {
+	date: LocalDate;
+	items: readonly CalendarItem[];
+	isSelected: boolean;
+}
+
+/** A press widens the day or, if it is already wide, lists its cards. */
+function DayHeading({ date, items, isSelected, holiday }: DayProps & { holiday: Holiday | undefined }) {
 	const { colors } = useTheme();
 	const { today, formatWeekdayName } = useFormatter();
-	const { showDay } = useCalendarActions();
-	const todayColor = date === today ? 'onAccent' : undefined;
+	const { selectDate, openDay } = useCalendarActions();
+	const hasLunarLabels = useHasLunarLabels();
+	const isToday = date === today;
+	const todayColor = isToday ? 'onAccent' : undefined;
+	const mark = holiday && <HolidayMark holiday={holiday} color={todayColor} />;
 	return (
 		<Touchable
-			label={useDayLabel(date, cardCount, holiday)}
-			onPress={() => showDay(date)}
-			style={[styles.heading, date === today && { backgroundColor: colors.actionPrimary }]}
+			label={useDayLabel(date, items.length, holiday)}
+			aria-selected={isSelected}
+			onPress={() => (isSelected ? openDay(date) : selectDate(date))}
+			style={[
+				styles.heading,
+				!isSelected && styles.narrowHeading,
+				(isToday || isSelected) && { backgroundColor: isToday ? colors.actionPrimary : colors.surface },
+			]}
 		>
-			<Text variant="labelTiny" color={todayColor ?? 'textMuted'} maxFontSizeMultiplier={1}>
-				{formatWeekdayName(getIsoWeekday(date))}
-			</Text>
-			<Text variant="label" size={19} color={todayColor} maxFontSizeMultiplier={1}>
+			<View style={styles.line}>
+				<Text variant="labelTiny" color={todayColor ?? 'textMuted'} maxFontSizeMultiplier={1}>
+					{formatWeekdayName(getIsoWeekday(date), isSelected ? 'long' : 'narrow')}
+				</Text>
+				{hasLunarLabels && mark}
+			</View>
+			<Text variant="label" size={isSelected ? 19 : 17} color={todayColor} maxFontSizeMultiplier={1} style={styles.day}>
 				{Number(date.slice(8))}
 			</Text>
-			<View style={styles.subtitle}>
-				<LunarDayLabel date={date} color={todayColor} />
-				{holiday && <HolidayMark holiday={holiday} color={todayColor} />}
-			</View>
+			{hasLunarLabels ? <LunarDayLabel date={date} color={todayColor} /> : mark}
 		</Touchable>
 	);
 }
 
-/** The day headings and the all-day row. */
-export const WeekHeader = memo(function WeekHeader({ page, gutterWidth }: { page: CalendarPage; gutterWidth: number }) {
-	const t = useTranslator();
-	const { colors, isCompact } = useTheme();
-	const { locale, formatLongDate } = useFormatter();
-	const { addCard } = useCalendarActions();
-	const { lineCount, daysHeight, allDayHeight } = getWeekHeaderLayout(page, locale.language, isCompact);
+function AllDayCell({ date, items, isSelected, width, lineCount }: DayProps & { width: number; lineCount: number }) {
+	const { colors } = useTheme();
+	const { t, formatLongDate } = useFormatter();
+	const { addCard, selectDate } = useCalendarActions();
+	const { visibleItems, overflowCount } = truncateItems(listAllDayItems(items), lineCount);
+	const height = LINE_HEIGHT - SPACING.rowGap;
+	return (
+		<>
+			<Touchable
+				testID={`all-day-${date}`}
+				label={t(isSelected ? 'calendar.addCardOn' : 'calendar.selectDay', { date: formatLongDate(date) })}
+				onPress={() => (isSelected ? addCard(date, null) : selectDate(date))}
+				style={[styles.allDayBackground, { backgroundColor: colors.surfaceLow }]}
+			/>
+			{visibleItems.map((item, index) => (
+				<WeekBlock key={index} item={item} width={width} height={height} hasText={isSelected} />
+			))}
+			{overflowCount > 0 && <OverflowButton date={date} count={overflowCount} style={{ height }} />}
+		</>
+	);
+}
 
+interface WeekHeaderProps {
+	page: CalendarPage;
+	columns: WeekColumns;
+	holidays: HolidaysByDate;
+}
+
+/** The day headings and the all-day row. */
+export const WeekHeader = memo(function WeekHeader({ page, columns, holidays }: WeekHeaderProps) {
+	const { t } = useFormatter();
+	const { lineCount, headingHeight, allDayHeight } = useWeekHeaderLayout(page, holidays);
 	return (
 		<View style={styles.header}>
-			<View style={{ width: gutterWidth, paddingTop: daysHeight }}>
+			<View style={{ width: columns.edges[0], paddingTop: headingHeight }}>
 				<Text variant="labelTiny" size={9} color="textMuted" maxFontSizeMultiplier={1} style={styles.allDayLabel}>
 					{t('calendar.allDay')}
 				</Text>
 			</View>
-			{[...page.itemsByDate].map(([date, items], dayIndex) => (
-				<View key={dayIndex} style={styles.column}>
-					<View style={{ height: daysHeight }}>
-						<DayHeading date={date} cardCount={items.length} holiday={page.holidays.get(date)} />
+			{[...page.itemsByDate].map(([date, items], dayIndex) => {
+				const day = { date, items, isSelected: dayIndex === columns.selectedIndex };
+				const width = getColumnContentWidth(columns, dayIndex);
+				return (
+					<View key={dayIndex} style={[styles.column, { width }]}>
+						<View style={{ height: headingHeight }}>
+							<DayHeading {...day} holiday={holidays.get(date)} />
+						</View>
+						<View style={[styles.allDayCell, { height: allDayHeight }]}>
+							<AllDayCell {...day} width={width} lineCount={lineCount} />
+						</View>
 					</View>
-					<View style={{ height: allDayHeight }}>
-						<Touchable
-							label={t('calendar.addCardOn', { date: formatLongDate(date) })}
-							onPress={() => addCard(date, null)}
-							style={[styles.allDayCell, { backgroundColor: colors.surfaceLow }]}
-						/>
-						<ItemStack date={date} items={listAllDayItems(items)} lineCount={lineCount} lineHeight={LINE_HEIGHT} />
-					</View>
-				</View>
-			))}
+				);
+			})}
 		</View>
 	);
 });
 
 const styles = StyleSheet.create({
 	header: { flexDirection: 'row' },
-	column: { flex: 1, paddingHorizontal: 1 },
+	column: { marginHorizontal: COLUMN_MARGIN },
 	heading: { ...SHAPES.chip, flex: 1, alignItems: 'center', paddingTop: 3, marginBottom: SPACING.segmentGap },
-	subtitle: { flexDirection: 'row', alignItems: 'center', gap: 1, marginTop: -2 },
+	narrowHeading: { borderTopLeftRadius: 8, borderBottomRightRadius: 8 },
+	line: { flexDirection: 'row', alignItems: 'center' },
+	day: { lineHeight: 23 },
 	allDayLabel: { width: 22, textAlign: 'center' },
-	allDayCell: { ...SHAPES.segment, position: 'absolute', top: 0, left: 0, right: 0, bottom: SPACING.segmentGap },
+	allDayCell: { gap: SPACING.rowGap },
+	allDayBackground: { ...SHAPES.segment, position: 'absolute', top: 0, left: 0, right: 0, bottom: SPACING.segmentGap },
 });

@@ -1,66 +1,77 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
-import { DragHandleContext, useCalendarDrag } from '@/hooks/useCalendarDrag';
+import { useCalendarPage } from '@/hooks/useCalendarItems';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTheme } from '@/hooks/useTheme';
-import type { CalendarPage } from '@/lib/calendar/calendarItems';
+import { useGridGestures } from '@/hooks/useGridGestures';
+import { DragHandleContext } from '@/hooks/useItemDrag';
 import type { PageDirection } from '@/lib/calendar/calendarRange';
-import type { DragGeometry } from '@/lib/calendar/dragGeometry';
+import { type DragGeometry, listColumnEdges } from '@/lib/calendar/dragGeometry';
+import type { HolidaysByDate } from '@/lib/calendar/holidays';
+import { countDaysBetween } from '@/lib/dates/localDate';
+import { SPACING } from '@/styles/tokens';
+import type { LocalDate } from '@/types/dates';
 
 import { DragPreview } from './DragPreview';
 import { PageStack } from './PageStack';
 import { Timeline } from './Timeline';
 import { TimelineDays } from './TimelineDays';
-import { getWeekHeaderLayout, WeekHeader } from './WeekHeader';
+import { useWeekHeaderLayout, type WeekColumns, WeekHeader } from './WeekHeader';
 
 const GUTTER_WIDTH = 26;
 const TWELVE_HOUR_GUTTER_WIDTH = 38;
 
 interface WeekViewProps {
-	page: CalendarPage;
+	selectedDate: LocalDate;
+	holidays: HolidaysByDate;
 	onTurnPage: (direction: PageDirection) => void;
 }
 
-export function WeekView({ page, onTurnPage }: WeekViewProps) {
-	const { isCompact } = useTheme();
+/** Seven days on a timeline. The selected one is wide enough to read, and the others show blocks without text. */
+export function WeekView({ selectedDate, holidays, onTurnPage }: WeekViewProps) {
 	const { locale } = useFormatter();
-	const [size, setSize] = useState({ width: 0, height: 0 });
+	const page = useCalendarPage('week', selectedDate);
+	const width = useWindowDimensions().width - 2 * SPACING.screenMargin;
+	const [height, setHeight] = useState(0);
 	const scrollRef = useAnimatedRef<Animated.ScrollView>();
 	const scrollOffset = useScrollOffset(scrollRef);
 
 	const gutterWidth = locale.uses24HourClock ? GUTTER_WIDTH : TWELVE_HOUR_GUTTER_WIDTH;
-	const { daysHeight, allDayHeight } = getWeekHeaderLayout(page, locale.language, isCompact);
+	const selectedIndex = countDaysBetween(page.start, selectedDate);
+	const columns = useMemo<WeekColumns>(
+		() => ({ edges: listColumnEdges(gutterWidth, width, selectedIndex), selectedIndex }),
+		[gutterWidth, width, selectedIndex],
+	);
+	const { headingHeight, allDayHeight } = useWeekHeaderLayout(page, holidays);
 	const geometry: DragGeometry = {
-		...size,
-		gridLeft: gutterWidth,
-		gridTop: daysHeight,
+		width,
+		height,
+		columnEdges: columns.edges,
+		gridTop: headingHeight,
 		rowCount: 1,
 		rowHeight: allDayHeight,
+		blankCellCount: 0,
+		dayCount: 7,
 		hasTimeline: true,
 	};
-	const { gesture, handle, motion, source, originPage } = useCalendarDrag({ page, geometry, scrollOffset, onTurnPage });
+	const { gesture, handle, motion, source, originPage } = useGridGestures({ page, geometry, scrollOffset, onTurnPage });
 
 	return (
 		<GestureDetector gesture={gesture}>
-			<View
-				collapsable={false}
-				onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
-				style={styles.view}
-			>
+			<View collapsable={false} onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.view}>
 				<DragHandleContext value={handle}>
 					<PageStack
 						page={page}
 						originPage={originPage}
-						renderPage={stackedPage => <WeekHeader page={stackedPage} gutterWidth={gutterWidth} />}
+						renderPage={stackedPage => <WeekHeader page={stackedPage} columns={columns} holidays={holidays} />}
 					/>
-					<Timeline range={page} gutterWidth={gutterWidth} scrollRef={scrollRef}>
+					<Timeline weekStart={page.start} columnEdges={columns.edges} gutterWidth={gutterWidth} scrollRef={scrollRef}>
 						<PageStack
 							page={page}
 							originPage={originPage}
-							renderPage={stackedPage => <TimelineDays itemsByDate={stackedPage.itemsByDate} />}
+							renderPage={stackedPage => <TimelineDays page={stackedPage} columns={columns} />}
 							style={StyleSheet.absoluteFill}
 						/>
 					</Timeline>

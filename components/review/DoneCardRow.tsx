@@ -8,22 +8,24 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
-import { toLocalTime } from '@/lib/dates/localTime';
+import { getCompletionTime } from '@/lib/review/completionTime';
 import { reopenCard } from '@/services/cards/completeCard';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
-export function DoneCardRow({ card: { id, title, doneAt } }: { card: Card }) {
+export function DoneCardRow({ card }: { card: Card }) {
+	const { id, title } = card;
 	const t = useTranslator();
 	const { formatTime } = useFormatter();
 	const context = useAppContext();
 	const router = useRouter();
-	const time = doneAt === null ? '' : formatTime(toLocalTime(new Date(doneAt)));
+	const doneTime = getCompletionTime(card)?.time;
+	const time = doneTime ? formatTime(doneTime) : null;
 	return (
 		<Segment style={styles.row}>
 			<Checkbox label={t('deck.row.reopen', { title })} isChecked onChange={() => void reopenCard(context, id)} />
 			<Touchable
-				label={t('review.openCard', { title, time })}
+				label={t(time === null ? 'review.openUntimedCard' : 'review.openCard', { title, time })}
 				onPress={() => router.navigate({ pathname: '/card/[id]', params: { id } })}
 				style={styles.content}
 			>

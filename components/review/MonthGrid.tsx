@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { ISO_WEEKDAYS } from '@/config/weekdays';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { listMonthWeeks } from '@/lib/dates/localMonth';
+import { listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
 import { getHeatLevel } from '@/lib/review/activity';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
@@ -62,16 +62,17 @@ interface MonthGridProps {
 
 export function MonthGrid({ selectedDate, activity, onSelect }: MonthGridProps) {
 	const { formatWeekdayName } = useFormatter();
+	const firstWeekday = useFirstWeekday();
 	return (
 		<View style={styles.grid}>
 			<View aria-hidden style={styles.week}>
-				{ISO_WEEKDAYS.map(weekday => (
+				{listGridWeekdays(firstWeekday).map(weekday => (
 					<Text key={weekday} variant="labelSmall" size={13} color="textMuted" style={styles.weekday}>
 						{formatWeekdayName(weekday, 'narrow')}
 					</Text>
 				))}
 			</View>
-			{listMonthWeeks(selectedDate).map((week, weekIndex) => (
+			{listMonthWeeks(selectedDate, firstWeekday).map((week, weekIndex) => (
 				<View key={weekIndex} style={styles.week}>
 					{week.map((date, dayIndex) =>
 						date === null ? (

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -45,7 +46,7 @@ export const MonthHeatMap = memo(function MonthHeatMap({ month, activity, onOpen
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const { today, formatDuration, formatMonthName, formatMonthYear } = useFormatter();
-	const weeks = listMonthWeeks(month);
+	const weeks = listMonthWeeks(month, useFirstWeekday());
 	const todayPath = buildCellPath(weeks, date => date === today);
 	const { doneCount, focusMinutes, activeDayCount } = summarizeActivity(activity, month, getMonthEnd(month));
 	const hasActivity = doneCount + focusMinutes > 0;

@@ -8,9 +8,9 @@ import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isValidLocalDate } from '@/lib/dates/localDate';
 import { addMonths, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
+import type { AppContext } from '@/services/app/AppContext';
 import { readMonthReview } from '@/services/review/readReview';
 import { SPACING } from '@/styles/tokens';
-import type { SqlExecutor } from '@/types/adapters/database';
 import type { LocalDate } from '@/types/dates';
 import type { MonthReview } from '@/types/review';
 
@@ -59,7 +59,7 @@ export function MonthHistory({ initialDate = '' }: { initialDate?: string }) {
 	const { today, formatShortDate } = useFormatter();
 	const [date, setDate] = useState(isValidLocalDate(initialDate) ? initialDate : today);
 	const { value, hasFailed, reload } = useReviewQuery(
-		useCallback((sql: SqlExecutor) => readMonthReview(sql, date), [date]),
+		useCallback((context: AppContext) => readMonthReview(context, date), [date]),
 	);
 
 	return (

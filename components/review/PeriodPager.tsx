@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/components/ui/announcements';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segment } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -15,20 +16,23 @@ interface PeriodPagerProps {
 
 export function PeriodPager({ title, previousLabel, nextLabel, hasPrevious, hasNext, onPage }: PeriodPagerProps) {
 	const t = useTranslator();
+	useAnnouncement(title);
 	return (
 		<SegmentBar>
 			<IconButton
+				isRepeatable
 				icon="chevron-left"
 				label={previousLabel}
 				disabledReason={hasPrevious ? null : t('review.noEarlierHistory')}
 				onPress={() => onPage(-1)}
 			/>
 			<Segment fill="surface">
-				<Text role="heading" aria-live="polite" variant="label" numberOfLines={1}>
+				<Text role="heading" variant="label" numberOfLines={1}>
 					{title}
 				</Text>
 			</Segment>
 			<IconButton
+				isRepeatable
 				icon="chevron-right"
 				label={nextLabel}
 				disabledReason={hasNext ? null : t('review.notYet')}

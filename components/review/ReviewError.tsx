@@ -7,7 +7,7 @@ export function ReviewError({ onRetry }: { onRetry: () => void }) {
 		<EmptyState
 			title={t('review.error.title')}
 			message={t('review.error.message')}
-			color="actionDelete"
+			illustration="readError"
 			action={{ label: t('common.retry'), onPress: onRetry }}
 		/>
 	);

@@ -8,8 +8,8 @@ import { SegmentButton } from '@/components/ui/Segment';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { useTranslator } from '@/hooks/useTranslator';
+import type { AppContext } from '@/services/app/AppContext';
 import { readDayReview, readYearReview } from '@/services/review/readReview';
-import type { SqlExecutor } from '@/types/adapters/database';
 
 import { DayTotals } from './DayTotals';
 import { DoneCardRow } from './DoneCardRow';
@@ -29,9 +29,9 @@ export function ReviewSummary() {
 
 	const { value, hasFailed, reload } = useReviewQuery(
 		useCallback(
-			async (sql: SqlExecutor) => ({
-				day: await readDayReview(sql, today, MAX_VISIBLE_CARD_COUNT),
-				yearReview: await readYearReview(sql, year, today),
+			async (context: AppContext) => ({
+				day: await readDayReview(context, today, MAX_VISIBLE_CARD_COUNT),
+				yearReview: await readYearReview(context, year, today),
 			}),
 			[today, year],
 		),
@@ -45,7 +45,7 @@ export function ReviewSummary() {
 			<EmptyState
 				title={t('review.empty.title')}
 				message={t('review.empty.message')}
-				color="actionComplete"
+				illustration="history"
 				action={{ label: t('common.goToToday'), onPress: () => router.navigate('/') }}
 			/>
 		);

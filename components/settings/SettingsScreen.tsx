@@ -1,4 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { DataSettingsSection } from '@/components/backup/DataSettingsSection';
 import { HolidaySettings } from '@/components/calendar/HolidaySettings';
@@ -15,18 +18,31 @@ import { SPACING } from '@/styles/tokens';
 import { DailyHandSection } from './DailyHandSection';
 import { LanguageRow } from './LanguageRow';
 
+/** With `?section=holidays`, it opens scrolled to the holiday rows. */
 export function SettingsScreen() {
 	const t = useTranslator();
+	const { section } = useLocalSearchParams<{ section?: string }>();
+	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+	const hasScrolled = useRef(false);
+
+	function scrollToHolidays({ nativeEvent }: LayoutChangeEvent) {
+		if (section !== 'holidays' || hasScrolled.current) return;
+		hasScrolled.current = true;
+		scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+	}
+
 	return (
 		<Screen>
 			<BackHeader title={t('common.settings')} />
-			<ScreenScrollView>
+			<ScreenScrollView ref={scrollRef}>
 				<DailyHandSection />
 				<FocusSettingsSection />
 				<ReminderSettings />
-				<Section title={t('calendar.title')}>
-					<HolidaySettings />
-				</Section>
+				<View onLayout={scrollToHolidays}>
+					<Section title={t('calendar.title')}>
+						<HolidaySettings />
+					</Section>
+				</View>
 				<LinksSettingsSection />
 				<Section title={t('shell.settings.general')}>
 					<LanguageRow />

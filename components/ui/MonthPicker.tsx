@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ISO_WEEKDAYS } from '@/config/weekdays';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { addMonths, getMonthEnd, listMonthWeeks } from '@/lib/dates/localMonth';
+import { addMonths, getMonthEnd, listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
 import { listNumbers } from '@/lib/format/wheelValues';
 import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
+import { useAnnouncement } from './announcements';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -34,7 +35,9 @@ export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeM
 	const t = useTranslator();
 	const { colors, isCompact } = useTheme();
 	const { today, formatDate, formatLongDate, formatMonthYear, formatWeekdayName } = useFormatter();
-	const weeks = listMonthWeeks(month);
+	const firstWeekday = useFirstWeekday();
+	useAnnouncement(formatMonthYear(month));
+	const weeks = listMonthWeeks(month, firstWeekday);
 	const cellHeight = isCompact ? COMPACT_CELL_HEIGHT : SIZES.touchTarget;
 
 	function getDisabledReason(date: LocalDate): string | null {
@@ -46,6 +49,7 @@ export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeM
 		const targetMonth = addMonths(month, monthCount);
 		return (
 			<IconButton
+				isRepeatable
 				label={label}
 				icon={icon}
 				fill={null}
@@ -81,14 +85,14 @@ export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeM
 			<View style={styles.row}>
 				{renderPagingButton(t('common.picker.previousYear'), 'angles-left', -12)}
 				{renderPagingButton(t('common.picker.previousMonth'), 'chevron-left', -1)}
-				<Text aria-live="polite" variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.centeredText}>
+				<Text variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.centeredText}>
 					{formatMonthYear(month, isCompact ? 'short' : 'long')}
 				</Text>
 				{renderPagingButton(t('common.picker.nextMonth'), 'chevron-right', 1)}
 				{renderPagingButton(t('common.picker.nextYear'), 'angles-right', 12)}
 			</View>
 			<View aria-hidden style={[styles.row, styles.weekdays]}>
-				{ISO_WEEKDAYS.map(weekday => (
+				{listGridWeekdays(firstWeekday).map(weekday => (
 					<Text key={weekday} variant="labelSmall" size={13} color="textMuted" style={styles.centeredText}>
 						{formatWeekdayName(weekday, 'narrow')}
 					</Text>

@@ -1,24 +1,29 @@
+import { WORKDAYS } from '@/config/weekdays';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
-import { isVirtual } from '@/lib/cards/findCard';
+import { findRule, isVirtual } from '@/lib/cards/findCard';
 import { compareNullLast } from '@/lib/compare';
 import { listDates } from '@/lib/dates/localDate';
+import { type CardFilter, isFilterActive, matchesFilter } from '@/lib/deck/cardFilter';
 import { listCardsInRange } from '@/lib/deck/listCardsInRange';
 import { isInfrequentOccurrence } from '@/lib/series/isInfrequentOccurrence';
 import { groupRows } from '@/lib/tables/groupRows';
+import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
-import type { DateRange } from './calendarRange';
-import type { HolidaysByDate } from './holidays';
+import { type DateRange, getRangeKey } from './calendarRange';
 
 /** One appearance of a card on the calendar. An open card has two when it is planned and due on different dates. */
 export interface CalendarItem {
 	key: string;
 	card: Card;
-	kind: 'plan' | 'virtual' | 'deadline' | 'done';
+	kind: 'plan' | 'deadline' | 'done';
 	date: LocalDate;
 	time: LocalTime | null;
+	isVirtual: boolean;
+	/** True for a virtual or done occurrence of a series that repeats on five or more days of each week. */
+	isDaily: boolean;
 	/** True when the card is open and its deadline is on `date`. */
 	isDue: boolean;
 	/** False for a done card, and for the deadline of a card that has a plan to move instead. */
@@ -32,67 +37,81 @@ export type ItemsByDate = ReadonlyMap<LocalDate, readonly CalendarItem[]>;
 
 export interface CalendarPage extends DateRange {
 	itemsByDate: ItemsByDate;
-	holidays: HolidaysByDate;
 }
 
-/** Daily and weekly repeats must not hide stored cards, rent or birthdays, and done cards must hide nothing. */
-function getTruncationRank(tables: Tables, card: Card): number {
-	if (card.status === 'done') return 2;
-	return isVirtual(tables, card) && !isInfrequentOccurrence(tables, card) ? 1 : 0;
+function isDailyOccurrence(tables: Tables, card: Card): boolean {
+	const rule = findRule(tables, card);
+	if (!rule || rule.interval > 1) return false;
+	return rule.freq === 'daily' || (rule.freq === 'weekly' && rule.byWeekday.length >= WORKDAYS.length);
 }
 
-function listCardItems(tables: Tables, card: Card): CalendarItem[] {
+function listDoneItems(tables: Tables, card: Card): CalendarItem[] {
+	const date = card.plannedDate ?? getDueDate(card);
+	if (date === null) return [];
+	return [
+		{
+			key: card.id,
+			card,
+			kind: 'done',
+			date,
+			time: card.plannedDate === null ? getDueTime(card) : card.plannedTime,
+			isVirtual: false,
+			isDaily: isDailyOccurrence(tables, card),
+			isDue: false,
+			isMovable: false,
+			truncationRank: 2,
+		},
+	];
+}
+
+function listOpenItems(tables: Tables, card: Card): CalendarItem[] {
 	const { id, plannedDate, plannedTime } = card;
 	const dueDate = getDueDate(card);
-	const isDone = card.status === 'done';
-	const planKind = isVirtual(tables, card) ? 'virtual' : 'plan';
-	const truncationRank = getTruncationRank(tables, card);
-	const items: CalendarItem[] = [];
-	if (plannedDate !== null) {
-		const isDue = !isDone && dueDate === plannedDate;
-		items.push({
-			key: id,
+	const isVirtualCard = isVirtual(tables, card);
+	const isDaily = isVirtualCard && isDailyOccurrence(tables, card);
+	// Daily and weekly repeats must not displace stored cards, rent or birthdays.
+	const truncationRank = isVirtualCard && !isInfrequentOccurrence(tables, card) ? 1 : 0;
+
+	function createItem(kind: 'plan' | 'deadline', date: LocalDate, time: LocalTime | null): CalendarItem {
+		return {
+			key: kind === 'plan' ? id : `${id}:deadline`,
 			card,
-			kind: isDone ? 'done' : planKind,
-			date: plannedDate,
-			time: plannedTime,
-			isDue,
-			isMovable: !isDone,
+			kind,
+			date,
+			time,
+			isVirtual: isVirtualCard,
+			isDaily,
+			isDue: date === dueDate,
+			isMovable: kind === 'plan' || plannedDate === null,
 			truncationRank,
-		});
+		};
 	}
-	// A virtual occurrence and a done card appear once.
-	const hasDeadlineItem = plannedDate === null || (!isDone && planKind === 'plan' && dueDate !== plannedDate);
-	if (dueDate !== null && hasDeadlineItem) {
-		items.push({
-			key: `${id}:deadline`,
-			card,
-			kind: isDone ? 'done' : 'deadline',
-			date: dueDate,
-			time: getDueTime(card),
-			isDue: !isDone,
-			isMovable: !isDone && plannedDate === null,
-			truncationRank,
-		});
-	}
+
+	const items = plannedDate === null ? [] : [createItem('plan', plannedDate, plannedTime)];
+	if (dueDate !== null && dueDate !== plannedDate) items.push(createItem('deadline', dueDate, getDueTime(card)));
 	return items;
 }
 
-/** Open before done; then by time, untimed last; then deadlines, priority and stored cards first. */
+function getOrderGroup({ kind, time, isDue }: CalendarItem): number {
+	if (kind === 'done') return 2;
+	return isDue && time === null ? 0 : 1;
+}
+
+/** All-day deadlines first and done cards last; between them by time, untimed last; then by priority. */
 function compareItems(a: CalendarItem, b: CalendarItem): number {
 	return (
-		Number(a.kind === 'done') - Number(b.kind === 'done') ||
+		getOrderGroup(a) - getOrderGroup(b) ||
 		compareNullLast(a.time, b.time) ||
 		Number(b.isDue) - Number(a.isDue) ||
 		b.card.priority - a.card.priority ||
-		Number(a.kind === 'virtual') - Number(b.kind === 'virtual') ||
+		Number(a.isVirtual) - Number(b.isVirtual) ||
 		compareNullLast(a.key, b.key)
 	);
 }
 
-/** Dates on which none of `cards` appears keep their lists, so their cells need not render again. */
-function addCardItems(itemsByDate: ItemsByDate, tables: Tables, cards: readonly Card[]): ItemsByDate {
-	const newItems = cards.flatMap(card => listCardItems(tables, card));
+/** Dates without one of `newItems` keep their lists, so their cells need not render again. */
+function addItems(itemsByDate: ItemsByDate, newItems: readonly CalendarItem[]): ItemsByDate {
+	if (newItems.length === 0) return itemsByDate;
 	const result = new Map(itemsByDate);
 	for (const [date, items] of groupRows(newItems, item => item.date)) {
 		const previousItems = itemsByDate.get(date);
@@ -101,17 +120,37 @@ function addCardItems(itemsByDate: ItemsByDate, tables: Tables, cards: readonly 
 	return result;
 }
 
-/** Returns the items of the cards in `tables` and of the virtual occurrences. */
-export function groupItemsByDate(tables: Tables, today: LocalDate, { start, end }: DateRange): ItemsByDate {
-	const emptyDates: ItemsByDate = new Map(listDates(start, end).map(date => [date, []]));
-	const doneCards = [...tables.cards.values()].filter(card => card.status === 'done');
-	return addCardItems(emptyDates, tables, listCardsInRange(tables, today, start, end).concat(doneCards));
+const getRangeCache = memoizeSelector(() => new Map<string, ItemsByDate>());
+
+/** Returns the items of the open cards and virtual occurrences in `range`. The result is cached until a write. */
+export function getOpenItemsByDate(tables: Tables, today: LocalDate, range: DateRange): ItemsByDate {
+	const cache = getRangeCache(tables, today);
+	const itemsByDate =
+		cache.get(getRangeKey(range)) ??
+		addItems(
+			new Map(listDates(range.start, range.end).map(date => [date, []])),
+			listCardsInRange(tables, today, range.start, range.end).flatMap(card => listOpenItems(tables, card)),
+		);
+	cache.set(getRangeKey(range), itemsByDate);
+	return itemsByDate;
 }
 
-/** `doneCards` comes from the database. Where `tables` has the same card, its version is newer and stays. */
-export function addStoredDoneCards(itemsByDate: ItemsByDate, tables: Tables, doneCards: readonly Card[]): ItemsByDate {
-	const missingCards = doneCards.filter(card => !tables.cards.has(card.id));
-	return missingCards.length === 0 ? itemsByDate : addCardItems(itemsByDate, tables, missingCards);
+/** Adds the done cards of `tables` and `storedCards`. Where both have a card, the version in `tables` is newer. */
+export function addDoneItems(itemsByDate: ItemsByDate, tables: Tables, storedCards: readonly Card[]): ItemsByDate {
+	const doneCards = [...tables.cards.values()]
+		.filter(card => card.status === 'done')
+		.concat(storedCards.filter(card => !tables.cards.has(card.id)));
+	return addItems(
+		itemsByDate,
+		doneCards.flatMap(card => listDoneItems(tables, card)),
+	);
+}
+
+export function filterItems(itemsByDate: ItemsByDate, filter: CardFilter): ItemsByDate {
+	if (!isFilterActive(filter)) return itemsByDate;
+	return new Map(
+		[...itemsByDate].map(([date, items]) => [date, items.filter(item => matchesFilter(item.card, filter))]),
+	);
 }
 
 /** Fits `items` into `lineCount` lines. When they do not all fit, the last line is left for `overflowCount`. */

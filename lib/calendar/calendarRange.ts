@@ -1,9 +1,10 @@
-import { addDays, getWeekStart } from '@/lib/dates/localDate';
-import { addMonths, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
+import { addDays } from '@/lib/dates/localDate';
+import { addMonths, getGridWeekStart, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
-export const CALENDAR_MODES = ['week', 'month'] as const;
+export const CALENDAR_MODES = ['agenda', 'week', 'month'] as const;
 export type CalendarMode = (typeof CALENDAR_MODES)[number];
+export type GridMode = Exclude<CalendarMode, 'agenda'>;
 
 export type PageDirection = -1 | 1;
 
@@ -13,26 +14,37 @@ export interface DateRange {
 	end: LocalDate;
 }
 
-/** Returns the week or the month that contains `date`. */
-export function getCalendarRange(mode: CalendarMode, date: LocalDate): DateRange {
-	if (mode === 'month') return { start: getMonthStart(date), end: getMonthEnd(date) };
-	const start = getWeekStart(date);
+export function isDateInRange(date: LocalDate, { start, end }: DateRange): boolean {
+	return date >= start && date <= end;
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+	return { start: getMonthStart(date), end: getMonthEnd(date) };
+}
+
+/** Returns the week or the month that contains `date`. `firstWeekday` is an ISO weekday. */
+export function getPageRange(mode: GridMode, date: LocalDate, firstWeekday: number): DateRange {
+	if (mode === 'month') return getMonthRange(date);
+	const start = getGridWeekStart(date, firstWeekday);
 	return { start, end: addDays(start, 6) };
 }
 
-export function listAdjacentRanges(mode: CalendarMode, { start, end }: DateRange): DateRange[] {
-	return [getCalendarRange(mode, addDays(start, -1)), getCalendarRange(mode, addDays(end, 1))];
+export function listAdjacentRanges(mode: GridMode, { start, end }: DateRange): DateRange[] {
+	if (mode === 'month') return [getMonthRange(addDays(start, -1)), getMonthRange(addDays(end, 1))];
+	return [-7, 7].map(dayCount => ({ start: addDays(start, dayCount), end: addDays(end, dayCount) }));
 }
 
 export function getRangeKey({ start, end }: DateRange): string {
 	return `${start}/${end}`;
 }
 
-/** Returns the date to select on the page before or after that of `date`: `today` if it is there, else the first. */
+/**
+ * Returns the date to select after paging from `date`. A week keeps its weekday, so that its columns keep their
+ * widths. A month opens on `today` or else its first date. The agenda first returns to the start of its month.
+ */
 export function getAdjacentPageDate(mode: CalendarMode, date: LocalDate, direction: PageDirection, today: LocalDate) {
-	const { start, end } = getCalendarRange(
-		mode,
-		mode === 'month' ? addMonths(date, direction) : addDays(date, 7 * direction),
-	);
-	return today >= start && today <= end ? today : start;
+	if (mode === 'week') return addDays(date, 7 * direction);
+	if (mode === 'agenda' && direction === -1) return getMonthStart(addDays(date, -1));
+	const range = getMonthRange(addMonths(date, direction));
+	return isDateInRange(today, range) ? today : range.start;
 }

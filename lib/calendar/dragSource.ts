@@ -1,4 +1,5 @@
-import { addDays, getWeekStart } from '@/lib/dates/localDate';
+import type { Deadline } from '@/lib/cards/deadline';
+import { addDays } from '@/lib/dates/localDate';
 import { fromMinuteOfDay, toMinuteOfDay } from '@/lib/dates/localTime';
 import type { LocalDate, LocalTime } from '@/types/dates';
 
@@ -7,7 +8,7 @@ import type { DropTarget } from './dragGeometry';
 import { getBlockDuration } from './layOutTimeline';
 
 /** The part of an item that a drag copies to the UI thread. */
-export interface DragSource {
+export interface DragSource extends Deadline {
 	itemKey: string;
 	cardId: string;
 	title: string;
@@ -23,19 +24,21 @@ export function createDragSource(item: CalendarItem): DragSource {
 		cardId: item.card.id,
 		title: item.card.title,
 		plannedTime: item.card.plannedTime,
+		dueAt: item.card.dueAt,
+		isDueAllDay: item.card.isDueAllDay,
 		minuteOfDay: item.time === null ? null : toMinuteOfDay(item.time),
 		durationMin: getBlockDuration(item),
 	};
 }
 
-/** Returns the plan that a drop gives. A week's all-day row clears the time; a month's cell keeps it. */
-export function getDropPlan(
-	source: DragSource,
-	target: DropTarget,
-	pageStart: LocalDate,
-	hasTimeline: boolean,
-): { date: LocalDate; time: LocalTime | null } {
-	const date = addDays(getWeekStart(pageStart), target.dayIndex);
-	if (!hasTimeline) return { date, time: source.plannedTime };
+export interface DropPlan {
+	date: LocalDate;
+	time: LocalTime | null;
+}
+
+/** Returns the plan that a drop gives. A month's cell and a week's heading keep the time; the all-day row clears it. */
+export function getDropPlan(source: DragSource, target: DropTarget, pageStart: LocalDate): DropPlan {
+	const date = addDays(pageStart, target.dayIndex);
+	if (target.area === 'date') return { date, time: source.plannedTime };
 	return { date, time: target.minuteOfDay === null ? null : fromMinuteOfDay(target.minuteOfDay) };
 }

@@ -1,9 +1,12 @@
-import { listDates } from '@/lib/dates/localDate';
+import { createLocalDate, listDates } from '@/lib/dates/localDate';
 import type { AllDayEvent, SystemCalendar } from '@/types/adapters/calendar';
 import type { LocalDate } from '@/types/dates';
+import type { HolidayKind, RecurrenceRule } from '@/types/recurrence';
+
+import type { DateRange } from './calendarRange';
 
 export interface Holiday {
-	kind: 'restDay' | 'workday';
+	kind: HolidayKind;
 	/** The event's title without its marker. */
 	name: string;
 }
@@ -27,11 +30,34 @@ function parseHoliday(title: string): Holiday | null {
 /** Returns the rest days and make-up workdays of `events` within the inclusive range. */
 export function groupHolidaysByDate(events: AllDayEvent[], rangeStart: LocalDate, rangeEnd: LocalDate): HolidaysByDate {
 	const holidays = new Map<LocalDate, Holiday>();
-	for (const date of listDates(rangeStart, rangeEnd)) {
-		for (const event of events) {
-			const holiday = event.startDate <= date && date <= event.endDate ? parseHoliday(event.title) : null;
-			if (holiday) holidays.set(date, holiday);
-		}
+	for (const { title, startDate, endDate } of events) {
+		const holiday = parseHoliday(title);
+		if (!holiday) continue;
+		const dates = listDates(startDate > rangeStart ? startDate : rangeStart, endDate < rangeEnd ? endDate : rangeEnd);
+		for (const date of dates) holidays.set(date, holiday);
 	}
 	return holidays;
+}
+
+/** Returns the range to read for `date`. It covers any page or agenda of `date`, and is the same for a whole year. */
+export function getHolidayRange(date: LocalDate): DateRange {
+	const year = Number(date.slice(0, 4));
+	return { start: createLocalDate(year - 1, 12, 1), end: createLocalDate(year + 1, 12, 31) };
+}
+
+/**
+ * Replaces the `storedHolidays` from the first of `holidays` through the last. The others stay, because a feed drops
+ * past years and can be empty while it synchronizes.
+ */
+export function mergeRuleHolidays(
+	storedHolidays: RecurrenceRule['holidays'],
+	holidays: HolidaysByDate,
+): RecurrenceRule['holidays'] {
+	const dates = [...holidays.keys()].sort();
+	const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+	if (firstDate === undefined || lastDate === undefined) return storedHolidays;
+	return Object.fromEntries([
+		...Object.entries(storedHolidays).filter(([date]) => date < firstDate || date > lastDate),
+		...[...holidays].map(([date, { kind }]) => [date, kind] as const),
+	]);
 }

@@ -6,8 +6,8 @@ import type { CalendarItem } from './calendarItems';
 
 /** The shortest block that still fits a title. */
 const MIN_BLOCK_DURATION_MIN = 30;
-/** More lanes would be too narrow to read or to press. */
-const MAX_LANE_COUNT = 3;
+/** Two lanes are wide enough to read. The third is for the items that remain. */
+export const MAX_LANE_COUNT = 3;
 
 export interface TimelineBlock {
 	startMinute: number;

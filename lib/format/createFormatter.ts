@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { countDaysBetween, getIsoWeekday, toLocalDate } from '@/lib/dates/localDate';
 import { toLocalTime } from '@/lib/dates/localTime';
+import { type Completion, getCompletionTime } from '@/lib/review/completionTime';
 import { i18n } from '@/locales/i18n';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 import type { DisplayLocale } from '@/types/settings';
@@ -31,6 +32,8 @@ export interface Formatter {
 	formatDateTime(date: LocalDate, time: LocalTime | null): string;
 	/** `formatDateTime` in the phone's time zone. */
 	formatInstant(instant: Instant): string;
+	/** `formatDateTime` in the time zone in which the card was completed. Empty for a card that is not done. */
+	formatCompletion(card: Completion): string;
 	/** "11–17 Jan" */
 	formatDateRange(start: LocalDate, end: LocalDate): string;
 	/** "January 2027" */
@@ -75,6 +78,11 @@ export function createFormatter(locale: DisplayLocale, today: LocalDate): Format
 		return formatDateTime(toLocalDate(date), toLocalTime(date));
 	}
 
+	function formatCompletion(card: Completion): string {
+		const completion = getCompletionTime(card);
+		return completion ? formatDateTime(completion.date, completion.time) : '';
+	}
+
 	function formatDuration(totalMinutes: number): string {
 		if (totalMinutes < MIN_DURATION_IN_HOURS_MIN) return t('common.duration.minutes', { minutes: totalMinutes });
 		const hours = Math.floor(totalMinutes / 60);
@@ -92,6 +100,7 @@ export function createFormatter(locale: DisplayLocale, today: LocalDate): Format
 		formatRelativeDate,
 		formatDateTime,
 		formatInstant,
+		formatCompletion,
 		formatDateRange: (start, end) => buildDateRangeText(start, end, locale),
 		formatMonthYear: (date, width = 'long') => buildMonthYearText(date, locale, width),
 		formatMonthName: (month, width = 'long') => getMonthName(month, width, locale.language),

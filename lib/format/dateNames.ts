@@ -1,43 +1,21 @@
+import type { Day, Locale, LocaleWidth, Month } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+import { zhCN } from 'date-fns/locale/zh-CN';
+
 import type { Language } from '@/types/settings';
 
 export type NameWidth = 'narrow' | 'short' | 'long';
 
-const WEEKDAY_NAMES: Record<Language, Record<NameWidth, string[]>> = {
-	en: {
-		narrow: ['M', 'T', 'W', 'T', 'F', 'S', 'S'],
-		short: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
-		long: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
-	},
-	'zh-Hans': {
-		narrow: ['一', '二', '三', '四', '五', '六', '日'],
-		short: ['周一', '周二', '周三', '周四', '周五', '周六', '周日'],
-		long: ['星期一', '星期二', '星期三', '星期四', '星期五', '星期六', '星期日'],
-	},
-};
-
-const ENGLISH_MONTH_NAMES = [
-	'January',
-	'February',
-	'March',
-	'April',
-	'May',
-	'June',
-	'July',
-	'August',
-	'September',
-	'October',
-	'November',
-	'December',
-];
+const LOCALES: Record<Language, Locale> = { en: enUS, 'zh-Hans': zhCN };
+const LOCALE_WIDTHS: Record<NameWidth, LocaleWidth> = { narrow: 'narrow', short: 'abbreviated', long: 'wide' };
 
 /** `isoWeekday` is 1 for Monday. */
 export function getWeekdayName(isoWeekday: number, width: NameWidth, language: Language): string {
-	return WEEKDAY_NAMES[language][width][isoWeekday - 1] ?? '';
+	return LOCALES[language].localize.day((isoWeekday % 7) as Day, { width: LOCALE_WIDTHS[width] });
 }
 
-/** `month` is 1 for January. */
+/** `month` is 1 for January. Chinese dates use the numeric form, 1月, at either width. */
 export function getMonthName(month: number, width: 'short' | 'long', language: Language): string {
-	if (language === 'zh-Hans') return `${month}月`;
-	const name = ENGLISH_MONTH_NAMES[month - 1] ?? '';
-	return width === 'short' ? name.slice(0, 3) : name;
+	const localeWidth = LOCALE_WIDTHS[language === 'zh-Hans' ? 'short' : width];
+	return LOCALES[language].localize.month((month - 1) as Month, { width: localeWidth });
 }

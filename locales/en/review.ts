@@ -7,6 +7,7 @@ export const review = {
 	nothingOnDay: 'No cards were finished on this day.',
 	showAll: 'Show all {{count}}',
 	openCard: '{{title}}, done at {{time}}',
+	openUntimedCard: '{{title}}, done',
 	longestStreak: 'Longest streak',
 	currentStreak: 'Current streak',
 	cardsDone: 'Cards done',

@@ -9,6 +9,7 @@ export const review: typeof english = {
 	nothingOnDay: '这一天没有完成的卡片。',
 	showAll: '显示全部 {{count}} 张',
 	openCard: '{{title}}，{{time}} 完成',
+	openUntimedCard: '{{title}}，已完成',
 	longestStreak: '最长连续天数',
 	currentStreak: '当前连续天数',
 	cardsDone: '完成卡片',

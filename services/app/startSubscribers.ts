@@ -1,4 +1,5 @@
 import { startDailySnapshots } from '@/services/backup/startDailySnapshots';
+import { startHolidaySync } from '@/services/calendar/holidays';
 import { startSharedTextIntake } from '@/services/capture/startSharedTextIntake';
 import { startFocusSync } from '@/services/focus/startFocusSync';
 import { startReminders } from '@/services/reminders/startReminders';
@@ -11,6 +12,7 @@ import { followLanguage, followSystemEvents } from './followSystem';
 export function startSubscribers(context: AppContext): void {
 	followLanguage(context);
 	followSystemEvents(context);
+	startHolidaySync(context);
 	startFocusSync(context);
 	startWidgetSync(context);
 	startReminders(context);

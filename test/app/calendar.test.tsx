@@ -10,13 +10,39 @@ const RUN_SERIES = buildTestSeries('Run', { freq: 'weekly', byWeekday: [4], star
 const renderCalendar = options => renderApp({ path: '/calendar', ...options });
 const getButton = name => screen.getByRole('button', { name });
 
-async function showMonth(app) {
-	await fireEvent.press(screen.getByRole('radio', { name: 'Month' }));
+async function showMonth(app, name = 'Month') {
+	await fireEvent.press(screen.getByRole('radio', { name }));
 	await fireEvent(screen.getByTestId('month-view'), 'layout', { nativeEvent: { layout: { width: 366, height: 600 } } });
 	await app.waitUntilIdle();
 }
 
+const showList = () => fireEvent.press(screen.getByRole('radio', { name: 'List' }));
+
 describe('week', () => {
+	test('only the selected day shows titles', async () => {
+		const cards = ['2027-01-13', '2027-01-14'].map(plannedDate => buildTestCard(`On ${plannedDate}`, { plannedDate }));
+		await renderCalendar({ rows: { cards } });
+		await pressButton(/^Thursday 14 January/);
+		expect(screen.getAllByText(/^On /).map(text => text.props.children)).toEqual(['On 2027-01-14']);
+	});
+
+	test('a press on the selected day lists its cards', async () => {
+		await renderCalendar({ rows: { cards: [buildTestCard('Visa', { plannedDate: '2027-01-13' })] } });
+		await pressButton(/^Wednesday 13 January/);
+		expect(await screen.findByRole('button', { name: 'Move Visa' })).toBeOnTheScreen();
+	});
+
+	test('it starts on the first weekday of the phone', async () => {
+		await renderCalendar({ prepare: ({ device }) => (device.locale = { ...device.locale, firstWeekday: 7 }) });
+		expect(screen.getByText('10–16 Jan')).toBeOnTheScreen();
+	});
+
+	test('before the day starts, the now-line is in the week of the calendar date', async () => {
+		await renderCalendar({ now: '2027-01-18T01:00', settings: { dayStartTime: '04:00' } });
+		await pressButton('Next week');
+		expect(screen.getByRole('img', { name: 'Now, 01:00' })).toBeOnTheScreen();
+	});
+
 	test('plans, deadlines, repeats and done cards have distinct names', async () => {
 		const cards = [
 			...RUN_SERIES.cards,
@@ -69,7 +95,6 @@ describe('week', () => {
 			nativeEvent: { actionName: 'move' },
 		});
 		await pressButton('Weekend');
-		await pressButton(/^Move to Sat/);
 		expect(getButton(/^Run, planned, Sat/)).toBeOnTheScreen();
 		await pressButton('Next week');
 		expect(getButton(/^Run, repeats, Thu/)).toBeOnTheScreen();
@@ -83,7 +108,51 @@ describe('week', () => {
 	});
 });
 
+describe('list', () => {
+	test('a day states its estimated load', async () => {
+		const cards = [45, 30].map(estimateMin =>
+			buildTestCard(`${estimateMin}`, { plannedDate: '2027-01-14', estimateMin }),
+		);
+		await renderCalendar({ rows: { cards } });
+		await showList();
+		expect(await screen.findByRole('button', { name: 'Thursday 14 January, 2 cards, about 75 min' })).toBeOnTheScreen();
+	});
+
+	test('the Move accessibility action moves a card', async () => {
+		await renderCalendar({ rows: { cards: [buildTestCard('Visa', { plannedDate: '2027-01-13' })] } });
+		await showList();
+		const row = await screen.findByRole('button', { name: /^Visa/ });
+		await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'move' } });
+		await pressButton('Tomorrow');
+		expect(await screen.findByRole('button', { name: 'Visa, planned, Tomorrow' })).toBeOnTheScreen();
+	});
+
+	test('without dated cards it offers to add one', async () => {
+		await renderCalendar();
+		await showList();
+		expect(screen.getByRole('heading', { name: 'Wide open' })).toBeOnTheScreen();
+	});
+});
+
 describe('month', () => {
+	test('the occurrences of daily series are one mark a day', async () => {
+		const series = ['Pills', 'Walk'].map(title => buildTestSeries(title, { freq: 'daily', startDate: '2027-01-29' }));
+		const rows = { rules: series.flatMap(({ rules }) => rules), cards: series.flatMap(({ cards }) => cards) };
+		await showMonth(await renderCalendar({ rows }));
+		expect(screen.getAllByTestId('daily-mark')).toHaveLength(3);
+		expect(screen.queryByRole('button', { name: /repeats/ })).toBeNull();
+	});
+
+	test('in Chinese a rest day keeps its lunar label', async () => {
+		const app = await renderCalendar({
+			now: '2027-02-01T09:00',
+			settings: { language: 'zh-Hans', holidaysOn: true },
+			prepare: fakes => (fakes.permissions.statuses.calendar = 'granted'),
+		});
+		await showMonth(app, '月');
+		expect(getButton(/^2月5日/)).toHaveTextContent('5休除夕');
+	});
+
 	test('selecting a day shows its lunar date and its cards', async () => {
 		const app = await renderCalendar({ rows: { cards: [buildTestCard('Visa', { plannedDate: '2027-01-30' })] } });
 		await showMonth(app);

@@ -47,6 +47,11 @@ describe('on the calendar', () => {
 		expect(await screen.findByText('No holiday calendar on this phone.')).toBeOnTheScreen();
 	});
 
+	test('a hidden holiday calendar is explained', async () => {
+		await renderWithHolidays({ prepare: store => store.setCalendars([{ ...HOLIDAY_CALENDAR, isHidden: true }]) });
+		expect(await screen.findByText('The holiday calendar is hidden on this phone.')).toBeOnTheScreen();
+	});
+
 	test('a call that throws shows a toast and leaves the calendar working', async () => {
 		await renderWithHolidays({ prepare: store => store.setFailing(true) });
 		expect(await screen.findByText('Couldn’t read holidays')).toBeOnTheScreen();
@@ -67,6 +72,13 @@ describe('in Settings', () => {
 		await fireEvent.press(await screen.findByRole('button', { name: /^Holiday calendar/ }));
 		await fireEvent.press(screen.getByRole('radio', { name: 'Personal' }));
 		expect(await screen.findByRole('button', { name: 'Holiday calendar, Personal' })).toBeOnTheScreen();
+	});
+
+	test('a hidden calendar cannot be chosen', async () => {
+		const calendars = [{ ...PERSONAL_CALENDAR, isHidden: true }, HOLIDAY_CALENDAR];
+		await renderWithHolidays({ path: '/settings', prepare: store => store.setCalendars(calendars) });
+		await fireEvent.press(await screen.findByRole('button', { name: /^Holiday calendar/ }));
+		expect(screen.getByRole('radio', { name: 'Personal' })).toBeDisabled();
 	});
 
 	test('Try again recovers from a failure', async () => {

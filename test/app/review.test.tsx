@@ -41,6 +41,18 @@ test('a completion appears without a reload', async () => {
 	expect(await screen.findByRole('button', { name: /^Call the bank, done at/ })).toBeOnTheScreen();
 });
 
+test('a card shows the time of the zone in which it was finished', async () => {
+	const card = { ...buildDoneCard('Pack', '2027-01-13'), doneAt: '2027-01-13T04:50:00.000Z', doneUtcOffsetMin: 480 };
+	await renderApp({ path: '/review', rows: { cards: [card] } });
+	expect(await screen.findByRole('button', { name: 'Pack, done at 12:50' })).toBeOnTheScreen();
+});
+
+test('the day rolls over when it starts, not at midnight', async () => {
+	const app = await renderApp({ path: '/review', rows, settings: { dayStartTime: '04:00' } });
+	await app.setClock('2027-01-14T03:59');
+	expect(await screen.findByLabelText('Done today, 1')).toBeOnTheScreen();
+});
+
 test('a finished card can be reopened', async () => {
 	await renderApp({ path: '/review', rows });
 	await userEvent.press(await screen.findByRole('checkbox', { name: 'Reopen Book the dentist' }));

@@ -5,6 +5,8 @@ export interface SystemCalendar {
 	title: string;
 	/** The account or feed that the calendar belongs to. */
 	accountName: string;
+	/** True on Android for a calendar that is switched off in the phone's Calendar app. Its events cannot be read. */
+	isHidden: boolean;
 }
 
 export interface AllDayEvent {

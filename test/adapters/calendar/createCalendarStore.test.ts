@@ -26,7 +26,7 @@ afterEach(() => jest.restoreAllMocks());
 test('lists calendars with their account', async () => {
 	mockCalendar([]);
 	expect(await createCalendarStore().listCalendars()).toEqual([
-		{ id: 'holidays', title: '中国大陆节假日', accountName: 'Subscribed' },
+		{ id: 'holidays', title: '中国大陆节假日', accountName: 'Subscribed', isHidden: false },
 	]);
 });
 

@@ -2,8 +2,18 @@ import type { AllDayEvent, CalendarStore, SystemCalendar } from '@/types/adapter
 import type { Permissions } from '@/types/adapters/permissions';
 import type { LocalDate } from '@/types/dates';
 
-export const HOLIDAY_CALENDAR: SystemCalendar = { id: 'holidays', title: '中国大陆节假日', accountName: 'Subscribed' };
-export const PERSONAL_CALENDAR: SystemCalendar = { id: 'personal', title: 'Personal', accountName: 'iCloud' };
+export const HOLIDAY_CALENDAR: SystemCalendar = {
+	id: 'holidays',
+	title: '中国大陆节假日',
+	accountName: 'Subscribed',
+	isHidden: false,
+};
+export const PERSONAL_CALENDAR: SystemCalendar = {
+	id: 'personal',
+	title: 'Personal',
+	accountName: 'iCloud',
+	isHidden: false,
+};
 
 /** Fixed events in the format of Apple's feed. The dates are illustrative, not an official schedule. */
 const EVENTS_BY_CALENDAR_ID: Record<string, AllDayEvent[]> = {
@@ -44,9 +54,10 @@ export class FakeCalendarStore implements CalendarStore {
 
 	async listAllDayEvents(calendarId: string, rangeStart: LocalDate, rangeEnd: LocalDate) {
 		await this.assertReadable();
-		if (!this.calendars.some(({ id }) => id === calendarId)) return null;
+		const calendar = this.calendars.find(({ id }) => id === calendarId);
+		if (!calendar) return null;
 		this.readCalendarIds.add(calendarId);
-		const events = EVENTS_BY_CALENDAR_ID[calendarId] ?? [];
+		const events = calendar.isHidden ? [] : (EVENTS_BY_CALENDAR_ID[calendarId] ?? []);
 		return events.filter(event => event.startDate <= rangeEnd && event.endDate >= rangeStart);
 	}
 

@@ -1,39 +1,80 @@
-import { findDropTarget, getAutoScrollOffset, getPagingDirection, HOUR_HEIGHT } from '@/lib/calendar/dragGeometry';
+import {
+	findDropTarget,
+	getAutoScrollOffset,
+	getPagingDirection,
+	HOUR_HEIGHT,
+	listColumnEdges,
+} from '@/lib/calendar/dragGeometry';
 import { getDropPlan } from '@/lib/calendar/dragSource';
 
-// Columns are 50 wide. The week's timeline starts at y = 80.
-const WEEK = { width: 380, height: 600, gridLeft: 30, gridTop: 50, rowCount: 1, rowHeight: 30, hasTimeline: true };
-const MONTH = { width: 350, height: 420, gridLeft: 0, gridTop: 20, rowCount: 5, rowHeight: 80, hasTimeline: false };
+// Wednesday spans x = 90 to 255, and the other days are 30 wide. The timeline starts at y = 80.
+const WEEK = {
+	width: 375,
+	height: 600,
+	columnEdges: listColumnEdges(30, 375, 2),
+	gridTop: 50,
+	rowCount: 1,
+	rowHeight: 30,
+	blankCellCount: 0,
+	dayCount: 7,
+	hasTimeline: true,
+};
+// Columns are 50 wide. The month starts in the fifth column and ends in the sixth.
+const MONTH = {
+	width: 350,
+	height: 420,
+	columnEdges: listColumnEdges(0, 350),
+	gridTop: 20,
+	rowCount: 5,
+	rowHeight: 80,
+	blankCellCount: 4,
+	dayCount: 30,
+	hasTimeline: false,
+};
+
+test('the selected column is wider than the others', () => {
+	expect(WEEK.columnEdges).toEqual([30, 60, 90, 255, 285, 315, 345, 375]);
+});
 
 describe('findDropTarget', () => {
 	test('snaps the top of the block to 15 minutes', () => {
-		expect(findDropTarget(WEEK, { x: 150, y: 80 + 10 + 19 }, 10, 9 * HOUR_HEIGHT)).toEqual({
-			dayIndex: 2,
-			minuteOfDay: 555,
-		});
+		const target = findDropTarget(WEEK, { x: 250, y: 80 + 10 + 19 }, 10, 9 * HOUR_HEIGHT);
+		expect(target).toEqual({ dayIndex: 2, area: 'timeline', minuteOfDay: 555 });
 	});
 
-	test('has no time over the all-day row', () => {
-		expect(findDropTarget(WEEK, { x: 40, y: 60 }, 10, 300)).toEqual({ dayIndex: 0, minuteOfDay: null });
+	test('finds a narrow day', () => {
+		expect(findDropTarget(WEEK, { x: 260, y: 200 }, 0, 0).dayIndex).toBe(3);
 	});
 
-	test('stops at 23:45 on Sunday', () => {
-		expect(findDropTarget(WEEK, { x: 390, y: 620 }, 0, 1016)).toEqual({ dayIndex: 6, minuteOfDay: 1425 });
+	test.each([
+		[20, 'date'],
+		[60, 'allDay'],
+	])('at y = %i of the week the area is %s', (y, area) => {
+		expect(findDropTarget(WEEK, { x: 40, y }, 10, 300)).toEqual({ dayIndex: 0, area, minuteOfDay: null });
 	});
 
-	test('counts month cells by row and column', () => {
-		expect(findDropTarget(MONTH, { x: 160, y: 190 }, 0, 0)).toEqual({ dayIndex: 17, minuteOfDay: null });
+	test('stops at 23:45 on the last day', () => {
+		expect(findDropTarget(WEEK, { x: 390, y: 620 }, 0, 1016)).toMatchObject({ dayIndex: 6, minuteOfDay: 1425 });
 	});
 
-	test.each([-1, 421])('is null at y = %i, outside the month', y => {
-		expect(findDropTarget(MONTH, { x: 100, y }, 0, 0)).toBeNull();
+	test('counts month cells from the first date', () => {
+		expect(findDropTarget(MONTH, { x: 160, y: 190 }, 0, 0)).toEqual({ dayIndex: 13, area: 'date', minuteOfDay: null });
+	});
+
+	test.each([
+		['above the month', 300, -1],
+		['below the month', 100, 421],
+		['over a blank cell before the 1st', 190, 50],
+		['over a blank cell after the last date', 310, 400],
+	])('is null %s', (_title, x, y) => {
+		expect(findDropTarget(MONTH, { x, y }, 0, 0)).toBeNull();
 	});
 });
 
 test.each([
 	[2, -1],
 	[355, 0],
-	[378, 1],
+	[373, 1],
 ])('at x = %i the paging direction is %i', (x, expected) => {
 	expect(getPagingDirection(WEEK, { x, y: 300 })).toBe(expected);
 });
@@ -48,18 +89,11 @@ test.each([
 	expect(getAutoScrollOffset(WEEK, { x: 100, y }, scrollOffset, 10)).toBeCloseTo(expected);
 });
 
-describe('getDropPlan', () => {
-	const source = { plannedTime: '10:00' };
-	const dayCell = { dayIndex: 8, minuteOfDay: null };
-
-	test('a month cell keeps the time', () => {
-		expect(getDropPlan(source, dayCell, '2027-01-01', false)).toEqual({ date: '2027-01-05', time: '10:00' });
-	});
-
-	test('the all-day row clears the time', () => {
-		expect(getDropPlan(source, { ...dayCell, dayIndex: 1 }, '2027-01-11', true)).toEqual({
-			date: '2027-01-12',
-			time: null,
-		});
-	});
+test.each([
+	['date', null, '10:00'],
+	['allDay', null, null],
+	['timeline', 555, '09:15'],
+])('a drop on the area %s at minute %s gives the time %s', (area, minuteOfDay, time) => {
+	const plan = getDropPlan({ plannedTime: '10:00' }, { dayIndex: 1, area, minuteOfDay }, '2027-01-11');
+	expect(plan).toEqual({ date: '2027-01-12', time });
 });

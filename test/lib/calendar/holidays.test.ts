@@ -1,4 +1,4 @@
-import { groupHolidaysByDate, isLikelyHolidayCalendar } from '@/lib/calendar/holidays';
+import { groupHolidaysByDate, isLikelyHolidayCalendar, mergeRuleHolidays } from '@/lib/calendar/holidays';
 
 function getHoliday(title) {
 	const event = { title, startDate: '2027-10-01', endDate: '2027-10-01' };
@@ -32,4 +32,18 @@ test.each([
 	['Trip to China', 'iCloud', false],
 ])('calendar %s of account %s is a likely holiday calendar: %s', (title, accountName, expected) => {
 	expect(isLikelyHolidayCalendar({ id: '1', title, accountName })).toBe(expected);
+});
+
+describe('mergeRuleHolidays', () => {
+	const STORED = { '2026-10-01': 'restDay', '2027-02-06': 'restDay' };
+	const REST_DAY = { kind: 'restDay', name: '春节' };
+
+	test('replaces the stored days within the span that was read, and keeps the others', () => {
+		const holidays = new Map(['2027-02-05', '2027-02-07'].map(date => [date, REST_DAY]));
+		expect(Object.keys(mergeRuleHolidays(STORED, holidays))).toEqual(['2026-10-01', '2027-02-05', '2027-02-07']);
+	});
+
+	test('keeps every stored day when none was read', () => {
+		expect(mergeRuleHolidays(STORED, new Map())).toEqual(STORED);
+	});
 });

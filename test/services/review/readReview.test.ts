@@ -1,4 +1,3 @@
-import { runQuery } from '@/services/actions/runQuery';
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import { purgeCard } from '@/services/cards/purgeCards';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
@@ -10,11 +9,11 @@ import { startTestApp } from '@/test/support/startTestApp';
 import { setTimeZone } from '@/test/support/timeZones';
 
 function readDay(app, date = app.state.planningDate) {
-	return runQuery(app.context, sql => readDayReview(sql, date));
+	return readDayReview(app.context, date);
 }
 
 function readYear(app, year = 2027) {
-	return runQuery(app.context, sql => readYearReview(sql, year, app.state.planningDate));
+	return readYearReview(app.context, year, app.state.planningDate);
 }
 
 /** Completes one new card at each local time, through the services. */
@@ -99,6 +98,38 @@ test('history is unchanged by a change of time zone', async () => {
 	await app.relaunch();
 	expect([...(await readYear(app, 2026)).activity.keys()]).toEqual(['2026-12-31']);
 	expect(await readYear(app)).toMatchObject({ longestStreakLength: 2 });
+});
+
+describe('after a flight from Los Angeles that skips 11 February', () => {
+	async function startAppInSydney() {
+		setTimeZone('America/Los_Angeles');
+		const app = await startAppWithCompletions(['2027-02-09T18:00', '2027-02-10T18:00']);
+		setTimeZone('Australia/Sydney');
+		await app.relaunch('2027-02-12T09:00');
+		return app;
+	}
+
+	test('the streak holds on the day of arrival', async () => {
+		expect((await readYear(await startAppInSydney())).currentStreakLength).toBe(2);
+	});
+
+	test('a completion on the day of arrival continues the streak', async () => {
+		const app = await startAppInSydney();
+		await completeCard(app.context, await app.addCard({ title: 'Unpack' }));
+		expect(await readYear(app)).toMatchObject({ longestStreakLength: 3, currentStreakLength: 3 });
+	});
+
+	test('a whole day in Sydney without a completion ends the streak', async () => {
+		const app = await startAppInSydney();
+		await app.setClock('2027-02-13T09:00');
+		expect((await readYear(app)).currentStreakLength).toBe(0);
+	});
+});
+
+test('a completion before the day starts counts for the day before', async () => {
+	const app = await startTestApp({ now: '2027-01-14T01:00', settings: { dayStartTime: '04:00' } });
+	await completeCard(app.context, await app.addCard({ title: 'Read' }));
+	expect(await readDay(app)).toMatchObject({ date: '2027-01-13', doneCount: 1 });
 });
 
 test('reading a year loads no history into the store', async () => {
