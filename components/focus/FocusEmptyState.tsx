@@ -10,7 +10,7 @@ export function FocusEmptyState() {
 		<EmptyState
 			title={t('focus.empty.title')}
 			message={t('focus.empty.message')}
-			color="actionFocus"
+			illustration="focus"
 			action={{ label: t('common.goToToday'), color: 'actionFocus', onPress: () => router.dismissTo('/') }}
 		/>
 	);

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { FocusSessionView } from '@/hooks/useFocusSession';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -11,8 +12,8 @@ import { isSuccess } from '@/services/actions/runAction';
 import { completeCard } from '@/services/cards/completeCard';
 import { acknowledgeSession } from '@/services/focus/acknowledgeSession';
 import { startFocus } from '@/services/focus/sessionActions';
+import { SPACING } from '@/styles/tokens';
 
-import { FocusActions } from './FocusActions';
 import { FocusCard } from './FocusCard';
 import { FocusRing } from './FocusRing';
 
@@ -40,7 +41,7 @@ export function FocusSummary({ session, card }: FocusSessionView) {
 			/>
 			{card && <FocusCard cardId={card.id} />}
 			{canFocusOn(card) ? (
-				<FocusActions>
+				<SegmentBar roundEdge="bottom">
 					<ActionButton
 						label={t('focus.anotherRound')}
 						variant="outline"
@@ -54,16 +55,17 @@ export function FocusSummary({ session, card }: FocusSessionView) {
 						color="actionComplete"
 						onPress={() => void completeAndClose(card.id)}
 					/>
-				</FocusActions>
+				</SegmentBar>
 			) : (
-				<FocusActions>
+				<SegmentBar roundEdge="bottom">
 					<ActionButton label={t('common.back')} variant="outline" color="textMuted" onPress={goBack} />
-				</FocusActions>
+				</SegmentBar>
 			)}
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	wideAction: { flexGrow: 1.5 },
+	// As wide as its label, which is longer than an equal share on a small phone with large text.
+	wideAction: { flexBasis: 'auto', flexGrow: 0.25, paddingHorizontal: SPACING.inset },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { FocusSessionView } from '@/hooks/useFocusSession';
@@ -9,10 +10,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { describeEndTime } from '@/lib/focus/describeSession';
 import { formatCountdown, getDurationMs, getPlannedEndMs } from '@/lib/focus/sessionTime';
+import { completeCard } from '@/services/cards/completeCard';
 import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
 import { SPACING } from '@/styles/tokens';
 
-import { FocusActions } from './FocusActions';
 import { FocusCard } from './FocusCard';
 import { FocusRing } from './FocusRing';
 
@@ -47,10 +48,9 @@ export function FocusTimer({ session, card, remainingMs }: FocusSessionView) {
 				caption={isPaused ? t('focus.paused') : describeEndTime(getPlannedEndMs(session), formatter)}
 			/>
 			{card && <FocusCard cardId={card.id} />}
-			<FocusActions>
+			<SegmentBar roundEdge="bottom">
 				<ActionButton
 					label={t('focus.stop')}
-					icon="stop"
 					variant="outline"
 					color="textMuted"
 					onPress={() => void stopFocus(context)}
@@ -60,12 +60,22 @@ export function FocusTimer({ session, card, remainingMs }: FocusSessionView) {
 					icon={isPaused ? 'play' : 'pause'}
 					color="actionFocus"
 					onPress={() => void (isPaused ? resumeFocus : pauseFocus)(context)}
+					style={styles.mainAction}
 				/>
-			</FocusActions>
+				{card && (
+					<ActionButton
+						label={t('common.done')}
+						variant="outline"
+						color="actionComplete"
+						onPress={() => void completeCard(context, card.id)}
+					/>
+				)}
+			</SegmentBar>
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
+	mainAction: { flexGrow: 1.6 },
 	notice: { paddingHorizontal: SPACING.inset },
 });

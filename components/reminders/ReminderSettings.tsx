@@ -49,7 +49,8 @@ function NotificationsRow() {
 	);
 }
 
-function DailyHandRows() {
+/** The switch and the time of the daily notification. */
+export function DailyHandRows() {
 	const { t, formatTime } = useFormatter();
 	const context = useAppContext();
 	const settings = useAppStore(selectSettings);

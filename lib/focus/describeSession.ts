@@ -46,13 +46,13 @@ export function buildAlertRequest(session: FocusSession, cardTitle: string): Foc
 	};
 }
 
-/** Returns null for a session that is active or lasted less than a minute. */
+/** The event is as long as the time in focus, without pauses. Null for a session that is active or under a minute. */
 export function buildCalendarEvent(session: FocusSession, cardTitle: string | undefined): FocusCalendarEvent | null {
 	if (session.endedAt === null || session.minutes === 0) return null;
 	return {
 		title: cardTitle ?? i18n.t('focus.title'),
 		notes: i18n.t('focus.calendar.eventNotes', { count: session.minutes }),
 		startsAt: session.startedAt,
-		endsAt: session.endedAt,
+		endsAt: new Date(Date.parse(session.endedAt) - session.pausedMs).toISOString(),
 	};
 }

@@ -14,11 +14,15 @@ const AXES: Record<CoordinateAxis, { maxDegrees: number; positiveSuffix: string;
 	lng: { maxDegrees: 180, positiveSuffix: 'E', negativeSuffix: 'W' },
 };
 
+function calculateHaversine(degrees: number): number {
+	return Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+}
+
 /** Returns the great-circle distance by the haversine formula. */
 export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
-	const haversine = (degrees: number) => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
 	const latitudeFactor = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-	const centralHaversine = haversine(to.lat - from.lat) + latitudeFactor * haversine(to.lng - from.lng);
+	const centralHaversine =
+		calculateHaversine(to.lat - from.lat) + latitudeFactor * calculateHaversine(to.lng - from.lng);
 	return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(centralHaversine)));
 }
 
@@ -38,9 +42,16 @@ export function parseCoordinate(text: string, axis: CoordinateAxis): number | nu
 	return sign === '-' || suffix === negativeSuffix ? 0 - degrees : degrees;
 }
 
-/** Parses `latitude, longitude` as map apps copy it. Both need a decimal point, since `31,23` is one number. */
+/**
+ * Parses a latitude and a longitude as map apps copy them: separated by a comma, a semicolon, a slash, white space or
+ * only the hemisphere letter. A comma separates only numbers with a decimal point, since `31,23` is one number.
+ */
 export function parseCoordinatePair(text: string): Coordinates | null {
-	const [, latText, lngText] = /^\(?([^,]*\.[^,]*),([^,)]*\.[^,)]*)\)?$/.exec(normalizeText(text)) ?? [];
+	const pairText = normalizeText(text).replace(/^\((.*)\)$/s, '$1');
+	const [, latText, lngText] =
+		/^([^,]*\.[^,]*),([^,]*\.[^,]*)$/.exec(pairText) ??
+		/^([+-]?[\d.,]*\d(?:\s*°)?(?:\s*[NS])?)(?:\s*[;/]\s*|\s+|(?<=[NS]))([+-]?\d.*)$/.exec(pairText) ??
+		[];
 	return latText && lngText ? parseCoordinates({ lat: latText, lng: lngText }) : null;
 }
 

@@ -42,6 +42,7 @@ export const focus = {
 		name: 'Handful Focus',
 		eventNotes: '{{count}} min of focus',
 		failed: 'The session is logged here, but not in your calendar.',
+		denied: 'Not in your calendar: calendar access is off.',
 		unavailable: 'Your calendars couldn’t be read. Try again.',
 		turnedOff: 'Calendar logging is now off, because it would sync to {{account}}. You can allow that in Settings.',
 	},

@@ -26,7 +26,7 @@ export const reminders = {
 		more: 'and {{count}} more',
 	},
 	remindLater: 'In {{count}} min',
-	nextReminderSet: 'Rings again {{time}}: {{title}}',
+	nextReminderSet: 'Next reminder: {{time}} · {{title}}',
 	scheduleFailed: 'Couldn’t schedule reminders. Handful will try again.',
 	offset: {
 		atTime: 'At the time',

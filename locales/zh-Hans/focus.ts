@@ -44,6 +44,7 @@ export const focus: typeof english = {
 		name: '一手牌专注',
 		eventNotes: '专注 {{count}} 分钟',
 		failed: '这次专注已在应用里记录，但没能写入日历。',
+		denied: '日历权限已关闭，这次专注未写入日历。',
 		unavailable: '无法读取日历，请重试。',
 		turnedOff: '日历记录会同步到 {{account}}，因此已关闭。你可以在设置里重新开启。',
 	},

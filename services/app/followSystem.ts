@@ -30,7 +30,7 @@ export function followSystemEvents(context: AppContext): void {
 		if (device.getTimeZone() !== launchTimeZone) {
 			// `Date` on Hermes keeps the launch zone until a reload. Drafts were saved on leaving the foreground.
 			const reloadApp = () => withTimeout(device.reloadApp(), BACKGROUND_TASK_TIMEOUT_MS, 'reloadApp');
-			void runInBackground(context, () => context.databaseQueue.enqueue(reloadApp));
+			void runInBackground(context, () => context.databaseQueue.enqueue(reloadApp), { name: 'Reload' });
 			return;
 		}
 		context.store.setState({ deviceLocale: device.getLocale() });

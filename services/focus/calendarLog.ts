@@ -4,6 +4,7 @@ import { i18n } from '@/locales/i18n';
 import { runAction } from '@/services/actions/runAction';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
+import { runInBackground } from '@/services/app/backgroundTasks';
 import { setFlag } from '@/services/app/flags';
 import { requestPermission } from '@/services/app/permissions';
 import { updateSettings } from '@/services/settings/updateSettings';
@@ -46,22 +47,32 @@ function saveEventId(context: AppContext, sessionId: string, calendarEventId: st
 	});
 }
 
-/** Records a session that has just ended, if logging is on. A failure shows a toast and is not retried. */
-export async function writeCalendarEvent(context: AppContext, session: FocusSession): Promise<void> {
+async function writeCalendarEvent(context: AppContext, session: FocusSession): Promise<void> {
 	const { tables, permissions } = context.store.getState();
 	const event = buildCalendarEvent(session, findSessionCard(tables, session)?.title);
-	if (!event || !tables.settings.focusCalendarOn || permissions.calendar !== 'granted') return;
-
-	try {
-		const account = await findAccountWithoutConsent(context);
-		if (account === null) {
-			await saveEventId(context, session.id, await context.adapters.focusCalendar.createEvent(event));
-		} else {
-			// The phone's accounts changed, or a backup from another phone turned the setting on.
-			await updateSettings(context, { focusCalendarOn: false });
-			showToast(context, { tone: 'info', message: i18n.t('focus.calendar.turnedOff', { account }) });
-		}
-	} catch {
-		showToast(context, { tone: 'error', message: i18n.t('focus.calendar.failed') });
+	if (!event || !tables.settings.focusCalendarOn) return;
+	if (permissions.calendar !== 'granted') {
+		showToast(context, { tone: 'info', message: i18n.t('focus.calendar.denied') });
+		return;
 	}
+
+	const account = await findAccountWithoutConsent(context);
+	if (account === null) {
+		await saveEventId(context, session.id, await context.adapters.focusCalendar.createEvent(event));
+	} else {
+		// The phone's accounts changed, or a backup from another phone turned the setting on.
+		await updateSettings(context, { focusCalendarOn: false });
+		showToast(context, { tone: 'info', message: i18n.t('focus.calendar.turnedOff', { account }) });
+	}
+}
+
+/**
+ * Records a session that has just ended, if logging is on. A failure shows a toast. It is not retried, because a
+ * call that timed out may still have created its event.
+ */
+export function logSessionToCalendar(context: AppContext, session: FocusSession): void {
+	void runInBackground(context, () => writeCalendarEvent(context, session), {
+		name: 'Focus calendar',
+		onFailure: () => showToast(context, { tone: 'error', message: i18n.t('focus.calendar.failed') }),
+	});
 }

@@ -13,12 +13,11 @@ import { validateSettings } from '@/lib/validateSettings';
 import { runAction, isSuccess } from '@/services/actions/runAction';
 import { runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
-import { runInBackground } from '@/services/app/backgroundTasks';
 import { requestPermission } from '@/services/app/permissions';
 import type { Instant } from '@/types/dates';
 import type { FocusSession } from '@/types/focus';
 
-import { writeCalendarEvent } from './calendarLog';
+import { logSessionToCalendar } from './calendarLog';
 
 /**
  * Applies `update` to the active session, or logs that session if it is already over. Every session ends here,
@@ -38,7 +37,7 @@ async function updateActiveSession(
 	});
 	const session = isSuccess(result) ? result.value : undefined;
 	if (session?.completed) context.adapters.haptics.play('success');
-	if (session?.endedAt) void runInBackground(context, () => writeCalendarEvent(context, session));
+	if (session?.endedAt) logSessionToCalendar(context, session);
 	return isSuccess(result);
 }
 

@@ -47,12 +47,17 @@ async function updateLockScreen(context: AppContext): Promise<void> {
 		),
 	]);
 	// iOS refuses to start a live activity in the background; the next foreground tries again.
-	if (state.isForeground && results.some(result => result.status === 'rejected')) {
-		showToast(context, { tone: 'error', message: i18n.t('focus.scheduleFailed') });
-	}
+	const failure = results.find(result => result.status === 'rejected');
+	if (failure && state.isForeground) throw failure.reason;
 }
 
 /** Keeps the lock-screen countdown and the end alert equal to the active session. */
 export function startLockScreenSync(context: AppContext): void {
-	startReconciler(context, selectInputs, () => updateLockScreen(context));
+	startReconciler(context, selectInputs, () => updateLockScreen(context), {
+		name: 'Lock screen',
+		onFailure() {
+			if (!findActiveSession(context.store.getState().tables)) return;
+			showToast(context, { tone: 'error', message: i18n.t('focus.scheduleFailed') });
+		},
+	});
 }

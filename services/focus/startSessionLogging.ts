@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { findActiveSession, findSessionCard } from '@/lib/focus/sessionState';
 import { getRemainingMs } from '@/lib/focus/sessionTime';
 import type { AppContext } from '@/services/app/AppContext';
-import { runInBackground, startReconciler } from '@/services/app/backgroundTasks';
+import { startReconciler } from '@/services/app/backgroundTasks';
 import type { AppState } from '@/store/appStore';
 import type { LocalTime } from '@/types/dates';
 
@@ -43,13 +43,15 @@ export function startSessionLogging(context: AppContext): void {
 		if (!session || session.pausedAt !== null) return;
 		const remainingMs = getRemainingMs(session, context.adapters.clock.getNow().getTime());
 		if (remainingMs === 0 || remainingMs >= millisecondsInMinute) return;
-		endTimeout = setTimeout(() => runInBackground(context, logSessionIfEnded), remainingMs + TIMEOUT_MARGIN_MS);
+		endTimeout = setTimeout(requestReconciliation, remainingMs + TIMEOUT_MARGIN_MS);
 	}
 
-	startReconciler(context, selectInputs, async () => {
+	async function reconcileSession() {
 		clearTimeout(endTimeout);
 		await logSessionIfEnded();
 		scheduleEndTimeout();
-	});
+	}
+
+	const requestReconciliation = startReconciler(context, selectInputs, reconcileSession, { name: 'Focus log' });
 	context.subscriptions.push(() => clearTimeout(endTimeout));
 }

@@ -35,7 +35,7 @@ function seedStates(context: AppContext, position: Coordinates): Promise<void> {
 function seedStatesFromPosition(context: AppContext): void {
 	if (!context.store.getState().isForeground || listUnseededLocations(context).length === 0) return;
 	context.adapters.locationMonitor.getCurrentPosition().then(
-		position => runInBackground(context, () => seedStates(context, position)),
+		position => runInBackground(context, () => seedStates(context, position), { name: 'Geofence state' }),
 		// Without a fix, the event that the system sends on registration seeds the state.
 		() => undefined,
 	);

@@ -1,17 +1,16 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@/components/focus/FocusActions';
 import { completeCard } from '@/services/cards/completeCard';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { buildTestCard, buildTestSteps } from '@/test/support/builders';
+import { doubleTap } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const rows = { cards: [buildTestCard('Write'), buildTestCard('Read')], steps: buildTestSteps('Write', ['Outline']) };
 let app;
 
 async function pressControl(name, role = 'button') {
-	await app.advanceTimers(DOUBLE_TAP_INTERVAL_MS);
 	await userEvent.press(screen.getByRole(role, { name }));
 	await app.waitUntilIdle();
 }
@@ -87,9 +86,25 @@ describe('during a session', () => {
 
 	test('the second tap of a double tap on Stop does not start another round', async () => {
 		await startSession();
-		await pressControl('Stop');
-		await userEvent.press(screen.getByRole('button', { name: 'Another round' }));
+		await doubleTap(screen.getByRole('button', { name: 'Stop' }), () =>
+			screen.findByRole('button', { name: 'Another round' }),
+		);
 		expect((await app.readRows()).focusSessions).toHaveLength(1);
+	});
+
+	test('Done completes the card and shows the minutes so far', async () => {
+		await startSession();
+		await app.setClock('2027-01-13T10:12');
+		await pressControl('Done');
+		expect(app.state.tables.cards.get('Write').status).toBe('done');
+		expect(getTimer('12, Minutes logged')).toBeOnTheScreen();
+	});
+
+	test('undoing Done continues the session', async () => {
+		await startSession();
+		await pressControl('Done');
+		await pressControl('Undo');
+		expect(getTimer('25:00, Ends at 10:25')).toBeOnTheScreen();
 	});
 
 	test('checking the last step ends the session', async () => {

@@ -26,9 +26,10 @@ export function buildTestLocation(cardId, fields = {}) {
 }
 
 /** Returns fakes on which every permission of reminders and places is granted, unless `permissions` overrides it. */
-export async function createPermittedAdapters({ permissions = {}, ...options } = {}) {
+export async function createPermittedAdapters({ permissions = {}, pendingLimit = 64, ...options } = {}) {
 	const fakes = await createTestAdapters(options);
 	Object.assign(fakes.permissions.statuses, ALERT_PERMISSIONS, permissions);
+	fakes.notifier.pendingLimit = pendingLimit;
 	return fakes;
 }
 
@@ -36,16 +37,30 @@ export async function startPermittedApp(options) {
 	return new TestApp(await createPermittedAdapters(options)).launch();
 }
 
+/** `time` is an instant or epoch milliseconds. */
+export function toLocalDateTime(time) {
+	const moment = createMoment(new Date(time));
+	return createLocalDateTime(moment.calendarDate, moment.time);
+}
+
 /** Returns the local date and time of each pending notification, earliest first. */
 export function listPendingTimes({ notifier }) {
-	return notifier.pending.map(({ fireAt }) => {
-		const { calendarDate: date, time } = createMoment(new Date(fireAt));
-		return createLocalDateTime(date, time);
-	});
+	return notifier.pending.map(({ fireAt }) => toLocalDateTime(fireAt));
+}
+
+export async function returnToForeground(app) {
+	app.fakes.lifecycle.setForeground(false);
+	app.fakes.lifecycle.setForeground(true);
+	await app.waitUntilIdle();
 }
 
 /** Moves the phone and delivers the resulting geofence events. */
 export async function movePhone(app, position) {
 	for (const event of app.fakes.locationMonitor.moveTo(position)) await handleGeofenceEvent(app.context, event);
 	await app.waitUntilIdle();
+}
+
+/** Joins the cards and rules of `rowSets`. */
+export function combineRows(rowSets) {
+	return { cards: rowSets.flatMap(({ cards }) => cards), rules: rowSets.flatMap(({ rules = [] }) => rules) };
 }

@@ -6,7 +6,7 @@ import { createNotifier } from '@/adapters/reminders/createNotifier';
 jest.mock('expo-notifications', () => ({
 	AndroidImportance: { HIGH: 6 },
 	DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
-	SchedulableTriggerInputTypes: { DATE: 'date' },
+	SchedulableTriggerInputTypes: { DATE: 'date', DAILY: 'daily' },
 	addNotificationResponseReceivedListener: jest.fn(),
 	cancelScheduledNotificationAsync: jest.fn(),
 	clearLastNotificationResponse: jest.fn(),
@@ -21,12 +21,13 @@ jest.mock('expo-notifications', () => ({
 	setNotificationHandler: jest.fn(),
 }));
 
-const LABELS = { channelName: 'Reminders', complete: 'Done', postpone: 'Tomorrow' };
+const LABELS = { channelName: 'Reminders', complete: 'Done', remindLater: 'In 15 min', postpone: 'Tomorrow' };
 const FIRE_AT = '2027-01-13T15:00:00.000Z';
-const BODY = { title: 'Call Mum', text: 'Planned for 10:00', cardId: 'a' };
+const SCHEDULE_KEYS = { a: '2027-01-13,10:00,,' };
+const BODY = { title: 'Call Mum', text: 'Planned for 10:00', cardId: 'a', scheduleKeys: SCHEDULE_KEYS };
 const CARD_REQUEST = {
 	identifier: 'planned:a',
-	content: { title: BODY.title, body: BODY.text, data: { cardId: 'a', fireAt: FIRE_AT } },
+	content: { title: BODY.title, body: BODY.text, data: { cardId: 'a', fireAt: FIRE_AT, scheduleKeys: SCHEDULE_KEYS } },
 };
 const FOCUS_REQUEST = { identifier: 'focus:end', content: { title: 'Time is up', data: { url: '/focus' } } };
 
@@ -56,6 +57,7 @@ test('on Android the actions run in a background task, on a high-importance chan
 	expect(Notifications.registerTaskAsync).toHaveBeenCalledWith('notification-action');
 	expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('card', [
 		{ identifier: 'complete', buttonTitle: 'Done', options: { opensAppToForeground: false } },
+		{ identifier: 'remindLater', buttonTitle: 'In 15 min', options: { opensAppToForeground: false } },
 		{ identifier: 'postpone', buttonTitle: 'Tomorrow', options: { opensAppToForeground: false } },
 	]);
 });
@@ -64,7 +66,7 @@ test('on iOS the actions open the app', async () => {
 	Platform.OS = 'ios';
 	await notifier.configure(LABELS);
 	const [, actions] = Notifications.setNotificationCategoryAsync.mock.lastCall;
-	expect(actions.map(action => action.options.opensAppToForeground)).toEqual([true, true]);
+	expect(actions.map(action => action.options.opensAppToForeground)).toEqual([true, true, true]);
 	expect(Notifications.registerTaskAsync).not.toHaveBeenCalled();
 });
 
@@ -75,6 +77,38 @@ test('schedule uses a date trigger on the channel, with the actions and a sound'
 		content: { ...CARD_REQUEST.content, sound: true, categoryIdentifier: 'card' },
 		trigger: { type: 'date', date: new Date(FIRE_AT), channelId: 'reminders' },
 	});
+});
+
+test.each([
+	['ios', 64],
+	['android', 500],
+])('the pending limit on %s is %d', (platform, expected) => {
+	Platform.OS = platform;
+	expect(createNotifier().pendingLimit).toBe(expected);
+});
+
+test('a summary of several cards has no buttons and opens Today', async () => {
+	await notifier.schedule('summary:2027-01-13', FIRE_AT, { ...BODY, cardId: null });
+	expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content).toEqual({
+		title: BODY.title,
+		body: BODY.text,
+		sound: true,
+		data: { url: '/', fireAt: FIRE_AT, scheduleKeys: SCHEDULE_KEYS },
+	});
+});
+
+test('the daily notification uses a daily trigger with numeric components', async () => {
+	await notifier.setDailyNotification({ time: '07:05', title: 'A new day', text: 'Open Handful' });
+	expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+		identifier: 'daily',
+		content: { title: 'A new day', body: 'Open Handful', sound: true, data: { url: '/' } },
+		trigger: { type: 'daily', hour: 7, minute: 5, channelId: 'reminders' },
+	});
+});
+
+test('a null daily notification cancels it', async () => {
+	await notifier.setDailyNotification(null);
+	expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('daily');
 });
 
 test('schedule rejects when the system refuses', async () => {
@@ -136,7 +170,9 @@ test('an action button is reported as an action and not as a tap', () => {
 	notifier.subscribeToActions(actionListener);
 	notifier.subscribeToTaps(tapListener);
 	emitResponse(createResponse(CARD_REQUEST, 'complete'));
-	expect(actionListener.mock.calls).toEqual([[{ action: 'complete', notificationId: 'planned:a', cardId: 'a' }]]);
+	expect(actionListener.mock.calls).toEqual([
+		[{ action: 'complete', notificationId: 'planned:a', cardId: 'a', scheduleKey: SCHEDULE_KEYS.a }],
+	]);
 	expect(tapListener).not.toHaveBeenCalled();
 });
 

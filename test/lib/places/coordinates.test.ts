@@ -31,11 +31,22 @@ test.each([
 	expect(parseCoordinate(text, axis)).toBeNull();
 });
 
-test.each(['31.2304, 121.4737', '(31.2304,121.4737)', '31.2304° N，121.4737° E'])('"%s" is a pair', text => {
+test.each([
+	'31.2304, 121.4737',
+	'(31.2304,121.4737)',
+	'31.2304° N，121.4737° E',
+	'31.2304 121.4737',
+	'31.2304\t121.4737',
+	'31.2304\n121.4737',
+	'31.2304; 121.4737',
+	'31,2304 121,4737',
+	'31.2304° N 121.4737° E',
+	'31.2304N121.4737E',
+])('"%s" is a pair', text => {
 	expect(parseCoordinatePair(text)).toEqual({ lat: 31.2304, lng: 121.4737 });
 });
 
-test.each(['31,2304', '121.4737, 31.2304', '31.2304,'])('"%s" is not a pair', text => {
+test.each(['31,2304', '121.4737, 31.2304', '31.2304,', '31.2304 N', '31 13 49'])('"%s" is not a pair', text => {
 	expect(parseCoordinatePair(text)).toBeNull();
 });
 

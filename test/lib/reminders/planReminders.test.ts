@@ -3,70 +3,52 @@ import fc from 'fast-check';
 import { buildDeadline } from '@/lib/cards/deadline';
 import { addDays } from '@/lib/dates/localDate';
 import { createMoment } from '@/lib/dates/localTime';
-import { listCardsInRange } from '@/lib/deck/listCardsInRange';
-import { isUpcoming, listCardReminders, toInstant } from '@/lib/reminders/cardReminders';
+import { listReminders } from '@/lib/reminders/cardReminders';
 import { planReminders } from '@/lib/reminders/planReminders';
+import { listSeries } from '@/lib/series/listSeries';
+import { listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { buildTables } from '@/test/support/buildTables';
+import { combineRows, toLocalDateTime } from '@/test/support/reminders';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
 const TODAY = '2027-01-13';
+const NOW = `${TODAY}T08:00`;
+const SLOT_COUNT = 60;
 
-function listFireTimes(rows, { now = `${TODAY}T08:00`, closingTime = '22:00' } = {}) {
-	return planReminders(buildTables(rows, { closingTime }), createMoment(new Date(now))).map(({ fireAt }) => fireAt);
+function buildPlan(rows, now = NOW) {
+	return planReminders(buildTables(rows), createMoment(new Date(now)), { slotCount: SLOT_COUNT });
 }
 
-function listCardFireTimes(fields, options) {
-	return listFireTimes({ cards: [buildTestCard('Card', fields)] }, options);
+function listFireTimes(rows, now) {
+	return buildPlan(rows, now).map(({ fireAtMs }) => toLocalDateTime(fireAtMs));
+}
+
+function listTitles(plan) {
+	return plan.map(({ entries }) => entries.map(({ card }) => card.title).join());
 }
 
 describe('one card', () => {
-	test.each([
-		['a planned time', { plannedDate: TODAY, plannedTime: '10:00' }, [`${TODAY}T10:00`]],
-		['a planned date alone', { plannedDate: TODAY }, []],
-		['a timed deadline', buildDeadline(TODAY, '18:00'), [`${TODAY}T18:00`]],
-		['an all-day deadline', buildDeadline(TODAY, null), [`${TODAY}T09:00`]],
-		['a past time', { plannedDate: TODAY, plannedTime: '07:59' }, []],
-		['the current minute', { plannedDate: TODAY, plannedTime: '08:00' }, []],
-		['an early time', { plannedDate: '2027-01-14', plannedTime: '06:00' }, ['2027-01-14T06:00']],
-	])('%s', (_name, fields, expected) => {
-		expect(listCardFireTimes(fields)).toEqual(expected);
+	test.each(['07:59', '08:00'])('planned for %s has no reminder at 08:00', plannedTime => {
+		expect(buildPlan({ cards: [buildTestCard('Card', { plannedDate: TODAY, plannedTime })] })).toEqual([]);
 	});
 
-	test('a plan and a deadline at the same time are one reminder', () => {
-		const fields = { plannedDate: TODAY, plannedTime: '10:00', ...buildDeadline(TODAY, '10:00') };
-		expect(listCardFireTimes(fields)).toHaveLength(1);
+	test.each(['done', 'burned'])('that is %s has none', status => {
+		expect(buildPlan({ cards: [buildTestCard('Card', { status, ...buildDeadline(TODAY, '18:00') })] })).toEqual([]);
 	});
 
-	test.each(['done', 'burned'])('a %s card has none', status => {
-		expect(listCardFireTimes({ status, ...buildDeadline(TODAY, '18:00') })).toEqual([]);
-	});
-
-	test('a snoozed card keeps only its deadline', () => {
-		const fields = { plannedDate: TODAY, plannedTime: '10:00', ...buildDeadline(TODAY, '18:00') };
-		expect(listCardFireTimes({ ...fields, snoozeUntil: '2027-01-20' })).toEqual([`${TODAY}T18:00`]);
-	});
-
-	test('a time planned for after the snooze ends is kept, since the app may stay closed until then', () => {
-		const fields = { plannedDate: '2027-01-20', plannedTime: '10:00', snoozeUntil: '2027-01-20' };
-		expect(listCardFireTimes(fields)).toEqual(['2027-01-20T10:00']);
+	test("keeps last night's deferred reminder at 00:30", () => {
+		const cards = [buildTestCard('Card', { plannedDate: TODAY, plannedTime: '23:00' })];
+		expect(listFireTimes({ cards }, '2027-01-14T00:30')).toEqual(['2027-01-14T08:00']);
 	});
 });
 
-describe('closing time', () => {
-	test.each([
-		['21:00', '2027-01-14T08:00'],
-		['22:00', '2027-01-14T08:00'],
-		['23:00', `${TODAY}T22:00`],
-		['24:00', `${TODAY}T22:00`],
-	])('under a %s closing, 22:00 fires at %s', (closingTime, expected) => {
-		expect(listCardFireTimes({ plannedDate: TODAY, plannedTime: '22:00' }, { closingTime })).toEqual([expected]);
-	});
-
-	test("at 00:30 last night's deferred reminder is still planned", () => {
-		const fireTimes = listCardFireTimes({ plannedDate: TODAY, plannedTime: '23:00' }, { now: '2027-01-14T00:30' });
-		expect(fireTimes).toEqual(['2027-01-14T08:00']);
-	});
+test('the cards of one night share a summary', () => {
+	const cards = [
+		buildTestCard('Essay', buildDeadline(TODAY, '23:59')),
+		buildTestCard('Tablet', { plannedDate: TODAY, plannedTime: '22:30' }),
+	];
+	expect(listTitles(buildPlan({ cards }))).toEqual(['Essay,Tablet', 'Essay', 'Tablet']);
 });
 
 describe('series', () => {
@@ -85,6 +67,11 @@ describe('series', () => {
 		expect(listFireTimes(buildTestSeries('Card', pattern))[0]).toBe(expected);
 	});
 
+	test("a birthday takes its series' own reminders", () => {
+		const rows = buildTestSeries('Mum', { freq: 'yearly', startDate: '2027-05-10' }, { reminderOffsets: [10_080, 0] });
+		expect(listFireTimes(rows).slice(0, 2)).toEqual(['2027-05-03T09:00', '2027-05-10T09:00']);
+	});
+
 	test('a deleted occurrence has none', () => {
 		const rows = buildTestSeries('Run', { freq: 'daily', startDate: TODAY, count: 3 }, { plannedTime: '10:00' });
 		const exception = { ruleId: 'Run', occurrenceDate: '2027-01-14', kind: 'deleted', recordedDate: TODAY };
@@ -101,39 +88,88 @@ describe('series', () => {
 	test.each(TEST_TIME_ZONES)('daily 09:00 stays 09:00 across DST in %s', timeZone => {
 		setTimeZone(timeZone);
 		const rows = buildTestSeries('Run', { freq: 'daily', startDate: '2027-03-01' }, { plannedTime: '09:00' });
-		const hours = listFireTimes(rows).map(fireAt => new Date(toInstant(fireAt)).getHours());
-		expect(new Set(hours)).toEqual(new Set([9]));
+		expect(new Set(buildPlan(rows).map(({ fireAtMs }) => new Date(fireAtMs).getHours()))).toEqual(new Set([9]));
 	});
 });
 
-test('of 100 upcoming reminders the earliest 60 are planned', () => {
-	const dates = Array.from({ length: 100 }, (_, index) => addDays(TODAY, index));
-	const cards = dates.toReversed().map(date => buildTestCard(date, { plannedDate: date, plannedTime: '10:00' }));
-	expect(listFireTimes({ cards })).toEqual(dates.slice(0, 60).map(date => `${date}T10:00`));
+describe('with more reminders than slots', () => {
+	function buildRoutines(fields) {
+		return ['10:00', '11:00', '12:00', '13:00', '14:00'].map(time =>
+			buildTestSeries(`Routine ${time}`, { freq: 'daily', startDate: TODAY }, fields(time)),
+		);
+	}
+	const routines = buildRoutines(plannedTime => ({ plannedTime }));
+	const deadline = { cards: [buildTestCard('Taxes', buildDeadline(addDays(TODAY, 28), null))] };
+
+	function buildDailyCards(count, getFields) {
+		return Array.from({ length: count }, (_, index) =>
+			buildTestCard(`Card ${index}`, getFields(addDays(TODAY, index))),
+		);
+	}
+
+	test('five daily routines do not displace a deadline four weeks ahead', () => {
+		expect(listTitles(buildPlan(combineRows([...routines, deadline])))).toContain('Taxes');
+	});
+
+	test('five daily deadlines do not displace it either', () => {
+		const dailyDeadlines = buildRoutines(time => buildDeadline(TODAY, time));
+		expect(listTitles(buildPlan(combineRows([...dailyDeadlines, deadline])))).toContain('Taxes');
+	});
+
+	test('a monthly occurrence within 60 days gets a slot', () => {
+		const rent = buildTestSeries('Rent', { freq: 'monthly', startDate: '2027-03-10' });
+		expect(listTitles(buildPlan(combineRows([...routines, rent])))).toContain('Rent');
+	});
+
+	test('the last routine is marked as the limit, although a deadline follows', () => {
+		const plan = buildPlan(combineRows([...routines, deadline]));
+		expect(plan.filter(({ isAtLimit }) => isAtLimit)).toEqual([plan.at(-2)]);
+	});
+
+	test('routines keep a third of the slots', () => {
+		const cards = buildDailyCards(50, date => buildDeadline(addDays(date, 7), '18:00'));
+		const titles = listTitles(buildPlan(combineRows([...routines, { cards }])));
+		expect(titles.filter(title => title.startsWith('Routine'))).toHaveLength(SLOT_COUNT / 3);
+	});
+
+	test('each of 40 deadlines gets one alert before any gets a reserved second', () => {
+		const cards = buildDailyCards(40, date => buildDeadline(date, '18:00'));
+		const titles = listTitles(buildPlan(combineRows([...routines, { cards }])));
+		expect(titles).toEqual(expect.arrayContaining(cards.map(({ title }) => title)));
+	});
+
+	test('without routines the earliest are planned', () => {
+		const cards = buildDailyCards(100, plannedDate => ({ plannedDate, plannedTime: '10:00' }));
+		const expected = cards.slice(0, SLOT_COUNT).map(({ title }) => title);
+		expect(listTitles(buildPlan({ cards: cards.toReversed() }))).toEqual(expected);
+	});
 });
 
-test('the plan equals the earliest reminders of every expanded occurrence', () => {
+test('the plan of daily and weekly series equals the earliest reminders of all their occurrences', () => {
 	const seriesArbitrary = fc.record({
-		freq: fc.constantFrom('daily', 'weekly', 'monthly'),
+		freq: fc.constantFrom('daily', 'weekly'),
 		startOffset: fc.integer({ min: -40, max: 40 }),
 		count: fc.integer({ min: 1, max: 70 }),
-		plannedTime: fc.constantFrom(null, '06:00', '10:00', '23:00'),
+		plannedTime: fc.constantFrom(null, '06:00', '10:00'),
 		dueOffset: fc.option(fc.integer({ min: -5, max: 5 })),
+		reminderOffsets: fc.constantFrom(null, [0], [30 * 1440, 60]),
 	});
 	fc.assert(
 		fc.property(fc.array(seriesArbitrary, { maxLength: 5 }), specs => {
-			const series = specs.map(({ freq, startOffset, count, plannedTime, dueOffset }, index) => {
-				const startDate = addDays(TODAY, startOffset);
-				const deadline = buildDeadline(dueOffset === null ? null : addDays(startDate, dueOffset), null);
-				return buildTestSeries(`Series${index}`, { freq, startDate, count }, { plannedTime, ...deadline });
-			});
-			const rows = { cards: series.flatMap(({ cards }) => cards), rules: series.flatMap(({ rules }) => rules) };
+			const rows = combineRows(
+				specs.map(({ freq, startOffset, count, dueOffset, ...fields }, index) => {
+					const startDate = addDays(TODAY, startOffset);
+					const deadline = buildDeadline(dueOffset === null ? null : addDays(startDate, dueOffset), null);
+					return buildTestSeries(`Series${index}`, { freq, startDate, count }, { ...fields, ...deadline });
+				}),
+			);
 			const tables = buildTables(rows);
-			const expected = listCardsInRange(tables, TODAY, '2026-01-01', '2034-01-01')
-				.flatMap(card => listCardReminders(tables, card))
-				.filter(reminder => isUpcoming(reminder, createMoment(new Date(`${TODAY}T08:00`))))
-				.map(({ fireAt }) => fireAt);
-			expect(listFireTimes(rows)).toEqual(expected.sort().slice(0, 60));
+			const expected = listSeries(tables, TODAY)
+				.flatMap(series => listVirtualOccurrences(tables, series, '2026-01-01', '2029-01-01'))
+				.flatMap(card => listReminders(card, 'daily', { current: tables.settings, former: [] }))
+				.map(({ fireAtMs }) => toLocalDateTime(fireAtMs))
+				.filter(fireTime => fireTime > NOW);
+			expect(listFireTimes(rows)).toEqual(expected.sort().slice(0, SLOT_COUNT));
 		}),
 		{ seed: 1, numRuns: 40 },
 	);

@@ -1,5 +1,5 @@
 import { enableCalendarLog, enableSyncedCalendarLog } from '@/services/focus/calendarLog';
-import { stopFocus } from '@/services/focus/sessionActions';
+import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
 
 import { readSessions, runAt, startFocusedApp, toInstant } from './startFocusedApp';
 
@@ -30,8 +30,23 @@ test('a session of less than a minute gets no event', async () => {
 	expect(app.fakes.focusCalendar.events).toEqual([]);
 });
 
-test.each([{ focusCalendarOn: false }, { permission: 'denied' }])('%j writes no event and no toast', async options => {
-	const app = await startLoggingApp(options);
+test('a session that was paused overnight is an event of its focused minutes', async () => {
+	const app = await startLoggingApp();
+	await runAt(app, '10:10', pauseFocus);
+	await app.setClock('2027-01-14T02:00');
+	await resumeFocus(app.context);
+	await app.setClock('2027-01-14T02:15');
+	expect(app.fakes.focusCalendar.events).toMatchObject([{ startsAt: toInstant('10:00'), endsAt: toInstant('10:25') }]);
+});
+
+test('with calendar access revoked, a toast says that the session was not written', async () => {
+	const app = await startLoggingApp({ permission: 'denied' });
+	await app.setClock(toInstant('10:25'));
+	expect(app.state.toast.message).toBe('Not in your calendar: calendar access is off.');
+});
+
+test('with logging off there is no event and no toast', async () => {
+	const app = await startLoggingApp({ focusCalendarOn: false });
 	await app.setClock(toInstant('10:25'));
 	expect([app.fakes.focusCalendar.events, app.state.toast]).toEqual([[], null]);
 });

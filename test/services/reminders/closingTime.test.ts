@@ -1,0 +1,94 @@
+import { buildDeadline } from '@/lib/cards/deadline';
+import { completeCard } from '@/services/cards/completeCard';
+import { updateSettings } from '@/services/settings/updateSettings';
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
+import { listPendingTimes, startPermittedApp } from '@/test/support/reminders';
+
+const TODAY = '2027-01-13';
+const NEXT_MORNING = '2027-01-14T08:00';
+
+describe('changing the closing time', () => {
+	async function changeClosingTime({ from, to, at, plannedTime = '21:30' }) {
+		const cards = [buildTestCard('Call', { plannedDate: TODAY, plannedTime })];
+		const app = await startPermittedApp({ rows: { cards }, settings: { closingTime: from } });
+		await app.setClock(`${TODAY}T${at}`);
+		await updateSettings(app.context, { closingTime: to });
+		await app.waitUntilIdle();
+		return app;
+	}
+
+	test('returns a deferred reminder to its own time while that is ahead', async () => {
+		const app = await changeClosingTime({ from: '21:00', to: '23:00', at: '21:15', plannedTime: '22:00' });
+		expect(listPendingTimes(app.fakes)).toEqual([`${TODAY}T22:00`]);
+	});
+
+	test('keeps a reminder that is waiting for the morning', async () => {
+		const app = await changeClosingTime({ from: '21:00', to: '22:00', at: '21:45' });
+		expect(listPendingTimes(app.fakes)).toEqual([NEXT_MORNING]);
+	});
+
+	test('keeps the waiting reminder through a launch', async () => {
+		const app = await changeClosingTime({ from: '21:00', to: '22:00', at: '21:45' });
+		await app.relaunch('2027-01-14T00:30');
+		expect(listPendingTimes(app.fakes)).toEqual([NEXT_MORNING]);
+	});
+
+	test('keeps the waiting reminder through Done and Undo', async () => {
+		const app = await changeClosingTime({ from: '21:00', to: '22:00', at: '21:45' });
+		await completeCard(app.context, 'Call');
+		await app.waitUntilIdle();
+		await app.undo();
+		await app.waitUntilIdle();
+		expect(listPendingTimes(app.fakes)).toEqual([NEXT_MORNING]);
+	});
+
+	test('does not defer a reminder that has fired', async () => {
+		const app = await changeClosingTime({ from: '22:00', to: '21:00', at: '21:45' });
+		expect(listPendingTimes(app.fakes)).toEqual([]);
+	});
+});
+
+test("with a 04:00 day start, a launch at 04:30 keeps last night's deferred reminder of a daily card", async () => {
+	const rows = buildTestSeries('Pills', { freq: 'daily', startDate: TODAY }, { plannedTime: '23:00' });
+	const app = await startPermittedApp({ rows, settings: { dayStartTime: '04:00' } });
+	await app.relaunch('2027-01-14T04:30');
+	expect(listPendingTimes(app.fakes)[0]).toBe(NEXT_MORNING);
+});
+
+describe('the closing summary', () => {
+	const ESSAY = buildTestCard('Essay', buildDeadline(TODAY, '23:59'));
+	const TABLET = buildTestCard('Tablet', { plannedDate: TODAY, plannedTime: '22:30' });
+
+	async function deliverSummary(cards) {
+		const app = await startPermittedApp({ rows: { cards } });
+		await app.setClock(`${TODAY}T21:45`);
+		return app;
+	}
+
+	test("names the night's cards in the order of their times", async () => {
+		const app = await deliverSummary([ESSAY, TABLET]);
+		expect(app.fakes.notifier.delivered).toMatchObject([
+			{ body: { title: 'Last call: 2 cards', text: 'Tablet · Planned for 22:30\nEssay · Due at 23:59', cardId: null } },
+		]);
+	});
+
+	test('counts the cards beyond five', async () => {
+		const app = await deliverSummary(Array.from({ length: 8 }, (_, index) => ({ ...ESSAY, id: `Essay ${index}` })));
+		expect(app.fakes.notifier.delivered[0].body.text).toMatch(/\nand 3 more$/);
+	});
+
+	test("of one card has that card's buttons", async () => {
+		const app = await deliverSummary([ESSAY]);
+		expect(app.fakes.notifier.delivered).toMatchObject([{ body: { title: 'Essay', cardId: 'Essay' } }]);
+	});
+
+	test.each([
+		[['Essay'], 1],
+		[['Essay', 'Tablet'], 0],
+	])('after completing %j, %d is shown', async (cardIds, expectedCount) => {
+		const app = await deliverSummary([ESSAY, TABLET]);
+		await completeCard(app.context, cardIds);
+		await app.waitUntilIdle();
+		expect(app.fakes.notifier.delivered).toHaveLength(expectedCount);
+	});
+});
