@@ -23,10 +23,18 @@ export function selectCardRowsById(sql: SqlExecutor, cardIds: readonly string[])
 	return selectCardRows(sql, `id IN ${JSON_LIST}`, [JSON.stringify(cardIds)]);
 }
 
-/** Returns the templates of `ruleIds`, their burned occurrences, and their occurrences from `startDate` on. */
-export function selectSeriesCardRows(sql: SqlExecutor, ruleIds: string[], startDate: LocalDate): Promise<CardRows> {
-	const condition = `ruleId IN ${JSON_LIST} AND (occurrenceDate IS NULL OR occurrenceDate >= ? OR status = 'burned')`;
-	return selectCardRows(sql, condition, [JSON.stringify(ruleIds), startDate]);
+/** Returns the burned cards of each series whose template is among `cardIds`. */
+export function selectDeletedSeriesRows(sql: SqlExecutor, cardIds: readonly string[]): Promise<CardRows> {
+	const ruleIds = `SELECT ruleId FROM cards WHERE id IN ${JSON_LIST} AND occurrenceDate IS NULL`;
+	return selectCardRows(sql, `status = 'burned' AND ruleId IN (${ruleIds})`, [JSON.stringify(cardIds)]);
+}
+
+/** Returns the id of each rule's latest finished occurrence before `date`. */
+export async function selectLatestOccurrenceIds(sql: SqlExecutor, date: LocalDate): Promise<string[]> {
+	const latestId = `SELECT id FROM cards INDEXED BY cardsByRule
+		WHERE ruleId = rules.id AND occurrenceDate < ? AND doneAt IS NOT NULL ORDER BY occurrenceDate DESC LIMIT 1`;
+	const rows = await sql.query<{ id: string | null }>(`SELECT (${latestId}) AS id FROM rules`, [date]);
+	return rows.flatMap(row => row.id ?? []);
 }
 
 /** Returns the burned cards, most recently burned first. */

@@ -1,11 +1,11 @@
 import { createMoment } from '@/lib/dates/localTime';
-import { listCurrentOccurrenceIds } from '@/lib/series/currentOccurrence';
+import { createOccurrenceId } from '@/lib/series/occurrenceId';
 import { addRows, createEmptyTables } from '@/lib/tables/addRows';
 import type { SqlExecutor } from '@/types/adapters/database';
 import type { LocalDate, Moment } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
-import { selectCardRows, selectCardRowsById } from './cards';
+import { selectCardRows, selectCardRowsById, selectLatestOccurrenceIds } from './cards';
 import { selectHands } from './hands';
 import { readSettings } from './settings';
 import { exceptionsTable, focusSessionsTable, rulesTable } from './tables';
@@ -13,9 +13,11 @@ import { exceptionsTable, focusSessionsTable, rulesTable } from './tables';
 /** Adds the hand of `today` to `tables`, with the finished cards that decide what is left to do on that date. */
 export async function loadDate(sql: SqlExecutor, tables: Tables, today: LocalDate): Promise<Tables> {
 	const hands = await selectHands(sql, 'WHERE date = ?', [today]);
+	const completionRules = [...tables.rules.values()].filter(rule => rule.isCompletionBased);
 	const cardIds = [
 		...hands.flatMap(hand => hand.cardIds),
-		...listCurrentOccurrenceIds(tables, today),
+		...(await selectLatestOccurrenceIds(sql, today)),
+		...completionRules.map(rule => createOccurrenceId(rule.id, rule.startDate)),
 		...[...tables.focusSessions.values()].flatMap(session => session.cardId ?? []),
 	];
 	const missingIds = cardIds.filter(cardId => !tables.cards.has(cardId));

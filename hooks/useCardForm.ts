@@ -2,6 +2,8 @@ import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type CardFormField, type CardFormValues, toFormValues } from '@/lib/editor/cardFormValues';
+import { showToast } from '@/services/actions/toasts';
+import type { AppContext } from '@/services/app/AppContext';
 import { CardEditSession } from '@/services/cards/CardEditSession';
 import type { Card, Step } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
@@ -15,14 +17,16 @@ export type SaveStatus = 'saved' | 'editing' | 'notSaved';
 /** `cancelled` means that the user closed the scope question. */
 export type SaveResult = 'saved' | 'failed' | 'cancelled';
 
-type ScopeAnswerer = (scope: EditScope | null) => void;
+/** Null cancels the scope question. */
+type ScopeAnswer = EditScope | 'discard' | null;
+type ScopeResolver = (answer: ScopeAnswer) => void;
 
 export interface CardForm {
 	form: UseFormReturn<CardFormValues>;
-	/** Saves now, after asking for the scope if that is needed. */
+	/** Saves now, after asking for the scope if that is needed. A toast names a value that cannot be saved. */
 	saveForm(): Promise<SaveResult>;
 	/** Saves now without a question; edits to an occurrence then apply to that one only. */
-	saveSilently(): Promise<boolean>;
+	saveWithoutPrompt(): Promise<boolean>;
 	/** Sets fields from a picker and saves them. */
 	changeFields(changes: Partial<CardFormValues>): void;
 	discardChanges(): void;
@@ -32,40 +36,51 @@ interface CardFormState {
 	/** Keeps its identity, so that a change of `status` need not render the fields. */
 	cardForm: CardForm;
 	status: SaveStatus;
-	/** Set while the scope question is open. Null cancels it. */
-	answerScope: ScopeAnswerer | null;
+	/** Set while the scope question is open. */
+	resolveScope: ScopeResolver | null;
 }
 
 function createCardForm(
+	context: AppContext,
+	card: Card,
 	form: CardForm['form'],
-	session: CardEditSession,
 	setStatus: (status: SaveStatus) => void,
-	setAnswerScope: Dispatch<SetStateAction<ScopeAnswerer | null>>,
+	setScopeResolver: Dispatch<SetStateAction<ScopeResolver | null>>,
 ) {
+	const session = new CardEditSession(context, card, form.getValues);
+	let isApplyingStoredValues = false;
+	let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
+
 	function setFields(changes: Partial<CardFormValues>) {
 		for (const [name, value] of Object.entries(changes)) form.setValue(name as CardFormField, value);
 	}
 
-	function applyExternalChanges() {
-		setFields(session.takeExternalChanges(form.getValues()));
+	function applyStoredValues() {
+		isApplyingStoredValues = true;
+		setFields(session.getExternalChanges());
+		isApplyingStoredValues = false;
 	}
 
-	async function saveSilently(): Promise<boolean> {
-		const isSaved = await session.save(form.getValues());
-		applyExternalChanges();
-		if (isSaved) setStatus(session.hasUnsavedChanges(form.getValues()) ? 'editing' : 'saved');
+	async function saveWithoutPrompt(options?: { isTyping: boolean }): Promise<boolean> {
+		const isSaved = (await session.save(options)) && session.findError() === undefined;
+		applyStoredValues();
+		if (isSaved) setStatus(session.hasUnsavedChanges() ? 'editing' : 'saved');
 		else setStatus('notSaved');
 		return isSaved;
 	}
 
 	async function saveForm(): Promise<SaveResult> {
-		if (session.needsScope(form.getValues())) {
-			const scope = await new Promise<EditScope | null>(resolve => setAnswerScope(() => resolve));
-			setAnswerScope(null);
-			if (scope === null) return 'cancelled';
-			session.setScope(scope);
+		if (session.needsScope()) {
+			const answer = await new Promise<ScopeAnswer>(resolve => setScopeResolver(() => resolve));
+			setScopeResolver(null);
+			if (answer === 'discard') discardChanges();
+			else session.setScope(answer);
+			if (answer === null) return 'cancelled';
 		}
-		return (await saveSilently()) ? 'saved' : 'failed';
+		if (await saveWithoutPrompt()) return 'saved';
+		const message = session.findError();
+		if (message !== undefined) showToast(context, { tone: 'error', message });
+		return 'failed';
 	}
 
 	function changeFields(changes: Partial<CardFormValues>) {
@@ -74,46 +89,54 @@ function createCardForm(
 	}
 
 	function discardChanges() {
-		setFields(session.getSavedValues());
+		session.discardEdits();
+		applyStoredValues();
 		form.clearErrors();
+		setStatus('saved');
 	}
 
-	return { form, applyExternalChanges, saveSilently, saveForm, changeFields, discardChanges };
+	function handleEdit(name: CardFormField) {
+		session.markEdited(name);
+		clearTimeout(autosaveTimer);
+		setStatus(session.hasUnsavedChanges() ? 'editing' : 'saved');
+		// The scope question would interrupt typing, so such edits wait for the next explicit save.
+		if (session.needsScope()) return;
+		autosaveTimer = setTimeout(() => void saveWithoutPrompt({ isTyping: true }), AUTOSAVE_DELAY_MS);
+	}
+
+	/** Returns the function that stops autosaving, which saves one last time. */
+	function startAutosave() {
+		const unsubscribeFromForm = form.subscribe({
+			formState: { values: true },
+			callback({ name }) {
+				if (name !== undefined && !isApplyingStoredValues) handleEdit(name.split('.')[0] as CardFormField);
+			},
+		});
+		const unsubscribeFromLifecycle = context.adapters.lifecycle.subscribe(isForeground => {
+			// An open sheet adds its typed text to the form on the same event, so this waits for the other listeners.
+			queueMicrotask(() => void (isForeground ? session.resume() : session.suspend()));
+		});
+		return () => {
+			clearTimeout(autosaveTimer);
+			unsubscribeFromForm();
+			unsubscribeFromLifecycle();
+			void session.save();
+		};
+	}
+
+	return { form, applyStoredValues, startAutosave, saveWithoutPrompt, saveForm, changeFields, discardChanges };
 }
 
 /** The editor's form. Typing is saved after a pause, on leaving the foreground and on unmounting. */
 export function useCardForm(card: Card, steps: readonly Step[]): CardFormState {
 	const context = useAppContext();
 	const form = useForm<CardFormValues>({ defaultValues: toFormValues(card, steps), mode: 'onChange' });
-	const [session] = useState(() => new CardEditSession(context, card, steps));
 	const [status, setStatus] = useState<SaveStatus>('saved');
-	const [answerScope, setAnswerScope] = useState<ScopeAnswerer | null>(null);
-	const [cardForm] = useState(() => createCardForm(form, session, setStatus, setAnswerScope));
+	const [resolveScope, setScopeResolver] = useState<ScopeResolver | null>(null);
+	const [cardForm] = useState(() => createCardForm(context, card, form, setStatus, setScopeResolver));
 
-	useEffect(() => cardForm.applyExternalChanges(), [cardForm, card, steps]);
+	useEffect(() => cardForm.applyStoredValues(), [cardForm, card, steps]);
+	useEffect(() => cardForm.startAutosave(), [cardForm]);
 
-	useEffect(() => {
-		const saveInBackground = () => void cardForm.saveSilently();
-		let timer: ReturnType<typeof setTimeout> | undefined;
-		const unsubscribeFromForm = form.subscribe({
-			formState: { values: true },
-			callback({ values }) {
-				clearTimeout(timer);
-				setStatus(session.hasUnsavedChanges(values) ? 'editing' : 'saved');
-				// The scope question would interrupt typing, so such edits wait for the next explicit save.
-				if (!session.needsScope(values)) timer = setTimeout(saveInBackground, AUTOSAVE_DELAY_MS);
-			},
-		});
-		const unsubscribeFromLifecycle = context.adapters.lifecycle.subscribe(isForeground => {
-			if (!isForeground) saveInBackground();
-		});
-		return () => {
-			clearTimeout(timer);
-			unsubscribeFromForm();
-			unsubscribeFromLifecycle();
-			void session.save(form.getValues());
-		};
-	}, [cardForm, context, form, session]);
-
-	return { cardForm, status, answerScope };
+	return { cardForm, status, resolveScope };
 }

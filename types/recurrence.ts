@@ -55,7 +55,7 @@ export interface RecurrenceException {
 }
 
 /** The occurrences to which an edit applies. */
-export type EditScope = 'single' | 'following';
+export type EditScope = 'single' | 'series';
 
 /** The occurrences to which a deletion applies. */
-export type DeleteScope = EditScope | 'series';
+export type DeleteScope = EditScope | 'following';

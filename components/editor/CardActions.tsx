@@ -1,8 +1,9 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DeleteScopeDialog } from '@/components/series/ScopeDialogs';
 import { SnoozeSheet } from '@/components/today/SnoozeSheet';
+import { SplitSheet } from '@/components/today/SplitSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -28,25 +29,20 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 	const goBack = useGoBack();
 	const openFocus = useOpenFocus();
 	const isInHand = useTables((tables, today) => getHandCardIds(tables, today).includes(card.id));
-	const [openSheet, setOpenSheet] = useState<'snooze' | 'deleteScope' | null>(null);
-	// The buttons change under the finger while the screen leaves; a second tap must not reverse the first.
-	const isLeaving = useRef(false);
+	const [openSheet, setOpenSheet] = useState<'snooze' | 'split' | 'deleteScope' | null>(null);
 
 	async function runAfterSave(action: () => unknown) {
-		if (!isLeaving.current && (await cardForm.saveForm()) === 'saved') await action();
+		if ((await cardForm.saveForm()) === 'saved') await action();
 	}
 
 	async function runAndLeave(action: () => Promise<ActionResult<unknown>>) {
-		if (isLeaving.current) return;
-		isLeaving.current = true;
 		if (isSuccess(await action())) goBack();
-		else isLeaving.current = false;
 	}
 
 	function deleteInScope(scope: DeleteScope) {
 		setOpenSheet(null);
 		void runAndLeave(async () => {
-			await cardForm.saveSilently();
+			await cardForm.saveWithoutPrompt();
 			const result = await softDeleteCard(context, card.id, scope);
 			if (isSuccess(result)) cardForm.discardChanges();
 			return result;
@@ -86,6 +82,12 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 						onPress={() => void runAfterSave(() => setOpenSheet('snooze'))}
 					/>
 					<SegmentButton
+						label={t('today.split')}
+						icon="scissors"
+						iconColor="actionSplit"
+						onPress={() => void runAfterSave(() => setOpenSheet('split'))}
+					/>
+					<SegmentButton
 						label={t(isInHand ? 'editor.inHand' : 'editor.addToHand')}
 						text={isInHand ? undefined : t('editor.addToHandShort')}
 						icon={isInHand ? 'clone' : 'plus'}
@@ -121,6 +123,7 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 				)}
 			</SegmentBar>
 			{openSheet === 'snooze' && <SnoozeSheet card={card} onClose={() => setOpenSheet(null)} />}
+			{openSheet === 'split' && <SplitSheet card={card} onClose={() => setOpenSheet(null)} />}
 			{openSheet === 'deleteScope' && <DeleteScopeDialog onSelect={deleteInScope} onClose={() => setOpenSheet(null)} />}
 		</View>
 	);

@@ -11,14 +11,20 @@ import { LeaveGuard } from './LeaveGuard';
 
 export function CardEditor({ card, steps }: { card: Card; steps: readonly Step[] }) {
 	const t = useTranslator();
-	const { cardForm, status, answerScope } = useCardForm(card, steps);
+	const { cardForm, status, resolveScope } = useCardForm(card, steps);
 	return (
 		<Screen>
 			<BackHeader title={t('editor.heading')} detail={t(`editor.${status}`)} />
 			<EditorFields card={card} steps={steps} cardForm={cardForm} />
 			<CardActions card={card} cardForm={cardForm} />
 			<LeaveGuard cardForm={cardForm} hasUnsavedChanges={status !== 'saved'} />
-			{answerScope && <EditScopeDialog onSelect={answerScope} onClose={() => answerScope(null)} />}
+			{resolveScope && (
+				<EditScopeDialog
+					onSelect={resolveScope}
+					onDiscard={() => resolveScope('discard')}
+					onClose={() => resolveScope(null)}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -5,11 +5,15 @@ import { Segment, SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isSnoozed } from '@/lib/cards/cardState';
+import { findRule } from '@/lib/cards/findCard';
+import { isPaused } from '@/lib/series/listSeries';
 import { unsnoozeCard } from '@/services/cards/snoozeCard';
 import { clearDelegation } from '@/services/cards/updateCard';
+import { setSeriesPause } from '@/services/series/seriesActions';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
@@ -35,15 +39,16 @@ function StatusRow({ icon, color, text, action }: StatusRowProps) {
 	);
 }
 
-/** Says what keeps the card out of the deck: done, burned, snoozed or waiting on someone. */
+/** Says what keeps the card out of the deck: done, burned, paused, snoozed or waiting on someone. */
 export function CardStatusRows({ card }: { card: Card }) {
 	const t = useTranslator();
-	const { today, formatDate, formatInstant } = useFormatter();
+	const { today, formatDate, formatCompletion } = useFormatter();
 	const context = useAppContext();
+	const rule = useAppStore(state => findRule(state.tables, card));
 
 	if (card.status === 'burned') return <StatusRow icon="fire" color="actionDelete" text={t('editor.status.burned')} />;
 	if (card.doneAt !== null) {
-		const text = t('deck.row.doneOn', { date: formatInstant(card.doneAt) });
+		const text = t('deck.row.doneOn', { date: formatCompletion(card) });
 		return <StatusRow icon="circle-check" color="actionComplete" text={text} />;
 	}
 	return (
@@ -54,6 +59,14 @@ export function CardStatusRows({ card }: { card: Card }) {
 					color="actionSnooze"
 					text={t('deck.row.waitingOn', { name: card.delegatedTo })}
 					action={{ label: t('editor.status.stopWaiting'), onPress: () => void clearDelegation(context, card.id) }}
+				/>
+			)}
+			{rule?.pausedUntil && isPaused(rule, today) && (
+				<StatusRow
+					icon="pause"
+					color="actionSnooze"
+					text={t('editor.status.pausedUntil', { date: formatDate(rule.pausedUntil) })}
+					action={{ label: t('editor.status.resume'), onPress: () => void setSeriesPause(context, card.id, null) }}
 				/>
 			)}
 			{card.snoozeUntil !== null && isSnoozed(card, today) && (

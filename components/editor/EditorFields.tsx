@@ -1,8 +1,10 @@
 import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { PlaceRow } from '@/components/places/PlaceRow';
-import { ReminderNote } from '@/components/reminders/ReminderNote';
+import { RemindRow } from '@/components/reminders/RemindRow';
+import { NoteLinks } from '@/components/today/NoteLinks';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -16,11 +18,29 @@ import type { Card, Step } from '@/types/card';
 import { CardStatusRows } from './CardStatusRows';
 import { DateRows } from './DateRows';
 import { EstimateRow } from './EstimateRow';
+import type { FieldProps } from './fieldProps';
 import { LabelRow } from './LabelRow';
 import { PriorityBar } from './PriorityBar';
 import { RepeatRow } from './RepeatRow';
 import { StepList } from './StepList';
 import { TextFields } from './TextFields';
+
+const REMINDER_FIELD_NAMES = [
+	'plannedDate',
+	'plannedTime',
+	'dueAt',
+	'isDueAllDay',
+	'reminderOffsets',
+	'repeatsReminder',
+	'ignoresClosingTime',
+] as const;
+
+/** Shows the reminders that the form's values would give, also before they are saved. */
+function FormRemindRow({ card, control, onChange }: FieldProps & { card: Card }) {
+	const values = useWatch({ control, name: REMINDER_FIELD_NAMES });
+	const fields = Object.fromEntries(REMINDER_FIELD_NAMES.map((name, index) => [name, values[index]]));
+	return <RemindRow card={{ ...card, ...fields }} onChange={onChange} />;
+}
 
 interface EditorFieldsProps {
 	card: Card;
@@ -47,10 +67,11 @@ export const EditorFields = memo(function EditorFields({ card, steps, cardForm }
 				<TextFields control={form.control} card={card} />
 				<StepList form={form} storedSteps={steps} onCheck={(stepId, isDone) => void checkStep(stepId, isDone)} />
 			</View>
+			<NoteLinks notes={card.notes} />
 			<PriorityBar {...fieldProps} />
 			<Section>
 				<DateRows {...fieldProps} />
-				<ReminderNote card={card} />
+				{isOpen && <FormRemindRow card={card} {...fieldProps} />}
 				<EstimateRow {...fieldProps} />
 				{isOpen && <RepeatRow card={card} saveForm={saveForm} />}
 				{isOpen && <PlaceRow card={card} />}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -9,6 +9,7 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextInput, type TextInputHandle } from '@/components/ui/TextInput';
+import { useAdapters } from '@/hooks/useAdapters';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
@@ -26,6 +27,7 @@ interface LabelSheetProps {
 
 export function LabelSheet({ kind, labels, onChange, onClose }: LabelSheetProps) {
 	const t = useTranslator();
+	const { lifecycle } = useAdapters();
 	const knownLabels = useTables(listKnownLabels)[kind];
 	const input = useRef<TextInputHandle>(null);
 	const [typedText, setTypedText] = useState('');
@@ -41,6 +43,10 @@ export function LabelSheet({ kind, labels, onChange, onClose }: LabelSheetProps)
 	function addTypedText() {
 		if (typedText.trim() !== '') addLabels(addTypedLabels(labels, typedText, knownLabels));
 	}
+
+	// The app may be ended while it is in the background.
+	const addTextBeforeLeaving = useEffectEvent(addTypedText);
+	useEffect(() => lifecycle.subscribe(isForeground => isForeground || addTextBeforeLeaving()), [lifecycle]);
 
 	function closeSheet() {
 		addTypedText();

@@ -10,7 +10,7 @@ export function MissingCardState() {
 		<EmptyState
 			title={t('editor.missing.title')}
 			message={t('editor.missing.message')}
-			color="priorityNone"
+			illustration="missingCard"
 			action={{ label: t('common.close'), onPress: goBack }}
 		/>
 	);

@@ -11,14 +11,11 @@ import { useAppStore } from '@/hooks/useAppStore';
 import type { CardForm } from '@/hooks/useCardForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
-import { getDueDate } from '@/lib/cards/deadline';
-import { findRule } from '@/lib/cards/findCard';
 import { describeRule } from '@/lib/recurrence/describeRule';
-import { getRemainingPattern } from '@/lib/series/seriesRange';
-import { isSuccess } from '@/services/actions/runAction';
-import { setRecurrence } from '@/services/series/setRecurrence';
+import { findSeries } from '@/lib/series/listSeries';
+import { type ActionResult, isSuccess } from '@/services/actions/runAction';
+import { setRecurrence, setSeriesPause } from '@/services/series/seriesActions';
 import type { Card } from '@/types/card';
-import type { RecurrencePattern } from '@/types/recurrence';
 
 function BuilderOverlay(props: ComponentProps<typeof RecurrenceBuilder>) {
 	const { isActive, isClosing } = useOverlayStatus();
@@ -28,10 +25,10 @@ function BuilderOverlay(props: ComponentProps<typeof RecurrenceBuilder>) {
 
 export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['saveForm'] }) {
 	const t = useTranslator();
-	const { locale, today } = useFormatter();
+	const { locale } = useFormatter();
 	const router = useRouter();
 	const context = useAppContext();
-	const rule = useAppStore(state => findRule(state.tables, card));
+	const series = useAppStore(state => findSeries(state.tables, state.planningDate, card));
 	const [isBuilderOpen, setIsBuilderOpen] = useState(false);
 
 	async function openBuilder() {
@@ -40,12 +37,12 @@ export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['
 		if ((await saveForm()) === 'saved') setIsBuilderOpen(true);
 	}
 
-	async function applyPattern(pattern: RecurrencePattern | null) {
-		const result = await setRecurrence(context, card.id, pattern);
+	async function applyChange(change: Promise<ActionResult<string>>) {
+		const result = await change;
 		if (!isSuccess(result)) return;
 		setIsBuilderOpen(false);
-		// The series' first occurrence takes over from the card.
-		if (result.value !== undefined && result.value !== card.id) router.setParams({ id: result.value });
+		// If the card's own date is gone, the series' next occurrence takes over from it.
+		if (result.value !== card.id) router.setParams({ id: result.value });
 	}
 
 	return (
@@ -53,15 +50,16 @@ export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['
 			<Row
 				icon="repeat"
 				label={t('recurrence.builder.title')}
-				value={rule ? describeRule(rule, locale, 'short') : t('editor.neverRepeats')}
+				value={series ? describeRule(series.rule, locale, 'short') : t('editor.neverRepeats')}
 				onPress={() => void openBuilder()}
 			/>
 			{isBuilderOpen && (
 				<Portal>
 					<BuilderOverlay
-						pattern={rule ? getRemainingPattern(rule, card.occurrenceDate ?? rule.startDate) : null}
-						defaultStartDate={card.plannedDate ?? getDueDate(card) ?? today}
-						onConfirm={pattern => void applyPattern(pattern)}
+						card={card}
+						series={series}
+						onConfirm={pattern => void applyChange(setRecurrence(context, card.id, pattern))}
+						onPause={until => void applyChange(setSeriesPause(context, card.id, until))}
 						onClose={() => setIsBuilderOpen(false)}
 					/>
 				</Portal>

@@ -1,13 +1,17 @@
+import { HolidayDataNote } from '@/components/calendar/HolidayDataNote';
 import { Note } from '@/components/ui/Note';
 import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ISO_WEEKDAYS, WORKDAYS } from '@/config/weekdays';
+import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { listNumbers } from '@/lib/format/wheelValues';
 import { formatLunarDay, formatLunarMonth } from '@/lib/lunar/lunarLabels';
-import { getPositionKey, isWorkweek } from '@/lib/recurrence/describeRule';
-import { DAY_MODES, toggleWeekday } from '@/lib/recurrence/ruleForm';
+import { getPositionKey } from '@/lib/recurrence/describeRule';
+import { isWorkweek } from '@/lib/recurrence/fillPatternDefaults';
+import { DAY_MODES, followsHolidayCalendar, toggleWeekday } from '@/lib/recurrence/ruleForm';
+import { requestRuleHolidays } from '@/services/calendar/holidays';
 
 import { FieldGroup, NumberRow, type FieldsProps } from './FormRows';
 
@@ -28,6 +32,33 @@ function WeekdayChoice({ value, onSelect }: { value: number | number[] | null; o
 	}));
 	return (
 		<SegmentedChoice label={t('recurrence.builder.weekdays')} choices={choices} value={value} onSelect={onSelect} />
+	);
+}
+
+function WeekFields({ form, onChange }: FieldsProps) {
+	const t = useTranslator();
+	const context = useAppContext();
+	const isFollowingHolidays = followsHolidayCalendar(form);
+
+	async function setHolidayCalendarUse(usesHolidayCalendar: boolean) {
+		onChange({ usesHolidayCalendar, weekdays: WORKDAYS });
+		if (usesHolidayCalendar) onChange({ holidays: await requestRuleHolidays(context) });
+	}
+
+	return (
+		<>
+			<WeekdayChoice
+				value={form.weekdays}
+				onSelect={weekday => onChange({ weekdays: toggleWeekday(form.weekdays, weekday), usesHolidayCalendar: false })}
+			/>
+			<SwitchRow
+				icon="briefcase"
+				label={t('recurrence.chinaWorkdays')}
+				note={isFollowingHolidays && <HolidayDataNote holidays={form.holidays} />}
+				value={isFollowingHolidays}
+				onChange={isOn => void setHolidayCalendarUse(isOn)}
+			/>
+		</>
 	);
 }
 
@@ -138,12 +169,7 @@ export function DayFields({ form, onChange }: FieldsProps) {
 	if (form.freq === 'daily') return null;
 	return (
 		<FieldGroup title={t('recurrence.builder.on')}>
-			{form.freq === 'weekly' && (
-				<WeekdayChoice
-					value={form.weekdays}
-					onSelect={weekday => onChange({ weekdays: toggleWeekday(form.weekdays, weekday) })}
-				/>
-			)}
+			{form.freq === 'weekly' && <WeekFields form={form} onChange={onChange} />}
 			{(form.freq === 'monthly' || form.freq === 'yearly') && <MonthDayFields form={form} onChange={onChange} />}
 			{form.freq === 'lunarYearly' && <LunarFields form={form} onChange={onChange} />}
 		</FieldGroup>

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcements';
 import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
+import { getDueDate } from '@/lib/cards/deadline';
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import type { DeadlinePreview } from '@/lib/editor/previewDeadline';
 import { describeRule } from '@/lib/recurrence/describeRule';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
@@ -45,21 +48,37 @@ function DateCard({ date }: { date: LocalDate }) {
 	);
 }
 
+function DeadlineNote({ deadline }: { deadline: DeadlinePreview }) {
+	const t = useTranslator();
+	const { formatDate } = useFormatter();
+	const dueDate = getDueDate(deadline);
+	if (dueDate === null || deadline.plannedDate === null) return null;
+	const dates = { planned: formatDate(deadline.plannedDate), due: formatDate(dueDate) };
+	return (
+		<Note icon="flag" color={deadline.isMoved ? 'actionPrimary' : 'textMuted'}>
+			{t(deadline.isMoved ? 'recurrence.builder.deadlineMoves' : 'recurrence.builder.nextDeadline', dates)}
+		</Note>
+	);
+}
+
 interface RulePreviewProps {
 	pattern: RecurrencePattern;
 	dates: LocalDate[];
+	deadline: DeadlinePreview | null;
 	/** Replaces the dates. */
 	error: string | null;
 }
 
-export function RulePreview({ pattern, dates, error }: RulePreviewProps) {
+export function RulePreview({ pattern, dates, deadline, error }: RulePreviewProps) {
 	const t = useTranslator();
 	const { colors, isCompact } = useTheme();
 	const { locale } = useFormatter();
+	const sentence = describeRule(pattern, locale);
+	useAnnouncement(sentence);
 	return (
 		<View style={[styles.preview, { borderColor: colors.surface }]}>
-			<Text variant="title" size={isCompact ? 17 : 24} aria-live="polite" numberOfLines={3} style={styles.sentence}>
-				{describeRule(pattern, locale)}
+			<Text variant="title" size={isCompact ? 17 : 24} numberOfLines={3} style={styles.sentence}>
+				{sentence}
 			</Text>
 			{error ? (
 				<Note icon="triangle-exclamation" color="actionDelete">
@@ -72,6 +91,7 @@ export function RulePreview({ pattern, dates, error }: RulePreviewProps) {
 					))}
 				</View>
 			)}
+			{deadline && <DeadlineNote deadline={deadline} />}
 		</View>
 	);
 }

@@ -7,17 +7,25 @@ interface ScopeDialogProps<Scope> {
 	onClose: () => void;
 }
 
-export function EditScopeDialog(props: ScopeDialogProps<EditScope>) {
+export function EditScopeDialog({
+	onSelect,
+	onDiscard,
+	onClose,
+}: ScopeDialogProps<EditScope> & { onDiscard?: () => void }) {
 	const t = useTranslator();
 	return (
-		<ChoiceDialog<EditScope>
+		<ChoiceDialog<EditScope | 'discard'>
 			title={t('editor.scope.editTitle')}
 			message={t('editor.scope.editMessage')}
 			choices={[
 				{ value: 'single', icon: 'calendar-day', label: t('editor.scope.single') },
-				{ value: 'following', icon: 'forward', label: t('editor.scope.following') },
+				{ value: 'series', icon: 'forward', label: t('editor.scope.upcoming') },
+				...(onDiscard
+					? [{ value: 'discard', icon: 'xmark', color: 'textMuted', label: t('editor.scope.discard') } as const]
+					: []),
 			]}
-			{...props}
+			onSelect={value => (value === 'discard' ? onDiscard?.() : onSelect(value))}
+			onClose={onClose}
 		/>
 	);
 }

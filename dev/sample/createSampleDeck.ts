@@ -1,7 +1,7 @@
 import { buildCard } from '@/lib/cards/buildCard';
 import { buildDeadline } from '@/lib/cards/deadline';
 import { addDays } from '@/lib/dates/localDate';
-import { buildRule } from '@/lib/series/buildRule';
+import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
 import { buildRowSet } from '@/test/support/builders';
 import { addCompletedCard } from '@/test/support/createDataset';
 import { createRandom } from '@/test/support/createRandom';

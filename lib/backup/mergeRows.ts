@@ -5,7 +5,7 @@ import type { FocusSession } from '@/types/focus';
 import type { RecurrenceException } from '@/types/recurrence';
 import type { RowSet } from '@/types/tables';
 
-import { getLastChange, mergeSeries } from './mergeSeries';
+import { getLastChange, reconcileSeries } from './mergeSeries';
 
 export interface MergeCounts {
 	/** Incoming cards that are new. */
@@ -18,9 +18,8 @@ export interface MergeCounts {
 }
 
 /**
- * Merges by id. For cards the newer `updatedAt` wins and a tie keeps the local row. Steps and location reminders
- * follow their card. Exceptions, hands and focus sessions are united. For rules, see `mergeSeries`.
- */
+ * Merges by id. For cards and rules the newer `updatedAt` wins and a tie keeps the local row. Steps and location reminders
+ * follow their card. Exceptions, hands and focus sessions are united. */
 export function mergeRows(local: RowSet, incoming: RowSet): { rows: RowSet; counts: MergeCounts } {
 	const exceptions = uniteRows(local.exceptions, incoming.exceptions, getExceptionKey, shouldReplaceException);
 	// Where the two versions of a card belong to different rules, the loser takes its whole series with it.
@@ -41,7 +40,7 @@ export function mergeRows(local: RowSet, incoming: RowSet): { rows: RowSet; coun
 		);
 
 	const rows = clearDanglingReferences({
-		...mergeSeries(local, incoming, { cards, exceptions }),
+		...reconcileSeries({ cards, exceptions, rules: uniteRows(local.rules, incoming.rules, getId, isNewer) }),
 		steps: mergeCardChildren(local.steps, incoming.steps),
 		hands: uniteRows(local.hands, incoming.hands, hand => hand.date),
 		focusSessions: mergeFocusSessions(local.focusSessions, incoming.focusSessions),

@@ -18,6 +18,7 @@ import {
 import { checkIntegrity } from './checkIntegrity';
 import { BACKUP_FORMAT } from './serializeBackup';
 import { BACKUP_VERSION, upgradeValue } from './upgradeBackup';
+import { upgradeSeries } from './upgradeSeries';
 
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.optional(v.unknown()) });
 
@@ -42,7 +43,7 @@ export function parseBackup(text: string): Backup {
 		locationReminders: parseRows(locationReminderSchema, 'locationReminders'),
 	};
 	checkIntegrity(backup);
-	return backup;
+	return document.version === 1 ? { ...backup, ...upgradeSeries(backup) } : backup;
 }
 
 function parseJson(text: string): unknown {

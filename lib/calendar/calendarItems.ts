@@ -1,11 +1,10 @@
 import { WORKDAYS } from '@/config/weekdays';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
-import { findRule, isVirtual } from '@/lib/cards/findCard';
+import { findRule, isVirtual, isInfrequentOccurrence } from '@/lib/cards/findCard';
 import { compareNullLast } from '@/lib/compare';
 import { listDates } from '@/lib/dates/localDate';
 import { type CardFilter, isFilterActive, matchesFilter } from '@/lib/deck/cardFilter';
 import { listCardsInRange } from '@/lib/deck/listCardsInRange';
-import { isInfrequentOccurrence } from '@/lib/series/isInfrequentOccurrence';
 import { groupRows } from '@/lib/tables/groupRows';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';

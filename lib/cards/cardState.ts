@@ -11,9 +11,14 @@ export function isTemplate(card: Card): card is Card & { ruleId: string } {
 	return card.ruleId !== null && card.occurrenceDate === null;
 }
 
-/** Returns whether `card` is still exactly what its rule produced, so that dropping it loses nothing. */
+/** Returns whether the user has neither edited, moved nor snoozed `card`. Checked steps do not count. */
 export function isPristine(card: Occurrence): boolean {
-	return card.customizedFields.length === 0 && card.plannedDate === card.occurrenceDate && card.snoozeUntil === null;
+	return card.customizedFields.length === 0;
+}
+
+/** Returns the date on which `card` now stands. */
+export function getStandingDate(card: Occurrence): LocalDate {
+	return card.plannedDate ?? card.occurrenceDate;
 }
 
 export function isSnoozed(card: Card, today: LocalDate): boolean {

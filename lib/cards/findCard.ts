@@ -1,14 +1,14 @@
-import { isValidLocalDate } from '@/lib/dates/localDate';
-import { findSegment, findSeries, indexSeries } from '@/lib/series/listSeries';
+import { findSeries } from '@/lib/series/listSeries';
 import { parseOccurrenceId } from '@/lib/series/occurrenceId';
 import { copySteps, getOccurrence, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
 import type { Card, Step } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { LocationReminder } from '@/types/location';
-import type { RecurrenceRule } from '@/types/recurrence';
+import type { Frequency, RecurrenceRule } from '@/types/recurrence';
 import type { Tables } from '@/types/tables';
 
 const NO_STEPS: readonly Step[] = [];
+const INFREQUENT_FREQUENCIES: readonly (Frequency | undefined)[] = ['monthly', 'yearly', 'lunarYearly'];
 
 /** Returns the card in `tables`, or the virtual occurrence, that has the id `cardId`. */
 export function findCard(tables: Tables, today: LocalDate, cardId: string): Card | undefined {
@@ -16,8 +16,8 @@ export function findCard(tables: Tables, today: LocalDate, cardId: string): Card
 	if (storedCard) return storedCard;
 
 	const parsedId = parseOccurrenceId(cardId);
-	const series = parsedId && indexSeries(tables, today).get(parsedId.seriesId);
-	if (!series || !isValidLocalDate(parsedId.occurrenceDate)) return undefined;
+	const series = parsedId && findSeries(tables, today, parsedId);
+	if (!series) return undefined;
 	return listVirtualOccurrences(tables, series, parsedId.occurrenceDate, parsedId.occurrenceDate)[0];
 }
 
@@ -28,9 +28,10 @@ export function findCard(tables: Tables, today: LocalDate, cardId: string): Card
 export function resolveCard(tables: Tables, today: LocalDate, cardId: string): Card | undefined {
 	const card = findCard(tables, today, cardId);
 	const parsedId = parseOccurrenceId(cardId);
-	if (card || !parsedId || tables.exceptions.has(cardId) || parsedId.occurrenceDate >= today) return card;
-	const segment = indexSeries(tables, today).get(parsedId.seriesId)?.segments[0];
-	return segment && getOccurrence(segment, parsedId.occurrenceDate);
+	if (card || !parsedId || tables.exceptions.has(cardId)) return card;
+	const series = findSeries(tables, today, parsedId);
+	const hasLapsed = series && parsedId.occurrenceDate < (series.currentDate ?? '');
+	return hasLapsed ? getOccurrence(series, parsedId.occurrenceDate) : undefined;
 }
 
 /** Returns whether `card` is an occurrence that exists only through its rule. */
@@ -40,7 +41,7 @@ export function isVirtual(tables: Tables, card: Card): boolean {
 
 export function listSteps(tables: Tables, today: LocalDate, card: Card): readonly Step[] {
 	if (!isVirtual(tables, card)) return tables.steps.get(card.id) ?? NO_STEPS;
-	const template = findSegment(tables, today, card)?.template;
+	const template = findSeries(tables, today, card)?.template;
 	const templateSteps = template && tables.steps.get(template.id);
 	return templateSteps ? copySteps(templateSteps, card) : NO_STEPS;
 }
@@ -49,10 +50,14 @@ export function findRule(tables: Tables, card: Card): RecurrenceRule | undefined
 	return card.ruleId === null ? undefined : tables.rules.get(card.ruleId);
 }
 
-/** Returns the card that holds the location reminder of `card`: itself, or the original template of its series. */
+/** Returns whether `card` repeats by the month or the year, as rent and birthdays do. */
+export function isInfrequentOccurrence(tables: Tables, card: Card): boolean {
+	return INFREQUENT_FREQUENCIES.includes(findRule(tables, card)?.freq);
+}
+
+/** Returns the card that holds the location reminder of `card`: itself, or the template of its series. */
 export function findLocationOwner(tables: Tables, today: LocalDate, card: Card): Card {
-	const series = findSeries(tables, today, card);
-	return series?.segments.find(({ rule }) => rule.id === series.id)?.template ?? card;
+	return findSeries(tables, today, card)?.template ?? card;
 }
 
 export function findLocationReminder(tables: Tables, today: LocalDate, card: Card): LocationReminder | undefined {

@@ -16,6 +16,14 @@ export function cleanText(text: string): string {
 	return text.replaceAll('\0', '');
 }
 
+const LIST_MARKER_PATTERN =
+	/^\s*(?:[-*+–]\s+|[•·▪◦☐□]\s*|\d{1,3}(?:[.)]\s+|[、）]\s*|\.(?=[^\d\s])))?(?:\[[ x]?\]\s*)?/i;
+
+/** Removes the bullet, number or checkbox with which a line of a pasted list starts. */
+export function removeListMarker(line: string): string {
+	return line.replace(LIST_MARKER_PATTERN, '');
+}
+
 /** Trims `labels`, strips their `#` or `@`, and drops empty ones and those that differ only in letter case. */
 export function normalizeLabels(labels: readonly string[]): string[] {
 	const labelsByKey = new Map<string, string>();
@@ -29,8 +37,12 @@ export function normalizeLabels(labels: readonly string[]): string[] {
 }
 
 /** Returns the distinct `offsets`, the earliest reminder first. */
+export function sortReminderOffsets(offsets: number[]): number[] {
+	return [...new Set(offsets)].sort((first, second) => second - first);
+}
+
 function normalizeReminderOffsets(offsets: number[]): number[] {
-	const distinctOffsets = [...new Set(offsets)].sort((first, second) => second - first);
+	const distinctOffsets = sortReminderOffsets(offsets);
 	if (distinctOffsets.length > MAX_REMINDER_OFFSET_COUNT) {
 		throw new ValidationError('tooManyReminders', { limit: MAX_REMINDER_OFFSET_COUNT });
 	}
@@ -42,6 +54,11 @@ function normalizeReminderOffsets(offsets: number[]): number[] {
 
 export function validateDate(date: LocalDate): void {
 	if (!isValidLocalDate(date)) throw new ValidationError('dateInvalid', { value: date });
+}
+
+export function validateLaterDate(date: LocalDate, today: LocalDate): void {
+	validateDate(date);
+	if (date <= today) throw new ValidationError('dateNotLater');
 }
 
 function validateCardFields({ title, notes, estimateMin, plannedDate, plannedTime, dueAt }: CardFields): void {

@@ -1,10 +1,13 @@
 import { createLocalDateTime } from '@/lib/dates/localTime';
 import type { Draft } from '@/lib/tables/Draft';
-import type { Card, Step } from '@/types/card';
-import type { RecurrenceException } from '@/types/recurrence';
+import type { Card, CustomizableField, Step } from '@/types/card';
+import type { RecurrenceException, RecurrenceRule } from '@/types/recurrence';
 
 import { isOccurrence, type Occurrence } from './cardState';
 import { isVirtual, listSteps } from './findCard';
+
+/** A change to any of these replaces a reminder that was requested from a notification. */
+const SCHEDULE_FIELDS = ['plannedDate', 'plannedTime', 'dueAt', 'snoozeUntil'] as const;
 
 function buildException(draft: Draft, card: Occurrence): RecurrenceException | null {
 	const { ruleId, occurrenceDate, plannedDate, plannedTime } = card;
@@ -35,12 +38,37 @@ export function saveCard(draft: Draft, card: Card, changes: Partial<Card> = {}):
  * use it, or a card that was only dealt would win a backup merge against an edited one.
  */
 export function touchCard(draft: Draft, card: Card, changes: Partial<Card> = {}): Card {
-	return saveCard(draft, card, { ...changes, updatedAt: draft.now.instant, lastTouchedAt: draft.now.instant });
+	const { instant } = draft.now;
+	const isRescheduled = SCHEDULE_FIELDS.some(name => name in changes && changes[name] !== card[name]);
+	const extraReminderAt = isRescheduled ? null : card.extraReminderAt;
+	return saveCard(draft, card, { extraReminderAt, ...changes, updatedAt: instant, lastTouchedAt: instant });
 }
 
-/** Like `touchCard`, for a change to the card's content: an occurrence then outlasts the next one. */
-export function customizeCard(draft: Draft, card: Card, changes: Partial<Card> = {}): Card {
-	return touchCard(draft, card, { ...changes, customizedFields: isOccurrence(card) ? ['plannedDate'] : [] });
+/** Like `touchCard`. On an occurrence it also records that the user has set the fields in `names`. */
+export function customizeCard(draft: Draft, card: Card, names: CustomizableField[], changes: Partial<Card>): Card {
+	const customizedFields = isOccurrence(card) ? [...new Set([...card.customizedFields, ...names])] : [];
+	return touchCard(draft, card, { ...changes, customizedFields });
+}
+
+export function saveRule(draft: Draft, rule: RecurrenceRule): void {
+	draft.set('rules', rule.id, { ...rule, updatedAt: draft.now.instant });
+}
+
+export function hasCheckedStep(draft: Draft, card: Card): boolean {
+	return draft.tables.steps.get(card.id)?.some(step => step.done) ?? false;
+}
+
+/** Turns `card` into an ordinary card. */
+export function detachOccurrence(draft: Draft, card: Occurrence): Card {
+	const detachedCard = touchCard(draft, card, { ruleId: null, occurrenceDate: null, customizedFields: [] });
+	draft.set('exceptions', card.id, null);
+	return detachedCard;
+}
+
+/** Deletes `card` without the ash heap, and leaves the exception that keeps its date deleted. */
+export function skipOccurrence(draft: Draft, card: Occurrence): void {
+	deleteCard(draft, card.id);
+	draft.set('exceptions', card.id, buildException(draft, { ...card, status: 'burned' }));
 }
 
 /** Deletes an open card and every reference to it. */

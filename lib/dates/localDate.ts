@@ -31,6 +31,15 @@ export function countDaysBetween(start: LocalDate, end: LocalDate): number {
 	return (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
 }
 
+export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
+	return first < second ? first : second;
+}
+
+/** Returns the latest of the dates that are present. */
+export function getLaterDate(date: LocalDate, ...otherDates: (LocalDate | null | undefined)[]): LocalDate {
+	return otherDates.reduce<LocalDate>((latest, other) => (other && other > latest ? other : latest), date);
+}
+
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getIsoWeekday(date: LocalDate): number {
 	return new Date(date).getUTCDay() || 7;

@@ -1,6 +1,6 @@
 import { saveCard } from '@/lib/cards/writeCard';
 import { isClosedAt } from '@/lib/dates/localTime';
-import { findSegment } from '@/lib/series/listSeries';
+import { findSeries } from '@/lib/series/listSeries';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card } from '@/types/card';
 
@@ -17,7 +17,7 @@ export function isClosed({ now, tables }: Draft): boolean {
 export function appendToHand(draft: Draft, cards: readonly Card[]): void {
 	const today = draft.now.planningDate;
 	// A template records when its series was last dealt, which later occurrences need for the tie-break.
-	const templates = cards.flatMap(card => findSegment(draft.tables, today, card)?.template ?? []);
+	const templates = cards.flatMap(card => findSeries(draft.tables, today, card)?.template ?? []);
 	for (const card of cards) insertIntoHand(draft, saveCard(draft, card, { lastDealtDate: today }));
 	for (const template of templates) saveCard(draft, template, { lastDealtDate: today });
 }

@@ -90,3 +90,12 @@ export function moveWithinHand(draft: Draft, cardId: string, end: 'top' | 'botto
 	const otherIds = cardIds.filter(id => id !== cardId);
 	setHandCardIds(draft, end === 'top' ? [cardId, ...otherIds] : [...otherIds, cardId]);
 }
+
+/** Takes `card`, as just saved, out of the hand or returns it there, as its status, snooze and plan require. */
+export function syncHandMembership(draft: Draft, card: Card): Card {
+	const today = draft.now.planningDate;
+	const isDeferred = card.status === 'open' && (isSnoozed(card, today) || isPlannedLater(card, today));
+	if (card.status === 'burned' || isDeferred) removeFromHand(draft, card.id);
+	else restoreToHand(draft, card);
+	return card;
+}

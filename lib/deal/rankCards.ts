@@ -1,7 +1,7 @@
 import { isOccurrence } from '@/lib/cards/cardState';
+import { isInfrequentOccurrence } from '@/lib/cards/findCard';
 import { compareNullLast } from '@/lib/compare';
-import { isInfrequentOccurrence } from '@/lib/series/isInfrequentOccurrence';
-import { findSegment } from '@/lib/series/listSeries';
+import { findSeries } from '@/lib/series/listSeries';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
@@ -22,7 +22,7 @@ export interface RankedCard {
 
 export function createRankedCard(tables: Tables, date: LocalDate, card: Card): RankedCard {
 	const isRoutine = isOccurrence(card) && !isInfrequentOccurrence(tables, card);
-	const template = isRoutine ? findSegment(tables, date, card)?.template : undefined;
+	const template = isRoutine ? findSeries(tables, date, card)?.template : undefined;
 	return {
 		card,
 		score: calculateScore(card, date, tables.settings.decayOn).total,

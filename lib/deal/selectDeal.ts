@@ -1,5 +1,4 @@
-import { deleteSupersededOccurrences } from '@/lib/series/supersededOccurrences';
-import { Draft } from '@/lib/tables/Draft';
+import { listSupersededOccurrences } from '@/lib/series/supersededOccurrences';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
@@ -19,9 +18,8 @@ export interface DealOptions {
 
 /** Returns the deal candidates on `date`, which may be ahead: occurrences that will have lapsed are left out. */
 export const listCandidatesOn = memoizeSelector((tables, date): readonly Card[] => {
-	const draft = new Draft(tables, { instant: '', calendarDate: date, planningDate: date, time: '00:00' }, () => '');
-	deleteSupersededOccurrences(draft);
-	return listDealCandidates(draft.tables, date);
+	const lapsedCards = new Set<Card>(listSupersededOccurrences(tables, date));
+	return listDealCandidates(tables, date).filter(card => !lapsedCards.has(card));
 });
 
 /**

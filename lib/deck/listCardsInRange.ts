@@ -1,32 +1,26 @@
 import { getDueDate } from '@/lib/cards/deadline';
-import { listSeries } from '@/lib/series/listSeries';
-import { isMovedOntoLaterOccurrence } from '@/lib/series/supersededOccurrences';
-import { listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
-import { memoizeSelector } from '@/lib/tables/memoizeSelector';
+import { addDays, countDaysBetween } from '@/lib/dates/localDate';
+import { getLeadDays, listSeries, type Series } from '@/lib/series/listSeries';
+import { getAnchorDate, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
 import { listStoredOpenCards } from './listOpenCards';
 
-/**
- * Returns the stored open cards that stand on a timeline, snoozed ones included. An occurrence that was moved
- * onto the date of a later one is left out, because the later one stands for both.
- */
-export const listTimelineCards = memoizeSelector((tables, today): readonly Card[] => {
-	const mergedCards = new Set<Card>(
-		listSeries(tables, today).flatMap(series =>
-			series.openOccurrences.filter(card => isMovedOntoLaterOccurrence(tables, series, card)),
-		),
-	);
-	return listStoredOpenCards(tables, today).filter(card => !mergedCards.has(card));
-});
+/** Returns the virtual occurrences that can be planned or due in the range, given the run-up and deadline offset. */
+function listNearbyOccurrences(tables: Tables, series: Series, start: LocalDate, end: LocalDate): Card[] {
+	const dueDate = getDueDate(series.template);
+	if (dueDate === null) return listVirtualOccurrences(tables, series, start, end);
+	const dueOffset = countDaysBetween(getAnchorDate(series.template, series.rule), dueDate);
+	const firstDate = addDays(start, -Math.max(0, dueOffset));
+	return listVirtualOccurrences(tables, series, firstDate, addDays(end, Math.max(getLeadDays(series), -dueOffset)));
+}
 
-/** Returns the timeline cards planned or due from `start` through `end`, and the virtual occurrences of those dates. */
+/** Returns the open cards, snoozed and virtual ones included, that are planned or due from `start` through `end`. */
 export function listCardsInRange(tables: Tables, today: LocalDate, start: LocalDate, end: LocalDate): Card[] {
 	const isInRange = (date: LocalDate | null) => date !== null && date >= start && date <= end;
-	return [
-		...listTimelineCards(tables, today).filter(card => isInRange(card.plannedDate) || isInRange(getDueDate(card))),
-		...listSeries(tables, today).flatMap(series => listVirtualOccurrences(tables, series, start, end)),
-	];
+	return listStoredOpenCards(tables, today)
+		.concat(listSeries(tables, today).flatMap(series => listNearbyOccurrences(tables, series, start, end)))
+		.filter(card => isInRange(card.plannedDate) || isInRange(getDueDate(card)));
 }

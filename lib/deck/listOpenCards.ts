@@ -1,7 +1,8 @@
-import { isSnoozed, isTemplate } from '@/lib/cards/cardState';
+import { isSnoozed, isTemplate, type Occurrence } from '@/lib/cards/cardState';
 import { compareNullLast } from '@/lib/compare';
-import { listSeries } from '@/lib/series/listSeries';
-import { findCurrentVirtualOccurrence, findVirtualOccurrence } from '@/lib/series/virtualOccurrences';
+import { getLaterDate } from '@/lib/dates/localDate';
+import { listSeries, type Series } from '@/lib/series/listSeries';
+import { findVirtualOccurrence } from '@/lib/series/virtualOccurrences';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
@@ -11,17 +12,25 @@ export const listStoredOpenCards = memoizeSelector((tables): readonly Card[] =>
 	Array.from(tables.cards.values()).filter(card => card.status === 'open' && !isTemplate(card)),
 );
 
+/** Returns the current or next occurrence of `series`, unless a stored one already stands for it. */
+function findShownVirtualOccurrence(tables: Tables, series: Series): Occurrence | undefined {
+	const virtualCard = findVirtualOccurrence(tables, series);
+	if (!virtualCard) return undefined;
+	const precedesVirtualCard = (card: Occurrence) =>
+		card.occurrenceDate >= (series.currentDate ?? '') &&
+		getLaterDate(card.occurrenceDate, card.plannedDate, card.snoozeUntil) < virtualCard.occurrenceDate;
+	return series.openOccurrences.some(precedesVirtualCard) ? undefined : virtualCard;
+}
+
 /**
  * Returns every open card that the user can see, snoozed ones included and templates excluded. A series
- * contributes its open occurrences and an outstanding virtual one or, with none, its next virtual one.
+ * contributes its current or next occurrence, and any other that is stored.
  */
-export const listOpenCards = memoizeSelector((tables, today): readonly Card[] => {
-	const virtualCards = listSeries(tables, today).flatMap(series => {
-		const findOccurrence = series.openOccurrences.length > 0 ? findCurrentVirtualOccurrence : findVirtualOccurrence;
-		return findOccurrence(tables, series) ?? [];
-	});
-	return listStoredOpenCards(tables, today).concat(virtualCards);
-});
+export const listOpenCards = memoizeSelector((tables, today): readonly Card[] =>
+	listStoredOpenCards(tables, today).concat(
+		listSeries(tables, today).flatMap(series => findShownVirtualOccurrence(tables, series) ?? []),
+	),
+);
 
 /** Returns the open cards that are not snoozed. */
 export const listDeckCards = memoizeSelector((tables, today): readonly Card[] =>

@@ -1,4 +1,4 @@
-import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
+import { cleanText, normalizeCardFields, sortReminderOffsets } from '@/lib/cards/normalizeCardFields';
 import { describeWriteError } from '@/lib/errors';
 import type { Card, CardFields, Step } from '@/types/card';
 
@@ -30,14 +30,20 @@ export function toFormValues(card: Card, steps: readonly Step[]): CardFormValues
 	};
 }
 
+/** Serializes a field as it would be stored: trimmed, and without the blank steps that are still to be typed. */
 function serializeField(values: CardFormValues, name: CardFormField): string {
-	// A blank step is a row that the user has not typed in yet.
-	return JSON.stringify(name === 'steps' ? values.steps.filter(step => step.text.trim() !== '') : values[name]);
+	if (name === 'title') return cleanText(values.title).trim();
+	if (name === 'notes') return cleanText(values.notes);
+	if (name === 'reminderOffsets')
+		return JSON.stringify(values.reminderOffsets && sortReminderOffsets(values.reminderOffsets));
+	if (name !== 'steps') return JSON.stringify(values[name]);
+	const steps = values.steps.map(({ id, text }) => ({ id, text: cleanText(text).trim() }));
+	return JSON.stringify(steps.filter(step => step.text !== ''));
 }
 
-export function listChangedFields(values: CardFormValues, previousValues: CardFormValues): CardFormField[] {
-	const names = Object.keys(previousValues) as CardFormField[];
-	return names.filter(name => serializeField(values, name) !== serializeField(previousValues, name));
+export function listChangedFields(values: CardFormValues, storedValues: CardFormValues): CardFormField[] {
+	const names = Object.keys(storedValues) as CardFormField[];
+	return names.filter(name => serializeField(values, name) !== serializeField(storedValues, name));
 }
 
 export function pickFields(values: CardFormValues, names: readonly CardFormField[]): Partial<CardFormValues> {

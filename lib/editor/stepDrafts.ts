@@ -1,3 +1,5 @@
+import { removeListMarker } from '@/lib/cards/normalizeCardFields';
+
 import type { StepDraft } from './cardFormValues';
 
 export function moveStep(steps: readonly StepDraft[], fromIndex: number, toIndex: number): StepDraft[] {
@@ -15,7 +17,9 @@ export function setStepText(
 	text: string,
 	createId: () => string,
 ): StepDraft[] {
-	const [firstLine = '', ...otherLines] = text.split(/\r?\n/);
+	const lines = text.split(/\r?\n/);
+	const isPastedList = lines.filter(line => line.trim() !== '').length > 1;
+	const [firstLine = '', ...otherLines] = isPastedList ? lines.map(removeListMarker) : lines;
 	const newSteps = otherLines
 		.filter((line, lineIndex) => line.trim() !== '' || lineIndex === otherLines.length - 1)
 		.map(line => ({ id: createId(), text: line }));

@@ -13,7 +13,7 @@ const OCCURRENCE_HORIZON_MONTHS = 12;
 export function listDeadlineCards(tables: Tables, today: LocalDate): Card[] {
 	const end = addMonths(today, OCCURRENCE_HORIZON_MONTHS);
 	const occurrences = listSeries(tables, today)
-		.filter(series => series.segments.some(({ template }) => template.dueAt !== null))
+		.filter(series => series.template.dueAt !== null)
 		.flatMap(series => listVirtualOccurrences(tables, series, today, end));
 	const cardsById = new Map([...listOpenCards(tables, today), ...occurrences].map(card => [card.id, card]));
 	return [...cardsById.values()].filter(card => card.dueAt !== null);

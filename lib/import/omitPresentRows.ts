@@ -1,5 +1,6 @@
+import { getOriginalRuleId } from '@/lib/backup/upgradeSeries';
 import { isTemplate } from '@/lib/cards/cardState';
-import { getSeriesId, parseOccurrenceId } from '@/lib/series/occurrenceId';
+import { parseOccurrenceId } from '@/lib/series/occurrenceId';
 import type { Card } from '@/types/card';
 import type { CardImport } from '@/types/import';
 
@@ -14,15 +15,17 @@ export interface StoredIds {
  */
 export function omitPresentRows(rows: CardImport, stored: StoredIds): CardImport {
 	const storedTemplates = rows.cards.filter(isTemplate).filter(card => stored.cardIds.has(card.id));
-	const presentSeriesIds = new Set([...stored.ruleIds, ...storedTemplates.map(card => card.ruleId)].map(getSeriesId));
+	const presentSeriesIds = new Set(
+		[...stored.ruleIds, ...storedTemplates.map(card => card.ruleId)].map(getOriginalRuleId),
+	);
 	const isNew = (card: Card) => {
 		if (stored.cardIds.has(card.id)) return false;
-		if (isTemplate(card)) return !presentSeriesIds.has(getSeriesId(card.ruleId));
-		const seriesId = card.status === 'open' ? parseOccurrenceId(card.id)?.seriesId : undefined;
+		if (isTemplate(card)) return !presentSeriesIds.has(getOriginalRuleId(card.ruleId));
+		const seriesId = card.status === 'open' ? parseOccurrenceId(card.id)?.ruleId : undefined;
 		return seriesId === undefined || !presentSeriesIds.has(seriesId);
 	};
 
-	const rules = rows.rules.filter(rule => !presentSeriesIds.has(getSeriesId(rule.id)));
+	const rules = rows.rules.filter(rule => !presentSeriesIds.has(getOriginalRuleId(rule.id)));
 	const newRuleIds = new Set(rules.map(rule => rule.id));
 	const hasRule = ({ ruleId }: Card) => ruleId === null || newRuleIds.has(ruleId) || stored.ruleIds.has(ruleId);
 	const cards = rows.cards

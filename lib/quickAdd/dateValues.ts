@@ -2,7 +2,7 @@ import { addDays, createLocalDate, getIsoWeekday, getWeekStart, isValidLocalDate
 import { addMonths, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
 import { createMoment } from '@/lib/dates/localTime';
 import { findLunarDate, isLunarYearInRange } from '@/lib/lunar/lunarDate';
-import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
+import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
 import type { LocalDate, Moment } from '@/types/dates';
 import type { QuickAddRule } from '@/types/quickAdd';
 

@@ -1,5 +1,5 @@
 import { addDays } from '@/lib/dates/localDate';
-import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
+import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
 import type { LocalDate } from '@/types/dates';
 import type { QuickAddRule } from '@/types/quickAdd';
 import type { Frequency } from '@/types/recurrence';

@@ -1,12 +1,13 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 
+import { WORKDAYS } from '@/config/weekdays';
 import { addDays, countDaysBetween, createLocalDate, getIsoWeekday, getWeekStart } from '@/lib/dates/localDate';
 import { fromLunarDate, getLunarYear, isLunarYearInRange } from '@/lib/lunar/lunarDate';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
 
-import { fillPatternDefaults } from './fillPatternDefaults';
+import { fillPatternDefaults, isWorkweekPattern } from './fillPatternDefaults';
 
 type CompletePattern = Required<RecurrencePattern>;
 
@@ -18,15 +19,17 @@ export interface PeriodSequence {
 	getPeriodIndex(date: LocalDate): number;
 	/** Returns ascending dates. It ignores `startDate`, `count` and `until` as bounds. */
 	listPeriodDates(periodIndex: number): LocalDate[];
-	/** Null when the periods differ in their number of dates. */
-	datesPerPeriod: number | null;
+	maxDatesPerPeriod: number;
+	/** True when every period has `maxDatesPerPeriod` dates. */
+	isUniform: boolean;
 }
 
 function createDaySequence(origin: LocalDate, periodLength: number, dayOffsets: number[]): PeriodSequence {
 	return {
 		getPeriodIndex: date => Math.floor(countDaysBetween(origin, date) / periodLength),
 		listPeriodDates: periodIndex => dayOffsets.map(offset => addDays(origin, periodIndex * periodLength + offset)),
-		datesPerPeriod: dayOffsets.length,
+		maxDatesPerPeriod: dayOffsets.length,
+		isUniform: true,
 	};
 }
 
@@ -42,6 +45,14 @@ function createDailySequence({ startDate, interval, byWeekday }: CompletePattern
 function createWeeklySequence({ startDate, interval, byWeekday }: CompletePattern): PeriodSequence {
 	const dayOffsets = byWeekday.map(weekday => weekday - 1);
 	return createDaySequence(getWeekStart(startDate), 7 * interval, dayOffsets);
+}
+
+/** Monday to Friday, without the rest days in `holidays` and with its workdays. */
+function createWorkdaySequence(pattern: CompletePattern): PeriodSequence {
+	const weeks = createWeeklySequence({ ...pattern, byWeekday: [1, 2, 3, 4, 5, 6, 7] });
+	const isWorkday = (date: LocalDate, dayIndex: number) =>
+		date in pattern.holidays ? pattern.holidays[date] === 'workday' : dayIndex < WORKDAYS.length;
+	return { ...weeks, listPeriodDates: index => weeks.listPeriodDates(index).filter(isWorkday), isUniform: false };
 }
 
 /** Returns undefined when the month has no day at `bySetPos`. */
@@ -74,7 +85,8 @@ function createMonthSequence(pattern: CompletePattern, originMonthIndex: number,
 			const day = findDayOfMonth(pattern, year, month);
 			return day === undefined ? [] : [createLocalDate(year, month, day)];
 		},
-		datesPerPeriod: pattern.bySetPos === 5 ? null : 1,
+		maxDatesPerPeriod: 1,
+		isUniform: pattern.bySetPos !== 5,
 	};
 }
 
@@ -87,7 +99,8 @@ function createLunarSequence(pattern: CompletePattern): PeriodSequence {
 			const year = originYear + periodIndex * interval;
 			return month && day && isLunarYearInRange(year) ? [fromLunarDate({ year, month, day, isLeapMonth })] : [];
 		},
-		datesPerPeriod: null,
+		maxDatesPerPeriod: 1,
+		isUniform: false,
 	};
 }
 
@@ -97,6 +110,7 @@ export function createPeriodSequence(partialPattern: RecurrencePattern): PeriodS
 	if (!Number.isInteger(interval) || interval < 1) {
 		throw new RangeError(`interval must be a positive integer; received ${interval}.`);
 	}
+	if (pattern.usesHolidayCalendar && isWorkweekPattern(pattern)) return createWorkdaySequence(pattern);
 	switch (freq) {
 		case 'daily':
 			return createDailySequence(pattern);

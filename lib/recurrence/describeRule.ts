@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import { WORKDAYS } from '@/config/weekdays';
 import { createLocalDate, isValidLocalDate } from '@/lib/dates/localDate';
 import { getMonthName, getWeekdayName } from '@/lib/format/dateNames';
 import { buildDateText } from '@/lib/format/dateText';
@@ -9,7 +8,7 @@ import { i18n } from '@/locales/i18n';
 import type { RecurrencePattern } from '@/types/recurrence';
 import type { DisplayLocale } from '@/types/settings';
 
-import { fillPatternDefaults } from './fillPatternDefaults';
+import { fillPatternDefaults, isWorkweek } from './fillPatternDefaults';
 
 const POSITION_KEYS = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
 /** A leap year has every month and day. */
@@ -25,10 +24,6 @@ interface Description {
 /** Returns the message key of a `bySetPos` value. */
 export function getPositionKey(position: number) {
 	return POSITION_KEYS[position - 1] ?? 'last';
-}
-
-export function isWorkweek(weekdays: number[]): boolean {
-	return weekdays.join() === WORKDAYS.join();
 }
 
 function describeWeekdays({ pattern, style, locale, t }: Description, conjunction: 'allOf' | 'anyOf'): string {
@@ -87,7 +82,11 @@ function describeSchedule(description: Description): string {
 	if (byWeekday.length === 0 || isEveryDay) return t(`recurrence.${style}.daily${suffix}`, { interval });
 	const weekdays = describeWeekdays(description, 'allOf');
 	if (freq === 'daily' && interval > 1) return t(`recurrence.${style}.dailyOnWeekdays`, { interval, weekdays });
-	if (isWorkweek(byWeekday)) return t(`recurrence.${style}.workweek${suffix}`, { interval });
+	if (isWorkweek(byWeekday)) {
+		const rule = t(`recurrence.${style}.workweek${suffix}`, { interval });
+		if (!pattern.usesHolidayCalendar) return rule;
+		return interval === 1 ? t('recurrence.chinaWorkdays') : t('recurrence.withHolidays', { rule });
+	}
 	return t(`recurrence.${style}.weekly${suffix}`, { interval, weekdays });
 }
 

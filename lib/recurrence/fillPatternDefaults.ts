@@ -1,6 +1,8 @@
+import { WORKDAYS } from '@/config/weekdays';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { toLunarDate } from '@/lib/lunar/lunarDate';
-import type { RecurrencePattern } from '@/types/recurrence';
+import type { Instant } from '@/types/dates';
+import type { RecurrencePattern, RecurrenceRule } from '@/types/recurrence';
 
 type Selectors = Pick<
 	RecurrencePattern,
@@ -69,4 +71,18 @@ export function fillPatternDefaults(pattern: RecurrencePattern): Required<Recurr
 		usesHolidayCalendar: pattern.usesHolidayCalendar ?? false,
 		holidays: pattern.holidays ?? {},
 	};
+}
+
+/** Returns the stored form of `pattern`, in which every field is present. */
+export function buildRule(id: string, pattern: RecurrencePattern, updatedAt: Instant): RecurrenceRule {
+	return { id, ...fillPatternDefaults(pattern), updatedAt };
+}
+
+export function isWorkweek(weekdays: readonly number[]): boolean {
+	return weekdays.join() === WORKDAYS.join();
+}
+
+/** Returns whether `pattern` is on Monday to Friday, and so can follow the holiday calendar. */
+export function isWorkweekPattern({ freq, interval = 1, byWeekday = [] }: RecurrencePattern): boolean {
+	return (freq === 'weekly' || (freq === 'daily' && interval === 1)) && isWorkweek([...byWeekday].sort());
 }

@@ -14,10 +14,8 @@ import { getScheduleKey, isLocationAlert } from './buildNotifications';
 export function findSupersedingCardId(tables: Tables, today: LocalDate, cardId: string): string | null {
 	const parsedId = parseOccurrenceId(cardId);
 	if (!parsedId || tables.cards.has(cardId)) return null;
-	const currentDate = indexSeries(tables, today).get(parsedId.seriesId)?.currentDate;
-	return currentDate && currentDate > parsedId.occurrenceDate
-		? createOccurrenceId(parsedId.seriesId, currentDate)
-		: null;
+	const currentDate = indexSeries(tables, today).get(parsedId.ruleId)?.currentDate;
+	return currentDate && currentDate > parsedId.occurrenceDate ? createOccurrenceId(parsedId.ruleId, currentDate) : null;
 }
 
 /** Returns whether the card is open and scheduled as it was for `notification`, or is an occurrence that has lapsed. */
@@ -48,7 +46,7 @@ export function listDismissibleNotifications(
 		if (later.fireAt <= notification.fireAt) return false;
 		if (later.body.cardId === cardId) return true;
 		if (cardId === null || later.body.cardId === null || !findSupersedingCardId(tables, today, cardId)) return false;
-		return parseOccurrenceId(cardId)?.seriesId === parseOccurrenceId(later.body.cardId)?.seriesId;
+		return parseOccurrenceId(cardId)?.ruleId === parseOccurrenceId(later.body.cardId)?.ruleId;
 	}
 
 	return delivered.filter(

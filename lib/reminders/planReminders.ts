@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { RESERVED_SLOT_DAY_COUNT, RESERVED_SLOT_RATIO } from '@/config/reminders';
 import { findRule } from '@/lib/cards/findCard';
 import { addDays } from '@/lib/dates/localDate';
-import { listTimelineCards } from '@/lib/deck/listCardsInRange';
+import { listStoredOpenCards } from '@/lib/deck/listOpenCards';
 import { listSeries, type Series } from '@/lib/series/listSeries';
 import { findVirtualOccurrence, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
 import type { Card } from '@/types/card';
@@ -87,7 +87,7 @@ function createSeriesExpander(input: PlanInput, series: Series): (dayCount: numb
 function listCandidates(input: PlanInput, slotCount: number): CardReminder[] {
 	const { tables, today, nowMs } = input;
 	const expanders = listSeries(tables, today).map(series => createSeriesExpander(input, series));
-	let candidates = listTimelineCards(tables, today).flatMap(card => listUpcomingReminders(input, card));
+	let candidates = listStoredOpenCards(tables, today).flatMap(card => listUpcomingReminders(input, card));
 	for (const dayCount of EXPANSION_DAY_COUNTS) {
 		candidates = candidates.concat(expanders.flatMap(expandSeries => expandSeries(dayCount)));
 		const endMs = nowMs + dayCount * millisecondsInDay;

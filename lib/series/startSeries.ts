@@ -1,76 +1,89 @@
 import { type Deadline, getDueDate, shiftDeadline } from '@/lib/cards/deadline';
 import { listSteps } from '@/lib/cards/findCard';
-import { saveSteps, touchCard } from '@/lib/cards/writeCard';
-import { countDaysBetween } from '@/lib/dates/localDate';
-import { getHandCardIds, setHandCardIds } from '@/lib/deal/hand';
+import { saveCard, saveRule, saveSteps, touchCard } from '@/lib/cards/writeCard';
+import { countDaysBetween, getLaterDate } from '@/lib/dates/localDate';
+import { getHandCardIds, setHandCardIds, syncHandMembership } from '@/lib/deal/hand';
 import { ValidationError } from '@/lib/errors';
-import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
+import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
+import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
 
-import { buildRule } from './buildRule';
-import { buildOccurrence, copySteps } from './virtualOccurrences';
+import { copySteps, getOccurrence } from './virtualOccurrences';
 
+/** Throws a `ValidationError` if `pattern` has no date. */
 export function getFirstDate(pattern: RecurrencePattern): LocalDate {
 	const firstDate = findNextOccurrence(pattern, pattern.startDate);
 	if (firstDate === null) throw new ValidationError('ruleNeverMatches');
 	return firstDate;
 }
 
-/** A deadline before `firstDate` moves with the card, or every occurrence would arrive overdue. */
-function getTemplateDeadline(card: Card, firstDate: LocalDate): Deadline {
-	const dueDate = getDueDate(card);
-	const dayCount =
-		dueDate !== null && dueDate < firstDate ? countDaysBetween(card.plannedDate ?? dueDate, firstDate) : 0;
-	return shiftDeadline(card, Math.max(0, dayCount));
+/** Returns `pattern` as a new rule stores it: without an occurrence before `today`. */
+export function getPatternFromToday(pattern: RecurrencePattern, today: LocalDate): RecurrencePattern {
+	const startDate = pattern.isCompletionBased ? getLaterDate(pattern.startDate, today) : pattern.startDate;
+	return { ...pattern, startDate, effectiveDate: today };
 }
 
-/**
- * Makes `card` the template of a new series and returns the id of its first occurrence, which takes over the
- * card's progress: its checked steps, its snooze, its focus sessions and, unless it is later, its slot in the hand.
- */
+/** A deadline before `firstDate` moves with the card, or every occurrence would arrive overdue. */
+export function getFirstDeadline(card: Deadline & Pick<Card, 'plannedDate'>, firstDate: LocalDate): Deadline {
+	const dueDate = getDueDate(card);
+	if (dueDate === null || dueDate >= firstDate) return shiftDeadline(card, 0);
+	const plannedDate = card.plannedDate !== null && card.plannedDate < dueDate ? card.plannedDate : dueDate;
+	return shiftDeadline(card, countDaysBetween(plannedDate, firstDate));
+}
+
+/** `occurrence` takes over the checked steps, snooze, focus sessions and hand position of `card`, if it has any. */
+function transferProgress(draft: Draft, card: Card, occurrence: Card, checkedIndexes: number[]): void {
+	const handCardIds = getHandCardIds(draft.tables, draft.now.planningDate);
+	const sessions = [...draft.tables.focusSessions.values()].filter(session => session.cardId === card.id);
+	const { snoozeUntil, delegatedTo, lastDealtDate, pinnedDate } = card;
+	const isInHand = handCardIds.includes(card.id);
+	if (!isInHand && checkedIndexes.length + sessions.length === 0 && !(snoozeUntil ?? delegatedTo ?? pinnedDate)) return;
+
+	const customizedFields = (snoozeUntil ?? delegatedTo) ? (['plannedDate'] as const) : [];
+	const progress = { snoozeUntil, delegatedTo, lastDealtDate, pinnedDate, customizedFields: [...customizedFields] };
+	const savedCard = saveCard(draft, occurrence, progress);
+	const steps = draft.tables.steps.get(occurrence.id) ?? [];
+	saveSteps(
+		draft,
+		occurrence.id,
+		steps.map(step => ({ ...step, done: checkedIndexes.includes(step.order) })),
+	);
+	for (const session of sessions) draft.set('focusSessions', session.id, { ...session, cardId: occurrence.id });
+	if (!isInHand) return;
+	setHandCardIds(
+		draft,
+		handCardIds.map(id => (id === card.id ? occurrence.id : id)),
+	);
+	syncHandMembership(draft, savedCard);
+}
+
+/** Makes `card` the template of a new series, and returns the id of its first occurrence. */
 export function startSeries(draft: Draft, card: Card, pattern: RecurrencePattern): string {
 	const today = draft.now.planningDate;
-	const firstDate = getFirstDate(pattern);
-	const rule = buildRule(draft.createId(), pattern, draft.now.instant);
+	const rule = buildRule(draft.createId(), getPatternFromToday(pattern, today), draft.now.instant);
+	const firstDate = getFirstDate(rule);
 	const steps = listSteps(draft.tables, today, card);
-	draft.set('rules', rule.id, rule);
+	saveRule(draft, rule);
 	const template = touchCard(draft, card, {
 		ruleId: rule.id,
-		occurrenceDate: null,
-		customizedFields: [],
 		plannedDate: firstDate,
-		...getTemplateDeadline(card, firstDate),
+		...getFirstDeadline(card, firstDate),
 		snoozeUntil: null,
 		delegatedTo: null,
+		pinnedDate: null,
+		extraReminderAt: null,
 	});
 	saveSteps(draft, card.id, copySteps(steps, template));
 
-	const occurrence = buildOccurrence({ rule, template }, firstDate);
-	const handCardIds = getHandCardIds(draft.tables, today);
-	const staysInHand = handCardIds.includes(card.id) && firstDate <= today;
-	const sessions = [...draft.tables.focusSessions.values()].filter(session => session.cardId === card.id);
-	const hasProgress = steps.some(step => step.done) || sessions.length > 0;
-	if (staysInHand || hasProgress || card.snoozeUntil !== null) {
-		const { snoozeUntil, delegatedTo, lastDealtDate } = card;
-		touchCard(draft, occurrence, {
-			snoozeUntil,
-			delegatedTo,
-			lastDealtDate,
-			customizedFields: hasProgress ? ['steps'] : [],
-		});
-		const occurrenceSteps = copySteps(steps, occurrence).map(step => ({ ...step, done: !!steps[step.order]?.done }));
-		saveSteps(draft, occurrence.id, occurrenceSteps);
-	}
-	for (const session of sessions) draft.set('focusSessions', session.id, { ...session, cardId: occurrence.id });
-	if (handCardIds.includes(card.id)) {
-		const replacementIds = staysInHand ? [occurrence.id] : [];
-		setHandCardIds(
-			draft,
-			handCardIds.flatMap(id => (id === card.id ? replacementIds : [id])),
-		);
-	}
+	const occurrence = getOccurrence({ rule, template }, firstDate);
+	transferProgress(
+		draft,
+		card,
+		occurrence,
+		steps.flatMap((step, index) => (step.done ? [index] : [])),
+	);
 	return occurrence.id;
 }

@@ -1,41 +1,33 @@
-import type { Occurrence } from '@/lib/cards/cardState';
+import { isPristine, type Occurrence } from '@/lib/cards/cardState';
 import { deleteCard } from '@/lib/cards/writeCard';
-import { listOccurrences } from '@/lib/recurrence/listOccurrences';
+import { toLocalDate } from '@/lib/dates/localDate';
+import { getHandCardIds } from '@/lib/deal/hand';
 import type { Draft } from '@/lib/tables/Draft';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
-import { listSeries, type Series } from './listSeries';
-import { createOccurrenceId } from './occurrenceId';
+import { listSeries } from './listSeries';
 
-/** Returns whether the occurrence that arrives on `date` replaces `card`. One that the user has worked on stays. */
-function isSupersededOn(tables: Tables, card: Occurrence, date: LocalDate): boolean {
-	const isMovedAhead = (card.plannedDate ?? date) > date || (card.snoozeUntil ?? date) > date;
-	const isDeleted = tables.exceptions.get(createOccurrenceId(card.ruleId, date))?.kind === 'deleted';
-	const isCompletionBased = tables.rules.get(card.ruleId)?.isCompletionBased;
+/** Returns whether `card` is in the hand of `date`, has a requested reminder to come, or has a running session. */
+function isInUse(tables: Tables, card: Occurrence, date: LocalDate): boolean {
 	return (
-		card.occurrenceDate < date &&
-		card.customizedFields.length === 0 &&
-		!isMovedAhead &&
-		!isDeleted &&
-		!isCompletionBased
+		getHandCardIds(tables, date).includes(card.id) ||
+		(card.extraReminderAt !== null && toLocalDate(new Date(card.extraReminderAt)) >= date) ||
+		[...tables.focusSessions.values()].some(session => session.cardId === card.id && session.endedAt === null)
 	);
 }
 
-/** Returns whether `card` was moved onto the date of a later occurrence, which will replace it on that date. */
-export function isMovedOntoLaterOccurrence(tables: Tables, series: Series, card: Occurrence): boolean {
-	const date = card.plannedDate;
-	if (date === null || !isSupersededOn(tables, card, date)) return false;
-	return series.segments.some(({ rule }) => listOccurrences(rule, date, date).length > 0);
+/** Returns the stored occurrences that have lapsed by `date`: a later one has arrived, and the user set nothing. */
+export function listSupersededOccurrences(tables: Tables, date: LocalDate): Occurrence[] {
+	return listSeries(tables, date).flatMap(({ rule, currentDate, openOccurrences }) =>
+		currentDate === null || rule.isCompletionBased
+			? []
+			: openOccurrences.filter(
+					card => card.occurrenceDate < currentDate && isPristine(card) && !isInUse(tables, card, date),
+				),
+	);
 }
 
-/** Deletes the open occurrences that a later one has replaced, so that missed ones do not pile up. */
 export function deleteSupersededOccurrences(draft: Draft): void {
-	const handCardIds = draft.tables.hands.get(draft.now.planningDate)?.cardIds ?? [];
-	for (const { currentDate, openOccurrences } of listSeries(draft.tables, draft.now.planningDate)) {
-		if (currentDate === null) continue;
-		for (const card of openOccurrences) {
-			if (isSupersededOn(draft.tables, card, currentDate) && !handCardIds.includes(card.id)) deleteCard(draft, card.id);
-		}
-	}
+	for (const card of listSupersededOccurrences(draft.tables, draft.now.planningDate)) deleteCard(draft, card.id);
 }

@@ -21,6 +21,8 @@ export const editor = {
 	alreadyInHand: 'This card is already in your hand.',
 	status: {
 		burned: 'In the ash heap',
+		pausedUntil: 'Paused until {{date}}',
+		resume: 'Resume',
 		stopWaiting: 'Clear',
 	},
 	steps: {
@@ -40,8 +42,10 @@ export const editor = {
 		editTitle: 'This card repeats',
 		editMessage: 'Which cards should the changes apply to?',
 		deleteTitle: 'Burn a repeating card',
-		deleteMessage: '“This and following” ends the repeat for good. Finished cards stay in your history.',
+		deleteMessage: '“This and following” ends the repeat at this card. Finished cards stay in your history.',
 		single: 'Only this',
+		upcoming: 'All upcoming',
+		discard: 'Discard the changes',
 		following: 'This and following',
 		series: 'The whole series',
 	},

@@ -12,6 +12,7 @@ export const errors = {
 		tooManyLocations: 'Up to {{limit}} places can be active at once.',
 		estimateOutOfRange: 'An estimate can be 1 to {{limit}} minutes.',
 		dateInvalid: '{{value}} is not a date that a card can have.',
+		dateNotLater: 'Choose a day after today.',
 		ruleNeverMatches: 'That repeat has no dates.',
 		settingOutOfRange: 'That setting can be {{minimum}} to {{maximum}}.',
 		personEmpty: 'Type a name first.',

@@ -23,6 +23,8 @@ export const editor: typeof english = {
 	alreadyInHand: '这张卡片已经在手牌中。',
 	status: {
 		burned: '在灰烬堆中',
+		pausedUntil: '暂停到{{date}}',
+		resume: '继续',
 		stopWaiting: '不再等待',
 	},
 	steps: {
@@ -42,8 +44,10 @@ export const editor: typeof english = {
 		editTitle: '这是一张重复卡片',
 		editMessage: '要把修改应用到哪些卡片？',
 		deleteTitle: '烧掉重复卡片',
-		deleteMessage: '“这一次及以后”会就此结束重复。已完成的卡片会留在历史记录中。',
+		deleteMessage: '“这一次及以后”会让重复在这张卡片处结束。已完成的卡片会留在历史记录中。',
 		single: '仅这一次',
+		upcoming: '今后所有',
+		discard: '放弃修改',
 		following: '这一次及以后',
 		series: '整个系列',
 	},

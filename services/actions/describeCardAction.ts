@@ -9,6 +9,12 @@ const TONES = {
 	completed: 'complete',
 	reopened: 'info',
 	postponed: 'schedule',
+	postponedPastDeadline: 'schedule',
+	postponedIntoNext: 'schedule',
+	repeatSet: 'schedule',
+	repeatEnded: 'delete',
+	paused: 'snooze',
+	resumed: 'snooze',
 	rescheduled: 'schedule',
 	snoozed: 'snooze',
 	unsnoozed: 'snooze',
@@ -24,4 +30,10 @@ export function describeCardAction(action: keyof typeof TONES) {
 		const title = cardCount === 1 ? card.title : i18n.t('common.cardCount', { count: cardCount });
 		return { tone: TONES[action], message: i18n.t(`actions.${action}`, { title }) };
 	};
+}
+
+/** Describes an edit that completed or reopened a card through its steps. Any other edit gets no toast. */
+export function describeStatusChange(card: Card, savedCard: Card): ToastContent | null {
+	if (savedCard.status === card.status) return null;
+	return describeCardAction(savedCard.status === 'done' ? 'completed' : 'reopened')(savedCard);
 }

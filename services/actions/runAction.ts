@@ -1,7 +1,9 @@
 import { writeChanges } from '@/db/writeChanges';
+import { ValidationError } from '@/lib/errors';
 import { haveCommonRow, isChangeSetEmpty } from '@/lib/tables/changeSet';
 import { Draft } from '@/lib/tables/Draft';
 import type { AppContext } from '@/services/app/AppContext';
+import { recordError } from '@/services/app/errorLog';
 import type { Toast, ToastContent } from '@/types/toast';
 
 import { syncClock } from './syncClock';
@@ -64,6 +66,7 @@ export function runAction<Value = void>(
 			await commitDraft(context, draft, describeForUndo?.(value) ?? null);
 			return { status: 'saved', value };
 		} catch (error) {
+			if (!(error instanceof ValidationError)) recordError(context.adapters, 'runAction', error);
 			showWriteError(context, error);
 			return { status: 'failed' };
 		}

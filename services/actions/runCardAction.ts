@@ -1,7 +1,5 @@
-import { selectCardRowsById, selectSeriesCardRows } from '@/db/cards';
+import { selectCardRowsById, selectDeletedSeriesRows } from '@/db/cards';
 import { resolveCard } from '@/lib/cards/findCard';
-import { groupRulesBySeries } from '@/lib/series/currentOccurrence';
-import { getSeriesId } from '@/lib/series/occurrenceId';
 import { addRows } from '@/lib/tables/addRows';
 import type { Draft } from '@/lib/tables/Draft';
 import { i18n } from '@/locales/i18n';
@@ -22,8 +20,8 @@ export interface CardActionOptions<Value> {
 	 * and `value` is what `compute` returned for it.
 	 */
 	describeForUndo?: (card: Card, changedCardCount: number, value: Value) => ToastContent | null;
-	/** Set it for an action on a series as a whole, which also needs the series' finished cards. */
-	loadsSeries?: boolean;
+	/** Set it for an action on a burned template, which also needs the occurrences that were burned with it. */
+	loadsDeletedSeries?: boolean;
 }
 
 interface CardOutcome<Value> {
@@ -44,14 +42,6 @@ async function loadCardRows(context: AppContext, cardIds: readonly string[]): Pr
 	if (rows.cards.length > 0) addRowsToStore(context, rows);
 }
 
-async function loadSeriesRows(context: AppContext, cardId: string): Promise<void> {
-	const { tables, planningDate } = context.store.getState();
-	const card = resolveCard(tables, planningDate, cardId);
-	if (!card?.ruleId) return;
-	const ruleIds = (groupRulesBySeries(tables).get(getSeriesId(card.ruleId)) ?? []).map(rule => rule.id);
-	addRowsToStore(context, await selectSeriesCardRows(context.database, ruleIds, planningDate));
-}
-
 /** Puts a finished card into the store, so that a screen can show it. It does nothing for an unknown id. */
 export function loadCard(context: AppContext, cardId: string): Promise<void> {
 	return context.databaseQueue.enqueue(() => loadCardRows(context, [cardId]));
@@ -65,7 +55,7 @@ export async function runCardAction<Value = void>(
 	context: AppContext,
 	cardIds: CardIds,
 	compute: (draft: Draft, card: Card) => Value,
-	{ describeForUndo, loadsSeries = false }: CardActionOptions<Value> = {},
+	{ describeForUndo, loadsDeletedSeries = false }: CardActionOptions<Value> = {},
 ): Promise<ActionResult<Value>> {
 	const ids = [...new Set([cardIds].flat())];
 
@@ -80,7 +70,7 @@ export async function runCardAction<Value = void>(
 	const result = await runAction(context, computeOutcomes, {
 		async loadRows() {
 			await loadCardRows(context, ids);
-			if (loadsSeries) for (const cardId of ids) await loadSeriesRows(context, cardId);
+			if (loadsDeletedSeries) addRowsToStore(context, await selectDeletedSeriesRows(context.database, ids));
 		},
 		describeForUndo(outcomes) {
 			const changedOutcomes = outcomes.filter(outcome => outcome.isChanged);

@@ -1,6 +1,7 @@
 import { startDailySnapshots } from '@/services/backup/startDailySnapshots';
 import { startHolidaySync } from '@/services/calendar/holidays';
 import { startSharedTextIntake } from '@/services/capture/startSharedTextIntake';
+import { applyPendingEdit } from '@/services/cards/CardEditSession';
 import { startFocusSync } from '@/services/focus/startFocusSync';
 import { startReminders } from '@/services/reminders/startReminders';
 import { startWidgetSync } from '@/services/widget/startWidgetSync';
@@ -18,4 +19,5 @@ export function startSubscribers(context: AppContext): void {
 	startReminders(context);
 	startSharedTextIntake(context);
 	startDailySnapshots(context);
+	void applyPendingEdit(context);
 }

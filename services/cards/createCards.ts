@@ -2,7 +2,7 @@ import { buildCard } from '@/lib/cards/buildCard';
 import { findCard } from '@/lib/cards/findCard';
 import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
 import { saveCard } from '@/lib/cards/writeCard';
-import { appendToHand, isClosed } from '@/lib/deal/dealCards';
+import { isClosed, pinToHand } from '@/lib/deal/dealCards';
 import { ValidationError } from '@/lib/errors';
 import { startSeries } from '@/lib/series/startSeries';
 import type { Draft } from '@/lib/tables/Draft';
@@ -41,10 +41,7 @@ export function createCards(
 			const cardIds = newCards.map(newCard => insertCard(draft, newCard));
 			if (addsToHand) {
 				const cards = cardIds.flatMap(cardId => findCard(draft.tables, draft.now.planningDate, cardId) ?? []);
-				appendToHand(
-					draft,
-					cards.map(card => ({ ...card, pinnedDate: draft.now.planningDate })),
-				);
+				pinToHand(draft, cards);
 			}
 			return cardIds;
 		},

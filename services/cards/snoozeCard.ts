@@ -1,5 +1,5 @@
-import { markSnoozed } from '@/lib/cards/transitions';
-import { touchCard } from '@/lib/cards/writeCard';
+import { isTemplate } from '@/lib/cards/cardState';
+import { markSnoozed, markUnsnoozed } from '@/lib/cards/transitions';
 import { describeCardAction } from '@/services/actions/describeCardAction';
 import { type CardIds, runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
@@ -10,7 +10,7 @@ export function snoozeCard(context: AppContext, cardIds: CardIds, until: LocalDa
 		context,
 		cardIds,
 		(draft, card) => {
-			if (card.status === 'open' && card.snoozeUntil !== until) markSnoozed(draft, card, until);
+			if (card.status === 'open' && !isTemplate(card) && card.snoozeUntil !== until) markSnoozed(draft, card, until);
 		},
 		{ describeForUndo: describeCardAction('snoozed') },
 	);
@@ -21,7 +21,7 @@ export function unsnoozeCard(context: AppContext, cardIds: CardIds) {
 		context,
 		cardIds,
 		(draft, card) => {
-			if (card.snoozeUntil !== null) touchCard(draft, card, { snoozeUntil: null });
+			if (card.snoozeUntil !== null) markUnsnoozed(draft, card);
 		},
 		{ describeForUndo: describeCardAction('unsnoozed') },
 	);

@@ -33,7 +33,7 @@ export function restoreCard(context: AppContext, cardIds: CardIds) {
 			if (isTemplate(card)) restoreSeries(draft, card);
 			else markRestored(draft, card);
 		},
-		{ describeForUndo: describeCardAction('restored'), loadsSeries: true },
+		{ describeForUndo: describeCardAction('restored'), loadsDeletedSeries: true },
 	);
 }
 

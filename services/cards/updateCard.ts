@@ -1,11 +1,9 @@
-import { isOccurrence, isPlannedLater } from '@/lib/cards/cardState';
-import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
-import { customizeCard, touchCard } from '@/lib/cards/writeCard';
-import { removeFromHand } from '@/lib/deal/hand';
-import { copyFieldsToFollowing } from '@/lib/series/editFollowing';
+import { type CardChanges, editCard } from '@/lib/cards/editCard';
+import { saveCard, touchCard } from '@/lib/cards/writeCard';
+import { describeCardAction, describeStatusChange } from '@/services/actions/describeCardAction';
 import { type CardIds, runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
-import type { Card, CardFields } from '@/types/card';
+import type { Card } from '@/types/card';
 import type { EditScope } from '@/types/recurrence';
 
 interface UpdateOptions {
@@ -15,43 +13,37 @@ interface UpdateOptions {
 	baseline?: Pick<Card, 'plannedDate' | 'rescheduleCount'>;
 }
 
-function listChangedNames(card: Card, fields: CardFields): (keyof CardFields)[] {
-	const names = Object.keys(fields) as (keyof CardFields)[];
-	return names.filter(name => JSON.stringify(fields[name]) !== JSON.stringify(card[name]));
-}
-
-/** Saves `changes` and leaves every other field as it is. */
-export function updateCard(
-	context: AppContext,
-	cardIds: CardIds,
-	changes: Partial<CardFields>,
-	options: UpdateOptions = {},
-) {
-	return runCardAction(context, cardIds, (draft, card) => {
-		const fields = normalizeCardFields({ ...card, ...changes });
-		const changedNames = listChangedNames(card, fields);
-		if (changedNames.length === 0) return;
-
-		const { scope = 'single', baseline = card } = options;
-		const isDateChanged = changedNames.includes('plannedDate');
-		const rescheduleCount = isDateChanged
-			? baseline.rescheduleCount + Number(fields.plannedDate !== baseline.plannedDate)
-			: card.rescheduleCount;
-		const appliesToFollowing = scope === 'following' && card.status === 'open';
-		const isOnlyMoved = isDateChanged && changedNames.length === 1 && fields.plannedDate !== null;
-		const writeCard = appliesToFollowing || isOnlyMoved ? touchCard : customizeCard;
-		const savedCard = writeCard(draft, card, { ...fields, rescheduleCount });
-
-		if (isDateChanged && card.status === 'open' && isPlannedLater(savedCard, draft.now.planningDate)) {
-			removeFromHand(draft, card.id);
-		}
-		if (appliesToFollowing && isOccurrence(savedCard)) copyFieldsToFollowing(draft, savedCard, changedNames);
-	});
+/**
+ * Saves the fields and steps in `changes`, and leaves every other field as it is. The editor's saves, which have a
+ * `baseline`, offer undo only when they change the card's status.
+ */
+export function updateCard(context: AppContext, cardIds: CardIds, changes: CardChanges, options: UpdateOptions = {}) {
+	const { scope, baseline } = options;
+	return runCardAction(
+		context,
+		cardIds,
+		(draft, card) => {
+			const savedCard = editCard(draft, card, changes, scope);
+			if (!baseline || savedCard.plannedDate === card.plannedDate) return savedCard;
+			const rescheduleCount = baseline.rescheduleCount + Number(savedCard.plannedDate !== baseline.plannedDate);
+			return saveCard(draft, savedCard, { rescheduleCount });
+		},
+		{
+			describeForUndo: (card, cardCount, savedCard) =>
+				describeStatusChange(card, savedCard) ??
+				(baseline ? null : describeCardAction('updated')(savedCard, cardCount)),
+		},
+	);
 }
 
 /** Removes the "Waiting on" mark of a delegated card. */
-export function clearDelegation(context: AppContext, cardId: string) {
-	return runCardAction(context, cardId, (draft, card) => {
-		if (card.delegatedTo !== null) touchCard(draft, card, { delegatedTo: null });
-	});
+export function clearDelegation(context: AppContext, cardIds: CardIds) {
+	return runCardAction(
+		context,
+		cardIds,
+		(draft, card) => {
+			if (card.delegatedTo !== null) touchCard(draft, card, { delegatedTo: null });
+		},
+		{ describeForUndo: describeCardAction('updated') },
+	);
 }

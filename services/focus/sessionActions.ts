@@ -1,4 +1,4 @@
-import { customizeCard } from '@/lib/cards/writeCard';
+import { touchCard } from '@/lib/cards/writeCard';
 import {
 	buildSession,
 	canFocusOn,
@@ -64,8 +64,8 @@ export async function startFocus(context: AppContext, cardId: string, plannedMin
 	const result = await runCardAction(context, cardId, (draft, card) => {
 		validateSettings({ ...draft.tables.settings, focusMin: plannedMin });
 		if (!canFocusOn(card) || findActiveSession(draft.tables)) return false;
-		// An occurrence must exist as a row, and outlast the next one, for the session to refer to it.
-		customizeCard(draft, card);
+		// An occurrence must exist as a row for the session to refer to it.
+		touchCard(draft, card);
 		const session = buildSession({ id: draft.createId(), cardId, plannedMin }, draft.now);
 		draft.set('focusSessions', session.id, session);
 		return true;

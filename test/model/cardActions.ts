@@ -9,7 +9,7 @@ import { clearDelegation, updateCard } from '@/services/cards/updateCard';
 import { startFocus } from '@/services/focus/sessionActions';
 import { addCardToHand, moveCardToTop } from '@/services/hand/addCardToHand';
 import { removeLocationReminder, setLocationReminder } from '@/services/places/setLocationReminder';
-import { setRecurrence } from '@/services/series/setRecurrence';
+import { setRecurrence } from '@/services/series/seriesActions';
 import { delegateCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
 import { POST_OFFICE } from '@/test/support/reminders';
 

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/config/defaults';
-import { buildRule } from '@/lib/series/buildRule';
+import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
 import type { Backup } from '@/types/backup';
 import type { Card, Step } from '@/types/card';
 import type { LocalDate } from '@/types/dates';

@@ -1,5 +1,5 @@
 import { buildCard } from '@/lib/cards/buildCard';
-import { buildRule } from '@/lib/series/buildRule';
+import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
 import type { Card, Step } from '@/types/card';
 import type { RecurrencePattern } from '@/types/recurrence';
 import type { RowSet } from '@/types/tables';

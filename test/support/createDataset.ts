@@ -2,7 +2,7 @@ import { buildCard } from '@/lib/cards/buildCard';
 import { buildDeadline } from '@/lib/cards/deadline';
 import { addDays } from '@/lib/dates/localDate';
 import { createLocalTime } from '@/lib/dates/localTime';
-import { buildRule } from '@/lib/series/buildRule';
+import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
 import { createOccurrenceId } from '@/lib/series/occurrenceId';
 import { type Card, PRIORITIES } from '@/types/card';
 import type { LocalDate } from '@/types/dates';

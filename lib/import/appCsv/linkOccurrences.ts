@@ -1,6 +1,7 @@
+import { getOriginalRuleId } from '@/lib/backup/upgradeSeries';
 import { compareNullLast } from '@/lib/compare';
 import { isValidLocalDate } from '@/lib/dates/localDate';
-import { createOccurrenceId, getSeriesId, parseOccurrenceId } from '@/lib/series/occurrenceId';
+import { createOccurrenceId, parseOccurrenceId } from '@/lib/series/occurrenceId';
 import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
 import type { CardImport } from '@/types/import';
@@ -17,13 +18,13 @@ function differsFromTemplate(card: Card, template: Card | undefined): boolean {
  */
 export function linkOccurrences(rows: CardImport): CardImport {
 	const sortedRules = [...rows.rules].sort((first, second) => compareNullLast(first.startDate, second.startDate));
-	const rulesBySeriesId = groupRows(sortedRules, rule => getSeriesId(rule.id));
+	const rulesBySeriesId = groupRows(sortedRules, rule => getOriginalRuleId(rule.id));
 	const templatesByRuleId = new Map(rows.cards.map(card => [card.ruleId, card]));
 	const startedCardIds = new Set(rows.steps.filter(step => step.done).map(step => step.cardId));
 	const cards = rows.cards.map(card => {
 		const occurrence = card.ruleId === null ? parseOccurrenceId(card.id) : null;
 		if (occurrence === null || !isValidLocalDate(occurrence.occurrenceDate)) return card;
-		const { seriesId, occurrenceDate } = occurrence;
+		const { ruleId: seriesId, occurrenceDate } = occurrence;
 		const seriesRules = rulesBySeriesId.get(seriesId);
 		const rule = seriesRules?.findLast(({ startDate }) => startDate <= occurrenceDate) ?? seriesRules?.[0];
 		if (rule === undefined) return card;

@@ -1,5 +1,5 @@
 import { mergeRows } from '@/lib/backup/mergeRows';
-import { buildRule } from '@/lib/series/buildRule';
+import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
 import {
 	buildLinkedRows,
 	buildLocation,

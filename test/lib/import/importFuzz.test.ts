@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
 import { ImportError } from '@/lib/import/ImportError';
 import { parseImportFile } from '@/lib/import/parseImportFile';
-import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
+import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
 import { readImportFixture, validateAsBackup } from '@/test/support/importFiles';
 
 const RUN_OPTIONS = { seed: 20270113, numRuns: 120 };

@@ -1,4 +1,4 @@
-import { listOccurrences } from '@/lib/recurrence/listOccurrences';
+import { listOccurrences } from '@/lib/recurrence/occurrenceDates';
 import { parseLines } from '@/test/support/importFiles';
 
 const parseRecurrence = text => parseLines('title,planned,recurrence', `Run,2027-01-13,"${text}"`);

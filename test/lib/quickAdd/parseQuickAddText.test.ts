@@ -4,7 +4,7 @@ import { MAX_TITLE_LENGTH } from '@/config/limits';
 import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
 import { parseQuickAddText } from '@/lib/quickAdd/parseQuickAddText';
 import { getCardFields, getPattern } from '@/lib/quickAdd/readDraft';
-import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
+import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
 import { setTimeZone } from '@/test/support/timeZones';
 
 import { parseFields, readPhrases } from './phrases';

@@ -1,5 +1,5 @@
 import { fillPatternDefaults } from '@/lib/recurrence/fillPatternDefaults';
-import { getDateAfterCompletion } from '@/lib/recurrence/getDateAfterCompletion';
+import { getDateAfterCompletion } from '@/lib/recurrence/occurrenceDates';
 
 function createRule(fields) {
 	return fillPatternDefaults({ startDate: '2026-12-01', isCompletionBased: true, ...fields });

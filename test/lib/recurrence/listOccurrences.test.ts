@@ -1,4 +1,4 @@
-import { listOccurrences } from '@/lib/recurrence/listOccurrences';
+import { listOccurrences } from '@/lib/recurrence/occurrenceDates';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
 const listAll = rule => listOccurrences(rule, '1900-01-01', '2200-12-31');

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 
 import { addDays } from '@/lib/dates/localDate';
-import { countOccurrencesBefore } from '@/lib/recurrence/countOccurrencesBefore';
 import { fillPatternDefaults } from '@/lib/recurrence/fillPatternDefaults';
-import { findNextOccurrence } from '@/lib/recurrence/findNextOccurrence';
-import { findPreviousOccurrence } from '@/lib/recurrence/findPreviousOccurrence';
-import { listOccurrences } from '@/lib/recurrence/listOccurrences';
+import {
+	countOccurrencesBefore,
+	findNextOccurrence,
+	findPreviousOccurrence,
+	listOccurrences,
+} from '@/lib/recurrence/occurrenceDates';
 import { createReferenceRule } from '@/test/support/createReferenceRule';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 

@@ -1,5 +1,5 @@
 import { listDates } from '@/lib/dates/localDate';
-import { listOccurrences } from '@/lib/recurrence/listOccurrences';
+import { listOccurrences } from '@/lib/recurrence/occurrenceDates';
 
 // The examples of RFC 5545, section 3.8.5.3, that a RecurrencePattern can express.
 

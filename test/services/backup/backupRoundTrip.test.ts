@@ -21,7 +21,7 @@ import { appendSteps } from '@/services/cards/steps';
 import { updateCard } from '@/services/cards/updateCard';
 import { startFocus } from '@/services/focus/sessionActions';
 import { addCardToHand } from '@/services/hand/addCardToHand';
-import { setRecurrence } from '@/services/series/setRecurrence';
+import { setRecurrence } from '@/services/series/seriesActions';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
 import { startTestApp } from '@/test/support/startTestApp';

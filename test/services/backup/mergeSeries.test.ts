@@ -3,7 +3,7 @@ import { mergeBackup } from '@/services/backup/importBackup';
 import { completeCard } from '@/services/cards/completeCard';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { updateCard } from '@/services/cards/updateCard';
-import { setRecurrence } from '@/services/series/setRecurrence';
+import { setRecurrence } from '@/services/series/seriesActions';
 import { buildBackup } from '@/test/support/backupBuilders';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { validateAsBackup } from '@/test/support/importFiles';

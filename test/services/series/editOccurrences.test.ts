@@ -3,7 +3,7 @@ import { completeCard } from '@/services/cards/completeCard';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { setStepDone, setSteps } from '@/services/cards/steps';
 import { updateCard } from '@/services/cards/updateCard';
-import { setRecurrence } from '@/services/series/setRecurrence';
+import { setRecurrence } from '@/services/series/seriesActions';
 import { buildTestCard, buildTestSteps } from '@/test/support/builders';
 import { startTestApp } from '@/test/support/startTestApp';
 

@@ -1,0 +1,126 @@
+import { isOccurrence, isTemplate, type Occurrence } from '@/lib/cards/cardState';
+import { compareNullLast } from '@/lib/compare';
+import { addDays, getLaterDate } from '@/lib/dates/localDate';
+import { findPreviousOccurrence, isOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
+import { createOccurrenceId } from '@/lib/series/occurrenceId';
+import { getOccurrence } from '@/lib/series/virtualOccurrences';
+import { groupRows } from '@/lib/tables/groupRows';
+import { type Card, CUSTOMIZABLE_FIELDS, type CustomizableField } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+import type { RecurrenceRule } from '@/types/recurrence';
+import type { RowSet } from '@/types/tables';
+
+// In database version 2 and backup version 1, a series could be split into parts: rules with the ids `series` and
+// `series~suffix`. The occurrences of every part had the id `series_date`, and the first template held the location.
+
+export const PART_SEPARATOR = '~';
+
+export function getOriginalRuleId(ruleId: string): string {
+	return ruleId.split(PART_SEPARATOR, 1)[0] ?? ruleId;
+}
+
+type PartsBySeries = ReadonlyMap<string, RecurrenceRule[]>;
+
+function findOwningRuleId(partsBySeries: PartsBySeries, ruleId: string, date: LocalDate): string {
+	const parts = partsBySeries.get(getOriginalRuleId(ruleId)) ?? [];
+	return parts.findLast(({ startDate, until }) => startDate <= date && date <= (until ?? date))?.id ?? ruleId;
+}
+
+/** Gives each occurrence to the part that covers its date, under the id that this part derives. */
+function renameOccurrences(rows: RowSet, partsBySeries: PartsBySeries): RowSet {
+	const newIds = new Map<string, string>();
+	const cards = rows.cards.map(card => {
+		if (!isOccurrence(card)) return card;
+		const ruleId = findOwningRuleId(partsBySeries, card.ruleId, card.occurrenceDate);
+		const id = createOccurrenceId(ruleId, card.occurrenceDate);
+		if (id !== card.id) newIds.set(card.id, id);
+		return id === card.id && ruleId === card.ruleId ? card : { ...card, id, ruleId };
+	});
+	function relinkRow<Row extends { cardId: string | null }>(row: Row): Row {
+		const cardId = row.cardId === null ? undefined : newIds.get(row.cardId);
+		return cardId === undefined ? row : { ...row, cardId };
+	}
+	return {
+		...rows,
+		cards,
+		// A step's id can derive from its card's id, which the other part's occurrence of that date may now take.
+		steps: rows.steps.map(step => {
+			const cardId = newIds.get(step.cardId);
+			return cardId === undefined ? step : { ...step, cardId, id: `${cardId}:${step.order}` };
+		}),
+		exceptions: rows.exceptions.map(row => ({
+			...row,
+			ruleId: findOwningRuleId(partsBySeries, row.ruleId, row.occurrenceDate),
+		})),
+		hands: rows.hands.map(hand => ({ ...hand, cardIds: hand.cardIds.map(id => newIds.get(id) ?? id) })),
+		focusSessions: rows.focusSessions.map(relinkRow),
+		locationReminders: rows.locationReminders.map(relinkRow),
+	};
+}
+
+/** The last occurrence of a part had lapsed once a later part began, and must not come back. */
+function retireEarlierParts(rows: RowSet, partsBySeries: PartsBySeries, lastActiveDate: LocalDate): RowSet {
+	const rules = rows.rules.map(rule => {
+		const laterParts = partsBySeries.get(getOriginalRuleId(rule.id))?.filter(part => part.startDate > rule.startDate);
+		const startedPart = laterParts?.find(part => findPreviousOccurrence(part, lastActiveDate) !== null);
+		return startedPart ? { ...rule, effectiveDate: startedPart.startDate } : rule;
+	});
+	return { ...rows, rules };
+}
+
+function copyLocationsToParts(rows: RowSet): RowSet {
+	const templatesByRuleId = new Map(rows.cards.filter(isTemplate).map(template => [template.ruleId, template]));
+	const locationReminders = [...rows.locationReminders];
+	const cards = rows.cards.map(card => {
+		const originalTemplate = isTemplate(card) && templatesByRuleId.get(getOriginalRuleId(card.ruleId));
+		if (!originalTemplate || card.locationId !== null) return card;
+		const location = rows.locationReminders.find(({ cardId }) => cardId === originalTemplate.id);
+		if (!location) return card;
+		const locationId = `${location.id}${PART_SEPARATOR}${card.id}`;
+		locationReminders.push({ ...location, id: locationId, cardId: card.id });
+		return { ...card, locationId };
+	});
+	return { ...rows, cards, locationReminders };
+}
+
+/** The released formats marked an edited occurrence as a whole, which arrives here as `['plannedDate']`. */
+function deriveCustomizedFields(rows: RowSet): RowSet {
+	const rulesById = new Map(rows.rules.map(rule => [rule.id, rule]));
+	const templatesByRuleId = new Map(rows.cards.filter(isTemplate).map(template => [template.ruleId, template]));
+	const stepsByCardId = groupRows(rows.steps, step => step.cardId);
+	const listStepTexts = (card: Card) => stepsByCardId.get(card.id)?.map(step => step.text);
+
+	function listCustomizedFields(card: Occurrence, rule: RecurrenceRule, template: Card): CustomizableField[] {
+		const isEdited = card.customizedFields.length > 0;
+		const original = getOccurrence({ rule, template }, card.occurrenceDate);
+		const names = CUSTOMIZABLE_FIELDS.filter(name => {
+			const [value, originalValue] =
+				name === 'steps' ? [listStepTexts(card), listStepTexts(template)] : [card[name], original[name]];
+			return JSON.stringify(value) !== JSON.stringify(originalValue);
+		});
+		// Tomorrow on an unedited occurrence left it on the date of the next one, which was to replace it.
+		const nextDate = addDays(card.lastDealtDate ?? card.occurrenceDate, 1);
+		const isMerged = !isEdited && card.plannedDate === nextDate && isOccurrenceDate(rule, nextDate);
+		const isKept = card.snoozeUntil !== null || (isEdited && names.length === 0);
+		if (isKept) return [...new Set([...names, 'plannedDate' as const])];
+		return names.filter(name => (name === 'plannedDate' ? !isMerged : isEdited));
+	}
+
+	const cards = rows.cards.map(card => {
+		if (!isOccurrence(card) || card.status !== 'open') return card;
+		const rule = rulesById.get(card.ruleId);
+		const template = templatesByRuleId.get(card.ruleId);
+		return rule && template ? { ...card, customizedFields: listCustomizedFields(card, rule, template) } : card;
+	});
+	return { ...rows, cards };
+}
+
+/** Converts the series of database version 2 or backup version 1: each part becomes a series of its own. */
+export function upgradeSeries(rows: RowSet): RowSet {
+	const sortedRules = [...rows.rules].sort((first, second) => compareNullLast(first.startDate, second.startDate));
+	const partsBySeries = groupRows(sortedRules, rule => getOriginalRuleId(rule.id));
+	// Each day of use has a hand. Taking the date from the data makes every upgrade of the same data equal.
+	const lastActiveDate = rows.hands.reduce((latestDate, hand) => getLaterDate(latestDate, hand.date), '0001-01-01');
+	const renamedRows = renameOccurrences(rows, partsBySeries);
+	return deriveCustomizedFields(copyLocationsToParts(retireEarlierParts(renamedRows, partsBySeries, lastActiveDate)));
+}
