@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcements';
 import { Headline } from '@/components/ui/Headline';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/styles/palettes';
@@ -15,6 +16,7 @@ interface OnboardingIntroProps {
 }
 
 export function OnboardingIntro({ illustration, firstLine, secondLine, color, message }: OnboardingIntroProps) {
+	useAnnouncement(`${firstLine} ${secondLine}`);
 	return (
 		<View style={styles.intro}>
 			{illustration}

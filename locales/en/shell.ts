@@ -1,12 +1,28 @@
 export const shell = {
 	dismissToast: 'Dismisses the message.',
 	onboarding: {
+		title: 'Welcome to Handful',
+		skip: 'Skip',
+		setUp: 'Set up',
+		practice: {
+			badge: 'Practice',
+			message: 'A few cards a day, one at a time.',
+			complete: 'Swipe right when a card is done',
+			postpone: 'Not today? Swipe left',
+			flipHint: 'Tap to flip',
+			backTitle: 'This is the back',
+			backMessage: 'On your own cards it shows the dates, and why the card was dealt. Now try a swipe.',
+		},
 		dealSizeLine1: 'How many',
 		dealSizeLine2: 'cards a day?',
 		dealSizeMessage: 'Everything goes into the deck. Each morning you are dealt a few, and the rest stay out of sight.',
 		closingLine1: 'When does',
 		closingLine2: 'the day end?',
 		closingMessage: 'After closing time no new cards are dealt, the screen dims, and reminders wait until morning.',
+		startLine1: 'Ready',
+		startLine2: 'to deal',
+		startMessage: 'Add a few cards, or bring them from Todoist, TickTick or a backup.',
+		importTasks: 'Import my tasks',
 		start: 'Start',
 	},
 	settings: {

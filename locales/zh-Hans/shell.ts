@@ -3,12 +3,28 @@ import type { shell as english } from '../en/shell';
 export const shell: typeof english = {
 	dismissToast: '关闭这条提示。',
 	onboarding: {
+		title: '欢迎使用一手牌',
+		skip: '跳过',
+		setUp: '初始设置',
+		practice: {
+			badge: '练习',
+			message: '每天几张牌，一次只看一张。',
+			complete: '做完了，就往右滑',
+			postpone: '今天不做？往左滑',
+			flipHint: '轻点翻面',
+			backTitle: '这是卡片背面',
+			backMessage: '你的卡片背面会写着日期，以及为什么发到这张。现在滑一下试试。',
+		},
 		dealSizeLine1: '每天',
 		dealSizeLine2: '发几张牌？',
 		dealSizeMessage: '所有事情都放进牌堆。每天早上只发给你几张，其余的先不用操心。',
 		closingLine1: '每天',
 		closingLine2: '几点收工？',
 		closingMessage: '收工后不再发新牌，界面会变暗，提醒也会等到第二天早上。',
+		startLine1: '一切就绪',
+		startLine2: '准备发牌',
+		startMessage: '先添加几张卡片，也可以从 Todoist、滴答清单或备份导入。',
+		importTasks: '导入我的任务',
 		start: '开始',
 	},
 	settings: {

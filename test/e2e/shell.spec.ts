@@ -1,11 +1,38 @@
+import { finishOnboarding } from '@/test/e2e/support/finishOnboarding';
 import { expect, test } from '@/test/e2e/support/fixtures';
+
+test('swiping both practice cards leads to the first choice', async ({ app, page }) => {
+	await app.open({ isOnboarded: false });
+
+	await app.swipe(page.getByTestId('top-card'), 'right');
+	await expect(page.getByRole('heading', { name: 'Not today? Swipe left' })).toBeVisible();
+	await app.swipe(page.getByTestId('top-card'), 'left');
+
+	await expect(page.getByRole('radiogroup', { name: 'Cards a day' })).toBeVisible();
+});
+
+test('a double tap on Next does not skip the closing time', async ({ app, page }) => {
+	await app.open({ isOnboarded: false });
+	await page.getByRole('button', { name: 'Skip' }).tap();
+
+	await app.touch.doubleTap(page.getByRole('button', { name: 'Next' }));
+
+	await expect(page.getByRole('radiogroup', { name: 'Closing time' })).toBeVisible();
+});
+
+test('Back from the import that onboarding opened leads to Today', async ({ app, page }) => {
+	await app.open({ isOnboarded: false });
+	await finishOnboarding(page, { exitLabel: 'Import my tasks' });
+	await expect(page.getByRole('heading', { name: 'Import', exact: true })).toBeVisible();
+
+	await page.getByRole('button', { name: 'Back', exact: true }).tap();
+
+	await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});
 
 test('the choices of onboarding are kept after a relaunch', async ({ app, page }) => {
 	await app.open({ isOnboarded: false });
-	await page.getByRole('radio', { name: '5' }).tap();
-	await page.getByRole('button', { name: 'Next' }).tap();
-	await page.getByRole('radio', { name: '21:00' }).tap();
-	await page.getByRole('button', { name: 'Start' }).tap();
+	await finishOnboarding(page, { dealSize: 5, closingTime: '21:00' });
 	await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
 
 	await app.relaunch({ path: '/settings' });
@@ -16,8 +43,7 @@ test('the choices of onboarding are kept after a relaunch', async ({ app, page }
 
 test('a link that launches a fresh install opens after onboarding', async ({ app, page }) => {
 	await app.open({ isOnboarded: false, path: '/add?text=Buy%20milk' });
-	await page.getByRole('button', { name: 'Next' }).tap();
-	await page.getByRole('button', { name: 'Start' }).tap();
+	await finishOnboarding(page);
 
 	await expect(page.getByRole('textbox')).toHaveValue('Buy milk');
 });
@@ -25,8 +51,7 @@ test('a link that launches a fresh install opens after onboarding', async ({ app
 test('a link that arrives during onboarding opens after it', async ({ app, page }) => {
 	await app.open({ isOnboarded: false });
 	await app.navigate('/add?text=Buy%20milk');
-	await page.getByRole('button', { name: 'Next' }).tap();
-	await page.getByRole('button', { name: 'Start' }).tap();
+	await finishOnboarding(page);
 
 	await expect(page.getByRole('textbox')).toHaveValue('Buy milk');
 });

@@ -2,11 +2,19 @@ import { test } from '@/test/screenshots/support/fixtures';
 
 test('onboarding', async ({ app, page, t, capture }) => {
 	await app.open({ isOnboarded: false, rows: {} });
+	await capture('onboarding-practice');
+	await page.getByRole('button', { name: t('today.showBack') }).tap();
+	await capture('onboarding-practice-back');
+	await page.getByRole('button', { name: t('shell.onboarding.skip') }).tap();
 	await capture('onboarding-deal-size');
 	await page.getByRole('radio', { name: '9' }).tap();
 	await capture('onboarding-deal-size-9');
 	await page.getByRole('button', { name: t('common.next') }).tap();
 	await capture('onboarding-closing-time');
+	await page.getByRole('button', { name: t('common.next') }).tap();
+	await capture('onboarding-start');
+	await page.getByRole('switch', { name: t('reminders.dailyHand.label') }).tap();
+	await capture('onboarding-start-morning-hand');
 });
 
 test('settings', async ({ app, page, t, capture }) => {
