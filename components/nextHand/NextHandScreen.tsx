@@ -40,7 +40,7 @@ const MAX_PLAN_ROW_COUNT = 6;
 const MAX_CARD_COUNT_IN_ONE_ROW = 3;
 const STACK_TIMING = { duration: 450, easing: Easing.inOut(Easing.cubic), reduceMotion: ReduceMotion.Never };
 /** The finished stack stays in view for a moment. */
-export const CLOSE_DELAY_MS = STACK_TIMING.duration + 200;
+const CLOSE_DELAY_MS = STACK_TIMING.duration + 200;
 const SWAP_DISABLED_KEYS = { noCandidate: 'nextHand.nothingToSwap', overBudget: 'nextHand.nothingFitsBudget' } as const;
 
 /** Saves the hand while its cards form a stack, then leaves the screen. If the write fails, the cards return. */
@@ -79,15 +79,14 @@ interface PreviewNotesProps {
 /** What the user should know before keeping the hand. */
 function PreviewNotes({ date, cards, excessMin, swapDisabledReason }: PreviewNotesProps) {
 	const { t, formatDuration } = useFormatter();
-	const warnings = cards
-		.filter(card => isPlannedLater(card, date))
-		.map(card => t('nextHand.movesPlan', { title: card.title }));
+	const movedCount = cards.filter(card => isPlannedLater(card, date)).length;
+	const warnings: string[] = movedCount > 0 ? [t('nextHand.movesPlan', { count: movedCount })] : [];
 	if (excessMin > 0) warnings.push(t('nextHand.overBudget', { duration: formatDuration(excessMin) }));
 	if (warnings.length === 0 && !swapDisabledReason) return null;
 	return (
 		<View style={styles.notes}>
-			{warnings.map((warning, index) => (
-				<Note key={index} icon="circle-info" color="actionPrimary">
+			{warnings.map(warning => (
+				<Note key={warning} icon="circle-info" color="actionPrimary">
 					{warning}
 				</Note>
 			))}
@@ -235,7 +234,7 @@ export function NextHandScreen() {
 const styles = StyleSheet.create({
 	body: { flex: 1 },
 	inert: { pointerEvents: 'none' },
-	headline: { paddingHorizontal: SPACING.groupGap, paddingTop: SPACING.segmentGap },
+	headline: { paddingHorizontal: SPACING.groupGap, paddingVertical: SPACING.segmentGap },
 	choices: { gap: SPACING.groupGap },
 	notes: { gap: SPACING.segmentGap, paddingHorizontal: SPACING.groupGap },
 });

@@ -16,8 +16,9 @@ import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
-/** `fitTitle` has the sizes of a full card, so the title is fitted to a box this much larger and scaled back. */
-const TITLE_SCALE = 1.4;
+/** `fitTitle` has the sizes of a full card, so a small card's title is fitted to a larger box and scaled back. */
+const SMALL_TITLE_SCALE = 1.4;
+const MAX_TITLE_SIZE = 30;
 const REASON_HEIGHT = 20;
 const CORNER_HEIGHT_RATIO = 0.28;
 const LARGE_CARD_WIDTH = 150;
@@ -28,7 +29,8 @@ function describeReason(card: Card, formatter: Formatter): string {
 	const tomorrow = addDays(today, 1);
 	const time = getTimeOn(card, tomorrow);
 	const dueDate = getDueDate(card);
-	if (dueDate !== null && dueDate < tomorrow) return t('nextHand.reason.late');
+	if (dueDate !== null && dueDate <= today)
+		return t(dueDate < today ? 'nextHand.reason.late' : 'nextHand.reason.dueToday');
 	if (time !== null) return formatter.formatTime(time);
 	if (dueDate !== null) {
 		const weekday = formatter.formatWeekdayName(getIsoWeekday(dueDate));
@@ -53,8 +55,9 @@ export function PreviewCardFace({ card, isPinned, width, height }: PreviewCardFa
 	const isLarge = width >= LARGE_CARD_WIDTH && height > width;
 	const padding = isLarge ? SPACING.inset : width * 0.085;
 	const cornerSize = Math.round(height * CORNER_HEIGHT_RATIO);
+	const titleScale = isLarge ? 1 : SMALL_TITLE_SCALE;
 	const titleHeight = height - padding - REASON_HEIGHT - cornerSize * 0.85;
-	const title = fitTitle(card.title, (width - 2 * padding) * TITLE_SCALE, titleHeight * TITLE_SCALE, isLarge ? 42 : 30);
+	const title = fitTitle(card.title, (width - 2 * padding) * titleScale, titleHeight * titleScale, MAX_TITLE_SIZE);
 	const reason = isPinned ? formatter.t('nextHand.reason.picked') : describeReason(card, formatter);
 	const estimate = card.estimateMin === null ? null : formatter.formatDuration(card.estimateMin);
 	const cornerStyle = {
@@ -92,7 +95,7 @@ export function PreviewCardFace({ card, isPinned, width, height }: PreviewCardFa
 			</View>
 			<Text
 				variant="title"
-				size={Math.round(title.fontSize / TITLE_SCALE)}
+				size={Math.round(title.fontSize / titleScale)}
 				color="cardText"
 				numberOfLines={title.maxLineCount}
 				maxFontSizeMultiplier={1}

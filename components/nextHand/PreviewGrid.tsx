@@ -5,7 +5,8 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { SegmentButton } from '@/components/ui/Segment';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { SPACING } from '@/styles/tokens';
+import { SHAPES } from '@/styles/shapes';
+import { SIZES, SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
 import { DealtCard } from './DealtCard';
@@ -14,6 +15,8 @@ import { PreviewCardFace } from './PreviewCardFace';
 
 /** Keeps the corners of the tilted cards inside the scroll view. */
 const GRID_INSET = SPACING.segmentGap;
+/** Hides the outline of a slot behind its tilted card. */
+const OUTLINE_INSET = 6;
 /** Lets the screen's own transition start first. */
 const FIRST_ENTRY_DELAY_MS = 150;
 const ENTRY_INTERVAL_MS = 80;
@@ -34,10 +37,11 @@ interface PreviewSlotProps extends PreviewSlotContent {
 
 function PreviewSlot({ card, isPinned, swapDisabledReason, grid, index, stackProgress, onSwap }: PreviewSlotProps) {
 	const t = useTranslator();
+	const { colors } = useTheme();
 	// The replaced card stays mounted for its exit.
 	const [history, setHistory] = useState<{ current: Card; replaced: Card | null }>({ current: card, replaced: null });
 	if (history.current.id !== card.id) setHistory({ current: card, replaced: history.current });
-	const buttonStyle = useAnimatedStyle(() => ({ opacity: Math.max(0, 1 - 3 * stackProgress.get()) }));
+	const slotStyle = useAnimatedStyle(() => ({ opacity: Math.max(0, 1 - 3 * stackProgress.get()) }));
 	const slot = grid.slots[index];
 	if (!slot) return null;
 
@@ -64,8 +68,13 @@ function PreviewSlot({ card, isPinned, swapDisabledReason, grid, index, stackPro
 				</DealtCard>
 			))}
 			<Animated.View
-				style={[styles.button, { left: slot.x, top: slot.y + buttonOffset, width: cardWidth }, buttonStyle]}
+				style={[
+					styles.slot,
+					{ left: slot.x, top: slot.y, width: cardWidth, height: buttonOffset + SIZES.segment },
+					slotStyle,
+				]}
 			>
+				<View style={[styles.outline, { height: cardHeight - 2 * OUTLINE_INSET, borderColor: colors.surface }]} />
 				<SegmentButton
 					icon="shuffle"
 					iconColor="actionSchedule"
@@ -99,5 +108,6 @@ export function PreviewGrid({ slots, ...slotProps }: PreviewGridProps) {
 
 const styles = StyleSheet.create({
 	grid: { zIndex: 1, margin: GRID_INSET },
-	button: { position: 'absolute' },
+	slot: { position: 'absolute', justifyContent: 'space-between' },
+	outline: { ...SHAPES.card, margin: OUTLINE_INSET, borderWidth: 2, borderStyle: 'dashed' },
 });

@@ -4,10 +4,11 @@ const COLUMN_GAP = 10;
 const ROW_GAP = SPACING.screenMargin;
 const BUTTON_GAP = SPACING.groupGap;
 const TILT_DEGREES = 2;
-const MAX_CARD_WIDTH_RATIO = 0.52;
+/** A narrow card is a little taller than a full one, to hold its title. */
+const MIN_ASPECT_RATIO = 2 / 3;
 /** By row count. Cards get shorter as rows are added, so that nine still fit on one screen. */
-const MAX_CARD_HEIGHTS = [260, 150, 104];
-const COMPACT_MAX_CARD_HEIGHTS = [170, 104, 104];
+const MAX_CARD_HEIGHTS = [250, 146, 104];
+const COMPACT_MAX_CARD_HEIGHTS = [160, 104, 104];
 
 export interface SlotLayout {
 	x: number;
@@ -31,9 +32,9 @@ export function calculateGridLayout(cardCount: number, width: number, isCompact:
 	const columnCount = Math.ceil(cardCount / rowCount);
 	const columnWidth = (width - (columnCount - 1) * COLUMN_GAP) / columnCount;
 	const maxHeight = (isCompact ? COMPACT_MAX_CARD_HEIGHTS : MAX_CARD_HEIGHTS).slice(0, rowCount).at(-1) ?? 0;
-	const maxWidth = rowCount === 1 ? maxHeight * CARD_ASPECT_RATIO : width * MAX_CARD_WIDTH_RATIO;
+	const maxWidth = rowCount === 1 ? maxHeight * CARD_ASPECT_RATIO : columnWidth;
 	const cardWidth = Math.floor(Math.min(columnWidth, maxWidth));
-	const cardHeight = Math.round(Math.min(cardWidth / CARD_ASPECT_RATIO, maxHeight));
+	const cardHeight = Math.round(Math.min(cardWidth / MIN_ASPECT_RATIO, maxHeight));
 	const buttonOffset = cardHeight + BUTTON_GAP;
 	const rowPitch = buttonOffset + SIZES.segment + ROW_GAP;
 

@@ -14,7 +14,8 @@ export const nextHand = {
 	morePlanned: '{{count}} more planned',
 	searchLabel: 'Search the deck',
 	noMatch: 'No card matches. Try fewer words.',
-	movesPlan: 'Keeping this hand moves “{{title}}” to tomorrow.',
+	movesPlan_one: 'One pick is planned for a later day. Keeping it moves it to tomorrow.',
+	movesPlan_other: '{{count}} picks are planned for later days. Keeping them moves them to tomorrow.',
 	overBudget: '{{duration}} over your budget. A kept hand is dealt anyway.',
 	keep_one: 'Keep this card',
 	keep_other: 'Keep these {{count}}',
@@ -26,6 +27,7 @@ export const nextHand = {
 	reason: {
 		picked: 'Your pick',
 		late: 'Late',
+		dueToday: 'Due today',
 		due: 'Due {{date}}',
 		planned: 'Planned',
 		inHand: 'From today',

@@ -16,7 +16,8 @@ export const nextHand: typeof english = {
 	morePlanned: '另有 {{count}} 项安排',
 	searchLabel: '搜索牌堆',
 	noMatch: '没有匹配的卡片，试试少输几个字。',
-	movesPlan: '留下这手牌后，“{{title}}”会改到明天。',
+	movesPlan_one: '有 {{count}} 张牌原本安排在以后，留下后会改到明天。',
+	movesPlan_other: '有 {{count}} 张牌原本安排在以后，留下后会改到明天。',
 	overBudget: '超出预算 {{duration}}，留下的牌仍会照发。',
 	keep_one: '留下这张',
 	keep_other: '留下这 {{count}} 张',
@@ -28,6 +29,7 @@ export const nextHand: typeof english = {
 	reason: {
 		picked: '你选的',
 		late: '已逾期',
+		dueToday: '今天截止',
 		due: '{{date}}截止',
 		planned: '已安排',
 		inHand: '今天的手牌',

@@ -1,8 +1,18 @@
-import { test } from '@/test/screenshots/support/fixtures';
+import { test as baseTest } from '@/test/screenshots/support/fixtures';
 import { buildTestCard } from '@/test/support/builders';
 
 const PATH = '/tomorrow';
 const now = '2027-01-13T20:45';
+
+const DEAL_DURATION_MS = 1000;
+
+const test = baseTest.extend({
+	capture: ({ capture, page }, provide) =>
+		provide(async name => {
+			await page.waitForTimeout(DEAL_DURATION_MS);
+			await capture(name);
+		}),
+});
 
 /** Matches a message whatever its title is. */
 const matchLabel = (t, key) => new RegExp(`^${t(key, { title: '.+' })}$`);
@@ -24,14 +34,9 @@ test('tomorrow’s hand', async ({ app, page, t, capture }) => {
 	await capture('next-hand-kept');
 });
 
-test('tomorrow’s hand at other deal sizes', async ({ app, page, capture }) => {
+test('tomorrow’s hand at other deal sizes', async ({ app, capture }) => {
 	for (const dealSize of [1, 2, 4, 5, 9]) {
 		await app.open({ path: PATH, now, settings: { dealSize, budgetMin: null } });
-		await page
-			.getByTestId('next-hand')
-			.getByRole('button')
-			.nth(2 * dealSize - 2)
-			.tap({ trial: true });
 		await capture(`next-hand-${dealSize}`);
 	}
 });
