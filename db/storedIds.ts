@@ -1,4 +1,4 @@
-import type { StoredIds } from '@/lib/import/omitPresentRows';
+import type { StoredIds, StoredTickTickCard } from '@/lib/import/findPresentCardIds';
 import type { SqlExecutor } from '@/types/adapters/database';
 
 async function selectIds(sql: SqlExecutor, tableName: 'cards' | 'rules'): Promise<Set<string>> {
@@ -7,5 +7,11 @@ async function selectIds(sql: SqlExecutor, tableName: 'cards' | 'rules'): Promis
 }
 
 export async function selectStoredIds(sql: SqlExecutor): Promise<StoredIds> {
-	return { cardIds: await selectIds(sql, 'cards'), ruleIds: await selectIds(sql, 'rules') };
+	return {
+		cardIds: await selectIds(sql, 'cards'),
+		ruleIds: await selectIds(sql, 'rules'),
+		ticktickCards: await sql.query<StoredTickTickCard>(
+			`SELECT id, title, createdAt, doneAt, ruleId FROM cards WHERE id GLOB 'ticktick-*' ORDER BY id`,
+		),
+	};
 }

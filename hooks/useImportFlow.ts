@@ -1,26 +1,29 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { ImportError } from '@/lib/import/ImportError';
+import { readColumnMatch } from '@/lib/import/readImportFiles';
+import { recordError } from '@/services/app/errorLog';
 import { mergeBackup, replaceWithBackup, type ProgressListener } from '@/services/backup/importBackup';
 import { importCards } from '@/services/import/importCards';
 import {
-	previewFile,
+	previewFiles,
 	previewReminderLists,
 	readReminderLists,
 	type BackupImportPreview,
 	type CardImportPreview,
 	type ImportPreview,
 } from '@/services/import/previewImport';
-import type { SystemReminderList } from '@/types/adapters/import';
+import type { PickedFile, SystemReminderList } from '@/types/adapters/import';
+import type { CardCounts, ColumnMatch, DateOrder, ImportOptions } from '@/types/import';
 
 import { useAppContext } from './useAppContext';
 
-export type ImportOutcome = 'added' | 'merged' | 'restored';
+export type ImportOutcome = { name: 'added' | 'restored'; counts: CardCounts } | { name: 'merged'; cardCount: number };
+
+type UnexpectedFailureCause = 'fileReadFailed' | 'remindersReadFailed' | 'writeFailed';
 
 export interface ImportFailure {
-	cause: ImportError | 'fileReadFailed' | 'remindersReadFailed' | 'writeFailed';
-	/** Null when the source is not a file. */
-	fileName: string | null;
+	cause: ImportError | UnexpectedFailureCause;
 	retry: () => void;
 }
 
@@ -29,9 +32,10 @@ export type ImportStage =
 	| { name: 'remindersDenied' }
 	| { name: 'reminderLists'; lists: SystemReminderList[] }
 	| { name: 'reading' }
-	| { name: 'preview'; preview: ImportPreview; fileName: string }
+	| { name: 'columnMatch'; match: ColumnMatch }
+	| { name: 'preview'; preview: ImportPreview }
 	| { name: 'writing'; fraction: number }
-	| { name: 'result'; outcome: ImportOutcome; cardCount: number }
+	| { name: 'result'; outcome: ImportOutcome }
 	| { name: 'failure'; failure: ImportFailure };
 
 /** Parsing blocks the JavaScript thread, so the native spinner must be on screen before it starts. */
@@ -43,30 +47,53 @@ function waitForPaint(): Promise<void> {
 export function useImportFlow() {
 	const context = useAppContext();
 	const [stage, setStage] = useState<ImportStage>({ name: 'sources' });
-	const showFailure = (failure: ImportFailure) => setStage({ name: 'failure', failure });
+	// The files are read again with each answer of the user, so their copies stay until the flow moves on.
+	const [files, setFiles] = useState<PickedFile[]>([]);
+	const [options, setOptions] = useState<ImportOptions>({});
+	useEffect(() => () => files.forEach(file => file.release()), [files]);
 
-	async function chooseFile(): Promise<void> {
-		let fileName: string | null = null;
+	function showFailure(error: unknown, unexpectedCause: UnexpectedFailureCause, retry: () => void): void {
+		if (!(error instanceof ImportError)) recordError(context.adapters, 'import', error);
+		setStage({ name: 'failure', failure: { cause: error instanceof ImportError ? error : unexpectedCause, retry } });
+	}
+
+	function showSources(): void {
+		setFiles([]);
+		setOptions({});
+		setStage({ name: 'sources' });
+	}
+
+	async function readFiles(getNextStage: () => Promise<ImportStage>): Promise<void> {
+		setStage({ name: 'reading' });
+		await waitForPaint();
+		await getNextStage().then(setStage, error => showFailure(error, 'fileReadFailed', chooseFiles));
+	}
+
+	function showPreview(nextFiles: PickedFile[], nextOptions: ImportOptions): Promise<void> {
+		setFiles(nextFiles);
+		setOptions(nextOptions);
+		return readFiles(async () => ({ name: 'preview', preview: await previewFiles(context, nextFiles, nextOptions) }));
+	}
+
+	async function chooseFiles(): Promise<void> {
 		try {
-			const file = await context.adapters.filePicker.pickFile();
-			if (file === null) return;
-			fileName = file.name;
-			setStage({ name: 'reading' });
-			await waitForPaint();
-			setStage({ name: 'preview', preview: await previewFile(context, file), fileName });
+			const pickedFiles = await context.adapters.filePicker.pickFiles();
+			if (pickedFiles.length > 0) await showPreview(pickedFiles, {});
 		} catch (error) {
-			showFailure({ cause: error instanceof ImportError ? error : 'fileReadFailed', fileName, retry: chooseFile });
+			setFiles([]);
+			showFailure(error, 'fileReadFailed', chooseFiles);
 		}
+	}
+
+	async function showColumnMatch(): Promise<void> {
+		const [file] = files;
+		if (options.columnMatch) setStage({ name: 'columnMatch', match: options.columnMatch });
+		else if (file) await readFiles(async () => ({ name: 'columnMatch', match: await readColumnMatch(file) }));
 	}
 
 	async function readReminders(getNextStage: () => Promise<ImportStage>): Promise<void> {
 		setStage({ name: 'reading' });
-		try {
-			setStage(await getNextStage());
-		} catch (error) {
-			const cause = error instanceof ImportError ? error : 'remindersReadFailed';
-			showFailure({ cause, fileName: null, retry: chooseReminders });
-		}
+		await getNextStage().then(setStage, error => showFailure(error, 'remindersReadFailed', chooseReminders));
 	}
 
 	function chooseReminders(): Promise<void> {
@@ -76,40 +103,40 @@ export function useImportFlow() {
 		});
 	}
 
-	function selectReminderLists(lists: SystemReminderList[]): Promise<void> {
-		return readReminders(async () => {
-			return { name: 'preview', preview: await previewReminderLists(context, lists), fileName: '' };
-		});
-	}
-
 	async function runWrite(
 		outcome: ImportOutcome,
-		cardCount: number,
 		write: (onProgress: ProgressListener) => Promise<void>,
 	): Promise<void> {
 		setStage({ name: 'writing', fraction: 0 });
 		try {
 			await write(fraction => setStage({ name: 'writing', fraction }));
-			setStage({ name: 'result', outcome, cardCount });
-		} catch {
-			showFailure({ cause: 'writeFailed', fileName: null, retry: () => runWrite(outcome, cardCount, write) });
+			setStage({ name: 'result', outcome });
+		} catch (error) {
+			showFailure(error, 'writeFailed', () => runWrite(outcome, write));
 		}
 	}
 
 	return {
 		stage,
-		chooseFile,
+		fileNames: files.map(file => file.name),
+		showSources,
+		/** Returns to the matched columns from the stages that follow them, otherwise to the sources. */
+		goBack: options.columnMatch && stage.name !== 'columnMatch' ? showColumnMatch : showSources,
+		chooseFiles,
+		showColumnMatch,
+		applyColumnMatch: (columnMatch: ColumnMatch) => showPreview(files, { ...options, columnMatch }),
+		applyDateOrder: (dateOrder: DateOrder) => showPreview(files, { ...options, dateOrder }),
 		chooseReminders,
-		selectReminderLists,
-		showSources: () => setStage({ name: 'sources' }),
-		addCards: ({ rows }: CardImportPreview) =>
-			runWrite('added', rows.cards.length, onProgress => importCards(context, rows, onProgress)),
+		selectReminderLists: (lists: SystemReminderList[]) =>
+			readReminders(async () => ({ name: 'preview', preview: await previewReminderLists(context, lists) })),
+		addCards: ({ rows, counts }: CardImportPreview) =>
+			runWrite({ name: 'added', counts }, onProgress => importCards(context, rows, onProgress)),
 		mergeBackup: ({ backup, mergeCounts }: BackupImportPreview) =>
-			runWrite('merged', mergeCounts.addedCount + mergeCounts.updatedCount, onProgress =>
+			runWrite({ name: 'merged', cardCount: mergeCounts.addedCount + mergeCounts.updatedCount }, onProgress =>
 				mergeBackup(context, backup, onProgress),
 			),
-		replaceWithBackup: ({ backup }: BackupImportPreview) =>
-			runWrite('restored', backup.cards.length, onProgress => replaceWithBackup(context, backup, onProgress)),
+		replaceWithBackup: ({ backup, counts }: BackupImportPreview) =>
+			runWrite({ name: 'restored', counts }, onProgress => replaceWithBackup(context, backup, onProgress)),
 	};
 }
 

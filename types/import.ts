@@ -1,7 +1,64 @@
 import type { Backup } from './backup';
 import type { RowSet } from './tables';
 
+export const APP_CSV_COLUMNS = [
+	'id',
+	'title',
+	'notes',
+	'status',
+	'priority',
+	'due',
+	'planned',
+	'snooze_until',
+	'estimate_min',
+	'tags',
+	'people',
+	'recurrence',
+	'subtasks',
+	'source',
+	'created_at',
+	'completed_at',
+	'reschedule_count',
+	'focus_sessions',
+] as const;
+
+export type AppCsvColumn = (typeof APP_CSV_COLUMNS)[number];
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+export interface MatchedColumn {
+	name: string;
+	sampleValues: string[];
+	/** Null skips the column. */
+	field: AppCsvColumn | null;
+}
+
+/** The user's mapping from the columns of any spreadsheet to the app's. */
+export interface ColumnMatch {
+	headerLineNumber: number;
+	/** False when that line is a task like the others. */
+	hasHeader: boolean;
+	columns: MatchedColumn[];
+}
+
+/** The user's answers to what a file leaves open. */
+export interface ImportOptions {
+	columnMatch?: ColumnMatch;
+	/** Applies when no date in the file proves an order. */
+	dateOrder?: DateOrder;
+}
+
+export interface CardCounts {
+	/** A series counts by the cards that the Deck shows of it. Includes `snoozed`. */
+	open: number;
+	snoozed: number;
+	done: number;
+	burned: number;
+}
+
 export type ImportWarningCode =
+	| 'incompleteRow'
+	| 'unreadableValue'
 	| 'titleShortened'
 	| 'untitled'
 	| 'unsupportedRecurrence'
@@ -26,6 +83,8 @@ export interface ImportWarning {
 	title: string;
 	/** Null for a source that is not a file. */
 	lineNumber: number | null;
+	/** Set when several files are imported at once. */
+	fileName?: string;
 	/** The source's value; empty when the code says everything. */
 	value: string;
 }

@@ -1,15 +1,36 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { File, FileMode } from 'expo-file-system';
 
-import type { FilePicker } from '@/types/adapters/import';
+import type { FilePicker, PickedFile } from '@/types/adapters/import';
+
+function createPickedFile({ name, uri }: DocumentPickerAsset): PickedFile {
+	const file = new File(uri);
+	return {
+		name,
+		byteCount: file.size,
+		async readBytes(offset, length) {
+			const handle = file.open(FileMode.ReadOnly);
+			try {
+				handle.offset = offset;
+				return await handle.readBytes(length);
+			} finally {
+				handle.close();
+			}
+		},
+		release() {
+			// The system may have emptied the cache directory, and `delete` throws for a missing file.
+			if (file.exists) file.delete();
+		},
+	};
+}
+
+async function openPicker(multiple: boolean): Promise<PickedFile[]> {
+	// Android providers label CSV inconsistently, so a type filter would make some files unselectable.
+	const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true, multiple });
+	return (assets ?? []).map(createPickedFile);
+}
 
 export const filePicker: FilePicker = {
-	async pickFile() {
-		// Android providers label CSV inconsistently, so a type filter would make some files unselectable.
-		const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-		const asset = assets?.[0];
-		if (asset === undefined) return null;
-		const file = new File(asset.uri);
-		return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes(), release: () => file.delete() };
-	},
+	pickFile: async () => (await openPicker(false))[0] ?? null,
+	pickFiles: () => openPicker(true),
 };

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import {
 	EntityTypes,
 	getCalendars,
@@ -31,8 +32,17 @@ function formatRecurrence(rule: RecurrenceRule): string {
 	});
 }
 
+/** expo-calendar gives `relativeOffset` in minutes, and 0 for an alarm that is absolute or tied to a location. */
+function listAlarmInstants({ alarms }: ExpoCalendarReminder, dueAt: string | null): string[] {
+	return (alarms ?? []).flatMap(({ absoluteDate, relativeOffset = 0, structuredLocation }) => {
+		if (absoluteDate) return new Date(absoluteDate).toISOString();
+		return structuredLocation || dueAt === null ? [] : addMinutes(dueAt, relativeOffset).toISOString();
+	});
+}
+
 function convertReminder(reminder: ExpoCalendarReminder): SystemReminder {
 	const locationAlarm = reminder.alarms?.find(alarm => alarm.structuredLocation?.title);
+	const dueAt = toInstant(reminder.dueDate ?? reminder.startDate);
 	return {
 		id: reminder.id ?? '',
 		title: reminder.title ?? '',
@@ -40,7 +50,8 @@ function convertReminder(reminder: ExpoCalendarReminder): SystemReminder {
 		url: reminder.url ?? '',
 		location: locationAlarm?.structuredLocation?.title ?? reminder.location ?? '',
 		createdAt: toInstant(reminder.creationDate),
-		dueAt: toInstant(reminder.dueDate ?? reminder.startDate),
+		dueAt,
+		alarms: listAlarmInstants(reminder, dueAt),
 		recurrence: reminder.recurrenceRule ? formatRecurrence(reminder.recurrenceRule) : null,
 	};
 }

@@ -5,13 +5,13 @@ import { CheckMark } from '@/components/ui/Checkbox';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Section } from '@/components/ui/Section';
-import { SegmentBar } from '@/components/ui/SegmentBar';
-import { StatTile } from '@/components/ui/StatTile';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
+import { getTotalCount } from '@/lib/import/countCards';
 import type { BackupImportPreview } from '@/services/import/previewImport';
 
 import { ImportPage } from './ImportPage';
+import { PreviewCounts } from './PreviewCounts';
 import { SampleCards } from './SampleCards';
 
 const IMPORT_MODES = ['merge', 'replace'] as const;
@@ -27,7 +27,7 @@ interface BackupPreviewProps {
 export function BackupPreview({ preview, fileName, onMerge, onReplace, onCancel }: BackupPreviewProps) {
 	const t = useTranslator();
 	const { formatInstant } = useFormatter();
-	const { backup, mergeCounts } = preview;
+	const { backup, counts, mergeCounts } = preview;
 	const hasLocalCards = mergeCounts.localCardCount > 0;
 	// With no cards to lose, replacing is the better default, because it also restores the settings.
 	const [selectedMode, setSelectedMode] = useState<(typeof IMPORT_MODES)[number]>(hasLocalCards ? 'merge' : 'replace');
@@ -47,7 +47,7 @@ export function BackupPreview({ preview, fileName, onMerge, onReplace, onCancel 
 	return (
 		<ImportPage
 			headline={[
-				{ text: t('common.cardCount', { count: backup.cards.length }), color: 'actionComplete' },
+				{ text: t('common.cardCount', { count: getTotalCount(counts) }), color: 'actionComplete' },
 				{ text: t('importing.backup.headlineEnd') },
 			]}
 			message={t('importing.backup.from', { fileName, date: formatInstant(backup.exportedAt) })}
@@ -61,11 +61,7 @@ export function BackupPreview({ preview, fileName, onMerge, onReplace, onCancel 
 				/>,
 			]}
 		>
-			<SegmentBar>
-				<StatTile value={backup.steps.length} label={t('importing.preview.steps')} color="actionSplit" />
-				<StatTile value={backup.rules.length} label={t('importing.preview.repeating')} color="actionSchedule" />
-				<StatTile value={backup.focusSessions.length} label={t('importing.backup.sessions')} color="actionFocus" />
-			</SegmentBar>
+			<PreviewCounts rows={backup} counts={counts} />
 			<Section title={t('importing.backup.modeTitle')}>
 				{IMPORT_MODES.map(mode => (
 					<DetailRow

@@ -1,56 +1,63 @@
-import { StyleSheet, View } from 'react-native';
-
 import { ActionButton } from '@/components/ui/ActionButton';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Note } from '@/components/ui/Note';
-import { SegmentBar } from '@/components/ui/SegmentBar';
-import { StatTile } from '@/components/ui/StatTile';
-import { DELETED_CARD_RETENTION_DAYS } from '@/config/defaults';
+import { Icon } from '@/components/ui/Icon';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
+import { getTotalCount } from '@/lib/import/countCards';
 import type { CardImportPreview } from '@/services/import/previewImport';
-import { SPACING } from '@/styles/tokens';
+import type { ColorName } from '@/styles/palettes';
+import type { ImportWarning } from '@/types/import';
 
+import { shortenQuotation } from './describeImportError';
+import { ExpandableList } from './ExpandableList';
 import { ImportPage } from './ImportPage';
+import { PreviewCounts } from './PreviewCounts';
 import { SampleCards } from './SampleCards';
-import { WarningList } from './WarningList';
+
+const DATE_WARNING_CODES: readonly ImportWarning['code'][] = [
+	'assumedPastDate',
+	'assumedStartDate',
+	'recurrenceStartsLater',
+];
+
+function WarningRow({ warning, fill }: { warning: ImportWarning; fill: ColorName }) {
+	const { code, fileName, lineNumber, title, value } = warning;
+	const t = useTranslator();
+	const { formatDate } = useFormatter();
+	const valueText = DATE_WARNING_CODES.includes(code) ? formatDate(value) : shortenQuotation(value);
+	// An RRULE is not in the user's words, so it is not quoted.
+	const isRrule = code === 'unsupportedRecurrence' && value.includes('=');
+	const titleKey = fileName ? 'importing.preview.warningInFile' : 'importing.preview.warningAtLine';
+	return (
+		<DetailRow
+			fill={fill}
+			leading={<Icon name="triangle-exclamation" size={15} color="actionPrimary" />}
+			title={lineNumber === null ? title : t(titleKey, { fileName, lineNumber, title })}
+			detail={t(`importing.warnings.${isRrule ? 'unsupportedRrule' : code}`, { value: valueText })}
+		/>
+	);
+}
 
 interface CardsPreviewProps {
 	preview: CardImportPreview;
-	fileName: string;
+	fileNames: string[];
 	onConfirm: (preview: CardImportPreview) => void;
 	onCancel: () => void;
 }
 
-function PreviewNotes({ preview: { rows, presentCount } }: { preview: CardImportPreview }) {
+export function CardsPreview({ preview, fileNames, onConfirm, onCancel }: CardsPreviewProps) {
 	const t = useTranslator();
-	const doneCount = rows.cards.filter(card => card.status === 'done').length;
-	const burnedCount = rows.cards.filter(card => card.status === 'burned').length;
-	const hasSessions = rows.warnings.some(warning => warning.code === 'focusSessionsOmitted');
-	if (presentCount + doneCount + burnedCount === 0 && !hasSessions) return null;
-	return (
-		<View style={styles.notes}>
-			{presentCount > 0 && <Note icon="clone">{t('importing.preview.present', { count: presentCount })}</Note>}
-			{doneCount > 0 && <Note icon="check">{t('importing.preview.done', { count: doneCount })}</Note>}
-			{burnedCount > 0 && (
-				<Note icon="fire">
-					{t('importing.preview.burned', { count: burnedCount, dayCount: DELETED_CARD_RETENTION_DAYS })}
-				</Note>
-			)}
-			{hasSessions && <Note icon="stopwatch">{t('importing.warnings.focusSessionsOmitted')}</Note>}
-		</View>
-	);
-}
-
-export function CardsPreview({ preview, fileName, onConfirm, onCancel }: CardsPreviewProps) {
-	const t = useTranslator();
-	const { rows, presentCount } = preview;
+	const { rows, counts, presentTitles } = preview;
+	const fileName = fileNames.join(', ');
 	if (rows.cards.length === 0) {
 		return (
 			<EmptyState
+				illustration="duplicates"
 				title={t('importing.preview.nothingNewTitle')}
 				message={
-					presentCount > 0
-						? t('importing.preview.allPresent', { count: presentCount })
+					presentTitles.length > 0
+						? t('importing.preview.allPresent', { count: presentTitles.length })
 						: t('importing.preview.noTasks', { fileName })
 				}
 				action={{ label: t('importing.otherSource'), onPress: onCancel }}
@@ -60,13 +67,14 @@ export function CardsPreview({ preview, fileName, onConfirm, onCancel }: CardsPr
 
 	// Omitted focus sessions need no decision per card, so one note covers them all.
 	const warnings = rows.warnings.filter(warning => warning.code !== 'focusSessionsOmitted');
+	const source = fileNames.length > 1 ? 'todoistProjects' : rows.format;
 	return (
 		<ImportPage
 			headline={[
-				{ text: t('common.cardCount', { count: rows.cards.length }), color: 'actionComplete' },
+				{ text: t('common.cardCount', { count: getTotalCount(counts) }), color: 'actionComplete' },
 				{ text: t('importing.preview.ready') },
 			]}
-			message={t(`importing.preview.from.${rows.format}`, { fileName })}
+			message={t(`importing.preview.from.${source}`, { fileName, fileCount: fileNames.length })}
 			actions={[
 				<ActionButton key="cancel" label={t('common.cancel')} variant="outline" color="textMuted" onPress={onCancel} />,
 				<ActionButton
@@ -77,18 +85,20 @@ export function CardsPreview({ preview, fileName, onConfirm, onCancel }: CardsPr
 				/>,
 			]}
 		>
-			<SegmentBar>
-				<StatTile value={rows.steps.length} label={t('importing.preview.steps')} color="actionSplit" />
-				<StatTile value={rows.rules.length} label={t('importing.preview.repeating')} color="actionSchedule" />
-				<StatTile value={warnings.length} label={t('importing.preview.toCheck')} color="actionPrimary" />
-			</SegmentBar>
-			<PreviewNotes preview={preview} />
-			{warnings.length > 0 && <WarningList warnings={warnings} />}
+			<PreviewCounts rows={rows} counts={counts} />
+			<ExpandableList
+				title={t('importing.preview.toCheck', { count: warnings.length })}
+				items={warnings}
+				renderRow={(warning, fill) => <WarningRow warning={warning} fill={fill} />}
+			/>
 			<SampleCards rows={rows} />
+			<ExpandableList
+				title={t('importing.preview.present', { count: presentTitles.length })}
+				items={presentTitles}
+				renderRow={(title, fill) => (
+					<DetailRow fill={fill} leading={<Icon name="clone" size={15} color="textMuted" />} title={title} />
+				)}
+			/>
 		</ImportPage>
 	);
 }
-
-const styles = StyleSheet.create({
-	notes: { gap: SPACING.segmentGap, paddingHorizontal: SPACING.inset, paddingVertical: SPACING.segmentGap },
-});

@@ -1,21 +1,64 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { useAnnouncement } from '@/components/ui/announcements';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Icon } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ImportFailure } from '@/hooks/useImportFlow';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
+import { listDateReadings } from '@/lib/import/csv/detectDateOrder';
+import type { ImportErrorCode } from '@/lib/import/ImportError';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
+import type { DateOrder } from '@/types/import';
 
 import { describeImportError } from './describeImportError';
 import { ImportPage } from './ImportPage';
 
-export function ImportFailureView({ failure: { cause, fileName, retry } }: { failure: ImportFailure }) {
+/** The rejections that matching the columns by hand can resolve. */
+const COLUMN_ERROR_CODES: readonly ImportErrorCode[] = [
+	'missingColumn',
+	'unknownColumn',
+	'duplicateColumn',
+	'extraCell',
+	'missingValue',
+	'invalidValue',
+	'invalidDate',
+	'ambiguousDate',
+	'conflictingDates',
+	'duplicateId',
+];
+
+interface ImportFailureViewProps {
+	failure: ImportFailure;
+	/** Empty when the source is not a file. */
+	fileNames: string[];
+	onMatchColumns: () => void;
+	onChooseDateOrder: (order: DateOrder) => void;
+}
+
+export function ImportFailureView({ failure, fileNames, onMatchColumns, onChooseDateOrder }: ImportFailureViewProps) {
+	const { cause, retry } = failure;
 	const t = useTranslator();
 	const { colors } = useTheme();
-	const lineNumber = typeof cause === 'string' ? null : cause.lineNumber;
-	const location = lineNumber === null ? fileName : t('importing.failure.atLine', { lineNumber, fileName });
+	const { formatDate } = useFormatter();
+	const error = typeof cause === 'string' ? null : cause;
+	const message = typeof cause === 'string' ? t(`importing.failure.${cause}`) : describeImportError(cause, t);
+	useAnnouncement(message);
+
+	const isFileFailure = cause !== 'writeFailed' && fileNames.length > 0;
+	const fileName = error?.fileName ?? fileNames.join(', ');
+	const location = error?.lineNumber
+		? t('importing.failure.atLine', { lineNumber: error.lineNumber, fileName })
+		: fileName;
+	const dateReadings = error?.code === 'ambiguousDate' ? listDateReadings(error.value ?? '') : [];
+	// A backup can have a duplicate id too, but reports no line.
+	const canMatchColumns =
+		fileNames.length === 1 && error?.lineNumber && COLUMN_ERROR_CODES.includes(error.code) && dateReadings.length === 0;
 	return (
 		<ImportPage
 			headline={[
@@ -24,24 +67,58 @@ export function ImportFailureView({ failure: { cause, fileName, retry } }: { fai
 			]}
 			message={t('importing.failure.body')}
 			actions={
-				<ActionButton
-					label={t(fileName === null ? 'common.retry' : 'importing.failure.chooseAnother')}
-					onPress={() => retry()}
-				/>
+				canMatchColumns ? (
+					[
+						<ActionButton
+							key="retry"
+							label={t('importing.failure.otherFile')}
+							variant="outline"
+							color="textMuted"
+							onPress={() => retry()}
+						/>,
+						<ActionButton
+							key="match"
+							label={t('importing.match.headline')}
+							color="actionSchedule"
+							onPress={() => onMatchColumns()}
+							style={styles.mainAction}
+						/>,
+					]
+				) : (
+					<ActionButton
+						label={t(isFileFailure ? 'importing.failure.chooseAnother' : 'common.retry')}
+						onPress={() => retry()}
+					/>
+				)
 			}
 		>
 			<View accessible role="alert" style={[styles.panel, { backgroundColor: colors.surfaceLow }]}>
-				{location !== null && (
+				{isFileFailure && (
 					<Text variant="rowTitle" color="actionDelete" numberOfLines={3}>
 						{location}
 					</Text>
 				)}
-				<Text>{typeof cause === 'string' ? t(`importing.failure.${cause}`) : describeImportError(cause, t)}</Text>
+				<Text>{message}</Text>
 			</View>
+			{dateReadings.length > 0 && (
+				<Section title={t('importing.failure.dateOrderTitle')}>
+					{dateReadings.map(({ order, date }) => (
+						<DetailRow
+							key={order}
+							leading={<Icon name="calendar" color="actionSchedule" />}
+							title={formatDate(date)}
+							detail={t(`importing.failure.${order}`)}
+							trailing={<Icon name="chevron-right" size={13} color="textMuted" />}
+							onPress={() => onChooseDateOrder(order)}
+						/>
+					))}
+				</Section>
+			)}
 		</ImportPage>
 	);
 }
 
 const styles = StyleSheet.create({
 	panel: { ...SHAPES.segment, gap: SPACING.segmentGap, padding: SPACING.inset },
+	mainAction: { flexGrow: 1.4 },
 });

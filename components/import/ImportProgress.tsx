@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcements';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -34,10 +35,11 @@ export function ImportProgress({ fraction }: { fraction: number | null }) {
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const title = t(fraction === null ? 'importing.reading' : 'importing.writing');
+	useAnnouncement(title);
 	return (
 		<View style={styles.container}>
 			<ActivityIndicator aria-hidden size="large" color={colors.actionComplete} />
-			<Text role="heading" aria-live="polite" variant="headline" maxFontSizeMultiplier={1}>
+			<Text role="heading" variant="headline" maxFontSizeMultiplier={1}>
 				{title}
 			</Text>
 			{fraction !== null && (

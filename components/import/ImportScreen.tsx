@@ -8,6 +8,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 
 import { BackupPreview } from './BackupPreview';
 import { CardsPreview } from './CardsPreview';
+import { ColumnMatchForm } from './ColumnMatchForm';
 import { ImportFailureView } from './ImportFailureView';
 import { ImportProgress } from './ImportProgress';
 import { ImportResult } from './ImportResult';
@@ -16,10 +17,11 @@ import { ReminderListPicker } from './ReminderListPicker';
 import { RemindersDenied } from './RemindersDenied';
 
 function ImportStageView({ flow }: { flow: ImportFlow }) {
-	const { stage } = flow;
+	const { stage, fileNames } = flow;
+	const [fileName = ''] = fileNames;
 	switch (stage.name) {
 		case 'sources':
-			return <ImportSources onChooseFile={flow.chooseFile} onChooseReminders={flow.chooseReminders} />;
+			return <ImportSources onChooseFile={flow.chooseFiles} onChooseReminders={flow.chooseReminders} />;
 		case 'remindersDenied':
 			return <RemindersDenied onGranted={flow.chooseReminders} />;
 		case 'reminderLists':
@@ -28,24 +30,33 @@ function ImportStageView({ flow }: { flow: ImportFlow }) {
 			);
 		case 'reading':
 			return <ImportProgress fraction={null} />;
+		case 'columnMatch':
+			return <ColumnMatchForm initialMatch={stage.match} fileName={fileName} onConfirm={flow.applyColumnMatch} />;
 		case 'writing':
 			return <ImportProgress fraction={stage.fraction} />;
 		case 'result':
-			return <ImportResult outcome={stage.outcome} cardCount={stage.cardCount} onImportMore={flow.showSources} />;
+			return <ImportResult outcome={stage.outcome} onImportMore={flow.showSources} />;
 		case 'failure':
-			return <ImportFailureView failure={stage.failure} />;
+			return (
+				<ImportFailureView
+					failure={stage.failure}
+					fileNames={fileNames}
+					onMatchColumns={flow.showColumnMatch}
+					onChooseDateOrder={flow.applyDateOrder}
+				/>
+			);
 		case 'preview':
 			return stage.preview.kind === 'cards' ? (
 				<CardsPreview
 					preview={stage.preview}
-					fileName={stage.fileName}
+					fileNames={fileNames}
 					onConfirm={flow.addCards}
 					onCancel={flow.showSources}
 				/>
 			) : (
 				<BackupPreview
 					preview={stage.preview}
-					fileName={stage.fileName}
+					fileName={fileName}
 					onMerge={flow.mergeBackup}
 					onReplace={flow.replaceWithBackup}
 					onCancel={flow.showSources}
@@ -60,12 +71,12 @@ export function ImportScreen() {
 	const stageName = flow.stage.name;
 	const isBusy = stageName === 'reading' || stageName === 'writing';
 	const leavesRouteOnBack = stageName === 'sources' || stageName === 'result';
-	useAndroidBackButton(!isBusy && !leavesRouteOnBack, flow.showSources);
+	useAndroidBackButton(!isBusy && !leavesRouteOnBack, flow.goBack);
 	// A write that fails after the screen has closed would go unreported.
 	usePreventRemove(stageName === 'writing', () => {});
 	return (
 		<Screen>
-			{!isBusy && <BackHeader title={t('importing.title')} onBack={leavesRouteOnBack ? undefined : flow.showSources} />}
+			{!isBusy && <BackHeader title={t('importing.title')} onBack={leavesRouteOnBack ? undefined : flow.goBack} />}
 			<ImportStageView flow={flow} />
 		</Screen>
 	);

@@ -25,6 +25,7 @@ export function ReminderListPicker({ lists, onConfirm, onCancel }: ReminderListP
 	if (lists.length === 0) {
 		return (
 			<EmptyState
+				illustration="checklist"
 				title={t('importing.reminders.emptyTitle')}
 				message={t('importing.reminders.emptyBody')}
 				action={{ label: t('importing.otherSource'), onPress: onCancel }}

@@ -16,7 +16,7 @@ export function RemindersDenied({ onGranted }: { onGranted: () => void }) {
 
 	return (
 		<EmptyState
-			color="textMuted"
+			illustration="denied"
 			title={t('importing.reminders.deniedTitle')}
 			message={t('importing.reminders.deniedBody')}
 			action={{ label: t('common.openPhoneSettings'), onPress: () => void permissions.openSettings('systemReminders') }}

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { MAX_IMPORT_FILE_MEGABYTES, MAX_NOTES_LENGTH, MAX_STEP_COUNT } from '@/config/limits';
-import { APP_CSV_COLUMNS } from '@/lib/import/appCsv/appCsvCells';
+import { MAX_CSV_COLUMN_COUNT, MAX_IMPORT_FILE_MEGABYTES, MAX_NOTES_LENGTH, MAX_STEP_COUNT } from '@/config/limits';
 import type { ImportError } from '@/lib/import/ImportError';
 
 const MAX_QUOTED_LENGTH = 120;
@@ -18,7 +17,7 @@ export function describeImportError(error: ImportError, t: TFunction): string {
 	const message = t(`importing.errors.${error.code}`, {
 		column: shortenQuotation(error.column ?? ''),
 		value: shortenQuotation(error.value ?? ''),
-		columnNames: APP_CSV_COLUMNS.join(', '),
+		maxColumnCount: MAX_CSV_COLUMN_COUNT,
 		maxMegabytes: MAX_IMPORT_FILE_MEGABYTES,
 		maxNotesLength: MAX_NOTES_LENGTH,
 		maxStepCount: MAX_STEP_COUNT,

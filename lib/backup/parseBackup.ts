@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { drainArray } from '@/lib/import/drainArray';
 import { ImportError } from '@/lib/import/ImportError';
 import type { Backup } from '@/types/backup';
 import type { TableName } from '@/types/tables';
@@ -22,13 +23,19 @@ import { upgradeSeries } from './upgradeSeries';
 
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.optional(v.unknown()) });
 
-/** Returns the contents of a JSON backup, or throws an `ImportError` with the first cause for rejecting it. */
 export function parseBackup(text: string): Backup {
-	const json = parseJson(text);
+	return parseBackupDocument(parseJson(text));
+}
+
+/**
+ * Returns the contents of a parsed JSON backup, or throws an `ImportError` with the first cause for rejecting it.
+ * It empties the tables of `json` as it goes, so that a large backup is never in memory twice.
+ */
+export function parseBackupDocument(json: unknown): Backup {
 	checkHeader(json);
 	const document = parseValue(documentSchema, json, []);
 	const parseRows = <Row>(schema: v.GenericSchema<unknown, Row>, tableName: TableName) =>
-		document[tableName].map((row, index) =>
+		Array.from(drainArray(document[tableName]), (row, index) =>
 			parseValue(schema, upgradeValue(tableName, row, document.version), [tableName, index]),
 		);
 	const backup: Backup = {
@@ -83,7 +90,7 @@ function formatPath(keys: unknown[]): string {
 		.slice(1);
 }
 
-/** Returns undefined for a field that is absent. */
+/** Returns undefined for a field that is absent, and for an object or array, which may have any size and depth. */
 function describeValue(value: unknown): string | undefined {
-	return typeof value === 'string' ? value : JSON.stringify(value);
+	return value === undefined || (typeof value === 'object' && value !== null) ? undefined : String(value);
 }

@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
-import { APP_CSV_COLUMNS, ESCAPED_TEXT_PATTERN, formatNames, type AppCsvColumn } from '@/lib/import/appCsv/appCsvCells';
+import { ESCAPED_TEXT_PATTERN, formatNames } from '@/lib/import/appCsv/appCsvCells';
 import { formatWallClock } from '@/lib/import/formatWallClock';
 import { formatRruleText } from '@/lib/import/rruleText';
 import { formatSteps } from '@/lib/import/stepText';
 import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
+import { APP_CSV_COLUMNS, type AppCsvColumn } from '@/types/import';
 import type { RowSet } from '@/types/tables';
 
 /** Returns one record per card, with the byte order mark that spreadsheets need to recognize UTF-8. */

@@ -3,8 +3,19 @@ export type ImportErrorCode =
 	| 'fileTooLarge'
 	| 'emptyFile'
 	| 'notUtf8'
+	| 'truncatedFile'
 	| 'archiveFile'
+	| 'pdfFile'
+	| 'imageFile'
+	| 'documentFile'
+	| 'binaryFile'
+	// Several files
+	| 'notTodoistProject'
+	| 'duplicateProject'
 	// CSV
+	| 'tooManyCards'
+	| 'tooManyColumns'
+	| 'recordTooLong'
 	| 'unclosedQuote'
 	| 'misplacedQuote'
 	| 'missingColumn'
@@ -44,6 +55,8 @@ export class ImportError extends Error {
 	readonly lineNumber: number | null;
 	readonly column: string | null;
 	readonly value: string | null;
+	/** Set when the file is one of several. */
+	fileName: string | null = null;
 
 	constructor(code: ImportErrorCode, { lineNumber, column, value }: ImportErrorDetails = {}) {
 		const location = lineNumber === undefined ? '' : ` at line ${lineNumber}`;

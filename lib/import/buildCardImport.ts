@@ -10,6 +10,7 @@ import type { Moment } from '@/types/dates';
 import type { CardImport } from '@/types/import';
 import type { RecurrenceRule } from '@/types/recurrence';
 
+import { checkCsvSize } from './checkCsvSize';
 import { hashText } from './createIdFactory';
 import { appendNotes, keepInNotes, type ImportedTask } from './importedTask';
 import { ImportError } from './ImportError';
@@ -17,7 +18,12 @@ import type { ImportedRecurrence } from './rruleText';
 import { formatSteps } from './stepText';
 
 /** Converts `tasks` to rows within the app's limits. Whatever exceeds a limit moves into the notes. */
-export function buildCardImport(format: CardImport['format'], tasks: ImportedTask[], now: Moment): CardImport {
+export function buildCardImport(
+	format: CardImport['format'],
+	tasks: Iterable<ImportedTask>,
+	now: Moment,
+	fileByteCount = 0,
+): CardImport {
 	const result: CardImport = {
 		format,
 		warnings: [],
@@ -35,6 +41,7 @@ export function buildCardImport(format: CardImport['format'], tasks: ImportedTas
 		limitSteps(task);
 		if (task.recurrence) addSeries(result, task, task.recurrence, now);
 		addCard(result, task, now);
+		checkCsvSize(fileByteCount, result.cards.length + result.rules.length, result.steps.length);
 	}
 	return result;
 }

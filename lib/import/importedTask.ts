@@ -25,6 +25,7 @@ type LabelledWarningCode = Extract<
 	ImportWarningCode,
 	| 'unsupportedRecurrence'
 	| 'unreadableDate'
+	| 'unreadableValue'
 	| 'estimateTooLong'
 	| 'completionTimeOnOpenCard'
 	| 'attachment'

@@ -4,22 +4,20 @@ import { parseOccurrenceId } from '@/lib/series/occurrenceId';
 import type { Card } from '@/types/card';
 import type { CardImport } from '@/types/import';
 
-export interface StoredIds {
-	cardIds: ReadonlySet<string>;
-	ruleIds: ReadonlySet<string>;
-}
+import { findPresentCardIds, type StoredIds } from './findPresentCardIds';
 
 /**
  * Returns the rows that the database lacks. A series that is already stored keeps its own rules and open
  * occurrences, so that only its history is added.
  */
 export function omitPresentRows(rows: CardImport, stored: StoredIds): CardImport {
-	const storedTemplates = rows.cards.filter(isTemplate).filter(card => stored.cardIds.has(card.id));
+	const presentCardIds = findPresentCardIds(rows, stored);
+	const storedTemplates = rows.cards.filter(isTemplate).filter(card => presentCardIds.has(card.id));
 	const presentSeriesIds = new Set(
 		[...stored.ruleIds, ...storedTemplates.map(card => card.ruleId)].map(getOriginalRuleId),
 	);
 	const isNew = (card: Card) => {
-		if (stored.cardIds.has(card.id)) return false;
+		if (presentCardIds.has(card.id)) return false;
 		if (isTemplate(card)) return !presentSeriesIds.has(getOriginalRuleId(card.ruleId));
 		const seriesId = card.status === 'open' ? parseOccurrenceId(card.id)?.ruleId : undefined;
 		return seriesId === undefined || !presentSeriesIds.has(seriesId);

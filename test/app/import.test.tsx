@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { readErrorLog } from '@/services/app/errorLog';
 import { buildSystemReminder } from '@/test/fakes/import/FakeSystemReminderStore';
 import { buildRowSet, buildTestCard } from '@/test/support/builders';
 import { readImportFixture, serializeAsBackup } from '@/test/support/importFiles';
@@ -38,7 +39,13 @@ describe('a CSV file', () => {
 	test('is previewed with its counts', async () => {
 		await openFile(readImportFixture('todoist.csv'));
 		expect(await screen.findByRole('heading', { name: /6 cards\sready to add/ })).toBeOnTheScreen();
-		expect(screen.getByLabelText('Repeating, 2')).toBeOnTheScreen();
+		expect(screen.getByText('2 repeating · 2 steps')).toBeOnTheScreen();
+	});
+
+	test('is counted by status', async () => {
+		await openFile(readImportFixture('handful.csv'));
+		for (const label of ['Open, 4', 'Done, 1', 'Burned, 1'])
+			expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 	});
 
 	test('lists what cannot be carried over, with its line', async () => {
@@ -46,9 +53,10 @@ describe('a CSV file', () => {
 		expect(await screen.findByText('Line 13: “Water the seedlings”')).toBeOnTheScreen();
 	});
 
-	test('counts the rows that are already present', async () => {
+	test('names the rows that are already present', async () => {
 		await openFile('id,title\nOn this phone,Old\nnew,New', { rows: LOCAL_ROWS });
-		expect(await screen.findByText('1 card is already here and is left as it is.')).toBeOnTheScreen();
+		expect(await screen.findByText('Already here, left as it is · 1')).toBeOnTheScreen();
+		expect(screen.getByText('Old')).toBeOnTheScreen();
 	});
 
 	test('offers no import when every row is present', async () => {
@@ -88,6 +96,74 @@ describe('a CSV file', () => {
 		await openFile('title,priority\nCall,9');
 		expect(await screen.findByRole('alert')).toHaveTextContent(/“9”.*“priority”.*Use 0, 1, 2 or 3/);
 	});
+});
+
+describe('a spreadsheet with its own column names', () => {
+	const SHEET = 'Task,Due Date,Colour\nPaint,2027-01-20,Red';
+
+	async function openColumnMatch(text = SHEET) {
+		const app = await openFile(text);
+		await pressControl(app, 'Match columns');
+		return app;
+	}
+
+	async function chooseField(app, columnName, fieldName) {
+		await pressControl(app, new RegExp(`^${columnName} becomes`));
+		await pressControl(app, fieldName, 'radio');
+	}
+
+	test('shows each column with its suggested field and its values', async () => {
+		await openColumnMatch();
+		expect(await screen.findByRole('button', { name: 'Due Date becomes Due. 2027-01-20' })).toBeOnTheScreen();
+	});
+
+	test('is imported with the chosen fields', async () => {
+		const app = await openColumnMatch();
+		await chooseField(app, 'Colour', 'Tag');
+		await pressControl(app, 'Preview');
+		await pressControl(app, 'Import');
+		expect((await app.readRows()).cards).toMatchObject([{ title: 'Paint', tags: ['Red'], dueAt: '2027-01-20T23:59' }]);
+	});
+
+	test('needs a title column', async () => {
+		await chooseField(await openColumnMatch(), 'Task', 'Skip');
+		expect(screen.getByRole('button', { name: 'Choose the title column' })).toBeDisabled();
+	});
+
+	test('keeps the chosen fields when the user goes back from the preview', async () => {
+		const app = await openColumnMatch();
+		await chooseField(app, 'Colour', 'Skip');
+		await pressControl(app, 'Preview');
+		await pressControl(app, 'Back');
+		expect(await screen.findByRole('button', { name: /^Colour becomes Skip/ })).toBeOnTheScreen();
+	});
+
+	test('asks which date an ambiguous one is', async () => {
+		const app = await openColumnMatch('Task,Due Date\nPaint,02/03/2027');
+		await pressControl(app, 'Preview');
+		await pressControl(app, /day first$/);
+		await pressControl(app, 'Import');
+		expect((await app.readRows()).cards).toMatchObject([{ dueAt: '2027-03-02T23:59' }]);
+	});
+});
+
+test('a file that is not a table offers no columns to match', async () => {
+	await openFile('%PDF-1.7');
+	expect(await screen.findByRole('alert')).toHaveTextContent(/This is a PDF/);
+	expect(screen.queryByRole('button', { name: 'Match columns' })).toBeNull();
+});
+
+test("the picker's copy is deleted when the preview is cancelled", async () => {
+	const app = await openFile('title\nCall Mum');
+	await pressControl(app, 'Cancel');
+	expect(app.fakes.filePicker.releaseCount).toBe(1);
+});
+
+test('a failed write is recorded in the error log', async () => {
+	const app = await openFile('title\nCall Mum');
+	app.fakes.databaseFaults.isNextWriteFailing = true;
+	await pressControl(app, 'Import');
+	expect(await readErrorLog(app.context.adapters)).toContainEqual(expect.objectContaining({ source: 'import' }));
 });
 
 test('cancelling the file picker stays on the sources', async () => {

@@ -1,9 +1,13 @@
 import type { Instant } from '../dates';
 
-export interface PickedFile {
+export interface ImportFile {
 	name: string;
 	byteCount: number;
-	readBytes(): Promise<Uint8Array>;
+	/** Resolves to `length` bytes from `offset`, or fewer at the end of the file. */
+	readBytes(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface PickedFile extends ImportFile {
 	/** Deletes the temporary copy that the picker made. */
 	release(): void;
 }
@@ -11,6 +15,8 @@ export interface PickedFile {
 export interface FilePicker {
 	/** Resolves to null when the user cancels. */
 	pickFile(): Promise<PickedFile | null>;
+	/** Lets the user select several files. Resolves to none when the user cancels. */
+	pickFiles(): Promise<PickedFile[]>;
 }
 
 export interface SystemReminder {
@@ -22,6 +28,8 @@ export interface SystemReminder {
 	createdAt: Instant | null;
 	/** Local midnight for a reminder that has a date and no time. */
 	dueAt: Instant | null;
+	/** The times at which the reminder alerts. */
+	alarms: Instant[];
 	/** An RFC 5545 RRULE value. */
 	recurrence: string | null;
 }

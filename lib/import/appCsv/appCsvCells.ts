@@ -1,33 +1,11 @@
-// The column names and cell encodings that the CSV exporter and importer share.
-
-export const APP_CSV_COLUMNS = [
-	'id',
-	'title',
-	'notes',
-	'status',
-	'priority',
-	'due',
-	'planned',
-	'snooze_until',
-	'estimate_min',
-	'tags',
-	'people',
-	'recurrence',
-	'subtasks',
-	'source',
-	'created_at',
-	'completed_at',
-	'reschedule_count',
-	'focus_sessions',
-] as const;
-
-export type AppCsvColumn = (typeof APP_CSV_COLUMNS)[number];
+// The cell encodings that the CSV exporter and importer share.
 
 /**
- * Text that is written with a leading apostrophe: a spreadsheet would evaluate it as a formula, or its leading
- * white space would be trimmed. Apostrophes before such text match too, which makes the escape reversible.
+ * Text that is written with a leading apostrophe: a spreadsheet would evaluate it as a formula, its leading white
+ * space would be trimmed, or it would be read as an empty cell. Apostrophes before such text match too, which makes
+ * the escape reversible.
  */
-export const ESCAPED_TEXT_PATTERN = /^'*[=+\-@\s＝＋－＠]/;
+export const ESCAPED_TEXT_PATTERN = /^'*([=+\-@\s＝＋－＠]|[–—][-–—－]{0,2}$|#?n\/a$)/i;
 
 export function unescapeText(cell: string): string {
 	return cell.startsWith("'") && ESCAPED_TEXT_PATTERN.test(cell) ? cell.slice(1) : cell;

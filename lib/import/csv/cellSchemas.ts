@@ -1,12 +1,18 @@
+import { minutesInHour } from 'date-fns/constants';
 import * as v from 'valibot';
 
-import { foldCell } from './foldCell';
-import { parseDateCell, type DateOrder } from './parseDateCell';
+import type { DateOrder } from '@/types/import';
+
+import { foldCell, isPlaceholder } from './foldCell';
+import { parseDateCell } from './parseDateCell';
 
 /** Accepts any cell as it is. `createRecordParser` recognizes this object and skips the validation. */
 export const textCell = v.string();
 
-/** An empty cell yields null. `parseText` returns undefined to reject the text. */
+/** What other programs write for a missing number, date or keyword. In a column of text these could be real. */
+const NULL_WORD_PATTERN = /^(na|null|none|无|無)$/;
+
+/** An empty cell or a placeholder yields null. `parseText` returns undefined to reject the text. */
 function createCellSchema<Value>(
 	parseText: (text: string) => Value | undefined,
 	errorCode: 'invalidValue' | 'invalidDate' = 'invalidValue',
@@ -14,9 +20,11 @@ function createCellSchema<Value>(
 	return v.pipe(
 		v.string(),
 		v.rawTransform(({ dataset: { value: text }, addIssue, NEVER }) => {
-			if (text === '') return null;
-			const value = parseText(foldCell(text));
+			if (text === '' || isPlaceholder(text)) return null;
+			const foldedText = foldCell(text);
+			const value = parseText(foldedText);
 			if (value !== undefined) return value;
+			if (NULL_WORD_PATTERN.test(foldedText)) return null;
 			addIssue({ message: errorCode });
 			return NEVER;
 		}),
@@ -30,10 +38,27 @@ function parseNumber(text: string): number | undefined {
 	return Math.abs(number) <= Number.MAX_SAFE_INTEGER ? number : undefined;
 }
 
-export const amountCell = createCellSchema(text => {
+function parseAmount(text: string): number | undefined {
 	const number = parseNumber(text);
 	return number !== undefined && number >= 0 ? number : undefined;
-});
+}
+
+const HOURS_AND_MINUTES_PATTERN =
+	/^(?:([\d.,]+) ?(?:h|hrs?|hours?|个?小时|個?小時)\.? ?)?(?:([\d.,]+) ?(?:m|mins?|minutes?|分钟|分鐘|分)?\.?)?$/;
+const CLOCK_DURATION_PATTERN = /^(\d\d?):([0-5]\d)(?::00)?$/;
+
+/** Returns the minutes of `90`, `15 min`, `1.5h`, `1 h 30`, `1:30`, `30分钟` or `半小时`. */
+function parseDuration(text: string): number | undefined {
+	const numericText = text.replace(/^半个?(?=小)/, '0.5');
+	const match = CLOCK_DURATION_PATTERN.exec(numericText) ?? HOURS_AND_MINUTES_PATTERN.exec(numericText);
+	if (match === null) return parseAmount(text);
+	const hours = parseAmount(match[1] ?? '0');
+	const minutes = parseAmount(match[2] ?? '0');
+	return hours === undefined || minutes === undefined ? undefined : Math.round(hours * minutesInHour) + minutes;
+}
+
+export const amountCell = createCellSchema(parseAmount);
+export const durationCell = createCellSchema(parseDuration);
 
 export const countCell = v.pipe(
 	amountCell,

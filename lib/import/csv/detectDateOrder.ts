@@ -1,10 +1,11 @@
 import type { LocalDate } from '@/types/dates';
+import type { DateOrder } from '@/types/import';
 
 import type { ImportError } from '../ImportError';
+import type { CsvTable } from './csvTable';
 import { foldCell } from './foldCell';
-import { YEAR_LAST_PATTERN, type DateOrder } from './parseDateCell';
+import { parseDateCell, YEAR_LAST_PATTERN } from './parseDateCell';
 import { createCellError, getCell } from './parseRecord';
-import type { CsvTable } from './readCsvTable';
 
 const MONTH_COUNT = 12;
 const NEAR_YEAR_COUNT = 3;
@@ -23,7 +24,8 @@ function getOrderOfCell(text: string, today: LocalDate): DateOrder | 'ambiguous'
 
 /**
  * Returns the order of day and month that the values in `columns` prove, or null when none depends on it.
- * Throws an `ImportError` when values prove both orders, or when one depends on the order and none proves it.
+ * Throws an `ImportError` when values prove both orders, or when one depends on the order and neither a value
+ * nor the user settles it.
  */
 export function detectDateOrder(table: CsvTable, columns: readonly string[], today: LocalDate): DateOrder | null {
 	let order: DateOrder | null = null;
@@ -40,6 +42,16 @@ export function detectDateOrder(table: CsvTable, columns: readonly string[], tod
 			}
 		}
 	}
+	order ??= table.fallbackDateOrder;
 	if (order === null && ambiguityError) throw ambiguityError;
 	return order;
+}
+
+/** Returns the date that `text` is in each order, or nothing unless it is a date in both. */
+export function listDateReadings(text: string): { order: DateOrder; date: LocalDate }[] {
+	const readings = (['dayFirst', 'monthFirst'] as const).flatMap(order => {
+		const cell = parseDateCell(foldCell(text), order);
+		return cell ? { order, date: cell.date } : [];
+	});
+	return readings.length === 2 ? readings : [];
 }

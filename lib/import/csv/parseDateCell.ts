@@ -4,8 +4,7 @@ import { isExists } from 'date-fns/isExists';
 import { createLocalDate, parseLocalDate, toLocalDate } from '@/lib/dates/localDate';
 import { createLocalTime, toLocalTime } from '@/lib/dates/localTime';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
-
-export type DateOrder = 'dayFirst' | 'monthFirst';
+import type { DateOrder } from '@/types/import';
 
 export interface DateCell {
 	/** In the phone's time zone when the text has a UTC offset; otherwise as written. */

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { ImportError, type ImportErrorCode } from '../ImportError';
 import { textCell } from './cellSchemas';
+import type { CsvTable } from './csvTable';
 import { countLineFeeds, type CsvRecord } from './readCsvRecords';
-import type { CsvTable } from './readCsvTable';
 
 /** Keywords, numbers and dates are at most this long, and repeat from row to row. */
 const MAX_CACHED_CELL_LENGTH = 32;
@@ -27,12 +27,19 @@ export function createCellError(
 	return new ImportError(code, { lineNumber, column, value: getCell(table, record, column) });
 }
 
-function createCellParser(table: CsvTable, column: string, schema: v.GenericSchema): (record: CsvRecord) => unknown {
+/** Receives a cell that its schema rejects. If it returns, the cell is read as empty. */
+export type InvalidCellHandler = (error: ImportError) => void;
+
+function throwError(error: ImportError): never {
+	throw error;
+}
+
+function createCellParser(table: CsvTable, column: string, schema: v.GenericSchema) {
 	const cellIndex = table.columns.indexOf(column);
-	if (schema === textCell) return record => record.cells[cellIndex] ?? '';
+	if (schema === textCell) return (record: CsvRecord) => record.cells[cellIndex] ?? '';
 
 	const valuesByText = new Map<string, unknown>();
-	return record => {
+	return (record: CsvRecord, onInvalidCell: InvalidCellHandler): unknown => {
 		const text = record.cells[cellIndex] ?? '';
 		const cachedValue = valuesByText.get(text);
 		if (cachedValue !== undefined) return cachedValue;
@@ -40,7 +47,8 @@ function createCellParser(table: CsvTable, column: string, schema: v.GenericSche
 		const result = v.safeParse(schema, text);
 		if (!result.success) {
 			const code = result.issues[0].message === 'invalidDate' ? 'invalidDate' : 'invalidValue';
-			throw createCellError(text === '' ? 'missingValue' : code, table, record, column);
+			onInvalidCell(createCellError(text === '' ? 'missingValue' : code, table, record, column));
+			return text === '' ? text : v.parse(schema, '');
 		}
 		const isCacheable = text.length <= MAX_CACHED_CELL_LENGTH && valuesByText.size < MAX_CACHED_CELL_COUNT;
 		if (isCacheable) valuesByText.set(text, result.output);
@@ -48,18 +56,18 @@ function createCellParser(table: CsvTable, column: string, schema: v.GenericSche
 	};
 }
 
-/** Returns a function that parses the cells that `schema` names, and throws an `ImportError` for a rejected one. */
+/** Returns a function that parses the cells that `schema` names. By default it throws for a rejected cell. */
 export function createRecordParser<Schema extends v.ObjectSchema<Record<string, v.GenericSchema>, undefined>>(
 	schema: Schema,
 	table: CsvTable,
-): (record: CsvRecord) => v.InferOutput<Schema> {
+) {
 	const cellParsers = Object.entries(schema.entries).map(([column, cellSchema]) => ({
 		column,
 		parseCell: createCellParser(table, column, cellSchema),
 	}));
-	return record => {
+	return (record: CsvRecord, onInvalidCell: InvalidCellHandler = throwError) => {
 		const row: Record<string, unknown> = {};
-		for (const { column, parseCell } of cellParsers) row[column] = parseCell(record);
+		for (const { column, parseCell } of cellParsers) row[column] = parseCell(record, onInvalidCell);
 		return row as v.InferOutput<Schema>;
 	};
 }

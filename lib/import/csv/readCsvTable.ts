@@ -1,75 +1,16 @@
-import type { Moment } from '@/types/dates';
-import type { CardImport } from '@/types/import';
+import { MAX_CSV_COLUMN_COUNT } from '@/config/limits';
+import type { ImportFile } from '@/types/adapters/import';
+import type { ImportOptions } from '@/types/import';
 
+import { checkCsvSize } from '../checkCsvSize';
 import { ImportError } from '../ImportError';
-import { foldCell } from './foldCell';
-import { normalizeCsvText, readCsvRecords, type CsvRecord } from './readCsvRecords';
+import type { CsvTable } from './csvTable';
+import { isMarkdownFence, type CsvHeader } from './findHeader';
+import { readCsvBatches, type CsvRecord } from './readCsvRecords';
 
-export interface CsvFormat {
-	/** Every column that the format defines. */
-	columns: readonly string[];
-	requiredColumns: readonly string[];
-	/** True when another program writes the format, and may add columns in a later version. */
-	allowsUnknownColumns: boolean;
-	parseTable(table: CsvTable, now: Moment): CardImport;
-}
-
-export interface CsvTable {
-	/** Per cell of the header, its name in `CsvFormat.columns`, or null for a column that is not read. */
-	columns: (string | null)[];
-	/** The records below the header. */
-	records: CsvRecord[];
-}
-
-interface HeaderCandidate {
-	format: CsvFormat;
-	delimiter: string;
-	record: CsvRecord;
-	knownColumnCount: number;
-}
-
-/** Tab is first, so that a file with a single column may have unquoted commas in its values. */
-const DELIMITERS = ['\t', ',', ';', '|'];
-const HEADER_SEARCH_LENGTH = 20_000;
-const HEADER_SEARCH_RECORD_COUNT = 30;
 const MAX_PREAMBLE_CELL_COUNT = 3;
 
-/** Makes `Snooze until`, `snoozeUntil` and `snooze_until` equal. */
-function normalizeColumnName(name: string): string {
-	return foldCell(name).replace(/[\s_-]/g, '');
-}
-
-function matchColumns(format: CsvFormat, cells: string[]): (string | null)[] {
-	const columnsByName = new Map(format.columns.map(column => [normalizeColumnName(column), column]));
-	return cells.map(cell => columnsByName.get(normalizeColumnName(cell)) ?? null);
-}
-
-function isBetterHeader(candidate: HeaderCandidate, best: HeaderCandidate): boolean {
-	if (candidate.knownColumnCount !== best.knownColumnCount) return candidate.knownColumnCount > best.knownColumnCount;
-	const isWider = candidate.record.cells.length > best.record.cells.length;
-	return isWider && (best.knownColumnCount === 0 || candidate.record.lineNumber === best.record.lineNumber);
-}
-
-/**
- * Returns the leading record, delimiter and format with the most known column names. When no name is known it
- * returns the first of the widest records, so that the error can name the line that looks like a header.
- */
-function findHeader(text: string, formats: readonly CsvFormat[]): HeaderCandidate | null {
-	let best: HeaderCandidate | null = null;
-	for (const delimiter of DELIMITERS) {
-		const { records } = readCsvRecords(text.slice(0, HEADER_SEARCH_LENGTH), delimiter);
-		for (const record of records.slice(0, HEADER_SEARCH_RECORD_COUNT)) {
-			for (const format of formats) {
-				const knownColumnCount = new Set(matchColumns(format, record.cells).filter(Boolean)).size;
-				const candidate = { format, delimiter, record, knownColumnCount };
-				if (best === null || isBetterHeader(candidate, best)) best = candidate;
-			}
-		}
-	}
-	return best;
-}
-
-function checkHeader(format: CsvFormat, { lineNumber, cells }: CsvRecord, columns: (string | null)[]): void {
+function checkColumns({ format, lineNumber, cells, columns }: CsvHeader): void {
 	const missingColumn = format.requiredColumns.find(column => !columns.includes(column));
 	if (missingColumn) {
 		throw new ImportError('missingColumn', { lineNumber, column: missingColumn, value: cells.join(', ') });
@@ -85,37 +26,75 @@ function checkHeader(format: CsvFormat, { lineNumber, cells }: CsvRecord, column
 	});
 }
 
+/** A title or export details above the header are skipped. A fuller row there is a task that sorting has moved. */
+function checkPreambleRecord({ lineNumber, cells }: CsvRecord): void {
+	if (cells.filter(Boolean).length > MAX_PREAMBLE_CELL_COUNT) throw new ImportError('rowAboveHeader', { lineNumber });
+}
+
 /** A value under no column name means that an unquoted delimiter has shifted the cells, or would be lost. */
-function checkRecordWidth(header: CsvRecord, { lineNumber, cells }: CsvRecord): void {
-	const value = cells.find((cell, index) => cell !== '' && !header.cells[index]);
+function checkRecordWidth(names: string[], { lineNumber, cells }: CsvRecord): void {
+	const value = cells.find((cell, index) => cell !== '' && !names[index]);
 	if (value !== undefined) throw new ImportError('extraCell', { lineNumber, value });
 }
 
-/** A title or export details above the header are skipped. A fuller row there is a task that sorting has moved. */
-function checkPreamble(header: CsvRecord, records: CsvRecord[]): void {
-	const taskRecord = records.find(
-		({ lineNumber, cells }) => lineNumber < header.lineNumber && cells.filter(Boolean).length > MAX_PREAMBLE_CELL_COUNT,
-	);
-	if (taskRecord) throw new ImportError('rowAboveHeader', { lineNumber: taskRecord.lineNumber });
+/** Files that were joined end to end repeat the header. */
+function isHeaderCopy(header: CsvHeader, { cells }: CsvRecord): boolean {
+	return cells.length > 1 && cells.every((cell, index) => cell === (header.cells[index] ?? ''));
 }
 
-/** Recognizes which of `formats` the text has. The first format wins a tie. */
-export function readCsvTable(rawText: string, formats: readonly CsvFormat[]): { format: CsvFormat; table: CsvTable } {
-	const text = normalizeCsvText(rawText).trimEnd();
-	const candidate = findHeader(text, formats);
-	const { records: allRecords, error } = readCsvRecords(text, candidate?.delimiter ?? ',');
-	if (error) throw error;
-	if (candidate === null) throw new ImportError('emptyFile');
+/**
+ * Returns the line of a last record that lacks cells, unless the file omits trailing cells throughout and ends
+ * with a line break. A program writes every cell, so its export is rejected instead.
+ */
+function findIncompleteLine(header: CsvHeader, records: CsvRecord[], isUnterminated: boolean): number | null {
+	const width = header.cells.findLastIndex(Boolean) + 1;
+	const lastRecord = records.at(-1);
+	if (lastRecord === undefined || lastRecord.cells.length >= width) return null;
+	const isOnlyShortRecord = records.find(record => record.cells.length < width) === lastRecord;
+	const isExport =
+		header.format.allowsUnknownColumns || header.format.columns.every(name => header.columns.includes(name));
+	if (isExport && isUnterminated && isOnlyShortRecord) {
+		throw new ImportError('truncatedFile', { lineNumber: lastRecord.lineNumber });
+	}
+	return isUnterminated || isOnlyShortRecord ? lastRecord.lineNumber : null;
+}
 
-	const { format, record: header } = candidate;
-	const columns = matchColumns(format, header.cells);
-	checkHeader(format, header, columns);
-	checkPreamble(header, allRecords);
-	// Files that were joined end to end repeat the header.
-	const isHeaderCopy = ({ cells }: CsvRecord) =>
-		cells.length > 1 && cells.every((cell, index) => cell === (header.cells[index] ?? ''));
-	const records = allRecords.filter(record => record.lineNumber > header.lineNumber && !isHeaderCopy(record));
-	for (const record of records) checkRecordWidth(header, record);
+/** Reads the records under `header`. A wrong header is rejected before any of them is read. */
+export async function readCsvTable(file: ImportFile, header: CsvHeader, options: ImportOptions): Promise<CsvTable> {
+	const { columnMatch, dateOrder = null } = options;
+	if (!columnMatch) checkColumns(header);
+	const names = columnMatch?.columns.map(column => column.name) ?? header.cells;
+	const columns = columnMatch?.columns.map(column => column.field) ?? header.columns;
+	const firstLineNumber = columnMatch?.hasHeader === false ? 1 : header.lineNumber + 1;
+
+	const records: CsvRecord[] = [];
+	let isUnterminated = false;
+	let isBehindFence = false;
+	for await (const batch of readCsvBatches(file, header.delimiter)) {
+		for (const record of batch.records) {
+			if (record.cells.length > MAX_CSV_COLUMN_COUNT) {
+				throw new ImportError('tooManyColumns', { lineNumber: record.lineNumber });
+			}
+			if (isMarkdownFence(record)) isBehindFence = record.lineNumber > header.lineNumber && !isBehindFence;
+			else if (record.lineNumber >= firstLineNumber && !isBehindFence) records.push(record);
+			else if (record.lineNumber < header.lineNumber) checkPreambleRecord(record);
+		}
+		checkCsvSize(file.byteCount, records.length, 0);
+		isUnterminated = batch.isUnterminated && !isBehindFence;
+	}
+
+	const incompleteLineNumber = findIncompleteLine(header, records, isUnterminated);
+	const taskRecords = records.filter(
+		record => record.lineNumber === header.lineNumber || !isHeaderCopy(header, record),
+	);
+	for (const record of taskRecords) checkRecordWidth(names, record);
 	const hasKnownValue = ({ cells }: CsvRecord) => cells.some((cell, index) => cell !== '' && columns[index]);
-	return { format, table: { columns, records: records.filter(hasKnownValue) } };
+	return {
+		fileName: file.name,
+		names,
+		columns,
+		records: taskRecords.filter(hasKnownValue),
+		fallbackDateOrder: dateOrder,
+		incompleteLineNumber,
+	};
 }

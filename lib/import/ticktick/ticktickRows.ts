@@ -1,13 +1,15 @@
 import * as v from 'valibot';
 
-import type { LocalDate } from '@/types/dates';
+import { addDays } from '@/lib/dates/localDate';
+import type { Instant, LocalDate } from '@/types/dates';
+import type { DateOrder } from '@/types/import';
 
 import { createDateReader, type WallClock } from './ticktickDates';
 import { booleanCell, createDateCell, createKeywordCell, textCell } from '../csv/cellSchemas';
+import type { CsvTable } from '../csv/csvTable';
 import { detectDateOrder } from '../csv/detectDateOrder';
-import type { DateOrder } from '../csv/parseDateCell';
 import { createRecordParser } from '../csv/parseRecord';
-import type { CsvTable } from '../csv/readCsvTable';
+import { drainArray } from '../drainArray';
 
 const DATE_COLUMNS = ['Start Date', 'Due Date', 'Created Time', 'Completed Time'];
 
@@ -42,24 +44,66 @@ function createRowSchema(dateOrder: DateOrder | null) {
 	});
 }
 
-export type TickTickRow = v.InferOutput<ReturnType<typeof createRowSchema>> & {
+type ParsedCells = v.InferOutput<ReturnType<typeof createRowSchema>>;
+
+/** Every row stays in memory until the subtasks have found their parents, so it holds only what a card needs. */
+export interface TickTickRow {
 	lineNumber: number;
+	taskId: string;
+	parentId: string;
+	listName: string;
+	folderName: string;
+	columnName: string;
+	title: string;
+	tags: string;
+	content: string;
+	reminder: string;
+	repeat: string;
+	priority: ParsedCells['Priority'];
+	status: ParsedCells['Status'];
+	createdAt: Instant | undefined;
+	completedAt: Instant | undefined;
 	start: WallClock | null;
+	/** For a range of whole days, the last of them. */
 	due: WallClock | null;
-};
+}
 
 export const TICKTICK_COLUMNS = Object.keys(createRowSchema(null).entries);
+
+/** TickTick ends a range of whole days at the midnight after its last day. */
+function getInclusiveEnd(start: WallClock | null, end: WallClock | null, isAllDay: boolean): WallClock | null {
+	const isDayRange = isAllDay && start !== null && end !== null && end.time === null && end.date > start.date;
+	return isDayRange ? { date: addDays(end.date, -1), time: null } : end;
+}
 
 export function parseTickTickRows(table: CsvTable, today: LocalDate): TickTickRow[] {
 	const parseRecord = createRecordParser(createRowSchema(detectDateOrder(table, DATE_COLUMNS, today)), table);
 	const readDate = createDateReader();
-	return table.records.map(record => {
-		const row = parseRecord(record);
-		const settings = { timeZone: row.Timezone, isAllDay: row['Is All Day'], isFloating: row['Is Floating'] };
-		const start = readDate(row['Start Date'], settings);
-		const isSingleDate = row['Start Date']?.instant === row['Due Date']?.instant;
-		const due = isSingleDate ? start : readDate(row['Due Date'], settings);
-		return Object.assign(row, { lineNumber: record.lineNumber, start, due });
+	return Array.from(drainArray(table.records), record => {
+		const cells = parseRecord(record);
+		const settings = { timeZone: cells.Timezone, isAllDay: cells['Is All Day'], isFloating: cells['Is Floating'] };
+		const start = readDate(cells['Start Date'], settings);
+		const isSingleDate = cells['Start Date']?.instant === cells['Due Date']?.instant;
+		const end = isSingleDate ? start : readDate(cells['Due Date'], settings);
+		return {
+			lineNumber: record.lineNumber,
+			taskId: cells.taskId,
+			parentId: cells.parentId,
+			listName: cells['List Name'],
+			folderName: cells['Folder Name'],
+			columnName: cells['Column Name'],
+			title: cells.Title,
+			tags: cells.Tags,
+			content: cells.Content,
+			reminder: cells.Reminder,
+			repeat: cells.Repeat,
+			priority: cells.Priority,
+			status: cells.Status,
+			createdAt: cells['Created Time']?.instant,
+			completedAt: cells['Completed Time']?.instant,
+			start,
+			due: getInclusiveEnd(start, end, settings.isAllDay ?? cells['Due Date']?.hasOffset ?? false),
+		};
 	});
 }
 
@@ -71,7 +115,7 @@ export function findRootRows(rows: TickTickRow[]): Map<TickTickRow, TickTickRow>
 	const rowsByTaskId = new Map(rows.filter(row => row.taskId !== '').map(row => [row.taskId, row]));
 	const getParent = (row: TickTickRow) => {
 		const parent = rowsByTaskId.get(row.parentId);
-		return row.Status === 'open' && parent?.Status !== 'open' ? undefined : parent;
+		return row.status === 'open' && parent?.status !== 'open' ? undefined : parent;
 	};
 	const rootsByRow = new Map<TickTickRow, TickTickRow>();
 	for (const row of rows.filter(getParent)) {

@@ -2,9 +2,10 @@ import { addDays, countDaysBetween } from '@/lib/dates/localDate';
 import { addMonths } from '@/lib/dates/localMonth';
 import { parseQuickAddText } from '@/lib/quickAdd/parseQuickAddText';
 import type { LocalDate, LocalTime, Moment } from '@/types/dates';
+import type { DateOrder } from '@/types/import';
 import type { QuickAddRule } from '@/types/quickAdd';
 
-import { findMonthNumber, parseDateCell, type DateOrder } from '../csv/parseDateCell';
+import { findMonthNumber, parseDateCell } from '../csv/parseDateCell';
 
 export interface TodoistDate {
 	date: LocalDate;

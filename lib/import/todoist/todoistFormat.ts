@@ -4,18 +4,17 @@ import * as v from 'valibot';
 import { buildDeadline } from '@/lib/cards/deadline';
 import { i18n } from '@/locales/i18n';
 import type { Moment } from '@/types/dates';
-import type { CardImport } from '@/types/import';
 
-import { buildCardImport } from '../buildCardImport';
-import { createIdFactory } from '../createIdFactory';
+import { createIdFactory, hashText } from '../createIdFactory';
+import { createTodoistDateReader, isRecurrenceText, type TodoistDate, type TodoistDateReader } from './todoistDates';
+import { getPersonName, getProjectName, splitComment, splitContent } from './todoistText';
 import { amountCell, countCell, createKeywordCell, textCell } from '../csv/cellSchemas';
+import type { CsvFormat, CsvTable } from '../csv/csvTable';
 import { detectDateOrder } from '../csv/detectDateOrder';
 import { parseDateCell } from '../csv/parseDateCell';
 import { createRecordParser } from '../csv/parseRecord';
-import type { CsvFormat, CsvTable } from '../csv/readCsvTable';
+import { drainArray } from '../drainArray';
 import { addSubtask, appendNotes, createImportedTask, keepInNotes, type ImportedTask } from '../importedTask';
-import { createTodoistDateReader, isRecurrenceText, type TodoistDate, type TodoistDateReader } from './todoistDates';
-import { getPersonName, splitComment, splitContent } from './todoistText';
 
 const rowSchema = v.object({
 	TYPE: v.nonNullable(createKeywordCell({ task: 'task', section: 'section', note: 'note', meta: 'meta' })),
@@ -32,6 +31,9 @@ const rowSchema = v.object({
 	DEADLINE: textCell,
 	DEADLINE_LANG: textCell,
 });
+
+/** The project that Todoist creates itself. It says nothing about a task. */
+const INBOX_NAME_PATTERN = /^(inbox|收件箱|收件匣)$/i;
 
 type Row = v.InferOutput<typeof rowSchema>;
 
@@ -57,7 +59,7 @@ function addDates(task: ImportedTask, row: Row, readDate: TodoistDateReader): vo
 	if (deadline) Object.assign(task.card, buildDeadline(deadline.date, deadline.time));
 }
 
-function createTask(id: string, row: Row, section: string, lineNumber: number): ImportedTask {
+function createTask(id: string, row: Row, containerNames: string[], lineNumber: number): ImportedTask {
 	const { title, labels, urls } = splitContent(row.CONTENT);
 	const task = createImportedTask(lineNumber, {
 		id,
@@ -65,7 +67,7 @@ function createTask(id: string, row: Row, section: string, lineNumber: number): 
 		notes: row.DESCRIPTION,
 		priority: row.PRIORITY ?? 0,
 		estimateMin: getEstimateMin(row),
-		tags: [...labels, section],
+		tags: [...labels, ...containerNames],
 		people: [getPersonName(row.RESPONSIBLE)],
 	});
 	appendNotes(task, urls.join('\n'));
@@ -93,52 +95,59 @@ function addComment(task: ImportedTask, content: string): void {
 }
 
 /** A comment on a project or a section has no card to join, so it becomes one. */
-function createCommentTask(id: string, content: string, section: string, lineNumber: number): ImportedTask {
+function createCommentTask(id: string, content: string, containerNames: string[], lineNumber: number): ImportedTask {
 	const [title = ''] = splitComment(content).text.split('\n');
-	const task = createImportedTask(lineNumber, { id, title, notes: '', tags: [section] });
+	const task = createImportedTask(lineNumber, { id, title, notes: '', tags: containerNames });
 	task.warnings.push({ code: 'projectComment', value: '' });
 	if (content !== title) addComment(task, content);
 	return task;
 }
 
-function parseTable(table: CsvTable, now: Moment): CardImport {
+function* readTasks(table: CsvTable, now: Moment): Generator<ImportedTask> {
 	const dateOrder = detectDateOrder(table, ['DATE', 'DEADLINE'], now.planningDate);
 	const readDate = createTodoistDateReader(dateOrder, now);
 	const parseRecord = createRecordParser(rowSchema, table);
-	const createId = createIdFactory('todoist');
+	const projectName = getProjectName(table.fileName);
+	const projectTag = INBOX_NAME_PATTERN.test(projectName) ? '' : projectName;
+	const projectHash = hashText(projectName.toLowerCase());
+	const createContentId = createIdFactory('todoist');
+	const createId = (identifyingValues: string[]) => `${createContentId(identifyingValues)}-${projectHash}`;
 	// Free text such as "in 5 days" identifies a row by its wording, because its date changes from day to day.
 	const getDateKey = (text: string) => parseDateCell(text.toLowerCase(), dateOrder)?.date ?? text;
 
-	const tasks: ImportedTask[] = [];
 	let section = '';
+	// The rows that follow may add comments and steps to this task.
 	let current: { task: ImportedTask; indent: number } | null = null;
-	for (const record of table.records) {
+	for (const record of drainArray(table.records)) {
 		const row = parseRecord(record);
 		const indent: number = Math.max(1, row.INDENT ?? 1);
 		if (row.TYPE === 'section') {
+			if (current) yield current.task;
 			section = row.CONTENT;
 			current = null;
 		}
 		const comment = { note: row.CONTENT, section: row.DESCRIPTION, task: '', meta: '' }[row.TYPE];
 		if (comment !== '' && current) addComment(current.task, comment);
-		else if (comment !== '') tasks.push(createCommentTask(createId([comment]), comment, section, record.lineNumber));
+		else if (comment !== '')
+			yield createCommentTask(createId([comment]), comment, [projectTag, section], record.lineNumber);
 		if (row.TYPE !== 'task') continue;
 
 		if (current && indent > current.indent) {
 			addChildRow(current.task, row);
 			continue;
 		}
+		if (current) yield current.task;
 		const id = createId([section, row.CONTENT, row.DESCRIPTION, getDateKey(row.DATE), getDateKey(row.DEADLINE)]);
-		current = { task: createTask(id, row, section, record.lineNumber), indent };
+		current = { task: createTask(id, row, [projectTag, section], record.lineNumber), indent };
 		addDates(current.task, row, readDate);
-		tasks.push(current.task);
 	}
-	return buildCardImport('todoist', tasks, now);
+	if (current) yield current.task;
 }
 
 export const todoistFormat: CsvFormat = {
+	name: 'todoist',
 	columns: Object.keys(rowSchema.entries),
 	requiredColumns: ['TYPE', 'CONTENT'],
 	allowsUnknownColumns: true,
-	parseTable,
+	readTasks,
 };

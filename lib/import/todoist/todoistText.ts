@@ -51,3 +51,16 @@ export function splitComment(content: string): { text: string; attachments: stri
 export function getPersonName(cell: string): string {
 	return cell.replace(/ ?\(\d+\)$/, '');
 }
+
+/**
+ * Only the name of an export says which project it holds. A backup's files add the project's id, as in
+ * `Home [2203306141].csv`, and a second download adds a counter, as in `Home (1).csv`.
+ */
+export function getProjectName(fileName: string): string {
+	return fileName
+		.normalize('NFC')
+		.replace(/(\.(csv|tsv|txt))+$/i, '')
+		.replace(/ ?\(\d\d?\)$/, '')
+		.replace(/ \[\w{6,}\]$/, '')
+		.trim();
+}

@@ -47,6 +47,7 @@ test('absent properties become empty', async () => {
 		location: '',
 		createdAt: null,
 		dueAt: null,
+		alarms: [],
 		recurrence: null,
 	});
 });
@@ -55,7 +56,17 @@ test('reads the due date', async () => {
 	expect((await readReminder({ dueDate: '2027-01-14T15:00:00.000Z' })).dueAt).toBe('2027-01-14T15:00:00.000Z');
 });
 
-test('reads the place of a location alarm', async () => {
+test.each([
+	['an absolute alarm', { absoluteDate: '2027-01-13T15:00:00.000Z', relativeOffset: 0 }, ['2027-01-13T15:00:00.000Z']],
+	['a relative alarm', { relativeOffset: -30 }, ['2027-01-14T14:30:00.000Z']],
+	['a location alarm', { relativeOffset: 0, structuredLocation: { title: 'Post office' } }, []],
+])('reads the times of %s', async (_description, alarm, expectedInstants) => {
+	expect((await readReminder({ dueDate: '2027-01-14T15:00:00.000Z', alarms: [alarm] })).alarms).toEqual(
+		expectedInstants,
+	);
+});
+
+test('reads the title of a location alarm', async () => {
 	const alarms = [{ relativeOffset: 0 }, { structuredLocation: { title: 'Post office' } }];
 	expect((await readReminder({ alarms })).location).toBe('Post office');
 });

@@ -1,30 +1,29 @@
-import type { FilePicker, PickedFile } from '@/types/adapters/import';
+import type { FilePicker, ImportFile, PickedFile } from '@/types/adapters/import';
 
-/** Returns the file that `selectFile` set, once; without one it behaves as a cancelled picker. */
+export function createImportFile(name: string, contents: string | Uint8Array): ImportFile {
+	const bytes = typeof contents === 'string' ? new TextEncoder().encode(contents) : contents;
+	return {
+		name,
+		byteCount: bytes.byteLength,
+		readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
+	};
+}
+
+/** Returns the files that `selectFile` added, once; without any it behaves as a cancelled picker. */
 export class FakeFilePicker implements FilePicker {
-	readCount = 0;
 	releaseCount = 0;
-	private nextFile: PickedFile | null = null;
+	private selectedFiles: PickedFile[] = [];
 
 	selectFile(name: string, contents: string | Uint8Array, overrides: Partial<PickedFile> = {}): void {
-		const bytes = typeof contents === 'string' ? new TextEncoder().encode(contents) : contents;
-		this.nextFile = {
-			name,
-			byteCount: bytes.byteLength,
-			readBytes: async () => {
-				this.readCount++;
-				return bytes;
-			},
-			release: () => {
-				this.releaseCount++;
-			},
-			...overrides,
-		};
+		const release = () => void this.releaseCount++;
+		this.selectedFiles.push({ ...createImportFile(name, contents), release, ...overrides });
 	}
 
 	async pickFile(): Promise<PickedFile | null> {
-		const file = this.nextFile;
-		this.nextFile = null;
-		return file;
+		return (await this.pickFiles())[0] ?? null;
+	}
+
+	async pickFiles(): Promise<PickedFile[]> {
+		return this.selectedFiles.splice(0);
 	}
 }

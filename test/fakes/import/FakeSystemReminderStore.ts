@@ -9,6 +9,7 @@ export function buildSystemReminder(fields: Pick<SystemReminder, 'title'> & Part
 		location: '',
 		createdAt: null,
 		dueAt: null,
+		alarms: [],
 		recurrence: null,
 		...fields,
 	};

@@ -50,8 +50,25 @@ test('an open card keeps its completion time in the notes', async () => {
 	expect(card).toMatchObject({ status: 'open', doneAt: null, notes: 'Completed: 2027-01-09' });
 });
 
-test.each(['90', '90.0', '9e1', '９０', '89,5'])('the estimate %s is 90 minutes', async estimate => {
-	expect((await parseFirstCard('title;estimate_min', `Call;${estimate}`)).estimateMin).toBe(90);
+test.each(['90', '90.0', '9e1', '９０', '89,5', '90 min', '1.5h', '1 h 30 min', '1:30', '90分钟', '1小时30分'])(
+	'the estimate %s is 90 minutes',
+	async estimate => {
+		expect((await parseFirstCard('title;estimate_min', `Call;${estimate}`)).estimateMin).toBe(90);
+	},
+);
+
+test.each(['n/a', 'N/A', '-', '—'])('%s is an empty cell', async text => {
+	const card = await parseFirstCard('title,notes,due,estimate_min,tags,recurrence', `Call${`,${text}`.repeat(5)}`);
+	expect(card).toMatchObject({ notes: '', dueAt: null, estimateMin: null, tags: [], ruleId: null });
+});
+
+test.each([
+	['In progress', 'open'],
+	['已完成', 'done'],
+	['TRUE', 'done'],
+	['Cancelled', 'burned'],
+])('the status %s is %s', async (text, status) => {
+	expect((await parseFirstCard('title,status', `Call,${text}`)).status).toBe(status);
 });
 
 test.each([

@@ -1,10 +1,10 @@
 import { convertReminderLists } from '@/lib/import/reminders/convertReminderLists';
 import { buildSystemReminder } from '@/test/fakes/import/FakeSystemReminderStore';
-import { validateAsBackup } from '@/test/support/importFiles';
+import { createImportMoment, validateAsBackup } from '@/test/support/importFiles';
 
 function convertReminder(fields) {
 	const reminders = [buildSystemReminder({ title: 'Call', ...fields })];
-	return convertReminderLists([{ id: 'list', title: 'Home', reminders }], new Date('2027-01-13T09:00'));
+	return convertReminderLists([{ id: 'list', title: 'Home', reminders }], createImportMoment());
 }
 
 const toInstant = localTime => new Date(localTime).toISOString();
@@ -22,6 +22,21 @@ test('a timed reminder is planned at its time', () => {
 test('a reminder at midnight has no time', () => {
 	const { cards } = convertReminder({ dueAt: toInstant('2027-01-14T00:00') });
 	expect(cards).toMatchObject([{ plannedDate: '2027-01-14', plannedTime: null }]);
+});
+
+test('early alarms become reminders', () => {
+	const alarms = [toInstant('2027-01-13T15:00'), toInstant('2027-01-14T15:00')];
+	expect(convertReminder({ dueAt: toInstant('2027-01-14T15:00'), alarms }).cards[0].reminderOffsets).toEqual([1440, 0]);
+});
+
+test('an alarm at the due time leaves the default reminders', () => {
+	const dueAt = toInstant('2027-01-14T15:00');
+	expect(convertReminder({ dueAt, alarms: [dueAt] }).cards[0].reminderOffsets).toBeNull();
+});
+
+test('a reminder with only an alarm is planned at the alarm', () => {
+	const { cards } = convertReminder({ alarms: [toInstant('2027-01-14T15:00')] });
+	expect(cards).toMatchObject([{ plannedDate: '2027-01-14', plannedTime: '15:00' }]);
 });
 
 test('a repeating reminder starts at its next due date', () => {

@@ -1,4 +1,4 @@
-import { parseFirstCard, parseLines } from '@/test/support/importFiles';
+import { parseContents, parseFirstCard, parseLines } from '@/test/support/importFiles';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
 const parsePlanned = (...values) => parseLines('title,planned', ...values.map(value => `Call,"${value}"`));
@@ -59,6 +59,11 @@ test.each(['02/03/2027', '０２/０３/２０２７', 'Tue 02/03/2027', '27/1/1
 		lineNumber: 3,
 		value,
 	});
+});
+
+test("the user's order settles an ambiguous date", async () => {
+	const { cards } = await parseContents('title,planned\nCall,02/03/2027', { dateOrder: 'dayFirst' });
+	expect(cards[0].plannedDate).toBe('2027-03-02');
 });
 
 test('rejects a file that uses both orders', async () => {

@@ -3,9 +3,8 @@ import Papa from 'papaparse';
 
 import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
 import { ImportError } from '@/lib/import/ImportError';
-import { parseImportFile } from '@/lib/import/parseImportFile';
 import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
-import { readImportFixture, validateAsBackup } from '@/test/support/importFiles';
+import { parseContents, readImportFixture, validateAsBackup } from '@/test/support/importFiles';
 
 const RUN_OPTIONS = { seed: 20270113, numRuns: 120 };
 const FIXTURE_NAMES = ['handful.csv', 'todoist.csv', 'ticktick.csv'];
@@ -55,7 +54,7 @@ const cellText = fc.oneof(
 /** Returns the problem with the outcome of parsing `bytes`, or null for valid rows or an `ImportError`. */
 async function findFault(bytes) {
 	try {
-		const rows = await parseImportFile(bytes, new Date('2027-01-13T09:00')).catch(error => {
+		const rows = await parseContents(bytes).catch(error => {
 			if (error instanceof ImportError) return null;
 			throw error;
 		});

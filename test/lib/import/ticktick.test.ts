@@ -106,8 +106,41 @@ test('ids do not depend on taskId, which every export renumbers', async () => {
 	expect((await parseCard({ taskId: 1 })).id).toBe((await parseCard({ taskId: 7 })).id);
 });
 
-test('an early reminder is kept in the notes', async () => {
-	expect(await parseCard({ Reminder: '-PT30M' })).toMatchObject({ notes: 'Reminder: -PT30M' });
+test.each([
+	['2027-01-16T16:00:00+0000', '2027-01-16T23:59'],
+	['2027-01-14T16:00:00+0000', null],
+])('a range of whole days that ends at the midnight %s has the deadline %s', async (end, dueAt) => {
+	const card = await parseCard({ 'Start Date': '2027-01-13T16:00:00+0000', 'Due Date': end, 'Is All Day': true });
+	expect(card).toMatchObject({ plannedDate: '2027-01-14', dueAt });
+});
+
+describe('reminders', () => {
+	const TIMED = createDates('2027-01-14 10:00:00');
+	const ALL_DAY = { ...createDates('2027-01-13T16:00:00+0000'), 'Is All Day': true };
+	const RANGE = { 'Start Date': '2027-01-14 10:00:00', 'Due Date': '2027-01-15 10:00:00' };
+
+	test.each([
+		['on time for a timed task', TIMED, 'PT0S', null],
+		['before a timed task', TIMED, '-PT60M\nPT0S', [60, 0]],
+		['at 09:00 of an all-day task', ALL_DAY, 'P0DT9H0M0S', [0]],
+		['at 09:00 two days before an all-day task', ALL_DAY, '-P1DT15H0M0S', [2880]],
+		['before the start of a range', RANGE, 'TRIGGER:-PT30M', [1470]],
+	])('%s', async (_description, dates, text, reminderOffsets) => {
+		expect(await parseCard({ ...dates, Reminder: text })).toMatchObject({ reminderOffsets, notes: '' });
+	});
+
+	test('one in the evening of an all-day task becomes its planned time', async () => {
+		expect((await parseCard({ ...ALL_DAY, Reminder: 'P0DT18H0M0S' })).plannedTime).toBe('18:00');
+	});
+
+	test('a fourth is kept in the notes', async () => {
+		const card = await parseCard({ ...TIMED, Reminder: '-PT5M\n-PT30M\n-PT1H\n-P1D' });
+		expect(card).toMatchObject({ reminderOffsets: [60, 30, 5], notes: 'Reminder: -P1D' });
+	});
+
+	test('one on a task without a date is kept in the notes', async () => {
+		expect(await parseCard({ Reminder: '-PT30M' })).toMatchObject({ notes: 'Reminder: -PT30M' });
+	});
 });
 
 test('a task without a title is named and reported', async () => {

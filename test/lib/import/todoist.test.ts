@@ -1,4 +1,4 @@
-import { parseFirstCard, parseLines, readImportFixture } from '@/test/support/importFiles';
+import { parseFiles, parseFirstCard, parseLines, readImportFixture } from '@/test/support/importFiles';
 
 const parseDate = (text, language = 'en') =>
 	parseLines('TYPE,CONTENT,DATE,DATE_LANG', `task,Call,"${text}",${language}`);
@@ -130,5 +130,32 @@ test.each([
 	expect(await parseDate(text, language)).toMatchObject({
 		cards: [{ plannedDate: null, notes }],
 		warnings: [{ code }],
+	});
+});
+
+describe('projects', () => {
+	const PROJECT = 'TYPE,CONTENT,INDENT,DATE\ntask,Plan,1,whenever\ntask,Book,2,\n';
+
+	test.each(['Home.csv', 'Home (2).csv', 'Home [2203306141].csv'])('%s is tagged with its project', async fileName => {
+		expect((await parseFiles({ [fileName]: PROJECT })).cards[0].tags).toEqual(['Home']);
+	});
+
+	test('equal tasks of two projects are separate cards with their own steps', async () => {
+		const { cards, steps } = await parseFiles({ 'Home.csv': PROJECT, 'Work.csv': PROJECT });
+		expect(new Set(steps.map(step => step.cardId))).toEqual(new Set([cards[0].id, cards[1].id]));
+		expect(cards[0].id).not.toBe(cards[1].id);
+	});
+
+	test('a warning names its file', async () => {
+		const { warnings } = await parseFiles({ 'Home.csv': PROJECT, 'Work.csv': PROJECT });
+		expect(warnings.map(warning => warning.fileName)).toEqual(['Home.csv', 'Work.csv']);
+	});
+
+	test.each([
+		[{ code: 'truncatedFile', fileName: 'Work.csv' }, 'Work.csv', `${PROJECT}task,Pa`],
+		[{ code: 'notTodoistProject', fileName: 'Sheet.csv' }, 'Sheet.csv', 'title\nCall'],
+		[{ code: 'duplicateProject', value: 'Home' }, 'Home (1).csv', PROJECT],
+	])('a second file is rejected with %j', async (expectedError, fileName, text) => {
+		await expect(parseFiles({ 'Home.csv': PROJECT, [fileName]: text })).rejects.toMatchObject(expectedError);
 	});
 });
