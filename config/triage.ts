@@ -4,6 +4,3 @@ export const DELEGATION_SNOOZE_DAY_COUNT = 7;
 
 /** The ISO weekday on which Today offers triage. */
 export const TRIAGE_WEEKDAY = 7;
-
-/** Holds the date on which the banner was dismissed. */
-export const TRIAGE_DISMISSED_FLAG = 'triageDismissedDate';

@@ -1,62 +1,86 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { SelectableCardRow } from '@/components/selection/SelectableCardRow';
+import type { CardSelection } from '@/components/selection/useCardSelection';
+import { SectionLabel } from '@/components/ui/Section';
 import { useCollapsedBuckets } from '@/hooks/useCollapsedBuckets';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
+import { addDays, getIsoWeekday } from '@/lib/dates/localDate';
 import { type Bucket, BUCKETS } from '@/lib/deck/groupDeckCards';
-import type { Card } from '@/types/card';
+import { type CardsByBucket, type DeckItem, listDeckItems } from '@/lib/deck/listDeckItems';
+import type { LocalDate } from '@/types/dates';
 
 import { BucketHeader } from './BucketHeader';
 import { CardList } from './CardList';
-import { CardRow } from './CardRow';
 
-/** A bucket's name stands for its header. */
-type Item = Bucket | Card;
-
-function getItemKey(item: Item): string {
-	return typeof item === 'string' ? `bucket:${item}` : `card:${item.id}`;
+function getItemType(item: DeckItem): string {
+	if ('bucket' in item) return 'bucket';
+	return 'date' in item ? 'day' : 'card';
 }
 
-function getItemType(item: Item): string {
-	return typeof item;
+function getItemKey(item: DeckItem): string {
+	if ('bucket' in item) return `bucket:${item.bucket}`;
+	return 'date' in item ? `day:${item.date}` : `card:${item.id}`;
 }
 
-export const BucketList = memo(function BucketList({ cardsByBucket }: { cardsByBucket: Record<Bucket, Card[]> }) {
+function DayHeading({ date }: { date: LocalDate }) {
+	const t = useTranslator();
+	const { today, formatWeekdayName } = useFormatter();
+	const weekday = formatWeekdayName(getIsoWeekday(date), 'long');
+	const dayText = t('deck.dayHeading', { weekday, day: Number(date.slice(8)) });
+	return <SectionLabel>{date === addDays(today, 1) ? t('common.tomorrow') : dayText}</SectionLabel>;
+}
+
+interface BucketListProps {
+	cardsByBucket: CardsByBucket;
+	selection: CardSelection;
+}
+
+export function BucketList({ cardsByBucket, selection }: BucketListProps) {
 	const { colors } = useTheme();
-	const listRef = useRef<FlashListRef<Item>>(null);
+	const listRef = useRef<FlashListRef<DeckItem>>(null);
 	const [pinnedIndex, setPinnedIndex] = useState(-1);
 	const { collapsedBuckets, toggleBucket } = useCollapsedBuckets();
-
-	const items = useMemo(
-		() =>
-			BUCKETS.flatMap((bucket): Item[] => [
-				bucket,
-				...(collapsedBuckets.includes(bucket) ? [] : cardsByBucket[bucket]),
-			]),
+	const { items, headerIndexes } = useMemo(
+		() => listDeckItems(cardsByBucket, collapsedBuckets),
 		[cardsByBucket, collapsedBuckets],
 	);
-	const headerIndices = useMemo(() => BUCKETS.map(bucket => items.indexOf(bucket)), [items]);
 
-	function renderItem({ item, index, target }: ListRenderItemInfo<Item>) {
-		if (typeof item !== 'string') return <CardRow card={item} />;
-
-		// The pinned header is a second copy of a row, and screen readers get only one of the two.
-		const isPinned = target === 'StickyHeader';
-		const handlePress = () => {
+	function renderHeader(bucket: Bucket, index: number, isPinned: boolean) {
+		function toggleExpanded() {
 			const offset = listRef.current?.getLayout(index)?.y;
 			if (isPinned && offset !== undefined) listRef.current?.scrollToOffset({ offset, animated: false });
-			toggleBucket(item);
-		};
+			toggleBucket(bucket);
+		}
+		// The pinned header is a second copy of a row, and screen readers get only one of the two.
 		return (
 			<View aria-hidden={!isPinned && index === pinnedIndex} style={{ backgroundColor: colors.background }}>
 				<BucketHeader
-					bucket={item}
-					cardCount={cardsByBucket[item].length}
-					isExpanded={!collapsedBuckets.includes(item)}
-					onPress={handlePress}
+					bucket={bucket}
+					cards={cardsByBucket[bucket]}
+					selection={selection}
+					isExpanded={!collapsedBuckets.includes(bucket)}
+					onToggleExpanded={toggleExpanded}
 				/>
 			</View>
+		);
+	}
+
+	function renderItem({ item, index, target }: ListRenderItemInfo<DeckItem>) {
+		if ('bucket' in item) return renderHeader(item.bucket, index, target === 'StickyHeader');
+		if ('date' in item) return <DayHeading date={item.date} />;
+		const bucket = BUCKETS[headerIndexes.findLastIndex(headerIndex => headerIndex < index)];
+		return (
+			<SelectableCardRow
+				card={item}
+				impliedDate={(bucket === 'thisWeek' && item.plannedDate) || undefined}
+				isSelected={selection.isSelected(item)}
+				onToggle={selection.toggleCards}
+			/>
 		);
 	}
 
@@ -67,8 +91,8 @@ export const BucketList = memo(function BucketList({ cardsByBucket }: { cardsByB
 			keyExtractor={getItemKey}
 			getItemType={getItemType}
 			renderItem={renderItem}
-			stickyHeaderIndices={headerIndices}
+			stickyHeaderIndices={headerIndexes}
 			onChangeStickyIndex={setPinnedIndex}
 		/>
 	);
-});
+}

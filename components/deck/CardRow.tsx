@@ -2,12 +2,14 @@ import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SelectionMark } from '@/components/selection/SelectionMark';
 import { Chip } from '@/components/ui/Chip';
 import { PRIORITY_LABEL_KEYS, PriorityDots } from '@/components/ui/PriorityDots';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useCardRelations } from '@/hooks/useCardRelations';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLate } from '@/hooks/useIsLate';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { type CardRelations, describeDeadline, listDetailParts } from '@/lib/format/describeCard';
@@ -21,9 +23,10 @@ import { CardCheckbox } from './CardCheckbox';
 import { DetailLine } from './DetailLine';
 import { HighlightedText } from './HighlightedText';
 
+const CONTENT_GAP = 10;
 const URGENCY_FILLS: Record<string, ColorName> = { overdue: 'actionDelete', soon: 'actionPrimary' };
 
-interface CardRowProps {
+export interface CardRowProps {
 	card: Card;
 	/** Replaces the detail line. */
 	detail?: string;
@@ -39,10 +42,17 @@ interface CardRowProps {
 	fill?: 'surface' | 'surfaceLow';
 	/** Defaults to opening the editor. Null makes the row plain text. */
 	onPress?: (() => void) | null;
+	/** Defined in selection mode, in which a selection mark replaces the row's controls. */
+	isSelected?: boolean;
+	touchableProps?: Pick<TouchableProps, 'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'>;
 }
 
 export const CardRow = memo(function CardRow(props: CardRowProps) {
-	const { card, detail, leading, trailing, fill = 'surfaceLow', onPress } = props;
+	const { card, detail, onPress, isSelected, touchableProps } = props;
+	const isSelecting = isSelected !== undefined;
+	const leading = isSelecting ? null : props.leading;
+	const trailing = isSelecting ? null : props.trailing;
+	const fill = isSelected ? 'surface' : (props.fill ?? 'surfaceLow');
 	const t = useTranslator();
 	const { colors, isCompact } = useTheme();
 	const router = useRouter();
@@ -51,7 +61,7 @@ export const CardRow = memo(function CardRow(props: CardRowProps) {
 
 	const parts =
 		detail === undefined ? listDetailParts(card, relations, formatter, props.impliedDate) : [{ text: detail }];
-	const deadline = describeDeadline(card, formatter);
+	const deadline = describeDeadline(card, formatter, useIsLate(card));
 	const neutralFill = fill === 'surface' ? 'surfaceLow' : 'surface';
 	const summary = [...parts.map(part => part.text), deadline?.accessibleText, t(PRIORITY_LABEL_KEYS[card.priority])];
 	const openEditor = () => router.navigate({ pathname: '/card/[id]', params: { id: card.id } });
@@ -63,6 +73,11 @@ export const CardRow = memo(function CardRow(props: CardRowProps) {
 	// On a narrow screen the chip moves under the title, which would otherwise have room for one word.
 	const content = (
 		<>
+			{isSelecting && (
+				<View style={styles.mark}>
+					<SelectionMark isSelected={isSelected} />
+				</View>
+			)}
 			<View style={styles.text}>
 				<Text variant="rowTitle" numberOfLines={3}>
 					<HighlightedText>{card.title}</HighlightedText>
@@ -81,7 +96,7 @@ export const CardRow = memo(function CardRow(props: CardRowProps) {
 	);
 
 	return (
-		<View style={[styles.row, leading === null && styles.insetRow, { backgroundColor: colors[fill] }]}>
+		<View style={[styles.row, leading === null && !isSelecting && styles.insetRow, { backgroundColor: colors[fill] }]}>
 			{leading === undefined ? <CardCheckbox card={card} /> : leading}
 			{onPress === null ? (
 				<View style={styles.content}>{content}</View>
@@ -90,7 +105,9 @@ export const CardRow = memo(function CardRow(props: CardRowProps) {
 					label={card.title}
 					aria-valuetext={summary.filter(Boolean).join(', ')}
 					onPress={() => (onPress ?? openEditor)()}
+					aria-selected={isSelected}
 					style={styles.content}
+					{...touchableProps}
 				>
 					{content}
 				</Touchable>
@@ -108,10 +125,11 @@ const styles = StyleSheet.create({
 		minHeight: SIZES.action,
 		flexDirection: 'row',
 		alignItems: 'center',
-		gap: 10,
+		gap: CONTENT_GAP,
 		paddingVertical: SPACING.groupGap,
 		paddingRight: SPACING.screenMargin,
 	},
+	mark: { marginRight: -CONTENT_GAP },
 	text: { flex: 1 },
 	detail: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 	trailing: { flexDirection: 'row', gap: SPACING.segmentGap, paddingVertical: 6, paddingRight: SPACING.groupGap },

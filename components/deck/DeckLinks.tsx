@@ -10,6 +10,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 
 const LINKS = [
 	{ href: '/snoozed', labelKey: 'deck.snoozed.title', icon: 'moon' },
+	{ href: '/waiting', labelKey: 'deck.waiting.title', icon: 'user-clock' },
 	{ href: '/triage', labelKey: 'triage.title', icon: 'inbox' },
 	{ href: '/deleted', labelKey: 'deck.deleted.title', icon: 'fire' },
 ] as const;
@@ -23,7 +24,7 @@ export function DeckLinks() {
 			{LINKS.map(({ href, labelKey, icon }) => (
 				<SegmentButton key={href} label={t(labelKey)} onPress={() => router.navigate(href)} style={styles.link}>
 					{!isCompact && <Icon name={icon} size={13} color="textMuted" />}
-					<Text variant="label" size={15} color="textMuted" numberOfLines={1}>
+					<Text variant="label" size={14} color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
 						{t(labelKey)}
 					</Text>
 				</SegmentButton>
@@ -33,5 +34,5 @@ export function DeckLinks() {
 }
 
 const styles = StyleSheet.create({
-	link: { gap: 6 },
+	link: { flexBasis: 'auto', gap: 6 },
 });

@@ -4,7 +4,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRowAction } from '@/hooks/useRowAction';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isTemplate } from '@/lib/cards/cardState';
 import { countRetentionDaysLeft } from '@/lib/cards/retention';
@@ -34,7 +33,6 @@ export function DeletedCardRow({ card, onPurge }: { card: Card; onPurge: () => v
 	const t = useTranslator();
 	const context = useAppContext();
 	const { formatDate } = useFormatter();
-	const { isPending, startAction } = useRowAction(card.id, () => restoreCard(context, card.id));
 	const dayCount = countRetentionDaysLeft(card.burnedAt ?? card.updatedAt, context.adapters.clock.getNow());
 	const occurrenceText = card.occurrenceDate === null ? '' : formatDate(card.occurrenceDate);
 	return (
@@ -48,9 +46,8 @@ export function DeletedCardRow({ card, onPurge }: { card: Card; onPurge: () => v
 					<IconButton
 						label={t('deck.deleted.restoreCard', { title: card.title })}
 						icon="rotate-left"
-						color={isPending ? 'onAccent' : 'actionComplete'}
-						fill={isPending ? 'actionComplete' : 'surface'}
-						onPress={startAction}
+						color="actionComplete"
+						onPress={() => void restoreCard(context, card.id)}
 					/>
 					<IconButton
 						label={t('deck.deleted.purgeCard', { title: card.title })}

@@ -29,8 +29,8 @@ export function DeletedCardsScreen() {
 			explanation={t('deck.deleted.explanation', { dayCount: DELETED_CARD_RETENTION_DAYS })}
 			emptyTitle={t('deck.deleted.emptyTitle')}
 			emptyMessage={t('deck.deleted.emptyMessage', { dayCount: DELETED_CARD_RETENTION_DAYS })}
-			color="actionDelete"
-			cards={cards}
+			illustration="deleted"
+			items={cards}
 			renderRow={card => <DeletedCardRow card={card} onPurge={() => setCardToPurge(card)} />}
 		>
 			{cardToPurge && (

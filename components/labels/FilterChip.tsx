@@ -7,6 +7,7 @@ import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { FilterMode } from '@/lib/deck/cardFilter';
+import { isTag } from '@/lib/labels/editLabels';
 import type { LabelCount } from '@/lib/search/countLabels';
 import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
@@ -16,7 +17,7 @@ const MAX_LABEL_WIDTH = 160;
 
 /** `label` starts with its `#` or `@`. */
 export function getLabelColor(label: string): ColorName {
-	return label.startsWith('#') ? 'actionSnooze' : 'actionSplit';
+	return isTag(label) ? 'actionSnooze' : 'actionSplit';
 }
 
 interface FilterChipProps extends Omit<TouchableProps, 'children'> {

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { getLabelColor } from '@/components/labels/FilterChip';
 import { Chip } from '@/components/ui/Chip';
 import type { LabelCount } from '@/lib/search/countLabels';
 import { SPACING } from '@/styles/tokens';
@@ -27,7 +28,7 @@ export function LabelChips({ labelCounts, isSingleLine, onSelect }: LabelChipsPr
 				<Chip
 					key={label}
 					label={`${label} · ${cardCount}`}
-					fill={label.startsWith('#') ? 'actionSnooze' : 'actionSplit'}
+					fill={getLabelColor(label)}
 					onPress={() => onSelect(label)}
 				/>
 			))}

@@ -1,9 +1,13 @@
-import { memo, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useLayoutEffect, useMemo } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { CardList } from '@/components/deck/CardList';
 import { CardRow } from '@/components/deck/CardRow';
 import { HighlightedWordsContext } from '@/components/deck/HighlightedText';
+import { SelectableCardRow } from '@/components/selection/SelectableCardRow';
+import { SelectionBar } from '@/components/selection/SelectionBar';
+import { SelectionHeader } from '@/components/selection/SelectionHeader';
+import { useCardSelection } from '@/components/selection/useCardSelection';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -34,15 +38,25 @@ function getItemKey(item: Item): string {
 interface SearchResultsProps {
 	query: string;
 	onChangeQuery: (query: string) => void;
+	/** While open cards are selected, the results show a header of their own and no done cards. */
+	onChangeIsSelecting: (isSelecting: boolean) => void;
 }
 
-export const SearchResults = memo(function SearchResults({ query, onChangeQuery }: SearchResultsProps) {
+export const SearchResults = memo(function SearchResults(props: SearchResultsProps) {
+	const { query, onChangeQuery, onChangeIsSelecting } = props;
 	const t = useTranslator();
 	const { words, openCards, doneCards, labelCounts, isLoading, loadMoreDoneCards } = useCardSearch(query);
+	const selection = useCardSelection(openCards);
+	const isSelecting = selection.isActive;
 	const items = useMemo(
-		() => [...listSectionItems('open', openCards), ...listSectionItems('done', doneCards)],
-		[openCards, doneCards],
+		() => listSectionItems('open', openCards).concat(listSectionItems('done', isSelecting ? [] : doneCards)),
+		[openCards, doneCards, isSelecting],
 	);
+
+	useLayoutEffect(() => {
+		onChangeIsSelecting(isSelecting);
+		if (isSelecting) Keyboard.dismiss();
+	}, [isSelecting, onChangeIsSelecting]);
 
 	function replaceLastWord(label: string) {
 		onChangeQuery(`${query.trimEnd().replace(/\S*$/, '')}${label} `);
@@ -51,7 +65,15 @@ export const SearchResults = memo(function SearchResults({ query, onChangeQuery 
 	function renderItem({ item }: { item: Item }) {
 		if (typeof item === 'string') return <SectionLabel>{t(`deck.search.${item}`)}</SectionLabel>;
 		const excerpt = createExcerpt(item.notes, listWordsOutsideTitle(item, words));
-		return <CardRow card={item} detail={excerpt} />;
+		if (item.status !== 'open') return <CardRow card={item} detail={excerpt} />;
+		return (
+			<SelectableCardRow
+				card={item}
+				detail={excerpt}
+				isSelected={selection.isSelected(item)}
+				onToggle={selection.toggleCards}
+			/>
+		);
 	}
 
 	if (words.length === 0) {
@@ -64,27 +86,32 @@ export const SearchResults = memo(function SearchResults({ query, onChangeQuery 
 			</>
 		);
 	}
-	if (items.length === 0 && !isLoading) {
+	if (items.length === 0 && !isLoading && !isSelecting) {
 		return (
 			<EmptyState
 				title={t('deck.search.emptyTitle')}
 				message={t('deck.search.emptyMessage')}
-				color="priorityNone"
+				illustration="search"
 				action={{ label: t('deck.search.clear'), onPress: () => onChangeQuery('') }}
 			/>
 		);
 	}
 	return (
 		<HighlightedWordsContext value={words}>
-			<LabelChips labelCounts={labelCounts} isSingleLine onSelect={replaceLastWord} />
+			{isSelecting ? (
+				<SelectionHeader selection={selection} />
+			) : (
+				<LabelChips labelCounts={labelCounts} isSingleLine onSelect={replaceLastWord} />
+			)}
 			<CardList
 				data={items}
 				drawDistance={DRAW_DISTANCE}
 				keyExtractor={getItemKey}
-				getItemType={item => typeof item}
+				getItemType={item => (typeof item === 'string' ? 'heading' : item.status)}
 				renderItem={renderItem}
 				onEndReached={loadMoreDoneCards}
 			/>
+			{isSelecting && <SelectionBar selection={selection} />}
 		</HighlightedWordsContext>
 	);
 });

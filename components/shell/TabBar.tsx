@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 
 import { FocusBar } from '@/components/focus/FocusBar';
 import { Icon } from '@/components/ui/Icon';
@@ -21,11 +21,14 @@ const TABS = {
 	review: { labelKey: 'review.title', icon: 'chart-simple' },
 } as const;
 
-export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, emitter, navigateToTab }: BottomTabBarProps) {
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const { paddingBottom } = useScreenPadding();
 	const router = useRouter();
+
+	// A screen hides the bar through its `tabBarStyle` option, as the Deck does while cards are selected.
+	const screenStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
 
 	function selectTab(routeName: string) {
 		const route = state.routes.find(candidate => candidate.name === routeName);
@@ -56,7 +59,7 @@ export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
 	}
 
 	return (
-		<View style={[styles.container, { paddingBottom }]}>
+		<Animated.View style={[styles.container, { paddingBottom }, screenStyle]}>
 			<FocusBar />
 			<SegmentBar role="tablist" roundEdge="bottom" style={styles.bar}>
 				{renderTab('index')}
@@ -71,7 +74,7 @@ export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
 				{renderTab('calendar')}
 				{renderTab('review')}
 			</SegmentBar>
-		</View>
+		</Animated.View>
 	);
 }
 

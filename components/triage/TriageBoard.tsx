@@ -1,71 +1,95 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { returnCard } from '@/components/stack/animations';
+import { DelegateSheet } from '@/components/deck/DelegateSheet';
+import { resetCardPosition } from '@/components/stack/animations';
 import { CardStack } from '@/components/stack/CardStack';
+import { isMotionIdle } from '@/components/stack/useCardMotion';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
+import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDeadlineNote } from '@/hooks/useDeadlineNote';
 import { useTranslator } from '@/hooks/useTranslator';
 import { addDays } from '@/lib/dates/localDate';
-import { type ActionResult, isSuccess } from '@/services/actions/runAction';
 import { dismissToast } from '@/services/actions/toasts';
+import { completeCard } from '@/services/cards/completeCard';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
-import { delegateCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
+import { keepCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
 import type { Card } from '@/types/card';
-import type { TriageAction } from '@/types/triage';
+import type { LocalDate, LocalTime } from '@/types/dates';
+import type { TriageAction, TriageBoxAction, TriageSource } from '@/types/triage';
 
 import { BurnOverlay } from './BurnOverlay';
-import { DelegateSheet } from './DelegateSheet';
-import { StaleCard } from './StaleCard';
 import { TriageBox } from './TriageBox';
+import { TriageCard } from './TriageCard';
+import { TRIAGE_STYLES } from './triageStyles';
 import { useTriageDrag } from './useTriageDrag';
 
 const CARD_WIDTH_RATIO = 0.74;
 
 interface TriageBoardProps {
+	source: TriageSource;
 	topCard: Card;
 	/** The cards still to sort, `topCard` first. */
 	cards: readonly Card[];
-	onChoose: (cardId: string, action: TriageAction) => void;
+	onChoose: (card: Card, action: TriageAction | null) => void;
 }
 
-/** The stack between the four boxes. */
-export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
+/** The stack between the four boxes, above Keep and Done. */
+export function TriageBoard({ source, topCard, cards, onChoose }: TriageBoardProps) {
 	const t = useTranslator();
 	const context = useAppContext();
+	const router = useRouter();
 	const today = useAppStore(state => state.planningDate);
 	const getDeadlineNote = useDeadlineNote(topCard);
-	const [openPicker, setOpenPicker] = useState<TriageAction | null>(null);
+	const [openSheet, setOpenSheet] = useState<'schedule' | 'delegate' | null>(null);
 	const { motion, gesture, sendCard, target, boxProgress, burnProgress } = useTriageDrag(topCard.id, handleDrop);
 
-	function handleDrop(action: TriageAction) {
-		onChoose(topCard.id, action);
-		if (action === 'doNow') void finishAction(planCardForToday(context, topCard.id));
-		else if (action === 'burn') void finishAction(softDeleteCard(context, topCard.id));
-		else showPicker(action);
+	async function handleDrop(action: TriageAction) {
+		onChoose(topCard, action);
+		if (action === 'schedule' || action === 'delegate') return showSheet(action);
+		const services = {
+			doNow: () => planCardForToday(context, topCard.id),
+			burn: () => softDeleteCard(context, topCard.id),
+			keep: () => keepCard(context, topCard.id, source),
+			complete: () => completeCard(context, topCard.id),
+		};
+		const { status } = await services[action]();
+		if (status !== 'saved') resetCardPosition(motion);
 	}
 
-	function showPicker(action: TriageAction) {
-		// Undoing the previous action would put another card under the picker.
+	function showSheet(action: 'schedule' | 'delegate') {
+		// Undoing the previous action would put another card under the sheet.
 		const { toast } = context.store.getState();
 		if (toast) dismissToast(context, toast.id);
-		setOpenPicker(action);
+		setOpenSheet(action);
 	}
 
-	async function finishAction(pendingResult: Promise<ActionResult<unknown>>) {
-		setOpenPicker(null);
-		if (!isSuccess(await pendingResult)) returnCard(motion);
+	function confirmSchedule(date: LocalDate, time: LocalTime | null) {
+		setOpenSheet(null);
+		void scheduleCard(context, topCard.id, date, time);
 	}
 
-	function cancelPicker() {
-		setOpenPicker(null);
-		returnCard(motion);
+	function openCard() {
+		if (!isMotionIdle(motion)) return;
+		// An edit must not count as the action of a sheet that was cancelled.
+		onChoose(topCard, null);
+		router.navigate({ pathname: '/card/[id]', params: { id: topCard.id } });
 	}
 
-	const renderBox = (action: TriageAction) => (
+	const renderBox = (action: TriageBoxAction) => (
 		<TriageBox action={action} target={target} progress={boxProgress} onPress={() => sendCard(action)} />
+	);
+	const renderButton = (action: 'keep' | 'complete') => (
+		<SegmentButton
+			label={t(`triage.actions.${action}`)}
+			icon={TRIAGE_STYLES[action].icon}
+			iconColor={TRIAGE_STYLES[action].color}
+			fill="surface"
+			onPress={() => sendCard(action)}
+		/>
 	);
 
 	return (
@@ -79,14 +103,18 @@ export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
 				motion={motion}
 				gesture={gesture}
 				maxWidthRatio={CARD_WIDTH_RATIO}
-				renderCard={(card, size) => <StaleCard card={card} size={size} />}
+				renderCard={(card, size) => <TriageCard card={card} source={source} size={size} onOpen={openCard} />}
 				overlay={<BurnOverlay progress={burnProgress} />}
 			/>
-			<SegmentBar roundEdge="bottom">
+			<SegmentBar>
 				{renderBox('delegate')}
 				{renderBox('burn')}
 			</SegmentBar>
-			{openPicker === 'schedule' && (
+			<SegmentBar roundEdge="bottom">
+				{renderButton('keep')}
+				{renderButton('complete')}
+			</SegmentBar>
+			{openSheet === 'schedule' && (
 				<DatePickerSheet
 					hasTime
 					title={t('triage.scheduleTitle')}
@@ -94,17 +122,11 @@ export function TriageBoard({ topCard, cards, onChoose }: TriageBoardProps) {
 					initialDate={addDays(today, 1)}
 					minimumDate={today}
 					getNote={getDeadlineNote}
-					onConfirm={(date, time) => void finishAction(scheduleCard(context, topCard.id, date, time))}
-					onClose={cancelPicker}
+					onConfirm={confirmSchedule}
+					onClose={() => setOpenSheet(null)}
 				/>
 			)}
-			{openPicker === 'delegate' && (
-				<DelegateSheet
-					card={topCard}
-					onConfirm={person => void finishAction(delegateCard(context, topCard.id, person))}
-					onClose={cancelPicker}
-				/>
-			)}
+			{openSheet === 'delegate' && <DelegateSheet card={topCard} onClose={() => setOpenSheet(null)} />}
 		</>
 	);
 }

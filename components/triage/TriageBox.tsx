@@ -12,7 +12,7 @@ import type { TriageAction } from '@/types/triage';
 
 import { TRIAGE_STYLES } from './triageStyles';
 
-const HEIGHT_RATIO = 0.125;
+const HEIGHT_RATIO = 0.11;
 /** Below the threshold the fill stays faint, so that a full box always means that a release drops the card. */
 const APPROACH_OPACITY = 0.45;
 
@@ -32,8 +32,8 @@ export function TriageBox({ action, target, progress, onPress }: TriageBoxProps)
 	const label = t(`triage.actions.${action}`);
 
 	const fillStyle = useAnimatedStyle(() => {
-		const nearness = target.get() === action ? progress.get() : 0;
-		return { opacity: nearness === 1 ? 1 : nearness * APPROACH_OPACITY };
+		const dropProgress = target.get() === action ? progress.get() : 0;
+		return { opacity: dropProgress === 1 ? 1 : dropProgress * APPROACH_OPACITY };
 	});
 
 	const renderContent = (contentColor: ColorName) => (

@@ -7,7 +7,7 @@ import type { TriageAction } from '@/types/triage';
 
 import { TRIAGE_STYLES } from './triageStyles';
 
-/** One segment per card of the batch, in the color of its box. It stays visible while a toast covers the header. */
+/** One segment per card of the batch, in the color of its box. It stays visible while a toast replaces the title. */
 export function TriageProgress({ batchSize, chosenActions }: { batchSize: number; chosenActions: TriageAction[] }) {
 	const { colors } = useTheme();
 	return (

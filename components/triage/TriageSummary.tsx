@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { CardFan } from '@/components/ui/CardFan';
 import { Headline } from '@/components/ui/Headline';
+import { Illustration } from '@/components/ui/illustrations/Illustration';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
@@ -10,23 +10,26 @@ import { TRIAGE_BATCH_SIZE } from '@/config/triage';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
-import type { TriageAction } from '@/types/triage';
+import type { TriageAction, TriageSource } from '@/types/triage';
 
 import { TRIAGE_STYLES } from './triageStyles';
 
 interface TriageSummaryProps {
+	source: TriageSource;
 	chosenActions: TriageAction[];
-	/** The stale cards that remain. */
-	staleCount: number;
+	/** The cards of `source` that remain. */
+	remainingCount: number;
 	onContinue: () => void;
 }
 
-export function TriageSummary({ chosenActions, staleCount, onContinue }: TriageSummaryProps) {
+export function TriageSummary({ source, chosenActions, remainingCount, onContinue }: TriageSummaryProps) {
 	const t = useTranslator();
 	const goBack = useGoBack();
-	const hasMore = staleCount > 0;
+	const hasMore = remainingCount > 0;
 	const continueLabel =
-		staleCount >= TRIAGE_BATCH_SIZE ? t('triage.summary.tenMore') : t('triage.summary.more', { count: staleCount });
+		remainingCount >= TRIAGE_BATCH_SIZE
+			? t('triage.summary.tenMore')
+			: t('triage.summary.more', { count: remainingCount });
 
 	const renderTile = (action: TriageAction) => (
 		<StatTile
@@ -39,21 +42,23 @@ export function TriageSummary({ chosenActions, staleCount, onContinue }: TriageS
 	return (
 		<>
 			<View style={styles.intro}>
-				<CardFan color="actionComplete" />
+				<Illustration name="handDone" />
 				<Headline
 					lines={[{ text: t('triage.summary.title', { count: chosenActions.length }), color: 'actionComplete' }]}
 				/>
 				<Text color="textMuted">
-					{hasMore ? t('triage.summary.remaining', { count: staleCount }) : t('triage.summary.allClear')}
+					{hasMore ? t('triage.summary.remaining', { count: remainingCount }) : t(`triage.${source}.allClear`)}
 				</Text>
 			</View>
 			<View style={styles.tiles}>
 				<SegmentBar>
 					{renderTile('doNow')}
 					{renderTile('schedule')}
+					{renderTile('delegate')}
 				</SegmentBar>
 				<SegmentBar>
-					{renderTile('delegate')}
+					{renderTile('keep')}
+					{renderTile('complete')}
 					{renderTile('burn')}
 				</SegmentBar>
 			</View>

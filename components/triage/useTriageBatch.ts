@@ -1,33 +1,47 @@
 import { useState } from 'react';
 
 import { TRIAGE_BATCH_SIZE } from '@/config/triage';
-import { useTables } from '@/hooks/useTables';
-import { listOldestCards, listStaleCards } from '@/lib/triage/listStaleCards';
+import { useAppStore } from '@/hooks/useAppStore';
+import { isSortable, listOldestCards, listTriageCards } from '@/lib/triage/listStaleCards';
 import type { Card } from '@/types/card';
-import type { TriageAction } from '@/types/triage';
+import type { TriageAction, TriageSource } from '@/types/triage';
 
-function takeBatchIds(staleCards: readonly Card[]): string[] {
-	return listOldestCards(staleCards, TRIAGE_BATCH_SIZE).map(card => card.id);
+interface TriageChoice {
+	action: TriageAction;
+	/** The row before the action. An undo, or a failed write, puts the same object back. */
+	card: Card;
 }
 
-/** One round of triage. A card is pending for as long as it is stale, so an undo puts it back by itself. */
-export function useTriageBatch() {
-	const staleCards = useTables(listStaleCards);
-	const [batchIds, setBatchIds] = useState(() => takeBatchIds(staleCards));
-	const [actionsById, setActionsById] = useState<Record<string, TriageAction>>({});
-	const pendingCards = staleCards
-		.filter(card => batchIds.includes(card.id))
-		.sort((first, second) => batchIds.indexOf(first.id) - batchIds.indexOf(second.id));
+/** One round of triage. A card is pending until an action changes it, so that editing it keeps it on the stack. */
+export function useTriageBatch(source: TriageSource) {
+	const tables = useAppStore(state => state.tables);
+	const today = useAppStore(state => state.planningDate);
+	const sourceCards = listTriageCards(tables, today, source);
+	const takeBatchIds = () => listOldestCards(sourceCards, TRIAGE_BATCH_SIZE, source).map(card => card.id);
+	const [batchIds, setBatchIds] = useState(takeBatchIds);
+	const [choicesById, setChoicesById] = useState<Record<string, TriageChoice | undefined>>({});
 
-	const sortedIds = batchIds.filter(cardId => !pendingCards.some(card => card.id === cardId));
+	const pendingCards: Card[] = [];
+	const chosenActions: TriageAction[] = [];
+	for (const cardId of batchIds) {
+		const card = tables.cards.get(cardId);
+		const choice = choicesById[cardId];
+		if (choice && choice.card !== card) chosenActions.push(choice.action);
+		else if (card && isSortable(card, today)) pendingCards.push(card);
+	}
 
 	return {
 		batchSize: batchIds.length,
 		pendingCards,
-		staleCount: staleCards.length,
-		chosenActions: sortedIds.flatMap(cardId => actionsById[cardId] ?? []),
-		recordAction: (cardId: string, action: TriageAction) =>
-			setActionsById(actions => ({ ...actions, [cardId]: action })),
-		startNextBatch: () => setBatchIds(takeBatchIds(staleCards)),
+		remainingCount: sourceCards.length,
+		chosenActions,
+		/** A null `action` withdraws the choice. */
+		recordChoice(card: Card, action: TriageAction | null) {
+			setChoicesById(choices => ({ ...choices, [card.id]: action ? { action, card } : undefined }));
+		},
+		startNextBatch() {
+			setBatchIds(takeBatchIds());
+			setChoicesById({});
+		},
 	};
 }

@@ -10,8 +10,9 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { dismissCard, returnCard } from '@/components/stack/animations';
+import { dismissCard, resetCardPosition } from '@/components/stack/animations';
 import { useCardMotion } from '@/components/stack/useCardMotion';
+import { isSecondSwipe } from '@/components/ui/doubleTap';
 import { useAdapters } from '@/hooks/useAdapters';
 import type { TriageAction } from '@/types/triage';
 
@@ -32,7 +33,10 @@ function findBox(isLeft: boolean, isUp: boolean): TriageAction {
 	return isLeft ? 'delegate' : 'burn';
 }
 
-/** Dragging the top card into a box. `sendCard` does the same for a tap; `onDrop` runs once the card is gone. */
+/**
+ * Dragging the top card into a box. `sendCard` does the same for a tap. `onDrop` runs once the card is gone, but at
+ * once for an action that needs a sheet, behind which the card returns to the stack.
+ */
 export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => void) {
 	const { haptics } = useAdapters();
 	const motion = useCardMotion(cardId);
@@ -40,6 +44,7 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 	const { width, height } = useWindowDimensions();
 	const target = useSharedValue<TriageAction>('doNow');
 	const flameHeight = useSharedValue(0);
+	const isIgnored = useSharedValue(false);
 	const playHaptic = (effect: 'selection' | 'impact') => haptics.play(effect);
 
 	function playDeleteAnimation() {
@@ -60,9 +65,14 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 	function sendCard(action: TriageAction) {
 		'worklet';
 		if (motion.isLeaving.get()) return;
-		motion.isLeaving.set(true);
 		target.set(action);
 		scheduleOnRN(playHaptic, 'impact');
+		if (action === 'schedule' || action === 'delegate') {
+			resetCardPosition(motion);
+			return scheduleOnRN(onDrop, action);
+		}
+
+		motion.isLeaving.set(true);
 		if (action === 'burn' && !isMotionReduced) return playDeleteAnimation();
 
 		const { directionX, directionY } = TRIAGE_STYLES[action];
@@ -71,8 +81,11 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 	}
 
 	const gesture = usePanGesture({
+		onBegin: () => {
+			isIgnored.set(isSecondSwipe());
+		},
 		onUpdate: ({ translationX, translationY, absoluteX }) => {
-			if (motion.isLeaving.get()) return;
+			if (isIgnored.get() || motion.isLeaving.get()) return;
 			const progress = Math.min(1, Math.abs(translationY) / (height * THRESHOLD_HEIGHT_RATIO));
 			const box = findBox(absoluteX < width / 2, translationY < 0);
 			if (progress === 1 && (motion.progress.get() < 1 || box !== target.get())) scheduleOnRN(playHaptic, 'selection');
@@ -83,9 +96,9 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 			motion.progress.set(progress);
 		},
 		onDeactivate: ({ canceled }) => {
-			if (motion.isLeaving.get()) return;
+			if (isIgnored.get() || motion.isLeaving.get()) return;
 			if (!canceled && motion.progress.get() === 1) sendCard(target.get());
-			else returnCard(motion);
+			else resetCardPosition(motion);
 		},
 	});
 

@@ -24,6 +24,11 @@
 				scrollbar-width: none;
 			}
 
+			/* A swipe on a row leaves vertical scrolling to the list, as it does on a phone. */
+			[data-testid='swipe-row'] {
+				touch-action: pan-y !important;
+			}
+
 			/* A multiline input grows with its text, as it does on a phone. */
 			textarea:not(.panel *) {
 				field-sizing: content;

@@ -14,7 +14,7 @@ export type Bucket = (typeof BUCKETS)[number];
 
 const THIS_WEEK_DAY_COUNT = 6;
 
-function getBucketDate(card: Card): LocalDate | null {
+export function getBucketDate(card: Card): LocalDate | null {
 	return card.plannedDate ?? getDueDate(card);
 }
 
@@ -33,16 +33,32 @@ function compareCards(first: Card, second: Card): number {
 	);
 }
 
-/** Returns the cards of each bucket, by date. Today lists the hand first. */
+/**
+ * Reorders the cards of Today outside the hand, which come sorted by date: those due by `today` first, by deadline,
+ * then the plans of `today`, then the missed plans. Late cards thus lead at any time of day.
+ */
+function orderTodayCards(cards: Card[], today: LocalDate): Card[] {
+	const dueCards: Card[] = [];
+	const plannedCards: Card[] = [];
+	const missedCards: Card[] = [];
+	for (const card of cards) {
+		const dueDate = getDueDate(card);
+		if (dueDate !== null && dueDate <= today) dueCards.push(card);
+		else if (card.plannedDate === today) plannedCards.push(card);
+		else missedCards.push(card);
+	}
+	return dueCards.sort((first, second) => compareNullLast(first.dueAt, second.dueAt)).concat(plannedCards, missedCards);
+}
+
+/** Returns the cards of each bucket, by date. Today lists the hand first, then late deadlines. */
 export const groupDeckCards = memoizeSelector((tables, today): Record<Bucket, Card[]> => {
-	const handCardIds = getHandCardIds(tables, today);
+	const handIndexes = new Map(getHandCardIds(tables, today).map((cardId, index) => [cardId, index]));
 	const weekEnd = addDays(today, THIS_WEEK_DAY_COUNT);
 	const handCards: Card[] = [];
 	const otherCards: Card[] = [];
-	for (const card of listDeckCards(tables, today)) (handCardIds.includes(card.id) ? handCards : otherCards).push(card);
+	for (const card of listDeckCards(tables, today)) (handIndexes.has(card.id) ? handCards : otherCards).push(card);
 
-	handCards.sort((first, second) => handCardIds.indexOf(first.id) - handCardIds.indexOf(second.id));
-	const buckets: Record<Bucket, Card[]> = { today: handCards, thisWeek: [], someday: [], noDate: [] };
+	const buckets: Record<Bucket, Card[]> = { today: [], thisWeek: [], someday: [], noDate: [] };
 	const dateGroups = [...groupRows(otherCards, getBucketDate)].sort(([first], [second]) =>
 		compareNullLast(first, second),
 	);
@@ -50,5 +66,8 @@ export const groupDeckCards = memoizeSelector((tables, today): Record<Bucket, Ca
 		const bucket = buckets[getBucket(date, today, weekEnd)];
 		for (const card of cards.sort(compareCards)) bucket.push(card);
 	}
-	return buckets;
+
+	const getHandIndex = (card: Card) => handIndexes.get(card.id) ?? 0;
+	handCards.sort((first, second) => getHandIndex(first) - getHandIndex(second));
+	return { ...buckets, today: handCards.concat(orderTodayCards(buckets.today, today)) };
 });

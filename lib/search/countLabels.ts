@@ -18,24 +18,25 @@ export function createLabel(label: string): CardLabel {
 	return { label, key: label.toLowerCase() };
 }
 
-function buildCardLabels({ tags, people, delegatedTo }: Card): CardLabel[] {
+/** Returns the tags and people of a card, including the person to whom it is delegated. */
+export function buildLabels({ tags, people, delegatedTo }: Pick<Card, 'tags' | 'people' | 'delegatedTo'>): CardLabel[] {
 	const labels = [...tags.map(tag => createLabel(`#${tag}`)), ...people.map(name => createLabel(`@${name}`))];
 	if (delegatedTo === null) return labels;
 	const delegate = createLabel(`@${delegatedTo}`);
 	return labels.some(({ key }) => key === delegate.key) ? labels : [...labels, delegate];
 }
 
-/** Returns the tags and people of `card`, including the person to whom it is delegated. */
+/** Like `buildLabels`, but cached. */
 export function listCardLabels(card: Card): readonly CardLabel[] {
 	let labels = labelsByCard.get(card);
 	if (labels === undefined) {
-		labels = buildCardLabels(card);
+		labels = buildLabels(card);
 		labelsByCard.set(card, labels);
 	}
 	return labels;
 }
 
-/** Returns the tags and people of `cards` that contain the lower-case `word`, most used first. */
+/** Returns the tags and people of `cards` that contain the folded `word`, most used first. */
 export function countLabels(cards: readonly Card[], word = ''): LabelCount[] {
 	const countsByKey = new Map<string, LabelCount>();
 	for (const card of cards) {

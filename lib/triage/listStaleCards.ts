@@ -1,29 +1,42 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { STALE_DAY_COUNT } from '@/config/triage';
-import { isPlannedLater } from '@/lib/cards/cardState';
+import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { compareNullLast } from '@/lib/compare';
 import { addDays, parseLocalDate } from '@/lib/dates/localDate';
+import { listMissedPlans } from '@/lib/deal/undealtCards';
 import { listDeckCards } from '@/lib/deck/listOpenCards';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+import type { Tables } from '@/types/tables';
+import type { TriageSource } from '@/types/triage';
+
+/** Returns whether `card` is open and neither a snooze, a later plan nor a rule will bring it up. */
+export function isSortable(card: Card, today: LocalDate): boolean {
+	return card.status === 'open' && card.ruleId === null && !isSnoozed(card, today) && !isPlannedLater(card, today);
+}
 
 /** Returns the cards untouched for STALE_DAY_COUNT calendar days or more that nothing else will bring up. */
 export const listStaleCards = memoizeSelector((tables, today): readonly Card[] => {
 	const firstFreshInstant = startOfDay(parseLocalDate(addDays(today, 1 - STALE_DAY_COUNT))).toISOString();
-	return listDeckCards(tables, today).filter(
-		card => card.lastTouchedAt < firstFreshInstant && card.ruleId === null && !isPlannedLater(card, today),
-	);
+	return listDeckCards(tables, today).filter(card => card.lastTouchedAt < firstFreshInstant && isSortable(card, today));
 });
 
-/** Returns the `count` cards that have been untouched longest, oldest first, without sorting the others. */
-export function listOldestCards(cards: readonly Card[], count: number): Card[] {
+export function listTriageCards(tables: Tables, today: LocalDate, source: TriageSource): readonly Card[] {
+	return source === 'stale' ? listStaleCards(tables, today) : listMissedPlans(tables, today);
+}
+
+/** Returns the `count` cards untouched longest or, of missed plans, planned earliest, without sorting the others. */
+export function listOldestCards(cards: readonly Card[], count: number, source: TriageSource = 'stale'): Card[] {
+	const sortField = source === 'stale' ? 'lastTouchedAt' : 'plannedDate';
+	const compareAge = (first: Card, second: Card) => compareNullLast(first[sortField], second[sortField]);
 	const oldestCards: Card[] = [];
 	cards.forEach(card => {
 		const newestKept = oldestCards[count - 1];
-		if (newestKept && card.lastTouchedAt >= newestKept.lastTouchedAt) return;
+		if (newestKept && compareAge(card, newestKept) >= 0) return;
 		oldestCards.push(card);
-		oldestCards.sort((first, second) => compareNullLast(first.lastTouchedAt, second.lastTouchedAt)).splice(count);
+		oldestCards.sort(compareAge).splice(count);
 	});
 	return oldestCards;
 }

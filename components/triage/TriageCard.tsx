@@ -1,17 +1,31 @@
+import { StyleSheet } from 'react-native';
+
 import { CardFace } from '@/components/stack/CardFace';
 import type { CardSize } from '@/components/stack/CardStack';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { countDaysBetween, toLocalDate } from '@/lib/dates/localDate';
 import { describeDeadline } from '@/lib/format/describeCard';
 import type { Card } from '@/types/card';
+import type { TriageSource } from '@/types/triage';
 
-export function StaleCard({ card, size }: { card: Card; size: CardSize }) {
+interface TriageCardProps {
+	card: Card;
+	source: TriageSource;
+	size: CardSize;
+	onOpen: () => void;
+}
+
+/** Shows how long ago the card was last touched or, for a missed plan, planned. */
+export function TriageCard({ card, source, size, onOpen }: TriageCardProps) {
 	const t = useTranslator();
 	const formatter = useFormatter();
-	const touchedDate = toLocalDate(new Date(card.lastTouchedAt));
+	const missedDate = source === 'missedPlans' ? card.plannedDate : null;
+	const date = missedDate ?? toLocalDate(new Date(card.lastTouchedAt));
+	const dayCount = countDaysBetween(date, formatter.today);
 	const [firstTag] = card.tags;
 	const badgeLabel =
 		(card.delegatedTo && t('deck.row.waitingOn', { name: card.delegatedTo })) ??
@@ -22,13 +36,20 @@ export function StaleCard({ card, size }: { card: Card; size: CardSize }) {
 		<CardFace
 			card={card}
 			size={size}
+			background={
+				<Touchable
+					label={t('triage.openCard', { title: card.title })}
+					onPress={onOpen}
+					style={StyleSheet.absoluteFill}
+				/>
+			}
 			badge={badgeLabel ? <Chip label={badgeLabel} fill="cardTint" /> : null}
 			footer={
 				<Text color="cardTextMuted" size={14} numberOfLines={2} maxFontSizeMultiplier={1}>
-					{t('triage.untouchedSince', { date: formatter.formatShortDate(touchedDate) })}
+					{t(missedDate ? 'triage.plannedFor' : 'triage.untouchedSince', { date: formatter.formatShortDate(date) })}
 				</Text>
 			}
-			corner={{ value: countDaysBetween(touchedDate, formatter.today), unit: t('triage.dayUnit') }}
+			corner={dayCount > 0 ? { value: dayCount, unit: t('triage.dayUnit', { count: dayCount }) } : null}
 		/>
 	);
 }

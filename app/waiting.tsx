@@ -1,0 +1,1 @@
+export { WaitingCardsScreen as default } from '@/components/deck/WaitingCardsScreen';
