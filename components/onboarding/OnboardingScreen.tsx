@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { DailyHandRows } from '@/components/reminders/ReminderSettings';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { CardFan } from '@/components/ui/CardFan';
 import { BackHeader, HeaderTitle } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/illustrations/Illustration';
@@ -28,6 +27,7 @@ import { updateSettings } from '@/services/settings/updateSettings';
 import { selectSettings } from '@/store/selectors';
 import { SPACING } from '@/styles/tokens';
 
+import { CardFan } from './CardFan';
 import { ChoiceGrid } from './ChoiceGrid';
 import { OnboardingIntro } from './OnboardingIntro';
 import { PracticeStack } from './PracticeStack';

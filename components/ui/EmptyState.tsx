@@ -5,7 +5,6 @@ import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 
 import { ActionButton, type ActionButtonProps } from './ActionButton';
-import { CardFan } from './CardFan';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { SegmentBar } from './SegmentBar';
 import { Text } from './Text';
@@ -18,7 +17,7 @@ interface EmptyStateProps {
 	message: string;
 	/** Each state has its own. */
 	illustration?: IllustrationName;
-	/** The color of the fan that stands in for a missing `illustration`. */
+	/** @deprecated Pass `illustration`. */
 	color?: ColorName;
 	action?: ActionButtonProps;
 	/** Shown under the message. */
@@ -26,11 +25,11 @@ interface EmptyStateProps {
 }
 
 /** Fills the remaining height, with its action at the bottom. */
-export function EmptyState({ title, message, illustration, color, action, children }: EmptyStateProps) {
+export function EmptyState({ title, message, illustration = 'hand', action, children }: EmptyStateProps) {
 	return (
 		<View style={styles.container}>
 			<View style={styles.content}>
-				{illustration ? <Illustration name={illustration} /> : <CardFan color={color} />}
+				<Illustration name={illustration} />
 				<Text role="heading" variant="headline" maxFontSizeMultiplier={1} style={styles.centered}>
 					{title}
 				</Text>

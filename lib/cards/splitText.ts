@@ -1,6 +1,8 @@
 import { MAX_TITLE_LENGTH } from '@/config/limits';
 import type { Card } from '@/types/card';
 
+import { removeListMarker } from './normalizeCardFields';
+
 type CardText = Pick<Card, 'title' | 'notes'>;
 
 const URL_TAIL = String.raw`(?:[^\s。，；、？！]*[^\s。，；、？！;,.?!])?`;
@@ -41,7 +43,6 @@ function createTokenPattern(separators: string): RegExp {
 
 const PRIMARY_TOKEN_PATTERN = createTokenPattern(String.raw`。，；;,.\r\n`);
 const FALLBACK_TOKEN_PATTERN = createTokenPattern('？！?!、');
-const LIST_MARKER_PATTERN = /^[ \t]*(?:[-*•]|\d{1,3}[.)])[ \t]+/gm;
 const FINAL_ABBREVIATION_PATTERN = new RegExp(`(${FINAL_ABBREVIATION}) (?!${WEEKDAY}|${MONTH})(?=([a-z]{2}))`, 'gi');
 /** The heading of an enumeration, as in 买菜：鸡蛋、牛奶. */
 const ENUMERATION_HEADING_PATTERN = /^[^、：:]+(?:：|: )(?=[^、]+、)/;
@@ -65,7 +66,7 @@ function cutAtSeparators(text: string, tokenPattern: RegExp): string[] {
 /** Cuts `text` at 。，；;,. and line breaks, except inside a number, date, abbreviation, file name, URL or address. */
 export function splitText(text: string): string[] {
 	const preparedText = text
-		.replace(LIST_MARKER_PATTERN, '')
+		.replace(/.+/g, removeListMarker)
 		.replace(FINAL_ABBREVIATION_PATTERN, (match, abbreviation: string, nextLetters: string) =>
 			/[A-Z][a-z]/.test(nextLetters) ? `${abbreviation}\n` : match,
 		);

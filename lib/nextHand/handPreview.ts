@@ -39,7 +39,8 @@ export function createHandPreview(tables: Tables, date: LocalDate): HandPreview 
 }
 
 function omitCards(cards: readonly Card[], omittedCardIds: readonly string[]): Card[] {
-	return cards.filter(card => !omittedCardIds.includes(card.id));
+	const omittedIds = new Set(omittedCardIds);
+	return cards.filter(card => !omittedIds.has(card.id));
 }
 
 function listIds(cards: readonly Card[]): string[] {

@@ -21,7 +21,7 @@ export const shell = {
 		closingMessage: 'After closing time no new cards are dealt, the screen dims, and reminders wait until morning.',
 		startLine1: 'Ready',
 		startLine2: 'to deal',
-		startMessage: 'Add a few cards, or bring them from Todoist, TickTick or a backup.',
+		startMessage: 'Add a few cards, or import them from another app.',
 		importTasks: 'Import my tasks',
 		start: 'Start',
 	},

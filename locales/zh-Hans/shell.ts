@@ -9,8 +9,8 @@ export const shell: typeof english = {
 		practice: {
 			badge: '练习',
 			message: '每天几张牌，一次只看一张。',
-			complete: '做完了，就往右滑',
-			postpone: '今天不做？往左滑',
+			complete: '做完了，\n往右滑',
+			postpone: '今天不做？\n往左滑',
 			flipHint: '轻点翻面',
 			backTitle: '这是卡片背面',
 			backMessage: '你的卡片背面会写着日期，以及为什么发到这张。现在滑一下试试。',

@@ -1,5 +1,5 @@
 import { expect, test } from '@/test/e2e/support/fixtures';
-import { buildTestCard } from '@/test/support/builders';
+import { buildTestCard, buildTestSteps } from '@/test/support/builders';
 
 const cards = ['First', 'Second', 'Third', 'Fourth'].map(title => buildTestCard(title));
 
@@ -18,6 +18,36 @@ test('a double tap on Deal more does not act on the new card', async ({ app, pag
 	await expect(page.getByTestId('top-card')).toBeVisible();
 	await app.touch.holdStill(1000);
 	expect(await listStatuses(app)).toEqual(['done', 'open', 'open', 'open']);
+});
+
+test('a double tap on Set in a date sheet does not reach the editor underneath', async ({ app, page }) => {
+	await app.open({ rows: { cards }, path: '/card/First' });
+	await page.getByRole('button', { name: /^Due/ }).tap();
+	await page.getByRole('button', { name: 'Next month' }).tap();
+
+	await app.touch.doubleTap(page.getByRole('button', { name: /^Set\b/ }), { gapMs: 300 });
+
+	await expect(page.getByRole('dialog')).toBeHidden();
+	expect(await listStatuses(app)).toEqual(['open', 'open', 'open', 'open']);
+});
+
+test('a double tap on a step checks one step', async ({ app, page }) => {
+	const steps = buildTestSteps('First', [...'abcdefgh']);
+	await app.open({ rows: { cards: cards.slice(0, 1), steps } });
+
+	await app.touch.doubleTap(page.getByRole('checkbox', { name: 'b', exact: true }));
+
+	await app.waitUntilIdle();
+	expect((await app.readRows()).steps.filter(step => step.done)).toHaveLength(1);
+});
+
+test('quick taps page through the months', async ({ app, page }) => {
+	await app.open({ rows: { cards }, path: '/card/First' });
+	await page.getByRole('button', { name: /^Due/ }).tap();
+
+	await app.touch.doubleTap(page.getByRole('button', { name: 'Next month' }), { gapMs: 150 });
+
+	await expect(page.getByText('March 2027')).toBeVisible();
 });
 
 test('a double tap on a row does not close the sheet that it opens', async ({ app, page }) => {

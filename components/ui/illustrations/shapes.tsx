@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
@@ -6,12 +6,19 @@ import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/styles/palettes';
 
 const CANVAS_HEIGHT = 206;
+/** A smaller drawing would not be recognizable. */
+const MIN_VISIBLE_HEIGHT = 40;
 const CARD_RECT = { x: -56, y: -78, width: 112, height: 156, rx: 7 };
 
 /** 284 by 206 points with the origin in the center. It shrinks when its column runs out of height. */
 export function Canvas({ children }: { children: ReactNode }) {
+	const [isTooShort, setIsTooShort] = useState(false);
 	return (
-		<View aria-hidden style={styles.canvas}>
+		<View
+			aria-hidden
+			onLayout={({ nativeEvent }) => setIsTooShort(nativeEvent.layout.height < MIN_VISIBLE_HEIGHT)}
+			style={[styles.canvas, isTooShort && styles.hidden]}
+		>
 			<Svg width="100%" height="100%" viewBox="-142 -103 284 206" style={StyleSheet.absoluteFill}>
 				{children}
 			</Svg>
@@ -112,4 +119,5 @@ export function CardOutline({ color = 'textMuted', children, ...transform }: Tra
 
 const styles = StyleSheet.create({
 	canvas: { alignSelf: 'stretch', height: CANVAS_HEIGHT, minHeight: 0, flexShrink: 1 },
+	hidden: { opacity: 0 },
 });

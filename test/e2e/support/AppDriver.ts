@@ -105,6 +105,12 @@ export class AppDriver {
 		await this.touch.release();
 	}
 
+	async longPress(target: TouchTarget): Promise<void> {
+		await this.touch.pressDown(target);
+		await this.touch.holdStill(LONG_PRESS_MS);
+		await this.touch.release();
+	}
+
 	/** Long-presses `source`, moves to `destination` and releases. */
 	async drag(source: TouchTarget, destination: TouchTarget): Promise<void> {
 		const destinationPoint = await resolvePoint(destination);

@@ -1,6 +1,6 @@
 import type { ColorName } from '@/styles/palettes';
 
-import { Canvas, CardShape, Group } from './illustrations/shapes';
+import { Canvas, CardShape, Group } from '@/components/ui/illustrations/shapes';
 
 const FAN_COLORS: readonly ColorName[] = ['actionSplit', 'actionPrimary', 'actionFocus'];
 const MAX_SPREAD_DEGREES = 40;
@@ -11,14 +11,8 @@ const PIVOT_Y = 143;
 /** Lowers the outer cards, so that their corners stay behind the middle card. */
 const DROP_PER_DEGREE = 0.8;
 
-interface CardFanProps {
-	/** One color for every card. By default the cards take the priority colors. */
-	color?: ColorName;
-	cardCount?: number;
-}
-
 /** The illustration of a hand of `cardCount` cards. */
-export function CardFan({ color, cardCount = 3 }: CardFanProps) {
+export function CardFan({ cardCount }: { cardCount: number }) {
 	const stepDegrees = Math.min(MAX_STEP_DEGREES, MAX_SPREAD_DEGREES / Math.max(1, cardCount - 1));
 	return (
 		<Canvas>
@@ -26,7 +20,7 @@ export function CardFan({ color, cardCount = 3 }: CardFanProps) {
 				const angle = (index - (cardCount - 1) / 2) * stepDegrees;
 				return (
 					<Group key={index} y={PIVOT_Y + Math.abs(angle) * DROP_PER_DEGREE} angle={angle}>
-						<CardShape y={-PIVOT_DISTANCE} accent={color ?? FAN_COLORS[index % FAN_COLORS.length]} />
+						<CardShape y={-PIVOT_DISTANCE} accent={FAN_COLORS[index % FAN_COLORS.length]} />
 					</Group>
 				);
 			})}
