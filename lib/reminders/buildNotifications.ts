@@ -9,7 +9,7 @@ import type { Card } from '@/types/card';
 import type { LocationReminder } from '@/types/location';
 import type { Settings } from '@/types/settings';
 
-import { getSubjectMs, type Reminder } from './cardReminders';
+import type { Reminder } from './cardReminders';
 import type { CardReminder, PlannedNotification } from './planReminders';
 
 const LOCATION_ALERT_PREFIX = 'location:';
@@ -55,8 +55,8 @@ function describeReminder(reminder: Reminder, formatter: Formatter, translate: T
 	const { type, subject, offsetMin, fireAtMs, deferredFromMs } = reminder;
 	if (!subject) return translate('reminders.text.requested');
 
-	const dayOffset = countDaysBetween(toLocalDate(new Date(fireAtMs)), subject.date);
-	const isPast = subject.time === null ? dayOffset < 0 : fireAtMs > getSubjectMs(subject);
+	const dayOffset = fireAtMs === subject.timeMs ? 0 : countDaysBetween(toLocalDate(new Date(fireAtMs)), subject.date);
+	const isPast = subject.time === null ? dayOffset < 0 : fireAtMs > subject.timeMs;
 	const kind = subject.kind === 'due' && isPast ? 'overdue' : subject.kind;
 	const dayKey = DAY_NAME_KEYS.get(dayOffset);
 	const day = dayKey ? translate(dayKey) : formatter.formatDate(subject.date);
@@ -72,8 +72,7 @@ function describeReminder(reminder: Reminder, formatter: Formatter, translate: T
 }
 
 function compareSubjects(first: CardReminder, second: CardReminder): number {
-	const getTimeMs = ({ reminder }: CardReminder) => (reminder.subject ? getSubjectMs(reminder.subject) : 0);
-	return getTimeMs(first) - getTimeMs(second);
+	return (first.reminder.subject?.timeMs ?? 0) - (second.reminder.subject?.timeMs ?? 0);
 }
 
 function buildBody({ entries }: PlannedNotification, formatter: Formatter, translate: Translate): NotificationBody {

@@ -22,6 +22,8 @@ export interface ReminderSubject {
 	kind: 'planned' | 'due';
 	date: LocalDate;
 	time: LocalTime | null;
+	/** The epoch milliseconds of `date` at `time`, or at `UNTIMED_REMINDER_TIME` without one. */
+	timeMs: number;
 }
 
 export interface Reminder {
@@ -41,37 +43,40 @@ export function isFrequent(frequency: Frequency | undefined): boolean {
 	return frequency === 'daily' || frequency === 'weekly';
 }
 
-export function getSubjectMs({ date, time }: ReminderSubject): number {
-	return toEpochMs(date, time ?? UNTIMED_REMINDER_TIME);
+function buildSubject(kind: ReminderSubject['kind'], date: LocalDate, time: LocalTime | null): ReminderSubject {
+	return { kind, date, time, timeMs: toEpochMs(date, time ?? UNTIMED_REMINDER_TIME) };
 }
 
 function findPlan({ plannedDate, plannedTime }: ReminderSchedule): ReminderSubject | null {
-	return plannedDate === null ? null : { kind: 'planned', date: plannedDate, time: plannedTime };
+	return plannedDate === null ? null : buildSubject('planned', plannedDate, plannedTime);
 }
 
 /** Returns what `reminderOffsets` count back from: the deadline, or else the plan. */
 export function findMainSubject(schedule: ReminderSchedule): ReminderSubject | null {
 	const dueDate = getDueDate(schedule);
-	return dueDate === null ? findPlan(schedule) : { kind: 'due', date: dueDate, time: getDueTime(schedule) };
+	return dueDate === null ? findPlan(schedule) : buildSubject('due', dueDate, getDueTime(schedule));
 }
 
 /** Whole days keep the wall-clock time across a change of DST; any other offset is elapsed time. */
 function buildOffsetReminder(subject: ReminderSubject, offsetMin: number): Reminder {
 	const fireAtMs =
 		offsetMin > 0 && offsetMin % minutesInDay === 0
-			? getSubjectMs({ ...subject, date: addDays(subject.date, -offsetMin / minutesInDay) })
-			: getSubjectMs(subject) - offsetMin * millisecondsInMinute;
+			? toEpochMs(addDays(subject.date, -offsetMin / minutesInDay), subject.time ?? UNTIMED_REMINDER_TIME)
+			: subject.timeMs - offsetMin * millisecondsInMinute;
 	return { type: 'offset', subject, offsetMin, fireAtMs, deferredFromMs: null };
 }
 
-function listOffsetReminders(schedule: ReminderSchedule, frequency: Frequency | undefined): Reminder[] {
-	const subject = findMainSubject(schedule);
+function listOffsetReminders(
+	schedule: ReminderSchedule,
+	subject: ReminderSubject | null,
+	frequency: Frequency | undefined,
+): Reminder[] {
 	if (subject === null) return [];
 	if (schedule.reminderOffsets) return schedule.reminderOffsets.map(offset => buildOffsetReminder(subject, offset));
 
 	const deadlineOffsets = subject.time === null ? [0] : DEFAULT_DEADLINE_OFFSETS_MIN;
 	const reminders = subject.kind === 'due' ? deadlineOffsets.map(offset => buildOffsetReminder(subject, offset)) : [];
-	const plan = findPlan(schedule);
+	const plan = subject.kind === 'planned' ? subject : findPlan(schedule);
 	const remindsWithoutTime = frequency !== undefined && !isFrequent(frequency);
 	if (plan && (plan.time !== null || remindsWithoutTime)) reminders.push(buildOffsetReminder(plan, 0));
 	return reminders;
@@ -93,7 +98,7 @@ function applyClosingTime(reminder: Reminder, history: ClosingHistory): Reminder
 	const deferred = { ...reminder, fireAtMs: night.morningAtMs, deferredFromMs: fireAtMs };
 	if (type === 'repeat') return [deferred];
 	const summaryLine = buildSummaryLine(subject, night.summaryAtMs);
-	const isTooLate = subject !== null && offsetMin > 0 && night.morningAtMs >= getSubjectMs(subject);
+	const isTooLate = subject !== null && offsetMin > 0 && night.morningAtMs >= subject.timeMs;
 	return isTooLate ? [summaryLine] : [summaryLine, deferred];
 }
 
@@ -135,10 +140,12 @@ export function listReminders(
 	const deferReminders = (list: Reminder[]) =>
 		ignoresClosingTime ? list : list.flatMap(reminder => applyClosingTime(reminder, history));
 
-	const requested = listOffsetReminders(schedule, frequency).filter(entry => !isSilencedBySnooze(entry, schedule));
+	const subject = findMainSubject(schedule);
+	const requested = listOffsetReminders(schedule, subject, frequency).filter(
+		entry => !isSilencedBySnooze(entry, schedule),
+	);
 	if (requested.length === 0 && !extraReminderAt) return requested;
 
-	const subject = findMainSubject(schedule);
 	const reminders = deferReminders(requested);
 	if (requested.length > 0 && !ignoresClosingTime) reminders.unshift(...listDeadlineSummaryLines(subject, history));
 	// The user asked for this very time, so the closing time does not move it.

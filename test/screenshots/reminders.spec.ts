@@ -1,3 +1,5 @@
+import { buildDeadline } from '@/lib/cards/deadline';
+import { describeReminderOffset } from '@/lib/reminders/reminderOffsets';
 import { buildTestCard } from '@/test/support/builders';
 
 import { test } from './support/fixtures';
@@ -94,4 +96,44 @@ test('notes in the editor and in Settings', async ({ app, page, t, capture }) =>
 		await app.navigate('/settings');
 		await captureAround(t('reminders.settings.notifications'), `reminders-settings-${suffix}`);
 	}
+});
+
+test('the Remind row and its sheet', async ({ app, page, t, variant, capture }) => {
+	const title = variant.language === 'en' ? 'Send the essay to Kim' : '把论文发给小金';
+	const cards = [buildTestCard(title, { id: 'essay', ...buildDeadline('2027-01-15', '23:59') }), buildTestCard('Read')];
+	const remindRow = page.getByRole('button', { name: `${t('reminders.remind.label')}, ` }).filter({ visible: true });
+	const centerRow = () => remindRow.evaluate(element => element.scrollIntoView({ block: 'center' }));
+	const chooseOffset = offsetMin => page.getByRole('checkbox', { name: describeReminderOffset(offsetMin, t) }).tap();
+
+	await app.open({ path: '/card/essay', rows: { cards }, permissions: GRANTED });
+	await centerRow();
+	await capture('remind-row');
+	await remindRow.tap();
+	await capture('remind-default');
+	await chooseOffset(1440);
+	await chooseOffset(0);
+	await findButton(page, t('reminders.remind.other')).tap();
+	await capture('remind-other');
+	await findButton(page, t('reminders.remind.add')).tap();
+	await page.getByRole('switch', { name: t('reminders.remind.repeats') }).tap();
+	await capture('remind-full');
+	await page
+		.getByRole('dialog')
+		.getByRole('switch', { name: t('reminders.closing.label') })
+		.tap();
+	await findButton(page, t('common.set')).tap();
+	await centerRow();
+	await capture('remind-row-own');
+
+	await app.navigate('/card/Read');
+	await remindRow.tap();
+	await capture('remind-undated');
+});
+
+test('the morning hand', async ({ app, page, t, capture }) => {
+	await app.open({ path: '/settings', permissions: GRANTED });
+	const dailySwitch = page.getByRole('switch', { name: t('reminders.dailyHand.label') });
+	await dailySwitch.tap();
+	await dailySwitch.evaluate(element => element.scrollIntoView({ block: 'center' }));
+	await capture('reminders-daily');
 });
