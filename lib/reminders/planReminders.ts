@@ -4,10 +4,11 @@ import { RESERVED_SLOT_DAY_COUNT, RESERVED_SLOT_RATIO } from '@/config/reminders
 import { findRule } from '@/lib/cards/findCard';
 import { addDays } from '@/lib/dates/localDate';
 import { listStoredOpenCards } from '@/lib/deck/listOpenCards';
-import { listSeries, type Series } from '@/lib/series/listSeries';
+import { getLeadDays, listSeries, type Series } from '@/lib/series/listSeries';
 import { findVirtualOccurrence, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
 import type { Card } from '@/types/card';
 import type { LocalDate, Moment } from '@/types/dates';
+import type { Frequency } from '@/types/recurrence';
 import type { Tables } from '@/types/tables';
 
 import { isFrequent, listReminders, type Reminder } from './cardReminders';
@@ -44,12 +45,27 @@ interface PlanInput {
 	today: LocalDate;
 	nowMs: number;
 	history: ClosingHistory;
+	/** Changes with `history` and with the time zone. */
+	cacheKey: string;
 }
 
-function listUpcomingReminders({ tables, nowMs, history }: PlanInput, card: Card): CardReminder[] {
+const reminderCache = new WeakMap<Card, { cacheKey: string; frequency?: Frequency; reminders: Reminder[] }>();
+
+/** Caches `listReminders`, because every write plans again and changes few cards. */
+function listCachedReminders({ history, cacheKey }: PlanInput, card: Card, frequency?: Frequency): Reminder[] {
+	const entry = reminderCache.get(card);
+	if (entry?.cacheKey === cacheKey && entry.frequency === frequency) return entry.reminders;
+	const reminders = listReminders(card, frequency, history);
+	reminderCache.set(card, { cacheKey, frequency, reminders });
+	return reminders;
+}
+
+function listUpcomingReminders(input: PlanInput, card: Card): CardReminder[] {
+	const { tables, nowMs } = input;
 	if (card.plannedDate === null && card.dueAt === null && card.extraReminderAt === null) return [];
 	const frequency = findRule(tables, card)?.freq;
-	const upcoming = listReminders(card, frequency, history).filter(({ fireAtMs }) => fireAtMs > nowMs);
+	const upcoming = listCachedReminders(input, card, frequency).filter(({ fireAtMs }) => fireAtMs > nowMs);
+	if (upcoming.length === 0) return [];
 	const firstDeadlineAlert = upcoming.find(({ subject }) => subject?.kind === 'due');
 
 	function getRank(reminder: Reminder): number {
@@ -63,15 +79,15 @@ function listUpcomingReminders({ tables, nowMs, history }: PlanInput, card: Card
 
 /** Returns a function that lists the reminders of further occurrences, up to all that fire within `dayCount` days. */
 function createSeriesExpander(input: PlanInput, series: Series): (dayCount: number) => CardReminder[] {
-	const { tables, today, history } = input;
+	const { tables, today } = input;
 	const sample = findVirtualOccurrence(tables, series);
-	const frequency = sample && findRule(tables, sample)?.freq;
-	const [firstReminder] = sample ? listReminders(sample, frequency, history) : [];
+	const frequency = series.rule.freq;
+	const [firstReminder] = sample ? listCachedReminders(input, sample, frequency) : [];
 	if (!sample || !firstReminder) return () => [];
 
-	// A reminder can precede its occurrence by weeks. The further day allows for DST.
+	// A reminder can precede its occurrence by weeks. The sample's run-up may be cut short, and DST can add a day.
 	const leadMs = toEpochMs(sample.occurrenceDate, '00:00') - firstReminder.fireAtMs;
-	const leadDayCount = Math.max(0, Math.ceil(leadMs / millisecondsInDay)) + 1;
+	const leadDayCount = Math.max(0, Math.ceil(leadMs / millisecondsInDay)) + getLeadDays(series) + 1;
 	let start = series.currentDate ?? today;
 
 	return dayCount => {
@@ -140,6 +156,9 @@ export function planReminders(
 	const nowMs = Date.parse(now.instant);
 	// An entry from the future is left over from before the clock was set back.
 	const former = formerClosedPeriods.filter(({ replacedAtMs }) => replacedAtMs <= nowMs);
-	const input = { tables, today: now.planningDate, nowMs, history: { current: tables.settings, former } };
+	const { closingTime, dayStartTime } = tables.settings;
+	const history = { current: { closingTime, dayStartTime }, former };
+	const cacheKey = JSON.stringify([history, new Date(nowMs).getTimezoneOffset()]);
+	const input = { tables, today: now.planningDate, nowMs, history, cacheKey };
 	return allocateSlots(groupNotifications(listCandidates(input, slotCount)), slotCount);
 }

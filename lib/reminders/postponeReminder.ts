@@ -4,7 +4,7 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { REMIND_LATER_DELAY_MIN, UNTIMED_REMINDER_TIME } from '@/config/reminders';
 import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { findRule } from '@/lib/cards/findCard';
-import { planCard } from '@/lib/cards/transitions';
+import { markUnsnoozed, planForTomorrow } from '@/lib/cards/transitions';
 import { touchCard } from '@/lib/cards/writeCard';
 import { addDays } from '@/lib/dates/localDate';
 import type { Draft } from '@/lib/tables/Draft';
@@ -42,10 +42,8 @@ function findReminderOn({ tables }: Draft, card: Card, date: LocalDate): Reminde
 export function postponeReminder(draft: Draft, card: Card): number {
 	const today = draft.now.planningDate;
 	const tomorrow = addDays(today, 1);
-	const awakeCard = isSnoozed(card, tomorrow) ? touchCard(draft, card, { snoozeUntil: null }) : card;
-	const plannedCard = isPlannedLater(awakeCard, today)
-		? awakeCard
-		: planCard(draft, awakeCard, tomorrow, awakeCard.plannedTime);
+	const awakeCard = isSnoozed(card, tomorrow) ? markUnsnoozed(draft, card) : card;
+	const plannedCard = isPlannedLater(awakeCard, today) ? awakeCard : planForTomorrow(draft, awakeCard);
 	const ownReminder = findReminderOn(draft, plannedCard, tomorrow);
 	return ownReminder?.fireAtMs ?? setExtraReminder(draft, plannedCard, toEpochMs(tomorrow, UNTIMED_REMINDER_TIME));
 }

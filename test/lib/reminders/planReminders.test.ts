@@ -72,6 +72,32 @@ describe('series', () => {
 		expect(listFireTimes(rows).slice(0, 2)).toEqual(['2027-05-03T09:00', '2027-05-10T09:00']);
 	});
 
+	test('a paused series has none until the pause ends', () => {
+		const pattern = { freq: 'daily', startDate: TODAY };
+		const rows = buildTestSeries('Run', pattern, { plannedTime: '10:00' });
+		const rules = [{ ...rows.rules[0], pausedUntil: '2027-02-01' }];
+		expect(listFireTimes({ ...rows, rules })[0]).toBe('2027-02-01T10:00');
+	});
+
+	test('a series with a run-up reminds when the card arrives and when it is due', () => {
+		const rows = buildTestSeries(
+			'Rent',
+			{ freq: 'monthly', startDate: '2027-02-05' },
+			buildDeadline('2027-02-05', null),
+		);
+		const rules = [{ ...rows.rules[0], leadDays: 7 }];
+		expect(listFireTimes({ ...rows, rules }).slice(0, 2)).toEqual(['2027-01-29T09:00', '2027-02-05T09:00']);
+	});
+
+	test('a workday series skips a rest day and includes a make-up day', () => {
+		const pattern = { freq: 'weekly', byWeekday: [1, 2, 3, 4, 5], startDate: TODAY };
+		const rows = buildTestSeries('Report', pattern, { plannedTime: '10:00' });
+		const holidays = { '2027-01-14': 'restDay', '2027-01-16': 'workday' };
+		const rules = [{ ...rows.rules[0], usesHolidayCalendar: true, holidays }];
+		const fireDates = listFireTimes({ ...rows, rules }).map(fireTime => fireTime.slice(0, 10));
+		expect(fireDates.slice(0, 3)).toEqual([TODAY, '2027-01-15', '2027-01-16']);
+	});
+
 	test('a deleted occurrence has none', () => {
 		const rows = buildTestSeries('Run', { freq: 'daily', startDate: TODAY, count: 3 }, { plannedTime: '10:00' });
 		const exception = { ruleId: 'Run', occurrenceDate: '2027-01-14', kind: 'deleted', recordedDate: TODAY };
