@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { DAY_PALETTE, NIGHT_PALETTE } from '@/styles/palettes';
-import { buildTestCard } from '@/test/support/builders';
+import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 
 import { expect, test } from './support/fixtures';
 
@@ -60,6 +60,16 @@ test('the card takes on the word of its action at the threshold', async ({ app, 
 	await expect(getTopCard(page).getByText('Done', { exact: true }).locator('..')).toHaveCSS('opacity', '0.96');
 });
 
+test('a swipe down puts the card under the others', async ({ app, page }) => {
+	await app.open({ rows });
+	const { x, y } = await app.touch.pressDown(getTopCard(page));
+	await app.touch.moveTo({ x, y: y + 180 });
+	await app.touch.release();
+
+	await expectTopTitle(page, 'Second');
+	await expect(page.getByRole('button', { name: '3 cards left' })).toBeVisible();
+});
+
 test('a short drag springs back and changes nothing', async ({ app, page }) => {
 	await app.open({ rows });
 	const expectedRows = await app.readRows();
@@ -97,7 +107,7 @@ test('under reduced motion the card fades where it is', async ({ app, page, allo
 	expect(await page.evaluate(() => [...window.transforms].filter(Boolean))).toEqual(['matrix(1, 0, 0, 1, 0, 0)']);
 });
 
-test('a tap flips the card to its facts and score', async ({ app, page }) => {
+test('a tap flips the card to its dates and score', async ({ app, page }) => {
 	await app.open({ rows });
 	await getTopCard(page).tap();
 
@@ -143,4 +153,43 @@ test('the night theme applies from closing time until midnight', async ({ app, p
 
 	await app.setClock('2027-01-14T00:00');
 	await expectTopTitleColor(page, DAY_PALETTE.cardText);
+});
+
+test('day start: the theme stays dim until the time chosen in Settings', async ({ app, page }) => {
+	await app.open({ rows, path: '/settings' });
+	await page.getByRole('button', { name: 'My day starts at, Midnight' }).tap();
+	for (const time of ['01:00', '02:00']) await page.getByText(time, { exact: true }).tap();
+	await page.getByRole('button', { name: 'Set', exact: true }).tap();
+	await page.getByRole('button', { name: 'Back', exact: true }).tap();
+
+	await app.setClock('2027-01-14T01:59');
+	await expectTopTitleColor(page, NIGHT_PALETTE.cardText);
+
+	await app.setClock('2027-01-14T02:00');
+	await expectTopTitleColor(page, DAY_PALETTE.cardText);
+});
+
+test('day start: a card swiped to Tomorrow at 23:40 returns at 04:00, not at 00:05', async ({ app, page }) => {
+	await app.open({ rows, settings: { dayStartTime: '04:00' } });
+	await app.setClock('2027-01-13T23:40');
+	await app.swipe(getTopCard(page), 'left');
+	await expectTopTitle(page, 'Second');
+
+	await app.setClock('2027-01-14T00:05');
+	await expectTopTitle(page, 'Second');
+
+	await app.setClock('2027-01-14T04:00');
+	await expectTopTitle(page, 'Pack, label; post');
+});
+
+test('day start: a daily card finished at 01:00 returns that morning', async ({ app, page }) => {
+	const seriesRows = buildTestSeries('Stretch', { freq: 'daily', startDate: '2027-01-13' });
+	await app.open({ rows: seriesRows, settings: { dayStartTime: '04:00' } });
+	await app.setClock('2027-01-14T01:00');
+	await app.swipe(getTopCard(page), 'right');
+	await expect(page.getByText(/^1 card done/)).toBeVisible();
+
+	await app.relaunch({ now: '2027-01-14T07:00' });
+
+	await expectTopTitle(page, 'Stretch');
 });

@@ -1,4 +1,5 @@
 import { completeCard } from '@/services/cards/completeCard';
+import { postponeCard } from '@/services/cards/rescheduleCard';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { NIGHT_PALETTE } from '@/styles/palettes';
 import { buildTestCard } from '@/test/support/builders';
@@ -42,6 +43,20 @@ test('a finished hand says so', async () => {
 	const app = await startTestApp({ rows });
 	await Promise.all(rows.cards.map(card => completeCard(app.context, card.id)));
 	expect(await getContent(app)).toMatchObject({ firstLine: 'All', secondLine: 'done' });
+});
+
+test('a hand with a postponed card is not all done', async () => {
+	const app = await startTestApp({ rows });
+	await completeCard(app.context, 'Write');
+	await postponeCard(app.context, 'Read');
+	expect(await getContent(app)).toMatchObject({ firstLine: 'Hand', secondLine: 'empty' });
+});
+
+test('a finished hand is not all done while a commitment remains', async () => {
+	const cards = [rows.cards[0], buildTestCard('Post', { plannedDate: '2027-01-12' })];
+	const app = await startTestApp({ rows: { cards }, settings: { dealSize: 1 } });
+	await completeCard(app.context, 'Write');
+	expect(await getContent(app)).toMatchObject({ firstLine: 'Hand', secondLine: 'empty' });
 });
 
 test('a first launch after closing time says that the day is closed', async () => {
@@ -88,6 +103,15 @@ describe('while the app stays closed', () => {
 			dateLabel,
 			firstLine,
 		});
+	});
+
+	test.each([
+		['2027-01-14T03:59', { title: 'Write', dateLabel: 'Wed 13 Jan', backgroundColor: NIGHT_PALETTE.card }],
+		['2027-01-14T04:00', { firstLine: 'Tap to', dateLabel: 'Thu 14 Jan' }],
+	])('%s follows a day start of 04:00', async (time, expectedContent) => {
+		const app = await startTestApp({ rows });
+		await updateSettings(app.context, { dayStartTime: '04:00' });
+		expect(await getContent(app, time)).toMatchObject(expectedContent);
 	});
 
 	test('a closing time of 24:00 never closes', async () => {
