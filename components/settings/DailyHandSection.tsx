@@ -74,7 +74,7 @@ export function DailyHandSection() {
 				onPress={() => setOpenSheet('closingTime')}
 			/>
 			<Row
-				icon="sun"
+				icon="cloud-sun"
 				label={t('today.dayStart.title')}
 				value={formatDayStart(settings.dayStartTime)}
 				onPress={() => setOpenSheet('dayStartTime')}

@@ -17,7 +17,7 @@ const SHORT_CARD_HEIGHT = 340;
 const HEADER_HEIGHT = 28;
 const CORNER_HEIGHT_RATIO = 0.25;
 const MIN_CORNER_SIZE = 64;
-const TIME_LINE_HEIGHT_RATIO = 1.3;
+const TIME_HEIGHT = 44;
 
 interface CardFaceProps {
 	card: Card;
@@ -26,7 +26,7 @@ interface CardFaceProps {
 	background?: ReactNode;
 	/** At the top right. */
 	badge: ReactNode;
-	/** The time of day, in large type above the title. */
+	/** The time of day, in large type above the title or, on a short card, in the header. */
 	timeText?: string;
 	/** At the bottom left. */
 	footer: ReactNode;
@@ -43,30 +43,33 @@ export function CardFace({ card, size, background, badge, timeText, footer, corn
 	const padding = isShort ? 14 : 20;
 	const cornerSize = Math.max(MIN_CORNER_SIZE, Math.round(size.height * CORNER_HEIGHT_RATIO));
 	const bodyTop = isShort ? SPACING.segmentGap : SPACING.inset;
-	const timeSize = isShort ? 22 : 34;
-	const timeHeight = timeText === undefined ? 0 : timeSize * TIME_LINE_HEIGHT_RATIO;
+	const timeHeight = timeText === undefined || isShort ? 0 : TIME_HEIGHT;
 	const bodyHeight = size.height - padding - HEADER_HEIGHT - bodyTop - timeHeight - cornerSize;
 	const titleHeight = bodyHeight * (children ? 0.45 : 0.95);
 	const title = fitTitle(card.title, size.width - 2 * padding, titleHeight, children ? 36 : 50);
 	const cornerStyle = { width: cornerSize, height: cornerSize, borderTopLeftRadius: cornerSize, padding: padding - 4 };
+	const time = timeText !== undefined && (
+		<View style={[styles.time, !isShort && { height: TIME_HEIGHT }]}>
+			{!isShort && <Icon name="clock" size={22} color="cardTextMuted" />}
+			<Text variant="action" size={isShort ? 21 : 34} color="cardTextMuted" maxFontSizeMultiplier={1}>
+				{timeText}
+			</Text>
+		</View>
+	);
 
 	return (
 		<View style={[styles.card, { backgroundColor: colors.card, paddingTop: padding, paddingHorizontal: padding }]}>
 			{background}
 			<View style={styles.header}>
-				<PriorityDots priority={card.priority} color="cardText" size={10} />
+				<View style={styles.headerStart}>
+					<PriorityDots priority={card.priority} color="cardText" size={10} />
+					{isShort && time}
+				</View>
 				{badge}
 			</View>
 			<View style={[styles.body, { marginTop: bodyTop }, !children && styles.titleOnly]}>
 				<View style={styles.passive}>
-					{timeText !== undefined && (
-						<View style={[styles.time, { height: timeHeight }]}>
-							<Icon name="clock" size={Math.round(timeSize * 0.65)} color="cardTextMuted" />
-							<Text variant="action" size={timeSize} color="cardTextMuted" maxFontSizeMultiplier={1}>
-								{timeText}
-							</Text>
-						</View>
-					)}
+					{!isShort && time}
 					<Text
 						role="heading"
 						variant="title"
@@ -111,9 +114,10 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'space-between',
-		gap: SPACING.inset,
+		gap: SPACING.groupGap,
 		pointerEvents: 'none',
 	},
+	headerStart: { flexDirection: 'row', alignItems: 'center', gap: SPACING.screenMargin },
 	body: { flex: 1, gap: SPACING.groupGap, pointerEvents: 'box-none' },
 	titleOnly: { justifyContent: 'center' },
 	passive: { pointerEvents: 'none' },

@@ -21,7 +21,8 @@ import { NoteLinks } from './NoteLinks';
 const NOTES_EXCERPT_LENGTH = 400;
 const NOTES_LINE_HEIGHT_SHARE = 60;
 const MIN_HEIGHT_FOR_STEPS_AND_LABELS = 240;
-const MIN_HEIGHT_FOR_NOTES_AND_CONTROLS = 420;
+const MIN_HEIGHT_FOR_NOTES_AND_LINK = 340;
+const MIN_HEIGHT_FOR_NOTES_AND_STEPS = 420;
 
 interface CardFrontProps {
 	card: Card;
@@ -42,7 +43,8 @@ export function CardFront({ card, size, motion, onFlip }: CardFrontProps) {
 	const time = getTimeOn(card, today);
 	const link = steps ? undefined : findLinks(card.notes)[0];
 	const notes = getNotesExcerpt(card.notes, link);
-	const isNotesShown = notes !== '' && (!(steps ?? link) || size.height >= MIN_HEIGHT_FOR_NOTES_AND_CONTROLS);
+	const minHeightForNotes = steps ? MIN_HEIGHT_FOR_NOTES_AND_STEPS : MIN_HEIGHT_FOR_NOTES_AND_LINK;
+	const isNotesShown = notes !== '' && (!(steps ?? link) || size.height >= minHeightForNotes);
 
 	function checkStep(stepId: string, isDone: boolean) {
 		if (isMotionIdle(motion)) void setStepDone(context, card.id, stepId, isDone);

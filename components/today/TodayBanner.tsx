@@ -13,6 +13,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMoment } from '@/hooks/useMoment';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getHandCardIds } from '@/lib/deal/hand';
 import { type DismissibleBanner, selectTodayBanner, type TimedCardBanner } from '@/lib/deal/todayBanner';
@@ -37,35 +38,44 @@ const BANNER_STYLES = {
 interface BannerButtonProps {
 	icon: IconName;
 	color: ColorName;
-	/** In `color`, before the title. */
-	prefix?: string;
+	/** Present when `title` is a card's. */
+	time?: string;
 	title: string;
 	detail: string;
 	onPress: () => void;
 }
 
-/** One line. Of its three texts only the title is truncated. */
-function BannerButton({ icon, color, prefix, title, detail, onPress }: BannerButtonProps) {
-	const textProps = { variant: 'rowTitle', size: 17, numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
+/** One line. A card's title is truncated before its detail, which a compact window leaves out. */
+function BannerButton({ icon, color, time, title, detail, onPress }: BannerButtonProps) {
+	const { isCompact } = useTheme();
+	const isCard = time !== undefined;
+	const textProps = {
+		variant: 'rowTitle',
+		size: isCompact ? 16 : 17,
+		numberOfLines: 1,
+		maxFontSizeMultiplier: 1,
+	} as const;
 	return (
-		<SegmentButton label={[prefix, title, detail].filter(Boolean).join(', ')} onPress={onPress} style={styles.button}>
+		<SegmentButton label={[time, title, detail].filter(Boolean).join(', ')} onPress={onPress} style={styles.button}>
 			<Icon name={icon} size={16} color={color} />
-			{prefix !== undefined && (
+			{isCard && (
 				<Text {...textProps} color={color} style={styles.fixedText}>
-					{prefix}
+					{time}
 				</Text>
 			)}
-			<Text {...textProps} style={styles.title}>
+			<Text {...textProps} style={isCard ? styles.truncatedText : styles.fixedText}>
 				{title}
 			</Text>
-			<Text {...textProps} color="textMuted" style={styles.fixedText}>
-				{detail}
-			</Text>
+			{!(isCard && isCompact) && (
+				<Text {...textProps} color="textMuted" style={isCard ? styles.fixedText : styles.truncatedText}>
+					{detail}
+				</Text>
+			)}
 		</SegmentButton>
 	);
 }
 
-/** Beyond an hour it gives whole hours, so that the title keeps its room. */
+/** More than an hour after the time it gives whole hours, so that the title keeps its room. */
 function describeMinutesUntil(minutesUntil: number, { t }: Formatter): string {
 	if (minutesUntil === 0) return t('today.banner.now');
 	const minutes = Math.abs(minutesUntil);
@@ -94,7 +104,7 @@ function TimedCardBar({ card, time, minutesUntil }: TimedCardBanner) {
 			<BannerButton
 				icon="clock"
 				color="actionSchedule"
-				prefix={formatter.formatTime(time)}
+				time={formatter.formatTime(time)}
 				title={card.title}
 				detail={describeMinutesUntil(minutesUntil, formatter)}
 				onPress={showCard}
@@ -159,6 +169,6 @@ export function TodayBanner({ onOpenSheet }: { onOpenSheet: (sheet: TodaySheet) 
 
 const styles = StyleSheet.create({
 	button: { justifyContent: 'flex-start', paddingHorizontal: SPACING.screenMargin },
-	title: { flexShrink: 1 },
+	truncatedText: { flexShrink: 1 },
 	fixedText: { flexShrink: 0 },
 });

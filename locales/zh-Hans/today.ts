@@ -70,12 +70,12 @@ export const today: typeof english = {
 		addToHand: '加入手牌：{{title}}',
 	},
 	banner: {
-		ahead: '还有 {{duration}}',
-		passed: '已过 {{duration}}',
+		ahead: '{{duration}}后',
+		passed: '{{duration}}前',
 		now: '就是现在',
 		complete: '完成：{{title}}',
 		dismiss: '今天不再提示：{{title}}',
-		catchUp: { title: '欢迎回来', detail: '重新安排 {{count}} 张' },
+		catchUp: { title: '欢迎回来', detail: '{{count}} 张待安排' },
 		nextHand: { title: '明天的手牌', detail: '先看一眼' },
 		triage: { title: '周日整理', detail_one: '{{count}} 张旧卡片', detail_other: '{{count}} 张旧卡片' },
 		backup: {
