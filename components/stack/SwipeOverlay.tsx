@@ -1,9 +1,9 @@
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
-import { ActionOverlay } from './ActionOverlay';
-import type { CardMotion } from './useCardMotion';
 import { useTranslator } from '@/hooks/useTranslator';
 
+import { ActionOverlay } from './ActionOverlay';
+import type { CardMotion } from './useCardMotion';
 import type { SwipeDirection } from './useSwipe';
 
 const OVERLAYS = {

@@ -28,8 +28,6 @@ export function resetCardPosition(motion: CardMotion): void {
 	motion.isLeaving.set(false);
 }
 
-export const returnCard = resetCardPosition;
-
 /** Moves the top card to `exit`, or fades it out under reduced motion, then calls `onExitComplete(action)` on the JS thread. */
 export function dismissCard<Action>(
 	motion: CardMotion,

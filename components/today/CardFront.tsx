@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useTables';
+import { omitTitleFromNotes } from '@/lib/cards/splitText';
 import { getTimeOn } from '@/lib/deal/hand';
 import { findLinks, type NoteLink } from '@/lib/links/findLinks';
 import { setStepDone } from '@/services/cards/steps';
@@ -42,7 +43,7 @@ export function CardFront({ card, size, motion, onFlip }: CardFrontProps) {
 	const steps = useTables(tables => tables.steps.get(card.id));
 	const time = getTimeOn(card, today);
 	const link = steps ? undefined : findLinks(card.notes)[0];
-	const notes = getNotesExcerpt(card.notes, link);
+	const notes = getNotesExcerpt(omitTitleFromNotes(card), link);
 	const minHeightForNotes = steps ? MIN_HEIGHT_FOR_NOTES_AND_STEPS : MIN_HEIGHT_FOR_NOTES_AND_LINK;
 	const isNotesShown = notes !== '' && (!(steps ?? link) || size.height >= minHeightForNotes);
 

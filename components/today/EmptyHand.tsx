@@ -8,42 +8,40 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { PREVIOUS_ACTIVE_DATE_FLAG } from '@/config/today';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
 import { listAutomaticCandidates } from '@/lib/deal/candidates';
 import { summarizeHand } from '@/lib/deal/hand';
+import { groupUndealtCards, listUndealtTodayCards } from '@/lib/deal/undealtCards';
 import { listStoredOpenCards } from '@/lib/deck/listOpenCards';
 import type { AppContext } from '@/services/app/AppContext';
 import { readDoneCount } from '@/services/hand/readDoneCount';
-import type { AppState } from '@/store/appStore';
+import type { LocalDate } from '@/types/dates';
+import type { Tables } from '@/types/tables';
 
-import type { TodaySheet } from './TodaySheets';
-import { UndealtGroupCounts, useUndealtGroups } from './UndealtGroups';
+import type { TodaySectionProps } from './TodaySheets';
+import { UndealtGroupCounts } from './UndealtGroupCounts';
 import { useDealAction } from './useDealAction';
 
-/** Counts every card done today, as Review does. Until the database answers, it counts those in the hand. */
-function useDoneCount(): number {
-	const { today } = useFormatter();
-	const handCount = useTables(summarizeHand).doneCards.length;
+/** Counts every card done on `today`, as Review does. Until the database answers, it counts those in the hand. */
+function useDoneCount(tables: Tables, today: LocalDate): number {
 	const count = useDatabaseQuery(useCallback((context: AppContext) => readDoneCount(context, today), [today]));
-	return count ?? handCount;
+	return count ?? summarizeHand(tables, today).doneCards.length;
 }
 
-function selectIsBeforeFirstHand({ tables, planningDate, flags }: AppState): boolean {
-	if (flags[PREVIOUS_ACTIVE_DATE_FLAG] !== undefined || tables.hands.has(planningDate)) return false;
-	return listStoredOpenCards(tables, planningDate).every(card => card.lastDealtDate === null);
+function hasNoDealHistory(tables: Tables, today: LocalDate): boolean {
+	return !tables.hands.has(today) && listStoredOpenCards(tables, today).every(card => card.lastDealtDate === null);
 }
 
-export function EmptyHand({ onOpenSheet }: { onOpenSheet: (sheet: TodaySheet) => void }) {
+export function EmptyHand({ tables, now, onOpenSheet }: TodaySectionProps) {
 	const t = useTranslator();
 	const router = useRouter();
-	const { availability, reason, isFirstDeal, dealButton, filterButton } = useDealAction();
-	const doneCount = useDoneCount();
-	const waitingCount = useTables(listAutomaticCandidates).length;
-	const groups = useUndealtGroups();
-	const hasUndealtCards = Object.values(groups).some(cards => cards.length > 0);
-	const isFirstNight = useAppStore(selectIsBeforeFirstHand) && availability === 'closed';
+	const today = now.planningDate;
+	const { availability, reason, isFirstDeal, dealButton, filterButton } = useDealAction(tables, now);
+	const doneCount = useDoneCount(tables, today);
+	const isFirstDate = useAppStore(state => state.flags[PREVIOUS_ACTIVE_DATE_FLAG] === undefined);
+	const waitingCount = listAutomaticCandidates(tables, today).length;
+	const hasUndealtCards = listUndealtTodayCards(tables, today).length > 0;
+	const isFirstNight = isFirstDate && availability === 'closed' && hasNoDealHistory(tables, today);
 	const isAddOffered = availability === 'deckEmpty' || isFirstNight;
 
 	function describeNextStep(): string {
@@ -68,7 +66,10 @@ export function EmptyHand({ onOpenSheet }: { onOpenSheet: (sheet: TodaySheet) =>
 				illustration={selectIllustration()}
 			>
 				{hasUndealtCards && !isFirstDeal && (
-					<UndealtGroupCounts groups={groups} onPress={() => onOpenSheet({ name: 'undealt' })} />
+					<UndealtGroupCounts
+						groups={groupUndealtCards(tables, now)}
+						onPress={() => onOpenSheet({ name: 'undealt' })}
+					/>
 				)}
 			</EmptyState>
 			<SegmentBar roundEdge="bottom">

@@ -6,6 +6,7 @@ import { Note } from '@/components/ui/Note';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useMoment } from '@/hooks/useMoment';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
@@ -20,8 +21,10 @@ export function HandSheet({ onOpenDealFilter, onClose }: { onOpenDealFilter: () 
 	const t = useTranslator();
 	const context = useAppContext();
 	const router = useRouter();
-	const { openCards, doneCards } = useTables(summarizeHand);
-	const { reason, dealButton, filterButton } = useDealAction();
+	const tables = useTables(currentTables => currentTables);
+	const now = useMoment();
+	const { openCards, doneCards } = summarizeHand(tables, now.planningDate);
+	const { reason, dealButton, filterButton } = useDealAction(tables, now);
 
 	function moveToTop(cardId: string) {
 		void moveCardToTop(context, cardId);

@@ -1,28 +1,27 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Segment, SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text, TextSpan } from '@/components/ui/Text';
-import { useDeferredTables } from '@/hooks/useDeferredTables';
-import { useMoment } from '@/hooks/useMoment';
-import { useTables } from '@/hooks/useTables';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { summarizeHand } from '@/lib/deal/hand';
 import { getUndealtCounter, listUndealtTodayCards, type UndealtCounter } from '@/lib/deal/undealtCards';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
-import type { LocalDate } from '@/types/dates';
-import type { Tables } from '@/types/tables';
 
-import type { TodaySheet } from './TodaySheets';
+import type { TodaySectionProps } from './TodaySheets';
 
 const MAX_PIP_COUNT = 9;
 
+interface CardCounts {
+	openCount: number;
+	doneCount: number;
+}
+
 /** One pip per card of the hand: green when it is done. */
-function HandPips({ doneCount, openCount }: { doneCount: number; openCount: number }) {
+function HandPips({ doneCount, openCount }: CardCounts) {
 	const { colors } = useTheme();
 	const totalCount = doneCount + openCount;
 	const pipCount = Math.min(totalCount, MAX_PIP_COUNT);
@@ -39,11 +38,15 @@ function HandPips({ doneCount, openCount }: { doneCount: number; openCount: numb
 	);
 }
 
-function BudgetSegment({ isNarrow }: { isNarrow: boolean }) {
+interface BudgetSegmentProps {
+	usedMin: number;
+	budgetMin: number | null;
+	isNarrow: boolean;
+}
+
+function BudgetSegment({ usedMin, budgetMin, isNarrow }: BudgetSegmentProps) {
 	const t = useTranslator();
 	const { colors } = useTheme();
-	const usedMin = useTables((tables, today) => summarizeHand(tables, today).usedMin);
-	const budgetMin = useTables(tables => tables.settings.budgetMin);
 	const label = t(budgetMin === null ? 'today.status.minutesLabel' : 'today.status.budgetLabel', {
 		usedMin,
 		budgetMin,
@@ -66,10 +69,8 @@ function BudgetSegment({ isNarrow }: { isNarrow: boolean }) {
 	);
 }
 
-function OpenCountSegment({ onPress }: { onPress: () => void }) {
+function OpenCountSegment({ openCount, doneCount, onPress }: CardCounts & { onPress: () => void }) {
 	const t = useTranslator();
-	const openCount = useTables((tables, today) => summarizeHand(tables, today).openCards.length);
-	const doneCount = useTables((tables, today) => summarizeHand(tables, today).doneCards.length);
 	return (
 		<SegmentButton
 			label={t('today.status.leftLabel', { count: openCount })}
@@ -102,33 +103,24 @@ function UndealtSegment({ kind, cardCount, onPress }: UndealtCounter & { onPress
 	);
 }
 
-/** Minutes mean nothing without a budget or any estimate. */
-function hasMinutes(tables: Tables, today: LocalDate): boolean {
-	const { openCards, doneCards } = summarizeHand(tables, today);
-	return tables.settings.budgetMin !== null || [...openCards, ...doneCards].some(card => card.estimateMin !== null);
-}
-
-interface HandStatusBarProps {
-	onOpenSheet: (sheet: TodaySheet) => void;
-}
-
-const StatusSegments = memo(function StatusSegments({ onOpenSheet, ...counter }: HandStatusBarProps & UndealtCounter) {
-	const isBudgetShown = useTables(hasMinutes);
+/** Cards left, minutes used, and the count of the commitments outside the hand. */
+export function HandStatusBar({ tables, now, onOpenSheet }: TodaySectionProps) {
+	const { budgetMin, decayOn } = tables.settings;
+	const { openCards, doneCards, usedMin } = summarizeHand(tables, now.planningDate);
+	const counter = getUndealtCounter(listUndealtTodayCards(tables, now.planningDate), now, decayOn);
+	const hasMinutes = budgetMin !== null || [...openCards, ...doneCards].some(card => card.estimateMin !== null);
 	const hasUndealtCards = counter.cardCount > 0;
 	return (
 		<SegmentBar>
-			<OpenCountSegment onPress={() => onOpenSheet({ name: 'hand' })} />
-			{isBudgetShown && <BudgetSegment isNarrow={hasUndealtCards} />}
+			<OpenCountSegment
+				openCount={openCards.length}
+				doneCount={doneCards.length}
+				onPress={() => onOpenSheet({ name: 'hand' })}
+			/>
+			{hasMinutes && <BudgetSegment usedMin={usedMin} budgetMin={budgetMin} isNarrow={hasUndealtCards} />}
 			{hasUndealtCards && <UndealtSegment {...counter} onPress={() => onOpenSheet({ name: 'undealt' })} />}
 		</SegmentBar>
 	);
-});
-
-/** Cards left, minutes used, and the count of the commitments outside the hand. */
-export function HandStatusBar({ onOpenSheet }: HandStatusBarProps) {
-	const decayOn = useTables(tables => tables.settings.decayOn);
-	const counter = getUndealtCounter(useDeferredTables(listUndealtTodayCards), useMoment(), decayOn);
-	return <StatusSegments {...counter} onOpenSheet={onOpenSheet} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { type CardSize, CardStack } from '@/components/stack/CardStack';
 import { FlipView } from '@/components/stack/FlipView';
@@ -41,8 +42,13 @@ interface HandViewProps {
 	onOpenSheet: (sheet: TodaySheet) => void;
 }
 
+/** `cards` is a new array after every write, and a render during a drag would configure the gesture again. */
+function hasSameCards(previous: HandViewProps, next: HandViewProps): boolean {
+	return shallow(previous.cards, next.cards) && previous.onOpenSheet === next.onOpenSheet;
+}
+
 /** The stack of today's cards with the actions for the top one. */
-export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
+export const HandView = memo(function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 	const t = useTranslator();
 	const context = useAppContext();
 	const applySwipe = async (swipeDirection: SwipeDirection) =>
@@ -81,6 +87,6 @@ export function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
 			</View>
 		</>
 	);
-}
+}, hasSameCards);
 
 const styles = StyleSheet.create({ actions: { gap: SPACING.segmentGap } });

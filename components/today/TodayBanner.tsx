@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -10,9 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { BANNER_DISMISSED_FLAGS } from '@/config/today';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useMoment } from '@/hooks/useMoment';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getHandCardIds } from '@/lib/deal/hand';
@@ -26,7 +23,7 @@ import { selectIsClosed } from '@/store/selectors';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 
-import type { TodaySheet } from './TodaySheets';
+import type { TodaySectionProps } from './TodaySheets';
 
 const BANNER_STYLES = {
 	catchUp: { icon: 'mug-hot', color: 'actionPrimary' },
@@ -155,9 +152,7 @@ function DismissibleBar({ banner, onOpenCatchUp }: { banner: DismissibleBanner; 
 }
 
 /** The one line under the counters. `selectTodayBanner` decides what it shows. */
-export function TodayBanner({ onOpenSheet }: { onOpenSheet: (sheet: TodaySheet) => void }) {
-	const tables = useDeferredTables(currentTables => currentTables);
-	const now = useDeferredValue(useMoment());
+export function TodayBanner({ tables, now, onOpenSheet }: TodaySectionProps) {
 	const flags = useAppStore(state => state.flags);
 	const backupNotice = useAppStore(selectBackupNotice);
 	const banner = selectTodayBanner({ tables, now, flags, backupNotice });

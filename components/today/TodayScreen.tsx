@@ -1,10 +1,11 @@
-import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { memo, useDeferredValue, useState } from 'react';
 
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useDeferredTables } from '@/hooks/useDeferredTables';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useMoment } from '@/hooks/useMoment';
 import { summarizeHand } from '@/lib/deal/hand';
 import { selectIsClosed } from '@/store/selectors';
 
@@ -12,15 +13,33 @@ import { EmptyHand } from './EmptyHand';
 import { HandStatusBar } from './HandStatusBar';
 import { HandView } from './HandView';
 import { TodayBanner } from './TodayBanner';
-import { type TodaySheet, TodaySheets } from './TodaySheets';
+import { type TodaySectionProps, type TodaySheet, TodaySheets } from './TodaySheets';
 
-/** It subscribes to the hand itself, so that a swipe does not render the rest of the screen. */
-function HandArea({ onOpenSheet }: { onOpenSheet: (sheet: TodaySheet) => void }) {
-	const { today } = useFormatter();
-	const openCards = useAppStore(useShallow(state => summarizeHand(state.tables, state.planningDate).openCards));
+const TodaySections = memo(function TodaySections(props: TodaySectionProps) {
+	const { tables, now, onOpenSheet } = props;
+	const { openCards } = summarizeHand(tables, now.planningDate);
 	const [topCard] = openCards;
-	if (!topCard) return <EmptyHand onOpenSheet={onOpenSheet} />;
-	return <HandView key={today} topCard={topCard} cards={openCards} onOpenSheet={onOpenSheet} />;
+	return (
+		<>
+			<HandStatusBar {...props} />
+			<TodayBanner {...props} />
+			{topCard ? (
+				<HandView key={now.planningDate} topCard={topCard} cards={openCards} onOpenSheet={onOpenSheet} />
+			) : (
+				<EmptyHand {...props} />
+			)}
+		</>
+	);
+});
+
+/**
+ * The counters, the banner and the hand follow a write together, in one interruptible render. A swipe does not wait for
+ * it: by then the card has left and the next one has moved up, on the UI thread.
+ */
+function DeferredSections({ onOpenSheet }: Pick<TodaySectionProps, 'onOpenSheet'>) {
+	const tables = useDeferredTables(currentTables => currentTables);
+	const now = useDeferredValue(useMoment());
+	return <TodaySections tables={tables} now={now} onOpenSheet={onOpenSheet} />;
 }
 
 export function TodayScreen() {
@@ -35,9 +54,7 @@ export function TodayScreen() {
 				detail={isClosed ? t('today.closed') : formatDate(today)}
 				detailIcon={isClosed ? 'moon' : undefined}
 			/>
-			<HandStatusBar onOpenSheet={setSheet} />
-			<TodayBanner onOpenSheet={setSheet} />
-			<HandArea onOpenSheet={setSheet} />
+			<DeferredSections onOpenSheet={setSheet} />
 			{sheet && <TodaySheets sheet={sheet} onChange={setSheet} />}
 		</Screen>
 	);

@@ -1,5 +1,7 @@
 import { CatchUpSheet } from '@/components/catchUp/CatchUpSheet';
 import type { Card } from '@/types/card';
+import type { Moment } from '@/types/dates';
+import type { Tables } from '@/types/tables';
 
 import { DealFilterSheet } from './DealFilterSheet';
 import { HandSheet } from './HandSheet';
@@ -10,6 +12,13 @@ import { UndealtTodaySheet } from './UndealtTodaySheet';
 /** A sheet about one card holds that card, so it stays open on it when a new day replaces the hand. */
 export type TodaySheet =
 	{ name: 'hand' | 'undealt' | 'catchUp' | 'dealFilter' } | { name: 'snooze' | 'split'; card: Card };
+
+/** What each section of Today receives. They share one snapshot, so that they never disagree. */
+export interface TodaySectionProps {
+	tables: Tables;
+	now: Moment;
+	onOpenSheet: (sheet: TodaySheet) => void;
+}
 
 interface TodaySheetsProps {
 	sheet: TodaySheet;

@@ -11,10 +11,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useMoment } from '@/hooks/useMoment';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isPlannedLater } from '@/lib/cards/cardState';
-import { listMissedPlans } from '@/lib/deal/undealtCards';
+import { groupUndealtCards, listMissedPlans } from '@/lib/deal/undealtCards';
 import { postponeCard } from '@/services/cards/rescheduleCard';
 import { addCardToHand } from '@/services/hand/addCardToHand';
 import { selectIsClosed } from '@/store/selectors';
@@ -22,7 +23,7 @@ import { SIZES, SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 
 import { RowButton } from './RowButton';
-import { UNDEALT_GROUP_COLORS, UNDEALT_GROUP_NAMES, type UndealtGroupName, useUndealtGroups } from './UndealtGroups';
+import { UNDEALT_GROUP_COLORS, UNDEALT_GROUP_NAMES, type UndealtGroupName } from './UndealtGroupCounts';
 
 /** Up to this many items the sheet takes their height; a longer list gets a fixed height and recycles its rows. */
 const MAX_UNRECYCLED_ITEM_COUNT = 14;
@@ -93,8 +94,9 @@ export function UndealtTodaySheet({ onOpenCatchUp, onClose }: UndealtTodaySheetP
 	const { t, today } = useFormatter();
 	const context = useAppContext();
 	const { height } = useWindowDimensions();
-	const groups = useUndealtGroups();
-	const hasMissedPlans = useTables(listMissedPlans).length > 0;
+	const tables = useTables(currentTables => currentTables);
+	const groups = groupUndealtCards(tables, useMoment());
+	const hasMissedPlans = listMissedPlans(tables, today).length > 0;
 	const isClosed = useAppStore(selectIsClosed);
 	const [isEarlierExpanded, setIsEarlierExpanded] = useState(false);
 

@@ -1,12 +1,12 @@
 import type { ActionButtonProps } from '@/components/ui/ActionButton';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useAppStore } from '@/hooks/useAppStore';
-import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
+import { isClosedAt } from '@/lib/dates/localTime';
 import { type DealAvailability, getDealAvailability, listDealCandidates } from '@/lib/deal/candidates';
 import { listDealtCards } from '@/lib/deal/hand';
 import { dealAdditionalCards, dealCardOverBudget } from '@/services/hand/dealAdditionalCards';
-import { selectIsClosed } from '@/store/selectors';
+import type { Moment } from '@/types/dates';
+import type { Tables } from '@/types/tables';
 
 interface DealAction {
 	availability: DealAvailability;
@@ -20,14 +20,12 @@ interface DealAction {
 }
 
 /** Returns the deal buttons. "Deal more" is "Deal my hand" at first, and "Deal one anyway" once the budget is spent. */
-export function useDealAction(): DealAction {
+export function useDealAction(tables: Tables, now: Moment): DealAction {
 	const t = useTranslator();
 	const context = useAppContext();
-	const availability = useAppStore(state =>
-		getDealAvailability(state.tables, state.planningDate, selectIsClosed(state)),
-	);
-	const hasDealtCards = useTables((tables, today) => listDealtCards(tables, today).length > 0);
-	const hasCandidates = useTables((tables, today) => listDealCandidates(tables, today).length > 0);
+	const availability = getDealAvailability(tables, now.planningDate, isClosedAt(now.time, tables.settings));
+	const hasDealtCards = listDealtCards(tables, now.planningDate).length > 0;
+	const hasCandidates = listDealCandidates(tables, now.planningDate).length > 0;
 	const isBudgetSpent = availability === 'budgetSpent';
 	const isFirstDeal = availability === 'available' && !hasDealtCards;
 	const reason = availability === 'available' ? null : t(`today.cannotDeal.${availability}`);

@@ -30,11 +30,11 @@ test('snoozing past the deadline shows a note', async () => {
 	expect(screen.getByText('That is after its deadline (Fri 15 Jan, 18:00).')).toBeOnTheScreen();
 });
 
-test('a split can apply to the following occurrences', async () => {
+test('a split can apply to all upcoming occurrences', async () => {
 	const app = await renderApp({ rows: buildTestSeries('Pack, post', { freq: 'daily', startDate: '2027-01-13' }) });
 	await pressButton('Split');
 	await pressButton('Add 2 steps');
-	await pressButton('This and following');
+	await pressButton('All upcoming');
 	await app.setClock('2027-01-14T09:00');
 	expect(app.state.tables.steps.get('Pack, post_2027-01-14')).toHaveLength(2);
 });

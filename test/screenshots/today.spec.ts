@@ -66,7 +66,6 @@ test('today', async ({ app, page, t, capture }) => {
 	for (const [name, label] of [
 		['today-hand', matchMessage(t('today.status.leftLabel', { count: 0 }))],
 		['today-snooze', t('today.snooze')],
-		['today-split', t('today.split')],
 	]) {
 		await getButton(page, label).tap();
 		await capture(name);
@@ -109,9 +108,6 @@ test('empty hands', async ({ app, page, t, capture }) => {
 
 	const cards = [buildTestCard('Stretch', { estimateMin: 20 }), buildTestCard('Write the report', { estimateMin: 90 })];
 	await app.open({ rows: { cards }, settings: { budgetMin: 30 } });
-	await getButton(page, t('today.split')).tap();
-	await capture('today-split-nothing-to-cut');
-	await closeSheet(page, t);
 	await getButton(page, t('common.done')).tap();
 	await page.getByRole('heading', { name: t('today.empty.title') }).waitFor();
 	await capture('today-empty-budget-spent');

@@ -3,23 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useMoment } from '@/hooks/useMoment';
-import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
-import { groupUndealtCards, type UndealtCardGroups } from '@/lib/deal/undealtCards';
+import type { UndealtCardGroups } from '@/lib/deal/undealtCards';
 import { SIZES, SPACING } from '@/styles/tokens';
 
 export type UndealtGroupName = keyof UndealtCardGroups;
 
 export const UNDEALT_GROUP_NAMES = ['late', 'today', 'earlier'] as const;
 export const UNDEALT_GROUP_COLORS = { late: 'actionDelete', today: 'actionPrimary', earlier: 'textMuted' } as const;
-
-export function useUndealtGroups(): UndealtCardGroups {
-	return groupUndealtCards(
-		useTables(tables => tables),
-		useMoment(),
-	);
-}
 
 /** The size of each group that is not empty, as one control. */
 export function UndealtGroupCounts({ groups, onPress }: { groups: UndealtCardGroups; onPress: () => void }) {
