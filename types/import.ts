@@ -63,6 +63,7 @@ export type ImportWarningCode =
 	| 'untitled'
 	| 'unsupportedRecurrence'
 	| 'recurrenceStartsLater'
+	| 'holidayCalendar'
 	| 'unreadableDate'
 	| 'assumedPastDate'
 	| 'assumedStartDate'

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { buildCard } from '@/lib/cards/buildCard';
 import { drainArray } from '@/lib/import/drainArray';
 import { ImportError } from '@/lib/import/ImportError';
 import type { Backup } from '@/types/backup';
@@ -23,6 +24,12 @@ import { upgradeSeries } from './upgradeSeries';
 
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.optional(v.unknown()) });
 
+/** An object that was filled key by key can take several times the memory of the literal that `buildCard` returns. */
+const compactCardSchema = v.pipe(
+	cardSchema,
+	v.transform(card => buildCard(card)),
+);
+
 export function parseBackup(text: string): Backup {
 	return parseBackupDocument(parseJson(text));
 }
@@ -33,15 +40,17 @@ export function parseBackup(text: string): Backup {
  */
 export function parseBackupDocument(json: unknown): Backup {
 	checkHeader(json);
-	const document = parseValue(documentSchema, json, []);
+	const { version, exportedAt, settings } = parseValue(documentSchema, json, []);
+	// The schema has checked that these are arrays. Its output has copies of them, which would keep the rows in memory.
+	const tables = json as Record<TableName, unknown[]>;
 	const parseRows = <Row>(schema: v.GenericSchema<unknown, Row>, tableName: TableName) =>
-		Array.from(drainArray(document[tableName]), (row, index) =>
-			parseValue(schema, upgradeValue(tableName, row, document.version), [tableName, index]),
+		Array.from(drainArray(tables[tableName]), (row, index) =>
+			parseValue(schema, upgradeValue(tableName, row, version), [tableName, index]),
 		);
 	const backup: Backup = {
-		exportedAt: document.exportedAt,
-		settings: parseValue(settingsSchema, upgradeValue('settings', document.settings, document.version), ['settings']),
-		cards: parseRows(cardSchema, 'cards'),
+		exportedAt,
+		settings: parseValue(settingsSchema, upgradeValue('settings', settings, version), ['settings']),
+		cards: parseRows(compactCardSchema, 'cards'),
 		steps: parseRows(stepSchema, 'steps'),
 		rules: parseRows(ruleSchema, 'rules'),
 		exceptions: parseRows(exceptionSchema, 'exceptions'),
@@ -50,7 +59,7 @@ export function parseBackupDocument(json: unknown): Backup {
 		locationReminders: parseRows(locationReminderSchema, 'locationReminders'),
 	};
 	checkIntegrity(backup);
-	return document.version === 1 ? { ...backup, ...upgradeSeries(backup) } : backup;
+	return version === 1 ? { ...backup, ...upgradeSeries(backup) } : backup;
 }
 
 function parseJson(text: string): unknown {

@@ -6,6 +6,7 @@ import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
 import { listSnoozedCards } from '@/lib/deck/listOpenCards';
 import { formatWallClock } from '@/lib/import/formatWallClock';
 import { describeRule } from '@/lib/recurrence/describeRule';
+import { findSeries, getLeadDays, isPaused } from '@/lib/series/listSeries';
 import { groupRows } from '@/lib/tables/groupRows';
 import { i18n } from '@/locales/i18n';
 import type { Card } from '@/types/card';
@@ -77,6 +78,8 @@ function listPlanDetails({ tables, today, locale }: Source, card: Card): string[
 	const { plannedDate, plannedTime, snoozeUntil, priority, estimateMin, delegatedTo } = card;
 	const dueDate = getDueDate(card);
 	const rule = findRule(tables, card);
+	const series = findSeries(tables, today, card);
+	const leadDays = series ? getLeadDays(series) : 0;
 	const location = findLocationReminder(tables, today, card);
 	const details = [
 		priority > 0 && '!'.repeat(priority),
@@ -84,6 +87,8 @@ function listPlanDetails({ tables, today, locale }: Source, card: Card): string[
 		dueDate && t('backup.files.due', { date: formatWallClock(dueDate, getDueTime(card)) }),
 		snoozeUntil && snoozeUntil > today && t('backup.files.snoozedUntil', { date: snoozeUntil }),
 		rule && describeRule(rule, locale),
+		rule && isPaused(rule, today) && t('importing.markdown.pausedUntil', { date: rule.pausedUntil }),
+		leadDays > 0 && t('importing.markdown.leadDays', { count: leadDays }),
 		estimateMin && t('common.duration.minutes', { minutes: estimateMin }),
 		location?.label && t('backup.files.location', { label: location.label }),
 		delegatedTo && t('backup.files.waitingOn', { person: delegatedTo }),

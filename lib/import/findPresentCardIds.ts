@@ -1,3 +1,6 @@
+import { getOriginalRuleId } from '@/lib/backup/upgradeSeries';
+import { isOccurrence, type Occurrence } from '@/lib/cards/cardState';
+import { createOccurrenceId } from '@/lib/series/occurrenceId';
 import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
 import type { CardImport } from '@/types/import';
@@ -31,7 +34,9 @@ function findChangedTickTickIds(cards: Card[], stored: StoredIds): string[] {
 		stored.ticktickCards.filter(card => !importedIds.has(card.id)),
 		card => card.createdAt,
 	);
-	const candidates = cards.filter(card => unmatchedCardsByTime.has(card.createdAt) && !stored.cardIds.has(card.id));
+	const candidates = cards.filter(
+		card => unmatchedCardsByTime.has(card.createdAt) && !isOccurrence(card) && !stored.cardIds.has(card.id),
+	);
 	const matchedIds = new Set<string>();
 	for (const isMatch of TICKTICK_MATCHERS) {
 		for (const card of candidates.filter(({ id }) => !matchedIds.has(id))) {
@@ -51,7 +56,7 @@ function findChangedTickTickIds(cards: Card[], stored: StoredIds): string[] {
  */
 function findLegacyTodoistIds(cards: Card[], stored: StoredIds): string[] {
 	const getLegacyId = ({ id }: Card) => id.slice(0, id.lastIndexOf('-'));
-	const taskCards = cards.filter(card => card.occurrenceDate === null);
+	const taskCards = cards.filter(card => !isOccurrence(card));
 	const claimedIds = new Set<string>();
 	return [...groupRows(taskCards, card => card.id.slice(getLegacyId(card).length)).values()].flatMap(projectCards => {
 		const matches = projectCards.filter(
@@ -67,9 +72,30 @@ function findLegacyTodoistIds(cards: Card[], stored: StoredIds): string[] {
 	});
 }
 
+/** A CSV of version 1.0 does not say which part of a split series held an occurrence, so any part's counts. */
+function findRenamedOccurrenceIds(cards: Card[], stored: StoredIds): string[] {
+	const partIdsBySeriesId = groupRows([...stored.ruleIds], getOriginalRuleId);
+	const importedIds = new Set(cards.map(card => card.id));
+	const isStoredInOtherPart = ({ ruleId, occurrenceDate }: Occurrence) =>
+		partIdsBySeriesId
+			.get(getOriginalRuleId(ruleId))
+			?.map(partId => createOccurrenceId(partId, occurrenceDate))
+			.some(id => stored.cardIds.has(id) && !importedIds.has(id));
+	return cards
+		.filter(isOccurrence)
+		.filter(isStoredInOtherPart)
+		.map(card => card.id);
+}
+
+const CHANGED_ID_FINDERS = {
+	csv: findRenamedOccurrenceIds,
+	todoist: findLegacyTodoistIds,
+	ticktick: findChangedTickTickIds,
+	reminders: () => [],
+};
+
 /** Returns the ids of the cards in `rows` that an earlier import stored, under the same id or another. */
 export function findPresentCardIds({ format, cards }: CardImport, stored: StoredIds): Set<string> {
 	const sameIds = cards.filter(card => stored.cardIds.has(card.id)).map(card => card.id);
-	if (format === 'ticktick') return new Set(sameIds.concat(findChangedTickTickIds(cards, stored)));
-	return new Set(format === 'todoist' ? sameIds.concat(findLegacyTodoistIds(cards, stored)) : sameIds);
+	return new Set(sameIds.concat(CHANGED_ID_FINDERS[format](cards, stored)));
 }

@@ -1,4 +1,3 @@
-import { getOriginalRuleId } from '@/lib/backup/upgradeSeries';
 import { isTemplate } from '@/lib/cards/cardState';
 import { parseOccurrenceId } from '@/lib/series/occurrenceId';
 import type { Card } from '@/types/card';
@@ -7,23 +6,21 @@ import type { CardImport } from '@/types/import';
 import { findPresentCardIds, type StoredIds } from './findPresentCardIds';
 
 /**
- * Returns the rows that the database lacks. A series that is already stored keeps its own rules and open
+ * Returns the rows that the database lacks. A series that is already stored keeps its own rule and open
  * occurrences, so that only its history is added.
  */
 export function omitPresentRows(rows: CardImport, stored: StoredIds): CardImport {
 	const presentCardIds = findPresentCardIds(rows, stored);
-	const storedTemplates = rows.cards.filter(isTemplate).filter(card => presentCardIds.has(card.id));
-	const presentSeriesIds = new Set(
-		[...stored.ruleIds, ...storedTemplates.map(card => card.ruleId)].map(getOriginalRuleId),
-	);
+	const presentTemplates = rows.cards.filter(isTemplate).filter(card => presentCardIds.has(card.id));
+	const presentRuleIds = new Set([...stored.ruleIds, ...presentTemplates.map(card => card.ruleId)]);
 	const isNew = (card: Card) => {
 		if (presentCardIds.has(card.id)) return false;
-		if (isTemplate(card)) return !presentSeriesIds.has(getOriginalRuleId(card.ruleId));
-		const seriesId = card.status === 'open' ? parseOccurrenceId(card.id)?.ruleId : undefined;
-		return seriesId === undefined || !presentSeriesIds.has(seriesId);
+		if (isTemplate(card)) return !presentRuleIds.has(card.ruleId);
+		const ruleId = card.status === 'open' ? parseOccurrenceId(card.id)?.ruleId : undefined;
+		return ruleId === undefined || !presentRuleIds.has(ruleId);
 	};
 
-	const rules = rows.rules.filter(rule => !presentSeriesIds.has(getOriginalRuleId(rule.id)));
+	const rules = rows.rules.filter(rule => !presentRuleIds.has(rule.id));
 	const newRuleIds = new Set(rules.map(rule => rule.id));
 	const hasRule = ({ ruleId }: Card) => ruleId === null || newRuleIds.has(ruleId) || stored.ruleIds.has(ruleId);
 	const cards = rows.cards

@@ -20,7 +20,7 @@ const MARKDOWN_PATTERN = /^# [^]*\n- \[[ x]\] /;
 
 /** Lists the last card under To check when the file may be truncated in its row. */
 function addIncompleteRowWarning(rows: CardImport, { incompleteLineNumber: lineNumber }: CsvTable): void {
-	const card = rows.cards.at(-1);
+	const card = rows.cards.findLast(({ occurrenceDate }) => occurrenceDate === null);
 	if (lineNumber === null || card === undefined) return;
 	rows.warnings.unshift({ code: 'incompleteRow', value: '', cardId: card.id, title: card.title, lineNumber });
 }
@@ -40,7 +40,7 @@ async function readCsvFile(
 			: header.format.readTasks(table, now);
 		const rows = buildCardImport(format, tasks, now, file.byteCount);
 		addIncompleteRowWarning(rows, table);
-		return format === 'csv' ? linkOccurrences(rows) : rows;
+		return format === 'csv' ? linkOccurrences(rows, now.planningDate) : rows;
 	} catch (error) {
 		// Half of a date is not a date, but the cause is the truncation.
 		const isInIncompleteRow = error instanceof ImportError && error.lineNumber === table.incompleteLineNumber;

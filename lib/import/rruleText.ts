@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { WORKDAYS } from '@/config/weekdays';
 import { isValidLocalDate, toLocalDate } from '@/lib/dates/localDate';
-import { fillPatternDefaults } from '@/lib/recurrence/fillPatternDefaults';
+import { fillPatternDefaults, isWorkweekPattern } from '@/lib/recurrence/fillPatternDefaults';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern, RecurrenceRule } from '@/types/recurrence';
 
@@ -64,8 +64,12 @@ const partsSchema = v.strictObject({
 	DTSTART: v.optional(date),
 	WKST: v.optional(v.picklist(WEEKDAY_CODES), 'MO'),
 	RSCALE: v.optional(v.literal('CHINESE')),
-	TT_SKIP: v.optional(v.literal('WEEKEND')),
+	TT_SKIP: v.optional(v.pipe(list, v.array(v.picklist(['WEEKEND', 'HOLIDAY'])))),
 	'X-FROM': v.optional(v.literal('COMPLETION')),
+	'X-NOT-BEFORE': v.optional(date),
+	'X-PAUSED-UNTIL': v.optional(date),
+	'X-LEAD-DAYS': v.optional(v.pipe(integer, v.minValue(0))),
+	'X-HOLIDAYS': v.optional(v.literal('CN')),
 	'X-EXCEPT': v.optional(v.pipe(list, v.array(date))),
 	'X-ID': v.optional(v.pipe(v.string(), v.nonEmpty())),
 });
@@ -124,10 +128,8 @@ function getMonthSelectors({ FREQ, INTERVAL, BYDAY, BYMONTH, BYMONTHDAY, BYSETPO
 }
 
 function getSelectors(parts: Parts): Selectors | null {
-	if (parts.TT_SKIP) {
-		const isEveryDay = parts.FREQ === 'DAILY' && parts.INTERVAL === 1 && parts.BYDAY.length === 0;
-		return isEveryDay ? { freq: 'weekly', byWeekday: WORKDAYS } : null;
-	}
+	const isEveryDay = parts.FREQ === 'DAILY' && parts.INTERVAL === 1 && parts.BYDAY.length === 0;
+	if (isEveryDay && parts.TT_SKIP?.includes('WEEKEND')) return { freq: 'weekly', byWeekday: WORKDAYS };
 	if (parts.RSCALE) return getLunarSelectors(parts);
 	return parts.FREQ === 'DAILY' || parts.FREQ === 'WEEKLY' ? getWeekSelectors(parts) : getMonthSelectors(parts);
 }
@@ -139,11 +141,17 @@ export function parseRruleText(text: string): ImportedRecurrence | null {
 	const parts = { ...result.output, BYDAY: result.output.BYDAY ?? [] };
 	const selectors = getSelectors(parts);
 	if (!selectors) return null;
+	// Of the rules that skip days, the app has only Monday to Friday.
+	if (parts.TT_SKIP && !isWorkweekPattern({ ...selectors, interval: parts.INTERVAL, startDate: '' })) return null;
 	return {
 		text,
 		pattern: {
 			...selectors,
 			interval: parts.INTERVAL,
+			effectiveDate: parts['X-NOT-BEFORE'],
+			pausedUntil: parts['X-PAUSED-UNTIL'],
+			leadDays: parts['X-LEAD-DAYS'],
+			usesHolidayCalendar: parts['X-HOLIDAYS'] !== undefined || parts.TT_SKIP?.includes('HOLIDAY'),
 			count: parts.COUNT,
 			until: parts.UNTIL,
 			isCompletionBased: parts['X-FROM'] !== undefined,
@@ -175,6 +183,10 @@ export function formatRruleText(
 		UNTIL: pattern.until && formatBasicDate(pattern.until),
 		DTSTART: pattern.startDate === plannedDate ? null : formatBasicDate(pattern.startDate),
 		'X-FROM': pattern.isCompletionBased ? 'COMPLETION' : null,
+		'X-NOT-BEFORE': pattern.effectiveDate && formatBasicDate(pattern.effectiveDate),
+		'X-PAUSED-UNTIL': pattern.pausedUntil && formatBasicDate(pattern.pausedUntil),
+		'X-LEAD-DAYS': pattern.leadDays || null,
+		'X-HOLIDAYS': pattern.usesHolidayCalendar ? 'CN' : null,
 		'X-EXCEPT': deletedDates.map(formatBasicDate).join(','),
 		'X-ID': rule.id,
 	});

@@ -149,6 +149,8 @@ export const importing = {
 		unsupportedRrule: 'It repeats in a way that cards can’t, so it comes up once. The rule is kept in the notes.',
 		recurrenceStartsLater: 'Its date is not one of its repeat days, so it first comes up on {{value}}.',
 		unreadableDate: '“{{value}}” couldn’t be read as a date. It is kept in the notes.',
+		holidayCalendar:
+			'It follows China’s workdays once Handful can read this phone’s holiday calendar. Until then it repeats Monday to Friday.',
 		assumedStartDate: 'Todoist doesn’t export when this next repeats, so it starts on {{value}}.',
 		assumedPastDate: 'Its date has no year and is read as {{value}}, which has just passed.',
 		estimateTooLong: '{{value}} minutes is more than a card’s estimate can be. It is kept in the notes.',
@@ -172,6 +174,11 @@ export const importing = {
 		location: 'Place: {{value}}',
 		priority: 'Priority: {{value}}',
 		deadline: 'Due: {{value}}',
+	},
+	markdown: {
+		pausedUntil: 'Paused until {{date}}',
+		leadDays_one: 'Comes up {{count}} day ahead',
+		leadDays_other: 'Comes up {{count}} days ahead',
 	},
 	failure: {
 		headline: 'Nothing was',

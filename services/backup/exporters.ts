@@ -4,6 +4,7 @@ import { exportCsv } from '@/lib/export/exportCsv';
 import { exportIcal } from '@/lib/export/exportIcal';
 import { exportMarkdown } from '@/lib/export/exportMarkdown';
 import { listDeadlineCards } from '@/lib/export/listDeadlineCards';
+import { checkCsvSize } from '@/lib/import/checkCsvSize';
 import { addRows, createEmptyTables } from '@/lib/tables/addRows';
 import { i18n } from '@/locales/i18n';
 import { runQuery } from '@/services/actions/runQuery';
@@ -32,7 +33,12 @@ export const EXPORTERS: Record<ExportFormat, Exporter> = {
 		mimeType: 'text/csv',
 		uti: 'public.comma-separated-values-text',
 		isImportable: true,
-		buildText: async context => exportCsv(await runQuery(context, readAllRows)),
+		async buildText(context) {
+			const rows = await runQuery(context, readAllRows);
+			const text = exportCsv(rows);
+			checkCsvSize(new TextEncoder().encode(text).length, rows.cards.length + rows.rules.length, rows.steps.length);
+			return text;
+		},
 	},
 	ical: {
 		fileNameSuffix: 'deadlines.ics',

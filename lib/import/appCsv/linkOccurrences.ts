@@ -1,37 +1,98 @@
 import { getOriginalRuleId } from '@/lib/backup/upgradeSeries';
-import { compareNullLast } from '@/lib/compare';
-import { isValidLocalDate } from '@/lib/dates/localDate';
+import { isTemplate, type Occurrence } from '@/lib/cards/cardState';
+import { findPreviousOccurrence } from '@/lib/recurrence/occurrenceDates';
+import type { SeriesDefinition } from '@/lib/series/listSeries';
 import { createOccurrenceId, parseOccurrenceId } from '@/lib/series/occurrenceId';
+import { getOccurrence } from '@/lib/series/virtualOccurrences';
 import { groupRows } from '@/lib/tables/groupRows';
-import type { Card } from '@/types/card';
+import { CUSTOMIZABLE_FIELDS, type Card, type CustomizableField } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
 import type { CardImport } from '@/types/import';
+import type { RecurrenceRule } from '@/types/recurrence';
 
-const INHERITED_FIELDS = ['title', 'notes', 'priority', 'estimateMin', 'plannedTime', 'tags', 'people'] as const;
+// Version 1.0 could split a series into parts, the rules `series` and `series~suffix`, and gave the occurrences of
+// every part the id `series_date`. Each part is now a series of its own, as after `upgradeSeries`.
 
-function differsFromTemplate(card: Card, template: Card | undefined): boolean {
-	return INHERITED_FIELDS.some(field => String(card[field]) !== String(template?.[field]));
+function coversDate({ startDate, until }: RecurrenceRule, date: LocalDate): boolean {
+	return startDate <= date && date <= (until ?? date);
+}
+
+/** The last occurrence of a part that has ended had lapsed once a later part began. */
+function retireEndedPart(rule: RecurrenceRule, parts: RecurrenceRule[], today: LocalDate): RecurrenceRule {
+	const { until, effectiveDate } = rule;
+	if (until === null || effectiveDate !== null) return rule;
+	const laterPart = parts.find(part => part.startDate > until && findPreviousOccurrence(part, today) !== null);
+	return laterPart ? { ...rule, effectiveDate: laterPart.startDate } : rule;
+}
+
+/** The CSV does not say what the user set on an occurrence, so it is whatever differs from the series. */
+function listCustomizedFields(card: Occurrence, series: SeriesDefinition, getStepText: (card: Card) => string) {
+	const original = getOccurrence(series, card.occurrenceDate);
+	return CUSTOMIZABLE_FIELDS.filter((name: CustomizableField) => {
+		if (name === 'steps') return getStepText(card) !== getStepText(series.template);
+		return String(card[name]) !== String(original[name]) || (name === 'plannedDate' && card.snoozeUntil !== null);
+	});
 }
 
 /**
  * Attaches each exported occurrence, which its id identifies, to its rule. As a card of its own it would appear
  * beside the rule's virtual occurrence of the same date.
  */
-export function linkOccurrences(rows: CardImport): CardImport {
-	const sortedRules = [...rows.rules].sort((first, second) => compareNullLast(first.startDate, second.startDate));
-	const rulesBySeriesId = groupRows(sortedRules, rule => getOriginalRuleId(rule.id));
-	const templatesByRuleId = new Map(rows.cards.map(card => [card.ruleId, card]));
-	const startedCardIds = new Set(rows.steps.filter(step => step.done).map(step => step.cardId));
+export function linkOccurrences(rows: CardImport, today: LocalDate): CardImport {
+	if (rows.rules.length === 0) return rows;
+	const partsBySeriesId = groupRows(rows.rules, rule => getOriginalRuleId(rule.id));
+	const rulesById = new Map(rows.rules.map(rule => [rule.id, rule]));
+	const templatesByRuleId = new Map(rows.cards.filter(isTemplate).map(card => [card.ruleId, card]));
+	const stepsByCardId = groupRows(rows.steps, step => step.cardId);
+	const getStepText = (card: Card) =>
+		stepsByCardId
+			.get(card.id)
+			?.map(step => step.text)
+			.join('\n') ?? '';
+	const cardIds = new Set(rows.cards.map(card => card.id));
+
+	function findRule(ruleId: string, date: LocalDate): RecurrenceRule | undefined {
+		const namedRule = rulesById.get(ruleId);
+		if (namedRule && coversDate(namedRule, date)) return namedRule;
+		const parts = partsBySeriesId.get(ruleId) ?? [];
+		const coveringPart = parts.find(part => coversDate(part, date) && !cardIds.has(createOccurrenceId(part.id, date)));
+		return coveringPart ?? namedRule;
+	}
+
+	const newIds = new Map<string, string>();
 	const cards = rows.cards.map(card => {
-		const occurrence = card.ruleId === null ? parseOccurrenceId(card.id) : null;
-		if (occurrence === null || !isValidLocalDate(occurrence.occurrenceDate)) return card;
-		const { ruleId: seriesId, occurrenceDate } = occurrence;
-		const seriesRules = rulesBySeriesId.get(seriesId);
-		const rule = seriesRules?.findLast(({ startDate }) => startDate <= occurrenceDate) ?? seriesRules?.[0];
-		if (rule === undefined) return card;
-		const isCustomized = startedCardIds.has(card.id) || differsFromTemplate(card, templatesByRuleId.get(rule.id));
-		return { ...card, ruleId: rule.id, occurrenceDate, customizedFields: isCustomized ? ['plannedDate' as const] : [] };
+		const link = card.ruleId === null ? parseOccurrenceId(card.id) : null;
+		const rule = link && findRule(link.ruleId, link.occurrenceDate);
+		const template = rule && templatesByRuleId.get(rule.id);
+		if (!template) return card;
+		const occurrence = { ...card, ruleId: rule.id, occurrenceDate: link.occurrenceDate };
+		const customizedFields =
+			card.status === 'open' ? listCustomizedFields(occurrence, { rule, template }, getStepText) : [];
+		const id = createOccurrenceId(rule.id, link.occurrenceDate);
+		if (id !== card.id) newIds.set(card.id, id);
+		return { ...occurrence, id, customizedFields };
 	});
-	// Rules of one series share their occurrence ids, and an exception is stored under that id.
-	const exceptionsById = new Map(rows.exceptions.map(row => [createOccurrenceId(row.ruleId, row.occurrenceDate), row]));
-	return { ...rows, cards, exceptions: [...exceptionsById.values()] };
+	const relinkRow = <Row extends { cardId: string }>(row: Row): Row => {
+		const cardId = newIds.get(row.cardId);
+		return cardId === undefined ? row : { ...row, cardId };
+	};
+	return {
+		...rows,
+		cards,
+		steps: rows.steps.map(relinkRow),
+		warnings: rows.warnings.map(relinkRow),
+		rules: rows.rules.map(rule => retireEndedPart(rule, partsBySeriesId.get(getOriginalRuleId(rule.id)) ?? [], today)),
+		exceptions: moveExceptionsToParts(rows, findRule),
+	};
+}
+
+function moveExceptionsToParts(
+	rows: CardImport,
+	findRule: (ruleId: string, date: LocalDate) => RecurrenceRule | undefined,
+) {
+	const exceptions = rows.exceptions.map(row => ({
+		...row,
+		ruleId: findRule(row.ruleId, row.occurrenceDate)?.id ?? row.ruleId,
+	}));
+	return [...new Map(exceptions.map(row => [createOccurrenceId(row.ruleId, row.occurrenceDate), row])).values()];
 }

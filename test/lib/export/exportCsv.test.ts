@@ -36,7 +36,7 @@ test.each(['=1+1', '+44 20', '-5 degrees', '@home', '\t=1+1', '=1\n+1'])('%j sta
 });
 
 test('any text re-imports unchanged', async () => {
-	const fragment = fc.constantFrom(...'\'"=+-@#,;，、\\[]x稿😀', ' a', '[x] a');
+	const fragment = fc.constantFrom(...'\'"=+-@#,;，、\\[]x稿😀', ' a', '[x] a', 'n/a', '—');
 	const line = fc.array(fragment, { minLength: 1, maxLength: 6 }).map(fragments => fragments.join('').trim());
 	const labels = fc.array(line, { maxLength: 3 }).map(normalizeLabels);
 	const notes = fc.tuple(fc.constantFrom('', ' ', '\n'), line, line).map(([pad, a, b]) => `${pad}${a}\n\n${b}`);
@@ -58,6 +58,8 @@ test.each([
 	{ freq: 'weekly', interval: 2, byWeekday: [1, 7], until: '2027-06-30' },
 	{ freq: 'daily', interval: 3, isCompletionBased: true, count: 5 },
 	{ freq: 'monthly', byWeekday: [1, 2, 3, 4, 5], bySetPos: -1 },
+	{ freq: 'monthly', byMonthDay: 5, leadDays: 7, pausedUntil: '2027-03-01', effectiveDate: '2027-01-13' },
+	{ freq: 'weekly', byWeekday: [1, 2, 3, 4, 5], usesHolidayCalendar: true },
 	{ freq: 'yearly', byMonth: 2, byMonthDay: 29 },
 	{ freq: 'lunarYearly', lunarMonth: 6, lunarDay: 30, lunarLeap: true },
 ])('the rule %j re-imports with its id', async selectors => {
@@ -72,9 +74,15 @@ test('a deleted occurrence stays deleted', async () => {
 	expect((await reimportRows({ ...series, exceptions: [exception] })).exceptions).toMatchObject([exception]);
 });
 
-test('an occurrence re-imports as an occurrence of its rule', async () => {
+test.each([
+	[{}, []],
+	[{ title: 'Run with Lin' }, ['title']],
+	[{ plannedDate: '2027-01-20' }, ['plannedDate']],
+	[{ snoozeUntil: '2027-01-20' }, ['plannedDate']],
+])('an occurrence with %j re-imports with the customized fields %j', async (fields, customizedFields) => {
 	const { rules, cards } = buildTestSeries('Run', { freq: 'daily', startDate: '2027-01-04' });
 	const link = { id: 'Run_2027-01-13', ruleId: 'Run', occurrenceDate: '2027-01-13' };
-	const imported = await reimportRows({ rules, cards: [buildTestCard('Run', link), ...cards] });
-	expect(imported.cards[0]).toMatchObject({ ...link, customizedFields: [] });
+	const occurrence = buildTestCard('Run', { ...link, plannedDate: '2027-01-13', ...fields });
+	const imported = await reimportRows({ rules, cards: [occurrence, ...cards] });
+	expect(imported.cards[0]).toMatchObject({ ...link, customizedFields });
 });

@@ -87,3 +87,12 @@ test.each([
 ])('%j stays text', (text, expected) => {
 	expect(escapeMarkdown(text)).toBe(expected);
 });
+
+test.each([
+	[{ freq: 'daily', pausedUntil: '2027-02-01' }, 'Paused until 2027-02-01'],
+	[{ freq: 'monthly', leadDays: 7 }, 'Comes up 7 days ahead'],
+	[{ freq: 'weekly', byWeekday: [1, 2, 3, 4, 5], usesHolidayCalendar: true }, 'China’s workdays'],
+])('a series with %j says "%s"', (pattern, expectedText) => {
+	const series = buildTestSeries('Rent', { ...pattern, startDate: '2027-01-25' }, buildDeadline('2027-01-25', null));
+	expect(exportRows(series)).toContain(expectedText);
+});
