@@ -1,34 +1,40 @@
 import { useMemo, useState } from 'react';
 
 import { QUICK_ADD_DRAFT_FLAG } from '@/config/capture';
-import { isMonthFirst } from '@/lib/format/dateText';
-import { listLines, readDraft, readLine } from '@/lib/quickAdd/readDraft';
+import { listKnownLabels } from '@/lib/deck/listKnownLabels';
+import { listAcceptedOffers, listLines, readDraft, readLine } from '@/lib/quickAdd/readDraft';
+import { isDayFirstLocale } from '@/lib/resolveDisplayLocale';
 import { addDraftCards } from '@/services/capture/addDraftCards';
 import { parseDrafts, updateDraft } from '@/services/capture/drafts';
+import { selectSettings } from '@/store/selectors';
 import type { QuickAddOptions, QuickAddToken } from '@/types/quickAdd';
 
 import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
+import { useDeferredTables } from './useDeferredTables';
 import { useFormatter } from './useFormatter';
 
 export type DefaultPlan = Pick<QuickAddOptions, 'defaultDate' | 'defaultTime'>;
-
-const PREVIEW_LINE_COUNT = 3;
+export type QuickAdd = ReturnType<typeof useQuickAdd>;
 
 /** Returns the current draft, what it reads as, and the actions of the quick add sheet. */
 export function useQuickAdd(initialPlan: DefaultPlan) {
 	const context = useAppContext();
 	const { locale } = useFormatter();
 	const storedDrafts = useAppStore(state => state.flags[QUICK_ADD_DRAFT_FLAG]);
+	const dayStartTime = useAppStore(state => selectSettings(state).dayStartTime);
+	const knownLabels = useDeferredTables(listKnownLabels);
 	// "In 30 min" moves with the clock.
 	useAppStore(state => state.time);
 	const [defaultPlan, setDefaultPlan] = useState(initialPlan);
 
 	const { current: draft, earlier: earlierDrafts } = useMemo(() => parseDrafts(storedDrafts), [storedDrafts]);
 	const lines = useMemo(() => listLines(draft.text), [draft.text]);
-	const options = { ...defaultPlan, isDayFirst: !isMonthFirst(locale) };
+	const options = { ...defaultPlan, isDayFirst: isDayFirstLocale(locale), dayStartTime, knownLabels };
 	const now = context.adapters.clock.getNow();
+	const result = readDraft(draft, now, options);
 	const isCardPerLine = draft.isCardPerLine && lines.length > 1;
+	const acceptedOffers = isCardPerLine ? [] : listAcceptedOffers(draft, result);
 
 	function removeToken({ kind, name, phrases }: QuickAddToken) {
 		if (phrases.length > 0) {
@@ -36,18 +42,35 @@ export function useQuickAdd(initialPlan: DefaultPlan) {
 		} else if (kind === 'person') {
 			updateDraft(context, { confirmedPeople: draft.confirmedPeople.filter(person => person !== name) });
 		} else {
-			setDefaultPlan(kind === 'time' ? { defaultDate: defaultPlan.defaultDate } : {});
+			setDefaultPlan(
+				kind === 'time' ? { defaultDate: defaultPlan.defaultDate } : { defaultTime: defaultPlan.defaultTime },
+			);
 		}
+	}
+
+	function swapDayHalf({ phrases }: QuickAddToken) {
+		const otherPhrases = draft.swappedPhrases.filter(phrase => !phrases.includes(phrase));
+		const wasSwapped = otherPhrases.length < draft.swappedPhrases.length;
+		updateDraft(context, { swappedPhrases: wasSwapped ? otherPhrases : [...otherPhrases, ...phrases] });
+	}
+
+	function chooseName(token: QuickAddToken, name: string) {
+		updateDraft(context, { chosenNames: [...draft.chosenNames.filter(other => other !== token.name), name] });
 	}
 
 	return {
 		draft,
 		earlierDrafts,
-		result: readDraft(draft, now, options),
-		lineCount: lines.length,
+		knownLabels,
+		result,
+		lines,
 		isCardPerLine,
-		linePreviews: isCardPerLine ? lines.slice(0, PREVIEW_LINE_COUNT).map(line => readLine(line, now, options)) : [],
+		acceptedOffers,
+		cardCount: isCardPerLine ? lines.length : acceptedOffers.length || 1,
+		readLine: (line: string) => readLine(line, draft, now, options),
 		removeToken,
-		addCards: () => addDraftCards(context, options),
+		swapDayHalf,
+		chooseName,
+		addCards: (addsToHand: boolean) => addDraftCards(context, options, { addsToHand }),
 	};
 }

@@ -3,7 +3,8 @@ import { useLayoutEffect } from 'react';
 
 import { isValidLocalDate } from '@/lib/dates/localDate';
 import { isValidLocalTime } from '@/lib/dates/localTime';
-import { createDraft, openDraft } from '@/services/capture/drafts';
+import { createDraft } from '@/lib/quickAdd/editDraft';
+import { openDraft } from '@/services/capture/drafts';
 
 import { useAppContext } from './useAppContext';
 import type { DefaultPlan } from './useQuickAdd';

@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcements';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +18,7 @@ export function CountScreen() {
 	const emptyMessage =
 		doneCards.length > 0 ? t('capture.count.allDone', { count: doneCards.length }) : t('capture.count.noneDealt');
 
-	useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+	useAnnouncement(title, { includesInitialText: true });
 
 	return (
 		<Screen>
@@ -27,7 +26,7 @@ export function CountScreen() {
 			<EmptyState
 				title={title}
 				message={topCard ? t('capture.count.topCard', { title: topCard.title }) : emptyMessage}
-				color={topCard ? undefined : 'actionComplete'}
+				illustration={topCard ? 'hand' : 'handDone'}
 				action={{ label: t('capture.openToday'), variant: 'fill', onPress: () => router.dismissTo('/') }}
 			/>
 		</Screen>

@@ -1,50 +1,68 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { MAX_TITLE_LENGTH } from '@/config/limits';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useDeferredTables } from '@/hooks/useDeferredTables';
-import { useTranslator } from '@/hooks/useTranslator';
-import { listKnownLabels } from '@/lib/deck/listKnownLabels';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { QuickAdd } from '@/hooks/useQuickAdd';
 import { listLabelCompletions, listNamedPeople } from '@/lib/quickAdd/labelSuggestions';
 import { openDraft, updateDraft } from '@/services/capture/drafts';
 import { SPACING } from '@/styles/tokens';
-import type { QuickAddDraft, QuickAddResult, QuickAddToken } from '@/types/quickAdd';
+import type { QuickAddDraft } from '@/types/quickAdd';
 
-import { useTokenChip } from './useTokenChip';
+import { formatLabel, useTokenChip } from './useTokenChip';
+
+/** The recognised fields as chips, each followed by its other readings. An implied field has no words to return. */
+function TokenChips({ quickAdd }: { quickAdd: QuickAdd }) {
+	const { t, formatTime } = useFormatter();
+	const getTokenChip = useTokenChip();
+	const { result, acceptedOffers } = quickAdd;
+	// The offered cards state their own days and times.
+	const tokens = result.tokens.filter(
+		({ kind }) => acceptedOffers.length === 0 || (kind !== 'date' && kind !== 'time'),
+	);
+	return tokens.map(token => (
+		<Fragment key={`${token.kind}:${token.name}`}>
+			{token.impliedBy ? (
+				<Chip {...getTokenChip(token, result)} fill="surface" />
+			) : (
+				<Chip {...getTokenChip(token, result)} onRemove={() => quickAdd.removeToken(token)} />
+			)}
+			{token.alternativeTime && (
+				<Chip
+					icon="right-left"
+					label={t('capture.alternative', { value: formatTime(token.alternativeTime) })}
+					onPress={() => quickAdd.swapDayHalf(token)}
+				/>
+			)}
+			{token.alternativeNames?.map(name => (
+				<Chip
+					key={name}
+					icon="right-left"
+					label={t('capture.alternative', { value: formatLabel(token.kind, name) })}
+					onPress={() => quickAdd.chooseName(token, name)}
+				/>
+			))}
+		</Fragment>
+	));
+}
 
 interface DraftChipsProps {
-	draft: QuickAddDraft;
-	earlierDrafts: QuickAddDraft[];
-	result: QuickAddResult;
-	onRemoveToken: (token: QuickAddToken) => void;
+	quickAdd: QuickAdd;
 	onChangeText: (text: string) => void;
 }
 
-/** The recognised fields as removable chips, followed by suggestions. */
-export function DraftChips({ draft, earlierDrafts, result, onRemoveToken, onChangeText }: DraftChipsProps) {
-	const t = useTranslator();
+/** The recognised fields, followed by the known tags and people that the text may mean. */
+export function DraftChips({ quickAdd, onChangeText }: DraftChipsProps) {
 	const context = useAppContext();
-	const getTokenChip = useTokenChip();
-	const knownLabels = useDeferredTables(listKnownLabels);
+	const { draft, result, knownLabels } = quickAdd;
 	const { tags = [], people = [] } = result;
-
 	return (
 		<View style={styles.chips}>
-			{result.tokens.map(token => (
-				<Chip
-					key={`${token.kind}:${token.name}`}
-					{...getTokenChip(token, result)}
-					onRemove={() => onRemoveToken(token)}
-				/>
-			))}
+			<TokenChips quickAdd={quickAdd} />
 			{listLabelCompletions(draft.text, knownLabels, { tags, people }).map(({ kind, name, completedText }) => (
-				<Chip
-					key={name}
-					icon="plus"
-					label={`${kind === 'tag' ? '#' : '@'}${name}`}
-					onPress={() => onChangeText(completedText)}
-				/>
+				<Chip key={name} icon="plus" label={formatLabel(kind, name)} onPress={() => onChangeText(completedText)} />
 			))}
 			{listNamedPeople(result.title, knownLabels.people, people).map(name => (
 				<Chip
@@ -54,19 +72,37 @@ export function DraftChips({ draft, earlierDrafts, result, onRemoveToken, onChan
 					onPress={() => updateDraft(context, { confirmedPeople: [...draft.confirmedPeople, name] })}
 				/>
 			))}
-			{draft.text === '' &&
-				earlierDrafts.map(earlierDraft => (
-					<Chip
-						key={earlierDraft.text}
-						icon="clock-rotate-left"
-						label={t('capture.earlierDraft', { text: earlierDraft.text.slice(0, MAX_TITLE_LENGTH) })}
-						onPress={() => openDraft(context, earlierDraft)}
-					/>
-				))}
+		</View>
+	);
+}
+
+interface EarlierDraftChipsProps {
+	drafts: QuickAddDraft[];
+	/** The draft that Clear has just emptied. */
+	clearedDraft: QuickAddDraft | null;
+}
+
+/** Brings back text that was cleared, or that a share or a link displaced. */
+export function EarlierDraftChips({ drafts, clearedDraft }: EarlierDraftChipsProps) {
+	const { t } = useFormatter();
+	const context = useAppContext();
+	return (
+		<View style={styles.chips}>
+			{clearedDraft && (
+				<Chip icon="rotate-left" label={t('capture.undoClear')} onPress={() => openDraft(context, clearedDraft)} />
+			)}
+			{drafts.map(draft => (
+				<Chip
+					key={draft.text}
+					icon="clock-rotate-left"
+					label={t('capture.earlierDraft', { text: draft.text.slice(0, MAX_TITLE_LENGTH) })}
+					onPress={() => openDraft(context, draft)}
+				/>
+			))}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.segmentGap },
+	chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.segmentGap },
 });

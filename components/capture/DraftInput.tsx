@@ -19,12 +19,13 @@ interface DraftInputProps {
 	text: string;
 	isListening: boolean;
 	onChangeText: (text: string) => void;
+	onClear: () => void;
 	onSubmit: () => void;
 	ref: Ref<TextInputHandle>;
 }
 
 /** The white card to type on. Its value is never rewritten or styled in parts, which keeps pinyin composition intact. */
-export function DraftInput({ text, isListening, onChangeText, onSubmit, ref }: DraftInputProps) {
+export function DraftInput({ text, isListening, onChangeText, onClear, onSubmit, ref }: DraftInputProps) {
 	const t = useTranslator();
 	const { colors } = useTheme();
 	// A pasted passage or list is set smaller, so that more of it shows.
@@ -61,7 +62,7 @@ export function DraftInput({ text, isListening, onChangeText, onSubmit, ref }: D
 						label={t('capture.clear')}
 						color="cardTextMuted"
 						fill={null}
-						onPress={() => onChangeText('')}
+						onPress={onClear}
 					/>
 				)}
 			</View>

@@ -5,6 +5,7 @@ import { MAX_NOTES_LENGTH } from '@/config/limits';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isPastDeadline } from '@/lib/editor/isPastDeadline';
 import { getCardFields } from '@/lib/quickAdd/readDraft';
+import { splitHeadline } from '@/lib/quickAdd/splitHeadline';
 import { SPACING } from '@/styles/tokens';
 import type { QuickAddDraft, QuickAddResult } from '@/types/quickAdd';
 
@@ -18,8 +19,8 @@ function selectNote({ draft, result }: DraftNoteProps) {
 	if (notes.length > MAX_NOTES_LENGTH) return 'tooLong';
 	if (!title && draft.text.trim()) return 'needsTitle';
 	if (plannedDate && isPastDeadline(getCardFields(result), plannedDate, plannedTime)) return 'plannedAfterDeadline';
-	if (notes) return 'hasNotes';
-	return tokens.length === 0 ? 'hint' : null;
+	if (notes) return splitHeadline(draft.text).notes ? 'hasNotes' : 'hasDateRange';
+	return tokens.length === 0 && !result.offeredCards ? 'hint' : null;
 }
 
 /** One line under the chips: what blocks the card, what happens to long text, or what can be typed. */

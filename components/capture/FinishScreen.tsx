@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CardFace } from '@/components/stack/CardFace';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { useAnnouncement } from '@/components/ui/announcements';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackHeader } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
@@ -26,9 +27,11 @@ function LinkedCard({ cardId, onOpenToday }: { cardId: string; onOpenToday: () =
 	const windowSize = useWindowDimensions();
 	const context = useAppContext();
 	const { card } = useCard(cardId);
+	const isDone = card?.status === 'done';
+	const heading = t(isDone ? 'common.done' : 'capture.finish.confirm');
+	useAnnouncement(heading, { includesInitialText: true });
 	if (!card) return null;
 
-	const isDone = card.status === 'done';
 	const width = Math.round(windowSize.width * CARD_WIDTH_RATIO);
 	const size = {
 		width,
@@ -37,7 +40,7 @@ function LinkedCard({ cardId, onOpenToday }: { cardId: string; onOpenToday: () =
 	return (
 		<>
 			<View style={styles.content}>
-				<View aria-live="polite" style={styles.status}>
+				<View style={styles.status}>
 					{isDone && <Icon name="check" size={30} color="actionComplete" />}
 					<Text
 						role="heading"
@@ -46,7 +49,7 @@ function LinkedCard({ cardId, onOpenToday }: { cardId: string; onOpenToday: () =
 						maxFontSizeMultiplier={1}
 						style={styles.heading}
 					>
-						{t(isDone ? 'common.done' : 'capture.finish.confirm')}
+						{heading}
 					</Text>
 				</View>
 				<View style={size}>
@@ -96,7 +99,7 @@ export function FinishScreen() {
 				<EmptyState
 					title={t('today.empty.title')}
 					message={t('capture.finish.nothingToFinish')}
-					color="actionComplete"
+					illustration="handDone"
 					action={{ label: t('capture.openToday'), variant: 'fill', onPress: openToday }}
 				/>
 			)}

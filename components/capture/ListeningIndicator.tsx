@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
+import { useAnnouncement } from '@/components/ui/announcements';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { RADII, SIZES } from '@/styles/tokens';
@@ -18,8 +19,9 @@ function LevelBar({ periodMs }: { periodMs: number }) {
 
 export function ListeningIndicator() {
 	const t = useTranslator();
+	useAnnouncement(t('capture.listening'), { includesInitialText: true });
 	return (
-		<View accessible role="status" aria-live="polite" aria-label={t('capture.listening')} style={styles.indicator}>
+		<View accessible role="status" aria-label={t('capture.listening')} style={styles.indicator}>
 			{BAR_PERIODS_MS.map(periodMs => (
 				<LevelBar key={periodMs} periodMs={periodMs} />
 			))}

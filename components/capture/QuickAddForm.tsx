@@ -1,22 +1,24 @@
 import { useRouter } from 'expo-router';
-import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
+import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useDictation } from '@/hooks/useDictation';
 import { type DefaultPlan, useQuickAdd } from '@/hooks/useQuickAdd';
 import { useTranslator } from '@/hooks/useTranslator';
 import { updateDraft } from '@/services/capture/drafts';
-import { SIZES, SPACING } from '@/styles/tokens';
+import { selectIsClosed } from '@/store/selectors';
+import { SPACING } from '@/styles/tokens';
+import type { QuickAddDraft } from '@/types/quickAdd';
 
-import { DraftChips } from './DraftChips';
 import { DraftInput } from './DraftInput';
-import { DraftNote } from './DraftNote';
-import { LineModeChoice, LinePreviewList } from './LineMode';
+import { DraftPreview } from './DraftPreview';
 
 export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 	const t = useTranslator();
@@ -24,8 +26,11 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 	const router = useRouter();
 	const inputRef = useRef<TextInputHandle>(null);
 	const quickAdd = useQuickAdd(defaultPlan);
-	const { draft, result, lineCount, isCardPerLine } = quickAdd;
+	const { draft, result, cardCount, isCardPerLine } = quickAdd;
 	const { isListening, toggleDictation, cancelDictation } = useDictation();
+	const isClosed = useAppStore(selectIsClosed);
+	const [clearedDraft, setClearedDraft] = useState<QuickAddDraft | null>(null);
+	if (clearedDraft && draft.text !== '') setClearedDraft(null);
 	const missingTitleReason = isCardPerLine || result.title ? null : t('capture.needsTitle');
 
 	function changeText(text: string) {
@@ -34,9 +39,14 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 		inputRef.current?.focus();
 	}
 
-	async function addCards() {
+	function clearText() {
+		changeText('');
+		setClearedDraft(draft);
+	}
+
+	async function addCards({ addsToHand = false } = {}) {
 		cancelDictation();
-		const cardIds = await quickAdd.addCards();
+		const cardIds = await quickAdd.addCards(addsToHand);
 		inputRef.current?.focus();
 		return cardIds;
 	}
@@ -53,31 +63,10 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 				text={draft.text}
 				isListening={isListening}
 				onChangeText={changeText}
-				onSubmit={addCards}
+				onClear={clearText}
+				onSubmit={() => addCards()}
 			/>
-			<ScrollView
-				alwaysBounceVertical={false}
-				keyboardShouldPersistTaps="always"
-				indicatorStyle="white"
-				style={styles.details}
-				contentContainerStyle={styles.detailsContent}
-			>
-				{lineCount > 1 && <LineModeChoice isCardPerLine={isCardPerLine} />}
-				{isCardPerLine ? (
-					<LinePreviewList previews={quickAdd.linePreviews} lineCount={lineCount} />
-				) : (
-					<>
-						<DraftChips
-							draft={draft}
-							earlierDrafts={quickAdd.earlierDrafts}
-							result={result}
-							onRemoveToken={quickAdd.removeToken}
-							onChangeText={changeText}
-						/>
-						<DraftNote draft={draft} result={result} />
-					</>
-				)}
-			</ScrollView>
+			<DraftPreview quickAdd={quickAdd} clearedDraft={clearedDraft} onChangeText={changeText} />
 			<SegmentBar roundEdge="bottom">
 				<IconButton
 					icon={isListening ? 'stop' : 'microphone'}
@@ -86,7 +75,7 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 					fill={isListening ? 'actionFocus' : 'surface'}
 					onPress={toggleDictation}
 				/>
-				{!isCardPerLine && (
+				{cardCount === 1 && (
 					<IconButton
 						icon="sliders"
 						label={t('capture.openEditor')}
@@ -94,10 +83,18 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 						onPress={addAndEditCard}
 					/>
 				)}
+				<SegmentButton
+					label={t('capture.addToHand')}
+					text={t('capture.hand')}
+					color="actionPrimary"
+					disabledReason={isClosed ? t('errors.handClosed') : missingTitleReason}
+					onPress={() => addCards({ addsToHand: true })}
+					style={styles.handButton}
+				/>
 				<ActionButton
-					label={isCardPerLine ? t('capture.addMany', { count: lineCount }) : t('capture.add')}
+					label={cardCount > 1 ? t('capture.addMany', { count: cardCount }) : t('capture.add')}
 					disabledReason={missingTitleReason}
-					onPress={addCards}
+					onPress={() => addCards()}
 				/>
 			</SegmentBar>
 		</>
@@ -105,6 +102,5 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 }
 
 const styles = StyleSheet.create({
-	details: { flexGrow: 0, marginVertical: -SPACING.segmentGap },
-	detailsContent: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+	handButton: { flexGrow: 0, flexShrink: 0, flexBasis: 'auto', paddingHorizontal: SPACING.groupGap },
 });

@@ -1,11 +1,13 @@
 import type { IconName } from '@/components/ui/Icon';
 import { PRIORITY_LABEL_KEYS } from '@/components/ui/PriorityDots';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTranslator } from '@/hooks/useTranslator';
+import { countDaysBetween, getIsoWeekday } from '@/lib/dates/localDate';
 import { getPattern } from '@/lib/quickAdd/readDraft';
 import { describeRule } from '@/lib/recurrence/describeRule';
+import { describeReminderOffset } from '@/lib/reminders/reminderOffsets';
 import { type ColorName, PRIORITY_COLORS } from '@/styles/palettes';
-import type { QuickAddResult, QuickAddToken } from '@/types/quickAdd';
+import type { LocalDate } from '@/types/dates';
+import type { QuickAddResult, QuickAddToken, QuickAddTokenKind } from '@/types/quickAdd';
 
 interface TokenChip {
 	label: string;
@@ -13,30 +15,46 @@ interface TokenChip {
 	icon?: IconName;
 }
 
+export function formatLabel(kind: QuickAddTokenKind, name = ''): string {
+	return `${kind === 'tag' ? '#' : '@'}${name}`;
+}
+
 /** Returns a function that gives the text, colour and icon of a token's chip. */
 export function useTokenChip(): (token: QuickAddToken, result: QuickAddResult) => TokenChip {
-	const t = useTranslator();
-	const { formatDateTime, formatTime, formatDuration, today, locale } = useFormatter();
+	const { t, formatDateTime, formatTime, formatDuration, formatWeekdayName, today, locale } = useFormatter();
+
+	/** Between midnight and the day start, "Tomorrow" alone would not say which day is meant. */
+	function formatDay(date: LocalDate): string {
+		const day = formatDateTime(date, null);
+		const isNamed = Math.abs(countDaysBetween(today, date)) <= 1;
+		return isNamed ? t('capture.dayWithWeekday', { day, weekday: formatWeekdayName(getIsoWeekday(date)) }) : day;
+	}
 
 	return ({ kind, name }, result) => {
 		const { plannedDate = today, plannedTime = '', dueDate = today, dueTime, priority = 0, estimateMin = 0 } = result;
 		switch (kind) {
 			case 'date':
-				return { label: formatDateTime(plannedDate, null), fill: 'actionSchedule', icon: 'calendar' };
+				return { label: formatDay(plannedDate), fill: 'actionSchedule', icon: 'calendar' };
 			case 'time':
 				return { label: formatTime(plannedTime), fill: 'actionSchedule', icon: 'clock' };
 			case 'deadline': {
-				const when = formatDateTime(dueDate, dueTime ?? null);
+				const when = dueTime
+					? t('common.dateTime', { date: formatDay(dueDate), time: formatTime(dueTime) })
+					: formatDay(dueDate);
 				return { label: t('deck.row.due', { date: when }), fill: 'actionPrimary', icon: 'flag' };
 			}
 			case 'rule': {
 				const pattern = getPattern(result);
 				return { label: pattern ? describeRule(pattern, locale, 'short') : '', fill: 'actionSchedule', icon: 'repeat' };
 			}
+			case 'reminder': {
+				const offsets = result.reminderOffsets?.map(minutes => describeReminderOffset(minutes, t));
+				return { label: offsets?.join(' · ') ?? '', fill: 'actionFocus', icon: 'bell' };
+			}
 			case 'person':
-				return { label: `@${name}`, fill: 'actionSplit' };
+				return { label: formatLabel(kind, name), fill: 'actionSplit' };
 			case 'tag':
-				return { label: `#${name}`, fill: 'actionSnooze' };
+				return { label: formatLabel(kind, name), fill: 'actionSnooze' };
 			case 'priority':
 				return { label: t(PRIORITY_LABEL_KEYS[priority]), fill: PRIORITY_COLORS[priority], icon: 'exclamation' };
 			case 'estimate':

@@ -1,31 +1,49 @@
-import { HAN_PATTERN, PHRASE_MASK } from './createMatcher';
-import type { Span } from './phrase';
+import { HAN_PATTERN, maskSpans, PHRASE_MASK } from './createMatcher';
+import { normalizeText } from './normalizeText';
+import type { TitleCut } from './phrase';
+
+const SYMBOL_MASK = '\uE003';
 
 const REQUEST_PREFIX_PATTERN =
-	/^(?:(?:please |can you )?(?:remind me|set a reminder|add a reminder)(?: to| about| that| of|[,:])? |(?:请|记得|麻烦)?提醒(?:一下我|我一下|我(?![们的爸妈哥姐弟妹家])|一下(?=[\s,，]))[\s,，:：]*)(?=\S)/i;
+	/^(?:(?:please |can you )?(?:remind me|set a reminder|add a reminder)(?: to| about| that| of|[,:])? |(?:请|记得|麻烦)?提醒(?:一下我|我一下|我(?![们的爸妈哥姐弟妹家])|一下(?=[\s,]))[\s,:]*)(?=\S)/i;
 
-const SEPARATOR = String.raw`[\s,，、;；:：~–—]|-(?=\s)`;
-const REMOVED = String.raw`(?:[(（[]\s*${PHRASE_MASK}[${PHRASE_MASK}\s,，]*[)）\]]|${PHRASE_MASK}+[)）]?的?)`;
+const SEPARATOR = String.raw`[\s,，、;；:：~–—|·]|-(?=\s|${PHRASE_MASK})|(?<=${PHRASE_MASK})-`;
+const REMOVED = String.raw`(?:[(（[【]\s*${PHRASE_MASK}[${PHRASE_MASK}\s,，]*[)）\]】]|${PHRASE_MASK}+的?)`;
 /** One or more removed spans with the separators around them, and a full stop that they leave at the end. */
 const GAP_PATTERN = new RegExp(`(?:${SEPARATOR})*(?:${REMOVED}(?:${SEPARATOR})*)+(?:[.。]$)?`, 'g');
+/** A conjunction that only removed spans separate from the start or the end of the text. */
+const DANGLING_CONNECTIVE_PATTERN = new RegExp(
+	String.raw`(?<=^[\s,]*${PHRASE_MASK}[\s,${PHRASE_MASK}]*)(?:and|but|&)(?= )|(?:\b(?:and|but)|&)(?=[\s,]*${PHRASE_MASK}[\s,.${PHRASE_MASK}]*$)`,
+	'gi',
+);
 
 function getGapReplacement(gap: string, previousCharacter = '', nextCharacter = ''): string {
 	const isBeforePunctuation = /[.!?。！？)）]/.test(nextCharacter) && !/\s$/.test(gap);
-	if (!previousCharacter || !nextCharacter || isBeforePunctuation) return '';
-	const comma = /[,，;；]/.exec(gap)?.[0];
-	if (comma) return /[,;]/.test(comma) ? `${comma} ` : comma;
+	if (!previousCharacter || !nextCharacter || isBeforePunctuation || /[(（]/.test(previousCharacter)) return '';
+	const mark = /[,，;；:：]| [-–—] /.exec(gap)?.[0];
+	if (mark) return /[,;:]/.test(mark) ? `${mark} ` : mark;
 	return /\s/.test(gap) || !HAN_PATTERN.test(previousCharacter + nextCharacter) ? ' ' : '';
 }
 
-/** Returns `text` without `spans`, the separators that they leave, and a leading "remind me to". */
-export function buildTitle(text: string, spans: Span[]): string {
-	const characters = text.replaceAll(PHRASE_MASK, ' ').split('');
-	for (const { start, end } of spans) characters.fill(PHRASE_MASK, start, end);
-	const maskedText = characters.join('');
-	return maskedText
+/** Returns `text` without `cuts`, the separators and conjunctions that they leave, and a leading "remind me to". */
+export function buildTitle(text: string, cuts: TitleCut[]): string {
+	const textWithoutSymbols = maskSpans(
+		text.replace(/[\uE000-\uE00F]/g, ' '),
+		cuts.filter(cut => cut.isInWord),
+		SYMBOL_MASK,
+	);
+	const maskedText = maskSpans(
+		textWithoutSymbols,
+		cuts.filter(cut => !cut.isInWord),
+		PHRASE_MASK,
+	)
+		.replaceAll(SYMBOL_MASK, '')
+		.replace(DANGLING_CONNECTIVE_PATTERN, PHRASE_MASK);
+	const title = maskedText
 		.replace(GAP_PATTERN, (gap, index: number) =>
 			getGapReplacement(gap, maskedText[index - 1], maskedText[index + gap.length]),
 		)
-		.trim()
-		.replace(REQUEST_PREFIX_PATTERN, '');
+		.replace(/^[.。]\s+/, '')
+		.trim();
+	return title.slice(REQUEST_PREFIX_PATTERN.exec(normalizeText(title))?.[0].length);
 }

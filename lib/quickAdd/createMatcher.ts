@@ -1,4 +1,4 @@
-import type { Matcher, ParseContext, PhraseValue } from './phrase';
+import type { Matcher, ParseContext, PhraseValue, Span } from './phrase';
 
 /** Replaces each character of a recognised phrase, so later patterns skip it and can test for it. */
 export const PHRASE_MASK = '\uE000';
@@ -11,7 +11,14 @@ export const HAN_PATTERN = new RegExp(`[${HAN}]`);
 export type MatchGroups = Partial<Record<string, string>>;
 
 /** Returns null when the match is not a valid phrase, such as 30 February. */
-type PhraseReader = (groups: MatchGroups, context: ParseContext, matchedText: string) => PhraseValue | null;
+export type PhraseReader = (groups: MatchGroups, context: ParseContext, matchedText: string) => PhraseValue | null;
+
+export function maskSpans(text: string, spans: readonly Span[], mask: string): string {
+	return spans.reduce(
+		(result, { start, end }) => result.slice(0, start) + mask.repeat(end - start) + result.slice(end),
+		text,
+	);
+}
 
 export function createMatcher(source: string, readPhrase: PhraseReader, flags = ''): Matcher {
 	const pattern = new RegExp(source, `g${flags}`);
@@ -26,18 +33,22 @@ export function createMatcher(source: string, readPhrase: PhraseReader, flags = 
 	};
 }
 
-/** Matches whole words only, which excludes "today's", "30-minute", "$5" and the "5h" of "1.5h". */
-export function createWordMatcher(source: string, readPhrase: PhraseReader, flags = 'i'): Matcher {
-	return createMatcher(String.raw`\b(?<!['$£€¥#]|\d[.:/])(?:${source})(?![\w'%°]|-[a-z]|[.:/]\d)`, readPhrase, flags);
+/** Returns an alternation of patterns, in the given order. */
+export function joinPatterns(...sources: string[]): string {
+	return `(?:${sources.join('|')})`;
 }
 
-/** Returns an alternation of `words`, longest first. A space matches any run of spaces or hyphens. */
-export function joinWords(words: readonly string[]): string {
+function joinLongestFirst(words: readonly string[]): string {
 	const sortedWords = [...words].sort((first, second) => second.length - first.length);
-	return `(?:${sortedWords.join('|').replaceAll(' ', '[ -]+')})`;
+	return joinPatterns(...sortedWords).replaceAll(' ', '[ -]+');
 }
 
-/** A list of words or phrases, with its pattern and a value for each. */
+/** Returns an alternation of the words in `wordList`, which white space separates. */
+export function joinWords(wordList: string): string {
+	return joinLongestFirst(wordList.trim().split(/\s+/));
+}
+
+/** A list of words or phrases, with its pattern and a value for each. A space matches any run of spaces or hyphens. */
 interface WordTable<Value> {
 	pattern: string;
 	getValue(word: string | undefined): Value | undefined;
@@ -46,7 +57,7 @@ interface WordTable<Value> {
 export function createWordTable<Value>(entries: Record<string, Value>): WordTable<Value> {
 	const values = new Map(Object.entries(entries));
 	return {
-		pattern: joinWords(Object.keys(entries)),
+		pattern: joinLongestFirst(Object.keys(entries)),
 		getValue: word => (word === undefined ? undefined : values.get(word.toLowerCase().replace(/[ -]+/g, ' '))),
 	};
 }

@@ -1,15 +1,14 @@
 import { addDays, createLocalDate, getIsoWeekday, getWeekStart, isValidLocalDate } from '@/lib/dates/localDate';
 import { addMonths, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
-import { createMoment } from '@/lib/dates/localTime';
 import { findLunarDate, isLunarYearInRange } from '@/lib/lunar/lunarDate';
 import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
-import type { LocalDate, Moment } from '@/types/dates';
+import type { LocalDate } from '@/types/dates';
 import type { QuickAddRule } from '@/types/quickAdd';
 
-import type { CalendarDuration, PhraseValue, ScheduleParts } from './phrase';
-import { toClockTime } from './resolveTime';
+import type { PhraseValue, ScheduleParts } from './phrase';
 
-type ScheduleValue = Extract<PhraseValue, { kind: 'schedule' }>;
+export type ScheduleValue = Extract<PhraseValue, { kind: 'schedule' }>;
+type DateFinder = NonNullable<ScheduleParts['findDate']>;
 
 export const WEEKEND_DAYS = [6, 7];
 export const LAST = -1;
@@ -26,81 +25,98 @@ export function extendSchedule(value: ScheduleValue | null, overrides: Omit<Sche
 	return value && { ...value, ...overrides };
 }
 
-export function addDuration(date: LocalDate, { amount, unit }: CalendarDuration): LocalDate {
-	if (unit === 'day' || unit === 'week') return addDays(date, unit === 'week' ? amount * 7 : amount);
-	return addMonths(date, unit === 'year' ? amount * 12 : amount);
+export function getYear(date: LocalDate): number {
+	return Number(date.slice(0, 4));
 }
 
-/** Returns the wall-clock date and time after `minuteCount` elapsed minutes. */
-export function createMinuteOffset(now: Moment, minuteCount: number): ScheduleParts {
-	const { calendarDate: date, time } = createMoment(new Date(Date.parse(now.instant) + minuteCount * 60_000));
-	return { date, clock: toClockTime(time) };
+/** Returns the next day that `findDate` finds, today included, or null when it finds none. */
+export function selectNextDate(today: LocalDate, findDate: DateFinder, selector?: QuickAddRule): ScheduleValue | null {
+	const date = findDate(today);
+	return date ? createSchedule({ date, findDate, selector }) : null;
 }
 
-/** Returns the first day that `selector` selects on or after `startDate`. */
-export function selectNextDate(selector: QuickAddRule, startDate: LocalDate): ScheduleValue | null {
-	const date = findNextOccurrence({ ...selector, startDate }, startDate);
-	return date ? createSchedule({ date, selector }) : null;
+export function selectByRule(today: LocalDate, selector: QuickAddRule): ScheduleValue | null {
+	const findDate: DateFinder = startDate => findNextOccurrence({ ...selector, startDate }, startDate) ?? undefined;
+	return selectNextDate(today, findDate, selector);
 }
 
-/** Without `weekOffset` the date is the next such weekday, today included. Offset 1 is the next Monday-based week. */
-export function selectWeekday(today: LocalDate, weekday: number, weekOffset = 0): ScheduleValue {
-	const date =
-		weekOffset === 0
-			? addDays(today, (weekday - getIsoWeekday(today) + 7) % 7)
-			: addDays(getWeekStart(today), weekOffset * 7 + weekday - 1);
-	return createSchedule({ date, selector: { freq: 'weekly', byWeekday: [weekday] } });
+/** Returns a finder that tries the candidate of each month or year in turn, from the period of its `startDate`. */
+export function createPeriodFinder(getCandidate: (startDate: LocalDate, periodIndex: number) => string): DateFinder {
+	return startDate => {
+		for (let periodIndex = 0; periodIndex < MAX_SEARCH_PERIOD_COUNT; periodIndex++) {
+			const date = getCandidate(startDate, periodIndex);
+			if (date >= startDate && isValidLocalDate(date)) return date;
+		}
+		return undefined;
+	};
 }
 
-/** Several weekdays have no single date, so they count only as part of a rule. */
-export function selectWeekdays(weekdays: number[]): ScheduleValue {
-	return createSchedule({ selector: { freq: 'weekly', byWeekday: [...new Set(weekdays)].sort() } });
+/** Returns the day of `value` that lies in `scope`, or null when the scope has none. */
+export function selectInScope(value: ScheduleValue | null, scope: ScheduleParts['scope']): ScheduleValue | null {
+	if (!value || !scope) return value;
+	const { unit, startDate } = scope;
+	const date = value.findDate?.(startDate);
+	const nextStartDate = unit === 'week' ? addDays(startDate, 7) : addMonths(startDate, unit === 'month' ? 1 : 12);
+	return date && date < nextStartDate ? { ...value, date, findDate: undefined } : null;
+}
+
+/** Offset 0 is the current Monday-based week, month or year. */
+export function createScope(today: LocalDate, unit: 'week' | 'month' | 'year', offset: number) {
+	if (unit === 'week') return { unit, startDate: addDays(getWeekStart(today), offset * 7) };
+	if (unit === 'month') return { unit, startDate: addMonths(getMonthStart(today), offset) };
+	return { unit, startDate: createLocalDate(getYear(today) + offset, 1, 1) };
+}
+
+/** Without `weekOffset` the date is the next of `weekdays`, today included. Offset 1 is the next Monday-based week. */
+export function selectWeekdays(today: LocalDate, weekdays: number[], weekOffset = 0): ScheduleValue {
+	const findDate = (startDate: LocalDate) =>
+		addDays(startDate, Math.min(...weekdays.map(weekday => (weekday - getIsoWeekday(startDate) + 7) % 7)));
+	const selector: QuickAddRule = { freq: 'weekly', byWeekday: [...new Set(weekdays)].sort() };
+	if (weekOffset === 0) return createSchedule({ date: findDate(today), findDate, selector });
+	return createSchedule({ date: findDate(createScope(today, 'week', weekOffset).startDate), selector });
 }
 
 export function listWeekdayRange(first: number, last: number): number[] {
 	return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, index) => ((first + index - 1) % 7) + 1);
 }
 
-/** The date is Saturday, or today on a Sunday of the current week. */
-export function selectWeekend(today: LocalDate, weekOffset = 0): ScheduleValue {
-	const saturday = addDays(getWeekStart(today), weekOffset * 7 + 5);
-	return { ...selectWeekdays(WEEKEND_DAYS), date: saturday < today ? today : saturday };
-}
-
-function findValidDate(today: LocalDate, getCandidate: (periodIndex: number) => string): LocalDate | undefined {
-	const candidates = Array.from({ length: MAX_SEARCH_PERIOD_COUNT }, (_, index) => getCandidate(index));
-	return candidates.find(date => date >= today && isValidLocalDate(date));
+function getDayOfMonth(monthStart: LocalDate, day: number): string {
+	return day === LAST ? getMonthEnd(monthStart) : `${monthStart.slice(0, 8)}${String(day).padStart(2, '0')}`;
 }
 
 /** `day` may be `LAST`. Without `monthOffset` the date is the next such day, today included. */
 export function selectMonthDay(today: LocalDate, day: number, monthOffset?: number): ScheduleValue | null {
-	const getDateInMonth = (offset: number) => {
-		const monthStart = addMonths(getMonthStart(today), offset);
-		return day === LAST ? getMonthEnd(monthStart) : `${monthStart.slice(0, 8)}${String(day).padStart(2, '0')}`;
-	};
-	const date = monthOffset === undefined ? findValidDate(today, getDateInMonth) : getDateInMonth(monthOffset);
-	return date && isValidLocalDate(date)
-		? createSchedule({ date, selector: { freq: 'monthly', byMonthDay: day } })
+	const findDate = createPeriodFinder((date, index) => getDayOfMonth(addMonths(getMonthStart(date), index), day));
+	const value = selectNextDate(today, findDate, { freq: 'monthly', byMonthDay: day });
+	return monthOffset === undefined ? value : selectInScope(value, createScope(today, 'month', monthOffset));
+}
+
+/** Returns the first or last day of the next calendar quarter that still has it ahead, plus `quarterOffset` quarters. */
+export function selectQuarterBoundary(today: LocalDate, day: 1 | typeof LAST, quarterOffset = 0) {
+	const getQuarterStart = (date: LocalDate, offset: number) =>
+		addMonths(getMonthStart(date), offset * 3 - ((Number(date.slice(5, 7)) - 1) % 3));
+	const findDate = createPeriodFinder((date, index) =>
+		getDayOfMonth(addMonths(getQuarterStart(date, index), day === LAST ? 2 : 0), day),
+	);
+	const startDate = quarterOffset === 0 ? today : getQuarterStart(today, quarterOffset);
+	return selectNextDate(startDate, findDate, { freq: 'monthly', interval: 3, byMonthDay: day });
+}
+
+/** Returns `value` in `year`, if given. A number outside the years of the lunar table is not taken for a year. */
+export function selectInYear(value: ScheduleValue | null, year: number | undefined): ScheduleValue | null {
+	if (year === undefined) return value;
+	return isLunarYearInRange(year)
+		? selectInScope(value, { unit: 'year', startDate: createLocalDate(year, 1, 1) })
 		: null;
 }
 
-/**
- * `day` may be `LAST`. Without `year` the date is the next such day, today included. A number outside the years of
- * the lunar table is not taken for a year.
- */
+/** `day` may be `LAST`. Without `year` the date is the next such day, today included. */
 export function selectYearDay(today: LocalDate, month: number, day: number, year?: number): ScheduleValue | null {
-	if (month < 1 || month > 12 || (year !== undefined && !isLunarYearInRange(year))) return null;
-	const getDateInYear = (candidateYear: number) =>
-		day === LAST ? getMonthEnd(createLocalDate(candidateYear, month, 1)) : createLocalDate(candidateYear, month, day);
-	const date =
-		year === undefined ? findValidDate(today, index => getDateInYear(getYear(today) + index)) : getDateInYear(year);
-	return date && isValidLocalDate(date)
-		? createSchedule({ date, selector: { freq: 'yearly', byMonth: month, byMonthDay: day } })
-		: null;
-}
-
-export function getYear(date: LocalDate): number {
-	return Number(date.slice(0, 4));
+	if (month < 1 || month > 12) return null;
+	const findDate = createPeriodFinder((date, index) =>
+		getDayOfMonth(createLocalDate(getYear(date) + index, month, 1), day),
+	);
+	return selectInYear(selectNextDate(today, findDate, { freq: 'yearly', byMonth: month, byMonthDay: day }), year);
 }
 
 export function createNthWeekdaySelector(bySetPos: number, byWeekday: number[], byMonth?: number): QuickAddRule {
@@ -111,10 +127,10 @@ export function createNthWeekdaySelector(bySetPos: number, byWeekday: number[], 
 export function selectLunarDay(startDate: LocalDate, lunarMonth: number, lunarDay: number, isLeapMonth = false) {
 	if (lunarMonth < 1 || lunarMonth > 12 || lunarDay < 1 || lunarDay > 30) return null;
 	const selector: QuickAddRule = { freq: 'lunarYearly', lunarMonth, lunarDay, ...(isLeapMonth && { lunarLeap: true }) };
-	const firstValue = selectNextDate(selector, startDate);
+	const firstValue = selectByRule(startDate, selector);
 	let value = firstValue;
 	while (isLeapMonth && value?.date && !findLunarDate(value.date)?.isLeapMonth) {
-		value = selectNextDate(selector, addDays(value.date, 1));
+		value = selectByRule(addDays(value.date, 1), selector);
 	}
 	return value ?? firstValue;
 }

@@ -1,80 +1,56 @@
-import { getIsoWeekday } from '@/lib/dates/localDate';
-import type { QuickAddOptions } from '@/types/quickAdd';
+import { minutesInDay } from 'date-fns/constants';
 
-import { applyMarkers, type MarkedSpan } from './markers';
-import type { ScheduleParts, SchedulePhrase, Span } from './phrase';
-import { isDescriptive, isInPosition } from './position';
-import { toClockTime } from './resolveTime';
+import { buildRuns } from './buildRuns';
+import { addDuration, hasCalendarUnit } from './durations';
+import { applyMarkers } from './markers';
+import { hasDay } from './mergeParts';
+import type { ParseContext, ScheduleGroup, ScheduleParts, SchedulePhrase } from './phrase';
+import { isDescriptive, isInPosition, isSubordinate } from './position';
+import { shiftClock } from './resolveTime';
 
-/** Adjacent phrases that state one schedule together, such as "every" + "Friday" + "at 9". */
-interface PhraseRun extends Span {
-	parts: ScheduleParts;
-	phrases: SchedulePhrase[];
-}
-
-/** A run with its role, and with its marker words in its span. */
-export type ScheduleGroup = PhraseRun & MarkedSpan;
-
-const CONNECTOR_PATTERN = /^[\s,.(]*(?:(?:on|at|of|in|@|的|T)\s*)?$/i;
-const CONJUNCTION_PATTERN = /^\s*(?:(?:and|or|&|-)(?: on)?|[和或及、])\s*$/i;
-
-function isWeekdayOf(weekday: ScheduleParts, day: ScheduleParts): boolean {
-	const weekdays = weekday.selector?.freq === 'weekly' ? weekday.selector.byWeekday : undefined;
-	return (
-		weekdays?.length === 1 && day.selector?.freq !== 'weekly' && !!day.date && getIsoWeekday(day.date) === weekdays[0]
-	);
-}
-
-/** Returns null when both state the same part. A weekday may accompany its own date: "Friday, Jan 15". */
-function mergeParts(first: ScheduleParts, second: ScheduleParts): ScheduleParts | null {
-	if ((first.clock && second.clock) || (first.period && second.period && first.period !== second.period)) return null;
-	if (first.repetition?.freq && second.repetition?.freq) return null;
-	const repetition = first.repetition?.freq || !second.repetition ? first.repetition : second.repetition;
-	const merged = { ...first, ...second, repetition };
-
-	const hasTwoDays = (first.date ?? first.selector) && (second.date ?? second.selector);
-	if (!hasTwoDays || isWeekdayOf(first, second)) return merged;
-	return isWeekdayOf(second, first) ? { ...merged, date: first.date, selector: first.selector } : null;
-}
-
-function mergeAdjacentPhrases(text: string, phrases: SchedulePhrase[]) {
-	const runs: PhraseRun[] = [];
-	for (const phrase of phrases) {
-		const run = runs.at(-1);
-		const parts = run && CONNECTOR_PATTERN.test(text.slice(run.end, phrase.start)) && mergeParts(run.parts, phrase);
-		if (run && parts) Object.assign(run, { end: phrase.end, parts, phrases: [...run.phrases, phrase] });
-		else runs.push({ start: phrase.start, end: phrase.end, parts: phrase, phrases: [phrase] });
+/** Applies the offset of `parts` to its date or time. It keeps an offset that has no anchor or lands in the past. */
+function applyOffset(parts: ScheduleParts, { today }: ParseContext): ScheduleParts {
+	const { offset, date, clock, repetition } = parts;
+	if (!offset) return parts;
+	const { duration, direction } = offset;
+	if (!hasCalendarUnit(duration)) {
+		const minuteCount = direction * (duration.minute ?? 0);
+		const isValid = clock && Math.abs(minuteCount) < minutesInDay;
+		return isValid ? { ...parts, offset: undefined, clock: shiftClock(clock, minuteCount) } : parts;
 	}
-	return runs;
+	const shiftedDate = date && !repetition && !duration.minute && addDuration(date, duration, direction);
+	if (!shiftedDate || shiftedDate < today) return parts;
+	return { ...parts, date: shiftedDate, offset: undefined, selector: undefined, findDate: undefined };
 }
 
-/** A card cannot hold "today or tomorrow" or "the 1st and 15th", and half of either would be wrong. */
-function areListedDays(text: string, first?: PhraseRun, second?: PhraseRun): boolean {
-	if (!first || !second || !CONJUNCTION_PATTERN.test(text.slice(first.end, second.start))) return false;
-	return [first, second].every(({ parts }) => parts.date ?? parts.selector);
+function isScheduling(maskedText: string, group: ScheduleGroup): boolean {
+	const { hasMarker, phrases, parts } = group;
+	const isInPlace = hasMarker || phrases.length > 1 || phrases.some(phrase => isInPosition(maskedText, phrase));
+	const canDescribe = !hasMarker || Boolean(parts.endDate ?? parts.endClock) || maskedText[group.end] === '的';
+	return isInPlace && !(canDescribe && isDescriptive(maskedText, group, parts));
 }
 
-/** Returns the groups that schedule the task. The other phrases are part of the title. */
-export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase[]): ScheduleGroup[] {
-	const runs = mergeAdjacentPhrases(maskedText, phrases);
+/** Returns whether `group` states a day or time that `earlierGroup` already set. */
+function isRestatement(group: ScheduleGroup, earlierGroup: ScheduleGroup): boolean {
+	const [parts, earlierParts] = [group.parts, earlierGroup.parts];
+	const statesDay = (candidate: ScheduleParts) => hasDay(candidate) || candidate.repetition;
+	const isSamePart = (statesDay(parts) && statesDay(earlierParts)) || (parts.clock && earlierParts.clock);
+	return group.role === earlierGroup.role && Boolean(isSamePart);
+}
+
+/** Returns the groups that schedule the task. The other phrases describe something in the title. */
+export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase[], context: ParseContext) {
+	const runs = buildRuns(maskedText, phrases, context);
 	const hasRule = runs.some(run => run.parts.repetition);
-	return runs.flatMap((run, index) => {
-		const markedSpan = applyMarkers(maskedText, run, run.parts, hasRule);
-		const isListed = areListedDays(maskedText, runs[index - 1], run) || areListedDays(maskedText, run, runs[index + 1]);
-		if (isListed && !markedSpan.hasMarker) return [];
-
-		const isScheduling =
-			markedSpan.hasMarker || run.phrases.length > 1 || run.phrases.some(phrase => isInPosition(maskedText, phrase));
-		const canDescribe = !markedSpan.hasMarker || maskedText[markedSpan.end] === '的';
-		if (!isScheduling || (canDescribe && isDescriptive(maskedText, markedSpan, Boolean(run.parts.clock)))) return [];
-		return [{ ...run, ...markedSpan }];
-	});
-}
-
-/** Returns groups without text for the default date and time. They go last, so any group from the text wins. */
-export function createDefaultGroups({ defaultDate, defaultTime }: QuickAddOptions): ScheduleGroup[] {
-	const partsList: ScheduleParts[] = [];
-	if (defaultDate) partsList.push({ date: defaultDate });
-	if (defaultTime) partsList.push({ clock: toClockTime(defaultTime) });
-	return partsList.map(parts => ({ parts, phrases: [], role: 'plan', hasMarker: false, start: 0, end: 0 }));
+	const groups: ScheduleGroup[] = [];
+	for (const run of runs) {
+		const group = applyMarkers(maskedText, { ...run, parts: applyOffset(run.parts, context) }, hasRule);
+		// In "call tomorrow to confirm Friday" the second day is the topic of the call.
+		const isTopic = groups.some(
+			earlierGroup =>
+				isRestatement(group, earlierGroup) && isSubordinate(maskedText.slice(earlierGroup.end, group.start)),
+		);
+		if (!isTopic && isScheduling(maskedText, group)) groups.push(group);
+	}
+	return groups;
 }

@@ -1,9 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@/config/limits';
-
-interface KnownLabels {
-	tags: string[];
-	people: string[];
-}
+import type { KnownLabels } from '@/types/quickAdd';
 
 interface LabelCompletion {
 	kind: 'tag' | 'person';
@@ -58,7 +54,7 @@ export function isPersonNamed(title: string, name: string): boolean {
 }
 
 /** Returns the known people whom `title` names without `@`. */
-export function listNamedPeople(title: string, knownPeople: string[], usedPeople: string[]): string[] {
+export function listNamedPeople(title: string, knownPeople: readonly string[], usedPeople: string[]): string[] {
 	const usedNames = usedPeople.map(name => name.toLowerCase());
 	return knownPeople
 		.filter(name => !usedNames.includes(name.toLowerCase()) && isPersonNamed(title, name))

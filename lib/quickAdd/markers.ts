@@ -1,85 +1,130 @@
 import { CHINESE_VERB } from './chinese/words';
-import type { ScheduleParts, Span } from './phrase';
+import { joinPatterns } from './createMatcher';
+import { CLAUSE_END } from './english/words';
+import type { PhraseRun, ScheduleGroup, ScheduleParts, ScheduleRole } from './phrase';
 
-/** The field that a group of schedule phrases sets. `ruleStart` and `ruleEnd` bound a recurrence rule. */
-export type ScheduleRole = 'plan' | 'deadline' | 'ruleStart' | 'ruleEnd';
-
+/** Words around a run that give it a role, and leave the title with it. */
 interface Marker {
 	role: ScheduleRole;
-	/** Matches the end of the text before the group. */
+	/** Matches the end of the text before the run. */
 	prefix?: RegExp;
-	/** Matches the start of the text after the group. */
+	/** Matches the start of the text after the run. */
 	suffix?: RegExp;
+	isApplicable?: (parts: ScheduleParts, hasRule: boolean) => boolean;
 }
 
-const RULE_MARKERS: Marker[] = [
+const createPrefix = (...sources: string[]) => new RegExp(`${joinPatterns(...sources)}$`, 'i');
+const createSuffix = (...sources: string[]) => new RegExp(`^${joinPatterns(...sources)}`, 'i');
+const canBoundRule = (parts: ScheduleParts, hasRule: boolean) => hasRule && Boolean(parts.date) && !parts.repetition;
+
+/** 前 is "before" unless it starts a word such as 前往 or 前台. */
+const BEFORE = `(?:[之以]前|前(?:(?=${CHINESE_VERB}(?<!进))|(?![往台端任面排门厅后辈夕景进线沿提男女夫妻几]|同事)))`;
+/** After these verbs, "for" names the day of the appointment and not its topic. */
+const BOOKING_VERB = String.raw`\b(?:book|schedule|reserve|arrange|set|reservation|appointment|appt|reminder|alarm)\w*\b`;
+const STARTING = String.raw`\b(?:starting|starts|beginning|begins|effective|as of)(?: on| from| at)? `;
+
+/** The first applicable marker wins. */
+const MARKERS: Marker[] = [
+	{
+		role: 'ruleException',
+		prefix: createPrefix(
+			String.raw`\b(?:except(?: for)?|excluding|excl\.?|(?:but )?not|but|apart from|other than|skip(?:ping)?)(?: on| at)?(?: the)? `,
+			'(?:除了|除去|除|不含|不包括) ?',
+		),
+		suffix: createSuffix(' ?(?:除外|不算|休息|不用|[以之]外|外(?![出卖面语]))', String.raw` (?:off|excluded)\b`),
+		isApplicable: (parts, hasRule) => hasRule && parts.selector?.freq === 'weekly',
+	},
 	{
 		role: 'ruleEnd',
-		prefix:
-			/(?:\b(?:until|till?|through|thru|(?:ending|ends)(?: on)?) |(?:一?直到|持续到|截[止至]到|截至|(?<![签报迟收])[到至]) ?)$/i,
-		suffix: /^ ?(?:为止|结束|止)/,
+		prefix: createPrefix(
+			String.raw`\b(?:(?:up )?until|till?|through|thru|(?:ending|ends)(?: on)?) `,
+			'(?:一?直到|持续到|截[止至]到|截至|(?<![签报迟收])[到至]) ?',
+		),
+		suffix: createSuffix(' ?(?:为止|结束|止)'),
+		isApplicable: (parts, hasRule) => canBoundRule(parts, hasRule) && !parts.endDate,
 	},
 	{
 		role: 'ruleStart',
-		prefix: /(?:\b(?:(?:starting|starts|beginning)(?: on| from)?|from) |[从自] ?)$/i,
-		suffix: /^ ?(?:开始|起(?![床飞来草]))/,
+		prefix: createPrefix(STARTING, String.raw`\b(?:from|start) `, '[从自] ?'),
+		suffix: createSuffix(' ?(?:开始|起(?![床飞来草]))', String.raw` onwards?\b`),
+		isApplicable: (parts, hasRule) => canBoundRule(parts, hasRule) && (parts.selector?.byWeekday?.length ?? 1) === 1,
+	},
+	{
+		role: 'deadline',
+		prefix: createPrefix(
+			String.raw`\b(?:(?:is |are |it's )?due(?: date)?|(?:with a |the )?deadline|ddl)(?: back| in)?(?: is)?(?: on| by| before| of| for| at)? ?[:-]? ?`,
+			// "Stop by Friday" is a visit on Friday.
+			String.raw`\b(?:(?<!\b(?:stop|drop|swing|come|pop|pass)(?:s|\w?ing)? )by(?: no later than| latest)?|(?:on or )?before|b4|prior to|not? later than|nlt|within) `,
+			'(?:(?:截[止至](?:日期|时间)?|ddl|deadline) ?[到于是为]?|最[晚迟](?:要?在|到)?|不[晚迟]于|不能晚于|期限) ?:? ?',
+		),
+		suffix: createSuffix(
+			String.raw`,? (?:at the (?:very )?latest|latest(?=\W*$))\b`,
+			' ?(?:deadline|ddl|due)$',
+			` ?(?:下班)?${BEFORE}(?:截止)?`,
+			' ?截止(?!日期|时间)',
+		),
+	},
+	{
+		role: 'plan',
+		prefix: createPrefix(String.raw`\b(?:from|between) `, '从 ?'),
+		suffix: createSuffix('(?:之间|期间)'),
+		isApplicable: ({ endDate, endClock, selector }) =>
+			Boolean(endDate ?? endClock) || (selector?.byWeekday?.length ?? 1) > 2,
+	},
+	{
+		role: 'plan',
+		prefix: createPrefix(STARTING, String.raw`\b(?:(?:is )?(?:scheduled|planned|set) for|for(?<=${BOOKING_VERB}.*)) `),
+	},
+	{ role: 'plan', prefix: createPrefix(String.raw`\bfor `), isApplicable: ({ clock }) => Boolean(clock) },
+	// Only a named day takes "on", which leaves it in "turn the heating on tomorrow".
+	{
+		role: 'plan',
+		prefix: createPrefix(String.raw`\bon `),
+		isApplicable: parts => Boolean(parts.selector ?? parts.findDate),
 	},
 ];
 
-/** 前 is "before" unless it starts a word such as 前往 or 前台. */
-const BEFORE = `(?:[之以]前|前(?:(?=${CHINESE_VERB})|(?![往台端任面排门厅后辈夕景进线沿提男女夫妻]|同事)))`;
-
-const DEADLINE_MARKER: Marker = {
-	role: 'deadline',
-	prefix: new RegExp(
-		`(?:${[
-			String.raw`\b(?:(?:is |are )?due(?: date)?|(?:with a )?deadline|ddl)(?: back| in)?(?: is| on| by| before| of)? ?:? ?`,
-			// "Stop by Friday" is a visit on Friday.
-			String.raw`\b(?:(?<!\b(?:stop|drop|swing|come|pop|pass) )by|before|not? later than|within) `,
-			'(?:截[止至](?:日期|时间)?[到于是为]?|最[晚迟](?:要?在|到)?|不[晚迟]于|期限) ?:? ?',
-		].join('|')})$`,
-		'i',
-	),
-	suffix: new RegExp(
-		`^(?: at the latest\\b| ?(?:deadline|ddl|due)$| ?(?:下班)?${BEFORE}(?:截止)?| ?截止(?!日期|时间))`,
-		'i',
-	),
-};
-
-const ON_PREFIX = /\bon $/i;
-/** Prepositions that carry no meaning of their own. They do not make an ambiguous phrase count. */
-const NEUTRAL_PREFIX =
-	/(?:@ ?|(?:(?:务必|必须|一定要|要|需要?|请)?赶?(?<![现正实存所好自])在|(?<![关对由等终属])于|(?<![服听])从) ?)$/;
-
-export interface MarkedSpan extends Span {
-	role: ScheduleRole;
-	hasMarker: boolean;
-}
+/** Words that carry no meaning of their own. They do not make an ambiguous phrase count. */
+const NEUTRAL_PREFIX = createPrefix(
+	String.raw`\b(?:(?:some ?time|any ?time)(?: around)?|around|at) `,
+	'[@~] ?',
+	'(?:(?:务必|必须|一定要|要|需要?|请)?[赶定]?(?<![现正实存所好自])在|(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约) ?',
+);
+const NEUTRAL_SUFFIX = createSuffix('的时候', '[当那]天', '左右', String.raw` (?:or so|some ?time)\b`);
+/** These would be left without a complement when the run ends the clause: "the exam is on Friday". */
+const COPULA_PREFIX = createPrefix(
+	String.raw`(?<=\w )(?:is|are) `,
+	String.raw`(?<=\w,? )(?:and )?remind me `,
+	'(?<=[^,但可就还总])是',
+);
+const CLAUSE_END_PATTERN = new RegExp(`^(?!\\s*\\w)(?:${CLAUSE_END}|。)`, 'i');
 
 function measureMatch(pattern: RegExp | undefined, text: string): number {
 	return pattern?.exec(text)?.[0].length ?? 0;
 }
 
-/** Returns the role that the words around `span` give it, with the span extended over those words. */
-export function applyMarkers(text: string, span: Span, parts: ScheduleParts, hasRule: boolean): MarkedSpan {
-	const textBefore = text.slice(0, span.start);
-	const textAfter = text.slice(span.end);
-	const canBoundRule = hasRule && parts.date !== undefined && !parts.repetition;
+/** Returns `run` with the role that the words around it give it, and with its span extended over those words. */
+export function applyMarkers(text: string, run: PhraseRun, hasRule: boolean): ScheduleGroup {
+	let start = run.start - measureMatch(NEUTRAL_PREFIX, text.slice(0, run.start));
+	let end = run.end + measureMatch(NEUTRAL_SUFFIX, text.slice(run.end));
+	const textBefore = text.slice(0, start);
+	const textAfter = text.slice(end);
 
-	for (const { role, prefix, suffix } of canBoundRule ? [...RULE_MARKERS, DEADLINE_MARKER] : [DEADLINE_MARKER]) {
-		const prefixLength = measureMatch(prefix, textBefore);
-		const suffixLength = measureMatch(suffix, textAfter);
-		if (prefixLength === 0 && suffixLength === 0) continue;
-		const start = span.start - (prefixLength || measureMatch(NEUTRAL_PREFIX, textBefore));
-		return { role, hasMarker: true, start, end: span.end + suffixLength };
-	}
+	const marker = MARKERS.find(
+		({ prefix, suffix, isApplicable }) =>
+			(isApplicable?.(run.parts, hasRule) ?? true) && (prefix?.test(textBefore) || suffix?.test(textAfter)),
+	);
+	start -= measureMatch(marker?.prefix, textBefore);
+	end += measureMatch(marker?.suffix, textAfter);
+	start -= measureMatch(NEUTRAL_PREFIX, text.slice(0, start));
+	if (CLAUSE_END_PATTERN.test(text.slice(end))) start -= measureMatch(COPULA_PREFIX, text.slice(0, start));
 
-	// Only a named day takes "on", which leaves it in "turn the heating on tomorrow".
-	const onLength = parts.selector ? measureMatch(ON_PREFIX, textBefore) : 0;
+	const role = marker?.role ?? 'plan';
 	return {
-		role: parts.isDeadline ? 'deadline' : 'plan',
-		hasMarker: onLength > 0,
-		start: span.start - (onLength || measureMatch(NEUTRAL_PREFIX, textBefore)),
-		end: span.end,
+		...run,
+		start,
+		end,
+		role: role === 'plan' && run.parts.isDeadline ? 'deadline' : role,
+		hasMarker: Boolean(marker),
 	};
 }

@@ -1,7 +1,7 @@
 import { CHINESE_COVERB, CHINESE_TASK_VERB, CHINESE_VERB } from './chinese/words';
 import { HAN, PHRASE_MASK } from './createMatcher';
 import { CLAUSE_END, TASK_VERB } from './english/words';
-import type { Span, StandalonePosition } from './phrase';
+import type { ScheduleParts, Span, StandalonePosition } from './phrase';
 
 // These functions take the text with every phrase masked, so a phrase next to a tag at the edge is at the edge too.
 
@@ -17,7 +17,11 @@ const DIRECTLY_AFTER_MAIN_VERB_PATTERN = new RegExp(`${CHINESE_MAIN_VERB}(?:一?
 
 const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their) $/i;
 const TOPIC_PREFIX_PATTERN =
-	/(?:\b(?:about|after|from|last|of|past|previous|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|[改推挪延调]迟?[到至成])$/i;
+	/(?:\b(?:about|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[改推挪延调移]迟?期?[到至成为])$/i;
+/** Both ends of "move it from Monday to Friday" are its topic. */
+const MOVE_PATTERN = /\b(?:move|moved|reschedule|push|change|shift|postpone|switch|swap|extend)\b/i;
+const SUBORDINATE_PATTERN =
+	/\b(?:to|about|that|if|whether|for|re|because|so|since|is|are|it's)\b|说|问|确认|告诉|通知|[订约买]|因为/i;
 
 function isAtClauseStart(maskedText: string, span: Span): boolean {
 	return CLAUSE_START_PATTERN.test(maskedText.slice(0, span.start));
@@ -43,11 +47,16 @@ export function isInPosition(maskedText: string, phrase: Span & { text: string; 
 }
 
 /** Returns whether the date at `span` describes something in the title: "notes from Monday", 订明天的机票. */
-export function isDescriptive(maskedText: string, span: Span, hasClock: boolean): boolean {
+export function isDescriptive(maskedText: string, span: Span, { clock, endDate, endClock }: ScheduleParts): boolean {
 	const textBefore = maskedText.slice(0, span.start);
-	if (maskedText[span.end] === '的') return !(hasClock && isAtClauseStart(maskedText, span));
-	if (/\bfor $/i.test(textBefore)) return !hasClock;
+	if (maskedText[span.end] === '的') return !(clock && isAtClauseStart(maskedText, span));
+	if (/\bfor $/i.test(textBefore) || ((endDate ?? endClock) && MOVE_PATTERN.test(textBefore))) return true;
 	const startsNounPhrase =
-		DETERMINER_PATTERN.test(textBefore) || (!hasClock && DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore));
+		DETERMINER_PATTERN.test(textBefore) || (!clock && DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore));
 	return (startsNounPhrase && !isAtClauseEnd(maskedText, span)) || TOPIC_PREFIX_PATTERN.test(textBefore);
+}
+
+/** Returns whether `text` opens a clause that says what the task is about: "to confirm", 问. */
+export function isSubordinate(text: string): boolean {
+	return SUBORDINATE_PATTERN.test(text);
 }

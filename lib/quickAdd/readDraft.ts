@@ -1,6 +1,5 @@
 import { buildDeadline } from '@/lib/cards/deadline';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
-import type { CardFields } from '@/types/card';
 import type { QuickAddDraft, QuickAddOptions, QuickAddResult, QuickAddToken } from '@/types/quickAdd';
 import type { RecurrencePattern } from '@/types/recurrence';
 
@@ -20,21 +19,32 @@ export function listLines(text: string): string[] {
 		.filter(line => line !== '');
 }
 
-/** Reads the whole draft as one card. */
-export function readDraft(draft: QuickAddDraft, now: Date, options: QuickAddOptions): QuickAddResult {
-	const result = parseQuickAddText(draft.text, now, { ...options, ignoredPhrases: draft.ignoredPhrases });
+function addConfirmedPeople(result: QuickAddResult, confirmedPeople: string[]): QuickAddResult {
 	const statedPeople = result.people ?? [];
-	const namedPeople = draft.confirmedPeople.filter(name => isPersonNamed(result.title, name));
+	const namedPeople = confirmedPeople.filter(name => isPersonNamed(result.title, name));
 	const people = normalizeLabels([...statedPeople, ...namedPeople]);
 	const tokens = people
 		.slice(statedPeople.length)
 		.map((name): QuickAddToken => ({ kind: 'person', name, phrases: [] }));
-	return { ...result, people, tokens: [...result.tokens, ...tokens] };
+	const offeredCards = result.offeredCards?.map(card => addConfirmedPeople(card, confirmedPeople));
+	return { ...result, people, tokens: [...result.tokens, ...tokens], offeredCards };
+}
+
+/** Reads the whole draft as one card, with the corrections that the user made. */
+export function readDraft(draft: QuickAddDraft, now: Date, options: QuickAddOptions): QuickAddResult {
+	const { text, ignoredPhrases, swappedPhrases, chosenNames, pageTitle: literalText } = draft;
+	const result = parseQuickAddText(text, now, { ...options, ignoredPhrases, swappedPhrases, chosenNames, literalText });
+	return addConfirmedPeople(result, draft.confirmedPeople);
+}
+
+/** Returns the offered cards of `result`, unless the user declined them or they have no title. */
+export function listAcceptedOffers(draft: QuickAddDraft, { offeredCards = [] }: QuickAddResult): QuickAddResult[] {
+	return draft.isOfferDeclined ? [] : offeredCards.filter(card => card.title);
 }
 
 /** Reads one item of a list. A line such as "Monday" has no other words, so it is kept as the title. */
-export function readLine(line: string, now: Date, options: QuickAddOptions): QuickAddResult {
-	const result = parseQuickAddText(line, now, options);
+export function readLine(line: string, draft: QuickAddDraft, now: Date, options: QuickAddOptions): QuickAddResult {
+	const result = parseQuickAddText(line, now, { ...options, literalText: draft.pageTitle });
 	return result.title ? result : { title: splitHeadline(line).headline, tokens: [] };
 }
 
@@ -42,19 +52,17 @@ export function getPattern({ rule, plannedDate }: QuickAddResult): RecurrencePat
 	return rule && plannedDate ? { ...rule, startDate: plannedDate } : null;
 }
 
-export function getCardFields(result: QuickAddResult): CardFields {
+export function getCardFields(result: QuickAddResult) {
 	return {
 		title: result.title,
 		notes: result.notes ?? '',
 		plannedDate: result.plannedDate ?? null,
 		plannedTime: result.plannedTime ?? null,
 		...buildDeadline(result.dueDate ?? null, result.dueTime ?? null),
+		reminderOffsets: result.reminderOffsets ?? null,
 		priority: result.priority ?? 0,
 		estimateMin: result.estimateMin ?? null,
 		tags: result.tags ?? [],
 		people: result.people ?? [],
-		reminderOffsets: null,
-		repeatsReminder: false,
-		ignoresClosingTime: false,
 	};
 }

@@ -1,8 +1,9 @@
 import { QUICK_ADD_REQUESTED_FLAG } from '@/config/capture';
+import { createDraft } from '@/lib/quickAdd/editDraft';
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';
 
-import { createDraft, openDraft } from './drafts';
+import { openDraft } from './drafts';
 
 /** Stores shared text as the draft at once, so it is kept even while onboarding hides the sheet. */
 export function startSharedTextIntake(context: AppContext): void {

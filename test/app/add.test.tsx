@@ -18,7 +18,7 @@ async function addCard(app) {
 test('removing a chip returns its words to the title', async () => {
 	const app = await renderApp({ path: '/add' });
 	await enterText('Watch the sunrise tomorrow');
-	await pressButton('Remove Tomorrow');
+	await pressButton('Remove Tomorrow (Thu)');
 	expect(await addCard(app)).toMatchObject({ title: 'Watch the sunrise tomorrow', plannedDate: null });
 });
 

@@ -1,34 +1,38 @@
 import { WORKDAYS } from '@/config/weekdays';
-import { addMonths, getMonthStart } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
 import { createMatcher, createWordTable, HAN, joinWords, type MatchGroups } from '../createMatcher';
 import {
 	createNthWeekdaySelector,
+	createSchedule,
+	createScope,
 	extendSchedule,
 	getYear,
 	LAST,
+	selectByRule,
+	selectInScope,
+	selectInYear,
 	selectMonthDay,
-	selectNextDate,
+	selectQuarterBoundary,
 	selectYearDay,
 } from '../dateValues';
 import { NUMBER, NUMBER_START, parseChineseNumber, YEAR_NUMBER } from './numbers';
 import { WEEK, WEEKDAY, WEEKDAYS } from './weekdays';
 import { CLASSIFIER, YEAR_OFFSETS } from './words';
 
-const MONTH_OFFSETS = createWordTable({ 这: 0, 本: 0, 下: 1, 下下: 2 });
+const MONTH_OFFSETS = createWordTable({ 这: 0, 本: 0, 今: 0, 下: 1, 下下: 2 });
 const MONTH_BOUNDARIES = createWordTable({ 初: 1, 中: 15, 底: LAST, 末: LAST, 最后一天: LAST, 第一天: 1 });
 
 /** 号 before one of these nouns numbers a thing: 3号线, 5号电池. */
 const NUMBERED_NOUN = joinWords(
 	`线 楼 门 口 店 馆 厅 院 床 房 桌 位 机 车 柜 窗 站 厂 仓 库 字 码 针 钉 球 鞋 色 电池 电梯 会议室 航站楼 教室 诊室
-	选手 文件 公路 出口 入口 病房 螺丝 宿舍 地铁 风球 台风 游 元素`.split(/\s+/),
+	选手 文件 公路 出口 入口 病房 螺丝 宿舍 地铁 风球 台风 游 元素`,
 );
 
 export const YEAR = `(?:(?:(?<year>${YEAR_NUMBER}) ?年|(?<yearOffset>${YEAR_OFFSETS.pattern}))的? ?)`;
 const NAMED_MONTH = `${YEAR}?${NUMBER_START}(?<month>${NUMBER}|元) ?月份?`;
 const RELATIVE_MONTH = `(?<!一)(?<monthOffset>${MONTH_OFFSETS.pattern})个?月`;
-const DAY_UNIT = `(?:号(?!${NUMBERED_NOUN})|日)`;
+const DAY_UNIT = `(?:号(?!${NUMBERED_NOUN})|日(?!元))`;
 
 export function readYear({ year, yearOffset }: MatchGroups, today: LocalDate): number | undefined {
 	if (year) return parseChineseNumber(year);
@@ -48,61 +52,67 @@ function selectDay(groups: MatchGroups, day: number, today: LocalDate) {
 /** 第二个周二, 最后一个工作日, 5月的第二个星期日. */
 export const CHINESE_NTH_WEEKDAY_MATCHER = createMatcher(
 	`(?:(?:${NAMED_MONTH}|${RELATIVE_MONTH})的?)?(?:第(?<ordinal>[一二三四五1-5])|最后一)(?:个|周的?)(?:${WEEK}(?<weekday>${WEEKDAY})|工作日)`,
-	({ month, monthOffset, ordinal, weekday }, { now }) => {
+	(groups, { today }) => {
+		const { month, monthOffset, ordinal, weekday } = groups;
 		const isoWeekday = WEEKDAYS.getValue(weekday);
 		const byMonth = month ? readMonth(month) : undefined;
 		if (byMonth !== undefined && (byMonth < 1 || byMonth > 12)) return null;
 		const weekOfMonth = ordinal ? parseChineseNumber(ordinal) : LAST;
 		const selector = createNthWeekdaySelector(weekOfMonth, isoWeekday ? [isoWeekday] : WORKDAYS, byMonth);
-		if (!month && !monthOffset) return { kind: 'schedule', selector };
+		const value = selectByRule(today, selector);
 		const offset = MONTH_OFFSETS.getValue(monthOffset);
-		return selectNextDate(selector, offset ? addMonths(getMonthStart(now.planningDate), offset) : now.planningDate);
+		if (month) return selectInYear(value, readYear(groups, today));
+		if (offset !== undefined) return selectInScope(value, createScope(today, 'month', offset));
+		return extendSchedule(value, { date: undefined, position: 'none' });
 	},
 );
 
 export const CHINESE_CALENDAR_DATE_MATCHERS = [
 	createMatcher(
 		String.raw`(?:${NAMED_MONTH}|${RELATIVE_MONTH})的? ?(?<day>${NUMBER})(?: ?(?<unit>[号日])|(?![\d十点时:天周年折]|${CLASSIFIER}))`,
-		(groups, { now }) =>
-			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), now.planningDate), {
+		(groups, { today }) =>
+			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), today), {
 				position: groups.unit ? 'anywhere' : 'edge',
 			}),
 	),
 	createMatcher(
 		`(?:${NAMED_MONTH}|${RELATIVE_MONTH})(?:的|月)?(?<boundary>${MONTH_BOUNDARIES.pattern})(?![心国午文学级稿])`,
-		(groups, { now }) => selectDay(groups, MONTH_BOUNDARIES.getValue(groups.boundary) ?? LAST, now.planningDate),
+		(groups, { today }) => selectDay(groups, MONTH_BOUNDARIES.getValue(groups.boundary) ?? LAST, today),
 	),
-	createMatcher(`月(?<boundary>[初底末])|(?<dayName>最后一天|第一天)`, (groups, { now }) => {
-		const value = selectMonthDay(
-			now.planningDate,
-			MONTH_BOUNDARIES.getValue(groups.boundary ?? groups.dayName) ?? LAST,
-		);
-		if (groups.dayName) return { kind: 'schedule', selector: value?.selector };
+	createMatcher(
+		`(?:(?<offset>${MONTH_OFFSETS.pattern})个?)?季度?的?(?<boundary>[初底末]|最后一天|第一天)`,
+		({ offset, boundary }, { today }) => {
+			const day = MONTH_BOUNDARIES.getValue(boundary) === 1 ? 1 : LAST;
+			return extendSchedule(selectQuarterBoundary(today, day, MONTH_OFFSETS.getValue(offset)), { position: 'edge' });
+		},
+	),
+	createMatcher(`月(?<boundary>[初底末]|中(?![心国午文学]))|(?<dayName>最后一天|第一天)`, (groups, { today }) => {
+		const value = selectMonthDay(today, MONTH_BOUNDARIES.getValue(groups.boundary ?? groups.dayName) ?? LAST);
+		if (groups.dayName) return extendSchedule(value, { date: undefined, position: 'none' });
 		return extendSchedule(value, { position: 'edge' });
 	}),
-	createMatcher(`(?:(?<yearOffset>${YEAR_OFFSETS.pattern})年?|年)[底末]`, (groups, { now }) =>
-		extendSchedule(selectYearDay(now.planningDate, 12, LAST, readYear(groups, now.planningDate)), {
-			position: 'clauseEnd',
-		}),
+	createMatcher(`(?:(?<yearOffset>${YEAR_OFFSETS.pattern})年?|年)[底末]`, (groups, { today }) =>
+		extendSchedule(selectYearDay(today, 12, LAST, readYear(groups, today)), { position: 'clauseEnd' }),
 	),
-	createMatcher(`${RELATIVE_MONTH}(?![饼亮子度报薪])(?<within>之?内(?![容部]))?`, (groups, { now }) => {
+	createMatcher(`${RELATIVE_MONTH}(?![饼亮子度报薪])(?<within>之?内(?![容部]))?`, (groups, { today }) => {
 		const isCurrentMonth = MONTH_OFFSETS.getValue(groups.monthOffset) === 0;
-		const { date } = selectDay(groups, groups.within || isCurrentMonth ? LAST : 1, now.planningDate) ?? {};
+		const { date } = selectDay(groups, groups.within || isCurrentMonth ? LAST : 1, today) ?? {};
 		if (groups.within) return { kind: 'schedule', date, isDeadline: true };
-		return { kind: 'schedule', date, position: isCurrentMonth ? 'none' : 'clauseEnd' };
+		const scope = createScope(today, 'month', MONTH_OFFSETS.getValue(groups.monthOffset) ?? 0);
+		return createSchedule({ date, scope, position: isCurrentMonth ? 'none' : 'clauseEnd' });
 	}),
 	// 3.15 is a date with 号 or 日, or where it starts a Chinese clause. Elsewhere it is a version or a price.
 	createMatcher(
 		String.raw`(?<![\w.])(?<month>\d{1,2})\.(?<day>\d{1,2})(?:(?<unit>[号日])|(?<=^[\d.]+)(?= ?[${HAN}])(?! ?(?:[版元折万倍米寸]|公|小时|英寸|${CLASSIFIER})))`,
-		(groups, { now }) =>
-			extendSchedule(selectDay(groups, Number(groups.day), now.planningDate), {
+		(groups, { today }) =>
+			extendSchedule(selectDay(groups, Number(groups.day), today), {
 				position: groups.unit ? 'anywhere' : 'clauseEnd',
 			}),
 	),
 	createMatcher(
-		`(?<![路街巷弄道栋每隔]|${NUMBER}月)${NUMBER_START}(?<day>${NUMBER}) ?(?<unit>${DAY_UNIT})`,
-		(groups, { now }) =>
-			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), now.planningDate), {
+		`(?<![路街巷弄道栋每隔]|${NUMBER}月)${NUMBER_START}(?<day>${NUMBER}) ?(?<unit>${DAY_UNIT})(?!(?<=日)[以之]?[内后])`,
+		(groups, { today }) =>
+			extendSchedule(selectDay(groups, parseChineseNumber(groups.day), today), {
 				// A spelled numeral before 日 is usually a duration or an idiom: 一日三餐.
 				position: groups.unit === '日' && !/^\d/.test(groups.day ?? '') ? 'none' : 'edge',
 			}),

@@ -1,59 +1,91 @@
-import { createMatcher, type MatchGroups } from '../createMatcher';
-import { addDuration, createMinuteOffset, createSchedule } from '../dateValues';
-import type { CalendarDuration } from '../phrase';
+import { WORKDAYS } from '@/config/weekdays';
+
+import { createMatcher, createWordTable, PHRASE_MASK } from '../createMatcher';
+import { createSchedule } from '../dateValues';
+import { addDurationToNow, createReminder, extendDuration, hasCalendarUnit, type UnitSize } from '../durations';
+import type { Duration } from '../phrase';
 import { NUMBER, NUMBER_START, parseChineseNumber } from './numbers';
-import { CALENDAR_UNITS, CHINESE_VERB } from './words';
+import { CHINESE_VERB } from './words';
 
-const HOUR_UNIT = '(?:小时|钟头)';
+export const UNITS = createWordTable<UnitSize>({
+	分钟: { unit: 'minute', size: 1 },
+	刻钟: { unit: 'minute', size: 15 },
+	小时: { unit: 'minute', size: 60 },
+	钟头: { unit: 'minute', size: 60 },
+	天: { unit: 'day', size: 1 },
+	日: { unit: 'day', size: 1 },
+	工作日: { unit: 'day', size: 1, weekdays: WORKDAYS },
+	周: { unit: 'week', size: 1 },
+	星期: { unit: 'week', size: 1 },
+	礼拜: { unit: 'week', size: 1 },
+	月: { unit: 'month', size: 1 },
+	季度: { unit: 'month', size: 3 },
+	年: { unit: 'year', size: 1 },
+});
 
-const CLOCK_DURATION = `${NUMBER_START}(?:${[
-	`(?<halfHour>半个?${HOUR_UNIT})`,
-	String.raw`(?<hours>\d{1,2}\.\d{1,2}|${NUMBER}) ?个?(?<half>半)?${HOUR_UNIT}(?:(?<halfAfter>半)|零?(?<extraMinutes>${NUMBER})分钟?)?`,
-	`(?<minutes>${NUMBER}) ?分钟`,
-	'(?<quarters>[一两三])刻钟',
-].join('|')})`;
+const AMOUNT = String.raw`(?:\d{1,2}\.\d{1,2}|${NUMBER}|半)`;
+/** A number of months needs 个, as 3月 is March. */
+const TERM = `${AMOUNT} ?(?:个半?|(?!月)|(?<=半))${UNITS.pattern}(?:(?<=[时年])半(?!个?小时))?`;
+const TERM_PATTERN = new RegExp(
+	`(?<amount>${AMOUNT}) ?个?(?<half>半)?(?<unit>${UNITS.pattern}|分)(?<halfAfter>半)?`,
+	'g',
+);
+/** 15分钟, 一个半小时, 两周, 一年零三个月. */
+export const DURATION = `(?:${NUMBER_START}${TERM}(?:[零又]?${TERM}|(?<=时)零?${NUMBER}分)?)`;
 
-/** A number of months needs 个: 3月 is March. */
-export const CALENDAR_DURATION = `${NUMBER_START}(?:(?<amount>${NUMBER}) ?(?:个|(?!月))(?<unit>${CALENDAR_UNITS.pattern})|半个?(?<halfUnit>[月年]))`;
+export function parseDuration(text = ''): Duration {
+	return [...text.matchAll(TERM_PATTERN)].reduce<Duration>((duration, { groups = {} }) => {
+		const { amount, half, unit, halfAfter } = groups;
+		const count = (amount === '半' ? 0.5 : parseChineseNumber(amount)) + (half || halfAfter ? 0.5 : 0);
+		return extendDuration(duration, count, UNITS.getValue(unit) ?? { unit: 'minute', size: 1 });
+	}, {});
+}
+
+const REMIND = '(?:提醒|通知|叫)(?:一下我|我一下|一下|我)?';
+
+/** 提前两天提醒我. Without 提醒 it must end the clause, as 提前两天订票 is the task itself. */
+export const CHINESE_REMINDER_MATCHER = createMatcher(
+	`(?:记得|请|并|要)?(?:${REMIND}(?=提前))?提前 ?(?<offsets>${DURATION}(?:[和、](?:提前)?${DURATION})*) ?(?:各?${REMIND}(?<![知叫])|(?=$|[ ,。;)${PHRASE_MASK}]))`,
+	({ offsets = '' }) => createReminder(offsets.split(/[和、]/).map(parseDuration)),
+);
 
 /** 后 is "after" unless it starts one of these words. */
-const OFFSET_SUFFIX = '(?<suffix>[以之过]?后(?![台端勤备续])|(?<within>[以之]?内(?![容部存衣科])))?';
+const AFTER = '[以之过]?后(?![台端勤备续])';
 
-function readMinutes(groups: MatchGroups): number {
-	const hasHalfHour = Boolean(groups.halfHour ?? groups.half ?? groups.halfAfter);
-	const hourCount =
-		parseChineseNumber(groups.hours) + parseChineseNumber(groups.quarters) / 4 + (hasHalfHour ? 0.5 : 0);
-	return Math.round(hourCount * 60) + parseChineseNumber(groups.minutes ?? groups.extraMinutes);
-}
-
-export function readCalendarDuration({ amount, unit, halfUnit }: MatchGroups): CalendarDuration {
-	if (halfUnit) return halfUnit === '月' ? { amount: 15, unit: 'day' } : { amount: 6, unit: 'month' };
-	return { amount: parseChineseNumber(amount), unit: CALENDAR_UNITS.getValue(unit) ?? 'day' };
-}
-
-const OFFSET_PREFIX = '(?<prefix>(?<![不超经通度错跳难])再?过)?';
-
-/** 30分钟后, 过两天, 一周内. */
 export const CHINESE_OFFSET_MATCHERS = [
-	createMatcher(`${OFFSET_PREFIX}${CLOCK_DURATION}${OFFSET_SUFFIX}`, (groups, { now }) =>
-		groups.prefix || groups.suffix
-			? createSchedule({ ...createMinuteOffset(now, readMinutes(groups)), ...(groups.within && { isDeadline: true }) })
-			: null,
+	// After a date: 中秋节前一天, 1月20日的三天后.
+	createMatcher(
+		`(?<=${PHRASE_MASK} ?)的?(?:[之以]?(?<direction>[前后])的?(?:(?<duration>${DURATION})|第(?<ordinal>${NUMBER})天)|前夕)`,
+		({ direction = '前', duration, ordinal = '1' }) =>
+			createSchedule({
+				offset: { duration: parseDuration(duration ?? `${ordinal}天`), direction: direction === '前' ? -1 : 1 },
+			}),
 	),
-	createMatcher(`${OFFSET_PREFIX}(?<!月|完成)${CALENDAR_DURATION}${OFFSET_SUFFIX}`, (groups, { now }) =>
-		groups.prefix || groups.suffix
-			? createSchedule({
-					date: addDuration(now.planningDate, readCalendarDuration(groups)),
-					position: groups.suffix ? 'anywhere' : 'edge',
-					...(groups.within && { isDeadline: true }),
-				})
-			: null,
+	createMatcher(
+		`(?<=${PHRASE_MASK})的?(?<duration>${DURATION})(?:(?<before>[之以]?前)|${AFTER})`,
+		({ duration, before }) =>
+			createSchedule({ offset: { duration: parseDuration(duration), direction: before ? -1 : 1 } }),
+	),
+	// 30分钟后, 过两天, 一周内.
+	createMatcher(
+		`(?<prefix>(?<![不超经通度错跳难])再?过)?(?<!月|完成)(?<duration>${DURATION})(?<suffix>${AFTER}|(?<within>[以之]?内(?![容部存衣科])))?`,
+		({ prefix, duration: durationText, suffix, within }, context) => {
+			if (!prefix && !suffix) return null;
+			const duration = parseDuration(durationText);
+			const position = suffix || duration.minute ? 'anywhere' : 'edge';
+			return createSchedule({ ...addDurationToNow(duration, context), position, ...(within && { isDeadline: true }) });
+		},
 	),
 ];
 
 /** 15分钟, 一个半小时, 花半小时. */
 export const CHINESE_ESTIMATE_MATCHER = createMatcher(
-	`(?<!提前|迟到|推迟|延长|缩短|超过|不到|[每隔前后到至])(?<prefix>(?:预计|估计|大约|大概|需要|耗时|用时|(?<![浇买赏种插])花|(?<![使费信])用|(?<![预签])约)+ ?)?` +
-		`${CLOCK_DURATION}(?:左右)?(?![前的])(?:时间(?=${CHINESE_VERB}))?`,
-	groups => ({ kind: 'estimate', minutes: readMinutes(groups), position: 'clauseEnd' }),
+	`(?<!提前|迟到|推迟|延长|缩短|超过|不到|[每隔前后到至~-])(?<prefix>(?:预计|估计|大约|大概|需要|耗时|用时|时长|(?<![浇买赏种插])花|(?<![使费信])用|(?<![预签])约|(?<=[计概约])要)+ ?)?` +
+		`(?<length>${DURATION})(?:左右)?(?![前的])(?:时间(?=${CHINESE_VERB}))?`,
+	({ length }) => {
+		const duration = parseDuration(length);
+		return hasCalendarUnit(duration)
+			? null
+			: { kind: 'estimate', minutes: duration.minute ?? 0, position: 'clauseEnd' };
+	},
 );

@@ -9,9 +9,7 @@ const MINUTE_WORDS = createWordTable({ 半: 30, 一刻: 15, 三刻: 45 });
 
 /** 点 before one of these nouns means "points" or "a little". */
 const COUNTED_NOUN = joinWords(
-	'点 儿 建议 意见 要求 想法 看法 体会 感想 心得 原因 理由 问题 内容 不足 启示 思考 注意 一线 之间 水 式 半径'.split(
-		' ',
-	),
+	'点 儿 建议 意见 要求 想法 看法 体会 感想 心得 原因 理由 问题 内容 不足 启示 思考 注意 一线 水 式 半径',
 );
 
 /** After these words, a number of 点 counts points. */
@@ -28,8 +26,8 @@ function readClock(hour?: string, minute?: string) {
 	return createClock(parseChineseNumber(hour), readMinute(minute), hour);
 }
 
-function getPosition({ hour = '', unit, minute, suffix, endHour }: MatchGroups): StandalonePosition {
-	if (minute || suffix || endHour) return 'anywhere';
+function getPosition({ hour = '', unit, minute, suffix }: MatchGroups): StandalonePosition {
+	if (minute || suffix) return 'anywhere';
 	// 一点 alone is "a little", and 一时 is "for a moment".
 	if (hour === '一' || (unit === '时' && !/^\d/.test(hour))) return 'none';
 	return /^\d/.test(hour) && unit === '点' ? 'anywhere' : 'edge';
@@ -37,20 +35,14 @@ function getPosition({ hour = '', unit, minute, suffix, endHour }: MatchGroups):
 
 export const CHINESE_TIME_MATCHERS = [
 	createMatcher(
-		`(?:差(?<leadingMinutes>一刻|${NUMBER}分)|${NUMBER_START}${NOT_A_COUNT})(?<hour>${NUMBER}) ?(?<unit>[点时])(?!${COUNTED_NOUN}(?<!之间)|之间(?<![到至].*)|间|代|期|区)(?<minute>${MINUTE})?(?<suffix>钟|整(?![理合改顿]))?` +
-			`(?:差(?<minutesBefore>一刻|${NUMBER}分))?` +
-			`(?: ?[到至~-] ?${DAY_PERIODS.pattern}?(?<endHour>${NUMBER})[点时](?<endMinute>${MINUTE})?)?(?:左右|多(?!吃|喝|买))?`,
+		`(?:差(?<leadingMinutes>一刻|${NUMBER}分)|${NUMBER_START}${NOT_A_COUNT})(?<hour>${NUMBER}) ?` +
+			// The start of a range may omit its unit: 两到四点.
+			`(?:(?<unit>[点时])(?!${COUNTED_NOUN}|间|代|期|区)|(?<!\\d)(?=[到至]${NUMBER}点))(?:钟?(?<minute>${MINUTE}))?` +
+			`(?<suffix>钟|整(?![理合改顿]))?(?:差(?<minutesBefore>一刻|${NUMBER}分))?(?:左右|多(?!吃|喝|买))?`,
 		groups => {
 			const clock = readClock(groups.hour, groups.minute);
-			const endClock = groups.endHour ? readClock(groups.endHour, groups.endMinute) : null;
-			return (
-				clock &&
-				createSchedule({
-					clock: shiftClock(clock, -readMinute(groups.leadingMinutes ?? groups.minutesBefore)),
-					...(endClock && { endClock }),
-					position: getPosition(groups),
-				})
-			);
+			const minuteCount = readMinute(groups.leadingMinutes ?? groups.minutesBefore);
+			return clock && createSchedule({ clock: shiftClock(clock, -minuteCount), position: getPosition(groups) });
 		},
 	),
 	createMatcher(`(?<period>${DAY_PERIODS.pattern})(?!茶|好)`, ({ period = '' }) =>
@@ -60,6 +52,7 @@ export const CHINESE_TIME_MATCHERS = [
 
 /** 早 and 晚 are periods only directly before a time. 早一点 and 晚一点 mean "a little earlier" and "a little later". */
 export const CHINESE_SHORT_PERIOD_MATCHER = createMatcher(
-	`(?<![每一大傍最])(?<period>[早晚])(?=(?!一点)${NUMBER}[点时:])`,
-	({ period }) => createSchedule({ period: DAY_PERIODS.getValue(period), position: 'none' }),
+	`(?<![每一大傍最朝夜])(?<period>[早晚])(?=(?!一点) ?${NUMBER}[点时:]|(?<=早)晚)|(?<=早)(?<pairedPeriod>晚)`,
+	({ period, pairedPeriod }) =>
+		createSchedule({ period: DAY_PERIODS.getValue(period ?? pairedPeriod), position: 'none' }),
 );

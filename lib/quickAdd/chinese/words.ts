@@ -1,15 +1,5 @@
 import { createWordTable, joinWords } from '../createMatcher';
-import type { CalendarUnit, DayPeriod } from '../phrase';
-
-export const CALENDAR_UNITS = createWordTable<CalendarUnit>({
-	天: 'day',
-	日: 'day',
-	周: 'week',
-	星期: 'week',
-	礼拜: 'week',
-	月: 'month',
-	年: 'year',
-});
+import type { DayPeriod } from '../phrase';
 
 export const DAY_PERIODS = createWordTable<DayPeriod>({
 	凌晨: 'earlyMorning',
@@ -19,14 +9,22 @@ export const DAY_PERIODS = createWordTable<DayPeriod>({
 	一早: 'morning',
 	一大早: 'morning',
 	早: 'morning',
+	晨: 'morning',
+	早间: 'morning',
+	朝早: 'morning',
 	上午: 'morning',
 	中午: 'noon',
+	正午: 'noon',
 	下午: 'afternoon',
+	晏昼: 'afternoon',
 	午后: 'afternoon',
 	傍晚: 'evening',
+	黄昏: 'evening',
 	晚上: 'night',
 	晚间: 'night',
 	晚: 'night',
+	夜晚: 'night',
+	午夜: 'night',
 	夜里: 'night',
 	夜间: 'night',
 	深夜: 'night',
@@ -37,7 +35,7 @@ export const DAY_PERIODS = createWordTable<DayPeriod>({
 export const YEAR_OFFSETS = createWordTable({ 今年: 0, 明年: 1, 后年: 2 });
 
 function joinCharactersAndWords(characters: string, words: string): string {
-	return `(?:${joinWords(words.split(/\s+/))}|[${characters}])`;
+	return `(?:${joinWords(words)}|[${characters}])`;
 }
 
 /** Prepositions, adverbs and verbs after which the main verb is still to come: 叫儿子七点起床. */

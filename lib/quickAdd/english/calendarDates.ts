@@ -1,76 +1,88 @@
-import { Chrono, configuration, type ParsedResult } from 'chrono-node/en';
+import { WORKDAYS } from '@/config/weekdays';
+import { createLocalDate } from '@/lib/dates/localDate';
 
-import { parseLocalDate } from '@/lib/dates/localDate';
+import { type MatchGroups, PHRASE_MASK } from '../createMatcher';
+import {
+	createNthWeekdaySelector,
+	createSchedule,
+	extendSchedule,
+	LAST,
+	selectByRule,
+	selectMonthDay,
+	selectYearDay,
+} from '../dateValues';
+import type { ParseContext } from '../phrase';
+import { NUMBER_WORD, ORDINAL, parseEnglishNumber } from './numbers';
+import { CLAUSE_END, createWordMatcher, MONTHS, NOT_AN_IDENTIFIER, WEEKDAYS, WORKDAY } from './words';
 
-import { selectYearDay } from '../dateValues';
-import type { Matcher, StandalonePosition } from '../phrase';
-import { MONTHS } from './words';
+const MONTH = String.raw`(?<month>${MONTHS.pattern})(?![a-z])`;
+/** A number before one of these is an hour or a quantity. */
+const NOT_A_DAY = String.raw`(?![:.]\d| ?(?:[ap]\.?m\b|o'? ?clock|h(?:ou)?rs?\b|min))`;
+const JOINED_YEAR = String.raw`(?:[/-](?<year>\d{4})|,? '(?<shortYear>\d\d))?`;
+const OF_THE_MONTH = '(?<ofMonth> (?:of|in) (?:the )?month)';
+const MAX_WEEK_OF_MONTH = 5;
 
-/** Without refiners chrono reports each date separately, and this pipeline decides what adjacent words mean. */
-function createChrono(isDayFirst: boolean): Chrono {
-	return new Chrono({ parsers: configuration.createConfiguration(true, isDayFirst).parsers, refiners: [] });
+function readOrdinal(text = ''): number {
+	return /last/i.test(text) ? LAST : parseEnglishNumber(text);
 }
 
-const MONTH_FIRST_CHRONO = createChrono(false);
-const DAY_FIRST_CHRONO = createChrono(true);
-
-const MONTH_NAME_PATTERN = new RegExp(`(?<![a-z])${MONTHS.pattern}(?![a-z])`, 'i');
-const JOINED_NUMBERS_PATTERN = /\d[/.-]\d/;
-const FRACTION_PATTERN = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
-const FULL_YEAR_PATTERN = /\b(?:19|20|21)\d\d\b/;
-const SLASH_DATE_PATTERN = /^\d+\/\d+(?:\/\d+)?$/;
-/** A number after one of these words identifies or counts something. */
-const IDENTIFIER_PREFIX_PATTERN =
-	/(?:\b(?:v|version|chapters?|pages?|part|size|score[ds]?|rated?|room|unit|flat|apt|steps?|episode)\.? ?|[\w第])$/i;
-
-function hasLetter({ text }: ParsedResult): boolean {
-	return /[a-z]/i.test(text);
+function readDate({ month, day, spokenDay, year, shortYear }: MatchGroups, { today }: ParseContext, text: string) {
+	const yearText = year ?? (shortYear && `20${shortYear}`);
+	const value = selectYearDay(
+		today,
+		MONTHS.getValue(month) ?? 0,
+		readOrdinal(day ?? spokenDay),
+		yearText ? Number(yearText) : undefined,
+	);
+	// "May" and "march" are also verbs.
+	return extendSchedule(value, { position: /\b(?:may|march)\b/.test(text) ? 'edge' : 'anywhere' });
 }
 
-/** The order of day and month applies to numbers alone. Day-first chrono would take "Jan 24" for January 2024. */
-function parseDates(text: string, today: Date, isDayFirst: boolean): ParsedResult[] {
-	const results = MONTH_FIRST_CHRONO.parse(text, today);
-	if (!isDayFirst || !JOINED_NUMBERS_PATTERN.test(text)) return results;
-	const numericResults = DAY_FIRST_CHRONO.parse(text, today).filter(result => !hasLetter(result));
-	return [...results.filter(hasLetter), ...numericResults].sort((first, second) => first.index - second.index);
-}
+/** Dates with a month name: "the 5th of May", "March 8", "June twenty first", "the second Tuesday of November". */
+export const ENGLISH_CALENDAR_DATE_MATCHERS = [
+	createWordMatcher(
+		`(?:the )?(?<ordinal>${ORDINAL}|last) (?:(?<weekday>${WEEKDAYS.pattern})|${WORKDAY})` +
+			`(?:${OF_THE_MONTH}| (?:of|in) ${MONTH})?(?! (?:before|after|from))`,
+		({ ordinal, weekday, month, ofMonth }, { today }) => {
+			const weekOfMonth = readOrdinal(ordinal);
+			if (weekOfMonth === 0 || weekOfMonth > MAX_WEEK_OF_MONTH) return null;
+			const isoWeekday = WEEKDAYS.getValue(weekday);
+			const selector = createNthWeekdaySelector(
+				weekOfMonth,
+				isoWeekday ? [isoWeekday] : WORKDAYS,
+				MONTHS.getValue(month),
+			);
+			const value = selectByRule(today, selector);
+			// Without a month, "last Friday" is in the past, so it counts only beside a rule or a month.
+			return ofMonth || month ? value : extendSchedule(value, { date: undefined, position: 'none' });
+		},
+	),
+	createWordMatcher(
+		String.raw`(?:the )?(?:(?<day>${ORDINAL}|last(?= day)|(?=\d)${NOT_AN_IDENTIFIER}(?<!\bat )\d{1,2})(?: day)?(?: of | in |[ /-]?))${MONTH}${JOINED_YEAR}` +
+			String.raw`(?! (?:be|have|need|not)\b| \d{1,2}(?:st|nd|rd|th)?\b${NOT_A_DAY}(?![-–]| to \d))`,
+		readDate,
+	),
+	createWordMatcher(
+		String.raw`${MONTH}[.,]?[ /-]?(?:the )?(?:(?<day>${ORDINAL}(?<=\d\w\w)|\d{1,2})${NOT_A_DAY}${JOINED_YEAR}|(?<spokenDay>${ORDINAL}|${NUMBER_WORD})${CLAUSE_END})`,
+		readDate,
+	),
+];
 
-function isCalendarDate(result: ParsedResult): boolean {
-	const { start, text } = result;
-	if (!start.isCertain('day') || !start.isCertain('month') || start.isCertain('weekday')) return false;
-	// Without a full year, numbers joined by dots or hyphens are versions or ranges.
-	return hasLetter(result) || FULL_YEAR_PATTERN.test(text) || SLASH_DATE_PATTERN.test(text);
-}
-
-function getPosition(dateText: string): StandalonePosition {
-	if (FULL_YEAR_PATTERN.test(dateText)) return 'anywhere';
-	return FRACTION_PATTERN.test(dateText) ? 'none' : 'edge';
-}
-
-/** Dates with a month name or in numbers, read by chrono-node: "March 8", "the 5th of May", "2028-02-29", "1/15". */
-export const matchCalendarDates: Matcher = (text, { now, isDayFirst }) => {
-	// Other text has no calendar date, and skips chrono's patterns.
-	if (!MONTH_NAME_PATTERN.test(text) && !JOINED_NUMBERS_PATTERN.test(text)) return [];
-	const results = parseDates(text, parseLocalDate(now.planningDate), isDayFirst);
-	const phrases: ReturnType<Matcher> = [];
-	for (const result of results.filter(isCalendarDate)) {
-		const textBefore = text.slice(0, result.index);
-		if (result.index < (phrases.at(-1)?.end ?? 0)) continue;
-		if (/^\d/.test(result.text) && IDENTIFIER_PREFIX_PATTERN.test(textBefore)) continue;
-
-		const { start } = result;
-		const year = start.isCertain('year') ? (start.get('year') ?? undefined) : undefined;
-		const value = selectYearDay(now.planningDate, start.get('month') ?? 0, start.get('day') ?? 0, year);
-		if (!value) continue;
-
-		const articleLength = /\bof\b/i.test(result.text) ? (/\bthe $/i.exec(textBefore)?.[0].length ?? 0) : 0;
-		const prepositionLength = /^on\s*/i.exec(result.text)?.[0].length ?? 0;
-		phrases.push({
-			...value,
-			position: getPosition(result.text),
-			start: result.index + prepositionLength - articleLength,
-			end: result.index + result.text.trimEnd().length,
-		});
-	}
-	return phrases;
-};
+/** "the 15th", "the last day of the month", and the year or month that narrows an adjacent day. */
+export const ENGLISH_MONTH_DAY_MATCHERS = [
+	createWordMatcher(
+		`(?<article>the )?(?<ordinal>${ORDINAL}|last(?= day))(?<!(?:'s|\\b(?:his|her|my|our|their|in|a)) \\w+)(?: day)?` +
+			String.raw`(?:${OF_THE_MONTH}|(?! of (?!${PHRASE_MASK}))${CLAUSE_END}|(?= ?[-–/] ?\d)|(?<=(?:^(?:on|by|before) the|${PHRASE_MASK},?(?: the)?) \d+\w\w))`,
+		({ article, ordinal = '', ofMonth }, { today }) => {
+			const hasDigits = /^\d/.test(ordinal);
+			const value = selectMonthDay(today, readOrdinal(ordinal));
+			if (ofMonth || (article && hasDigits)) return value;
+			// A bare word such as "first" is usually an adverb.
+			if (!article && !hasDigits) return null;
+			return extendSchedule(value, { position: hasDigits ? 'clauseEnd' : 'none' });
+		},
+	),
+	createWordMatcher(String.raw`(?<year>2[01]\d\d)(?<=${PHRASE_MASK},? (?:of |in )?\d+)`, ({ year }) =>
+		createSchedule({ scope: { unit: 'year', startDate: createLocalDate(Number(year), 1, 1) }, position: 'none' }),
+	),
+];

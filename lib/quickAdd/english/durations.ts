@@ -1,64 +1,118 @@
-import { createWordMatcher, type MatchGroups } from '../createMatcher';
-import { addDuration, createMinuteOffset, createSchedule } from '../dateValues';
-import type { CalendarDuration } from '../phrase';
-import { AMOUNT, NUMBER, parseEnglishNumber } from './numbers';
-import { CALENDAR_UNITS } from './words';
+import { WORKDAYS } from '@/config/weekdays';
 
-const HOUR_UNIT = '(?:hours?|hrs?|h)';
-const MINUTE_UNIT = '(?:minutes?|mins?|m)';
+import { createWordTable, PHRASE_MASK } from '../createMatcher';
+import { createSchedule } from '../dateValues';
+import { addDurationToNow, createReminder, extendDuration, hasCalendarUnit, type UnitSize } from '../durations';
+import type { Duration } from '../phrase';
+import { AMOUNT, NUMBER, ORDINAL, parseEnglishNumber } from './numbers';
+import { CLAUSE_END, createWordMatcher, WEEKDAYS } from './words';
 
-const CLOCK_DURATION = `(?:${[
-	'(?<fraction>half an?|(?:a )?half|(?:a )?quarter of an) hour',
-	String.raw`(?<hours>\d{1,2}\.\d{1,2}|${AMOUNT})(?<halfBefore> and a half)? ?${HOUR_UNIT}` +
-		String.raw`(?:(?<halfAfter> and a half)|(?: and)? ?(?<extraMinutes>${NUMBER}) ?${MINUTE_UNIT}|(?<bareMinutes>[0-5]\d))?`,
-	`(?<minutes>${NUMBER}) ?${MINUTE_UNIT}`,
-].join('|')})`;
+function createUnitEntries(words: string[], unitSize: UnitSize) {
+	return Object.fromEntries(words.map(word => [word, unitSize]));
+}
 
-export const CALENDAR_DURATION = `(?:(?<amount>${AMOUNT}) ?(?<unit>${CALENDAR_UNITS.pattern})s?|(?<fortnight>a fortnight))`;
+export const UNITS = createWordTable<UnitSize>({
+	...createUnitEntries(['minute', 'min', 'm'], { unit: 'minute', size: 1 }),
+	...createUnitEntries(['hour', 'hr', 'h'], { unit: 'minute', size: 60 }),
+	...createUnitEntries(['day', 'd'], { unit: 'day', size: 1 }),
+	...createUnitEntries(['business day', 'working day', 'work day', 'workday', 'weekday'], {
+		unit: 'day',
+		size: 1,
+		weekdays: WORKDAYS,
+	}),
+	...createUnitEntries(['week', 'wk', 'w'], { unit: 'week', size: 1 }),
+	fortnight: { unit: 'week', size: 2 },
+	...createUnitEntries(['month', 'mth', 'mo'], { unit: 'month', size: 1 }),
+	...createUnitEntries(['year', 'yr'], { unit: 'year', size: 1 }),
+});
 
+/** An abbreviation of one or two letters needs digits before it, which excludes "a m" and "and". */
+const UNIT = String.raw`(?:more )?(?:(?=\w{3}|hr|wk|yr)(?<=[\d ])|(?<=\d ?))${UNITS.pattern}s?(?![a-z])`;
+const TERM = String.raw`${AMOUNT} ?${UNIT}(?: and a half|(?<=h|hr)[0-5]\d\b)?`;
+const TERM_PATTERN = new RegExp(
+	String.raw`(?<amount>${AMOUNT}) ?(?:more )?(?<unit>${UNITS.pattern})s?(?![a-z])(?:(?<half> and a half)|(?<minutes>[0-5]\d\b))?`,
+	'gi',
+);
+/** "90 min", "1h30", "an hour and a half", "2 weeks and 3 days". */
+export const DURATION = `(?:${TERM}(?:(?: and)? ?${TERM}){0,2})`;
+
+export function parseDuration(text = ''): Duration {
+	return [...text.matchAll(TERM_PATTERN)].reduce<Duration>((duration, { groups = {} }) => {
+		const amount = parseEnglishNumber(groups.amount) + (groups.half ? 0.5 : 0) + Number(groups.minutes ?? 0) / 60;
+		const unitSize = UNITS.getValue(groups.unit);
+		return unitSize ? extendDuration(duration, amount, unitSize) : duration;
+	}, {});
+}
+
+const BEFORE = '(?:before(?:hand)?|prior|ahead(?: of time)?|in advance|earlier|early)';
+const DIRECTION = '(?:(?<before>before|prior to|ahead of)|after|from|following)';
+const THE_DAY = '(?:the (?<article>day|night|week))';
+const REMINDER_OFFSET = `(?:${DURATION}|the (?:day|week))`;
+const REMIND =
+	'(?:(?:and |please )?(?:remind|alert|notify|ping|warn)(?: me)?|(?:(?:with|set|add) )?(?:an? )?(?:reminder|alert|alarm|notification)s?:?)';
+
+/** After these words a duration is a distance, an amount of change or one end of a range. */
+const NOT_AN_ESTIMATE = String.raw`(?<!\b(?:swim|sprint|dive) (?=\d+ ?m\b)|\b(?:every|to|or|than|last|past|first|extra|of|after|by|back|the|an?) |\d ?[-–] ?)`;
 /** "100m" and "250m" are distances, and "3M" is a name or millions. */
 const NON_DURATION_PATTERN = /^(?:for )?(?:\d+M|\d+00 ?m|(?:2[5-9]|[3-9]\d)\d ?m)$/;
 
-function readMinutes(groups: MatchGroups): number {
-	if (groups.fraction) return /half/i.test(groups.fraction) ? 30 : 15;
-	const hourCount = parseEnglishNumber(groups.hours) + (groups.halfBefore || groups.halfAfter ? 0.5 : 0);
-	return Math.round(hourCount * 60) + parseEnglishNumber(groups.minutes ?? groups.extraMinutes ?? groups.bareMinutes);
-}
-
-export function readCalendarDuration({ amount, unit, fortnight }: MatchGroups): CalendarDuration {
-	if (fortnight) return { amount: 2, unit: 'week' };
-	return { amount: parseEnglishNumber(amount), unit: CALENDAR_UNITS.getValue(unit) ?? 'day' };
-}
-
-const OFFSET_PREFIX = '(?:(?<prefix>in|(?<within>within))(?: about| the next)? )?';
-const OFFSET_SUFFIX = "(?:(?<suffix> from now| from today| later)|'? time)?";
-
-/** "in 20 minutes", "3 days from now", "within a week". */
-export const ENGLISH_OFFSET_MATCHERS = [
-	createWordMatcher(`${OFFSET_PREFIX}${CLOCK_DURATION}${OFFSET_SUFFIX}`, (groups, { now }) =>
-		groups.prefix || groups.suffix
-			? createSchedule({ ...createMinuteOffset(now, readMinutes(groups)), ...(groups.within && { isDeadline: true }) })
-			: null,
-	),
-	createWordMatcher(`${OFFSET_PREFIX}${CALENDAR_DURATION}${OFFSET_SUFFIX}`, (groups, { now }) =>
-		groups.prefix || groups.suffix
-			? createSchedule({
-					date: addDuration(now.planningDate, readCalendarDuration(groups)),
-					...(groups.within && { isDeadline: true }),
-				})
-			: null,
-	),
-];
-
-/** "30m", "1.5h", "for half an hour". */
-export const ENGLISH_ESTIMATE_MATCHER = createWordMatcher(
-	String.raw`(?<!\b(?:swim|sprint|dive) (?=\d+ ?m\b))(?<!\b(?:every|to|than|last|past|first|extra|of|after|by|the|an?) )(?<prefix>(?:for|takes|est\.?|estimate:?) (?:about )?)?(?:about |around )?` +
-		String.raw`${CLOCK_DURATION}(?! (?:before|after|early|late|ago|of|from|a day)\b)`,
-	(groups, _context, text) => {
-		if (NON_DURATION_PATTERN.test(text)) return null;
-		// A singular unit describes the next noun, as in "10 minute workout", and so does the length in "5m cable".
-		const canStartText = /^\d/.test(text) && /(?:s|\d(?:h|hr|min)|\d\dm)$/i.test(text);
-		const position = groups.prefix ? 'anywhere' : canStartText ? 'edge' : 'clauseEnd';
-		return { kind: 'estimate', minutes: readMinutes(groups), position };
+/** "3 Fridays from now", "the Friday before", "the first Monday after". */
+export const ENGLISH_WEEKDAY_OFFSET_MATCHER = createWordMatcher(
+	`(?:(?<amount>${NUMBER}|(?:the )?${ORDINAL})|the(?: last)?) (?<weekday>${WEEKDAYS.pattern})s? ` +
+		`(?:(?<now>from (?:now|today))|${DIRECTION}(?! next\\b| \\d+ ?[ap]m))`,
+	({ amount, weekday, now, before }, context) => {
+		const duration = { day: parseEnglishNumber(amount ?? '1'), weekdays: [WEEKDAYS.getValue(weekday) ?? 1] };
+		return createSchedule(
+			now ? addDurationToNow(duration, context) : { offset: { duration, direction: before ? -1 : 1 } },
+		);
 	},
 );
+
+export const ENGLISH_DURATION_MATCHERS = [
+	// "remind me 2 weeks before", "alert 1 day and 1 hour before", "with a 10 min reminder".
+	createWordMatcher(
+		`${REMIND} (?<offsets>${REMINDER_OFFSET}(?:(?: ${BEFORE})?(?:,| and(?: again)?) ${REMINDER_OFFSET})*) ${BEFORE}(?! (?:to |of )?${PHRASE_MASK}(?<=^[^${PHRASE_MASK}]*${PHRASE_MASK})| of )(?: (?:that|it))?${CLAUSE_END}` +
+			`|(?:with (?:an? )?)?(?<length>${DURATION}) (?:reminder|alert|warning|heads up)${CLAUSE_END}`,
+		({ offsets, length = '' }) =>
+			createReminder(
+				(offsets ?? length)
+					.replace(/\bthe /gi, 'a ')
+					.split(/,| and (?!a half)/i)
+					.map(parseDuration),
+			),
+	),
+	// "a week before" + a date. A bare "a week" counts from the day after it in "a week on Friday" and "a week today".
+	createWordMatcher(
+		`(?:in )?(?:(?<duration>${DURATION})|${THE_DAY}|day) ${DIRECTION}(?= ${PHRASE_MASK})|(?<!(?:in|for|once|twice|times) )(?<weeks>a (?:week|fortnight))(?= (?:on )?${PHRASE_MASK})`,
+		({ duration, article = 'day', weeks, before }) =>
+			createSchedule({
+				offset: {
+					duration: parseDuration(duration ?? weeks ?? `a ${article.replace(/night/i, 'day')}`),
+					direction: before ? -1 : 1,
+				},
+				...(/night/i.test(article) && { period: 'night' }),
+			}),
+	),
+	// "in 20 minutes", "3 days from now", "within a week".
+	createWordMatcher(
+		`(?:(?<prefix>in|(?<within>within|in (?:less than|under)|in(?= the next)))(?: about| around| exactly| another| the next)? )?` +
+			`(?<duration>${DURATION}|(?<=next )(?:hour|week|month))(?:(?<suffix> from (?:right )?now| later| hence)|'? time|'s time)?`,
+		({ prefix, within, duration = '', suffix }, context) => {
+			const parts = addDurationToNow(parseDuration(/^[a-z]+$/i.test(duration) ? `a ${duration}` : duration), context);
+			return prefix || suffix ? createSchedule({ ...parts, ...(within && { isDeadline: true }) }) : null;
+		},
+	),
+	// "30m", "1.5h", "for half an hour".
+	createWordMatcher(
+		String.raw`${NOT_AN_ESTIMATE}(?<prefix>(?:for|(?:(?:should|will|it) )?takes?(?= (?:about |around )?${DURATION}${CLAUSE_END})|est\.?|estimated?:?|allow) )?(?:about |around |approx\.? |roughly )?(?<duration>${DURATION})(?: long)?` +
+			String.raw`(?! (?:before|after|early|late|ago|of|from|a day|away|drive|walk)\b|-\d)`,
+		({ prefix, duration: durationText }, _context, text) => {
+			const duration = parseDuration(durationText);
+			if (hasCalendarUnit(duration) || NON_DURATION_PATTERN.test(text)) return null;
+			// A singular unit describes the next noun, as in "10 minute workout", and so does the length in "5m cable".
+			const canStartText = /^\d/.test(text) && /(?:s|\d(?:h|hr|min)|\d\dm)$/i.test(text);
+			const position = prefix ? 'anywhere' : canStartText ? 'edge' : 'clauseEnd';
+			return { kind: 'estimate', minutes: duration.minute ?? 0, position };
+		},
+	),
+];

@@ -1,7 +1,8 @@
 import { FESTIVALS } from '../common/festivals';
-import { createWordMatcher, createWordTable } from '../createMatcher';
-import { extendSchedule, selectLunarDay, selectNextDate } from '../dateValues';
+import { createWordTable } from '../createMatcher';
+import { extendSchedule, selectLunarDay } from '../dateValues';
 import { ORDINAL, parseEnglishNumber } from './numbers';
+import { createWordMatcher } from './words';
 
 const FESTIVAL_NAMES = createWordTable({
 	'lunar new year': FESTIVALS.lunarNewYear,
@@ -26,6 +27,20 @@ const FESTIVAL_NAMES = createWordTable({
 	valentine: FESTIVALS.valentine,
 	'mother day': FESTIVALS.mother,
 	'father day': FESTIVALS.father,
+	easter: FESTIVALS.easter,
+	'easter sunday': FESTIVALS.easter,
+	'easter monday': FESTIVALS.easterMonday,
+	'good friday': FESTIVALS.goodFriday,
+	qingming: FESTIVALS.qingming,
+	'winter solstice': FESTIVALS.winterSolstice,
+	'st patrick day': FESTIVALS.saintPatrick,
+	'april fool day': FESTIVALS.aprilFools,
+	'memorial day': FESTIVALS.memorial,
+	'labor day': FESTIVALS.usLabor,
+	'black friday': FESTIVALS.blackFriday,
+	'boxing day': FESTIVALS.boxing,
+	xmas: FESTIVALS.christmas,
+	nye: FESTIVALS.newYearsEve,
 	halloween: FESTIVALS.halloween,
 	thanksgiving: FESTIVALS.thanksgiving,
 	christmas: FESTIVALS.christmas,
@@ -41,20 +56,20 @@ const NOT_AN_OBJECT = String.raw`(?<!^(?!on |by |before |every |the )\w+ (?:the 
 
 export const ENGLISH_FESTIVAL_MATCHERS = [
 	createWordMatcher(
-		`${NOT_AN_OBJECT}(?:the )?(?<name>${FESTIVAL_NAME})${POSSESSIVE}(?: festival)?(?: day)?(?! (?:cards?|gifts?|party|tree|lights|plans|presents|shopping|decorations|costumes?)\\b)`,
-		({ name = '' }, { now }, text) => {
-			const selector =
+		`${NOT_AN_OBJECT}(?:the )?(?<name>${FESTIVAL_NAME})${POSSESSIVE}(?: festival)?(?: day)?(?! (?:cards?|gifts?|party|tree|lights|plans|presents|shopping|deals?|sales?|eggs?|decorations|costumes?)\\b)`,
+		({ name = '' }, { today }, text) => {
+			const selectFestival =
 				FESTIVAL_NAMES.getValue(name) ?? FESTIVAL_NAMES.getValue(name.replace(/'?s(?= (?:day|eve)$)/i, ''));
 			// "Christmas" alone is a season as often as a day.
-			const position = /(?:day|eve|festival)$/i.test(text) ? 'clauseEnd' : 'none';
-			return selector ? extendSchedule(selectNextDate(selector, now.planningDate), { position }) : null;
+			const position = /(?: day|eve|festival)$/i.test(text) ? 'clauseEnd' : 'none';
+			return extendSchedule(selectFestival?.(today) ?? null, { position });
 		},
 	),
 	createWordMatcher(
 		`(?:the )?(?<day>${ORDINAL})(?: day)? of the (?<month>${ORDINAL}) lunar month`,
-		({ day, month }, { now }) => selectLunarDay(now.planningDate, parseEnglishNumber(month), parseEnglishNumber(day)),
+		({ day, month }, { today }) => selectLunarDay(today, parseEnglishNumber(month), parseEnglishNumber(day)),
 	),
-	createWordMatcher(String.raw`lunar (?<month>\d{1,2})[/-](?<day>\d{1,2})`, ({ day, month }, { now }) =>
-		selectLunarDay(now.planningDate, Number(month), Number(day)),
+	createWordMatcher(String.raw`lunar (?<month>\d{1,2})[/-](?<day>\d{1,2})`, ({ day, month }, { today }) =>
+		selectLunarDay(today, Number(month), Number(day)),
 	),
 ];

@@ -1,84 +1,88 @@
-import { addDays, getWeekStart } from '@/lib/dates/localDate';
-import { addMonths, getMonthStart } from '@/lib/dates/localMonth';
+import { addDays } from '@/lib/dates/localDate';
+import type { LocalDate } from '@/types/dates';
 
-import { createWordMatcher, createWordTable } from '../createMatcher';
+import { createWordTable, PHRASE_MASK } from '../createMatcher';
 import {
-	addDuration,
 	createSchedule,
+	createScope,
 	extendSchedule,
 	getYear,
 	LAST,
 	selectMonthDay,
-	selectWeekday,
+	selectQuarterBoundary,
+	selectWeekdays,
 	selectYearDay,
 } from '../dateValues';
-import { CALENDAR_DURATION, readCalendarDuration } from './durations';
-import { DAY_PERIODS, MONTHS, WEEKDAYS } from './words';
+import { toClockTime } from '../resolveTime';
+import { CLAUSE_END, createWordMatcher, DAY_PERIODS, MONTHS, WEEKDAYS } from './words';
 
 const DAY_OFFSETS = createWordTable({
 	today: 0,
 	'later today': 0,
 	tdy: 0,
-	tomorrow: 1,
-	tomorow: 1,
-	tommorow: 1,
-	tommorrow: 1,
-	tmrw: 1,
-	tmr: 1,
-	tmw: 1,
-	'day after tomorrow': 2,
-	'the day after tomorrow': 2,
+	...Object.fromEntries(
+		'tomorrow tomorow tommorow tommorrow tomoz tomo tmrw tmr tmw 2moro'.split(' ').map(word => [word, 1]),
+	),
 });
 
-const FRIDAY = 5;
-const END_OF = '(?:at )?(?:the )?end of (?:the |this |(?<next>next ))?';
+const BOUNDARIES = createWordTable({ start: 1, beginning: 1, middle: 15, mid: 15, end: LAST });
+const ABBREVIATED_ENDS = createWordTable({ eow: 'week', eom: 'month', eoq: 'quarter', eoy: 'year' });
+const PERIOD_UNIT = 'week|month|quarter|year';
+const WEEKDAY_BY_BOUNDARY: Record<number, number> = { 1: 1, 15: 3, [LAST]: 5 };
 
-/** "a week from Friday", "two days from tomorrow". */
-export const ENGLISH_DATE_OFFSET_MATCHER = createWordMatcher(
-	`(?:in )?${CALENDAR_DURATION} from (?:(?<day>${DAY_OFFSETS.pattern})|(?<next>next )?(?<weekday>${WEEKDAYS.pattern}))`,
-	(groups, { now }) => {
-		const weekday = WEEKDAYS.getValue(groups.weekday);
-		const baseDate = weekday
-			? selectWeekday(now.planningDate, weekday, groups.next ? 1 : 0).date
-			: addDays(now.planningDate, DAY_OFFSETS.getValue(groups.day) ?? 0);
-		return baseDate ? createSchedule({ date: addDuration(baseDate, readCalendarDuration(groups)) }) : null;
-	},
-);
+/** `boundary` is a value of BOUNDARIES. `offset` counts periods from the current one. */
+function selectBoundary(today: LocalDate, unit: string, boundary: number, offset: number) {
+	if (unit === 'week') return selectWeekdays(today, [WEEKDAY_BY_BOUNDARY[boundary] ?? 1], offset);
+	if (unit === 'month') return selectMonthDay(today, boundary, offset || undefined);
+	if (boundary !== 1 && boundary !== LAST) return null;
+	if (unit === 'quarter') return selectQuarterBoundary(today, boundary, offset);
+	return selectYearDay(today, boundary === 1 ? 1 : 12, boundary, offset ? getYear(today) + offset : undefined);
+}
 
 export const ENGLISH_RELATIVE_DATE_MATCHERS = [
-	createWordMatcher(`(?<day>${DAY_OFFSETS.pattern})`, ({ day }, { now }) =>
-		createSchedule({ date: addDays(now.planningDate, DAY_OFFSETS.getValue(day) ?? 0) }),
+	createWordMatcher(
+		`(?:at )?(?:the )?(?:(?:(?<boundary>${BOUNDARIES.pattern})(?: of |[ -])|(?<dayOf>first|last) day of (?=(?:each|every|the) quarter))(?:the |this |(?<every>each |every )|(?<next>next ))?` +
+			String.raw`(?:(?<unit>${PERIOD_UNIT})|(?<month>${MONTHS.pattern}))|(?<unitFirst>month|quarter|year)[ -]end|(?<abbreviation>${ABBREVIATED_ENDS.pattern}))`,
+		({ boundary = 'end', dayOf, every, next, unit, month, unitFirst, abbreviation }, { today }) => {
+			const day = /first/i.test(dayOf ?? '') ? 1 : (BOUNDARIES.getValue(boundary) ?? LAST);
+			const periodUnit = (unit ?? unitFirst ?? ABBREVIATED_ENDS.getValue(abbreviation) ?? '').toLowerCase();
+			const value = month
+				? selectYearDay(today, MONTHS.getValue(month) ?? 0, day)
+				: selectBoundary(today, periodUnit, day, next ? 1 : 0);
+			return extendSchedule(value, {
+				position: unitFirst ? 'clauseEnd' : 'edge',
+				...(every && { repetition: { interval: 1 } }),
+			});
+		},
 	),
-	createWordMatcher(`tonight|tonite|this (?<period>morning|afternoon|evening)`, ({ period }, { now }) =>
-		createSchedule({ date: now.planningDate, period: DAY_PERIODS.getValue(period) ?? 'night' }),
+	createWordMatcher(
+		`eod|cob|eob|close of (?:business|play)|(?:the )?end of (?:the )?(?:work ?|business )?day|(?:the )?end of(?= (?:this |next )?(?:${DAY_OFFSETS.pattern}|${WEEKDAYS.pattern})\\b)`,
+		() => createSchedule({ isDeadline: true, position: 'clauseEnd' }),
 	),
-	createWordMatcher('eod|cob|(?:the )?end of (?:the )?day|close of business', () =>
-		createSchedule({ isDeadline: true, position: 'clauseEnd' }),
+	createWordMatcher(
+		`(?<after>(?<!\\b(?:a|one|1) )(?:the )?day after )?(?<day>${DAY_OFFSETS.pattern})`,
+		({ after, day }, { today }) =>
+			createSchedule({ date: addDays(today, (DAY_OFFSETS.getValue(day) ?? 0) + (after ? 1 : 0)) }),
 	),
-	createWordMatcher(`${END_OF}week|eow`, ({ next }, { now }) =>
-		extendSchedule(selectWeekday(now.planningDate, FRIDAY, next ? 1 : 0), { position: 'edge' }),
+	createWordMatcher(
+		`(?:later )?(?:tonight|tonite|2nite|this (?<period>${DAY_PERIODS.pattern}))`,
+		({ period }, { today }) => createSchedule({ date: today, period: DAY_PERIODS.getValue(period) ?? 'night' }),
 	),
-	createWordMatcher(`${END_OF}month|eom|month[ -]end`, ({ next }, { now }) =>
-		extendSchedule(selectMonthDay(now.planningDate, LAST, next ? 1 : 0), { position: 'clauseEnd' }),
+	createWordMatcher(
+		String.raw`(?:right )?now(?<!\b(?:from|for|by|until|till|of) (?:right )?now)(?=[\s.!?${PHRASE_MASK}]*$)`,
+		(_groups, { now }) => createSchedule({ date: now.calendarDate, clock: toClockTime(now.time) }),
 	),
-	createWordMatcher(`${END_OF}(?:year|(?<month>${MONTHS.pattern}))|eoy|year[ -]end`, ({ next, month }, { now }) =>
-		extendSchedule(
-			selectYearDay(
-				now.planningDate,
-				MONTHS.getValue(month) ?? 12,
-				LAST,
-				next ? getYear(now.planningDate) + 1 : undefined,
-			),
-			{ position: 'clauseEnd' },
-		),
-	),
-	createWordMatcher('(?:early |sometime )?next week|(?<afterNext>(?:the )?week after next)', ({ afterNext }, { now }) =>
-		createSchedule({ date: addDays(getWeekStart(now.planningDate), afterNext ? 14 : 7), position: 'edge' }),
-	),
-	createWordMatcher('(?:early |sometime |(?:the )?(?:start|beginning) of )?next month', (_groups, { now }) =>
-		createSchedule({ date: addMonths(getMonthStart(now.planningDate), 1), position: 'edge' }),
-	),
-	createWordMatcher('(?<=(?:by|due|within) )this (?<unit>week|month)', ({ unit = '' }, { now }) =>
-		/week/i.test(unit) ? selectWeekday(now.planningDate, 7) : selectMonthDay(now.planningDate, LAST, 0),
+	createWordMatcher(
+		`(?:early )?(?:(?<!\\bthe )next|(?<current>this)) (?<unit>week|wk|month|year)|(?:the )?(?<afterNext>week|month) after next${CLAUSE_END}`,
+		({ current, unit, afterNext }, { today }, text) => {
+			const unitText = (unit ?? afterNext ?? '').toLowerCase();
+			const scopeUnit = unitText === 'month' || unitText === 'year' ? unitText : 'week';
+			const scope = createScope(today, scopeUnit, current ? 0 : afterNext ? 2 : 1);
+			if (scopeUnit === 'year') return /^early/i.test(text) ? null : createSchedule({ scope, position: 'none' });
+			if (!current) return createSchedule({ scope, date: scope.startDate, position: 'edge' });
+			// The current week or month has a date only as a deadline: "by this week".
+			const lastDay = scopeUnit === 'week' ? selectWeekdays(today, [7]) : selectMonthDay(today, LAST, 0);
+			return createSchedule({ scope, date: lastDay?.date, position: 'none' });
+		},
 	),
 ];

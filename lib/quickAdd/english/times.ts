@@ -1,119 +1,152 @@
-import { createWordMatcher, joinWords, type MatchGroups, PHRASE_MASK } from '../createMatcher';
-import { createSchedule } from '../dateValues';
-import type { ClockTime } from '../phrase';
+import { createWordTable, joinWords, type MatchGroups, PHRASE_MASK } from '../createMatcher';
+import { createSchedule, extendSchedule } from '../dateValues';
+import type { ClockTime, DayPeriod } from '../phrase';
 import { createClock, shiftClock } from '../resolveTime';
-import { HOUR, MINUTE_WORD, parseEnglishNumber } from './numbers';
-import { CLAUSE_END, DAY_PERIODS, TASK_VERB, WEEKDAYS } from './words';
+import { HOUR, MINUTE_WORD, NUMBER, parseEnglishNumber } from './numbers';
+import { CLAUSE_END, createWordMatcher, DAY_PERIODS, NOT_AN_IDENTIFIER, TASK_VERB, WEEKDAYS } from './words';
 
-const AT = '(?:(?:at around|at about|at|around) )';
-const MERIDIEM = String.raw`(?:[ap]\.m\.?|[ap] ?m)`;
-const MINUTES = String.raw`(?:[:.](?<minute>[0-5]\d)(?::00)?|[ -](?<minuteWord>${MINUTE_WORD}|[0-5]\d\b))`;
+const AT = String.raw`(?:(?:at (?:around|about|like|approx\.?|exactly)|at|around|approx\.?) )`;
+const MERIDIEM = String.raw`(?:[ap]\.m\.?|[ap] ?m|in the [ap]m)`;
+const SECONDS = String.raw`(?::[0-5]\d)?`;
+const MINUTES = String.raw`(?:[:.](?<minute>[0-5]\d)|[ -](?<minuteWord>${MINUTE_WORD})| (?<minuteDigits>[0-5][05])\b)`;
+const PRECISION = '(?:[ -]?ish| sharp)?';
+const O_CLOCK = "(?: ?o'? ?clock)";
+const HALF_DAY_PERIODS = createWordTable<DayPeriod>({ am: 'morning', pm: 'afternoon', eve: 'evening' });
+const NAMED_HOUR = '(?:12 ?|twelve )?(?<name>noon|mid[ -]?day|mid-?night)';
 
 /** After these verbs, "by 5" and "at 5" are quantities. */
 const QUANTITY_VERB = joinWords(
-	'increase decrease raise reduce lower multiply divide extend shorten price sell rate cap thermostat'.split(' '),
+	'increase decrease raise reduce lower multiply divide extend shorten price sell rate cap thermostat oven bake',
 );
 const NOT_A_QUANTITY = String.raw`(?<!\b${QUANTITY_VERB}\b.*|\d by |\b(?:look|looking|aim) at )`;
 
 /** After these words, "3:16" is a ratio, a score or a verse. */
 const NOT_A_REFERENCE = String.raw`(?<!\b(?:ratio|scale|score|verse|(?:read|study|memori[sz]e) (?:\d )?\w+(?<!\bat|\bby)) (?=\d+:(?!00|15|30|45))|比例|比分)`;
 
-function readClock(hourText?: string, minuteText?: string, meridiem?: string): ClockTime | null {
+function readClock({
+	hour: hourText,
+	minute,
+	minuteWord,
+	minuteDigits,
+	meridiem,
+	name,
+}: MatchGroups): ClockTime | null {
+	if (name) return { hour: /night/i.test(name) ? 24 : 12, minute: 0, isExact: true };
 	const hour = parseEnglishNumber(hourText);
-	const minute = parseEnglishNumber(minuteText);
-	if (!meridiem) return createClock(hour, minute, hourText);
-	if (hour > 12) return createClock(hour, minute);
-	return createClock((hour % 12) + (/^p/i.test(meridiem) ? 12 : 0), minute, '00');
+	const minuteCount = parseEnglishNumber(minute ?? minuteWord ?? minuteDigits);
+	if (!meridiem || hour > 12) return createClock(hour, minuteCount, hourText);
+	return createClock((hour % 12) + (/p/i.test(meridiem) ? 12 : 0), minuteCount, '00');
 }
 
-function readTime({ hour, minute, minuteWord, meridiem }: MatchGroups) {
-	const clock = readClock(hour, minute ?? minuteWord, meridiem);
+function readTime(groups: MatchGroups) {
+	const clock = readClock(groups);
 	return clock && createSchedule({ clock });
 }
 
-/** In "11-1pm" the start takes the meridiem that puts it before the end. */
-function readTimeRange(groups: MatchGroups) {
-	if (!groups.endMeridiem && !(groups.minute && groups.endMinute) && !groups.from) return null;
-	const endClock = readClock(groups.endHour, groups.endMinute, groups.endMeridiem);
-	const clock = readClock(groups.hour, groups.minute, groups.meridiem ?? groups.endMeridiem);
-	if (!clock || !endClock) return null;
-	const isMorningStart = !groups.meridiem && groups.endMeridiem && clock.hour >= 12 && clock.hour > endClock.hour;
+/** "quarter to six", "20 min past eight". Without "at" or a unit, "five to six" may be a range. */
+function readRelativeTime(groups: MatchGroups) {
+	const { at, offset = '', unit, direction = '', meridiem, name } = groups;
+	const isFraction = /half|quarter/i.test(offset);
+	const minuteCount = parseEnglishNumber(offset) * (isFraction ? 60 : 1);
+	const isBefore = !/past|after/i.test(direction);
+	const isRange = isBefore && !unit && minuteCount <= 12 && (/^\d/.test(offset) || minuteCount % 5 !== 0);
+	const clock = readClock(groups);
+	if (!clock || isRange || minuteCount >= 60) return null;
+	const isCertain = !isBefore || isFraction || at || unit || meridiem || name;
 	return createSchedule({
-		clock: isMorningStart ? shiftClock(clock, -12 * 60) : clock,
-		endClock,
-		position: groups.endMeridiem || groups.minute ? 'anywhere' : 'none',
+		clock: shiftClock(clock, isBefore ? -minuteCount : minuteCount),
+		position: isCertain ? 'anywhere' : 'none',
 	});
 }
 
 /** Times that a meridiem, a colon or a word identifies. */
 export const ENGLISH_TIME_MATCHERS = [
 	createWordMatcher(
-		String.raw`(?:(?<from>from|between) |at )?(?<hour>${HOUR})(?::(?<minute>[0-5]\d))? ?(?<meridiem>${MERIDIEM})?` +
-			String.raw`(?: ?[-–~] ?| (?:to|until|till) |(?<=between .*) and )(?<endHour>${HOUR})(?::(?<endMinute>[0-5]\d))?(?: ?(?<endMeridiem>${MERIDIEM}))?`,
-		(groups, _context, text) => (/^(?:at )?(?:five|ten) to /i.test(text) ? null : readTimeRange(groups)),
+		String.raw`(?<at>${AT})?(?<!from )(?:a )?(?<offset>half|(?:three )?quarters?|${NUMBER})(?<unit> min(?:ute)?s?)? (?<direction>past|after|to|till?|(?<=quarter )of) ` +
+			String.raw`(?:${NAMED_HOUR}|(?<hour>${HOUR})${O_CLOCK}?(?: ?(?<meridiem>${MERIDIEM}))?)`,
+		readRelativeTime,
 	),
-	createWordMatcher(
-		String.raw`(?<at>${AT})?(?:a )?(?<offset>half|quarter|five|ten|twenty(?:[ -]five)?)(?: minutes)? (?<direction>past|after|to) ` +
-			String.raw`(?<hour>${HOUR})(?: ?(?<meridiem>${MERIDIEM}))?`,
-		({ at, offset = '', direction = '', hour, meridiem }) => {
-			const clock = readClock(hour, undefined, meridiem);
-			const minuteCount = /half/i.test(offset) ? 30 : /quarter/i.test(offset) ? 15 : parseEnglishNumber(offset);
-			const isBefore = /to/i.test(direction);
-			const isAmbiguous = isBefore && !at && !meridiem && minuteCount !== 15;
-			return (
-				clock &&
-				createSchedule({
-					clock: shiftClock(clock, isBefore ? -minuteCount : minuteCount),
-					position: isAmbiguous ? 'none' : 'anywhere',
-				})
-			);
-		},
+	createWordMatcher(`${AT}?half (?<hour>${HOUR})${PRECISION}${CLAUSE_END}`, groups =>
+		readTime({ ...groups, minute: '30' }),
 	),
-	// A number before a spoken minute may be a day, as in "May 5 10 am", so only words and "at" allow a space.
+	// A number before a spoken minute may be a day, as in "the 5 10 am", so only words and "at" allow a space.
 	createWordMatcher(
-		String.raw`${AT}?(?<hour>${HOUR})(?:(?<=[a-z]|at \d+)${MINUTES}|(?=[:.]\d)[:.](?<digits>[0-5]\d))?(?: o'? ?clock)? ?(?<meridiem>${MERIDIEM})`,
-		groups => readTime({ ...groups, minute: groups.minute ?? groups.digits }),
-	),
-	createWordMatcher(String.raw`${AT}?(?<hour>\d{1,2})(?<minute>[0-5]\d)(?<meridiem>[ap]m)`, readTime),
-	createWordMatcher(String.raw`${AT}?(?<hour>${HOUR}) ?o'? ?clock(?: sharp)?`, readTime),
-	createWordMatcher(
-		String.raw`${NOT_A_REFERENCE}${AT}?(?<hour>\d{1,2}):(?<minute>[0-5]\d)(?::00)?(?! ?(?:scale|ratio|比例|模型))`,
+		String.raw`${AT}?(?<hour>${NUMBER})(?:(?:(?<=[a-z]|at \d+)|(?=[:.]))${MINUTES}${SECONDS})?${O_CLOCK}?${PRECISION} ?(?<meridiem>${MERIDIEM})${PRECISION}`,
 		readTime,
 	),
-	createWordMatcher(`(?<at>${AT})?(?:12 |twelve )?(?<name>noon|midday|midnight)`, ({ at, name = '' }) =>
-		createSchedule({
-			clock: { hour: /night/i.test(name) ? 24 : 12, minute: 0, isExact: true },
-			position: at ? 'anywhere' : 'clauseEnd',
-		}),
+	createWordMatcher(
+		String.raw`${AT}?(?<hour>\d{1,2})(?<minute>[0-5]\d) ?(?:(?<meridiem>${MERIDIEM})|(?<=\d{4} ?)h(?:ou)?rs)`,
+		readTime,
 	),
-	createWordMatcher(`(?:in the|at(?= night)) (?<period>${DAY_PERIODS.pattern})`, ({ period }) =>
-		createSchedule({ period: DAY_PERIODS.getValue(period), position: 'clauseEnd' }),
+	// "9a" and "7p" are also seats and prices.
+	createWordMatcher(
+		String.raw`(?<at>[Aa]t )?(?=\d)${NOT_AN_IDENTIFIER}(?<hour>1[0-2]|[1-9])(?::?(?<minute>[0-5]\d))?(?<meridiem>[ap])`,
+		groups => extendSchedule(readTime(groups), { position: groups.at || groups.minute ? 'anywhere' : 'edge' }),
+		'',
+	),
+	// "15h30" is a time, and "1h30" a duration.
+	createWordMatcher(
+		String.raw`(?<!\b(?:for|in|within|every) )(?<at>${AT})?(?<hour>\d{1,2})h(?<minute>[0-5]\d)?`,
+		groups => {
+			const isTime = groups.at || groups.hour?.startsWith('0') || Number(groups.hour) >= (groups.minute ? 7 : 13);
+			return isTime && Number(groups.hour) < 24 ? readTime({ ...groups, hour: groups.hour?.padStart(2, '0') }) : null;
+		},
+	),
+	createWordMatcher(String.raw`${AT}?(?<hour>${HOUR})(?:${O_CLOCK}${PRECISION}|[ -]?ish)`, readTime),
+	createWordMatcher(
+		String.raw`${AT}?(?=\d)${NOT_A_REFERENCE}(?<hour>\d{1,2}):(?<minute>[0-5]\d)${SECONDS}${PRECISION}(?: ?hrs)?(?! ?(?:scale|ratio|比例|模型))`,
+		readTime,
+	),
+	createWordMatcher(`(?<at>${AT})?${NAMED_HOUR}${PRECISION}`, groups =>
+		extendSchedule(readTime(groups), { position: groups.at ? 'anywhere' : 'clauseEnd' }),
 	),
 	createWordMatcher(
-		String.raw`(?<period>${DAY_PERIODS.pattern})(?<=(?:day|days|weekend|morrow|tmrw?|\b${WEEKDAYS.pattern}) \w+)`,
+		`(?:(?:first thing |early |late |later )?in the|at(?= night| lunch)|around(?= lunch)) (?:early |late )?(?<period>${DAY_PERIODS.pattern})|first thing(?! (?:I|to|we)\\b)`,
+		({ period }) => createSchedule({ period: DAY_PERIODS.getValue(period) ?? 'morning', position: 'clauseEnd' }),
+	),
+	// A part of the day beside a day or a time: "Friday evening", "tomorrow am", "morning and evening".
+	createWordMatcher(
+		String.raw`(?<=(?:days?|weekend|morr?ow|tmrw?|\b${WEEKDAYS.pattern}|${PHRASE_MASK}|(?:morning|noon) (?:and|&)) )` +
+			String.raw`(?:early |late |mid[ -]?)?(?:(?<period>${DAY_PERIODS.pattern})s?|(?<half>${HALF_DAY_PERIODS.pattern}))`,
+		({ period, half = '' }) =>
+			createSchedule({ period: DAY_PERIODS.getValue(period) ?? HALF_DAY_PERIODS.getValue(half), position: 'none' }),
+	),
+	createWordMatcher(
+		`(?<=^|on |[,.] )(?:the )?(?<period>${DAY_PERIODS.pattern})(?= (?:of )?${PHRASE_MASK})`,
 		({ period }) => createSchedule({ period: DAY_PERIODS.getValue(period), position: 'none' }),
 	),
 ];
 
-/** A number that only its preposition marks as an hour: "at 7", "by five thirty". Dates are matched before it. */
+/** A number that only its context marks as an hour: "at 7", "by five thirty". Dates are matched before it. */
 export const ENGLISH_BARE_HOUR_MATCHERS = [
+	// "Tuesday 10-11", "from 2 to 4".
 	createWordMatcher(
-		`${AT}${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?(?: sharp)?(?:${CLAUSE_END}|(?= ${TASK_VERB}\\b))`,
+		String.raw`(?=${HOUR})${NOT_AN_IDENTIFIER}(?<hour>${HOUR})(?: ?[-–~] ?| (?:to|until|till?) |(?<=between \w+) and )(?<endHour>${HOUR})${CLAUSE_END}`,
+		({ hour, endHour }) => {
+			const [clock, endClock] = [readClock({ hour }), readClock({ hour: endHour })];
+			return clock && endClock && createSchedule({ clock, endClock, position: 'none' });
+		},
+	),
+	createWordMatcher(
+		`${AT}${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?${PRECISION}(?:${CLAUSE_END}|(?= ${TASK_VERB}\\b| ?[-–] ?\\d))`,
 		readTime,
 	),
 	createWordMatcher(
-		String.raw`(?<=\b(?:by|before|due) |@ ?)${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?${CLAUSE_END}`,
+		String.raw`${AT}${NOT_A_QUANTITY}(?<hour>\d{1,2})(?<minute>[0-5][05])${PRECISION}${CLAUSE_END}`,
 		readTime,
 	),
-	// Before the title, as in "tomorrow at 7 call Kim". A capital after the number starts an address.
 	createWordMatcher(
-		String.raw`(?<=^[\s${PHRASE_MASK}]*)[Aa]t (?<hour>${HOUR})${MINUTES}?(?= (?![A-Z][a-z]+ (?:St|Ave|R(?:oa)?d|Lane)))`,
+		String.raw`(?<=\b(?:by|before|due|alarm for) |@ ?)${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?${CLAUSE_END}`,
+		readTime,
+	),
+	// After a day, as in "tomorrow at 7 call Kim". A capital after the number starts an address.
+	createWordMatcher(
+		String.raw`[Aa]t (?<=(?:^|${PHRASE_MASK},? )[Aa]t )(?<hour>${HOUR})${MINUTES}?(?= (?![A-Z][a-z]+ (?:St|Ave|R(?:oa)?d|Lane)))`,
 		readTime,
 		'',
 	),
-	// Directly after a date, as in "Monday 9".
-	createWordMatcher(String.raw`(?<=${PHRASE_MASK} )(?<hour>${HOUR})${MINUTES}?(?= ${PHRASE_MASK}| *$)`, groups => {
-		const time = readTime(groups);
-		return time && { ...time, position: 'none' };
-	}),
+	// With minutes, beside a day: "Friday 7.30", "eight forty tomorrow".
+	createWordMatcher(String.raw`(?<hour>${HOUR})(?:(?<=${PHRASE_MASK} \w+)|(?<=[a-z]))${MINUTES}${CLAUSE_END}`, groups =>
+		extendSchedule(readTime(groups), { position: 'none' }),
+	),
 ];

@@ -1,62 +1,67 @@
 import { WORKDAYS } from '@/config/weekdays';
+import { addDays } from '@/lib/dates/localDate';
 
-import { createWordMatcher } from '../createMatcher';
-import { listWeekdayRange, selectWeekday, selectWeekdays, selectWeekend, WEEKEND_DAYS } from '../dateValues';
-import { WEEKDAYS } from './words';
+import { createWordTable, PHRASE_MASK } from '../createMatcher';
+import { selectWeekdays, WEEKEND_DAYS } from '../dateValues';
+import { addDuration } from '../durations';
+import { AMOUNT } from './numbers';
+import { createWordMatcher, WEEKDAYS, WORKDAY } from './words';
 
-const WEEKDAY = WEEKDAYS.pattern;
-const WEEKDAY_PATTERN = new RegExp(WEEKDAY, 'gi');
-const LIST_SEPARATOR = '(?:,? (?:and|&) |, ?|[/&+ ])';
+const TIMETABLES = createWordTable({
+	mwf: [1, 3, 5],
+	'm/w/f': [1, 3, 5],
+	tth: [2, 4],
+	't/th': [2, 4],
+	'm f': WORKDAYS,
+});
 
 /** These abbreviations are also words, and in capitals they are acronyms. */
 const AMBIGUOUS_ABBREVIATION_PATTERN = /^(?:sat|sun|wed|weds|mon)$/i;
 
-function listWeekdays(text: string): number[] {
-	return (text.match(WEEKDAY_PATTERN) ?? []).flatMap(word => WEEKDAYS.getValue(word) ?? []);
-}
-
 export const ENGLISH_WEEKDAY_MATCHERS = [
 	createWordMatcher(
-		'(?:this(?: coming)?|(?:on|over|at) the|(?<next>next)|(?<=(?:by|before) )the) weekend',
-		({ next }, { now }) => selectWeekend(now.planningDate, next ? 1 : 0),
+		'(?:this(?: coming)?|(?:on|over|at|during) the|(?<next>next)|(?<=(?:by|before) )the) (?:weekend|wknd)',
+		({ next }, { today }) => selectWeekdays(today, WEEKEND_DAYS, next ? 1 : 0),
 	),
-	createWordMatcher(`(?:from )?${WEEKDAY}(?: ?[-–] ?| (?:to|through|thru) )${WEEKDAY}`, (_groups, _context, text) => {
-		const [first = 1, last = 1] = listWeekdays(text);
-		return selectWeekdays(listWeekdayRange(first, last));
-	}),
-	// A plural repeats by itself: "on Mondays and Thursdays".
-	createWordMatcher(`${WEEKDAY}(?<=day)s(?:${LIST_SEPARATOR}${WEEKDAY}s)*`, (_groups, _context, text) => ({
-		...selectWeekdays(listWeekdays(text)),
+	// A plural repeats by itself: "on Mondays".
+	createWordMatcher(`(?<weekday>${WEEKDAYS.pattern})(?<=day)s`, ({ weekday }, { today }, text) => ({
+		...selectWeekdays(today, [WEEKDAYS.getValue(weekday) ?? 1]),
 		repetition: { interval: 1 },
 		position: /^[A-Z]/.test(text) ? 'clauseEnd' : 'edge',
 	})),
-	createWordMatcher(`${WEEKDAY}(?:${LIST_SEPARATOR}${WEEKDAY})+`, (_groups, _context, text) =>
-		selectWeekdays(listWeekdays(text)),
-	),
+	createWordMatcher(`(?<days>${TIMETABLES.pattern})`, ({ days }, { today }) => ({
+		...selectWeekdays(today, TIMETABLES.getValue(days) ?? WORKDAYS),
+		repetition: { interval: 1 },
+		position: 'clauseEnd',
+	})),
+	createWordMatcher(`(?:the )?next ${WORKDAY}`, (_groups, { today }) => ({
+		kind: 'schedule',
+		date: addDuration(today, { day: 1, weekdays: WORKDAYS }),
+	})),
 	createWordMatcher(
-		'(?:(?<weekend>weekend)|(?:week|work ?|working |business )day)(?<plural>s)?',
-		({ weekend, plural }) => ({
-			...selectWeekdays(weekend ? WEEKEND_DAYS : WORKDAYS),
-			...(plural && { repetition: { interval: 1 } }),
+		String.raw`(?:(?<weekend>weekend)|${WORKDAY}|(?<nights>weeknight))(?<plural>s)?(?<!\b${AMOUNT} \w+(?: days?)?)`,
+		({ weekend, nights, plural }, { today }) => ({
+			...selectWeekdays(today, weekend ? WEEKEND_DAYS : WORKDAYS),
+			...(plural ? { repetition: { interval: 1 } } : !weekend && { date: undefined }),
+			...(nights && { period: 'night' }),
 			position: plural ? 'clauseEnd' : 'none',
 		}),
 	),
 	// After a person, a weekday cannot describe the next word: "meet Sam Monday downtown".
 	createWordMatcher(
-		'(?<= (?:(?!Next|This|Last)[A-Z][a-z]+|him|them|mom|mum|dad) )(?<weekday>[A-Za-z]+day)(?= [a-z])(?! (?:of|next|this|after)\\b)',
-		({ weekday }, { now }) => {
+		'(?<weekday>[A-Za-z]+day)(?<= (?:(?!Next|This|Last|Black|Good|Easter)[A-Z][a-z]+|him|them|mom|mum|dad) \\w+)(?= [a-z])(?! after next)',
+		({ weekday }, { today }) => {
 			const isoWeekday = WEEKDAYS.getValue(weekday);
-			return isoWeekday ? selectWeekday(now.planningDate, isoWeekday) : null;
+			return isoWeekday ? selectWeekdays(today, [isoWeekday]) : null;
 		},
 		'',
 	),
 	createWordMatcher(
-		`(?:(?<prefix>this coming|this|coming|(?<next>next week,?(?: on)?|next)) )?(?<weekday>${WEEKDAY})` +
-			'(?<suffix> this week|(?<nextWeek> (?:of )?next week)|(?<afterNext> after next))?',
-		({ prefix, next, weekday = '', suffix, nextWeek, afterNext }, { now }) => {
-			const weekOffset = afterNext ? 2 : next || nextWeek ? 1 : 0;
-			const value = selectWeekday(now.planningDate, WEEKDAYS.getValue(weekday) ?? 1, weekOffset);
-			if (prefix || suffix) return value;
+		String.raw`(?<!black |good |easter )(?:(?<prefix>this|(?<coming>(?:this |the )?(?:up)?coming)|(?<next>next|nxt)) )?(?<weekday>${WEEKDAYS.pattern})(?:\.(?= [\d${PHRASE_MASK}]))?(?<afterNext> after next)?`,
+		({ prefix, coming, next, weekday = '', afterNext }, { today }) => {
+			const weekdays = [WEEKDAYS.getValue(weekday) ?? 1];
+			const value = selectWeekdays(coming ? addDays(today, 1) : today, weekdays, afterNext ? 2 : next ? 1 : 0);
+			if (prefix || afterNext) return { ...value, findDate: undefined };
 			if (!AMBIGUOUS_ABBREVIATION_PATTERN.test(weekday)) return { ...value, position: 'edge' };
 			return { ...value, position: weekday === weekday.toUpperCase() ? 'none' : 'clauseEnd' };
 		},
