@@ -87,7 +87,8 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 					label={t('capture.addToHand')}
 					text={t('capture.hand')}
 					color="actionPrimary"
-					disabledReason={isClosed ? t('errors.handClosed') : missingTitleReason}
+					fill="surface"
+					disabledReason={isClosed ? t('errors.validation.handClosed') : missingTitleReason}
 					onPress={() => addCards({ addsToHand: true })}
 					style={styles.handButton}
 				/>

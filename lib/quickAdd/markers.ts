@@ -76,6 +76,11 @@ const MARKERS: Marker[] = [
 		prefix: createPrefix(STARTING, String.raw`\b(?:(?:is )?(?:scheduled|planned|set) for|for(?<=${BOOKING_VERB}.*)) `),
 	},
 	{ role: 'plan', prefix: createPrefix(String.raw`\bfor `), isApplicable: ({ clock }) => Boolean(clock) },
+	{
+		role: 'plan',
+		prefix: createPrefix(String.raw`\b(?:on )?(?:this|next) `),
+		isApplicable: parts => parts.selector?.freq === 'yearly',
+	},
 	// Only a named day takes "on", which leaves it in "turn the heating on tomorrow".
 	{
 		role: 'plan',

@@ -54,6 +54,7 @@ function mergeWeekday(weekday: ScheduleParts, day: ScheduleParts): ScheduleParts
 
 function mergeDays(first: ScheduleParts, second: ScheduleParts): ScheduleParts | null {
 	if (!hasDay(first) || !hasDay(second)) return pickDay(hasDay(first) ? first : second);
+	if (first.date && first.date === second.date && !first.selector && !second.selector) return pickDay(first);
 	return (
 		mergeScope(first, second) ?? mergeScope(second, first) ?? mergeWeekday(first, second) ?? mergeWeekday(second, first)
 	);

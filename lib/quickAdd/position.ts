@@ -17,7 +17,7 @@ const DIRECTLY_AFTER_MAIN_VERB_PATTERN = new RegExp(`${CHINESE_MAIN_VERB}(?:一?
 
 const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their) $/i;
 const TOPIC_PREFIX_PATTERN =
-	/(?:\b(?:about|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[改推挪延调移]迟?期?[到至成为])$/i;
+	/(?:\b(?:(?<!what |how )about|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[改推挪延调移]迟?期?[到至成为])$/i;
 /** Both ends of "move it from Monday to Friday" are its topic. */
 const MOVE_PATTERN = /\b(?:move|moved|reschedule|push|change|shift|postpone|switch|swap|extend)\b/i;
 const SUBORDINATE_PATTERN =

@@ -1,5 +1,5 @@
 import { buildDeadline } from '@/lib/cards/deadline';
-import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
+import { normalizeLabels, removeListMarker } from '@/lib/cards/normalizeCardFields';
 import type { QuickAddDraft, QuickAddOptions, QuickAddResult, QuickAddToken } from '@/types/quickAdd';
 import type { RecurrencePattern } from '@/types/recurrence';
 
@@ -8,14 +8,12 @@ import { parseQuickAddText } from './parseQuickAddText';
 import { splitHeadline } from './splitHeadline';
 
 const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/;
-/** A bullet, a number or a checkbox at the start of a list item. */
-const LIST_MARKER_PATTERN = /^(?:[-*+–]\s+|[•·▪◦☐□]\s*|\d{1,3}(?:[.)]\s+|[、）]\s*|\.(?=[^\d\s])))?(?:\[[ x]?\]\s*)?/i;
 
 /** Returns the lines that have text, without their list markers. */
 export function listLines(text: string): string[] {
 	return text
 		.split(LINE_BREAK_PATTERN)
-		.map(line => line.trim().replace(LIST_MARKER_PATTERN, ''))
+		.map(line => removeListMarker(line.trim()))
 		.filter(line => line !== '');
 }
 

@@ -40,7 +40,7 @@ function joinCharactersAndWords(characters: string, words: string): string {
 
 /** Prepositions, adverbs and verbs after which the main verb is still to come: 叫儿子七点起床. */
 export const CHINESE_COVERB = joinCharactersAndWords(
-	'去到回来在给和跟与同向找陪带帮把让叫请约要得再就先别上下',
+	'我你将去到回来在给和跟与同向找陪带帮把让叫请约要得再就先别上下',
 	'提醒 记得 必须 需要 一起 全家 准时 通知 告诉 预约 安排 打算',
 );
 

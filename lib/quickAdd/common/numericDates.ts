@@ -31,7 +31,7 @@ export const NUMERIC_DATE_MATCHERS = [
 		'i',
 	),
 	createMatcher(
-		String.raw`${NUMBER_START}(?<first>\d{1,2})/(?<second>\d{1,2})${NUMBER_END}`,
+		String.raw`${NUMBER_START}(?<first>\d{1,2})/(?<second>\d{1,2})${NUMBER_END}(?! (?:h(?:ou)?r|inch|cup|mile))`,
 		(groups, context, text) =>
 			extendSchedule(readNumericDate(groups, context), { position: FRACTION_PATTERN.test(text) ? 'none' : 'edge' }),
 		'i',

@@ -18,7 +18,7 @@ import { CLAUSE_END, createWordMatcher, MONTHS, NOT_AN_IDENTIFIER, WEEKDAYS, WOR
 const MONTH = String.raw`(?<month>${MONTHS.pattern})(?![a-z])`;
 /** A number before one of these is an hour or a quantity. */
 const NOT_A_DAY = String.raw`(?![:.]\d| ?(?:[ap]\.?m\b|o'? ?clock|h(?:ou)?rs?\b|min))`;
-const JOINED_YEAR = String.raw`(?:[/-](?<year>\d{4})|,? '(?<shortYear>\d\d))?`;
+const JOINED_YEAR = String.raw`(?:(?:[/-]|,? (?:of )?)(?<year>2[01]\d\d)|,? '(?<shortYear>\d\d))?`;
 const OF_THE_MONTH = '(?<ofMonth> (?:of|in) (?:the )?month)';
 const MAX_WEEK_OF_MONTH = 5;
 
@@ -57,13 +57,14 @@ export const ENGLISH_CALENDAR_DATE_MATCHERS = [
 			return ofMonth || month ? value : extendSchedule(value, { date: undefined, position: 'none' });
 		},
 	),
+	createWordMatcher(String.raw`(?<year>2[01]\d\d)[/-]${MONTH}[/-](?<day>\d{1,2})`, readDate),
 	createWordMatcher(
 		String.raw`(?:the )?(?:(?<day>${ORDINAL}|last(?= day)|(?=\d)${NOT_AN_IDENTIFIER}(?<!\bat )\d{1,2})(?: day)?(?: of | in |[ /-]?))${MONTH}${JOINED_YEAR}` +
 			String.raw`(?! (?:be|have|need|not)\b| \d{1,2}(?:st|nd|rd|th)?\b${NOT_A_DAY}(?![-–]| to \d))`,
 		readDate,
 	),
 	createWordMatcher(
-		String.raw`${MONTH}[.,]?[ /-]?(?:the )?(?:(?<day>${ORDINAL}(?<=\d\w\w)|\d{1,2})${NOT_A_DAY}${JOINED_YEAR}|(?<spokenDay>${ORDINAL}|${NUMBER_WORD})${CLAUSE_END})`,
+		String.raw`${MONTH}[.,]?[ /-]?(?:the )?(?:(?<day>${ORDINAL}(?<=\d\w\w)|\d{1,2})${NOT_A_DAY}|(?<spokenDay>${ORDINAL}|${NUMBER_WORD})(?:${CLAUSE_END}|(?= \d| ${NUMBER_WORD})|(?<=th|third)))${JOINED_YEAR}`,
 		readDate,
 	),
 ];
@@ -81,6 +82,11 @@ export const ENGLISH_MONTH_DAY_MATCHERS = [
 			if (!article && !hasDigits) return null;
 			return extendSchedule(value, { position: hasDigits ? 'clauseEnd' : 'none' });
 		},
+	),
+	// Without a suffix, a number is a day only beside another phrase: "20 of next month", "8pm on 15".
+	createWordMatcher(
+		String.raw`(?<day>\d{1,2})(?:(?= of ${PHRASE_MASK})|(?<=\bon (?:the )?\d+)(?= ${PHRASE_MASK})|(?<=${PHRASE_MASK} on (?:the )?\d+)${CLAUSE_END})`,
+		({ day }, { today }) => extendSchedule(selectMonthDay(today, Number(day)), { position: 'none' }),
 	),
 	createWordMatcher(String.raw`(?<year>2[01]\d\d)(?<=${PHRASE_MASK},? (?:of |in )?\d+)`, ({ year }) =>
 		createSchedule({ scope: { unit: 'year', startDate: createLocalDate(Number(year), 1, 1) }, position: 'none' }),

@@ -104,6 +104,9 @@ export const ENGLISH_TIME_MATCHERS = [
 		`(?:(?:first thing |early |late |later )?in the|at(?= night| lunch)|around(?= lunch)) (?:early |late )?(?<period>${DAY_PERIODS.pattern})|first thing(?! (?:I|to|we)\\b)`,
 		({ period }) => createSchedule({ period: DAY_PERIODS.getValue(period) ?? 'morning', position: 'clauseEnd' }),
 	),
+	createWordMatcher(`(?:mid[ -]?(?=morning|afternoon)|(?=lunch))(?<period>${DAY_PERIODS.pattern})`, ({ period }) =>
+		createSchedule({ period: DAY_PERIODS.getValue(period), position: 'clauseEnd' }),
+	),
 	// A part of the day beside a day or a time: "Friday evening", "tomorrow am", "morning and evening".
 	createWordMatcher(
 		String.raw`(?<=(?:days?|weekend|morr?ow|tmrw?|\b${WEEKDAYS.pattern}|${PHRASE_MASK}|(?:morning|noon) (?:and|&)) )` +
