@@ -53,7 +53,11 @@ const config: ExpoConfig = {
 	userInterfaceStyle: 'dark',
 	backgroundColor: BACKGROUND_COLOR,
 	icon: './assets/icon.png',
-	locales: { en: './locales/native/en.json', 'zh-Hans': './locales/native/zh-Hans.json' },
+	locales: {
+		en: './locales/native/en.json',
+		'zh-Hans': './locales/native/zh-Hans.json',
+		'zh-Hant': './locales/native/zh-Hans.json',
+	},
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
 		supportsTablet: false,
@@ -83,7 +87,7 @@ const config: ExpoConfig = {
 		'expo-calendar',
 		'expo-speech-recognition',
 		['expo-status-bar', { style: 'light' }],
-		['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],
+		['expo-localization', { supportedLocales: ['en', 'zh-Hans', 'zh-Hant'], supportsRTL: false }],
 		['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR }],
 		[
 			'expo-notifications',

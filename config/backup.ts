@@ -1,6 +1,6 @@
 export const MAX_DAILY_SNAPSHOT_COUNT = 7;
 export const MAX_CLOCK_SNAPSHOT_COUNT = 3;
-/** The limit for the snapshots of all other reasons together. */
+/** The limit for import, restore and migration snapshots together. */
 export const MAX_EVENT_SNAPSHOT_COUNT = 10;
 export const MAX_SNAPSHOT_TOTAL_BYTES = 200 * 1024 * 1024;
 /** This many snapshots stay even if they exceed `MAX_SNAPSHOT_TOTAL_BYTES`. */

@@ -1,5 +1,7 @@
 import type { SqlExecutor, SqlValue } from '@/types/adapters/database';
 
+import { DatabaseDamageError } from './integrity';
+
 type ColumnType = 'scalar' | 'boolean' | 'json';
 
 interface TableDefinition<Row> {
@@ -7,7 +9,7 @@ interface TableDefinition<Row> {
 	primaryKey: (keyof Row & string)[];
 	columns: Record<keyof Row & string, ColumnType>;
 	/** Columns that are computed from the row on write and never read back. */
-	derivedColumns?: Record<string, (row: Row) => SqlValue>;
+	derivedColumns?: { names: string[]; getValues: (row: Row) => SqlValue[] };
 }
 
 /** Keeps the parameter count of a statement far below SQLite's limit of 32,766. */
@@ -25,26 +27,34 @@ function encodeValue(type: ColumnType, value: unknown): SqlValue {
 	return type === 'json' ? JSON.stringify(value) : (value as SqlValue);
 }
 
+function parseJsonColumn(name: string, value: unknown): unknown {
+	// The most common value, which is faster to create than to parse.
+	if (value === '[]') return [];
+	try {
+		return JSON.parse(String(value));
+	} catch {
+		throw new DatabaseDamageError(`column ${name} does not hold JSON`);
+	}
+}
+
 /** Converts between the rows of one SQL table and typed objects. */
 export class SqlTable<Row extends object> {
 	private readonly columns: { name: keyof Row & string; type: ColumnType }[];
-	private readonly derivedValueGetters: ((row: Row) => SqlValue)[];
 	private readonly selectClause: string;
 	private readonly insertClause: string;
 	private readonly rowPlaceholders: string;
 	private readonly conflictClause: string;
 
 	constructor(private readonly definition: TableDefinition<Row>) {
-		const { name: tableName, primaryKey, columns, derivedColumns = {} } = definition;
+		const { name: tableName, primaryKey, columns, derivedColumns } = definition;
 		const columnNames = Object.keys(columns) as (keyof Row & string)[];
-		const writtenNames = [...columnNames, ...Object.keys(derivedColumns)];
+		const writtenNames = [...columnNames, ...(derivedColumns?.names ?? [])];
 		// Assigning to a key column would make SQLite check every row that references it.
 		const assignments = writtenNames
 			.filter(name => !primaryKey.some(key => key === name))
 			.map(name => `${quoteName(name)} = excluded.${quoteName(name)}`);
 
 		this.columns = columnNames.map(name => ({ name, type: columns[name] }));
-		this.derivedValueGetters = Object.values(derivedColumns);
 		this.selectClause = `SELECT ${columnNames.map(quoteName).join()} FROM ${tableName}`;
 		this.insertClause = `INSERT INTO ${tableName} (${writtenNames.map(quoteName).join()})`;
 		this.rowPlaceholders = `(${writtenNames.map(() => '?').join()})`;
@@ -56,7 +66,7 @@ export class SqlTable<Row extends object> {
 		const rows = await sql.query<Record<string, unknown>>(`${this.selectClause} ${clause}`, parameters);
 		for (const { name, type } of this.columns) {
 			if (type === 'boolean') for (const row of rows) row[name] = row[name] === 1;
-			if (type === 'json') for (const row of rows) row[name] = JSON.parse(String(row[name]));
+			if (type === 'json') for (const row of rows) row[name] = parseJsonColumn(name, row[name]);
 		}
 		return rows as Row[];
 	}
@@ -77,10 +87,11 @@ export class SqlTable<Row extends object> {
 	}
 
 	private encodeRows(rows: readonly Row[]): SqlValue[] {
+		const { derivedColumns } = this.definition;
 		const values: SqlValue[] = [];
 		for (const row of rows) {
 			for (const { name, type } of this.columns) values.push(encodeValue(type, row[name]));
-			for (const getValue of this.derivedValueGetters) values.push(getValue(row));
+			if (derivedColumns) values.push(...derivedColumns.getValues(row));
 		}
 		return values;
 	}

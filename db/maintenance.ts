@@ -1,17 +1,22 @@
 import type { SqlExecutor } from '@/types/adapters/database';
+import type { Instant } from '@/types/dates';
 
 export async function countCards(sql: SqlExecutor): Promise<number> {
 	const [row] = await sql.query<{ cardCount: number }>('SELECT count(*) AS cardCount FROM cards');
 	return row?.cardCount ?? 0;
 }
 
-/** Rejects if a page of the database is damaged. */
-export async function checkDatabaseIntegrity(sql: SqlExecutor): Promise<void> {
-	const [row] = await sql.query<{ quick_check: string }>('PRAGMA quick_check(1)');
-	if (row?.quick_check !== 'ok') throw new Error(`PRAGMA quick_check failed: ${row?.quick_check}`);
+export async function selectFirstCreationInstant(sql: SqlExecutor): Promise<Instant | null> {
+	const [row] = await sql.query<{ createdAt: Instant | null }>('SELECT min(createdAt) AS createdAt FROM cards');
+	return row?.createdAt ?? null;
 }
 
-/** Removes the text of deleted rows from free pages and the write-ahead log. Call it outside a transaction. */
-export function eraseDeletedContent(sql: SqlExecutor): Promise<void> {
+/** Returns whether the database has a card or a stored setting. */
+export async function hasUserData(sql: SqlExecutor): Promise<boolean> {
+	return (await sql.query('SELECT 1 FROM cards UNION ALL SELECT 1 FROM settings LIMIT 1')).length > 0;
+}
+
+/** Removes free pages and the write-ahead log, and with them the text of deleted rows. Call it outside a transaction. */
+export function compactDatabase(sql: SqlExecutor): Promise<void> {
 	return sql.execute('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
 }

@@ -1,3 +1,8 @@
+import type { SqlExecutor } from '@/types/adapters/database';
+
+import { rebuildSearchColumns } from './search';
+import { upgradeSeriesRows } from './upgradeSeriesRows';
+
 /**
  * The schema, as an ordered list of scripts. `PRAGMA user_version` is the number of scripts applied.
  * A released script never changes; append another. Column names equal the field names in `types/`.
@@ -140,6 +145,27 @@ export const MIGRATIONS: readonly string[] = [
 	ALTER TABLE cards ADD COLUMN pinnedDate TEXT;
 	ALTER TABLE cards ADD COLUMN doneUtcOffsetMin INTEGER;
 	UPDATE cards SET customizedFields = '["plannedDate"]' WHERE isCustomized;
+	DROP INDEX doneCardsWithSearchText;
 	ALTER TABLE cards DROP COLUMN isCustomized;
+
+	ALTER TABLE cards ADD COLUMN searchMask0 INTEGER NOT NULL DEFAULT 0;
+	ALTER TABLE cards ADD COLUMN searchMask1 INTEGER NOT NULL DEFAULT 0;
+	ALTER TABLE cards ADD COLUMN searchMask2 INTEGER NOT NULL DEFAULT 0;
+	ALTER TABLE cards ADD COLUMN searchMask3 INTEGER NOT NULL DEFAULT 0;
+	-- The long texts move to the end of the row, so that an overflow page holds nothing else.
+	ALTER TABLE cards DROP COLUMN searchText;
+	ALTER TABLE cards ADD COLUMN searchText TEXT NOT NULL DEFAULT '';
+	ALTER TABLE cards RENAME COLUMN notes TO earlierNotes;
+	ALTER TABLE cards ADD COLUMN notes TEXT NOT NULL DEFAULT '';
+	UPDATE cards SET notes = earlierNotes, earlierNotes = '' WHERE earlierNotes != '';
+	ALTER TABLE cards DROP COLUMN earlierNotes;
+	CREATE INDEX doneCardsWithSearchMasks
+		ON cards (doneDate, doneAt, searchMask0, searchMask1, searchMask2, searchMask3) WHERE status = 'done';
 	`,
+];
+
+/** Conversions that SQL cannot express. Each runs on data from before its `version`, after all of the scripts. */
+export const ROW_UPGRADES: readonly { version: number; upgradeRows: (sql: SqlExecutor) => Promise<void> }[] = [
+	{ version: 3, upgradeRows: upgradeSeriesRows },
+	{ version: 3, upgradeRows: rebuildSearchColumns },
 ];

@@ -1,30 +1,40 @@
-import type { Database } from '@/types/adapters/database';
+import type { Database, SqlExecutor } from '@/types/adapters/database';
 
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS, ROW_UPGRADES } from './migrations';
 
-const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000;';
+// The page cache of 16 MB, in place of 2, holds the search index of 100,000 cards.
+const CONNECTION_PRAGMAS =
+	'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000; PRAGMA cache_size = -16000;';
 
 interface PrepareOptions {
-	/** Runs before a database that holds data is migrated. If it rejects, the migration does not start. */
-	onBeforeMigration?: () => Promise<void>;
+	/** Wraps the migration of a database that holds data, which starts when it calls `migrate`. */
+	runMigration?: (migrate: () => Promise<void>) => Promise<void>;
 	migrations?: readonly string[];
+}
+
+export async function readSchemaVersion(sql: SqlExecutor): Promise<number> {
+	const [row] = await sql.query<{ user_version: number }>('PRAGMA user_version');
+	return row?.user_version ?? 0;
 }
 
 /** Sets the connection's pragmas and applies the pending migrations in one transaction. */
 export async function prepareDatabase(database: Database, options: PrepareOptions = {}): Promise<void> {
-	const { onBeforeMigration, migrations = MIGRATIONS } = options;
+	const { runMigration, migrations = MIGRATIONS } = options;
 	await database.execute(CONNECTION_PRAGMAS);
 
-	const [row] = await database.query<{ user_version: number }>('PRAGMA user_version');
-	const version = row?.user_version ?? 0;
+	const version = await readSchemaVersion(database);
 	if (version > migrations.length) {
 		throw new Error(`Database version ${version} is newer than the supported version ${migrations.length}.`);
 	}
 	if (version === migrations.length) return;
 
-	if (version > 0) await onBeforeMigration?.();
-	await database.runTransaction(async () => {
-		for (const script of migrations.slice(version)) await database.execute(script);
-		await database.execute(`PRAGMA user_version = ${migrations.length}`);
-	});
+	const migrate = () =>
+		database.runTransaction(async () => {
+			for (const script of migrations.slice(version)) await database.execute(script);
+			for (const upgrade of ROW_UPGRADES) {
+				if (version > 0 && version < upgrade.version) await upgrade.upgradeRows(database);
+			}
+			await database.execute(`PRAGMA user_version = ${migrations.length}`);
+		});
+	await (version > 0 && runMigration ? runMigration(migrate) : migrate());
 }

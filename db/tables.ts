@@ -1,10 +1,12 @@
-import { buildSearchText } from '@/lib/cards/buildSearchText';
+import { buildSearchIndexEntry } from '@/lib/search/searchIndex';
 import type { Card, Hand, Step } from '@/types/card';
 import type { FocusSession } from '@/types/focus';
 import type { LocationReminder } from '@/types/location';
 import type { RecurrenceException, RecurrenceRule } from '@/types/recurrence';
 
 import { SqlTable } from './SqlTable';
+
+export const SEARCH_MASK_COLUMNS = ['searchMask0', 'searchMask1', 'searchMask2', 'searchMask3'];
 
 export const cardsTable = new SqlTable<Card>({
 	name: 'cards',
@@ -44,7 +46,13 @@ export const cardsTable = new SqlTable<Card>({
 		locationId: 'scalar',
 		delegatedTo: 'scalar',
 	},
-	derivedColumns: { searchText: buildSearchText },
+	derivedColumns: {
+		names: ['searchText', ...SEARCH_MASK_COLUMNS],
+		getValues: card => {
+			const { searchText, masks } = buildSearchIndexEntry(card);
+			return [searchText, ...masks];
+		},
+	},
 });
 
 export const stepsTable = new SqlTable<Step>({

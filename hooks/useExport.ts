@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { MAX_IMPORT_FILE_MEGABYTES } from '@/config/limits';
+import { getAutomaticBackup, getLastBackupInstant, type AutomaticBackup } from '@/lib/backup/backupFlags';
 import { createMoment } from '@/lib/dates/localTime';
-import { LAST_BACKUP_FLAG } from '@/services/backup/backupExporter';
 import { exportData, type Exporter, type ExportOutcome } from '@/services/backup/exportData';
 import type { Moment } from '@/types/dates';
 
@@ -12,8 +12,13 @@ import { useExclusiveTask } from './useExclusiveTask';
 import { useTranslator } from './useTranslator';
 
 export function useLastBackupMoment(): Moment | null {
-	const instant = useAppStore(state => state.flags[LAST_BACKUP_FLAG]);
+	const instant = useAppStore(state => getLastBackupInstant(state.flags));
 	return instant === undefined ? null : createMoment(new Date(instant));
+}
+
+/** Returns undefined while the automatic backup is off. */
+export function useAutomaticBackup(): AutomaticBackup | undefined {
+	return getAutomaticBackup(useAppStore(state => state.flags));
 }
 
 export function useExport() {
@@ -28,9 +33,10 @@ export function useExport() {
 	}
 
 	const limit = MAX_IMPORT_FILE_MEGABYTES;
+	const isProblem = outcome !== null && outcome !== 'shared' && outcome !== 'cancelled';
 	return {
 		isExporting: isRunning,
-		errorMessage: outcome === null || outcome === 'shared' ? null : t(`backup.export.problems.${outcome}`, { limit }),
+		errorMessage: isProblem ? t(`backup.export.problems.${outcome}`, { limit }) : null,
 		clearError: () => setOutcome(null),
 		startExport,
 	};

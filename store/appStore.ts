@@ -17,6 +17,8 @@ export interface AppState {
 	permissions: Readonly<Record<PermissionName, PermissionStatus>>;
 	flags: Readonly<Record<string, string>>;
 	toast: Toast | null;
+	/** Set when the running app can no longer rely on the database. The recovery screen then replaces every other. */
+	databaseFailure: 'damaged' | 'reloadFailed' | null;
 }
 
 export type AppStore = StoreApi<AppState>;

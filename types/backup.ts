@@ -14,12 +14,14 @@ export interface Backup extends DatabaseContents {
 export const EXPORT_FORMATS = ['json', 'markdown', 'csv', 'ical'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export const SNAPSHOT_REASONS = ['daily', 'import', 'restore', 'migration'] as const;
+export const SNAPSHOT_REASONS = ['daily', 'import', 'restore', 'migration', 'clock', 'salvage'] as const;
 export type SnapshotReason = (typeof SNAPSHOT_REASONS)[number];
 
 /** A stored copy of the database file. The user knows it as a restore point. */
 export interface DatabaseSnapshot {
 	fileName: string;
+	/** Orders snapshots whatever the clock said. It is 0 for those of release 1.0.0, whose names lack it. */
+	sequenceNumber: number;
 	createdAt: Instant;
 	/** The local date at `createdAt`. */
 	localDate: LocalDate;

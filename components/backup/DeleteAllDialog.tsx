@@ -1,7 +1,8 @@
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Icon } from '@/components/ui/Icon';
+import { Note } from '@/components/ui/Note';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useExport, useLastBackupMoment } from '@/hooks/useExport';
+import { useAutomaticBackup, useExport, useLastBackupMoment } from '@/hooks/useExport';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { i18n } from '@/locales/i18n';
@@ -17,6 +18,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
 	const { formatInstant } = useFormatter();
 	const context = useAppContext();
 	const lastBackup = useLastBackupMoment();
+	const automaticBackup = useAutomaticBackup();
 	const { isExporting, errorMessage, startExport } = useExport();
 
 	async function deleteAndClose() {
@@ -35,6 +37,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
 			busyLabel={t('backup.deleteAll.deleting')}
 			errorMessage={t('backup.deleteAll.failed')}
 			pendingLabel={isExporting ? t('backup.export.preparing') : null}
+			taskName="deleteAllData"
 			task={deleteAndClose}
 			onClose={onClose}
 		>
@@ -49,6 +52,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
 				}
 				onPress={() => startExport(backupExporter)}
 			/>
+			{automaticBackup && <Note icon="circle-info">{t('backup.deleteAll.automaticBackupsStay')}</Note>}
 			{errorMessage !== null && <ErrorNote>{errorMessage}</ErrorNote>}
 		</TaskDialog>
 	);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Headline } from '@/components/ui/Headline';
 import { Text } from '@/components/ui/Text';
-import { useLastBackupMoment } from '@/hooks/useExport';
+import { useAutomaticBackup, useLastBackupMoment } from '@/hooks/useExport';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
@@ -11,6 +11,8 @@ export function LastBackupHeadline() {
 	const t = useTranslator();
 	const { formatRelativeDate, formatTime } = useFormatter();
 	const lastBackup = useLastBackupMoment();
+	const isAutomatic = useAutomaticBackup()?.files[0]?.createdAt === lastBackup?.instant;
+	const messageKey = isAutomatic ? 'backup.automatic.lastBackupMessage' : 'backup.export.lastBackupMessage';
 	return (
 		<View style={styles.headline}>
 			<Headline
@@ -27,9 +29,7 @@ export function LastBackupHeadline() {
 				}
 			/>
 			<Text color="textMuted">
-				{lastBackup
-					? t('backup.export.lastBackupMessage', { time: formatTime(lastBackup.time) })
-					: t('backup.export.noBackupMessage')}
+				{lastBackup ? t(messageKey, { time: formatTime(lastBackup.time) }) : t('backup.export.noBackupMessage')}
 			</Text>
 		</View>
 	);

@@ -39,7 +39,7 @@ export function SnapshotList() {
 			<EmptyState
 				title={t('backup.snapshots.errorTitle')}
 				message={t('backup.snapshots.errorMessage')}
-				color="actionDelete"
+				illustration="readError"
 				action={{ label: t('common.retry'), onPress: reload }}
 			/>
 		);
@@ -49,7 +49,7 @@ export function SnapshotList() {
 			<EmptyState
 				title={t('backup.snapshots.emptyTitle')}
 				message={t('backup.snapshots.emptyMessage')}
-				color="actionComplete"
+				illustration="snapshots"
 				action={{ label: t('common.done'), onPress: goBack }}
 			/>
 		);
@@ -72,6 +72,7 @@ export function SnapshotList() {
 					color="actionComplete"
 					busyLabel={t('backup.snapshots.restoring')}
 					errorMessage={t('backup.snapshots.restoreFailed')}
+					taskName="restoreSnapshot"
 					task={() => restoreSelection(selectedSnapshot)}
 					onClose={() => setSelectedSnapshot(null)}
 				/>

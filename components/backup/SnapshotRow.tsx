@@ -10,6 +10,8 @@ const REASON_ICONS: Record<SnapshotReason, IconName> = {
 	import: 'file-import',
 	restore: 'clock-rotate-left',
 	migration: 'circle-up',
+	clock: 'hourglass-half',
+	salvage: 'life-ring',
 };
 
 interface SnapshotRowProps {

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { useAdapters } from '@/hooks/useAdapters';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useTranslator } from '@/hooks/useTranslator';
+import { recordError } from '@/services/app/errorLog';
 import type { ColorName } from '@/styles/palettes';
 
 import { BusyIndicator } from './BusyIndicator';
@@ -20,6 +22,8 @@ interface TaskDialogProps {
 	errorMessage: string;
 	/** Replaces the buttons while other work that was started from the dialog runs. */
 	pendingLabel?: string | null;
+	/** Names the task in the error log. */
+	taskName: string;
 	/** The caller unmounts the dialog when the task succeeds. */
 	task: () => Promise<void>;
 	onClose: () => void;
@@ -28,9 +32,21 @@ interface TaskDialogProps {
 
 /** A confirmation that stays open while its task runs, and reports a failure in place. */
 export function TaskDialog(props: TaskDialogProps) {
-	const { title, message, confirmLabel, color, busyLabel, errorMessage, pendingLabel, task, onClose, children } = props;
+	const { title, message, confirmLabel, color, busyLabel, errorMessage, pendingLabel } = props;
+	const { taskName, task, onClose, children } = props;
 	const t = useTranslator();
 	const { isRunning, hasFailed, runTask } = useExclusiveTask();
+	const adapters = useAdapters();
+
+	async function runAndLogTask() {
+		try {
+			await task();
+		} catch (error) {
+			recordError(adapters, taskName, error);
+			throw error;
+		}
+	}
+
 	const statusLabel = isRunning ? busyLabel : pendingLabel;
 	const buttons = [
 		<ActionButton
@@ -40,7 +56,7 @@ export function TaskDialog(props: TaskDialogProps) {
 			color="textMuted"
 			onPress={() => onClose()}
 		/>,
-		<ActionButton key="confirm" label={confirmLabel} color={color} onPress={() => runTask(task)} />,
+		<ActionButton key="confirm" label={confirmLabel} color={color} onPress={() => runTask(runAndLogTask)} />,
 	];
 	return (
 		<Sheet

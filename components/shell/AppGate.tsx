@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
-import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ONBOARDED_FLAG } from '@/config/onboarding';
 import { RunningAppContext } from '@/hooks/useAppContext';
 import { useAppFonts } from '@/hooks/useAppFonts';
@@ -15,12 +14,20 @@ import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 import { DeviceDisplayProvider, DisplayProvider } from './DisplayProvider';
 import { ScreenLayers } from './ScreenLayers';
 
-function RunningApp({ children }: { children: ReactNode }) {
+function RunningApp({ onRestart, children }: { onRestart: () => void; children: ReactNode }) {
 	const locale = useAppStore(useShallow(selectLocale));
 	const today = useAppStore(state => state.planningDate);
 	const isClosed = useAppStore(selectIsClosed);
 	const isOnboarded = useAppStore(state => ONBOARDED_FLAG in state.flags);
+	const databaseFailure = useAppStore(state => state.databaseFailure);
 	useToastLifecycle();
+	if (databaseFailure !== null) {
+		return (
+			<DisplayProvider locale={locale} today={today} isNight={false}>
+				<DatabaseErrorScreen cause={databaseFailure} hasRetried={false} onRetry={onRestart} />
+			</DisplayProvider>
+		);
+	}
 	return (
 		<DisplayProvider locale={locale} today={today} isNight={isClosed && isOnboarded}>
 			{isOnboarded ? (
@@ -45,15 +52,13 @@ export function AppGate({ children }: { children: ReactNode }) {
 	if (startup.status === 'failed') {
 		return (
 			<DeviceDisplayProvider>
-				<OverlayHost>
-					<DatabaseErrorScreen hasRetried={startup.attemptCount > 1} onRetry={retry} />
-				</OverlayHost>
+				<DatabaseErrorScreen cause={startup.cause} hasRetried={startup.attemptCount > 1} onRetry={retry} />
 			</DeviceDisplayProvider>
 		);
 	}
 	return (
 		<RunningAppContext value={startup.context}>
-			<RunningApp>{children}</RunningApp>
+			<RunningApp onRestart={retry}>{children}</RunningApp>
 		</RunningAppContext>
 	);
 }

@@ -1,6 +1,9 @@
+import { ONBOARDED_FLAG } from '@/config/onboarding';
 import { loadState } from '@/db/loadTables';
+import { compactDatabase, hasUserData } from '@/db/maintenance';
 import { prepareDatabase } from '@/db/prepareDatabase';
-import { saveSnapshot } from '@/services/backup/snapshots';
+import { finishInterruptedDeletion } from '@/services/backup/deleteAllData';
+import { runWithSnapshot } from '@/services/backup/snapshots';
 import { purgeExpiredCards } from '@/services/cards/purgeCards';
 import { refreshDay } from '@/services/hand/refreshDay';
 import { createAppStore } from '@/store/appStore';
@@ -9,35 +12,55 @@ import type { Database } from '@/types/adapters/database';
 
 import type { AppContext } from './AppContext';
 import { waitUntilIdle } from './backgroundTasks';
+import { reportDatabaseFailure, watchForDamage } from './databaseFailure';
+import { recordError } from './errorLog';
+import { readFlags, startFlagReadRetries } from './flags';
 import { readPermissions } from './permissions';
 import { startSubscribers } from './startSubscribers';
 import { TaskQueue } from './TaskQueue';
 
 const runningApps = new WeakMap<Adapters, Promise<AppContext>>();
 
+function prepareStoredDatabase(adapters: Adapters, database: Database): Promise<void> {
+	return prepareDatabase(database, {
+		async runMigration(migrate) {
+			await runWithSnapshot({ adapters, database }, 'migration', migrate);
+			// Without it, the pages that a migration frees would stay in the file and in every restore point.
+			await compactDatabase(database).catch((error: unknown) => recordError(adapters, 'compactDatabase', error));
+		},
+	});
+}
+
+/** Stands in for flags that cannot be read. Someone who has stored anything has finished onboarding. */
+async function inferFlags(database: Database): Promise<Record<string, string>> {
+	return (await hasUserData(database)) ? { [ONBOARDED_FLAG]: 'true' } : {};
+}
+
 async function createContext(adapters: Adapters, database: Database): Promise<AppContext> {
-	await prepareDatabase(database, { onBeforeMigration: () => saveSnapshot(adapters, database, 'migration') });
+	await prepareStoredDatabase(adapters, database);
 	const [storedState, flags, permissions] = await Promise.all([
 		loadState(database, adapters.clock.getNow()),
-		adapters.flagStorage.readAll(),
+		readFlags(adapters).catch((error: unknown) => recordError(adapters, 'readFlags', error)),
 		readPermissions(adapters.permissions),
 	]);
 	const store = createAppStore({
 		...storedState,
-		flags,
+		flags: flags ?? (await inferFlags(database)),
 		permissions,
 		isForeground: adapters.lifecycle.isForeground(),
 		deviceLocale: adapters.device.getLocale(),
 		toast: null,
+		databaseFailure: null,
 	});
-	return {
+	const context: AppContext = {
 		adapters,
-		database,
 		store,
-		databaseQueue: new TaskQueue(),
+		...watchForDamage(database, error => reportDatabaseFailure(context, 'damaged', error)),
 		backgroundQueue: new TaskQueue(),
 		subscriptions: [],
 	};
+	if (!flags) startFlagReadRetries(context);
+	return context;
 }
 
 async function startApp(adapters: Adapters): Promise<AppContext> {
@@ -46,6 +69,7 @@ async function startApp(adapters: Adapters): Promise<AppContext> {
 		await database.close();
 		throw error;
 	});
+	await finishInterruptedDeletion(context);
 	startSubscribers(context);
 	await Promise.all([refreshDay(context), purgeExpiredCards(context)]);
 	return context;
@@ -60,15 +84,27 @@ export function initializeApp(adapters: Adapters): Promise<AppContext> {
 	if (!app) {
 		app = startApp(adapters);
 		runningApps.set(adapters, app);
-		app.catch(() => runningApps.delete(adapters));
+		app.catch((error: unknown) => {
+			runningApps.delete(adapters);
+			recordError(adapters, 'initializeApp', error);
+		});
 	}
 	return app;
 }
 
 /** Finishes pending work, unsubscribes and closes the database. `initializeApp` can then start the app again. */
 export async function stopApp(context: AppContext): Promise<void> {
-	for (const unsubscribe of context.subscriptions) unsubscribe();
+	for (const unsubscribe of context.subscriptions.splice(0)) unsubscribe();
 	await waitUntilIdle(context);
-	await context.database.close();
-	runningApps.delete(context.adapters);
+	try {
+		await context.database.close();
+	} finally {
+		runningApps.delete(context.adapters);
+	}
+}
+
+/** Stops the app of `adapters` if it runs. A headless task may have started it behind the recovery screen. */
+export async function stopRunningApp(adapters: Adapters): Promise<void> {
+	const context = await runningApps.get(adapters)?.catch(() => undefined);
+	if (context) await stopApp(context);
 }

@@ -1,6 +1,8 @@
 import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
+import { ImportError } from '@/lib/import/ImportError';
 import { readMoment } from '@/services/actions/syncClock';
 import type { AppContext } from '@/services/app/AppContext';
+import { recordError } from '@/services/app/errorLog';
 import type { SharedFile } from '@/types/adapters/backup';
 import type { Moment } from '@/types/dates';
 
@@ -13,26 +15,39 @@ export interface Exporter extends Pick<SharedFile, 'mimeType' | 'uti'> {
 	onShared?(context: AppContext, now: Moment): Promise<void>;
 }
 
-export type ExportOutcome = 'shared' | 'empty' | 'tooLarge' | 'failed';
+export type ExportOutcome = 'shared' | 'cancelled' | 'empty' | 'tooLarge' | 'failed';
 
-/** Builds a file with `exporter` and opens the share sheet. It never rejects. */
-export async function exportData(context: AppContext, exporter: Exporter): Promise<ExportOutcome> {
+/** Resolves to the file of `exporter`, or to the reason why there is none. */
+export async function buildExportFile(
+	context: AppContext,
+	exporter: Exporter,
+	now: Moment,
+): Promise<SharedFile | 'empty' | 'tooLarge'> {
 	const { fileNameSuffix, mimeType, uti, isImportable } = exporter;
-	const now = readMoment(context);
 	try {
 		const text = await exporter.buildText(context, now);
 		if (text === null) return 'empty';
 		const bytes = new TextEncoder().encode(text);
 		if (isImportable && bytes.length > MAX_IMPORT_FILE_BYTES) return 'tooLarge';
-		await context.adapters.fileSharer.shareFile({
-			name: `handful-${now.planningDate}-${fileNameSuffix}`,
-			bytes,
-			mimeType,
-			uti,
-		});
-		await exporter.onShared?.(context, now);
-		return 'shared';
-	} catch {
+		return { name: `handful-${now.calendarDate}-${fileNameSuffix}`, bytes, mimeType, uti };
+	} catch (error) {
+		// An exporter refuses what import would refuse.
+		if (error instanceof ImportError) return 'tooLarge';
+		throw error;
+	}
+}
+
+/** Builds a file with `exporter` and opens the share sheet. It never rejects. */
+export async function exportData(context: AppContext, exporter: Exporter): Promise<ExportOutcome> {
+	const now = readMoment(context);
+	try {
+		const file = await buildExportFile(context, exporter, now);
+		if (typeof file === 'string') return file;
+		const outcome = await context.adapters.fileSharer.shareFile(file);
+		if (outcome === 'shared') await exporter.onShared?.(context, now);
+		return outcome;
+	} catch (error) {
+		recordError(context.adapters, 'exportData', error);
 		return 'failed';
 	}
 }

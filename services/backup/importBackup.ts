@@ -5,10 +5,11 @@ import { TABLE_NAMES } from '@/lib/tables/changeSet';
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
+import { resolveRestoredSessions } from '@/services/focus/restoredSessions';
+import type { Adapters } from '@/types/adapters';
+import type { SqlExecutor } from '@/types/adapters/database';
 import type { Backup } from '@/types/backup';
 import type { RowSet } from '@/types/tables';
-
-import { createSnapshot } from './snapshots';
 
 export type ProgressListener = (fraction: number) => void;
 
@@ -25,24 +26,37 @@ export function createBatchListener(rows: RowSet, onProgress?: ProgressListener)
 	};
 }
 
+/** Makes `backup` the contents of the database. Call it inside a transaction. */
+export async function writeBackup(
+	{ clock }: Adapters,
+	sql: SqlExecutor,
+	backup: Backup,
+	onProgress?: ProgressListener,
+): Promise<void> {
+	const instants = { takenAt: backup.exportedAt, now: clock.getNow().toISOString() };
+	const focusSessions = await resolveRestoredSessions(sql, backup.focusSessions, instants);
+	await replaceContents(sql, { ...backup, focusSessions }, createBatchListener(backup, onProgress));
+}
+
 /** Replaces all data and settings with `backup`, after taking a restore point. It rejects with nothing changed. */
 export async function replaceWithBackup(
 	context: AppContext,
 	backup: Backup,
 	onProgress?: ProgressListener,
 ): Promise<void> {
-	await createSnapshot(context, 'import');
-	await runBulkWrite(context, sql => replaceContents(sql, backup, createBatchListener(backup, onProgress)));
+	await runBulkWrite(context, sql => writeBackup(context.adapters, sql, backup, onProgress), {
+		snapshotReason: 'import',
+	});
 }
 
 /** Merges `backup` by id and keeps the settings, after taking a restore point. It rejects with nothing changed. */
 export async function mergeBackup(context: AppContext, backup: Backup, onProgress?: ProgressListener): Promise<void> {
-	await createSnapshot(context, 'import');
-	await runBulkWrite(context, async sql => {
+	async function writeMergedRows(sql: SqlExecutor) {
 		const contents = await readContents(sql);
 		const { rows } = mergeRows(contents, backup);
 		await replaceContents(sql, { ...contents, ...rows }, createBatchListener(rows, onProgress));
-	});
+	}
+	await runBulkWrite(context, writeMergedRows, { snapshotReason: 'import' });
 }
 
 /** Returns what `mergeBackup` would do to the cards, and changes nothing. */

@@ -1,53 +1,42 @@
-import { readContents, replaceContents } from '@/db/contents';
-import { checkDatabaseIntegrity } from '@/db/maintenance';
+import { readContents } from '@/db/contents';
+import { checkDatabaseIntegrity } from '@/db/integrity';
 import { prepareDatabase } from '@/db/prepareDatabase';
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import type { AppContext } from '@/services/app/AppContext';
 import type { Adapters } from '@/types/adapters';
 import type { Database } from '@/types/adapters/database';
-import type { DatabaseSnapshot } from '@/types/backup';
+import type { Backup, DatabaseSnapshot } from '@/types/backup';
 
-import { createSnapshot } from './snapshots';
+import { writeBackup } from './importBackup';
 
-/** Opens `bytes` in memory, migrates and checks that copy, and passes it to `read`. */
-async function readMigratedCopy<Result>(
+/** Opens `bytes` as a database in memory for the duration of `work`. No bytes give an empty one. */
+export async function withMemoryDatabase<Result>(
 	{ databaseProvider }: Adapters,
 	bytes: Uint8Array,
-	read: (database: Database) => Promise<Result>,
+	work: (database: Database) => Promise<Result>,
 ): Promise<Result> {
 	const database = await databaseProvider.openInMemory(bytes);
 	try {
-		await prepareDatabase(database);
-		await checkDatabaseIntegrity(database);
-		return await read(database);
+		return await work(database);
 	} finally {
 		await database.close();
 	}
 }
 
-async function readSnapshotFile({ snapshotStorage }: Adapters, { fileName }: DatabaseSnapshot): Promise<Uint8Array> {
-	const bytes = await snapshotStorage.readFile(fileName);
+/** Resolves to the contents of `snapshot` in the current schema. It rejects if the file is damaged. */
+export async function readSnapshot(adapters: Adapters, { fileName, createdAt }: DatabaseSnapshot): Promise<Backup> {
+	const bytes = await adapters.snapshotStorage.readFile(fileName);
 	// SQLite takes an empty file for a valid database without rows.
 	if (bytes.length === 0) throw new Error(`Snapshot "${fileName}" is empty.`);
-	return bytes;
+	return withMemoryDatabase(adapters, bytes, async database => {
+		await checkDatabaseIntegrity(database);
+		await prepareDatabase(database);
+		return { ...(await readContents(database)), exportedAt: createdAt };
+	});
 }
 
 /** Replaces all data with `snapshot`, after taking a restore point. It rejects with nothing changed. */
 export async function restoreSnapshot(context: AppContext, snapshot: DatabaseSnapshot): Promise<void> {
-	// Read first: the new restore point may push this one beyond the retention limit.
-	const bytes = await readSnapshotFile(context.adapters, snapshot);
-	const contents = await readMigratedCopy(context.adapters, bytes, readContents);
-	await createSnapshot(context, 'restore');
-	await runBulkWrite(context, sql => replaceContents(sql, contents));
-}
-
-/**
- * Replaces a database file that does not open with `snapshot`, or with an empty database if it is null.
- * The unreadable file is kept among the restore points' files until the user deletes all data.
- */
-export async function recoverDatabase(adapters: Adapters, snapshot: DatabaseSnapshot | null): Promise<void> {
-	const bytes = snapshot ? await readSnapshotFile(adapters, snapshot) : new Uint8Array();
-	const checkedBytes = await readMigratedCopy(adapters, bytes, database => database.serialize());
-	const archiveFileName = `unreadable_${adapters.clock.getNow().getTime()}.db`;
-	await adapters.snapshotStorage.replaceDatabaseFile(checkedBytes, archiveFileName);
+	const backup = await readSnapshot(context.adapters, snapshot);
+	await runBulkWrite(context, sql => writeBackup(context.adapters, sql, backup), { snapshotReason: 'restore' });
 }

@@ -1,34 +1,76 @@
+import { checkDatabaseIntegrity } from '@/db/integrity';
 import { countCards } from '@/db/maintenance';
 import { createSnapshotFileName, listExpiredSnapshots, parseSnapshotFileNames } from '@/lib/backup/snapshotFiles';
 import { createMoment } from '@/lib/dates/localTime';
 import type { AppContext } from '@/services/app/AppContext';
+import { recordError } from '@/services/app/errorLog';
 import type { Adapters } from '@/types/adapters';
 import type { Database } from '@/types/adapters/database';
 import type { DatabaseSnapshot, SnapshotReason } from '@/types/backup';
 
-/** Returns the restore points, newest first. It works while the database does not open. */
+/** The running app, or what exists of it during a launch or a recovery. */
+type SnapshotSource = { adapters: Adapters; database: Database };
+
+/** Returns the restore points, the last one made first. It works while the database does not open. */
 export async function listSnapshots({ snapshotStorage }: Adapters): Promise<DatabaseSnapshot[]> {
 	return parseSnapshotFileNames(await snapshotStorage.listFileNames());
 }
 
-/** Stores a copy of `database` unless it has no cards, then deletes the copies beyond the retention limits. */
-export async function saveSnapshot(adapters: Adapters, database: Database, reason: SnapshotReason): Promise<void> {
+/** Stores a copy of the database and resolves to its file name, or to null without cards. Damage makes it reject. */
+export async function writeSnapshot(
+	{ adapters, database }: SnapshotSource,
+	reason: SnapshotReason,
+): Promise<string | null> {
+	await checkDatabaseIntegrity(database);
 	const cardCount = await countCards(database);
-	if (cardCount === 0) return;
+	if (cardCount === 0) return null;
 
-	const now = createMoment(adapters.clock.getNow());
-	const metadata = { createdAt: now.instant, localDate: now.planningDate, reason, cardCount };
-	const snapshot = { ...metadata, fileName: createSnapshotFileName(metadata) };
-	await adapters.snapshotStorage.writeFile(snapshot.fileName, await database.serialize());
+	const [lastSnapshot] = await listSnapshots(adapters);
+	const sequenceNumber = (lastSnapshot?.sequenceNumber ?? 0) + 1;
+	const { instant: createdAt, calendarDate: localDate } = createMoment(adapters.clock.getNow());
+	const fileName = createSnapshotFileName({ sequenceNumber, createdAt, localDate, reason, cardCount });
+	await adapters.snapshotStorage.writeFile(fileName, await database.serialize());
+	return fileName;
+}
 
-	// The new snapshot comes first even if the clock was set back, so that it is never the one deleted.
-	const otherSnapshots = (await listSnapshots(adapters)).filter(other => other.fileName !== snapshot.fileName);
-	for (const { fileName } of listExpiredSnapshots([snapshot, ...otherSnapshots])) {
-		await adapters.snapshotStorage.deleteFile(fileName);
+/** A failure is only logged: the work that the new snapshot belongs to has succeeded. */
+async function deleteExpiredSnapshots(adapters: Adapters): Promise<void> {
+	const { snapshotStorage } = adapters;
+	const addSize = async (snapshot: DatabaseSnapshot) => ({
+		...snapshot,
+		byteCount: await snapshotStorage.getFileSize(snapshot.fileName),
+	});
+	try {
+		const snapshots = await Promise.all((await listSnapshots(adapters)).map(addSize));
+		for (const { fileName } of listExpiredSnapshots(snapshots)) await snapshotStorage.deleteFile(fileName);
+	} catch (error) {
+		recordError(adapters, 'deleteExpiredSnapshots', error);
 	}
+}
+
+/** Takes a restore point and rotates the earlier ones. In the running app, call it inside the queue. */
+export async function saveSnapshot(source: SnapshotSource, reason: SnapshotReason): Promise<void> {
+	await writeSnapshot(source, reason);
+	await deleteExpiredSnapshots(source.adapters);
+}
+
+/** Runs `transaction` after taking a restore point. If either rejects, the restore points stay as they were. */
+export async function runWithSnapshot(
+	source: SnapshotSource,
+	reason: SnapshotReason,
+	transaction: () => Promise<void>,
+): Promise<void> {
+	const fileName = await writeSnapshot(source, reason);
+	try {
+		await transaction();
+	} catch (error) {
+		if (fileName !== null) await source.adapters.snapshotStorage.deleteFile(fileName);
+		throw error;
+	}
+	await deleteExpiredSnapshots(source.adapters);
 }
 
 /** Takes a restore point after every earlier action has been committed. */
 export function createSnapshot(context: AppContext, reason: SnapshotReason): Promise<void> {
-	return context.databaseQueue.enqueue(() => saveSnapshot(context.adapters, context.database, reason));
+	return context.databaseQueue.enqueue(() => saveSnapshot(context, reason));
 }

@@ -1,40 +1,57 @@
+import { DECK_SUMMARY_FLAG } from '@/config/backup';
+import { countCards, selectFirstCreationInstant } from '@/db/maintenance';
+import type { DeckSummary } from '@/lib/backup/backupFlags';
 import { i18n } from '@/locales/i18n';
+import { runQuery } from '@/services/actions/runQuery';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
+import { runInBackground } from '@/services/app/backgroundTasks';
+import { setFlag } from '@/services/app/flags';
 
 import { createSnapshot, listSnapshots } from './snapshots';
 
-/** Keeps the copy clear of the launch and of the first screen's queries. */
+/** Keeps a copy clear of the launch and of the first screen's queries. */
 export const DAILY_SNAPSHOT_DELAY_MS = 3000;
+/** A check and a copy of the largest deck, on a slow phone. */
+export const COPY_TIMEOUT_MS = 120_000;
 
-async function createDailySnapshot(context: AppContext): Promise<void> {
-	try {
-		const { planningDate: date } = context.store.getState();
-		const snapshots = await listSnapshots(context.adapters);
-		if (snapshots.some(snapshot => snapshot.reason === 'daily' && snapshot.localDate === date)) return;
-		await createSnapshot(context, 'daily');
-	} catch {
-		showToast(context, { tone: 'error', message: i18n.t('backup.snapshots.dailyFailed') });
-	}
-}
-
-/** Takes one restore point on each date on which the app is in the foreground. */
-export function startDailySnapshots(context: AppContext): void {
-	const { store, subscriptions } = context;
+/** Calls `listener` shortly after the app comes to the foreground, and after the date changes there. */
+export function subscribeToDailyUse({ store, subscriptions }: AppContext, listener: () => void): void {
 	let timer: ReturnType<typeof setTimeout> | undefined;
 
-	function scheduleSnapshot() {
+	function restartTimer() {
 		clearTimeout(timer);
-		if (!store.getState().isForeground) return;
-		timer = setTimeout(() => void createDailySnapshot(context), DAILY_SNAPSHOT_DELAY_MS);
+		if (store.getState().isForeground) timer = setTimeout(listener, DAILY_SNAPSHOT_DELAY_MS);
 	}
 
 	subscriptions.push(
-		store.subscribe((state, previousState) => {
-			if (state.planningDate !== previousState.planningDate || state.isForeground !== previousState.isForeground)
-				scheduleSnapshot();
+		store.subscribe(({ calendarDate, isForeground }, previousState) => {
+			if (calendarDate !== previousState.calendarDate || isForeground !== previousState.isForeground) restartTimer();
 		}),
 		() => clearTimeout(timer),
 	);
-	scheduleSnapshot();
+	restartTimer();
+}
+
+async function updateDeckSummary(context: AppContext): Promise<void> {
+	const summary = await runQuery<DeckSummary>(context, async sql => ({
+		cardCount: await countCards(sql),
+		firstCreatedAt: await selectFirstCreationInstant(sql),
+	}));
+	await setFlag(context, DECK_SUMMARY_FLAG, JSON.stringify(summary));
+}
+
+async function createDailySnapshot(context: AppContext): Promise<void> {
+	const { calendarDate } = context.store.getState();
+	const snapshots = await listSnapshots(context.adapters);
+	if (snapshots.some(({ reason, localDate }) => reason === 'daily' && localDate === calendarDate)) return;
+	await updateDeckSummary(context);
+	await createSnapshot(context, 'daily');
+}
+
+/** Checks the database and takes one restore point on each date on which the app is in the foreground. */
+export function startDailySnapshots(context: AppContext): void {
+	const onFailure = () => showToast(context, { tone: 'error', message: i18n.t('backup.snapshots.dailyFailed') });
+	const options = { name: 'createDailySnapshot', timeoutMs: COPY_TIMEOUT_MS, onFailure };
+	subscribeToDailyUse(context, () => void runInBackground(context, () => createDailySnapshot(context), options));
 }

@@ -7,6 +7,8 @@ import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import { runQuery } from '@/services/actions/runQuery';
 import { showWriteError } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
+import { recordError } from '@/services/app/errorLog';
+import { guardAgainstClockJump } from '@/services/backup/clockJumps';
 
 /** Deletes a burned card for good or, given its template, a burned series. A failure shows a toast. */
 export async function purgeCard(context: AppContext, cardId: string): Promise<void> {
@@ -23,6 +25,7 @@ export async function purgeCard(context: AppContext, cardId: string): Promise<vo
 			await purgeCardRows(sql, cardIds);
 		});
 	} catch (error) {
+		recordError(context.adapters, 'purgeCard', error);
 		showWriteError(context, error);
 	}
 }
@@ -31,9 +34,12 @@ export async function purgeCard(context: AppContext, cardId: string): Promise<vo
 export async function purgeExpiredCards(context: AppContext): Promise<void> {
 	const cutoff = getPurgeCutoff(context.adapters.clock.getNow());
 	try {
-		const cardIds = await runQuery(context, sql => selectExpiredCardIds(sql, cutoff));
+		const cardIds = await runQuery(context, async sql =>
+			(await guardAgainstClockJump(context)) ? selectExpiredCardIds(sql, cutoff) : [],
+		);
 		if (cardIds.length > 0) await runBulkWrite(context, sql => purgeCardRows(sql, cardIds));
 	} catch (error) {
+		recordError(context.adapters, 'purgeExpiredCards', error);
 		showWriteError(context, error);
 	}
 }

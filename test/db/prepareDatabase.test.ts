@@ -1,8 +1,10 @@
 import { MIGRATIONS } from '@/db/migrations';
 import { prepareDatabase } from '@/db/prepareDatabase';
 import { readAllRows, upsertRows } from '@/db/rowSet';
+import { selectMatchingDoneCards } from '@/db/search';
 import { FakeDatabaseProvider } from '@/test/fakes/core/FakeDatabaseProvider';
 import { buildRowSet, buildTestCard } from '@/test/support/builders';
+import { createDatabaseFile } from '@/test/db/createDatabaseFile';
 import { createDataset } from '@/test/support/createDataset';
 
 const ADD_COLUMN = 'ALTER TABLE cards ADD COLUMN color TEXT';
@@ -22,13 +24,20 @@ test('a new database reaches the latest version', async () => {
 	expect(await readVersion(await openCurrentDatabase())).toBe(MIGRATIONS.length);
 });
 
-test('a version 1 database opens with all its rows', async () => {
-	const database = await new FakeDatabaseProvider().open();
-	await prepareDatabase(database, { migrations: MIGRATIONS.slice(0, 1) });
-	await upsertRows(database, createDataset({ scale: 0.1 }));
-	const expectedRows = await readAllRows(database);
+test.each([1, 2])('a version %i database opens with all its rows', async version => {
+	const rows = createDataset({ scale: 0.1, ruleCount: 0 });
+	const database = await new FakeDatabaseProvider(await createDatabaseFile(rows, version)).open();
 	await prepareDatabase(database);
-	expect(await readAllRows(database)).toEqual(expectedRows);
+	const expectedDatabase = await new FakeDatabaseProvider(await createDatabaseFile(rows)).open();
+	expect(await readAllRows(database)).toEqual(await readAllRows(expectedDatabase));
+});
+
+test('the done cards of a version 2 database are found without their accents', async () => {
+	const doneFields = { status: 'done', doneDate: '2027-01-05', doneAt: '2027-01-05T12:00:00.000Z' };
+	const rows = buildRowSet({ cards: [buildTestCard('Café', { ...doneFields, notes: 'Crème' })] });
+	const database = await new FakeDatabaseProvider(await createDatabaseFile(rows, 2)).open();
+	await prepareDatabase(database);
+	expect(await selectMatchingDoneCards(database, ['cafe', 'creme'], 10, new Map())).toHaveLength(1);
 });
 
 test('a later migration keeps the rows', async () => {
@@ -43,12 +52,16 @@ test('a failed migration leaves the previous version', async () => {
 	expect(await readVersion(database)).toBe(MIGRATIONS.length);
 });
 
-test('onBeforeMigration sees the previous version', async () => {
+test('runMigration decides when the migration starts', async () => {
 	const database = await openCurrentDatabase();
 	const versions = [];
-	const onBeforeMigration = async () => void versions.push(await readVersion(database));
-	await prepareDatabase(database, { migrations: [...MIGRATIONS, ADD_COLUMN], onBeforeMigration });
-	expect(versions).toEqual([MIGRATIONS.length]);
+	async function runMigration(migrate) {
+		versions.push(await readVersion(database));
+		await migrate();
+		versions.push(await readVersion(database));
+	}
+	await prepareDatabase(database, { migrations: [...MIGRATIONS, ADD_COLUMN], runMigration });
+	expect(versions).toEqual([MIGRATIONS.length, MIGRATIONS.length + 1]);
 });
 
 test('a database from a newer release is refused', async () => {

@@ -23,6 +23,11 @@ test('a written file reads back', async () => {
 	expect([...(await storage.readFile('first.db'))]).toEqual([1, 2]);
 });
 
+test('the size of a file is its byte count', async () => {
+	await storage.writeFile('first.db', Uint8Array.of(1, 2));
+	expect(await storage.getFileSize('first.db')).toBe(2);
+});
+
 test('a deleted file is no longer listed', async () => {
 	await storage.writeFile('first.db', Uint8Array.of(1));
 	await storage.writeFile('second.db', Uint8Array.of(2));

@@ -2,9 +2,9 @@ import type { SnapshotStorage } from '@/types/adapters/backup';
 
 export class FakeSnapshotStorage implements SnapshotStorage {
 	readonly files = new Map<string, Uint8Array>();
-	/** The arguments of the last `replaceDatabaseFile` call. */
-	replacement: { bytes: Uint8Array; archiveFileName: string } | null = null;
 	isWriteFailing = false;
+
+	constructor(private readonly onDatabaseReplaced: (bytes: Uint8Array) => void) {}
 
 	async listFileNames(): Promise<string[]> {
 		return [...this.files.keys()];
@@ -30,6 +30,7 @@ export class FakeSnapshotStorage implements SnapshotStorage {
 	}
 
 	async replaceDatabaseFile(bytes: Uint8Array, archiveFileName: string): Promise<void> {
-		this.replacement = { bytes, archiveFileName };
+		await this.writeFile(archiveFileName, new Uint8Array());
+		this.onDatabaseReplaced(bytes);
 	}
 }

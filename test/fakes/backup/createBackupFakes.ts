@@ -4,10 +4,14 @@ import { FakeExternalStorage } from './FakeExternalStorage';
 import { FakeFileSharer } from './FakeFileSharer';
 import { FakeSnapshotStorage } from './FakeSnapshotStorage';
 
-export function createBackupFakes(_core: CoreFakes) {
+export function createBackupFakes({ databaseFaults, databaseProvider }: CoreFakes) {
+	function replaceDatabaseFile(bytes: Uint8Array) {
+		databaseProvider.replaceFile?.(bytes);
+		databaseFaults.isOpenFailing = false;
+	}
 	return {
 		externalStorage: new FakeExternalStorage(),
 		fileSharer: new FakeFileSharer(),
-		snapshotStorage: new FakeSnapshotStorage(),
+		snapshotStorage: new FakeSnapshotStorage(replaceDatabaseFile),
 	};
 }

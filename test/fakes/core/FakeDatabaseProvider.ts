@@ -55,7 +55,11 @@ function wrapConnection(connection: SqlJsDatabase): Omit<Database, 'close'> {
 				await work();
 				connection.run('COMMIT');
 			} catch (error) {
-				connection.run('ROLLBACK');
+				try {
+					connection.run('ROLLBACK');
+				} catch {
+					// SQLite has already rolled back. expo-sqlite also keeps the first error.
+				}
 				throw error;
 			}
 		},
@@ -74,7 +78,13 @@ function wrapConnection(connection: SqlJsDatabase): Omit<Database, 'close'> {
 export class FakeDatabaseProvider implements DatabaseProvider {
 	private database: Omit<Database, 'close'> | null = null;
 
-	constructor(private readonly initialBytes: Uint8Array | null = null) {}
+	constructor(private initialBytes: Uint8Array | null = null) {}
+
+	/** The next `open` reads `bytes`, as after the file has been replaced or damaged. */
+	replaceFile(bytes: Uint8Array): void {
+		this.initialBytes = bytes;
+		this.database = null;
+	}
 
 	async open(): Promise<Database> {
 		this.database ??= wrapConnection(new (await initSqlJs()).Database(this.initialBytes?.slice()));

@@ -9,7 +9,10 @@ import { FakeIdGenerator } from './FakeIdGenerator';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakePermissions } from './FakePermissions';
 
-export function createCoreFakes(databaseProvider: DatabaseProvider, clock: FakeClock) {
+/** The preview's provider is the real one, whose file the browser's snapshot storage replaces. */
+type ReplaceableProvider = DatabaseProvider & { replaceFile?(bytes: Uint8Array): void };
+
+export function createCoreFakes(databaseProvider: ReplaceableProvider, clock: FakeClock) {
 	const databaseFaults = new DatabaseFaults();
 	return {
 		clock,

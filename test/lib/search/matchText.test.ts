@@ -37,3 +37,16 @@ test('an excerpt does not cut an emoji in half', () => {
 test('notes without a match have no excerpt', () => {
 	expect(createExcerpt('Nothing here', ['roof'])).toBeUndefined();
 });
+
+test.each([
+	['Le Café noir', 'cafe', 'Café'],
+	['Le Cafe\u0301 noir', 'cafe', 'Cafe\u0301'],
+	['Große Straße', 'strasse', 'Straße'],
+	['😀 ＱＲ码', 'qr', 'ＱＲ'],
+])('in %s, %s highlights %s', (text, word, expectedMatch) => {
+	expect(listMatches(text, [word])).toEqual([expectedMatch]);
+});
+
+test('an excerpt is found by a word without its accents', () => {
+	expect(createExcerpt('… … … … … … … … and then the café', ['cafe'])).toBe('…then the café');
+});

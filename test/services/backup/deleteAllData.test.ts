@@ -1,6 +1,9 @@
 import { DEFAULT_SETTINGS } from '@/config/defaults';
 import { ONBOARDED_FLAG } from '@/config/onboarding';
+import { readErrorLog, recordError } from '@/services/app/errorLog';
 import { setFlag } from '@/services/app/flags';
+import { stopApp } from '@/services/app/initializeApp';
+import { TaskQueue } from '@/services/app/TaskQueue';
 import { backupExporter } from '@/services/backup/backupExporter';
 import { deleteAllData } from '@/services/backup/deleteAllData';
 import { exportData } from '@/services/backup/exportData';
@@ -54,4 +57,38 @@ test('a failed write leaves the cards and the restore points', async () => {
 	await expect(deleteAllData(app.context)).rejects.toThrow('disk is full');
 	expect((await app.readRows()).cards).toHaveLength(3);
 	expect(app.fakes.snapshotStorage.files.size).toBe(1);
+});
+
+test('the error log is deleted', async () => {
+	recordError(app.fakes, 'test', new Error());
+	await deleteAllData(app.context);
+	expect(await readErrorLog(app.fakes)).toEqual([]);
+});
+
+test('a draft that was cut off is deleted too', async () => {
+	await app.fakes.flagStorage.write('quickAddDrafts', '{"current":{"text":"Call the cli');
+	await deleteAllData(app.context);
+	expect(await app.fakes.flagStorage.readAll()).toEqual({});
+});
+
+describe('after a kill', () => {
+	/** Runs the deletion until it calls `method`, which never returns, and launches the app again. */
+	async function killAt(target, method) {
+		await new Promise(resolve => {
+			jest.spyOn(target, method).mockImplementationOnce(() => new Promise(() => resolve(undefined)));
+			void deleteAllData(app.context);
+		});
+		await stopApp({ ...app.context, databaseQueue: new TaskQueue(), backgroundQueue: new TaskQueue() });
+		await app.launch();
+	}
+
+	test('that follows the commit, the next launch deletes the restore points', async () => {
+		await killAt(app.fakes.snapshotStorage, 'deleteFile');
+		expect(await app.fakes.snapshotStorage.listFileNames()).toEqual([]);
+	});
+
+	test('that precedes the commit, the restore points stay', async () => {
+		await killAt(app.context.database, 'runTransaction');
+		expect(await app.fakes.snapshotStorage.listFileNames()).toHaveLength(1);
+	});
 });

@@ -1,5 +1,5 @@
+import { LAST_BACKUP_FLAG } from '@/config/backup';
 import { MAX_IMPORT_FILE_BYTES, MAX_NOTES_LENGTH } from '@/config/limits';
-import { LAST_BACKUP_FLAG } from '@/services/backup/backupExporter';
 import { exportData } from '@/services/backup/exportData';
 import { EXPORTERS } from '@/services/backup/exporters';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
@@ -40,6 +40,13 @@ test('a failed export does not count as a backup', async () => {
 	const app = await startTestApp();
 	app.fakes.fileSharer.isFailing = true;
 	expect(await exportData(app.context, EXPORTERS.json)).toBe('failed');
+	expect(app.state.flags).not.toHaveProperty(LAST_BACKUP_FLAG);
+});
+
+test('a cancelled share does not count as a backup', async () => {
+	const app = await startTestApp();
+	app.fakes.fileSharer.isCancelling = true;
+	expect(await exportData(app.context, EXPORTERS.json)).toBe('cancelled');
 	expect(app.state.flags).not.toHaveProperty(LAST_BACKUP_FLAG);
 });
 

@@ -1,15 +1,14 @@
+import { MAX_EVENT_SNAPSHOT_COUNT, MAX_SNAPSHOT_TOTAL_BYTES } from '@/config/backup';
 import { MIGRATIONS } from '@/db/migrations';
-import { MAX_EVENT_SNAPSHOT_COUNT } from '@/lib/backup/snapshotFiles';
 import { listDates } from '@/lib/dates/localDate';
-import { stopApp } from '@/services/app/initializeApp';
-import { recoverDatabase, restoreSnapshot } from '@/services/backup/restoreSnapshot';
+import { initializeApp, stopApp } from '@/services/app/initializeApp';
+import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
 import { createSnapshot, listSnapshots } from '@/services/backup/snapshots';
 import { DAILY_SNAPSHOT_DELAY_MS } from '@/services/backup/startDailySnapshots';
 import { updateSettings } from '@/services/settings/updateSettings';
-import { FakeDatabaseProvider } from '@/test/fakes/core/FakeDatabaseProvider';
-import { createFakeAdapters } from '@/test/fakes/createFakeAdapters';
+import { createDatabaseFile } from '@/test/db/createDatabaseFile';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
-import { startTestApp, TestApp } from '@/test/support/startTestApp';
+import { startTestApp } from '@/test/support/startTestApp';
 
 let app;
 
@@ -63,7 +62,8 @@ describe('daily restore points', () => {
 			await app.setClock(`${date}T10:00`);
 			await advancePastDailyDelay();
 		}
-		expect(await listSnapshotFields('localDate')).toEqual([
+		const dailySnapshots = (await listSnapshots(app.fakes)).filter(snapshot => snapshot.reason === 'daily');
+		expect(dailySnapshots.map(snapshot => snapshot.localDate)).toEqual([
 			'2027-06-01',
 			...listDates('2027-01-15', '2027-01-20').reverse(),
 		]);
@@ -95,6 +95,54 @@ test('a new restore point is kept after the clock is set back', async () => {
 	expect(await listSnapshotFields('localDate')).toContain('2026-01-01');
 });
 
+test('restore points from a clock that was ahead rotate out before later ones', async () => {
+	await app.setClock('2027-01-19T09:00');
+	for (let index = 0; index < MAX_EVENT_SNAPSHOT_COUNT; index++) await takeSnapshot();
+	await app.setClock('2027-01-13T09:00');
+	for (let index = 0; index < MAX_EVENT_SNAPSHOT_COUNT; index++) await takeSnapshot();
+	expect(await listSnapshotFields('localDate')).toEqual(Array(MAX_EVENT_SNAPSHOT_COUNT).fill('2027-01-13'));
+});
+
+describe('the size limit', () => {
+	function setSnapshotSize(fractionOfLimit) {
+		app.fakes.snapshotStorage.getFileSize = async () => fractionOfLimit * MAX_SNAPSHOT_TOTAL_BYTES;
+	}
+
+	test('removes the oldest restore points', async () => {
+		setSnapshotSize(0.3);
+		for (const reason of ['migration', 'daily', 'import', 'restore']) await takeSnapshot(reason);
+		expect(await listSnapshotFields('reason')).toEqual(['restore', 'import', 'daily']);
+	});
+
+	test('leaves two of any size', async () => {
+		setSnapshotSize(2);
+		for (const reason of ['daily', 'import', 'restore']) await takeSnapshot(reason);
+		expect(await listSnapshotFields('reason')).toEqual(['restore', 'import']);
+	});
+
+	test('spares a recent restore point from a clock jump', async () => {
+		setSnapshotSize(0.5);
+		for (const reason of ['clock', 'import', 'daily']) await takeSnapshot(reason);
+		expect(await listSnapshotFields('reason')).toEqual(['daily', 'clock']);
+	});
+});
+
+describe('a restore point of release 1.0.0', () => {
+	const fileName = `${Date.parse('2028-01-10T14:00:00.000Z')}_2028-01-10_daily_3.db`;
+	beforeEach(async () => app.fakes.snapshotStorage.writeFile(fileName, await createDatabaseFile(buildLinkedRows(), 2)));
+
+	test('is listed after those made since, whatever its date', async () => {
+		await takeSnapshot();
+		expect(await listSnapshots(app.fakes)).toMatchObject([{ reason: 'import' }, { fileName, cardCount: 3 }]);
+	});
+
+	test('restores', async () => {
+		await app.addCard({ title: 'Later' });
+		await restoreSnapshot(app.context, (await listSnapshots(app.fakes))[0]);
+		expect((await app.readRows()).cards.map(card => card.id)).toEqual(['invoice', 'rent', 'review']);
+	});
+});
+
 describe('with a newer schema', () => {
 	const addMigration = () => MIGRATIONS.push('ALTER TABLE cards ADD COLUMN color TEXT');
 	afterEach(() => MIGRATIONS.pop());
@@ -103,6 +151,13 @@ describe('with a newer schema', () => {
 		addMigration();
 		await app.relaunch();
 		expect(await listSnapshotFields('reason')).toEqual(['migration']);
+	});
+
+	test('a failed migration leaves no restore point', async () => {
+		await stopApp(app.context);
+		MIGRATIONS.push('NOT SQL');
+		await expect(initializeApp(app.fakes)).rejects.toThrow('syntax error');
+		expect(await listSnapshots(app.fakes)).toEqual([]);
 	});
 
 	test('a restore point of the earlier schema restores', async () => {
@@ -145,39 +200,19 @@ describe('restoring', () => {
 		expect((await app.readRows()).cards).toHaveLength(3);
 	});
 
+	test('a failure leaves the restore points as they were', async () => {
+		for (let index = 0; index < MAX_EVENT_SNAPSHOT_COUNT; index++) await takeSnapshot();
+		const expected = await listSnapshots(app.fakes);
+		app.fakes.databaseFaults.isNextWriteFailing = true;
+		await expect(restoreSnapshot(app.context, expected.at(-1))).rejects.toThrow('disk is full');
+		expect(await listSnapshots(app.fakes)).toEqual(expected);
+	});
+
 	test.each([0, 50, 9000])('a restore point truncated to %i bytes changes nothing', async length => {
 		const [expected, snapshot] = [await app.readRows(), await takeSnapshot()];
 		const { files } = app.fakes.snapshotStorage;
 		files.set(snapshot.fileName, files.get(snapshot.fileName).slice(0, length));
 		await expect(restoreSnapshot(app.context, snapshot)).rejects.toThrow();
 		expect(await app.readRows()).toEqual(expected);
-	});
-});
-
-describe('when the database does not open', () => {
-	async function recoverAndLaunch(snapshot) {
-		await stopApp(app.context);
-		app.fakes.databaseFaults.isOpenFailing = true;
-		await recoverDatabase(app.fakes, snapshot);
-		const { bytes } = app.fakes.snapshotStorage.replacement;
-		return new TestApp(createFakeAdapters(new FakeDatabaseProvider(bytes), app.fakes.clock)).launch();
-	}
-
-	test('a restore point becomes the database', async () => {
-		const expected = await app.readRows();
-		const recoveredApp = await recoverAndLaunch(await takeSnapshot());
-		expect(await recoveredApp.readRows()).toEqual(expected);
-	});
-
-	test('the user can start with an empty database', async () => {
-		const recoveredApp = await recoverAndLaunch(null);
-		expect((await recoveredApp.readRows()).cards).toEqual([]);
-	});
-
-	test('a damaged restore point does not replace the database file', async () => {
-		const snapshot = await takeSnapshot();
-		app.fakes.snapshotStorage.files.get(snapshot.fileName).fill(255, 0, 200);
-		await expect(recoverDatabase(app.fakes, snapshot)).rejects.toThrow('not a database');
-		expect(app.fakes.snapshotStorage.replacement).toBeNull();
 	});
 });

@@ -1,0 +1,1 @@
+export { AutomaticBackupScreen as default } from '@/components/backup/AutomaticBackupScreen';
