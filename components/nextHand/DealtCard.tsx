@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
 	clamp,
@@ -6,6 +6,7 @@ import Animated, {
 	interpolate,
 	ReduceMotion,
 	type SharedValue,
+	useAnimatedReaction,
 	useAnimatedStyle,
 	useDerivedValue,
 	useReducedMotion,
@@ -13,6 +14,7 @@ import Animated, {
 	withDelay,
 	withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { GridLayout, SlotLayout } from './gridLayout';
 import { PreviewCardBack } from './PreviewCardFace';
@@ -62,6 +64,15 @@ export function DealtCard({ grid, slot, index, entryDelayMs, isReplaced, stackPr
 		entryProgress.set(withDelay(entryDelayMs, withTiming(1, ENTRY_TIMING)));
 	}, [isReplaced, entryDelayMs, entryProgress, exitProgress]);
 
+	// The card flies over its Swap button and the rows below, whose taps it must not take.
+	const [isEntering, setIsEntering] = useState(false);
+	useAnimatedReaction(
+		() => entryProgress.get() < 1,
+		(isMoving, wasMoving) => {
+			if (isMoving !== wasMoving) scheduleOnRN(setIsEntering, isMoving);
+		},
+	);
+
 	/** 1 when the card is face up and 0 when it is face down. */
 	const flipProgress = useDerivedValue(() => {
 		if (isMotionReduced) return 1;
@@ -93,7 +104,10 @@ export function DealtCard({ grid, slot, index, entryDelayMs, isReplaced, stackPr
 	const frame = { left: slot.x, top: slot.y, width: grid.cardWidth, height: grid.cardHeight };
 
 	return (
-		<Animated.View aria-hidden={isReplaced} style={[styles.card, frame, isReplaced && styles.inert, positionStyle]}>
+		<Animated.View
+			aria-hidden={isReplaced}
+			style={[styles.card, frame, (isReplaced || isEntering) && styles.inert, positionStyle]}
+		>
 			{children}
 			<Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.inert, backStyle]}>
 				<PreviewCardBack />

@@ -110,7 +110,7 @@ export function PreviewCardFace({ card, isPinned, width, height }: PreviewCardFa
 export function PreviewCardBack() {
 	const { colors } = useTheme();
 	return (
-		<View style={[styles.card, styles.back, { backgroundColor: colors.surface, borderColor: colors.background }]}>
+		<View style={[styles.card, styles.back, { backgroundColor: colors.surface, borderColor: colors.cardLayerBottom }]}>
 			<View style={[styles.backFrame, { borderColor: colors.textMuted }]}>
 				<Icon name="diamond" size={28} color="actionPrimary" />
 			</View>

@@ -43,5 +43,5 @@ export function TextInput({ label, variant = 'body', color, isOnCard = false, st
 }
 
 const styles = StyleSheet.create({
-	input: { padding: 0, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid', textTransform: 'none' },
+	input: { padding: 0, minWidth: 0, textTransform: 'none' },
 });

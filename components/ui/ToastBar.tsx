@@ -42,7 +42,7 @@ export function ToastBar({ toast }: { toast: Toast }) {
 				label={toast.message}
 				accessibilityHint={t('shell.dismissToast')}
 				onPress={() => dismissToast(context, toast.id)}
-				style={[styles.target, styles.messageTarget]}
+				style={[styles.target, styles.messageTarget, !hasUndo && styles.padded]}
 			>
 				{!(isCompact && hasUndo) && <Icon name={icon} size={14} color="onAccent" />}
 				<Text
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
 		paddingRight: 10,
 	},
 	messageTarget: { flex: 1, paddingLeft: SPACING.screenMargin, paddingRight: 6, paddingVertical: SPACING.rowGap },
+	padded: { paddingVertical: 6 },
 	message: { flex: 1 },
 });

@@ -32,7 +32,7 @@ describe('a database that does not open', () => {
 		const fakes = await renderFailedLaunch();
 		fakes.databaseFaults.isOpenFailing = false;
 		await pressButton('Try again');
-		expect(await screen.findByRole('button', { name: 'Next' })).toBeOnTheScreen();
+		expect(await screen.findByRole('button', { name: 'Skip' })).toBeOnTheScreen();
 	});
 });
 

@@ -125,3 +125,28 @@ test("tomorrow's hand: at midnight the preview moves on a day", async ({ app, pa
 
 	await expect(page.getByText('Fri 15 Jan')).toBeVisible();
 });
+
+test("tomorrow's hand: with reduced motion a new card fades in where it stands", async ({
+	app,
+	page,
+	allowedConsoleMessages,
+}) => {
+	allowedConsoleMessages.push(/Reduced motion setting is enabled/);
+	await page.emulateMedia({ reducedMotion: 'reduce' });
+	await app.open({ ...options, path: '/tomorrow' });
+	const getCard = name => page.getByRole('button', { name, exact: true }).locator('..');
+	const slotBox = await getCard('Taxes').boundingBox();
+
+	await tapButton(page, 'Swap Taxes');
+
+	expect(await getCard('Passport').boundingBox()).toEqual(slotBox);
+	await expect(getCard('Passport')).toHaveCSS('opacity', '1');
+});
+
+test("tomorrow's hand: a tap on a card opens it", async ({ app, page }) => {
+	await app.open({ ...options, path: '/tomorrow' });
+
+	await tapButton(page, 'Roadmap');
+
+	await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Roadmap');
+});

@@ -56,3 +56,23 @@ test('render error', async ({ app, allowedConsoleMessages, capture }) => {
 	});
 	await capture('render-error');
 });
+
+test('messages', async ({ app, page, t, capture }) => {
+	async function captureMessage(name) {
+		await app.evaluate(
+			async ({ getContext }, message) =>
+				(await getContext()).store.setState({ toast: { id: Date.now(), tone: 'error', message, undoChanges: null } }),
+			t('reminders.settings.explanation', { morningTime: '08:00' }),
+		);
+		await capture(name);
+	}
+
+	await app.open();
+	await captureMessage('message-long');
+	await page.getByRole('button', { name: t('today.split') }).tap();
+	await captureMessage('message-sheet');
+	for (const route of ['search', 'add']) {
+		await app.navigate(`/${route}`);
+		await captureMessage(`message-${route}`);
+	}
+});
