@@ -1,6 +1,5 @@
-import type { ColorName } from '@/styles/palettes';
-
 import { Canvas, CardShape, Group } from '@/components/ui/illustrations/shapes';
+import type { ColorName } from '@/styles/palettes';
 
 const FAN_COLORS: readonly ColorName[] = ['actionSplit', 'actionPrimary', 'actionFocus'];
 const MAX_SPREAD_DEGREES = 40;
