@@ -21,9 +21,11 @@ const MONTH_PADDING = 2;
 const WEEK_FONT_SIZE = 13;
 const WEEK_LINE_HEIGHT = 16;
 const WEEK_PADDING = 5;
-const FLAG_WIDTH = 13;
-/** A block of this width shows even a very long word, with an ellipsis. */
-const MIN_ALWAYS_READABLE_WIDTH = 100;
+const FLAG_WIDTH = 14;
+/** A narrower block shares its day with an overlapping one. */
+const MIN_FULL_WIDTH = 100;
+const LANE_FONT_SIZE = 12;
+const LANE_PADDING = 3;
 /** A shorter block gives every line to its title. */
 const MIN_DETAIL_LINE_COUNT = 3;
 
@@ -96,16 +98,17 @@ interface WeekBlockProps {
 	style?: StyleProp<ViewStyle>;
 }
 
-function WeekBlockText({ item, height, color }: Pick<WeekBlockProps, 'item' | 'height'> & { color: ColorName }) {
+function WeekBlockText({ item, width, height, color }: Omit<WeekBlockProps, 'hasText'> & { color: ColorName }) {
 	const { formatTime } = useFormatter();
 	const { card, time } = item;
+	const isFullWidth = width >= MIN_FULL_WIDTH;
 	const lineCount = Math.max(1, Math.floor((height - WEEK_PADDING) / WEEK_LINE_HEIGHT));
-	const hasDetail = time !== null && lineCount >= MIN_DETAIL_LINE_COUNT;
+	const hasDetail = isFullWidth && time !== null && lineCount >= MIN_DETAIL_LINE_COUNT;
 	return (
 		<View style={styles.weekText}>
 			<Text
 				variant="chip"
-				size={WEEK_FONT_SIZE}
+				size={isFullWidth ? WEEK_FONT_SIZE : LANE_FONT_SIZE}
 				color={color}
 				numberOfLines={hasDetail ? lineCount - 1 : lineCount}
 				maxFontSizeMultiplier={1}
@@ -116,7 +119,7 @@ function WeekBlockText({ item, height, color }: Pick<WeekBlockProps, 'item' | 'h
 			{hasDetail && (
 				<Text
 					variant="chip"
-					size={WEEK_FONT_SIZE - 1}
+					size={LANE_FONT_SIZE}
 					color={color === 'cardText' ? 'cardTextMuted' : color}
 					numberOfLines={1}
 					maxFontSizeMultiplier={1}
@@ -129,18 +132,24 @@ function WeekBlockText({ item, height, color }: Pick<WeekBlockProps, 'item' | 'h
 	);
 }
 
-/** A block of the week's all-day row or timeline. It shows no text if its first word does not fit. */
+/** A block of the week's all-day row or timeline. In a shared lane it shows text only if its first word fits. */
 export function WeekBlock({ item, width, height, hasText, style }: WeekBlockProps) {
 	const { colors } = useTheme();
 	const { card, kind, time, isDue } = item;
-	const textWidth = width - 2 * WEEK_PADDING - (isDue ? FLAG_WIDTH : 0);
+	const laneTextWidth = width - 2 * LANE_PADDING - (isDue ? FLAG_WIDTH : 0);
 	const isTextShown =
-		width >= MIN_ALWAYS_READABLE_WIDTH || (hasText && truncateToWords(card.title, textWidth, WEEK_FONT_SIZE) !== '');
-	const hasPriority = isTextShown && time !== null && kind === 'plan' && !item.isVirtual && card.priority > 0;
+		hasText && (width >= MIN_FULL_WIDTH || truncateToWords(card.title, laneTextWidth, LANE_FONT_SIZE) !== '');
+	const hasPriority = hasText && time !== null && kind === 'plan' && !item.isVirtual && card.priority > 0;
 	return (
 		<Block
 			item={item}
-			style={[styles.weekBlock, time !== null && styles.timed, !isTextShown && styles.textless, { height }, style]}
+			style={[
+				styles.weekBlock,
+				time !== null && styles.timed,
+				!isTextShown && styles.textless,
+				{ height, paddingHorizontal: width >= MIN_FULL_WIDTH ? WEEK_PADDING : LANE_PADDING },
+				style,
+			]}
 			renderContent={color => (
 				<>
 					{hasPriority && (
@@ -151,7 +160,7 @@ export function WeekBlock({ item, width, height, hasText, style }: WeekBlockProp
 							<Icon name="flag" size={10} color={color} />
 						</View>
 					)}
-					{isTextShown && <WeekBlockText item={item} height={height} color={color} />}
+					{isTextShown && <WeekBlockText item={item} width={width} height={height} color={color} />}
 				</>
 			)}
 		/>
@@ -197,9 +206,9 @@ const styles = StyleSheet.create({
 	dueShape: { borderTopLeftRadius: 6, borderBottomRightRadius: 6 },
 	// The width of a title is an estimate, and an ellipsis would replace a third of it.
 	monthTitle: { minWidth: '200%', lineHeight: 13 },
-	weekBlock: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: WEEK_PADDING },
+	weekBlock: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 	timed: { alignItems: 'flex-start', paddingTop: WEEK_PADDING, borderBottomRightRadius: RADII.card },
-	textless: { justifyContent: 'center', paddingHorizontal: 0 },
+	textless: { justifyContent: 'center' },
 	flag: { height: WEEK_LINE_HEIGHT, justifyContent: 'center' },
 	weekText: { flex: 1 },
 	weekLine: { lineHeight: WEEK_LINE_HEIGHT },

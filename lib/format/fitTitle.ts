@@ -11,6 +11,8 @@ const SPACE_WIDTH = 0.23;
 /** Each match is a unit that a line break does not divide: one wide character, or a word with its spaces. */
 const UNIT_PATTERN = /[\u2e80-\uffff]|[^\s\u2e80-\uffff]+\s*/g;
 
+const TRAILING_ARTICLE_PATTERN = / (the|an?) $/;
+
 function measureUnit(unit: string): number {
 	if (unit >= '\u2e80') return WIDE_CHARACTER_WIDTH;
 	const capitalCount = unit.replace(/[^A-Z]/g, '').length;
@@ -24,11 +26,11 @@ export function truncateToWords(text: string, maxWidth: number, fontSize: number
 	for (const unit of text.match(UNIT_PATTERN) ?? []) {
 		// Small wide characters are not scaled down, and trailing spaces may overflow.
 		remainingWidth -= unit >= '\u2e80' ? 1 : measureUnit(unit.trimEnd());
-		if (remainingWidth < 0) break;
+		if (remainingWidth < 0) return result.replace(TRAILING_ARTICLE_PATTERN, '').trimEnd();
 		result += unit;
 		if (unit.endsWith(' ')) remainingWidth -= SPACE_WIDTH;
 	}
-	return result.trimEnd();
+	return result;
 }
 
 /** Returns `Infinity` if a word is wider than a line, or if one character is left alone on the last line. */

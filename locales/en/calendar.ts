@@ -32,7 +32,7 @@ export const calendar = {
 		due: 'Due',
 		free: 'Free',
 		dayWithLoad: '{{dayLabel}}, about {{load}}',
-		continue: 'Go on to {{month}}',
+		continue: 'Show {{month}} and later',
 		empty: { title: 'Wide open', message: 'Cards with a plan or a deadline line up here, day by day.' },
 		noMatch: { title: 'No match', message: 'Nothing planned or due matches the filter.' },
 	},

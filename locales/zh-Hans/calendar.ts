@@ -34,9 +34,9 @@ export const calendar: typeof english = {
 		due: '截止',
 		free: '空闲',
 		dayWithLoad: '{{dayLabel}}，约 {{load}}',
-		continue: '继续看{{month}}',
+		continue: '查看{{month}}及以后',
 		empty: { title: '暂无安排', message: '有计划或截止日期的卡片，会按天排在这里。' },
-		noMatch: { title: '没有匹配', message: '没有符合筛选条件的计划或截止。' },
+		noMatch: { title: '没有匹配', message: '没有符合筛选的安排。' },
 	},
 	holidays: {
 		setting: '法定节假日',

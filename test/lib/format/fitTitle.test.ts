@@ -27,6 +27,7 @@ test('Chinese characters are measured as wide', () => {
 test.each([
 	['Scope review', 'Scope'],
 	['Call Sam back', 'Call Sam'],
+	['Pay the rent', 'Pay'],
 	['Quarterly report', ''],
 	['评审设计稿', '评审设计'],
 ])('the whole words of "%s" that fit four ems are "%s"', (title, expected) => {
