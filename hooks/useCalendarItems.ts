@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import {
 	addDoneItems,
@@ -26,6 +26,9 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useFirstWeekday } from './useFirstWeekday';
 import { useFocusedTables } from './useFocusedTables';
 
+/** Lets a turned page paint before the next one is computed. */
+const READ_AHEAD_DELAY_MS = 200;
+
 function useCalendarTables(): Tables {
 	const { store } = useAppContext();
 	return useFocusedTables() ?? store.getState().tables;
@@ -40,7 +43,7 @@ export function useOpenItemsSelector(): (range: DateRange) => ItemsByDate {
 }
 
 /**
- * Returns the filtered open and done items of the week or month of `date`. The done cards of the adjacent pages are read ahead, so that a turned
+ * Returns the filtered open and done items of the week or month of `date`. The adjacent pages are read ahead, so that a turned
  * page appears whole and renders once.
  */
 export function useCalendarPage(mode: GridMode, date: LocalDate): CalendarPage {
@@ -53,6 +56,14 @@ export function useCalendarPage(mode: GridMode, date: LocalDate): CalendarPage {
 		[mode, start, end],
 	);
 	const doneCards = useDatabaseQuery(readDoneCards)?.get(getRangeKey({ start, end }));
+
+	useEffect(() => {
+		const timer = setTimeout(() => {
+			for (const range of listAdjacentRanges(mode, { start, end })) getOpenItemsByDate(tables, today, range);
+		}, READ_AHEAD_DELAY_MS);
+		return () => clearTimeout(timer);
+	}, [tables, today, mode, start, end]);
+
 	const filter = useCardFilter();
 	return useMemo(() => {
 		const itemsByDate = addDoneItems(getOpenItemsByDate(tables, today, { start, end }), tables, doneCards ?? []);

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { type SharedValue, useFrameCallback } from 'react-native-reanimated';
+import { clamp, type SharedValue, useFrameCallback } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -93,6 +93,8 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 	const { t, formatMonthYear } = useFormatter();
 	const { selectDate } = useCalendarActions();
 	const listRef = useRef<FlashListRef<AgendaRow>>(null);
+	// The list learns of its own offset some frames late.
+	const dragScrollOffset = useRef(0);
 	const [size, setSize] = useState({ width: 0, height: 0 });
 	const [minRowCount, setMinRowCount] = useState(BATCH_ROW_COUNT);
 	const [targetDate, setTargetDate] = useState<LocalDate | null>();
@@ -103,7 +105,10 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 	);
 
 	const { gesture, handle, motion, source } = useItemDrag({
-		onStart: () => setTargetDate(undefined),
+		onStart: () => {
+			dragScrollOffset.current = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+			setTargetDate(undefined);
+		},
 		findDropPlan: ({ plannedTime }, { pointer }) => {
 			const date = findDateAt(listRef.current, pointer);
 			return date === null ? null : { date, time: plannedTime };
@@ -114,9 +119,9 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 	function trackDrag(pointer: Point, scrollDistance: number) {
 		const list = listRef.current;
 		if (list && scrollDistance !== 0) {
-			const contentHeight = list.getChildContainerDimensions().height;
-			const offset = Math.min(list.getAbsoluteLastScrollOffset() + scrollDistance, contentHeight - size.height);
-			list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+			const maxOffset = Math.max(list.getChildContainerDimensions().height - size.height, dragScrollOffset.current);
+			dragScrollOffset.current = clamp(dragScrollOffset.current + scrollDistance, 0, maxOffset);
+			list.scrollToOffset({ offset: dragScrollOffset.current, animated: false });
 		}
 		setTargetDate(findDateAt(list, pointer));
 	}

@@ -25,6 +25,8 @@ import { MoveSheet } from './MoveSheet';
 import { WeekView } from './WeekView';
 
 const NO_HOLIDAYS: HolidaysByDate = new Map();
+/** One element for every render, so that a page turn does not render the chips. */
+const FILTER_BAR = <FilterBar />;
 
 function CalendarHeader({ mode, date }: { mode: CalendarMode; date: LocalDate }) {
 	const { t, today, formatDateRange, formatMonthYear } = useFormatter();
@@ -66,7 +68,7 @@ export function CalendarScreen() {
 				onTurnPage={turnPage}
 				onGoToToday={navigation.goToToday}
 			/>
-			<FilterBar />
+			{FILTER_BAR}
 			<HolidayNotice status={holidayState.status} />
 			<CalendarActionsContext value={actions}>
 				{/* A new key returns the view to its initial scroll position. */}

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useCalendarPage } from '@/hooks/useCalendarItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
+import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import type { PageDirection } from '@/lib/calendar/calendarRange';
 import type { HolidaysByDate } from '@/lib/calendar/holidays';
 import { SIZES, SPACING } from '@/styles/tokens';
@@ -30,11 +31,10 @@ interface MonthViewProps {
 }
 
 /** The grid scrolls away with the list under it, so that a full day can use the whole screen. */
-export const MonthView = memo(function MonthView({ selectedDate, holidays, onTurnPage }: MonthViewProps) {
+const MonthPage = memo(function MonthPage({ page, selectedDate, holidays, onTurnPage }: MonthViewProps & { page: CalendarPage }) {
 	const t = useTranslator();
 	const { formatDate } = useFormatter();
 	const actions = useCalendarActions();
-	const page = useCalendarPage('month', selectedDate);
 	const dayDetail = useDayDetail(selectedDate, holidays.get(selectedDate));
 	const [size, setSize] = useState<{ width: number; height: number } | null>(null);
 
@@ -80,6 +80,11 @@ export const MonthView = memo(function MonthView({ selectedDate, holidays, onTur
 		</View>
 	);
 });
+
+/** Reading ahead renders this component again, but not the page. */
+export function MonthView(props: MonthViewProps) {
+	return <MonthPage {...props} page={useCalendarPage('month', props.selectedDate)} />;
+}
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
