@@ -15,6 +15,7 @@ import {
 } from '@/lib/calendar/agendaRows';
 import type { Holiday, HolidaysByDate } from '@/lib/calendar/holidays';
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
@@ -33,6 +34,34 @@ const TWELVE_HOUR_TIME_WIDTH = 60;
 /** From this load on, it is rounded to half hours to fit the heading. */
 const MIN_ROUNDED_LOAD_MIN = 120;
 
+function DateLines({ date, holiday, color }: { date: LocalDate; holiday: Holiday | undefined; color?: ColorName }) {
+	const { formatWeekdayName } = useFormatter();
+	return (
+		<>
+			<View style={styles.weekday}>
+				<Text variant="labelTiny" size={12} color={color} maxFontSizeMultiplier={1}>
+					{formatWeekdayName(getIsoWeekday(date))}
+				</Text>
+				{holiday && <HolidayMark holiday={holiday} color={color} />}
+			</View>
+			<Text variant="action" size={24} color={color} maxFontSizeMultiplier={1} style={styles.dayNumber}>
+				{Number(date.slice(8))}
+			</Text>
+		</>
+	);
+}
+
+/** Names the date at the top of the agenda once its own heading has scrolled away. */
+export function StickyDate({ date, holiday }: { date: LocalDate; holiday: Holiday | undefined }) {
+	const { colors } = useTheme();
+	const color = date === useFormatter().today ? 'actionPrimary' : undefined;
+	return (
+		<View aria-hidden style={[styles.gutter, styles.stickyDate, { backgroundColor: colors.background }]}>
+			<DateLines date={date} holiday={holiday} color={color} />
+		</View>
+	);
+}
+
 interface DayHeadingProps {
 	date: LocalDate;
 	summary: DaySummary;
@@ -44,7 +73,7 @@ interface DayHeadingProps {
 /** A press opens the day's sheet, which has a Move button for each card. */
 function DayHeading({ date, summary: { cardCount, loadMin }, holiday, height, isDropTarget }: DayHeadingProps) {
 	const { colors } = useTheme();
-	const { t, today, formatDuration, formatWeekdayName } = useFormatter();
+	const { t, today, formatDuration } = useFormatter();
 	const { openDay } = useCalendarActions();
 	const hasLunarLabel = useHasLunarLabels();
 	const dayLabel = useDayLabel(date, cardCount, holiday);
@@ -65,15 +94,7 @@ function DayHeading({ date, summary: { cardCount, loadMin }, holiday, height, is
 			onPress={() => openDay(date)}
 			style={[styles.heading, { height, backgroundColor }]}
 		>
-			<View style={styles.weekday}>
-				<Text variant="labelTiny" size={12} color={color} maxFontSizeMultiplier={1}>
-					{formatWeekdayName(getIsoWeekday(date))}
-				</Text>
-				{holiday && <HolidayMark holiday={holiday} color={color} />}
-			</View>
-			<Text variant="action" size={24} color={color} maxFontSizeMultiplier={1} style={styles.dayNumber}>
-				{Number(date.slice(8))}
-			</Text>
+			<DateLines date={date} holiday={holiday} color={color} />
 			{hasLunarLabel && <LunarDayLabel date={date} color={color} />}
 			{loadMin !== null && (
 				<Text variant="labelTiny" size={10} color={color ?? 'textMuted'} numberOfLines={1} maxFontSizeMultiplier={1}>
@@ -199,6 +220,13 @@ const styles = StyleSheet.create({
 	firstRow: { flexDirection: 'row', paddingTop: SPACING.groupGap },
 	gutter: { width: AGENDA_GUTTER_WIDTH - SPACING.segmentGap, marginRight: SPACING.segmentGap },
 	heading: { ...SHAPES.chip, position: 'absolute', left: 0, right: 0, alignItems: 'center', paddingTop: 3 },
+	stickyDate: {
+		position: 'absolute',
+		height: HEADING_HEIGHT,
+		alignItems: 'center',
+		paddingTop: 3,
+		pointerEvents: 'none',
+	},
 	weekday: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 	dayNumber: { lineHeight: 26 },
 	card: {

@@ -23,7 +23,7 @@ import { saveCardFilter } from '@/services/labels/cardFilter';
 import { SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
-import { AGENDA_GUTTER_WIDTH, EmptyDatesRow, ItemRow } from './AgendaRows';
+import { AGENDA_GUTTER_WIDTH, EmptyDatesRow, ItemRow, StickyDate } from './AgendaRows';
 import { useCalendarActions } from './CalendarActions';
 import { DraggedCard, DropLabel } from './DraggedCard';
 
@@ -98,6 +98,7 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 	const [size, setSize] = useState({ width: 0, height: 0 });
 	const [minRowCount, setMinRowCount] = useState(BATCH_ROW_COUNT);
 	const [targetDate, setTargetDate] = useState<LocalDate | null>();
+	const [stickyDate, setStickyDate] = useState<LocalDate | null>(null);
 	const getItemsByDate = useOpenItemsSelector();
 	const { rows, isComplete } = useMemo(
 		() => buildAgenda(getItemsByDate, startDate, minRowCount),
@@ -127,7 +128,10 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 	}
 
 	function reportFirstVisibleDate({ viewableItems: [first] }: { viewableItems: ViewToken<AgendaRow>[] }) {
-		if (first) onScrollToDate(first.index === 0 ? null : first.item.date);
+		if (!first) return;
+		const { index, item: row } = first;
+		onScrollToDate(index === 0 ? null : row.date);
+		setStickyDate(row.type === 'item' && row.summary === null ? row.date : null);
 	}
 
 	function renderRow({ item: row }: { item: AgendaRow }) {
@@ -173,6 +177,7 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 						ListFooterComponent={footer}
 					/>
 				</DragHandleContext>
+				{stickyDate && <StickyDate date={stickyDate} holiday={holidays.get(stickyDate)} />}
 				{source && (
 					<>
 						<DragTracker motion={motion} listHeight={size.height} onFrame={trackDrag} />

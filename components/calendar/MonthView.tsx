@@ -31,7 +31,12 @@ interface MonthViewProps {
 }
 
 /** The grid scrolls away with the list under it, so that a full day can use the whole screen. */
-const MonthPage = memo(function MonthPage({ page, selectedDate, holidays, onTurnPage }: MonthViewProps & { page: CalendarPage }) {
+const MonthPage = memo(function MonthPage({
+	page,
+	selectedDate,
+	holidays,
+	onTurnPage,
+}: MonthViewProps & { page: CalendarPage }) {
 	const t = useTranslator();
 	const { formatDate } = useFormatter();
 	const actions = useCalendarActions();

@@ -7,6 +7,7 @@ import { DataSettingsSection } from '@/components/backup/DataSettingsSection';
 import { HolidaySettings } from '@/components/calendar/HolidaySettings';
 import { LinksSettingsSection } from '@/components/capture/LinksSettingsSection';
 import { FocusSettingsSection } from '@/components/focus/FocusSettingsSection';
+import { LabelsSettingsRow } from '@/components/labels/LabelsSettingsRow';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { BackHeader } from '@/components/ui/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -36,6 +37,7 @@ export function SettingsScreen() {
 			<BackHeader title={t('common.settings')} />
 			<ScreenScrollView ref={scrollRef}>
 				<DailyHandSection />
+				<LabelsSettingsRow />
 				<FocusSettingsSection />
 				<ReminderSettings />
 				<View onLayout={scrollToHolidays}>

@@ -45,6 +45,9 @@ test('a thousand cards', async ({ app, page, t, capture }) => {
 	await app.relaunch();
 	await showView(page, t, 'agenda');
 	await capture('calendar-list-many');
+	await page.getByTestId('agenda-view').hover();
+	await page.mouse.wheel(0, 300);
+	await capture('calendar-list-scrolled');
 	await showView(page, t, 'month');
 	await page.getByRole('button', { name: t('calendar.next.month') }).tap();
 	await capture('calendar-month-many');
