@@ -66,7 +66,7 @@ export function DailyHandRows() {
 	return (
 		<>
 			<SwitchRow
-				icon="sun"
+				icon="mug-saucer"
 				label={t('reminders.dailyHand.label')}
 				note={t(isDenied ? 'reminders.dailyHand.denied' : 'reminders.dailyHand.explanation')}
 				disabledReason={isDenied ? t('reminders.dailyHand.denied') : null}

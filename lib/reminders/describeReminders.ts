@@ -9,17 +9,18 @@ export function formatTimeOfDay(timeMs: number, formatter: Formatter): string {
 	return formatter.formatTime(toLocalTime(new Date(timeMs)));
 }
 
-/** Returns "Today 21:00, 21:45 · Tomorrow 08:00": the fire times, with each date named once. */
+/** Returns the fire times with one line a date, such as "Today, 21:00 · 21:45". */
 export function describeFireTimes(reminders: Reminder[], formatter: Formatter): string {
 	const timesByDate = new Map<string, Set<string>>();
 	for (const { fireAtMs } of reminders) {
 		const date = toLocalDate(new Date(fireAtMs));
 		timesByDate.set(date, (timesByDate.get(date) ?? new Set<string>()).add(formatTimeOfDay(fireAtMs, formatter)));
 	}
-	const separator = formatter.t('reminders.remind.listSeparator');
 	return [...timesByDate]
-		.map(([date, times]) => `${formatter.formatDateTime(date, null)} ${[...times].join(separator)}`)
-		.join(' · ');
+		.map(([date, times]) =>
+			formatter.t('common.dateTime', { date: formatter.formatDateTime(date, null), time: [...times].join(' · ') }),
+		)
+		.join('\n');
 }
 
 /** Returns why `reminder` fires at its time. */

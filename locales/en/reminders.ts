@@ -54,8 +54,7 @@ export const reminders = {
 		otherTitle: 'How long before?',
 		add: 'Add',
 		limitReached: 'Up to {{limit}} reminders. Turn one off to choose another.',
-		subject: { due: 'Counted back from the deadline: {{date}}', planned: 'Counted back from the plan: {{date}}' },
-		listSeparator: ', ',
+		subject: { due: 'Before the deadline: {{date}}', planned: 'Before the plan: {{date}}' },
 		silent: {
 			off: 'This card won’t ring.',
 			undated: 'Give this card a plan or a deadline, and it can ring.',
@@ -77,7 +76,7 @@ export const reminders = {
 		label: 'Ring after closing',
 		summary: 'Otherwise you hear at {{time}}, before you close.',
 		morning: 'Otherwise you hear at {{time}} the next morning.',
-		exempt: 'Rings at {{time}}, even though you have closed.',
+		exempt: 'Rings at {{time}}, after you close.',
 		unaffected: 'No reminder of this card falls after closing.',
 	},
 	dailyHand: {

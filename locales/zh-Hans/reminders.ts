@@ -56,8 +56,7 @@ export const reminders: typeof english = {
 		otherTitle: '提前多久？',
 		add: '添加',
 		limitReached: '最多 {{limit}} 个提醒，先取消一个再选。',
-		subject: { due: '从截止时间往前算：{{date}}', planned: '从计划时间往前算：{{date}}' },
-		listSeparator: '、',
+		subject: { due: '截止前：{{date}}', planned: '计划前：{{date}}' },
 		silent: {
 			off: '这张卡片不会提醒。',
 			undated: '设好计划或截止日期后才能提醒。',
@@ -79,7 +78,7 @@ export const reminders: typeof english = {
 		label: '收工后也提醒',
 		summary: '否则会在收工前的 {{time}} 提醒你。',
 		morning: '否则会顺延到早上 {{time}}。',
-		exempt: '即使已收工，也会在 {{time}} 提醒。',
+		exempt: '会在收工后的 {{time}} 提醒你。',
 		unaffected: '这张卡片没有收工后的提醒。',
 	},
 	dailyHand: {

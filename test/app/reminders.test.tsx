@@ -21,7 +21,7 @@ async function tapNotification(app, id) {
 describe('the editor', () => {
 	test('shows the times at which a card after closing time rings', async () => {
 		await renderWithCard('/card/Call', { plannedTime: '22:30' });
-		expect(screen.getByText('Today 21:45 · Tomorrow 08:00')).toBeOnTheScreen();
+		expect(screen.getByText('Today, 21:45\nTomorrow, 08:00')).toBeOnTheScreen();
 	});
 
 	test.each([

@@ -125,7 +125,7 @@ test('the Remind row and its sheet', async ({ app, page, t, variant, capture }) 
 	await centerRow();
 	await capture('remind-row-own');
 
-	await app.navigate('/card/Read');
+	await app.open({ path: '/card/Read', rows: { cards }, permissions: GRANTED });
 	await remindRow.tap();
 	await capture('remind-undated');
 });
