@@ -19,6 +19,9 @@ export const REMIND_LATER_DELAY_MIN = 15;
 
 export const DEFAULT_DAILY_HAND_TIME = '08:00';
 
+/** What a notification opens when it is not about one card. */
+export const TODAY_ROUTE = '/';
+
 /** The slots that reminders leave free: for the end of focus, the daily notification and location alerts. */
 export const PENDING_NOTIFICATION_MARGIN = 4;
 
@@ -33,3 +36,7 @@ export const LOCATION_ALERT_COOLDOWN_MS = 60 * 60 * 1000;
 export const RADIUS_CHOICES_M = [100, 200, 500, 1000];
 export const DEFAULT_RADIUS_M = 200;
 export const MAX_LOCATION_LABEL_LENGTH = 60;
+
+// The system persists these names across updates. An event for a name that is not defined unregisters its task.
+export const GEOFENCE_TASK_NAME = 'geofence';
+export const NOTIFICATION_ACTION_TASK_NAME = 'notification-action';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import type { AppContext } from '@/services/app/AppContext';
-import { getFocusMinutes } from '@/services/focus/getFocusMinutes';
+import { getFocusMinutes } from '@/services/focus/sessionResults';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 

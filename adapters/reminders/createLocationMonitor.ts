@@ -2,10 +2,9 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
+import { GEOFENCE_TASK_NAME } from '@/config/reminders';
 import { hasPlayServices } from '@/modules/handful-platform';
 import type { GeofenceRegion, LocationAvailability, LocationMonitor } from '@/types/adapters/reminders';
-
-import { GEOFENCE_TASK_NAME } from './taskNames';
 
 /** Android resolves a registration even when monitoring cannot start, so the causes are checked here. */
 async function getAvailability(): Promise<LocationAvailability> {

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { NOTIFICATION_ACTION_TASK_NAME, TODAY_ROUTE } from '@/config/reminders';
 import { toMinuteOfDay } from '@/lib/dates/localTime';
 import type { Unsubscribe } from '@/types/adapters/core';
 import {
@@ -14,12 +15,10 @@ import {
 import type { Instant } from '@/types/dates';
 
 import { parseActionEvent, parseCardNotification, parseTapTarget } from './notificationPayload';
-import { NOTIFICATION_ACTION_TASK_NAME } from './taskNames';
 
 const CHANNEL_ID = 'reminders';
 const CATEGORY_ID = 'card';
 const DAILY_NOTIFICATION_ID = 'daily';
-const TODAY_ROUTE = '/';
 
 /** iOS discards notifications beyond its limit; Android's `AlarmManager` throws. */
 const IOS_PENDING_LIMIT = 64;

@@ -2,6 +2,7 @@ import { GeofencingEventType, type LocationRegion } from 'expo-location';
 import type { NotificationTaskPayload } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
+import { GEOFENCE_TASK_NAME, NOTIFICATION_ACTION_TASK_NAME } from '@/config/reminders';
 import { waitUntilIdle } from '@/services/app/backgroundTasks';
 import { initializeApp } from '@/services/app/initializeApp';
 import { handleGeofenceEvent } from '@/services/places/handleGeofenceEvent';
@@ -9,7 +10,6 @@ import { handleNotificationAction } from '@/services/reminders/handleNotificatio
 import type { Adapters } from '@/types/adapters';
 
 import { parseActionEvent } from './notificationPayload';
-import { GEOFENCE_TASK_NAME, NOTIFICATION_ACTION_TASK_NAME } from './taskNames';
 
 interface GeofenceTaskPayload {
 	eventType: GeofencingEventType;

@@ -12,8 +12,8 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useFocusSession } from '@/hooks/useFocusSession';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatCountdown } from '@/lib/focus/sessionTime';
-import { acknowledgeSession, selectAcknowledgedSessionId } from '@/services/focus/acknowledgeSession';
 import { pauseFocus, resumeFocus } from '@/services/focus/sessionActions';
+import { acknowledgeSession, selectAcknowledgedSessionId } from '@/services/focus/sessionResults';
 import { SPACING } from '@/styles/tokens';
 
 /** The minimized session. A completed one stays until the user has seen it, dismissed it or finished its card. */

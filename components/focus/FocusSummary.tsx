@@ -10,8 +10,8 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { canFocusOn } from '@/lib/focus/sessionState';
 import { isSuccess } from '@/services/actions/runAction';
 import { completeCard } from '@/services/cards/completeCard';
-import { acknowledgeSession } from '@/services/focus/acknowledgeSession';
 import { startFocus } from '@/services/focus/sessionActions';
+import { acknowledgeSession } from '@/services/focus/sessionResults';
 import { SPACING } from '@/styles/tokens';
 
 import { FocusCard } from './FocusCard';

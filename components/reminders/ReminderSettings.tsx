@@ -114,8 +114,8 @@ function NextReminderRow() {
 function LocationCountRow({ count }: { count: number }) {
 	const t = useTranslator();
 	const notice = useLocationAlertNotice();
-	const value = t('reminders.settings.placeCount', { used: count, limit: MAX_LOCATION_REMINDER_COUNT });
-	return <Row icon="location-dot" label={t('reminders.settings.places')} value={value} note={notice} />;
+	const value = t('reminders.settings.locationCount', { used: count, limit: MAX_LOCATION_REMINDER_COUNT });
+	return <Row icon="location-dot" label={t('reminders.settings.locations')} value={value} note={notice} />;
 }
 
 export function ReminderSettings() {

@@ -118,8 +118,11 @@ export function buildLocationAlertBody(
 	isDeferred: boolean,
 	{ t }: Formatter,
 ): NotificationBody {
-	const place = label || t('places.alert.unnamed');
-	return buildCardBody(card, t(isDeferred ? 'places.alert.deferred' : 'places.alert.arrived', { place }));
+	const locationLabel = label || t('places.alert.unnamed');
+	return buildCardBody(
+		card,
+		t(isDeferred ? 'places.alert.deferred' : 'places.alert.arrived', { label: locationLabel }),
+	);
 }
 
 /** The text names no card and no count, because it repeats unchanged while the app stays closed. */

@@ -34,8 +34,8 @@ export const places = {
 	removed: 'Place removed',
 	discard: { title: 'Discard changes?', message: 'This place hasn’t been set.' },
 	alert: {
-		arrived: 'You’re near {{place}}',
-		deferred: 'You passed {{place}} last night',
+		arrived: 'You’re near {{label}}',
+		deferred: 'You passed {{label}} last night',
 		unnamed: 'this card’s place',
 	},
 };

@@ -95,7 +95,7 @@ export const reminders = {
 			'At planned times and before deadlines. After closing time they wait until {{morningTime}}, and a last call names them first.',
 		next: 'Next reminder',
 		exactTiming: 'On-time delivery',
-		places: 'Places',
-		placeCount: '{{used}} of {{limit}}',
+		locations: 'Places',
+		locationCount: '{{used}} of {{limit}}',
 	},
 };

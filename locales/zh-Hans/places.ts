@@ -35,5 +35,5 @@ export const places: typeof english = {
 	remove: '移除',
 	removed: '已移除地点',
 	discard: { title: '放弃修改？', message: '这个地点还没有设定。' },
-	alert: { arrived: '你已到{{place}}附近', deferred: '你昨晚经过了{{place}}', unnamed: '这张卡片的地点' },
+	alert: { arrived: '你已到{{label}}附近', deferred: '你昨晚经过了{{place}}', unnamed: '这张卡片的地点' },
 };

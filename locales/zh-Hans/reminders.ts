@@ -96,7 +96,7 @@ export const reminders: typeof english = {
 		explanation: '在计划时间和截止前提醒你。收工后的提醒顺延到 {{morningTime}}，收工前会先汇总提醒一次。',
 		next: '下一条提醒',
 		exactTiming: '准时提醒',
-		places: '地点',
-		placeCount: '{{used}} / {{limit}}',
+		locations: '地点',
+		locationCount: '{{used}} / {{limit}}',
 	},
 };

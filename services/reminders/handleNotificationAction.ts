@@ -1,10 +1,12 @@
 import { createFormatter } from '@/lib/format/createFormatter';
 import { getScheduleKey } from '@/lib/reminders/buildNotifications';
+import { findSupersedingCardId } from '@/lib/reminders/notificationValidity';
 import { delayReminder, postponeReminder } from '@/lib/reminders/postponeReminder';
 import { runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { runInBackground } from '@/services/app/backgroundTasks';
 import { completeCard } from '@/services/cards/completeCard';
+import { refreshDay } from '@/services/hand/refreshDay';
 import { selectLocale } from '@/store/selectors';
 import type { NotificationActionEvent } from '@/types/adapters/reminders';
 import type { Card } from '@/types/card';
@@ -40,4 +42,11 @@ async function applyNotificationAction(context: AppContext, event: NotificationA
 /** Idempotent, because Android reports one press to both the background task and the listener. */
 export function handleNotificationAction(context: AppContext, event: NotificationActionEvent): Promise<void> {
 	return runInBackground(context, () => applyNotificationAction(context, event), { name: 'Notification action' });
+}
+
+/** Returns `cardId`, or the current occurrence of its series if it has lapsed since the notification was sent. */
+export async function resolveTappedCardId(context: AppContext, cardId: string): Promise<string> {
+	await refreshDay(context);
+	const { tables, planningDate } = context.store.getState();
+	return findSupersedingCardId(tables, planningDate, cardId) ?? cardId;
 }

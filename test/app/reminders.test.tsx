@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { adjustWheel, pressButton, pressControl } from '@/test/support/interactions';
@@ -174,6 +175,17 @@ describe('a tapped notification', () => {
 		await app.setClock('2027-01-13T10:00');
 		await tapNotification(app, 'planned:Call');
 		expect(app.router.getPathname()).toBe('/card/Call');
+	});
+
+	test('of several cards returns to Today', async () => {
+		const cards = ['Call', 'Post'].map(title =>
+			buildTestCard(title, { plannedDate: '2027-01-13', plannedTime: '23:00' }),
+		);
+		const app = await renderWithCard('/', { rows: { cards } });
+		await pressButton('Settings');
+		await app.setClock('2027-01-13T21:45');
+		await tapNotification(app, 'summary:2027-01-13');
+		expect([app.router.getPathname(), router.canDismiss()]).toEqual(['/', false]);
 	});
 
 	test('of a lapsed occurrence opens the current one', async () => {

@@ -130,6 +130,17 @@ test('the Remind row and its sheet', async ({ app, page, t, variant, capture }) 
 	await capture('remind-undated');
 });
 
+test('the reminder notes of quick add', async ({ app, page, t, variant, capture }) => {
+	const text = variant.language === 'en' ? 'Send the essay by Friday 11:59pm' : '周五晚上11点59分前交论文';
+	await app.open({ path: '/add', permissions: GRANTED });
+	await page.getByRole('textbox').first().fill(text);
+	await capture('remind-quick-add');
+	await page.getByRole('switch', { name: t('reminders.closing.label') }).tap();
+	await capture('remind-quick-add-exempt');
+	await changePhone(app, { permissions: { notifications: 'denied' } });
+	await capture('remind-quick-add-denied');
+});
+
 test('the morning hand', async ({ app, page, t, capture }) => {
 	await app.open({ path: '/settings', permissions: GRANTED });
 	const dailySwitch = page.getByRole('switch', { name: t('reminders.dailyHand.label') });

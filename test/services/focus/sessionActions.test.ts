@@ -1,5 +1,5 @@
-import { getFocusMinutes } from '@/services/focus/getFocusMinutes';
 import { pauseFocus, resumeFocus, startFocus, stopFocus } from '@/services/focus/sessionActions';
+import { getFocusMinutes } from '@/services/focus/sessionResults';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { startTestApp } from '@/test/support/startTestApp';
 

@@ -17,14 +17,14 @@ import { TestApp } from '@/test/support/startTestApp';
 
 const FIELDS = { label: 'Post office', ...POST_OFFICE, radiusM: 200 };
 
-async function startWithPlace({ position = FAR_AWAY, fields = {}, rows, ...options } = {}) {
-	const placeRows = { cards: [buildTestCard('Parcel', fields)], locationReminders: [buildTestLocation('Parcel')] };
-	const fakes = await createPermittedAdapters({ rows: { ...placeRows, ...rows }, ...options });
+async function startWithLocation({ position = FAR_AWAY, fields = {}, rows, ...options } = {}) {
+	const locationRows = { cards: [buildTestCard('Parcel', fields)], locationReminders: [buildTestLocation('Parcel')] };
+	const fakes = await createPermittedAdapters({ rows: { ...locationRows, ...rows }, ...options });
 	fakes.locationMonitor.position = position;
 	return new TestApp(fakes).launch();
 }
 
-function buildManyPlaceRows(count) {
+function buildLocationRows(count) {
 	const cards = Array.from({ length: count }, (_, index) => buildTestCard(`Card ${index}`));
 	return { cards: [...cards, buildTestCard('Extra')], locationReminders: cards.map(({ id }) => buildTestLocation(id)) };
 }
@@ -42,7 +42,7 @@ describe('registration', () => {
 	});
 
 	test.each([completeCard, removeLocationReminder])('%p stops monitoring and forgets the state', async action => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await action(app.context, 'Parcel');
 		await app.waitUntilIdle();
 		expect(app.fakes.locationMonitor.regions).toEqual([]);
@@ -50,14 +50,14 @@ describe('registration', () => {
 	});
 
 	test('an unrelated change does not register again', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await app.addCard({ title: 'Other', source: 'typed' });
 		await app.waitUntilIdle();
 		expect(app.fakes.locationMonitor.registrationCount).toBe(1);
 	});
 
 	test('a return to the foreground registers again', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		app.fakes.locationMonitor.regions = [];
 		app.fakes.lifecycle.setForeground(true);
 		await app.waitUntilIdle();
@@ -65,30 +65,30 @@ describe('registration', () => {
 	});
 
 	test('nothing is monitored without the background permission', async () => {
-		const app = await startWithPlace({ permissions: { backgroundLocation: 'denied' } });
+		const app = await startWithLocation({ permissions: { backgroundLocation: 'denied' } });
 		expect(app.fakes.locationMonitor.regions).toEqual([]);
 	});
 
 	test('a 21st place is refused with the limit', async () => {
-		const app = await startPermittedApp({ rows: buildManyPlaceRows(20) });
+		const app = await startPermittedApp({ rows: buildLocationRows(20) });
 		expect(await setLocationReminder(app.context, 'Extra', FIELDS)).toEqual({ status: 'failed' });
 		expect(app.state.toast.message).toMatch(/20 places/);
 	});
 
 	test('one of 20 places can still be edited', async () => {
-		const app = await startPermittedApp({ rows: buildManyPlaceRows(20) });
+		const app = await startPermittedApp({ rows: buildLocationRows(20) });
 		expect(isSuccess(await setLocationReminder(app.context, 'Card 0', { ...FIELDS, radiusM: 500 }))).toBe(true);
 	});
 
 	test('of 25 restored places 20 are monitored', async () => {
-		const app = await startPermittedApp({ rows: buildManyPlaceRows(25) });
+		const app = await startPermittedApp({ rows: buildLocationRows(25) });
 		expect(app.fakes.locationMonitor.regions).toHaveLength(20);
 	});
 });
 
 describe('alerts', () => {
 	test('arriving alerts with the card and the place', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await movePhone(app, POST_OFFICE);
 		expect(app.fakes.notifier.delivered).toMatchObject([
 			{ body: { title: 'Parcel', text: 'You’re near Post office' } },
@@ -99,13 +99,13 @@ describe('alerts', () => {
 		['inside', POST_OFFICE],
 		['unknown', null],
 	])('the registration event does not alert when the position was %s', async (_name, position) => {
-		const app = await startWithPlace({ position });
+		const app = await startWithLocation({ position });
 		await movePhone(app, POST_OFFICE);
 		expect(countAlerts(app)).toBe(0);
 	});
 
 	test('the event that iOS repeats at launch does not alert', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await movePhone(app, POST_OFFICE);
 		await app.relaunch('2027-01-13T12:00');
 		await movePhone(app, POST_OFFICE);
@@ -116,7 +116,7 @@ describe('alerts', () => {
 		['09:59', 1],
 		['10:00', 2],
 	])('arriving at 09:00 and again at %s alerts %d times', async (time, expected) => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await movePhone(app, POST_OFFICE);
 		await movePhone(app, FAR_AWAY);
 		await app.relaunch(`2027-01-13T${time}`);
@@ -125,7 +125,7 @@ describe('alerts', () => {
 	});
 
 	test('moving the pin onto the user is not an arrival', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await setLocationReminder(app.context, 'Parcel', { ...FIELDS, ...FAR_AWAY });
 		await app.waitUntilIdle();
 		await movePhone(app, FAR_AWAY);
@@ -133,26 +133,26 @@ describe('alerts', () => {
 	});
 
 	test('a late event for a finished card does not alert', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await completeCard(app.context, 'Parcel');
 		await handleGeofenceEvent(app.context, { regionId: 'Parcel location', isInside: true });
 		expect(countAlerts(app)).toBe(0);
 	});
 
 	test('a snoozed card does not alert', async () => {
-		const app = await startWithPlace({ fields: { snoozeUntil: '2027-01-20' } });
+		const app = await startWithLocation({ fields: { snoozeUntil: '2027-01-20' } });
 		await movePhone(app, POST_OFFICE);
 		expect(countAlerts(app)).toBe(0);
 	});
 
 	test('a card planned for a later day does not alert', async () => {
-		const app = await startWithPlace({ fields: { plannedDate: '2027-03-01' } });
+		const app = await startWithLocation({ fields: { plannedDate: '2027-03-01' } });
 		await movePhone(app, POST_OFFICE);
 		expect(countAlerts(app)).toBe(0);
 	});
 
 	test('after Tomorrow on its alert, a card does not alert again that day', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await movePhone(app, POST_OFFICE);
 		app.fakes.notifier.pressAction('location:Parcel', 'postpone');
 		await movePhone(app, FAR_AWAY);
@@ -162,14 +162,14 @@ describe('alerts', () => {
 	});
 
 	test('an arrival that is reported twice at once alerts once', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		const event = { regionId: 'Parcel location', isInside: true };
 		await Promise.all([handleGeofenceEvent(app.context, event), handleGeofenceEvent(app.context, event)]);
 		expect(countAlerts(app)).toBe(1);
 	});
 
 	test('no position is stored', async () => {
-		const app = await startWithPlace();
+		const app = await startWithLocation();
 		await movePhone(app, POST_OFFICE);
 		expect(JSON.parse(app.fakes.flagStorage.flags.get(GEOFENCE_STATES_FLAG))).toEqual([
 			['Parcel', { regionId: 'Parcel location', isInside: true, notifiedAt: expect.any(String) }],
@@ -179,7 +179,7 @@ describe('alerts', () => {
 
 describe('after closing time', () => {
 	async function arriveAtNight(options) {
-		const app = await startWithPlace({ now: '2027-01-13T22:30', ...options });
+		const app = await startWithLocation({ now: '2027-01-13T22:30', ...options });
 		await movePhone(app, POST_OFFICE);
 		return app;
 	}
@@ -209,7 +209,7 @@ describe('after closing time', () => {
 	});
 
 	test('deferred alerts displace the latest reminders, within the limit of iOS', async () => {
-		const { cards, locationReminders } = buildManyPlaceRows(10);
+		const { cards, locationReminders } = buildLocationRows(10);
 		const series = buildTestSeries('Pills', { freq: 'daily', startDate: '2027-01-14' }, { plannedTime: '10:00' });
 		const app = await arriveAtNight({ rows: { ...series, cards: [...cards, ...series.cards], locationReminders } });
 		expect(app.fakes.notifier.pending).toHaveLength(60);
@@ -219,7 +219,7 @@ describe('after closing time', () => {
 
 describe('a series', () => {
 	function startWithSeries(startDate) {
-		return startWithPlace({ rows: buildTestSeries('Parcel', { freq: 'weekly', startDate }) });
+		return startWithLocation({ rows: buildTestSeries('Parcel', { freq: 'weekly', startDate }) });
 	}
 
 	test('the alert is for the current occurrence', async () => {

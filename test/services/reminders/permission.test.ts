@@ -8,7 +8,7 @@ async function addCard(app, fields) {
 	await app.waitUntilIdle();
 }
 
-async function startRefusingApp() {
+async function startAppWithDeniedPermission() {
 	const app = await startTestApp();
 	app.fakes.permissions.promptAnswers.notifications = 'denied';
 	await addCard(app, TIMED_FIELDS);
@@ -34,13 +34,13 @@ test('the first card with a reminder prompts, and is then scheduled', async () =
 });
 
 test('a refusal is explained and schedules nothing', async () => {
-	const app = await startRefusingApp();
+	const app = await startAppWithDeniedPermission();
 	expect(app.state.toast.message).toMatch(/Reminders are off/);
 	expect(app.fakes.notifier.pending).toEqual([]);
 });
 
 test("granting in the phone's settings schedules on return", async () => {
-	const app = await startRefusingApp();
+	const app = await startAppWithDeniedPermission();
 	app.fakes.permissions.statuses.notifications = 'granted';
 	app.fakes.lifecycle.setForeground(true);
 	await app.waitUntilIdle();

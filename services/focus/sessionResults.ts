@@ -1,3 +1,5 @@
+import { selectFocusMinutes } from '@/db/focusSessions';
+import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';
 import type { AppState } from '@/store/appStore';
@@ -11,4 +13,8 @@ export function acknowledgeSession(context: AppContext, sessionId: string): Prom
 
 export function selectAcknowledgedSessionId(state: AppState): string | undefined {
 	return state.flags[ACKNOWLEDGED_SESSION_FLAG];
+}
+
+export function getFocusMinutes(context: AppContext, cardId: string): Promise<number> {
+	return runQuery(context, sql => selectFocusMinutes(sql, cardId));
 }
