@@ -16,8 +16,8 @@ import type { Card } from '@/types/card';
 import { type SwipeAction, useRowSwipe } from './useRowSwipe';
 
 const SWIPE_STYLES = {
-	complete: { color: 'actionComplete', icon: 'check', flexDirection: 'row' },
-	postpone: { color: 'actionSchedule', icon: 'calendar', flexDirection: 'row-reverse' },
+	complete: { color: 'actionComplete', icon: 'check', alignItems: 'flex-start' },
+	postpone: { color: 'actionSchedule', icon: 'calendar', alignItems: 'flex-end' },
 } as const;
 
 /** Below the threshold the color stays faint, so that a full one always means that a release acts. */
@@ -32,17 +32,19 @@ interface SwipeUnderlayProps {
 function SwipeUnderlay({ action, offset, threshold }: SwipeUnderlayProps) {
 	const t = useTranslator();
 	const { colors } = useTheme();
-	const { color, icon, flexDirection } = SWIPE_STYLES[action];
+	const { color, icon, alignItems } = SWIPE_STYLES[action];
 	const fadeStyle = useAnimatedStyle(() => {
 		const progress = Math.abs(offset.get()) / threshold;
 		return { opacity: progress >= 1 ? 1 : progress * APPROACH_OPACITY };
 	});
 	return (
-		<Animated.View aria-hidden style={[styles.underlay, { flexDirection, backgroundColor: colors[color] }, fadeStyle]}>
-			<Icon name={icon} color="onAccent" />
-			<Text variant="action" size={19} color="onAccent">
-				{t(`deck.row.swipes.${action}`)}
-			</Text>
+		<Animated.View aria-hidden style={[styles.underlay, { alignItems, backgroundColor: colors[color] }, fadeStyle]}>
+			<View style={styles.underlayLabel}>
+				<Icon name={icon} color="onAccent" />
+				<Text variant="action" size={15} color="onAccent" maxFontSizeMultiplier={1}>
+					{t(`deck.row.swipes.${action}`)}
+				</Text>
+			</View>
 		</Animated.View>
 	);
 }
@@ -101,11 +103,6 @@ export const SelectableCardRow = memo(function SelectableCardRow({ onToggle, ...
 
 const styles = StyleSheet.create({
 	frame: { ...SHAPES.segment, overflow: 'hidden' },
-	underlay: {
-		position: 'absolute',
-		inset: 0,
-		alignItems: 'center',
-		gap: SPACING.groupGap,
-		paddingHorizontal: SPACING.inset,
-	},
+	underlay: { position: 'absolute', inset: 0, justifyContent: 'center', paddingHorizontal: SPACING.screenMargin },
+	underlayLabel: { alignItems: 'center', gap: SPACING.rowGap },
 });

@@ -29,6 +29,12 @@
 				touch-action: pan-y !important;
 			}
 
+			/* A phone draws no focus ring around an input. */
+			input:not(.panel *),
+			textarea:not(.panel *) {
+				outline: none;
+			}
+
 			/* A multiline input grows with its text, as it does on a phone. */
 			textarea:not(.panel *) {
 				field-sizing: content;

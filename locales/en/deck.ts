@@ -38,7 +38,7 @@ export const deck = {
 		include: 'Only {{label}}',
 		exclude: 'Hide {{label}}',
 		hidden: 'hidden',
-		editLabels: 'Edit labels',
+		editLabels: 'Edit tags',
 		matchCount: '{{matchCount, number}} of {{cardCount, number}}',
 		emptyTitle: 'No match',
 		emptyMessage: 'The filter hides every card in the deck.',

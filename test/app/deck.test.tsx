@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
-import { replaceText } from '@/test/support/interactions';
+import { doubleTap, replaceText } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const ROW_ACTION_WAIT_MS = 400;
@@ -42,6 +42,16 @@ describe('Deck', () => {
 		}
 	});
 
+	test('This week names each day', async () => {
+		await renderApp({ path: '/deck', rows: { cards: [buildTestCard('Pay', { plannedDate: '2027-01-15' })] } });
+		expect(screen.getByRole('heading', { name: 'Friday 15' })).toBeOnTheScreen();
+	});
+
+	test('it does not call itself empty while its only card is snoozed', async () => {
+		await renderApp({ path: '/deck', rows: { cards: [buildTestCard('Asleep', { snoozeUntil: '2027-02-01' })] } });
+		expect(screen.getByText('1 card is snoozed, and returns by itself.')).toBeOnTheScreen();
+	});
+
 	test('a series shows its next occurrence with the rule', async () => {
 		await renderApp({ path: '/deck', rows: buildTestSeries('Bins', { freq: 'weekly', startDate: '2027-01-15' }) });
 		expect(await screen.findByRole('button', { name: 'Bins' })).toHaveAccessibilityValue({ text: /Every Friday/ });
@@ -49,8 +59,8 @@ describe('Deck', () => {
 
 	test('a double tap on a checkbox completes the card once', async () => {
 		const app = await renderApp({ path: '/deck', rows: { cards: [buildTestCard('Call'), buildTestCard('Pay')] } });
-		await userEvent.press(await screen.findByRole('checkbox', { name: 'Complete Call' }));
-		await pressControl(app, 'checkbox', 'Complete Call');
+		await doubleTap(await screen.findByRole('checkbox', { name: 'Complete Call' }));
+		await app.advanceTimers(ROW_ACTION_WAIT_MS);
 		expect((await app.readRows()).cards.map(card => card.status)).toEqual(['done', 'open']);
 	});
 
@@ -68,6 +78,27 @@ describe('Snoozed', () => {
 		const app = await renderApp({ path: '/snoozed', rows: { cards } });
 		await pressControl(app, 'button', 'Wake Napkins');
 		expect((await app.getCard('Napkins')).snoozeUntil).toBeNull();
+	});
+});
+
+describe('Waiting', () => {
+	const cards = [buildTestCard('Roof', { delegatedTo: 'Sam', snoozeUntil: '2027-01-20' })];
+
+	test.each([
+		['2027-01-19T09:00', 'Follow up Wed 20 Jan'],
+		['2027-01-20T09:00', 'Time to follow up'],
+	])('at %s a card says "%s"', async (now, expectedText) => {
+		await renderApp({ path: '/waiting', rows: { cards }, now });
+		expect(screen.getByText(expectedText)).toBeOnTheScreen();
+	});
+
+	test('the follow-up date can be changed', async () => {
+		const app = await renderApp({ path: '/waiting', rows: { cards } });
+		await pressControl(app, 'button', 'Change the follow-up of Roof');
+		await pressControl(app, 'button', 'Follow up, Wed 20 Jan');
+		await pressControl(app, 'button', 'Weekend');
+		await pressControl(app, 'button', 'Hand it over');
+		expect(await app.getCard('Roof')).toMatchObject({ delegatedTo: 'Sam', snoozeUntil: '2027-01-16' });
 	});
 });
 

@@ -1,5 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
+import { updateCard } from '@/services/cards/updateCard';
 import { buildTestCard } from '@/test/support/builders';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
@@ -21,7 +22,7 @@ async function sendToBox(app, name) {
 describe('the banner', () => {
 	test('opens triage on a Sunday', async () => {
 		const app = await renderApp({ rows: buildStaleRows(2), now: SUNDAY });
-		await pressButton('Sort 2 old cards');
+		await pressButton('Sunday triage, 2 old cards');
 		expect(app.router.getPathname()).toBe('/triage');
 	});
 
@@ -35,7 +36,7 @@ describe('the banner', () => {
 
 	test('stays dismissed only for the day', async () => {
 		const app = await renderApp({ rows: buildStaleRows(2), now: SUNDAY });
-		await pressButton('Not today');
+		await pressButton('Not today: Sunday triage');
 		expect(screen.queryByRole('button', { name: /old card/ })).toBeNull();
 		await app.setClock('2027-01-24T09:00');
 		expect(screen.getByRole('button', { name: /old card/ })).toBeOnTheScreen();
@@ -75,4 +76,49 @@ test('after ten cards the summary offers ten more', async () => {
 test('says so when nothing is stale', async () => {
 	await renderApp({ path: '/triage' });
 	expect(screen.getByRole('heading', { name: 'Nothing stale' })).toBeOnTheScreen();
+});
+
+test.each([
+	['Keep', { status: 'open', plannedDate: null, lastTouchedAt: expect.stringMatching(/^2027-01/) }],
+	['Done', { status: 'done' }],
+])('%s sorts the top card', async (name, expectedFields) => {
+	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
+	await sendToBox(app, name);
+	expect(await app.getCard('Card 1')).toMatchObject(expectedFields);
+});
+
+test('an edited card stays on the stack', async () => {
+	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
+	await act(() => updateCard(app.context, 'Card 1', { title: 'Edited' }));
+	expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+test('delegating past the deadline shows a note', async () => {
+	const [card] = buildStaleRows(1).cards;
+	const app = await renderApp({ path: '/triage', rows: { cards: [{ ...card, dueAt: '2027-01-15T18:00' }] } });
+	await sendToBox(app, 'Delegate');
+	expect(screen.getByText('That is after its deadline (Fri 15 Jan, 18:00).')).toBeOnTheScreen();
+});
+
+describe('missed plans', () => {
+	const cards = [
+		buildTestCard('Dealt', { priority: 3 }),
+		buildTestCard('Recent', { plannedDate: '2027-01-12' }),
+		buildTestCard('Earliest', { plannedDate: '2027-01-04' }),
+	];
+	const renderMissedPlans = () =>
+		renderApp({ path: '/triage?source=missedPlans', rows: { cards }, settings: { dealSize: 1 } });
+
+	test('Keep clears the earliest plan first', async () => {
+		const app = await renderMissedPlans();
+		await sendToBox(app, 'Keep');
+		expect((await app.getCard('Earliest')).plannedDate).toBeNull();
+	});
+
+	test('the summary says when none is left', async () => {
+		const app = await renderMissedPlans();
+		await sendToBox(app, 'Keep');
+		await sendToBox(app, 'Do now');
+		expect(screen.getByText('No earlier plan is left.')).toBeOnTheScreen();
+	});
 });

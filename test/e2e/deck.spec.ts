@@ -1,9 +1,16 @@
+import type { Page } from '@playwright/test';
+
 import { buildTestCard } from '@/test/support/builders';
 import { createDataset } from '@/test/support/createDataset';
 
 import { expect, test } from './support/fixtures';
 
 const MAX_MOUNTED_ROW_COUNT = 60;
+
+/** A trial tap fails if another element, such as a wrong pinned header, covers its target. */
+async function expectTopHeader(page: Page, name: string) {
+	await page.getByRole('button', { name }).tap({ trial: true, timeout: 5000 });
+}
 
 test('a row shows its deadline and its priority', async ({ app, page }) => {
 	const card = buildTestCard('Pay rent', { priority: 3, dueAt: '2027-01-10T18:00' });
@@ -48,4 +55,32 @@ test('the Deck scrolls 10,000 cards with a bounded number of mounted rows', asyn
 
 	expect(await page.locator('[role="checkbox"]').count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 	await expect(page.getByRole('button', { name: 'Ash heap' })).toBeInViewport();
+});
+
+test('the pinned header stays right after the editor moves a card to another bucket', async ({ app, page }) => {
+	const cards = [
+		buildTestCard('Call Mum'),
+		buildTestCard('Pay rent'),
+		buildTestCard('Trip', { plannedDate: '2027-03-01' }),
+	];
+	await app.open({ path: '/deck', rows: { cards } });
+
+	await page.getByRole('button', { name: 'Trip', exact: true }).tap();
+	await page.getByRole('button', { name: /^Planned/ }).tap();
+	await page.getByRole('button', { name: 'Tomorrow', exact: true }).tap();
+	await expect.poll(async () => (await app.readRows()).cards.at(-1).plannedDate).toBe('2027-01-14');
+	await page.goBack();
+
+	await expectTopHeader(page, 'Today, 2 cards');
+});
+
+test('the pinned header stays right after a card is restored', async ({ app, page }) => {
+	const burnedFields = { status: 'burned', burnedAt: '2027-01-11T12:00:00.000Z', plannedDate: '2027-03-01' } as const;
+	await app.open({ path: '/deck', rows: { cards: [buildTestCard('Call Mum'), buildTestCard('Trip', burnedFields)] } });
+
+	await page.getByRole('button', { name: 'Ash heap' }).tap();
+	await page.getByRole('button', { name: 'Restore Trip' }).tap();
+	await page.getByRole('button', { name: 'Back to the deck' }).tap();
+
+	await expectTopHeader(page, 'Today, 1 card');
 });

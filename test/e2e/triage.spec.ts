@@ -52,6 +52,21 @@ for (const { label, confirmLabel, expected } of BOXES) {
 	}
 }
 
+test('the card stays on the stack behind the Delegate sheet', async ({ app, page }) => {
+	await app.open({ path: '/triage', rows });
+	await dragToBox(app, page, 'Delegate');
+	await page.getByRole('heading', { name: 'Who has it?' }).waitFor();
+
+	await expect(getTopCard(page)).toContainText('Oldest');
+	await expect(getTopCard(page)).toHaveCSS('opacity', '1');
+});
+
+test('a tap on the card opens it', async ({ app, page }) => {
+	await app.open({ path: '/triage', rows });
+	await getTopCard(page).tap();
+	await expect(page).toHaveURL(/\/card\/Oldest$/);
+});
+
 test('cancelling a picker returns the card', async ({ app, page }) => {
 	await app.open({ path: '/triage', rows });
 	await dragToBox(app, page, 'Schedule');

@@ -19,7 +19,7 @@ const LONG_CARDS = [
 	buildTestCard('burned', { ...LONG_FIELDS, status: 'burned', burnedAt: '2026-10-16T12:00:00.000Z' }),
 ];
 
-const LIST_PATHS = ['/deck', '/snoozed', '/deleted'];
+const LIST_PATHS = ['/deck', '/snoozed', '/waiting', '/deleted'];
 
 test('deck, snoozed cards, search and ash heap', async ({ app, page, t, variant, capture }) => {
 	await app.open({ path: '/deck' });

@@ -1,3 +1,5 @@
+import { buildTestCard } from '@/test/support/builders';
+
 import { test } from './support/fixtures';
 
 const SUNDAY = '2027-01-17T09:41';
@@ -16,7 +18,7 @@ test('triage', async ({ app, page, t, capture }) => {
 	await capture('triage');
 
 	await app.touch.pressDown(page.getByTestId('top-card').last());
-	await app.touch.moveTo({ x: 90, y: page.viewportSize().height * 0.34 });
+	await app.touch.moveTo({ x: 90, y: page.viewportSize().height * 0.27 });
 	await capture('triage-drag');
 	await waitForNextCard(() => app.touch.release());
 
@@ -40,4 +42,12 @@ test('triage', async ({ app, page, t, capture }) => {
 test('triage with nothing stale', async ({ app, capture }) => {
 	await app.open({ path: '/triage', rows: {} });
 	await capture('triage-empty');
+});
+
+test('triage of missed plans', async ({ app, capture }) => {
+	const cards = ['Descale the kettle', 'Return the library books', 'Water the ferns'].map(title =>
+		buildTestCard(title, { plannedDate: '2027-01-08' }),
+	);
+	await app.open({ path: '/triage?source=missedPlans', rows: { cards }, settings: { dealSize: 1 } });
+	await capture('triage-missed-plans');
 });

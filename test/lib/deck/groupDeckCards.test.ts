@@ -35,3 +35,14 @@ test('a series shows its next occurrence and not its template', () => {
 	const cardIds = Object.values(groupDeckCards(tables, SUNDAY)).flatMap(cards => cards.map(card => card.id));
 	expect(cardIds).toEqual(['gym_2027-01-19']);
 });
+
+test('Today lists late deadlines, then deadlines and plans of today, then missed plans', () => {
+	const cards = [
+		buildTestCard('missed plan', { plannedDate: '2026-12-01' }),
+		buildTestCard('planned today', { plannedDate: SUNDAY }),
+		buildTestCard('due today', { dueAt: `${SUNDAY}T18:00` }),
+		buildTestCard('late', { dueAt: '2027-01-15T18:00', plannedDate: SUNDAY }),
+	];
+	const cardIds = groupDeckCards(buildTables({ cards }), SUNDAY).today.map(card => card.id);
+	expect(cardIds).toEqual(['late', 'due today', 'planned today', 'missed plan']);
+});

@@ -1,7 +1,7 @@
 import { listDeckCards } from '@/lib/deck/listOpenCards';
 import { listStaleCards } from '@/lib/triage/listStaleCards';
 import { isSuccess } from '@/services/actions/runAction';
-import { delegateCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
+import { delegateCard, keepCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
 import { buildTestCard } from '@/test/support/builders';
 import { startTestApp } from '@/test/support/startTestApp';
 
@@ -44,4 +44,29 @@ test.each([
 test('delegating to nobody is refused', async () => {
 	const app = await startTriage();
 	expect(isSuccess(await delegateCard(app.context, 'stale', '@'))).toBe(false);
+});
+
+test('a delegated card is snoozed until its follow-up date', async () => {
+	const app = await startTriage();
+	await delegateCard(app.context, 'stale', 'Lin', '2027-02-03');
+	expect((await app.getCard('stale')).snoozeUntil).toBe('2027-02-03');
+});
+
+test.each([
+	['2027-01-26T09:00', false],
+	['2027-01-27T09:00', true],
+])('whether a kept card is stale at %s is %s', async (now, expectedIsStale) => {
+	const app = await startTriage();
+	await keepCard(app.context, 'stale', 'stale');
+	await app.relaunch(now);
+	expect(app.select(listStaleCards).some(card => card.id === 'stale')).toBe(expectedIsStale);
+});
+
+test.each([
+	['stale', '2027-01-13'],
+	['missedPlans', null],
+])('keeping a card from the source %s leaves the plan %s', async (source, expectedDate) => {
+	const app = await startTriage();
+	await keepCard(app.context, 'stale', source);
+	expect((await app.getCard('stale')).plannedDate).toBe(expectedDate);
 });
