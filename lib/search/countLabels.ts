@@ -1,5 +1,7 @@
 import type { Card } from '@/types/card';
 
+import { foldText } from './foldText';
+
 export interface CardLabel {
 	/** A tag with its `#`, or a person with its `@`. */
 	label: string;
@@ -47,6 +49,6 @@ export function countLabels(cards: readonly Card[], word = ''): LabelCount[] {
 		}
 	}
 	return [...countsByKey.values()]
-		.filter(({ key }) => key.includes(word))
+		.filter(({ key }) => foldText(key).includes(word))
 		.sort((first, second) => second.cardCount - first.cardCount);
 }

@@ -22,3 +22,7 @@ test('a delegate who is also named in another letter case counts once', () => {
 	const card = buildTestCard('a', { people: ['Lin'], delegatedTo: 'lin' });
 	expect(countLabels([card])).toMatchObject([{ label: '@Lin', cardCount: 1 }]);
 });
+
+test('a word without accents finds a label with them', () => {
+	expect(countLabels([buildTestCard('a', { tags: ['Café'] })], 'cafe')).toMatchObject([{ label: '#Café' }]);
+});
