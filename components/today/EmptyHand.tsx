@@ -65,7 +65,7 @@ export function EmptyHand({ tables, now, onOpenSheet }: TodaySectionProps) {
 				message={doneCount > 0 ? t('today.empty.doneCount', { count: doneCount, nextStep }) : nextStep}
 				illustration={selectIllustration()}
 			>
-				{hasUndealtCards && !isFirstDeal && (
+				{hasUndealtCards && (
 					<UndealtGroupCounts
 						groups={groupUndealtCards(tables, now)}
 						onPress={() => onOpenSheet({ name: 'undealt' })}

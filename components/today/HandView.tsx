@@ -4,13 +4,11 @@ import { shallow } from 'zustand/shallow';
 
 import { type CardSize, CardStack } from '@/components/stack/CardStack';
 import { FlipView } from '@/components/stack/FlipView';
+import { SwipeButtons } from '@/components/stack/SwipeButtons';
 import { SwipeOverlay } from '@/components/stack/SwipeOverlay';
 import type { CardMotion } from '@/components/stack/useCardMotion';
 import { type SwipeDirection, useSwipe } from '@/components/stack/useSwipe';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useTranslator } from '@/hooks/useTranslator';
 import { completeCard } from '@/services/cards/completeCard';
 import { postponeCard } from '@/services/cards/rescheduleCard';
 import { moveCardToBottom } from '@/services/hand/addCardToHand';
@@ -49,7 +47,6 @@ function hasSameCards(previous: HandViewProps, next: HandViewProps): boolean {
 
 /** The stack of today's cards with the actions for the top one. */
 export const HandView = memo(function HandView({ topCard, cards, onOpenSheet }: HandViewProps) {
-	const t = useTranslator();
 	const context = useAppContext();
 	const applySwipe = async (swipeDirection: SwipeDirection) =>
 		(await SWIPE_ACTIONS[swipeDirection](context, topCard.id)).status === 'saved';
@@ -67,23 +64,7 @@ export const HandView = memo(function HandView({ topCard, cards, onOpenSheet }: 
 			/>
 			<View style={styles.actions}>
 				<CardToolBar onOpenSheet={onOpenSheet} />
-				<SegmentBar roundEdge="bottom">
-					<ActionButton
-						variant="outline"
-						color="actionSchedule"
-						icon="arrow-left"
-						label={t('common.tomorrow')}
-						onPress={() => swipeCard('left')}
-					/>
-					<ActionButton
-						variant="outline"
-						color="actionComplete"
-						icon="arrow-right"
-						iconPosition="end"
-						label={t('common.done')}
-						onPress={() => swipeCard('right')}
-					/>
-				</SegmentBar>
+				<SwipeButtons onSwipe={swipeCard} />
 			</View>
 		</>
 	);

@@ -34,9 +34,14 @@ class PlanCounts {
 	/** Returns the latest day through `lastOffset` that is not full or, if all are, the one with the fewest plans. */
 	findLatestOffset(lastOffset: number): number {
 		let emptiestOffset = lastOffset;
+		let minCount = Infinity;
 		for (let offset = lastOffset; offset >= 1; offset--) {
-			if (!this.isFull(offset)) return offset;
-			if (this.get(offset) <= this.get(emptiestOffset)) emptiestOffset = offset;
+			const count = this.get(offset);
+			if (count < this.capacity) return offset;
+			if (count <= minCount) {
+				emptiestOffset = offset;
+				minCount = count;
+			}
 		}
 		return emptiestOffset;
 	}

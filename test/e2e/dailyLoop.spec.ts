@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildTestCard } from '@/test/support/builders';
 
+import { finishOnboarding } from './support/finishOnboarding';
 import { expect, test } from './support/fixtures';
 
 const NEXT_MORNING = '2027-01-14T08:00';
@@ -67,8 +68,7 @@ test('a card swiped left is in the next day’s hand', async ({ app, page }) => 
 
 test('acceptance 1: a fresh install shows the empty hand and an empty deck', async ({ app, page }) => {
 	await app.open({ isOnboarded: false });
-	await tapButton(page, 'Next');
-	await tapButton(page, 'Start');
+	await finishOnboarding(page);
 
 	await expect(page.getByRole('heading', { name: 'Hand empty' })).toBeVisible();
 	await page.getByRole('tab', { name: 'Deck' }).tap();
@@ -77,9 +77,7 @@ test('acceptance 1: a fresh install shows the empty hand and an empty deck', asy
 
 test('acceptance 2: at deal size 2 the next day’s hand holds the two priority-3 cards', async ({ app, page }) => {
 	await app.open({ isOnboarded: false });
-	await page.getByRole('radio', { name: '2', exact: true }).tap();
-	await tapButton(page, 'Next');
-	await tapButton(page, 'Start');
+	await finishOnboarding(page, { dealSize: 2 });
 	await addCards(page, ['Alpha !!!', 'Bravo', 'Charlie !!', 'Delta !', 'Echo !!!']);
 
 	await app.relaunch({ now: NEXT_MORNING });

@@ -70,6 +70,18 @@ test('a swipe down puts the card under the others', async ({ app, page }) => {
 	await expect(page.getByRole('button', { name: '3 cards left' })).toBeVisible();
 });
 
+test('a drag down scrolls a long back instead of moving the card', async ({ app, page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await app.open({ rows });
+	await getTopCard(page).tap();
+	await getTopCard(page).getByText('Due in 2 days').scrollIntoViewIfNeeded();
+	const { x, y } = await app.touch.pressDown(getTopCard(page));
+	await app.touch.moveTo({ x, y: y + 200 });
+	await app.touch.release();
+
+	await expect(page.getByRole('group', { name: 'Source, Typed' })).toBeInViewport();
+});
+
 test('a short drag springs back and changes nothing', async ({ app, page }) => {
 	await app.open({ rows });
 	const expectedRows = await app.readRows();
