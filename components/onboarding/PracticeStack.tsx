@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { CardFace } from '@/components/stack/CardFace';
 import { type CardSize, CardStack } from '@/components/stack/CardStack';
 import { FlipView } from '@/components/stack/FlipView';
+import { SwipeButtons } from '@/components/stack/SwipeButtons';
 import { SwipeOverlay } from '@/components/stack/SwipeOverlay';
 import { useSwipe } from '@/components/stack/useSwipe';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { useAnnouncement } from '@/components/ui/announcements';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
-import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMoment } from '@/hooks/useMoment';
@@ -104,23 +103,7 @@ export function PracticeStack({ onFinish }: { onFinish: () => void }) {
 			<Text color="textMuted" style={styles.message}>
 				{t('shell.onboarding.practice.message')}
 			</Text>
-			<SegmentBar roundEdge="bottom">
-				<ActionButton
-					variant="outline"
-					color="actionSchedule"
-					icon="arrow-left"
-					label={t('common.tomorrow')}
-					onPress={() => swipeCard('left')}
-				/>
-				<ActionButton
-					variant="outline"
-					color="actionComplete"
-					icon="arrow-right"
-					iconPosition="end"
-					label={t('common.done')}
-					onPress={() => swipeCard('right')}
-				/>
-			</SegmentBar>
+			<SwipeButtons onSwipe={swipeCard} />
 		</>
 	);
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 
 import { ActionButton, type ActionButtonProps } from './ActionButton';
@@ -16,16 +15,14 @@ interface EmptyStateProps {
 	title: string;
 	message: string;
 	/** Each state has its own. */
-	illustration?: IllustrationName;
-	/** @deprecated Pass `illustration`. */
-	color?: ColorName;
+	illustration: IllustrationName;
 	action?: ActionButtonProps;
 	/** Shown under the message. */
 	children?: ReactNode;
 }
 
 /** Fills the remaining height, with its action at the bottom. */
-export function EmptyState({ title, message, illustration = 'hand', action, children }: EmptyStateProps) {
+export function EmptyState({ title, message, illustration, action, children }: EmptyStateProps) {
 	return (
 		<View style={styles.container}>
 			<View style={styles.content}>

@@ -40,11 +40,6 @@ export const shell = {
 		systemLanguage: 'Same as phone',
 		privacy: 'No account, no ads, no tracking. Your cards stay on this phone.',
 	},
-	databaseError: {
-		title: 'Can’t open your deck',
-		message: 'Nothing has been changed or deleted. If the phone is out of storage, free some space and try again.',
-		retryFailed: 'That didn’t work. The deck is still untouched.',
-	},
 	renderError: {
 		title: 'Something went wrong',
 		message: 'This screen couldn’t be shown. Your cards are safe.',

@@ -42,11 +42,6 @@ export const shell: typeof english = {
 		systemLanguage: '跟随手机',
 		privacy: '没有账号，没有广告，没有追踪。\n你的卡片只保存在这部手机上。',
 	},
-	databaseError: {
-		title: '打不开牌堆',
-		message: '数据没有被改动或删除。如果手机存储空间已满，请清理一些后重试。',
-		retryFailed: '还是没能打开，牌堆依然原封未动。',
-	},
 	renderError: {
 		title: '出了点问题',
 		message: '页面没能显示，你的卡片都还在。',
