@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp, type SharedValue, useFrameCallback } from 'react-native-reanimated';
@@ -104,6 +104,9 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 		() => buildAgenda(getItemsByDate, startDate, minRowCount),
 		[getItemsByDate, startDate, minRowCount],
 	);
+
+	// The list reports only changes of the visible indexes, and a write or a filter changes the rows at them.
+	useEffect(() => listRef.current?.recomputeViewableItems(), [rows]);
 
 	const { gesture, handle, motion, source } = useItemDrag({
 		onStart: () => {

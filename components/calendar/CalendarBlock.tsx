@@ -19,7 +19,7 @@ const MONTH_FONT_SIZE = 11;
 const COMPACT_MONTH_FONT_SIZE = 10;
 const MONTH_PADDING = 2;
 const WEEK_FONT_SIZE = 13;
-const WEEK_LINE_HEIGHT = 16;
+const WEEK_LINE_HEIGHT = 15;
 const WEEK_PADDING = 5;
 const FLAG_WIDTH = 14;
 /** A narrower block shares its day with an overlapping one. */

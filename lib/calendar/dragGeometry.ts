@@ -1,6 +1,6 @@
 // A drag runs on the UI thread, so the functions that it calls are worklets. Coordinates are relative to the drag area.
 
-export const HOUR_HEIGHT = 64;
+export const HOUR_HEIGHT = 72;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
 /** The extra hour lets the top of a dragged block reach the last slot. */
 export const TIMELINE_HEIGHT = 25 * HOUR_HEIGHT;

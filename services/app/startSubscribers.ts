@@ -1,3 +1,4 @@
+import { startAutomaticBackups } from '@/services/backup/automaticBackup';
 import { startDailySnapshots } from '@/services/backup/startDailySnapshots';
 import { startHolidaySync } from '@/services/calendar/holidays';
 import { startSharedTextIntake } from '@/services/capture/startSharedTextIntake';
@@ -19,5 +20,6 @@ export function startSubscribers(context: AppContext): void {
 	startReminders(context);
 	startSharedTextIntake(context);
 	startDailySnapshots(context);
+	startAutomaticBackups(context);
 	void applyPendingEdit(context);
 }

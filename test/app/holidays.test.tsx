@@ -1,6 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { HOLIDAY_CALENDAR, PERSONAL_CALENDAR } from '@/test/fakes/calendar/FakeCalendarStore';
+import { buildTestSeries } from '@/test/support/builders';
+import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 /** The week of 1 February 2027 has rest days from Friday on. */
@@ -86,5 +88,24 @@ describe('in Settings', () => {
 		app.fakes.calendarStore.setFailing(false);
 		await fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 		expect(await screen.findByRole('button', { name: 'Holiday calendar, 中国大陆节假日' })).toBeOnTheScreen();
+	});
+});
+
+describe('in the repeat builder', () => {
+	async function turnOnWorkdays(prepare) {
+		const rows = buildTestSeries('Work', { freq: 'weekly', startDate: '2027-01-14' });
+		await renderApp({ path: '/card/Work_2027-01-14', rows, prepare });
+		await pressButton(/^Repeat/);
+		await fireEvent.press(await screen.findByRole('switch', { name: /workdays/ }));
+	}
+
+	test('the note says how far the days are known', async () => {
+		await turnOnWorkdays();
+		expect(await screen.findByText(/known up to 7 Oct/)).toBeOnTheScreen();
+	});
+
+	test('without a holiday calendar the note says that the rule is Monday to Friday', async () => {
+		await turnOnWorkdays(fakes => fakes.calendarStore.setCalendars([]));
+		expect(await screen.findByText(/^No holiday calendar.*Monday to Friday/)).toBeOnTheScreen();
 	});
 });

@@ -35,7 +35,7 @@ test('empty', async ({ app, page, t, capture }) => {
 test('a thousand cards', async ({ app, page, t, capture }) => {
 	await app.open({ path: '/calendar', rows: createDataset({ completedCount: 500 }) });
 	await capture('calendar-week-many');
-	await page.getByText('13', { exact: true }).last().tap();
+	await page.locator('[role="button"][aria-selected="true"]', { hasText: '13' }).tap();
 	await capture('calendar-day-sheet');
 	await page
 		.getByRole('button', { name: t('calendar.moveCard', { title: '' }) })

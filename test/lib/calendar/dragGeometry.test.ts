@@ -54,7 +54,7 @@ describe('findDropTarget', () => {
 	});
 
 	test('stops at 23:45 on the last day', () => {
-		expect(findDropTarget(WEEK, { x: 390, y: 620 }, 0, 1016)).toMatchObject({ dayIndex: 6, minuteOfDay: 1425 });
+		expect(findDropTarget(WEEK, { x: 390, y: 620 }, 0, 1216)).toMatchObject({ dayIndex: 6, minuteOfDay: 1425 });
 	});
 
 	test('counts month cells from the first date', () => {
@@ -84,7 +84,7 @@ test.each([
 	['scrolls down at the bottom', 600, 500, 506],
 	['rests in the middle', 300, 500, 500],
 	['rests over the all-day row', 60, 500, 500],
-	['stops at its end', 600, 1080, 1080],
+	['stops at its end', 600, 1280, 1280],
 ])('the timeline %s', (_title, y, scrollOffset, expected) => {
 	expect(getAutoScrollOffset(WEEK, { x: 100, y }, scrollOffset, 10)).toBeCloseTo(expected);
 });
