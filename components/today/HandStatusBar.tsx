@@ -14,6 +14,8 @@ import { SPACING } from '@/styles/tokens';
 import type { TodaySectionProps } from './TodaySheets';
 
 const MAX_PIP_COUNT = 9;
+/** In a compact window with all three segments, more pips than this would shrink to lines. */
+const MAX_CROWDED_PIP_COUNT = 3;
 
 interface CardCounts {
 	openCount: number;
@@ -69,8 +71,15 @@ function BudgetSegment({ usedMin, budgetMin, isNarrow }: BudgetSegmentProps) {
 	);
 }
 
-function OpenCountSegment({ openCount, doneCount, onPress }: CardCounts & { onPress: () => void }) {
+interface OpenCountSegmentProps extends CardCounts {
+	isNarrow: boolean;
+	onPress: () => void;
+}
+
+function OpenCountSegment({ openCount, doneCount, isNarrow, onPress }: OpenCountSegmentProps) {
 	const t = useTranslator();
+	const { isCompact } = useTheme();
+	const hasPips = !(isCompact && isNarrow) || openCount + doneCount <= MAX_CROWDED_PIP_COUNT;
 	return (
 		<SegmentButton
 			label={t('today.status.leftLabel', { count: openCount })}
@@ -81,7 +90,7 @@ function OpenCountSegment({ openCount, doneCount, onPress }: CardCounts & { onPr
 				{openCount}
 				<TextSpan color="textMuted">{` ${t('today.status.left')}`}</TextSpan>
 			</Text>
-			<HandPips doneCount={doneCount} openCount={openCount} />
+			{hasPips && <HandPips doneCount={doneCount} openCount={openCount} />}
 		</SegmentButton>
 	);
 }
@@ -115,6 +124,7 @@ export function HandStatusBar({ tables, now, onOpenSheet }: TodaySectionProps) {
 			<OpenCountSegment
 				openCount={openCards.length}
 				doneCount={doneCards.length}
+				isNarrow={hasMinutes && hasUndealtCards}
 				onPress={() => onOpenSheet({ name: 'hand' })}
 			/>
 			{hasMinutes && <BudgetSegment usedMin={usedMin} budgetMin={budgetMin} isNarrow={hasUndealtCards} />}

@@ -33,8 +33,8 @@ export interface TimedCardBanner {
 }
 
 export type DismissibleBanner =
-	| { kind: 'catchUp' | 'triage'; cardCount: number }
-	| { kind: 'nextHand' }
+	| { kind: 'catchUp' | 'nextHand' }
+	| { kind: 'triage'; cardCount: number }
 	| { kind: 'backup'; notice: 'due' | 'failing' };
 
 export type TodayBannerContent = TimedCardBanner | DismissibleBanner;
@@ -100,7 +100,7 @@ export function isReturnAfterAbsence({ flags, now }: Pick<TodayBannerInputs, 'fl
 function findCatchUpBanner(inputs: TodayBannerInputs): DismissibleBanner | undefined {
 	if (!isReturnAfterAbsence(inputs)) return undefined;
 	const cardCount = listMissedPlans(inputs.tables, inputs.now.planningDate).length;
-	return cardCount >= MIN_CATCH_UP_CARD_COUNT ? { kind: 'catchUp', cardCount } : undefined;
+	return cardCount >= MIN_CATCH_UP_CARD_COUNT ? { kind: 'catchUp' } : undefined;
 }
 
 /** It is left out when the deck is empty or the user has already kept picks for tomorrow. */

@@ -73,7 +73,7 @@ export const today = {
 		now: 'now',
 		complete: 'Finish {{title}}',
 		dismiss: 'Not today: {{title}}',
-		catchUp: { title: 'Welcome back', detail: 'Catch up on {{count}}' },
+		catchUp: { title: 'Welcome back', detail: 'Catch up' },
 		nextHand: { title: 'Tomorrow’s hand', detail: 'Have a look' },
 		triage: { title: 'Sunday triage', detail_one: '{{count}} old card', detail_other: '{{count}} old cards' },
 		backup: {

@@ -48,7 +48,7 @@ export const today: typeof english = {
 		doneCount_one: '完成了 {{count}} 张。{{nextStep}}',
 		doneCount_other: '完成了 {{count}} 张。{{nextStep}}',
 		readyTitle: '可以发牌了',
-		firstNight: '今天已收工。现在先记下卡片，明早发第一手牌。',
+		firstNight: '已收工。先记下卡片，明早发第一手牌。',
 		groupCounts: { late: '逾期 {{count}} 张', today: '今天 {{count}} 张', earlier: '之前计划 {{count}} 张' },
 		dayIsDone: '今天就到这里，除非你还想再来几张。',
 	},
@@ -75,7 +75,7 @@ export const today: typeof english = {
 		now: '就是现在',
 		complete: '完成：{{title}}',
 		dismiss: '今天不再提示：{{title}}',
-		catchUp: { title: '欢迎回来', detail: '{{count}} 张待安排' },
+		catchUp: { title: '欢迎回来', detail: '重新安排' },
 		nextHand: { title: '明天的手牌', detail: '先看一眼' },
 		triage: { title: '周日整理', detail_one: '{{count}} 张旧卡片', detail_other: '{{count}} 张旧卡片' },
 		backup: {

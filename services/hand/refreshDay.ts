@@ -4,6 +4,7 @@ import { deleteSupersededOccurrences } from '@/lib/series/supersededOccurrences'
 import { type ActionResult, runAction } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';
+import { guardAgainstClockJump } from '@/services/backup/clockJumps';
 
 async function recordActiveDate(context: AppContext): Promise<void> {
 	const { flags, planningDate, isForeground } = context.store.getState();
@@ -17,10 +18,19 @@ async function recordActiveDate(context: AppContext): Promise<void> {
 
 /** Brings the store up to the clock and, in the foreground, deals the date's hand if it is due. */
 export async function refreshDay(context: AppContext): Promise<ActionResult> {
-	const result = await runAction(context, draft => {
-		deleteSupersededOccurrences(draft);
-		if (context.store.getState().isForeground) dealDailyHand(draft);
-	});
+	let canLapse = false;
+	const result = await runAction(
+		context,
+		draft => {
+			if (canLapse) deleteSupersededOccurrences(draft);
+			if (context.store.getState().isForeground) dealDailyHand(draft);
+		},
+		{
+			async loadRows() {
+				canLapse = await guardAgainstClockJump(context);
+			},
+		},
+	);
 	await recordActiveDate(context);
 	return result;
 }

@@ -45,14 +45,14 @@ test('catch-up: 18 missed plans are spread in 3 taps from Today', async ({ app, 
 test('catch-up: Welcome back spreads them in 2 taps', async ({ app, page }) => {
 	await returnAfterAbsence(app);
 
-	for (const name of ['Welcome back, Catch up on 18', 'Spread them out']) await tapButton(page, name);
+	for (const name of ['Welcome back, Catch up', 'Spread them out']) await tapButton(page, name);
 
 	await expect.poll(() => countPlans(app)).toEqual(EXPECTED_COUNTS);
 });
 
 test('catch-up: one undo restores every plan', async ({ app, page }) => {
 	await returnAfterAbsence(app);
-	for (const name of ['Welcome back, Catch up on 18', 'Spread them out']) await tapButton(page, name);
+	for (const name of ['Welcome back, Catch up', 'Spread them out']) await tapButton(page, name);
 
 	await tapButton(page, 'Undo');
 
@@ -62,7 +62,7 @@ test('catch-up: one undo restores every plan', async ({ app, page }) => {
 test('catch-up: the plans can be cleared', async ({ app, page }) => {
 	await returnAfterAbsence(app);
 
-	for (const name of ['Welcome back, Catch up on 18', 'Put them back in the deck']) await tapButton(page, name);
+	for (const name of ['Welcome back, Catch up', 'Put them back in the deck']) await tapButton(page, name);
 
 	await expect.poll(() => countPlans(app)).toEqual({ none: 18 });
 });
@@ -70,7 +70,7 @@ test('catch-up: the plans can be cleared', async ({ app, page }) => {
 test('catch-up: the plans can be sorted in triage', async ({ app, page }) => {
 	await returnAfterAbsence(app);
 
-	for (const name of ['Welcome back, Catch up on 18', 'Sort them one by one']) await tapButton(page, name);
+	for (const name of ['Welcome back, Catch up', 'Sort them one by one']) await tapButton(page, name);
 
 	await expect(page.getByTestId('top-card').getByRole('heading', { name: /^Errand/ })).toBeVisible();
 });
