@@ -85,7 +85,8 @@ function createCardForm(
 
 	function changeFields(changes: Partial<CardFormValues>) {
 		setFields(changes);
-		void saveForm();
+		// A sheet adds its typed text when the app leaves the foreground, where no question can be answered.
+		void (context.adapters.lifecycle.isForeground() ? saveForm() : session.suspend());
 	}
 
 	function discardChanges() {
@@ -112,10 +113,9 @@ function createCardForm(
 				if (name !== undefined && !isApplyingStoredValues) handleEdit(name.split('.')[0] as CardFormField);
 			},
 		});
-		const unsubscribeFromLifecycle = context.adapters.lifecycle.subscribe(isForeground => {
-			// An open sheet adds its typed text to the form on the same event, so this waits for the other listeners.
-			queueMicrotask(() => void (isForeground ? session.resume() : session.suspend()));
-		});
+		const unsubscribeFromLifecycle = context.adapters.lifecycle.subscribe(
+			isForeground => void (isForeground ? session.resume() : session.suspend()),
+		);
 		return () => {
 			clearTimeout(autosaveTimer);
 			unsubscribeFromForm();

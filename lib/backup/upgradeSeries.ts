@@ -1,4 +1,4 @@
-import { isOccurrence, isTemplate, type Occurrence } from '@/lib/cards/cardState';
+import { isOccurrence, isPristine, isTemplate, type Occurrence } from '@/lib/cards/cardState';
 import { compareNullLast } from '@/lib/compare';
 import { addDays, getLaterDate } from '@/lib/dates/localDate';
 import { findPreviousOccurrence, isOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
@@ -83,6 +83,32 @@ function copyLocationsToParts(rows: RowSet): RowSet {
 	return { ...rows, cards, locationReminders };
 }
 
+/** Tomorrow left an unedited occurrence on the date of the next one, hidden until that one replaced it. */
+function skipMergedOccurrences(rows: RowSet): RowSet {
+	const rulesById = new Map(rows.rules.map(rule => [rule.id, rule]));
+	const deletedIds = new Set(
+		rows.exceptions.flatMap(row => (row.kind === 'deleted' ? [createOccurrenceId(row.ruleId, row.occurrenceDate)] : [])),
+	);
+	function isMerged(card: Card): boolean {
+		if (!isOccurrence(card) || card.status !== 'open' || !isPristine(card) || card.snoozeUntil !== null) return false;
+		const rule = rulesById.get(card.ruleId);
+		const nextDate = addDays(card.lastDealtDate ?? card.occurrenceDate, 1);
+		if (!rule || card.plannedDate !== nextDate || nextDate <= card.occurrenceDate) return false;
+		return isOccurrenceDate(rule, nextDate) && !deletedIds.has(createOccurrenceId(rule.id, nextDate));
+	}
+	const mergedIds = new Set<string | null>(rows.cards.filter(isMerged).map(card => card.id));
+	return {
+		...rows,
+		cards: rows.cards.filter(card => !mergedIds.has(card.id)),
+		steps: rows.steps.filter(step => !mergedIds.has(step.cardId)),
+		exceptions: rows.exceptions.map(row =>
+			mergedIds.has(createOccurrenceId(row.ruleId, row.occurrenceDate)) ? { ...row, kind: 'deleted', movedTo: null } : row,
+		),
+		hands: rows.hands.map(hand => ({ ...hand, cardIds: hand.cardIds.filter(id => !mergedIds.has(id)) })),
+		focusSessions: rows.focusSessions.map(row => (mergedIds.has(row.cardId) ? { ...row, cardId: null } : row)),
+	};
+}
+
 /** The released formats marked an edited occurrence as a whole, which arrives here as `['plannedDate']`. */
 function deriveCustomizedFields(rows: RowSet): RowSet {
 	const rulesById = new Map(rows.rules.map(rule => [rule.id, rule]));
@@ -98,12 +124,9 @@ function deriveCustomizedFields(rows: RowSet): RowSet {
 				name === 'steps' ? [listStepTexts(card), listStepTexts(template)] : [card[name], original[name]];
 			return JSON.stringify(value) !== JSON.stringify(originalValue);
 		});
-		// Tomorrow on an unedited occurrence left it on the date of the next one, which was to replace it.
-		const nextDate = addDays(card.lastDealtDate ?? card.occurrenceDate, 1);
-		const isMerged = !isEdited && card.plannedDate === nextDate && isOccurrenceDate(rule, nextDate);
 		const isKept = card.snoozeUntil !== null || (isEdited && names.length === 0);
 		if (isKept) return [...new Set([...names, 'plannedDate' as const])];
-		return names.filter(name => (name === 'plannedDate' ? !isMerged : isEdited));
+		return names.filter(name => isEdited || name === 'plannedDate');
 	}
 
 	const cards = rows.cards.map(card => {
@@ -121,6 +144,6 @@ export function upgradeSeries(rows: RowSet): RowSet {
 	const partsBySeries = groupRows(sortedRules, rule => getOriginalRuleId(rule.id));
 	// Each day of use has a hand. Taking the date from the data makes every upgrade of the same data equal.
 	const lastActiveDate = rows.hands.reduce((latestDate, hand) => getLaterDate(latestDate, hand.date), '0001-01-01');
-	const renamedRows = renameOccurrences(rows, partsBySeries);
+	const renamedRows = skipMergedOccurrences(renameOccurrences(rows, partsBySeries));
 	return deriveCustomizedFields(copyLocationsToParts(retireEarlierParts(renamedRows, partsBySeries, lastActiveDate)));
 }

@@ -4,7 +4,8 @@ import { deleteCard, hasCheckedStep, saveCard, saveRule, touchCard } from '@/lib
 import { getLaterDate } from '@/lib/dates/localDate';
 import { syncHandMembership } from '@/lib/deal/hand';
 import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
-import { isOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
+import { ValidationError } from '@/lib/errors';
+import { findNextOccurrence, isOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
 import type { Draft } from '@/lib/tables/Draft';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern, RecurrenceRule } from '@/types/recurrence';
@@ -64,13 +65,16 @@ export function changePattern(draft: Draft, series: Series, card: Occurrence, pa
 
 /** Skips the occurrences before `until`. One that the user has set is snoozed until then instead. */
 export function pauseSeries(draft: Draft, series: Series, until: LocalDate): void {
+	const pausedRule = { ...series.rule, pausedUntil: until };
+	// Without a later occurrence, no card would remain through which to end the pause.
+	if (findNextOccurrence(pausedRule, until) === null) throw new ValidationError('pauseAfterEnd');
 	for (const card of series.openOccurrences) {
 		if (getStandingDate(card) >= until) continue;
 		if (isPristine(card)) deleteCard(draft, card.id);
 		else if (card.snoozeUntil === series.rule.pausedUntil || (card.snoozeUntil ?? '') < until)
 			markSnoozed(draft, card, until);
 	}
-	saveRule(draft, { ...series.rule, pausedUntil: until });
+	saveRule(draft, pausedRule);
 	ensureOpenOccurrence(draft, series.rule.id);
 }
 

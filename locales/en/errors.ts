@@ -13,6 +13,7 @@ export const errors = {
 		estimateOutOfRange: 'An estimate can be 1 to {{limit}} minutes.',
 		dateInvalid: '{{value}} is not a date that a card can have.',
 		dateNotLater: 'Choose a day after today.',
+		pauseAfterEnd: 'The repeat ends before that day.',
 		ruleNeverMatches: 'That repeat has no dates.',
 		settingOutOfRange: 'That setting can be {{minimum}} to {{maximum}}.',
 		personEmpty: 'Type a name first.',

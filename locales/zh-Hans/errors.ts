@@ -15,6 +15,7 @@ export const errors: typeof english = {
 		estimateOutOfRange: '预计用时可以是 1 到 {{limit}} 分钟。',
 		dateInvalid: '{{value}} 不是可用的日期。',
 		dateNotLater: '请选择今天之后的日期。',
+		pauseAfterEnd: '重复在那天之前就结束了。',
 		ruleNeverMatches: '这个重复规则没有任何日期。',
 		settingOutOfRange: '这项设置的范围是 {{minimum}} 到 {{maximum}}。',
 		personEmpty: '请先输入名字。',

@@ -81,7 +81,8 @@ export class CardEditSession {
 	 */
 	async save({ isTyping = false } = {}): Promise<boolean> {
 		if (this.isCancelled) return false;
-		const names = this.listValidNames().filter(name => !(isTyping && name === 'steps' && this.hasErasedStep()));
+		// An edited value that equals the stored one is sent too, because an earlier save may still be in the queue.
+		const names = this.listValidNames([...this.editedNames]).filter(name => !(isTyping && name === 'steps' && this.hasErasedStep()));
 		const changes = this.pickValues(names);
 		const options = { scope: this.scope ?? 'single', baseline: this.initialCard };
 		if (names.length > 0 && !isSuccess(await updateCard(this.context, this.initialCard.id, changes, options))) {
@@ -121,9 +122,9 @@ export class CardEditSession {
 		return listChangedFields(this.getValues(), this.readStoredValues()).filter(name => this.editedNames.has(name));
 	}
 
-	private listValidNames(): CardFormField[] {
+	private listValidNames(names = this.listUnsavedNames()): CardFormField[] {
 		const card = this.readCard();
-		return this.listUnsavedNames().filter(name => !findFieldError(card, this.pickValues([name])));
+		return names.filter(name => !findFieldError(card, this.pickValues([name])));
 	}
 
 	private hasErasedStep(): boolean {

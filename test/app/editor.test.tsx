@@ -38,6 +38,22 @@ describe('typed text', () => {
 		expect((await readSavedCard(app)).notes).toBe('Two pages');
 	});
 
+	test('in the tag sheet is saved when the app goes to the background', async () => {
+		const app = await renderEditor();
+		await pressButton(/^Tags/);
+		await replaceText('Add a tag', 'work');
+		await app.setForeground(false);
+		expect((await readSavedCard(app)).tags).toEqual(['work']);
+	});
+
+	test('that cannot be saved is named when Complete is pressed', async () => {
+		const app = await renderEditor();
+		await replaceText('Title', '');
+		await pressButton('Complete');
+		await app.waitUntilIdle();
+		expect(app.state.toast.message).toBe('A card needs a title.');
+	});
+
 	test('stays in its input when the write fails', async () => {
 		const app = await renderEditor();
 		app.fakes.databaseFaults.isNextWriteFailing = true;

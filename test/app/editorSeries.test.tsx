@@ -15,7 +15,7 @@ function renderOccurrence() {
 test('the scope is asked once per visit', async () => {
 	const app = await renderOccurrence();
 	await pressControl('radio', 'High priority');
-	await pressButton('This and following');
+	await pressButton('All upcoming');
 	await pressControl('radio', 'Low priority');
 	await app.waitUntilIdle();
 	expect((await app.getCard(NEXT_OCCURRENCE_ID)).priority).toBe(1);
@@ -44,6 +44,42 @@ test('cancelling the scope question keeps the editor and its text', async () => 
 	await pressButton('Back');
 	await pressButton('Cancel');
 	expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Swim');
+});
+
+test('the changes can be discarded at the scope question', async () => {
+	const app = await renderOccurrence();
+	await replaceText('Title', 'Swim');
+	await pressButton('Back');
+	await pressButton('Discard the changes');
+	await screen.findByRole('tab', { name: 'Today' });
+	expect((await app.getCard(OCCURRENCE_ID)).title).toBe('Run');
+});
+
+test('the builder stays open and applies when its card lapses at midnight', async () => {
+	const app = await renderOccurrence();
+	await pressButton(/^Repeat/);
+	await app.setClock('2027-01-22T00:01');
+	await pressControl('radio', 'Week');
+	await pressButton('Set repeat');
+	await app.waitUntilIdle();
+	expect((await app.readRows()).rules).toMatchObject([{ freq: 'weekly' }]);
+});
+
+test('ending a repeat asks first', async () => {
+	const app = await renderOccurrence();
+	await pressButton(/^Repeat/);
+	await pressButton('Don’t repeat');
+	await screen.findByText('End this repeat?');
+	expect((await app.readRows()).rules).toMatchObject([{ until: null }]);
+});
+
+test('a paused series says so and can be resumed', async () => {
+	const rows = buildTestSeries('Run', { freq: 'daily', startDate: '2027-01-01', pausedUntil: '2027-01-21' });
+	const app = await renderApp({ path: `/card/${OCCURRENCE_ID}`, rows });
+	await screen.findByText(/^Paused until/);
+	await pressButton('Resume');
+	await app.waitUntilIdle();
+	expect(await app.getCard('Run_2027-01-14')).toMatchObject({ status: 'open' });
 });
 
 test('burning the whole series removes the other occurrences', async () => {

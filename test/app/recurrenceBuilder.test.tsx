@@ -1,6 +1,8 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { buildTestCard } from '@/test/support/builders';
+import { listOpenCards } from '@/lib/deck/listOpenCards';
+import { adjustWheel } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
@@ -55,6 +57,40 @@ test('a repeat can count from completion', async () => {
 	await pressControl('button', 'Set repeat');
 	await app.waitUntilIdle();
 	expect((await app.readRows()).rules).toMatchObject([{ isCompletionBased: true, byWeekday: [] }]);
+});
+
+describe('a card that is due on 25 January', () => {
+	async function chooseMonthDay(actionName, stepCount) {
+		const cards = [buildTestCard('Visa', { dueAt: '2027-01-25T23:59', isDueAllDay: true })];
+		const app = await renderApp({ path: '/card/Visa', rows: { cards } });
+		await pressControl('button', /^Repeat/);
+		await pressControl('radio', 'Month');
+		await pressControl('button', /^Day, /);
+		for (let index = 0; index < stepCount; index += 1) await adjustWheel('Day', actionName);
+		await pressControl('button', /^Set$|^Done$/);
+		await app.advanceTimers(1000);
+		return app;
+	}
+
+	test('keeps its deadline when it repeats on the 20th', async () => {
+		const app = await chooseMonthDay('decrement', 5);
+		await pressControl('button', 'Set repeat');
+		await app.waitUntilIdle();
+		expect(app.select(listOpenCards)).toMatchObject([{ plannedDate: '2027-01-20', dueAt: '2027-01-25T23:59' }]);
+	});
+
+	test('previews that repeating on the 28th moves its deadline', async () => {
+		await chooseMonthDay('increment', 3);
+		expect(screen.getByText(/^The deadline moves to .*28 Jan/)).toBeOnTheScreen();
+	});
+});
+
+test('a weekly rule can follow China’s workdays', async () => {
+	const app = await openBuilder();
+	await pressControl('switch', 'China’s workdays');
+	await pressControl('button', 'Set repeat');
+	await app.waitUntilIdle();
+	expect((await app.readRows()).rules).toMatchObject([{ byWeekday: [1, 2, 3, 4, 5], usesHolidayCalendar: true }]);
 });
 
 test('going back saves nothing', async () => {

@@ -13,9 +13,11 @@ import { buildTestCard, buildRowSet } from '@/test/support/builders';
 const olderCard = buildTestCard('card', { title: 'Older', updatedAt: EARLIER_INSTANT });
 const newerCard = buildTestCard('card', { title: 'Newer', updatedAt: LATER_INSTANT });
 const rule = buildRule('rule', { freq: 'daily', startDate: '2027-01-04' }, EARLIER_INSTANT);
+const template = buildTestCard('template', { ruleId: 'rule' });
 
 function mergePartialRows(local, incoming) {
-	return mergeRows(buildRowSet(local), buildRowSet(incoming)).rows;
+	const addTemplates = rows => buildRowSet({ cards: rows.rules?.map(() => template) ?? [], ...rows });
+	return mergeRows(addTemplates(local), addTemplates(incoming)).rows;
 }
 
 function createDeletedException(occurrenceDate) {

@@ -24,3 +24,8 @@ test.each([
 ])('a drag of %d points passes a row at its middle and lands at index %d', (offset, expectedIndex) => {
 	expect(findDropIndex([40, 40, 80, 40], 1, offset)).toBe(expectedIndex);
 });
+
+test('a pasted list loses its bullets and numbers', () => {
+	const steps = setStepText([{ id: 'a', text: '' }], 0, '- eggs\n2. milk\n• [ ] tea', () => 'new');
+	expect(steps.map(step => step.text)).toEqual(['eggs', 'milk', 'tea']);
+});

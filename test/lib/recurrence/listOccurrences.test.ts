@@ -132,3 +132,21 @@ describe.each(TEST_TIME_ZONES)('in %s', timeZone => {
 		expect(listOccurrences(rule, '2027-01-01', '2027-12-31')).toEqual(['2027-01-30']);
 	});
 });
+
+describe('China’s workdays', () => {
+	const WORKDAY_RULE = { freq: 'weekly', byWeekday: [1, 2, 3, 4, 5], startDate: '2027-02-01', usesHolidayCalendar: true };
+	const holidays = { '2027-02-04': 'restDay', '2027-02-05': 'restDay', '2027-02-07': 'workday' };
+	const listDays = rule => listOccurrences(rule, '2027-02-03', '2027-02-08').map(date => Number(date.slice(8)));
+
+	test('skip the rest days and include the make-up workdays', () => {
+		expect(listDays({ ...WORKDAY_RULE, holidays })).toEqual([3, 7, 8]);
+	});
+
+	test('are Monday to Friday without data', () => {
+		expect(listDays(WORKDAY_RULE)).toEqual([3, 4, 5, 8]);
+	});
+
+	test('count only the days that occur', () => {
+		expect(listDays({ ...WORKDAY_RULE, holidays, count: 4 })).toEqual([3, 7]);
+	});
+});

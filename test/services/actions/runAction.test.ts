@@ -92,7 +92,7 @@ test('a later write to the same card withdraws the undo', async () => {
 test('a later write to another card keeps the undo', async () => {
 	const app = await startTestApp({ rows });
 	await completeCard(app.context, 'a');
-	await updateCard(app.context, 'd', { title: 'renamed' });
+	await updateCard(app.context, 'd', { title: 'renamed' }, { baseline: await app.getCard('d') });
 	await app.undo();
 	expect((await app.getCard('a')).status).toBe('open');
 });

@@ -1,4 +1,5 @@
-import { appendSteps, setStepDone, setSteps } from '@/services/cards/steps';
+import { appendSteps, setStepDone } from '@/services/cards/steps';
+import { updateCard } from '@/services/cards/updateCard';
 import { buildTestCard, buildTestSteps } from '@/test/support/builders';
 import { startTestApp } from '@/test/support/startTestApp';
 
@@ -30,12 +31,35 @@ test('unchecking a step reopens a card that was completed on an earlier day', as
 test('reordered steps keep their checks', async () => {
 	const app = await startTestApp({ rows });
 	await checkSteps(app, ['one']);
-	await setSteps(app.context, 'a', rows.steps.toReversed());
+	await updateCard(app.context, 'a', { steps: rows.steps.toReversed() });
 	expect((await app.readRows()).steps.map(({ id, done }) => [id, done])).toEqual([
 		['three', false],
 		['two', false],
 		['one', true],
 	]);
+});
+
+test.each([
+	[true, 'done'],
+	[false, 'open'],
+])('deleting the last unchecked step with autoCompleteSteps %p leaves the card %s', async (autoCompleteSteps, status) => {
+	const app = await startTestApp({ rows, settings: { autoCompleteSteps } });
+	await checkSteps(app, ['one', 'two']);
+	await updateCard(app.context, 'a', { steps: rows.steps.slice(0, 2) });
+	expect((await app.getCard('a')).status).toBe(status);
+});
+
+test('deleting every step leaves the card open', async () => {
+	const app = await startTestApp({ rows });
+	await updateCard(app.context, 'a', { steps: [] });
+	expect((await app.getCard('a')).status).toBe('open');
+});
+
+test('adding a step reopens a done card', async () => {
+	const app = await startTestApp({ rows });
+	await checkSteps(app, STEP_IDS);
+	await appendSteps(app.context, 'a', ['four']);
+	expect((await app.getCard('a')).status).toBe('open');
 });
 
 test('appended steps follow the existing ones, without empty ones', async () => {

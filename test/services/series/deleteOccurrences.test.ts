@@ -1,9 +1,10 @@
 import { completeCard } from '@/services/cards/completeCard';
 import { purgeCard } from '@/services/cards/purgeCards';
+import { rescheduleCard } from '@/services/cards/rescheduleCard';
 import { listDeletedCards, restoreCard, softDeleteCard } from '@/services/cards/softDeleteCard';
 import { updateCard } from '@/services/cards/updateCard';
 
-import { DAILY, listCalendarDates, listOpenIds, startSeriesApp } from './startSeriesApp';
+import { DAILY, listCalendarDates, listOpenIds, startSeriesApp, WEDNESDAYS } from './startSeriesApp';
 
 const FOUR_DAYS = { ...DAILY, count: 4 };
 
@@ -51,6 +52,20 @@ describe('this and following', () => {
 		const app = await startSeriesApp(DAILY);
 		await softDeleteCard(app.context, 's_2027-01-16', 'following');
 		expect((await app.readRows()).rules).toMatchObject([{ until: '2027-01-15' }]);
+	});
+
+	test('ends the rule before the date to which the card was moved', async () => {
+		const app = await startSeriesApp(WEDNESDAYS);
+		await rescheduleCard(app.context, 's_2027-01-13', '2027-01-30', null);
+		await softDeleteCard(app.context, 's_2027-01-13', 'following');
+		expect(listCalendarDates(app)).toEqual(['01-20', '01-27']);
+	});
+
+	test('does not bring back a lapsed occurrence after the purge', async () => {
+		const app = await startSeriesApp({ ...DAILY, startDate: '2027-01-01' });
+		await softDeleteCard(app.context, 's_2027-01-13', 'following');
+		await purgeCard(app.context, 's_2027-01-13');
+		expect(listOpenIds(app)).toEqual([]);
 	});
 
 	test('sends later materialized occurrences to the ash heap', async () => {

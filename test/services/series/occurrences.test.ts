@@ -1,7 +1,9 @@
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import { postponeCard, rescheduleCard } from '@/services/cards/rescheduleCard';
 import { snoozeCard } from '@/services/cards/snoozeCard';
-import { softDeleteCard } from '@/services/cards/softDeleteCard';
+import { startFocus } from '@/services/focus/sessionActions';
+import { setRecurrence } from '@/services/series/seriesActions';
+import { restoreCard, softDeleteCard } from '@/services/cards/softDeleteCard';
 import { setStepDone } from '@/services/cards/steps';
 import { updateCard } from '@/services/cards/updateCard';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
@@ -47,6 +49,28 @@ test('dragging a future occurrence moves only that one', async () => {
 	expect(listCalendarDates(app)).toEqual(['01-13', '01-22', '01-27']);
 });
 
+test('an occurrence dragged onto the next one keeps its deadline', async () => {
+	const app = await startSeriesApp(WEDNESDAYS, { fields: { dueAt: '2027-01-14T18:00' } });
+	await rescheduleCard(app.context, TODAY_ID, '2027-01-20', null);
+	await app.relaunch('2027-01-20T09:00');
+	expect(await app.getCard(TODAY_ID)).toMatchObject({ status: 'open', dueAt: '2027-01-14T18:00' });
+});
+
+test.each([
+	['moved', context => rescheduleCard(context, 's_2027-02-24', '2027-02-25', null)],
+	['edited', context => updateCard(context, 's_2027-02-24', { notes: 'recital' })],
+])('the Deck shows the next occurrence beside a later one that was %s', async (_, runAction) => {
+	const app = await startSeriesApp({ ...WEDNESDAYS, startDate: '2027-01-20' });
+	await runAction(app.context);
+	expect(listOpenIds(app).sort()).toEqual(['s_2027-01-20', 's_2027-02-24']);
+});
+
+test('the Deck shows the next occurrence when the current one was moved past it', async () => {
+	const app = await startSeriesApp(WEDNESDAYS);
+	await rescheduleCard(app.context, TODAY_ID, '2027-01-30', null);
+	expect(listOpenIds(app).sort()).toEqual([TODAY_ID, 's_2027-01-20']);
+});
+
 test.each(TEST_TIME_ZONES)('daily 09:00 stays 09:00 across DST in %s', async timeZone => {
 	setTimeZone(timeZone);
 	const app = await startSeriesApp(DAILY, { fields: { plannedTime: '09:00' }, now: '2027-03-01T08:00' });
@@ -71,14 +95,37 @@ describe('missed occurrences', () => {
 
 	test.each([
 		['edited', context => updateCard(context, TODAY_ID, { notes: 'bring a towel' })],
-		['with a checked step', context => setStepDone(context, TODAY_ID, `${TODAY_ID}:0`, true)],
+		['moved to a date that has passed', context => rescheduleCard(context, TODAY_ID, '2027-01-15', null)],
+		['moved onto the date of the next', context => rescheduleCard(context, TODAY_ID, '2027-01-20', null)],
+		['snoozed to a date that has passed', context => snoozeCard(context, TODAY_ID, '2027-01-15')],
 		['moved to a date still ahead', context => rescheduleCard(context, TODAY_ID, '2027-01-22', null)],
 		['snoozed to a date still ahead', context => snoozeCard(context, TODAY_ID, '2027-01-22')],
-	])('one that is %s outlasts the next', async (_, runAction) => {
+	])('one that is %s stays beside the next', async (_, runAction) => {
 		const app = await startSeriesApp(WEDNESDAYS, { stepTexts: ['one', 'two'] });
 		await runAction(app.context);
 		await app.relaunch('2027-01-20T09:00');
 		expect(listOpenIds(app).sort()).toEqual([TODAY_ID, 's_2027-01-20']);
+	});
+
+	test.each([
+		['a checked step', (context, cardId) => setStepDone(context, cardId, `${cardId}:0`, true)],
+		['a focus session', (context, cardId) => startFocus(context, cardId, 25)],
+	])('%s on each of three days leaves one card', async (_, runAction) => {
+		const app = await startSeriesApp(DAILY, { stepTexts: ['one', 'two'] });
+		for (const day of [13, 14, 15]) {
+			await runAction(app.context, `s_2027-01-${day}`);
+			await app.setClock(`2027-01-${day}T12:00`);
+			await app.setClock(`2027-01-${day + 1}T09:00`);
+		}
+		expect(listOpenIds(app)).toEqual(['s_2027-01-16']);
+	});
+
+	test('the focus session of a lapsed one stays in the history', async () => {
+		const app = await startSeriesApp(DAILY);
+		await startFocus(app.context, TODAY_ID, 25);
+		await app.setClock('2027-01-13T12:00');
+		await app.setClock('2027-01-14T09:00');
+		expect((await app.readRows()).focusSessions).toMatchObject([{ cardId: null, minutes: 25 }]);
 	});
 
 	test('one that was moved past the next is still there on its new date', async () => {
@@ -118,6 +165,34 @@ describe('postponing onto the date of the next occurrence', () => {
 		await app.setClock('2027-01-14T09:00');
 		expect(listOpenIds(app)).toEqual(['s_2027-01-14']);
 	});
+
+	test('says that the cards were merged', async () => {
+		const app = await startSeriesApp(DAILY);
+		await postponeCard(app.context, TODAY_ID);
+		expect(app.state.toast.message).toBe('Merged with tomorrow’s: s');
+	});
+
+	test('can be undone', async () => {
+		const app = await startSeriesApp(DAILY);
+		const expectedRows = await app.readRows();
+		await postponeCard(app.context, TODAY_ID);
+		await app.undo();
+		expect(await app.readRows()).toEqual(expectedRows);
+	});
+
+	test('keeps an edited occurrence beside the next', async () => {
+		const app = await startSeriesApp({ ...DAILY, count: 2 });
+		await updateCard(app.context, TODAY_ID, { notes: 'bring a towel' });
+		await postponeCard(app.context, TODAY_ID);
+		expect(listCalendarDates(app)).toEqual(['01-14', '01-14']);
+	});
+
+	test('keeps the occurrence when the next one was deleted', async () => {
+		const app = await startSeriesApp({ ...DAILY, count: 2 });
+		await softDeleteCard(app.context, 's_2027-01-14');
+		await postponeCard(app.context, TODAY_ID);
+		expect(listOpenIds(app)).toEqual([TODAY_ID]);
+	});
 });
 
 describe('a completion-based rule', () => {
@@ -139,7 +214,49 @@ describe('a completion-based rule', () => {
 	test('goes on after a completion one whole interval early', async () => {
 		const app = await startSeriesApp({ ...EVERY_THREE_DAYS, startDate: '2027-01-16' });
 		await completeCard(app.context, 's_2027-01-16');
-		expect(listCalendarDates(app)).toEqual(['01-17']);
+		expect(listCalendarDates(app)).toEqual(['01-16']);
+	});
+
+	test('counts from today however many occurrences are finished today', async () => {
+		const app = await startSeriesApp(EVERY_THREE_DAYS);
+		for (let count = 0; count < 3; count += 1) await completeCard(app.context, listOpenIds(app)[0]);
+		await app.relaunch();
+		expect(listCalendarDates(app)).toEqual(['01-16']);
+	});
+
+	test.each([
+		['reopening', completeCard, reopenCard],
+		['restoring', softDeleteCard, restoreCard],
+	])('%s an occurrence takes back the next', async (_, handleCard, reverse) => {
+		const app = await startSeriesApp(EVERY_THREE_DAYS);
+		await handleCard(app.context, TODAY_ID);
+		await app.relaunch('2027-01-17T09:00');
+		await reverse(app.context, TODAY_ID);
+		await app.relaunch('2027-01-21T09:00');
+		expect(listOpenIds(app)).toEqual([TODAY_ID]);
+	});
+
+	test('reopening returns the count that the completion used', async () => {
+		const app = await startSeriesApp({ ...EVERY_THREE_DAYS, count: 2 });
+		await completeCard(app.context, TODAY_ID);
+		await reopenCard(app.context, TODAY_ID);
+		await completeCard(app.context, TODAY_ID);
+		expect(listCalendarDates(app)).toEqual(['01-16']);
+	});
+
+	test('reopening keeps an edited next occurrence as an ordinary card', async () => {
+		const app = await startSeriesApp(EVERY_THREE_DAYS);
+		await completeCard(app.context, TODAY_ID);
+		await updateCard(app.context, 's_2027-01-16', { notes: 'use the new filter' });
+		await reopenCard(app.context, TODAY_ID);
+		expect(await app.getCard('s_2027-01-16')).toMatchObject({ notes: 'use the new filter', ruleId: null });
+	});
+
+	test('changing its start after a drag moves the one occurrence', async () => {
+		const app = await startSeriesApp(EVERY_THREE_DAYS);
+		await rescheduleCard(app.context, TODAY_ID, '2027-01-15', null);
+		await setRecurrence(app.context, TODAY_ID, { ...EVERY_THREE_DAYS, startDate: '2027-01-20' });
+		expect(listCalendarDates(app)).toEqual(['01-20']);
 	});
 
 	test('ends after its count', async () => {
