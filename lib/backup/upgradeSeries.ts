@@ -87,7 +87,9 @@ function copyLocationsToParts(rows: RowSet): RowSet {
 function skipMergedOccurrences(rows: RowSet): RowSet {
 	const rulesById = new Map(rows.rules.map(rule => [rule.id, rule]));
 	const deletedIds = new Set(
-		rows.exceptions.flatMap(row => (row.kind === 'deleted' ? [createOccurrenceId(row.ruleId, row.occurrenceDate)] : [])),
+		rows.exceptions.flatMap(row =>
+			row.kind === 'deleted' ? [createOccurrenceId(row.ruleId, row.occurrenceDate)] : [],
+		),
 	);
 	function isMerged(card: Card): boolean {
 		if (!isOccurrence(card) || card.status !== 'open' || !isPristine(card) || card.snoozeUntil !== null) return false;
@@ -102,7 +104,9 @@ function skipMergedOccurrences(rows: RowSet): RowSet {
 		cards: rows.cards.filter(card => !mergedIds.has(card.id)),
 		steps: rows.steps.filter(step => !mergedIds.has(step.cardId)),
 		exceptions: rows.exceptions.map(row =>
-			mergedIds.has(createOccurrenceId(row.ruleId, row.occurrenceDate)) ? { ...row, kind: 'deleted', movedTo: null } : row,
+			mergedIds.has(createOccurrenceId(row.ruleId, row.occurrenceDate))
+				? { ...row, kind: 'deleted', movedTo: null }
+				: row,
 		),
 		hands: rows.hands.map(hand => ({ ...hand, cardIds: hand.cardIds.filter(id => !mergedIds.has(id)) })),
 		focusSessions: rows.focusSessions.map(row => (mergedIds.has(row.cardId) ? { ...row, cardId: null } : row)),

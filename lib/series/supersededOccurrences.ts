@@ -13,7 +13,9 @@ function isInUse(tables: Tables, card: Occurrence, date: LocalDate): boolean {
 	return (
 		getHandCardIds(tables, date).includes(card.id) ||
 		(card.extraReminderAt !== null && toLocalDate(new Date(card.extraReminderAt)) >= date) ||
-		[...tables.focusSessions.values()].some(session => session.cardId === card.id && session.endedAt === null)
+		[...tables.focusSessions.values()].some(
+			session => session.cardId === card.id && session.endedAt === null && session.pausedAt === null,
+		)
 	);
 }
 

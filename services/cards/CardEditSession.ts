@@ -82,7 +82,9 @@ export class CardEditSession {
 	async save({ isTyping = false } = {}): Promise<boolean> {
 		if (this.isCancelled) return false;
 		// An edited value that equals the stored one is sent too, because an earlier save may still be in the queue.
-		const names = this.listValidNames([...this.editedNames]).filter(name => !(isTyping && name === 'steps' && this.hasErasedStep()));
+		const names = this.listValidNames([...this.editedNames]).filter(
+			name => !(isTyping && name === 'steps' && this.hasErasedStep()),
+		);
 		const changes = this.pickValues(names);
 		const options = { scope: this.scope ?? 'single', baseline: this.initialCard };
 		if (names.length > 0 && !isSuccess(await updateCard(this.context, this.initialCard.id, changes, options))) {

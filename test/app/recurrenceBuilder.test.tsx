@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { buildTestCard } from '@/test/support/builders';
 import { listOpenCards } from '@/lib/deck/listOpenCards';
+import { buildTestCard } from '@/test/support/builders';
 import { adjustWheel } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 

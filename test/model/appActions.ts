@@ -4,7 +4,7 @@ import { parseBackup } from '@/lib/backup/parseBackup';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { isTemplate } from '@/lib/cards/cardState';
 import { exportCsv } from '@/lib/export/exportCsv';
-import { parseImportFile } from '@/lib/import/parseImportFile';
+import { wasDeletedWithSeries } from '@/lib/series/deleteOccurrences';
 import { isSuccess } from '@/services/actions/runAction';
 import { undoAction } from '@/services/actions/undoAction';
 import { deleteAllData } from '@/services/backup/deleteAllData';
@@ -18,8 +18,10 @@ import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActi
 import { dealAdditionalCards, dealCardOverBudget } from '@/services/hand/dealAdditionalCards';
 import { importCards } from '@/services/import/importCards';
 import { updateSettings } from '@/services/settings/updateSettings';
+import { parseContents } from '@/test/support/importFiles';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
+import { runSeriesAction } from './cardActions';
 import { pickFields, pickPattern } from './randomValues';
 
 const CLOCK_JUMPS_MS = [
@@ -37,9 +39,8 @@ function mergeOwnBackup(world) {
 	return mergeBackup(world.context, exportBackup(world));
 }
 
-async function importOwnCsv({ app, context, rows }) {
-	const bytes = new TextEncoder().encode(exportCsv(rows));
-	await importCards(context, await parseImportFile(bytes, app.fakes.clock.getNow()));
+async function importOwnCsv({ context, rows }) {
+	if (rows.cards.length > 0) await importCards(context, await parseContents(exportCsv(rows)));
 }
 
 async function pickDeletedCard({ context, random }) {
@@ -70,9 +71,8 @@ export const APP_ACTIONS = {
 		const card = await pickDeletedCard(world);
 		if (!card) return;
 		const entry = model.cards.get(card.id);
-		const isSaved = isSuccess(await restoreCard(context, card.id));
-		if (!isSaved) return;
-		model.recordUndo(world.app.state.toast.id, card.id, entry);
+		model.touchedRuleIds.add(card.ruleId);
+		if (!isSuccess(await runSeriesAction(world, card, () => restoreCard(context, card.id)))) return;
 		if (entry?.status === 'burned') model.setStatus(card.id, entry.previousStatus);
 	},
 
@@ -80,8 +80,11 @@ export const APP_ACTIONS = {
 		const card = await pickDeletedCard(world);
 		if (!card) return;
 		const isFailing = world.app.fakes.databaseFaults.isNextWriteFailing;
+		const { tables } = world.app.state;
 		await purgeCard(world.context, card.id);
-		if (!isFailing && !isTemplate(card)) world.model.setStatus(card.id, 'purged');
+		if (isFailing) return;
+		const isPurged = other => other.id === card.id || (isTemplate(card) && wasDeletedWithSeries(tables, other, card));
+		for (const { id } of world.rows.cards.filter(isPurged)) world.model.setStatus(id, 'purged');
 	},
 
 	async undo({ app, context, model }) {
@@ -122,6 +125,7 @@ export const APP_ACTIONS = {
 			{ dealSize: random.getInteger(1, 9) },
 			{ budgetMin: random.pickItem([null, 30]) },
 			{ closingTime: random.pickItem(['18:00', '22:00', '24:00']) },
+			{ dayStartTime: random.pickItem(['00:00', '04:00']) },
 			{ autoCompleteSteps: random.pickItem([true, false]) },
 			{ language: random.pickItem(['en', 'zh-Hans']) },
 		]);

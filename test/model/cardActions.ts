@@ -1,15 +1,19 @@
+import { readAllRows } from '@/db/rowSet';
 import { listSteps } from '@/lib/cards/findCard';
+import { addDays } from '@/lib/dates/localDate';
 import { isSuccess } from '@/services/actions/runAction';
+import { runQuery } from '@/services/actions/runQuery';
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import { postponeCard, rescheduleCard } from '@/services/cards/rescheduleCard';
 import { snoozeCard, unsnoozeCard } from '@/services/cards/snoozeCard';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
-import { appendSteps, setStepDone, setSteps } from '@/services/cards/steps';
+import { appendSteps, setStepDone } from '@/services/cards/steps';
 import { clearDelegation, updateCard } from '@/services/cards/updateCard';
 import { startFocus } from '@/services/focus/sessionActions';
-import { addCardToHand, moveCardToTop } from '@/services/hand/addCardToHand';
+import { addCardToHand, moveCardToBottom, moveCardToTop } from '@/services/hand/addCardToHand';
+import { setPinnedCards } from '@/services/nextHand/pinnedCards';
 import { removeLocationReminder, setLocationReminder } from '@/services/places/setLocationReminder';
-import { setRecurrence } from '@/services/series/seriesActions';
+import { setRecurrence, setSeriesPause } from '@/services/series/seriesActions';
 import { delegateCard, planCardForToday, scheduleCard } from '@/services/triage/triageCard';
 import { POST_OFFICE } from '@/test/support/reminders';
 
@@ -17,66 +21,100 @@ import { pickDate, pickFields, pickPattern, pickTime } from './randomValues';
 
 const LOCATION = { label: 'Post office', ...POST_OFFICE, radiusM: 200 };
 
-function pickScope({ random }) {
-	return random.pickItem(['single', 'following']);
-}
-
 function listCardSteps({ app }, card) {
 	return listSteps(app.state.tables, app.state.planningDate, card);
 }
 
+/** Runs an action that can change the status of other occurrences in the series of `card`. */
+export async function runSeriesAction({ app, context, model }, card, runAction) {
+	const result = await runAction();
+	if (card.ruleId === null) return result;
+	model.acceptStatusChanges(await runQuery(context, readAllRows), card.ruleId, app.fakes.clock.getNow().getTime());
+	return result;
+}
+
+/** Wraps an action that edits or places one card. */
+function trackUserChange(runAction) {
+	return async (world, card) => {
+		const { status } = await runAction(world, card);
+		if (status === 'saved' && card.status === 'open') world.model.markSetByUser(card.id);
+	};
+}
+
+/** The actions after which a series still counts as untouched. */
+export const NON_EDITING_ACTION_NAMES = [
+	'completeCard',
+	'checkStep',
+	'startFocus',
+	'moveCardToTop',
+	'moveCardToBottom',
+];
+
 /** Actions on one card. Each one that changes a status also records the expected result in the model. */
 export const CARD_ACTIONS = {
 	async completeCard({ context, model }, card) {
-		const isSaved = isSuccess(await completeCard(context, card.id));
-		if (isSaved) model.setStatus(card.id, 'done');
+		if (isSuccess(await completeCard(context, card.id))) model.setStatus(card.id, 'done');
 	},
 
 	async reopenCard({ context, model }, card) {
-		const isSaved = isSuccess(await reopenCard(context, card.id));
-		if (isSaved) model.setStatus(card.id, 'open');
+		if (isSuccess(await reopenCard(context, card.id))) model.setStatus(card.id, 'open');
 	},
 
-	async softDeleteCard({ app, context, model, random }, card) {
+	async softDeleteCard(world, card) {
+		const { app, context, model, random } = world;
 		const scope = card.status === 'open' ? random.pickItem(['single', 'single', 'following', 'series']) : 'single';
-		const isSaved = isSuccess(await softDeleteCard(context, card.id, scope));
+		const isSaved = isSuccess(await runSeriesAction(world, card, () => softDeleteCard(context, card.id, scope)));
 		const burnedAtMs = app.fakes.clock.getNow().getTime();
 		if (isSaved && (scope !== 'series' || card.ruleId === null)) {
 			model.setStatus(card.id, 'burned', { previousStatus: card.status, burnedAtMs });
 		}
 	},
 
-	async toggleStep(world, card) {
-		const { app, context, model, random } = world;
-		const steps = listCardSteps(world, card);
-		if (steps.length === 0) return;
-		const step = random.pickItem(steps);
-		const isSaved = isSuccess(await setStepDone(context, card.id, step.id, !step.done));
-		const isLastOpenStep = !step.done && steps.every(other => other.done || other === step);
-		if (isSaved && step.done) model.setStatus(card.id, 'open');
-		if (isSaved && isLastOpenStep && app.state.tables.settings.autoCompleteSteps) model.setStatus(card.id, 'done');
+	async checkStep(world, card) {
+		const { app, context, model } = world;
+		const [step, ...otherSteps] = listCardSteps(world, card).filter(({ done }) => !done);
+		if (!step || !isSuccess(await setStepDone(context, card.id, step.id, true))) return;
+		if (otherSteps.length === 0 && app.state.tables.settings.autoCompleteSteps) model.setStatus(card.id, 'done');
 	},
 
-	async setRecurrence(world, card) {
-		const pattern = world.random.pickItem([null, pickPattern(world), pickPattern(world)]);
-		await setRecurrence(world.context, card.id, pattern);
+	async uncheckStep(world, card) {
+		const step = listCardSteps(world, card).find(({ done }) => done);
+		if (step && isSuccess(await setStepDone(world.context, card.id, step.id, false)))
+			world.model.setStatus(card.id, 'open');
 	},
 
-	setSteps(world, card) {
-		const steps = [{ text: 'first' }, ...listCardSteps(world, card).slice(0, 1)];
-		return setSteps(world.context, card.id, steps, pickScope(world));
+	async appendSteps({ context, model }, card) {
+		if (isSuccess(await appendSteps(context, card.id, ['last']))) model.markSetByUser(card.id);
 	},
-	appendSteps: ({ context }, card) => appendSteps(context, card.id, ['last']),
-	updateCard: (world, card) => updateCard(world.context, card.id, pickFields(world), { scope: pickScope(world) }),
-	postponeCard: ({ context }, card) => postponeCard(context, card.id),
-	rescheduleCard: (world, card) => rescheduleCard(world.context, card.id, pickDate(world), pickTime(world)),
-	snoozeCard: (world, card) => snoozeCard(world.context, card.id, pickDate(world, 1)),
+
+	async editSeries(world, card) {
+		if (card.status !== 'open') return;
+		const changes = world.random.pickItem([pickFields(world), { steps: [{ text: 'first' }, { text: 'second' }] }]);
+		const { status } = await updateCard(world.context, card.id, changes, { scope: 'series' });
+		// What the user had set on this occurrence may now belong to the series.
+		if (status === 'saved' && card.ruleId !== null) world.model.cards.delete(card.id);
+	},
+
+	setRecurrence: (world, card) =>
+		setRecurrence(world.context, card.id, world.random.pickItem([null, pickPattern(world), pickPattern(world)])),
+	setSeriesPause: (world, card) =>
+		setSeriesPause(world.context, card.id, world.random.pickItem([null, pickDate(world, 1)])),
+	updateCard: trackUserChange((world, card) => updateCard(world.context, card.id, pickFields(world))),
+	postponeCard: (world, card) => runSeriesAction(world, card, () => postponeCard(world.context, card.id)),
+	async rescheduleCard(world, card) {
+		const date = pickDate(world);
+		const { status } = await rescheduleCard(world.context, card.id, date, pickTime(world));
+		if (status === 'saved' && date !== card.plannedDate) world.model.markSetByUser(card.id);
+	},
+	snoozeCard: trackUserChange((world, card) => snoozeCard(world.context, card.id, pickDate(world, 1))),
 	unsnoozeCard: ({ context }, card) => unsnoozeCard(context, card.id),
 	addCardToHand: ({ context }, card) => addCardToHand(context, card.id),
+	pinForTomorrow: ({ app, context }, card) => setPinnedCards(context, addDays(app.state.planningDate, 1), [card.id]),
 	moveCardToTop: ({ context }, card) => moveCardToTop(context, card.id),
+	moveCardToBottom: ({ context }, card) => moveCardToBottom(context, card.id),
 	planCardForToday: ({ context }, card) => planCardForToday(context, card.id),
 	scheduleCard: (world, card) => scheduleCard(world.context, card.id, pickDate(world, 0), null),
-	delegateCard: ({ context }, card) => delegateCard(context, card.id, 'Lin'),
+	delegateCard: trackUserChange(({ context }, card) => delegateCard(context, card.id, 'Lin')),
 	clearDelegation: ({ context }, card) => clearDelegation(context, card.id),
 	startFocus: ({ context }, card) => startFocus(context, card.id, 25),
 	setLocationReminder: ({ context }, card) => setLocationReminder(context, card.id, LOCATION),

@@ -1,4 +1,5 @@
 import { summarizeHand } from '@/lib/deal/hand';
+import { parseOccurrenceId } from '@/lib/series/occurrenceId';
 import { addDraftCards } from '@/services/capture/addDraftCards';
 import { updateDraft } from '@/services/capture/drafts';
 import { handleFinishLink } from '@/services/capture/finishLink';
@@ -6,18 +7,9 @@ import { handleNotificationAction } from '@/services/reminders/handleNotificatio
 import { FAR_AWAY, movePhone, POST_OFFICE } from '@/test/support/reminders';
 import { NOTIFICATION_ACTIONS } from '@/types/adapters/reminders';
 
-const SHARED_TEXTS = ['Call Lin tomorrow 9am', '每天晚上十一点 吃药', 'Rent due Friday #home'];
+import { runSeriesAction } from './cardActions';
 
-/** Records in the model what the undo of an action on `cardId` reverts, and what the action did if it succeeded. */
-async function trackCardAction({ app, model }, cardId, runAction, expectedStatus) {
-	const { toast: previousToast } = app.state;
-	const previousEntry = model.cards.get(cardId);
-	await runAction();
-	const { toast } = app.state;
-	if (toast === previousToast || !toast?.undoChanges) return;
-	model.recordUndo(toast.id, cardId, previousEntry);
-	if (expectedStatus) model.setStatus(cardId, expectedStatus);
-}
+const SHARED_TEXTS = ['Call Lin tomorrow 9am', '每天晚上十一点 吃药', 'Rent due Friday #home'];
 
 /** Actions that reach the app from elsewhere on the phone. */
 export const EXTERNAL_ACTIONS = {
@@ -27,17 +19,24 @@ export const EXTERNAL_ACTIONS = {
 	},
 
 	async pressNotificationAction(world) {
-		const { delivered } = world.app.fakes.notifier;
+		const { app, context, model, random } = world;
+		const delivered = app.fakes.notifier.delivered.filter(({ body }) => body.cardId !== null);
 		if (delivered.length === 0) return;
-		const { id: notificationId, body } = world.random.pickItem(delivered);
-		const event = { action: world.random.pickItem(NOTIFICATION_ACTIONS), cardId: body.cardId, notificationId };
-		const expectedStatus = event.action === 'complete' ? 'done' : undefined;
-		await trackCardAction(world, body.cardId, () => handleNotificationAction(world.context, event), expectedStatus);
+		const { id: notificationId, body } = random.pickItem(delivered);
+		const event = { action: random.pickItem(NOTIFICATION_ACTIONS), cardId: body.cardId, notificationId };
+		const ruleId = parseOccurrenceId(body.cardId)?.ruleId ?? null;
+		const previousToast = app.state.toast;
+		await runSeriesAction(world, { ruleId }, () => handleNotificationAction(context, event));
+		const isSaved = app.state.toast !== previousToast && app.state.toast?.undoChanges;
+		if (event.action !== 'complete') model.touchedRuleIds.add(ruleId);
+		else if (isSaved) model.setStatus(body.cardId, 'done');
 	},
 
-	async openFinishLink(world) {
-		const [topCard] = world.app.select(summarizeHand).openCards;
-		if (topCard) await trackCardAction(world, topCard.id, () => handleFinishLink(world.context, false), 'done');
+	async openFinishLink({ app, context, model }) {
+		const [topCard] = app.select(summarizeHand).openCards;
+		const previousToast = app.state.toast;
+		if (topCard) await handleFinishLink(context, false);
+		if (app.state.toast !== previousToast && app.state.toast?.undoChanges) model.setStatus(topCard.id, 'done');
 	},
 
 	movePhone: ({ app, random }) => movePhone(app, random.pickItem([POST_OFFICE, FAR_AWAY])),

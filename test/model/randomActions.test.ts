@@ -4,7 +4,7 @@ import { createRandom } from '@/test/support/createRandom';
 import { startPermittedApp } from '@/test/support/reminders';
 
 import { APP_ACTIONS, SYSTEM_EVENTS } from './appActions';
-import { CARD_ACTIONS } from './cardActions';
+import { CARD_ACTIONS, NON_EDITING_ACTION_NAMES } from './cardActions';
 import { EXTERNAL_ACTIONS } from './externalActions';
 import { listViolations } from './invariants';
 import { Model } from './Model';
@@ -29,13 +29,10 @@ async function createWorld(seed) {
 }
 
 async function runCardAction(world, card) {
-	const { app, model, random } = world;
+	const { model, random } = world;
 	const name = random.pickItem(Object.keys(CARD_ACTIONS));
-	const previousToast = app.state.toast;
-	const previousEntry = model.cards.get(card.id);
+	if (!NON_EDITING_ACTION_NAMES.includes(name)) model.touchedRuleIds.add(card.ruleId);
 	await CARD_ACTIONS[name](world, card);
-	if (app.state.toast && app.state.toast !== previousToast)
-		model.recordUndo(app.state.toast.id, card.id, previousEntry);
 	return `${name} ${card.id}`;
 }
 
@@ -47,17 +44,20 @@ async function runNamedAction(world, actions) {
 
 /** Runs one random action and returns its description. */
 async function runRandomAction(world) {
-	const { app, random } = world;
+	const { app, model, random } = world;
 	const kind = random.pickItem(['system', 'external', 'app', 'app', 'card', 'card', 'card', 'card']);
 	if (kind === 'system') return runNamedAction(world, SYSTEM_EVENTS);
 
 	const isFailing = random.getInteger(1, FAILURE_INTERVAL) === 1;
 	app.fakes.databaseFaults.isNextWriteFailing = isFailing;
 	const card = kind === 'card' ? pickCard(world) : undefined;
+	const previousToast = app.state.toast;
+	const previousCards = new Map(model.cards);
 	const description = card
 		? await runCardAction(world, card)
 		: await runNamedAction(world, kind === 'external' ? EXTERNAL_ACTIONS : APP_ACTIONS);
 	app.fakes.databaseFaults.isNextWriteFailing = false;
+	if (app.state.toast && app.state.toast !== previousToast) model.recordUndo(app.state.toast.id, previousCards);
 	return isFailing ? `${description} (failing write)` : description;
 }
 

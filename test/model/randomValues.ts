@@ -34,7 +34,8 @@ export function pickPattern(world) {
 		{ freq: 'daily', interval: 3 },
 		{ freq: 'daily', interval: 2, isCompletionBased: true },
 		{ freq: 'weekly', byWeekday: [1, 4] },
-		{ freq: 'monthly', byMonthDay: -1 },
+		{ freq: 'monthly', byMonthDay: -1, leadDays: 7 },
+		{ freq: 'weekly', byWeekday: [1, 2, 3, 4, 5], usesHolidayCalendar: true },
 		{ freq: 'monthly', byWeekday: [2], bySetPos: 2 },
 		{ freq: 'lunarYearly', lunarMonth: 12, lunarDay: 23 },
 	]);

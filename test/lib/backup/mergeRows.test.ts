@@ -119,7 +119,12 @@ test('a purged occurrence does not reappear, and nothing refers to it', () => {
 			focusSessions: [buildSession('session', { cardId: occurrence.id })],
 		},
 	);
-	expect(merged).toMatchObject({ cards: [], steps: [], hands: [{ cardIds: [] }], focusSessions: [{ cardId: null }] });
+	expect(merged).toMatchObject({
+		cards: [template],
+		steps: [],
+		hands: [{ cardIds: [] }],
+		focusSessions: [{ cardId: null }],
+	});
 });
 
 test('the counts tell added, updated and unchanged cards apart', () => {

@@ -134,7 +134,12 @@ describe.each(TEST_TIME_ZONES)('in %s', timeZone => {
 });
 
 describe('China’s workdays', () => {
-	const WORKDAY_RULE = { freq: 'weekly', byWeekday: [1, 2, 3, 4, 5], startDate: '2027-02-01', usesHolidayCalendar: true };
+	const WORKDAY_RULE = {
+		freq: 'weekly',
+		byWeekday: [1, 2, 3, 4, 5],
+		startDate: '2027-02-01',
+		usesHolidayCalendar: true,
+	};
 	const holidays = { '2027-02-04': 'restDay', '2027-02-05': 'restDay', '2027-02-07': 'workday' };
 	const listDays = rule => listOccurrences(rule, '2027-02-03', '2027-02-08').map(date => Number(date.slice(8)));
 

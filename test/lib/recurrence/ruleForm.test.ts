@@ -22,7 +22,11 @@ test.each([
 });
 
 test('a new form repeats weekly on the weekday of the start date', () => {
-	expect(buildPattern(createRuleForm(null, UNDATED, TODAY))).toMatchObject({ freq: 'weekly', byWeekday: [3], startDate: TODAY });
+	expect(buildPattern(createRuleForm(null, UNDATED, TODAY))).toMatchObject({
+		freq: 'weekly',
+		byWeekday: [3],
+		startDate: TODAY,
+	});
 });
 
 test('a rule with a count opens as what remains of it', () => {
@@ -49,7 +53,10 @@ describe('a card with only a deadline', () => {
 	const DUE = { plannedDate: null, dueDate: '2027-01-25' };
 
 	test('starts on the last date of the rule before it', () => {
-		expect(editForm(DUE, { freq: 'monthly' }, { monthDay: 20 })).toMatchObject({ startDate: '2027-01-20', leadDays: 0 });
+		expect(editForm(DUE, { freq: 'monthly' }, { monthDay: 20 })).toMatchObject({
+			startDate: '2027-01-20',
+			leadDays: 0,
+		});
 	});
 
 	test('gets a run-up of 7 days when the rule falls on it', () => {

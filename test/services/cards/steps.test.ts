@@ -42,12 +42,15 @@ test('reordered steps keep their checks', async () => {
 test.each([
 	[true, 'done'],
 	[false, 'open'],
-])('deleting the last unchecked step with autoCompleteSteps %p leaves the card %s', async (autoCompleteSteps, status) => {
-	const app = await startTestApp({ rows, settings: { autoCompleteSteps } });
-	await checkSteps(app, ['one', 'two']);
-	await updateCard(app.context, 'a', { steps: rows.steps.slice(0, 2) });
-	expect((await app.getCard('a')).status).toBe(status);
-});
+])(
+	'deleting the last unchecked step with autoCompleteSteps %p leaves the card %s',
+	async (autoCompleteSteps, status) => {
+		const app = await startTestApp({ rows, settings: { autoCompleteSteps } });
+		await checkSteps(app, ['one', 'two']);
+		await updateCard(app.context, 'a', { steps: rows.steps.slice(0, 2) });
+		expect((await app.getCard('a')).status).toBe(status);
+	},
+);
 
 test('deleting every step leaves the card open', async () => {
 	const app = await startTestApp({ rows });

@@ -1,11 +1,11 @@
 import { completeCard, reopenCard } from '@/services/cards/completeCard';
 import { postponeCard, rescheduleCard } from '@/services/cards/rescheduleCard';
 import { snoozeCard } from '@/services/cards/snoozeCard';
-import { startFocus } from '@/services/focus/sessionActions';
-import { setRecurrence } from '@/services/series/seriesActions';
 import { restoreCard, softDeleteCard } from '@/services/cards/softDeleteCard';
 import { setStepDone } from '@/services/cards/steps';
 import { updateCard } from '@/services/cards/updateCard';
+import { startFocus } from '@/services/focus/sessionActions';
+import { setRecurrence } from '@/services/series/seriesActions';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
 import { DAILY, listCalendarDates, listOpenIds, startSeriesApp, WEDNESDAYS } from './startSeriesApp';

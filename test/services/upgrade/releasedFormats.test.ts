@@ -24,8 +24,8 @@ function readFixture(fileName) {
 const databaseBytes = new Uint8Array(gunzipSync(readFixture('database-2.db.gz')));
 const { deck: releasedDeck, ...releasedScreens } = JSON.parse(readFixture('visible.json').toString());
 
-async function readBackup() {
-	return (await parseContents(readFixture('backup-1.json').toString())).backup;
+function readBackup() {
+	return parseContents(readFixture('backup-1.json').toString());
 }
 
 function openDatabase() {
