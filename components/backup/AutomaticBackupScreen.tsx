@@ -9,7 +9,6 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { MAX_AUTOMATIC_BACKUP_COUNT } from '@/config/backup';
-import { MAX_IMPORT_FILE_MEGABYTES } from '@/config/limits';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useAutomaticBackup } from '@/hooks/useExport';
@@ -18,7 +17,7 @@ import { chooseBackupDirectory, runAutomaticBackup, turnOffAutomaticBackup } fro
 
 import { BusyIndicator } from './BusyIndicator';
 import { ErrorNote } from './ErrorNote';
-import { LastBackupHeadline } from './LastBackupHeadline';
+import { BackupFailureHeadline, LastBackupHeadline } from './LastBackupHeadline';
 
 const EXPLANATIONS = [
 	{ name: 'daily', icon: 'calendar-day' },
@@ -32,7 +31,6 @@ export function AutomaticBackupScreen() {
 	const context = useAppContext();
 	const backup = useAutomaticBackup();
 	const { isRunning, hasFailed, runTask } = useExclusiveTask();
-	const failure = hasFailed ? 'pickFailed' : backup?.failure;
 	const limit = MAX_AUTOMATIC_BACKUP_COUNT;
 	const chooseDirectory = () => runTask(() => chooseBackupDirectory(context));
 
@@ -58,9 +56,9 @@ export function AutomaticBackupScreen() {
 		<Screen>
 			<BackHeader title={t('backup.automatic.title')} />
 			<ScreenScrollView>
-				<LastBackupHeadline />
+				{backup?.failure ? <BackupFailureHeadline failure={backup.failure} /> : <LastBackupHeadline />}
 				{backup && (
-					<Section>
+					<Section title={t('backup.automatic.destination')}>
 						<Row
 							icon="folder"
 							label={t('backup.automatic.directory')}
@@ -92,9 +90,7 @@ export function AutomaticBackupScreen() {
 					))}
 				</Section>
 			</ScreenScrollView>
-			{failure && !isRunning && (
-				<ErrorNote>{t(`backup.automatic.failures.${failure}`, { limit: MAX_IMPORT_FILE_MEGABYTES })}</ErrorNote>
-			)}
+			{hasFailed && <ErrorNote>{t('backup.automatic.pickFailed')}</ErrorNote>}
 			<SegmentBar roundEdge="bottom">{renderActions()}</SegmentBar>
 		</Screen>
 	);

@@ -62,6 +62,11 @@ export function RecoverySheet({ onRecovered, onClose }: RecoverySheetProps) {
 		});
 	}
 
+	function describeFileError(error: unknown): string {
+		if (!(error instanceof ImportError)) return t('backup.recovery.fileFailed');
+		return error.code === 'notBackup' ? t('backup.recovery.notBackup') : describeImportError(error, t);
+	}
+
 	async function chooseFile() {
 		setFileErrorMessage(null);
 		try {
@@ -73,9 +78,7 @@ export function RecoverySheet({ onRecovered, onClose }: RecoverySheetProps) {
 				readBackup: async () => backup,
 			});
 		} catch (error) {
-			setFileErrorMessage(
-				error instanceof ImportError ? describeImportError(error, t) : t('backup.recovery.fileFailed'),
-			);
+			setFileErrorMessage(describeFileError(error));
 		}
 	}
 

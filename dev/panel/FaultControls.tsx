@@ -1,6 +1,6 @@
 import { type ControlsProps, PanelCheckbox, PanelSection } from './PanelControls';
 
-export function FaultControls({ fakes: { databaseFaults, device } }: ControlsProps) {
+export function FaultControls({ fakes: { databaseFaults, device, externalStorage } }: ControlsProps) {
 	function setOpenFailing(isOpenFailing: boolean) {
 		Object.assign(databaseFaults, { isOpenFailing });
 		if (isOpenFailing) void device.reloadApp();
@@ -14,6 +14,16 @@ export function FaultControls({ fakes: { databaseFaults, device } }: ControlsPro
 				onChange={isNextWriteFailing => Object.assign(databaseFaults, { isNextWriteFailing })}
 			/>
 			<PanelCheckbox label="Database fails to open" value={databaseFaults.isOpenFailing} onChange={setOpenFailing} />
+			<PanelCheckbox
+				label="Backup directory is missing"
+				value={externalStorage.isDirectoryMissing}
+				onChange={isDirectoryMissing => Object.assign(externalStorage, { isDirectoryMissing })}
+			/>
+			<PanelCheckbox
+				label="Backup directory is full"
+				value={externalStorage.isFull}
+				onChange={isFull => Object.assign(externalStorage, { isFull })}
+			/>
 		</PanelSection>
 	);
 }

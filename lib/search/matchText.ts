@@ -8,6 +8,9 @@ const EXCERPT_LENGTH = 120;
 /** A quoted phrase, which may be a label or still lack its closing quote, or else a run without spaces. */
 const WORD_PATTERN = /([#@]?)"([^"]*[^"\s][^"]*)"?|\S+/g;
 
+const CHUNK_PATTERN = /[^]{1,200}/gu;
+const CHARACTER_PATTERN = /[^]/gu;
+
 export interface TextRun {
 	text: string;
 	isMatch: boolean;
@@ -28,11 +31,15 @@ function createWordPattern(words: readonly string[]): RegExp {
 /** Returns the index in `text` of the character that `foldText(text)` has at `foldedIndex`. */
 function findSourceIndex(text: string, foldedIndex: number): number {
 	let index = 0;
-	let foldedLength = 0;
-	for (const character of text) {
-		foldedLength += foldText(character).length;
-		if (foldedLength > foldedIndex) break;
-		index += character.length;
+	let remainingLength = foldedIndex;
+	// Long notes are passed a chunk at a time, and only the last chunk a character at a time.
+	for (const partPattern of [CHUNK_PATTERN, CHARACTER_PATTERN]) {
+		for (const [part] of text.slice(index).matchAll(partPattern)) {
+			const { length } = foldText(part);
+			if (length > remainingLength) break;
+			remainingLength -= length;
+			index += part.length;
+		}
 	}
 	return index;
 }

@@ -105,6 +105,7 @@ export const backup = {
 		fileDescription: 'Exported, or from your backup folder',
 		fileTitle: 'Restore the backup of “{{date}}”?',
 		fileFailed: 'Couldn’t read that file. Try again, or choose another.',
+		notBackup: 'That file isn’t a Handful backup. Choose one whose name ends in “backup.json”.',
 		reading: 'Reading the file',
 		confirmMessage: 'Later changes won’t be in your deck. Whatever can still be read is kept as a restore point.',
 		failed: 'Couldn’t restore from this. Try another choice, or free up some space.',
@@ -124,6 +125,7 @@ export const backup = {
 		offPhoneDescription: 'One that a cloud drive syncs, or a memory card. Handful itself never goes online.',
 		restoring: 'On a new phone',
 		restoringDescription: 'Open Import and choose the newest file.',
+		destination: 'Where it goes',
 		directory: 'Folder',
 		unnamedDirectory: 'Chosen',
 		fileCount: 'Backups kept',
@@ -135,12 +137,14 @@ export const backup = {
 		backUpNow: 'Back up now',
 		backingUp: 'Backing up',
 		lastBackupMessage: 'Saved to your backup folder at {{time}}.',
+		pickFailed: 'That folder can’t be used. Choose another.',
+		failureFirstLine: 'Backup is',
+		failureSecondLine: 'not working',
 		failures: {
 			directoryMissing: 'The backup folder is gone, or Handful may no longer use it. Choose a folder again.',
 			writeFailed: 'Couldn’t save to the backup folder. It may be full: free up some space, or choose another.',
 			tooLarge:
 				'The backup would be over {{limit}} MB, the most that Handful can import. Empty the ash heap or shorten very long notes.',
-			pickFailed: 'That folder can’t be used. Choose another.',
 		},
 	},
 	errorLog: {

@@ -1,7 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { serializeBackup } from '@/lib/backup/serializeBackup';
+import { recordError } from '@/services/app/errorLog';
 import { createSnapshot } from '@/services/backup/snapshots';
-import { buildLinkedRows } from '@/test/support/backupBuilders';
+import { DAILY_SNAPSHOT_DELAY_MS } from '@/services/backup/startDailySnapshots';
+import { buildBackup, buildLinkedRows } from '@/test/support/backupBuilders';
+import { buildTestCard } from '@/test/support/builders';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
@@ -91,5 +95,93 @@ describe('restore points', () => {
 		app.fakes.databaseFaults.isNextWriteFailing = true;
 		await pressButton('Restore');
 		expect(await screen.findByText(/Nothing was changed/)).toBeOnTheScreen();
+	});
+});
+
+describe('automatic backup', () => {
+	async function chooseDirectory() {
+		const app = await renderApp({ path: '/backup', rows });
+		await pressButton('Choose folder');
+		await screen.findByText('Saved to your backup folder at 09:00.');
+		return app;
+	}
+
+	test('choosing a folder writes the first backup', async () => {
+		const app = await chooseDirectory();
+		expect(app.fakes.externalStorage.files.size).toBe(1);
+	});
+
+	test.each([
+		['isFull', /It may be full/],
+		['isDirectoryMissing', /The backup folder is gone/],
+	])('%s says what to do', async (fault, expectedText) => {
+		const app = await chooseDirectory();
+		app.fakes.externalStorage[fault] = true;
+		await pressButton('Back up now');
+		expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+	});
+
+	test('turning it off offers a folder again', async () => {
+		await chooseDirectory();
+		await pressButton('Turn off');
+		expect(await screen.findByRole('button', { name: 'Choose folder' })).toBeOnTheScreen();
+	});
+});
+
+test('Settings shares the error log', async () => {
+	const app = await renderApp({ path: '/settings', prepare: fakes => recordError(fakes, 'test', new Error()) });
+	await pressButton('Error log');
+	await pressButton('Share');
+	await app.advanceTimers(100);
+	expect(app.fakes.fileSharer.sharedFiles).toMatchObject([{ name: 'handful-errors.txt' }]);
+});
+
+describe('damage found while the app runs', () => {
+	async function findDamage() {
+		const app = await renderApp({ rows });
+		await app.context.database.execute(`UPDATE cards SET notes = 'Sent' || char(0) WHERE id = 'invoice'`);
+		await app.setClock('2027-01-14T09:00');
+		await app.advanceTimers(DAILY_SNAPSHOT_DELAY_MS);
+		await screen.findByRole('heading', { name: 'Your deck needs repair' });
+		return app;
+	}
+
+	async function confirmRestore() {
+		await userEvent.press((await screen.findAllByRole('button', { name: 'Restore' })).at(-1));
+		await screen.findByRole('tab', { name: 'Today' });
+	}
+
+	test('what can still be read becomes the deck', async () => {
+		const app = await findDamage();
+		await pressButton('Restore');
+		await pressButton('What can still be read, 3 cards, with your latest changes');
+		await confirmRestore();
+		await act(() => app.launch());
+		expect((await app.readRows()).cards).toMatchObject([{ notes: 'Sent' }, { id: 'rent' }, { id: 'review' }]);
+	});
+
+	test('a backup file becomes the deck', async () => {
+		const app = await findDamage();
+		app.fakes.filePicker.selectFile('backup.json', serializeBackup(buildBackup({ cards: [buildTestCard('Report')] })));
+		await pressButton('Restore');
+		await pressButton(/^A backup file/);
+		await screen.findByRole('heading', { name: /^Restore the backup of/ });
+		await confirmRestore();
+		expect(await screen.findByRole('heading', { name: 'Report' })).toBeOnTheScreen();
+	});
+
+	test('a file that is no backup is refused', async () => {
+		const app = await findDamage();
+		app.fakes.filePicker.selectFile('cards.csv', 'title\nReport');
+		await pressButton('Restore');
+		await pressButton(/^A backup file/);
+		expect(await screen.findByText(/Handful backup/)).toBeOnTheScreen();
+	});
+
+	test('the error log can be shared', async () => {
+		const app = await findDamage();
+		await pressButton('Share the error log');
+		await app.advanceTimers(100);
+		expect(new TextDecoder().decode(app.fakes.fileSharer.sharedFiles[0].bytes)).toContain('databaseFailure.damaged');
 	});
 });

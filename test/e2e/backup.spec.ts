@@ -99,3 +99,28 @@ test('a database that does not open is restored from the error screen, and its f
 		expect.stringMatching(/^unreadable_/),
 	);
 });
+
+test('damage that the daily check finds is repaired from what can still be read', async ({ app, page }) => {
+	await app.open({ rows });
+	const expected = await app.readRows();
+	await app.relaunch({
+		now: '2027-01-14T23:00',
+		beforeLaunch: () =>
+			app.evaluate(async ({ fakes }) => {
+				const database = await fakes.databaseProvider.open();
+				await database.execute(`UPDATE cards SET notes = char(0) WHERE id = 'invoice'`);
+				await database.close();
+			}),
+	});
+
+	await expect(page.getByRole('heading', { name: 'Your deck needs repair' })).toBeVisible({ timeout: 15_000 });
+	await page.getByRole('button', { name: 'Restore' }).click();
+	await page.getByRole('button', { name: /^What can still be read/ }).click();
+	await page
+		.getByRole('dialog', { name: /^Keep what/ })
+		.getByRole('button', { name: 'Restore' })
+		.click();
+
+	await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+	expect(await app.readRows()).toEqual(expected);
+});

@@ -50,3 +50,7 @@ test.each([
 test('an excerpt is found by a word without its accents', () => {
 	expect(createExcerpt('… … … … … … … … and then the café', ['cafe'])).toBe('…then the café');
 });
+
+test('an excerpt is found after long text that folding lengthens', () => {
+	expect(createExcerpt(`${'ß😀 '.repeat(5000)}and then the café`, ['cafe'])).toBe('…then the café');
+});
