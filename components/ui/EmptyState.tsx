@@ -46,7 +46,13 @@ export function EmptyState({ title, message, illustration, action, children }: E
 
 const styles = StyleSheet.create({
 	container: { flex: 1, gap: SPACING.groupGap },
-	content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.screenMargin },
+	content: {
+		flex: 1,
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: SPACING.screenMargin,
+		paddingVertical: SPACING.groupGap,
+	},
 	centered: { textAlign: 'center' },
 	message: { maxWidth: 360, paddingHorizontal: SPACING.groupGap },
 });
