@@ -52,10 +52,60 @@ test('import of a file', async ({ app, page, t, capture }) => {
 	await capture('import-backup-confirmation');
 });
 
+test('import of a spreadsheet with its own columns', async ({ app, page, t, capture }) => {
+	const tapButton = name => page.getByRole('button', { name }).last().tap();
+	const text = [
+		'Task,Due Date,Time needed before the weekly meeting,项目,Status,Remarks,Done by',
+		`${LONG_TITLE},02/03/2027,15 min,家务,In progress,Ask Lin first,`,
+		'交房租,05/03/2027,n/a,Money,Done,-,',
+		'Paint the shed,after Easter,2 h,Garden,Cancelled,Two coats,',
+		'Book the dent',
+	].join('\n');
+	await app.open({ path: '/import' });
+	await chooseImportFile(page, { name: 'My tasks.csv', text }, t('importing.sources.chooseFile'));
+	await tapButton(t('importing.match.headline'));
+	await expect(page.getByRole('switch')).toBeAttached();
+	await capture('import-match');
+	await tapButton(/^Time needed/);
+	await capture('import-match-fields');
+	await page.getByRole('radio', { name: t('importing.match.fields.estimate_min') }).tap();
+	await tapButton(/^Done by/);
+	await page.getByRole('radio', { name: t('importing.match.fields.skip') }).tap();
+	await page.getByRole('switch').scrollIntoViewIfNeeded();
+	await capture('import-match-end');
+	await tapButton(t('importing.match.preview'));
+	await expect(page.getByRole('alert')).toBeVisible();
+	await capture('import-date-order');
+	await tapButton(t('importing.failure.dayFirst'));
+	await expect(page.getByText(t('importing.warnings.incompleteRow'))).toBeAttached();
+	await capture('import-match-preview');
+	await tapButton(t('importing.confirm'));
+	await expect(page.getByRole('button', { name: t('importing.result.openDeck') })).toBeVisible();
+	await capture('import-result-by-status');
+});
+
+test('import of several projects', async ({ app, page, t, capture }) => {
+	const createProject = (name, ...rows) => ({ name: `${name}.csv`, text: `TYPE,CONTENT,DATE\n${rows.join('\n')}\n` });
+	const confirmButton = page.getByRole('button', { name: t('importing.confirm'), exact: true });
+	const home = createProject('Home', 'task,Plan the week,', 'task,修厨房的水龙头,');
+	const work = createProject('工作', 'task,Plan the week,every 3 hours');
+	await app.open({ path: '/import' });
+	await chooseImportFile(page, home, t('importing.sources.chooseFile'));
+	await confirmButton.tap();
+	await page.getByRole('button', { name: t('importing.result.importMore') }).tap();
+
+	await chooseImportFile(page, [home, { name: 'Scan.pdf', text: '%PDF-1.7' }], t('importing.sources.chooseFile'));
+	await expect(page.getByRole('alert')).toBeVisible();
+	await capture('import-wrong-file');
+	await chooseImportFile(page, [home, work], t('importing.failure.chooseAnother'));
+	await expect(confirmButton).toBeVisible();
+	await capture('import-projects');
+});
+
 test('import of a large file', async ({ app, page, t, variant, capture }) => {
 	await app.open({ path: '/import' });
 	await chooseImportFile(page, LARGE_FILE, t('importing.sources.chooseFile'));
-	const showAllButton = page.getByRole('button', { name: t('importing.preview.showAllWarnings', { count: 200 }) });
+	const showAllButton = page.getByRole('button', { name: t('importing.preview.showAll', { count: 200 }) });
 	await expect(showAllButton).toBeVisible();
 	await capture('import-preview-long');
 	await showAllButton.tap();

@@ -1,12 +1,18 @@
 import type { Page } from '@playwright/test';
 
-type ImportFile = string | { name: string; text: string };
+interface TextFile {
+	name: string;
+	text: string;
+}
 
-/** Taps `buttonName` and answers the browser's file chooser with a path or with a file's contents. */
-export async function chooseImportFile(page: Page, file: ImportFile, buttonName = 'Choose a file'): Promise<void> {
+/** Taps `buttonName` and answers the browser's file chooser with a path, or with the contents of one or more files. */
+export async function chooseImportFile(
+	page: Page,
+	file: string | TextFile | TextFile[],
+	buttonName = 'Choose a file',
+): Promise<void> {
 	const fileChooser = page.waitForEvent('filechooser');
 	await page.getByRole('button', { name: buttonName }).tap();
-	const files =
-		typeof file === 'string' ? file : { name: file.name, mimeType: 'text/csv', buffer: Buffer.from(file.text) };
-	await (await fileChooser).setFiles(files);
+	const toPayload = ({ name, text }: TextFile) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+	await (await fileChooser).setFiles(typeof file === 'string' ? file : [file].flat().map(toPayload));
 }
