@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { listDateReadings, type DateReading } from '@/lib/import/csv/detectDateOrder';
 import { ImportError } from '@/lib/import/ImportError';
 import { readColumnMatch } from '@/lib/import/readImportFiles';
 import { recordError } from '@/services/app/errorLog';
@@ -18,7 +19,8 @@ import type { CardCounts, ColumnMatch, DateOrder, ImportOptions } from '@/types/
 
 import { useAppContext } from './useAppContext';
 
-export type ImportOutcome = { name: 'added' | 'restored'; counts: CardCounts } | { name: 'merged'; cardCount: number };
+export type ImportOutcome =
+	{ name: 'added' | 'restored'; counts: CardCounts } | { name: 'merged'; counts: CardCounts; changedCount: number };
 
 type UnexpectedFailureCause = 'fileReadFailed' | 'remindersReadFailed' | 'writeFailed';
 
@@ -33,6 +35,7 @@ export type ImportStage =
 	| { name: 'reminderLists'; lists: SystemReminderList[] }
 	| { name: 'reading' }
 	| { name: 'columnMatch'; match: ColumnMatch }
+	| { name: 'dateOrder'; error: ImportError; readings: DateReading[] }
 	| { name: 'preview'; preview: ImportPreview }
 	| { name: 'writing'; fraction: number }
 	| { name: 'result'; outcome: ImportOutcome }
@@ -63,10 +66,18 @@ export function useImportFlow() {
 		setStage({ name: 'sources' });
 	}
 
+	/** A date that reads well in both orders is a question to the user, not a failure. */
+	function showReadError(error: unknown): void {
+		const isAmbiguous = error instanceof ImportError && error.code === 'ambiguousDate';
+		const readings = isAmbiguous ? listDateReadings(error.value ?? '') : [];
+		if (isAmbiguous && readings.length > 0) setStage({ name: 'dateOrder', error, readings });
+		else showFailure(error, 'fileReadFailed', chooseFiles);
+	}
+
 	async function readFiles(getNextStage: () => Promise<ImportStage>): Promise<void> {
 		setStage({ name: 'reading' });
 		await waitForPaint();
-		await getNextStage().then(setStage, error => showFailure(error, 'fileReadFailed', chooseFiles));
+		await getNextStage().then(setStage, showReadError);
 	}
 
 	function showPreview(nextFiles: PickedFile[], nextOptions: ImportOptions): Promise<void> {
@@ -124,16 +135,17 @@ export function useImportFlow() {
 		goBack: options.columnMatch && stage.name !== 'columnMatch' ? showColumnMatch : showSources,
 		chooseFiles,
 		showColumnMatch,
-		applyColumnMatch: (columnMatch: ColumnMatch) => showPreview(files, { ...options, columnMatch }),
+		applyColumnMatch: (columnMatch: ColumnMatch) => showPreview(files, { columnMatch }),
 		applyDateOrder: (dateOrder: DateOrder) => showPreview(files, { ...options, dateOrder }),
 		chooseReminders,
 		selectReminderLists: (lists: SystemReminderList[]) =>
 			readReminders(async () => ({ name: 'preview', preview: await previewReminderLists(context, lists) })),
 		addCards: ({ rows, counts }: CardImportPreview) =>
 			runWrite({ name: 'added', counts }, onProgress => importCards(context, rows, onProgress)),
-		mergeBackup: ({ backup, mergeCounts }: BackupImportPreview) =>
-			runWrite({ name: 'merged', cardCount: mergeCounts.addedCount + mergeCounts.updatedCount }, onProgress =>
-				mergeBackup(context, backup, onProgress),
+		mergeBackup: ({ backup, counts, mergeCounts }: BackupImportPreview) =>
+			runWrite(
+				{ name: 'merged', counts, changedCount: mergeCounts.addedCount + mergeCounts.updatedCount },
+				onProgress => mergeBackup(context, backup, onProgress),
 			),
 		replaceWithBackup: ({ backup, counts }: BackupImportPreview) =>
 			runWrite({ name: 'restored', counts }, onProgress => replaceWithBackup(context, backup, onProgress)),

@@ -58,6 +58,7 @@ export interface CardCounts {
 
 export type ImportWarningCode =
 	| 'incompleteRow'
+	| 'totalRow'
 	| 'unreadableValue'
 	| 'titleShortened'
 	| 'untitled'

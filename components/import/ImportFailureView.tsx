@@ -2,19 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useAnnouncement } from '@/components/ui/announcements';
-import { DetailRow } from '@/components/ui/DetailRow';
-import { Icon } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { ImportFailure } from '@/hooks/useImportFlow';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { listDateReadings } from '@/lib/import/csv/detectDateOrder';
 import type { ImportErrorCode } from '@/lib/import/ImportError';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
-import type { DateOrder } from '@/types/import';
 
 import { describeImportError } from './describeImportError';
 import { ImportPage } from './ImportPage';
@@ -38,14 +32,12 @@ interface ImportFailureViewProps {
 	/** Empty when the source is not a file. */
 	fileNames: string[];
 	onMatchColumns: () => void;
-	onChooseDateOrder: (order: DateOrder) => void;
 }
 
-export function ImportFailureView({ failure, fileNames, onMatchColumns, onChooseDateOrder }: ImportFailureViewProps) {
+export function ImportFailureView({ failure, fileNames, onMatchColumns }: ImportFailureViewProps) {
 	const { cause, retry } = failure;
 	const t = useTranslator();
 	const { colors } = useTheme();
-	const { formatDate } = useFormatter();
 	const error = typeof cause === 'string' ? null : cause;
 	const message = typeof cause === 'string' ? t(`importing.failure.${cause}`) : describeImportError(cause, t);
 	useAnnouncement(message);
@@ -55,10 +47,8 @@ export function ImportFailureView({ failure, fileNames, onMatchColumns, onChoose
 	const location = error?.lineNumber
 		? t('importing.failure.atLine', { lineNumber: error.lineNumber, fileName })
 		: fileName;
-	const dateReadings = error?.code === 'ambiguousDate' ? listDateReadings(error.value ?? '') : [];
 	// A backup can have a duplicate id too, but reports no line.
-	const canMatchColumns =
-		fileNames.length === 1 && error?.lineNumber && COLUMN_ERROR_CODES.includes(error.code) && dateReadings.length === 0;
+	const canMatchColumns = fileNames.length === 1 && error?.lineNumber && COLUMN_ERROR_CODES.includes(error.code);
 	return (
 		<ImportPage
 			headline={[
@@ -100,20 +90,6 @@ export function ImportFailureView({ failure, fileNames, onMatchColumns, onChoose
 				)}
 				<Text>{message}</Text>
 			</View>
-			{dateReadings.length > 0 && (
-				<Section title={t('importing.failure.dateOrderTitle')}>
-					{dateReadings.map(({ order, date }) => (
-						<DetailRow
-							key={order}
-							leading={<Icon name="calendar" color="actionSchedule" />}
-							title={formatDate(date)}
-							detail={t(`importing.failure.${order}`)}
-							trailing={<Icon name="chevron-right" size={13} color="textMuted" />}
-							onPress={() => onChooseDateOrder(order)}
-						/>
-					))}
-				</Section>
-			)}
 		</ImportPage>
 	);
 }

@@ -9,6 +9,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { BackupPreview } from './BackupPreview';
 import { CardsPreview } from './CardsPreview';
 import { ColumnMatchForm } from './ColumnMatchForm';
+import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportFailureView } from './ImportFailureView';
 import { ImportProgress } from './ImportProgress';
 import { ImportResult } from './ImportResult';
@@ -32,19 +33,22 @@ function ImportStageView({ flow }: { flow: ImportFlow }) {
 			return <ImportProgress fraction={null} />;
 		case 'columnMatch':
 			return <ColumnMatchForm initialMatch={stage.match} fileName={fileName} onConfirm={flow.applyColumnMatch} />;
+		case 'dateOrder':
+			return (
+				<DateOrderQuestion
+					error={stage.error}
+					readings={stage.readings}
+					fileName={fileName}
+					onChoose={flow.applyDateOrder}
+					onCancel={flow.showSources}
+				/>
+			);
 		case 'writing':
 			return <ImportProgress fraction={stage.fraction} />;
 		case 'result':
 			return <ImportResult outcome={stage.outcome} onImportMore={flow.showSources} />;
 		case 'failure':
-			return (
-				<ImportFailureView
-					failure={stage.failure}
-					fileNames={fileNames}
-					onMatchColumns={flow.showColumnMatch}
-					onChooseDateOrder={flow.applyDateOrder}
-				/>
-			);
+			return <ImportFailureView failure={stage.failure} fileNames={fileNames} onMatchColumns={flow.showColumnMatch} />;
 		case 'preview':
 			return stage.preview.kind === 'cards' ? (
 				<CardsPreview

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { MAX_LEAD_DAYS } from '@/config/limits';
 import { WORKDAYS } from '@/config/weekdays';
 import { isValidLocalDate, toLocalDate } from '@/lib/dates/localDate';
 import { fillPatternDefaults, isWorkweekPattern } from '@/lib/recurrence/fillPatternDefaults';
@@ -68,7 +69,7 @@ const partsSchema = v.strictObject({
 	'X-FROM': v.optional(v.literal('COMPLETION')),
 	'X-NOT-BEFORE': v.optional(date),
 	'X-PAUSED-UNTIL': v.optional(date),
-	'X-LEAD-DAYS': v.optional(v.pipe(integer, v.minValue(0))),
+	'X-LEAD-DAYS': v.optional(v.pipe(integer, v.minValue(0), v.maxValue(MAX_LEAD_DAYS.yearly))),
 	'X-HOLIDAYS': v.optional(v.literal('CN')),
 	'X-EXCEPT': v.optional(v.pipe(list, v.array(date))),
 	'X-ID': v.optional(v.pipe(v.string(), v.nonEmpty())),

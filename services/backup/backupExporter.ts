@@ -1,12 +1,10 @@
+import { LAST_BACKUP_FLAG } from '@/config/backup';
 import { readContents } from '@/db/contents';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { runQuery } from '@/services/actions/runQuery';
 import { setFlag } from '@/services/app/flags';
 
 import type { Exporter } from './exportData';
-
-/** The instant at which a JSON backup was last handed to the share sheet. */
-export const LAST_BACKUP_FLAG = 'lastBackupAt';
 
 export const backupExporter: Exporter = {
 	fileNameSuffix: 'backup.json',

@@ -4,15 +4,17 @@ import { omitPresentRows } from '@/lib/import/omitPresentRows';
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import type { AppContext } from '@/services/app/AppContext';
 import { createBatchListener, type ProgressListener } from '@/services/backup/importBackup';
-import { createSnapshot } from '@/services/backup/snapshots';
 import type { CardImport } from '@/types/import';
 
 /** Inserts the rows that the database lacks, after taking a restore point. It rejects with nothing changed. */
 export async function importCards(context: AppContext, rows: CardImport, onProgress?: ProgressListener): Promise<void> {
-	await createSnapshot(context, 'import');
-	await runBulkWrite(context, async sql => {
-		// The database may have changed since the preview, and a stored card must never be overwritten.
-		const newRows = omitPresentRows(rows, await selectStoredIds(sql));
-		await upsertRows(sql, newRows, createBatchListener(newRows, onProgress));
-	});
+	await runBulkWrite(
+		context,
+		async sql => {
+			// The database may have changed since the preview, and a stored card must never be overwritten.
+			const newRows = omitPresentRows(rows, await selectStoredIds(sql));
+			await upsertRows(sql, newRows, createBatchListener(newRows, onProgress));
+		},
+		{ snapshotReason: 'import' },
+	);
 }

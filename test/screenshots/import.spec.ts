@@ -74,9 +74,9 @@ test('import of a spreadsheet with its own columns', async ({ app, page, t, capt
 	await page.getByRole('switch').scrollIntoViewIfNeeded();
 	await capture('import-match-end');
 	await tapButton(t('importing.match.preview'));
-	await expect(page.getByRole('alert')).toBeVisible();
+	await expect(page.getByText(t('importing.dateOrder.dayFirst'))).toBeVisible();
 	await capture('import-date-order');
-	await tapButton(t('importing.failure.dayFirst'));
+	await tapButton(t('importing.dateOrder.dayFirst'));
 	await expect(page.getByText(t('importing.warnings.incompleteRow'))).toBeAttached();
 	await capture('import-match-preview');
 	await tapButton(t('importing.confirm'));

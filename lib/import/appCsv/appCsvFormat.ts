@@ -19,6 +19,8 @@ import { parseNames, unescapeText } from './appCsvCells';
 
 const DATE_COLUMNS = ['due', 'planned', 'snooze_until', 'created_at', 'completed_at'];
 
+const TOTAL_ROW_PATTERN = /^(grand total|subtotal|totals?|sum|合计|总计|小计|合計|總計)[:：]?$/i;
+
 function mapKeywords<const Value>(value: Value, keywords: string): Record<string, Value> {
 	return Object.fromEntries(keywords.split(', ').map(keyword => [keyword, value]));
 }
@@ -102,6 +104,7 @@ function createTask(id: string, row: Row, lineNumber: number, now: Moment): Impo
 	addStatus(task, row, now);
 	task.steps = parseSteps(row.subtasks);
 	setRrule(task, row.recurrence);
+	if (TOTAL_ROW_PATTERN.test(row.title)) task.warnings.push({ code: 'totalRow', value: '' });
 	if (row.focus_sessions) task.warnings.push({ code: 'focusSessionsOmitted', value: String(row.focus_sessions) });
 	return task;
 }

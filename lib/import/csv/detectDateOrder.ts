@@ -47,8 +47,13 @@ export function detectDateOrder(table: CsvTable, columns: readonly string[], tod
 	return order;
 }
 
+export interface DateReading {
+	order: DateOrder;
+	date: LocalDate;
+}
+
 /** Returns the date that `text` is in each order, or nothing unless it is a date in both. */
-export function listDateReadings(text: string): { order: DateOrder; date: LocalDate }[] {
+export function listDateReadings(text: string): DateReading[] {
 	const readings = (['dayFirst', 'monthFirst'] as const).flatMap(order => {
 		const cell = parseDateCell(foldCell(text), order);
 		return cell ? { order, date: cell.date } : [];

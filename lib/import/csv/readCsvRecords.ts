@@ -28,8 +28,8 @@ interface ParsedText {
 	remainder: { text: string; lineNumber: number };
 }
 
-/** Control characters other than tab and line feed, and byte order marks inside concatenated files. */
-const NON_PRINTING_PATTERN = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\ufeff]/g;
+/** Terminal colour codes, control characters other than tab and line feed, and byte order marks inside concatenated files. */
+const NON_PRINTING_PATTERN = /\x1b\[[\d;]*m|[\0-\x08\x0b\x0c\x0e-\x1f\x7f\ufeff]/g;
 
 /** Returns `text` with line feeds as its line ends, composed accents and no control characters. */
 function normalizeCsvText(text: string): string {

@@ -68,6 +68,11 @@ test('a value that its field cannot hold is kept in the notes and reported', asy
 	});
 });
 
+test('a row of totals is reported', async () => {
+	const { warnings } = await parseMatched('Task,Minutes\nPaint,90\nTotal,90');
+	expect(warnings).toMatchObject([{ code: 'totalRow', lineNumber: 3 }]);
+});
+
 test('a row without a title is named and reported', async () => {
 	expect((await parseMatched('Task,Notes\n,Two coats')).warnings).toMatchObject([{ code: 'untitled' }]);
 });

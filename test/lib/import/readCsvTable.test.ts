@@ -55,6 +55,10 @@ test('control characters are removed', async () => {
 	expect(await parseFirstCard('title,notes', 'Ca\0ll,So\x1bon\x1a')).toMatchObject({ title: 'Call', notes: 'Soon' });
 });
 
+test('terminal colour codes are removed whole', async () => {
+	expect(await parseFirstCard('title', '\x1b[32mCall\x1b[0m')).toMatchObject({ title: 'Call' });
+});
+
 test('padding inside a quoted cell is kept', async () => {
 	expect(await parseFirstCard('title,notes', 'Call,"a, ""b"", c"')).toMatchObject({ notes: 'a, "b", c' });
 });

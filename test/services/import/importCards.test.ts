@@ -6,6 +6,7 @@ import { updateCard } from '@/services/cards/updateCard';
 import { importCards } from '@/services/import/importCards';
 import { previewFiles } from '@/services/import/previewImport';
 import { createImportFile } from '@/test/fakes/import/FakeFilePicker';
+import { buildDoneCard } from '@/test/support/backupBuilders';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { createDataset } from '@/test/support/createDataset';
 import { readImportFixture } from '@/test/support/importFiles';
@@ -85,6 +86,19 @@ describe('an exported series', () => {
 		await app.setClock('2027-01-15T09:00');
 		expect((await previewText(app, text)).rows.cards).toEqual([]);
 	});
+});
+
+test('an occurrence that another part of a split series holds is already present', async () => {
+	const firstPart = buildTestSeries('Gym', { freq: 'daily', startDate: '2027-01-01', until: '2027-01-03' });
+	const secondPart = buildTestSeries('Gym~a', { freq: 'daily', startDate: '2027-01-10' });
+	const doneCard = buildDoneCard('Gym~a_2027-01-05', '2027-01-05', { ruleId: 'Gym~a', occurrenceDate: '2027-01-05' });
+	const rows = {
+		rules: [...firstPart.rules, ...secondPart.rules],
+		cards: [...firstPart.cards, ...secondPart.cards, doneCard],
+	};
+	const app = await startTestApp({ rows });
+	const text = exportCsv(await app.readRows()).replace('Gym~a_2027-01-05', 'Gym_2027-01-05');
+	expect((await previewText(app, text)).rows.cards).toEqual([]);
 });
 
 test('a failed write leaves the database as it was', async () => {
