@@ -1,4 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -42,6 +43,7 @@ interface BucketListProps {
 
 export function BucketList({ cardsByBucket, selection }: BucketListProps) {
 	const { colors } = useTheme();
+	const isFocused = useIsFocused();
 	const listRef = useRef<FlashListRef<DeckItem>>(null);
 	const [pinnedIndex, setPinnedIndex] = useState(-1);
 	const { collapsedBuckets, toggleBucket } = useCollapsedBuckets();
@@ -91,6 +93,8 @@ export function BucketList({ cardsByBucket, selection }: BucketListProps) {
 			keyExtractor={getItemKey}
 			getItemType={getItemType}
 			renderItem={renderItem}
+			// The rows of a covered screen can measure zero, which pins the last header. A change makes the list choose again.
+			extraData={isFocused}
 			stickyHeaderIndices={headerIndexes}
 			onChangeStickyIndex={setPinnedIndex}
 		/>

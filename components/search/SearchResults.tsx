@@ -98,11 +98,8 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
 	}
 	return (
 		<HighlightedWordsContext value={words}>
-			{isSelecting ? (
-				<SelectionHeader selection={selection} />
-			) : (
-				<LabelChips labelCounts={labelCounts} isSingleLine onSelect={replaceLastWord} />
-			)}
+			{isSelecting && <SelectionHeader selection={selection} />}
+			<LabelChips labelCounts={labelCounts} isSingleLine onSelect={replaceLastWord} />
 			<CardList
 				data={items}
 				drawDistance={DRAW_DISTANCE}
