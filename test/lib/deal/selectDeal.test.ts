@@ -60,6 +60,11 @@ test('a card is not dealt outside the schedule of its tag', () => {
 	expect(listDealtTitles({ cards }, { tagSchedules: [{ tag: 'garden', weekdays: [7] }] })).toEqual([]);
 });
 
+test('an occurrence is dealt within its lead days', () => {
+	const pattern = { freq: 'monthly', startDate: '2027-01-18', leadDays: 7 };
+	expect(listDealtTitles(buildTestSeries('invoice', pattern, { dueAt: '2027-01-18T17:00' }))).toEqual(['invoice']);
+});
+
 describe('ties', () => {
 	test('three timed routines and five undated cards deal undated cards', () => {
 		const routines = ['07:00', '12:30', '22:30'].map(time => buildTestSeries(time, DAILY, { plannedTime: time }));

@@ -22,6 +22,8 @@ const SERIES = [
 	{ title: 'Tablets', plannedTime: '22:30', pattern: { freq: 'daily', startDate: START_DATE } },
 	{ title: 'Stretch', pattern: { freq: 'daily', startDate: START_DATE } },
 	{ title: 'Bins', pattern: { freq: 'weekly', byWeekday: [3], startDate: START_DATE } },
+	{ title: 'Plants', pattern: { freq: 'daily', interval: 3, startDate: START_DATE, isCompletionBased: true } },
+	{ title: 'Invoice', dueAt: '2027-02-05T17:00', pattern: { freq: 'monthly', startDate: '2027-02-05', leadDays: 7 } },
 	{ title: 'Rent', priority: 2, pattern: { freq: 'monthly', startDate: '2027-02-01' } },
 ];
 
