@@ -41,7 +41,7 @@ export function SnoozedCardsScreen() {
 						iconColor="actionPrimary"
 						fill="surface"
 						onPress={() => void unsnoozeCard(context, card.id)}
-						style={styles.wakeButton}
+						style={styles.unsnoozeButton}
 					/>
 				}
 				isSelected={selection.isSelected(card)}
@@ -65,5 +65,5 @@ export function SnoozedCardsScreen() {
 }
 
 const styles = StyleSheet.create({
-	wakeButton: { paddingHorizontal: SPACING.screenMargin },
+	unsnoozeButton: { paddingHorizontal: SPACING.screenMargin },
 });

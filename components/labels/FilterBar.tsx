@@ -14,6 +14,7 @@ import {
 	countDeckLabels,
 	EMPTY_FILTER,
 	getFilterMode,
+	isFilterActive,
 	listFilterKeys,
 	setFilterMode,
 } from '@/lib/deck/cardFilter';
@@ -36,7 +37,42 @@ function listChipLabels(labelCounts: LabelCount[], filter: CardFilter, leadingFi
 	return [...labelCounts.filter(isLeading), ...otherLabels];
 }
 
-/** The chips of the filter that the Deck and the Calendar share. Without any label it renders nothing. */
+interface FilterChipsProps {
+	labelCounts: LabelCount[];
+	filter: CardFilter;
+	onChange: (filter: CardFilter) => void;
+}
+
+/** The chips that are active when it mounts come first, where they are visible without scrolling. */
+function FilterChips({ labelCounts, filter, onChange }: FilterChipsProps) {
+	const t = useTranslator();
+	const [leadingFilter] = useState(filter);
+	const isActive = isFilterActive(filter);
+	return (
+		<ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+			<FilterChip
+				label={t('deck.filter.showAll')}
+				aria-selected={!isActive}
+				fill={isActive ? 'surfaceLow' : 'surface'}
+				onPress={() => onChange(EMPTY_FILTER)}
+			>
+				<Text variant="chip" color={isActive ? 'textMuted' : 'text'}>
+					{t('deck.filter.all')}
+				</Text>
+			</FilterChip>
+			{listChipLabels(labelCounts, filter, leadingFilter).map(labelCount => (
+				<LabelFilterChip
+					key={labelCount.key}
+					labelCount={labelCount}
+					mode={getFilterMode(filter, labelCount.key)}
+					onChangeMode={mode => onChange(setFilterMode(filter, labelCount.key, mode))}
+				/>
+			))}
+		</ScrollView>
+	);
+}
+
+/** The bar of the filter that the Deck and the Calendar share. Without any label it renders nothing. */
 export function FilterBar() {
 	const t = useTranslator();
 	const context = useAppContext();
@@ -45,10 +81,6 @@ export function FilterBar() {
 	const labelCounts = addFilterLabels(useDeferredTables(countDeckLabels), filter);
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-	// Active chips move to the start, where they are visible, but never while the user can be pressing them.
-	const [leadingFilter, setLeadingFilter] = useState(filter);
-	if ((!isFocused || isSheetOpen) && leadingFilter !== filter) setLeadingFilter(filter);
-
 	if (labelCounts.length === 0) return null;
 	const activeCount = listFilterKeys(filter).length;
 	const isActive = activeCount > 0;
@@ -56,31 +88,13 @@ export function FilterBar() {
 
 	return (
 		<View style={styles.bar}>
-			<ScrollView
-				key={listFilterKeys(leadingFilter).join()}
-				horizontal
-				showsHorizontalScrollIndicator={false}
-				contentContainerStyle={styles.chips}
-			>
-				<FilterChip
-					label={t('deck.filter.showAll')}
-					aria-selected={!isActive}
-					fill={isActive ? 'surfaceLow' : 'surface'}
-					onPress={() => saveFilter(EMPTY_FILTER)}
-				>
-					<Text variant="chip" color={isActive ? 'textMuted' : 'text'}>
-						{t('deck.filter.all')}
-					</Text>
-				</FilterChip>
-				{listChipLabels(labelCounts, filter, leadingFilter).map(labelCount => (
-					<LabelFilterChip
-						key={labelCount.key}
-						labelCount={labelCount}
-						mode={getFilterMode(filter, labelCount.key)}
-						onChangeMode={mode => saveFilter(setFilterMode(filter, labelCount.key, mode))}
-					/>
-				))}
-			</ScrollView>
+			{/* A new key moves the active chips to the start, but only when the user cannot be pressing them. */}
+			<FilterChips
+				key={`${isFocused}:${isSheetOpen}`}
+				labelCounts={labelCounts}
+				filter={filter}
+				onChange={saveFilter}
+			/>
 			<FilterChip
 				label={isActive ? t('deck.filter.activeCount', { count: activeCount }) : t('deck.filter.title')}
 				fill={isActive ? 'actionPrimary' : 'surface'}

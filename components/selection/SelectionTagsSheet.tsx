@@ -13,6 +13,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
 import { addTypedLabels, suggestLabels } from '@/lib/editor/labels';
+import { isTag } from '@/lib/labels/editLabels';
 import { countLabels } from '@/lib/search/countLabels';
 import type { TagChanges } from '@/services/labels/changeTags';
 import type { Card } from '@/types/card';
@@ -52,7 +53,7 @@ export function SelectionTagsSheet({ cards, onConfirm, onClose }: SelectionTagsS
 	const [typedText, setTypedText] = useState('');
 	const [changes, setChanges] = useState<TagChanges>({ addedTags: [], removedTags: [] });
 
-	const tagCounts = countLabels(cards).filter(({ label }) => label.startsWith('#'));
+	const tagCounts = countLabels(cards).filter(({ label }) => isTag(label));
 	const currentTags = normalizeLabels(tagCounts.map(({ label }) => label));
 	const offeredTags = [...currentTags, ...suggestLabels(knownTags, currentTags, typedText)];
 	const listedTags = normalizeLabels([...offeredTags, ...changes.addedTags]);

@@ -16,20 +16,20 @@ export function BurnOverlay({ progress }: { progress: DerivedValue<number> }) {
 	const { colors } = useTheme();
 	const [height, setHeight] = useState(0);
 
-	const fireStyle = useAnimatedStyle(() => ({
+	const flameStyle = useAnimatedStyle(() => ({
 		opacity: progress.get() > 0 ? 1 : 0,
 		transform: [{ translateY: height - progress.get() * (height + FLAME_HEIGHT) }],
 	}));
 
 	return (
 		<View aria-hidden style={styles.frame} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-			<Animated.View style={fireStyle}>
+			<Animated.View style={flameStyle}>
 				<Svg width="100%" height={FLAME_HEIGHT} viewBox="0 0 100 100" preserveAspectRatio="none">
 					<Path d={FLAME_PATH} fill={colors.actionPrimary} />
 					<Path d={FLAME_PATH} fill={colors.actionDelete} transform="translate(100 22) scale(-1 1)" />
 					<Path d={FLAME_PATH} fill={colors.surfaceLow} transform="translate(0 56)" />
 				</Svg>
-				<View style={[styles.ash, { height, backgroundColor: colors.surfaceLow }]} />
+				<View style={[styles.cover, { height, backgroundColor: colors.surfaceLow }]} />
 			</Animated.View>
 		</View>
 	);
@@ -37,5 +37,5 @@ export function BurnOverlay({ progress }: { progress: DerivedValue<number> }) {
 
 const styles = StyleSheet.create({
 	frame: { ...SHAPES.card, position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-	ash: { marginTop: -1 },
+	cover: { marginTop: -1 },
 });

@@ -45,7 +45,7 @@ export function TriageBoard({ source, topCard, cards, onChoose }: TriageBoardPro
 	const today = useAppStore(state => state.planningDate);
 	const getDeadlineNote = useDeadlineNote(topCard);
 	const [openSheet, setOpenSheet] = useState<'schedule' | 'delegate' | null>(null);
-	const { motion, gesture, sendCard, target, boxProgress, burnProgress } = useTriageDrag(topCard.id, handleDrop);
+	const { motion, gesture, dropCard, target, boxProgress, burnProgress } = useTriageDrag(topCard.id, handleDrop);
 
 	async function handleDrop(action: TriageAction) {
 		onChoose(topCard, action);
@@ -80,7 +80,7 @@ export function TriageBoard({ source, topCard, cards, onChoose }: TriageBoardPro
 	}
 
 	const renderBox = (action: TriageBoxAction) => (
-		<TriageBox action={action} target={target} progress={boxProgress} onPress={() => sendCard(action)} />
+		<TriageBox action={action} target={target} progress={boxProgress} onPress={() => dropCard(action)} />
 	);
 	const renderButton = (action: 'keep' | 'complete') => (
 		<SegmentButton
@@ -88,7 +88,7 @@ export function TriageBoard({ source, topCard, cards, onChoose }: TriageBoardPro
 			icon={TRIAGE_STYLES[action].icon}
 			iconColor={TRIAGE_STYLES[action].color}
 			fill="surface"
-			onPress={() => sendCard(action)}
+			onPress={() => dropCard(action)}
 		/>
 	);
 

@@ -25,16 +25,16 @@ const BOX_Y_RATIO = 0.36;
 const SCALE_AT_THRESHOLD = 0.55;
 const SCALE_IN_BOX = 0.1;
 const BURN_DURATION_MS = 550;
-const ASH_RISE = 40;
+const DELETE_EXIT_DISTANCE = 40;
 
-function findBox(isLeft: boolean, isUp: boolean): TriageAction {
+function getBoxAction(isLeft: boolean, isUp: boolean): TriageAction {
 	'worklet';
 	if (isUp) return isLeft ? 'doNow' : 'schedule';
 	return isLeft ? 'delegate' : 'burn';
 }
 
 /**
- * Dragging the top card into a box. `sendCard` does the same for a tap. `onDrop` runs once the card is gone, but at
+ * Dragging the top card into a box. `dropCard` does the same for a tap. `onDrop` runs once the card is gone, but at
  * once for an action that needs a sheet, behind which the card returns to the stack.
  */
 export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => void) {
@@ -43,7 +43,7 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 	const isMotionReduced = useReducedMotion();
 	const { width, height } = useWindowDimensions();
 	const target = useSharedValue<TriageAction>('doNow');
-	const flameHeight = useSharedValue(0);
+	const deleteProgress = useSharedValue(0);
 	const isIgnored = useSharedValue(false);
 	const playHaptic = (effect: 'selection' | 'impact') => haptics.play(effect);
 
@@ -53,16 +53,16 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		motion.y.set(withSpring(0));
 		motion.scale.set(withSpring(1));
 		motion.progress.set(withTiming(0));
-		flameHeight.set(0);
-		flameHeight.set(
+		deleteProgress.set(0);
+		deleteProgress.set(
 			withTiming(1, { duration: BURN_DURATION_MS, easing: Easing.linear }, isFinished => {
-				const ash = { x: 0, y: -ASH_RISE, scale: 0.9, opacity: 0 };
-				if (isFinished) dismissCard(motion, ash, false, onDrop, 'burn');
+				const exit = { x: 0, y: -DELETE_EXIT_DISTANCE, scale: 0.9, opacity: 0 };
+				if (isFinished) dismissCard(motion, exit, false, onDrop, 'burn');
 			}),
 		);
 	}
 
-	function sendCard(action: TriageAction) {
+	function dropCard(action: TriageAction) {
 		'worklet';
 		if (motion.isLeaving.get()) return;
 		target.set(action);
@@ -87,7 +87,7 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		onUpdate: ({ translationX, translationY, absoluteX }) => {
 			if (isIgnored.get() || motion.isLeaving.get()) return;
 			const progress = Math.min(1, Math.abs(translationY) / (height * THRESHOLD_HEIGHT_RATIO));
-			const box = findBox(absoluteX < width / 2, translationY < 0);
+			const box = getBoxAction(absoluteX < width / 2, translationY < 0);
 			if (progress === 1 && (motion.progress.get() < 1 || box !== target.get())) scheduleOnRN(playHaptic, 'selection');
 			target.set(box);
 			motion.x.set(translationX);
@@ -97,18 +97,18 @@ export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => 
 		},
 		onDeactivate: ({ canceled }) => {
 			if (isIgnored.get() || motion.isLeaving.get()) return;
-			if (!canceled && motion.progress.get() === 1) sendCard(target.get());
+			if (!canceled && motion.progress.get() === 1) dropCard(target.get());
 			else resetCardPosition(motion);
 		},
 	});
 
 	const burnProgress = useDerivedValue(() => {
 		const isBurning = motion.cardId.get() === cardId && motion.isLeaving.get() && target.get() === 'burn';
-		return isBurning ? flameHeight.get() : 0;
+		return isBurning ? deleteProgress.get() : 0;
 	});
 
 	// The card returns to the stack to burn, while its box stays filled.
 	const boxProgress = useDerivedValue(() => (burnProgress.get() > 0 ? 1 : motion.progress.get()));
 
-	return { motion, gesture, sendCard, target, boxProgress, burnProgress };
+	return { motion, gesture, dropCard, target, boxProgress, burnProgress };
 }

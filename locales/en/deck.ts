@@ -103,7 +103,7 @@ export const deck = {
 	},
 	waiting: {
 		title: 'Waiting',
-		explanation: 'Each card comes back to you on its follow-up date.',
+		explanation: 'A card comes back on its follow-up date.',
 		followUpOn: 'Follow up {{date}}',
 		followUpNow: 'Time to follow up',
 		changeFollowUp: 'Change the follow-up of {{title}}',

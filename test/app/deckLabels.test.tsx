@@ -55,7 +55,7 @@ describe('the filter', () => {
 		expect(screen.queryByRole('button', { name: 'Filter' })).toBeNull();
 	});
 
-	test('shows how many cards it lets through', async () => {
+	test('shows how many cards match', async () => {
 		await renderApp({ path: '/deck', rows });
 		await pressButton('#work, 1 card');
 		expect(screen.getByText('1 of 2')).toBeOnTheScreen();

@@ -52,7 +52,7 @@ describe('the selection', () => {
 		expect(screen.getByRole('heading', { name: 'Deck' })).toBeOnTheScreen();
 	});
 
-	test('spares the cards that a filter hides', async () => {
+	test('excludes the cards that a filter hides', async () => {
 		const app = await renderSelection();
 		await runAccessibilityAction('#money, 1 card', 'exclude');
 		await pressButton('Done');
@@ -96,7 +96,7 @@ describe('an action on the selection', () => {
 		expect(await readField(app, 'snoozeUntil')).toEqual(['2027-01-16', '2027-01-16', null]);
 	});
 
-	test('Snooze moves its preselected date on at midnight', async () => {
+	test('Snooze advances its preselected date at midnight', async () => {
 		const app = await renderSelection({ now: '2027-01-13T23:58' });
 		await pressButton('Snooze');
 		await app.setClock('2027-01-14T00:01');

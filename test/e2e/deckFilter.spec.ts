@@ -84,3 +84,11 @@ test('filter: it follows a tag that is merged into another', async ({ app, page 
 
 	await expectListedTitles(page, ['Lathe', 'Laundry']);
 });
+
+test('filter: the Deck follows a change made in the Calendar', async ({ app, page }) => {
+	await app.open({ path: '/deck', rows });
+	await page.getByRole('tab', { name: 'Calendar' }).tap();
+	await getChip(page, '#work').tap();
+	await page.getByRole('tab', { name: 'Deck' }).tap();
+	await expectListedTitles(page, ['Invoice', 'Report']);
+});

@@ -88,3 +88,15 @@ test('a delegated card is found by the person’s name', async ({ app, page }) =
 
 	await expect(page.getByRole('button', { name: 'Oldest', exact: true })).toContainText('Waiting on Sam');
 });
+
+test('a card that is delegated in the editor is listed in Waiting', async ({ app, page }) => {
+	await app.open({ path: '/card/Newer', rows });
+	await page.getByRole('button', { name: /^Delegate/ }).tap();
+	await page.getByRole('button', { name: /^Follow up/ }).tap();
+	await page.getByRole('button', { name: 'Next week' }).tap();
+	await page.getByRole('button', { name: '@Lin' }).tap();
+
+	await app.navigate('/waiting');
+
+	await expect(page.getByRole('button', { name: 'Newer', exact: true })).toContainText('Follow up Mon 18 Jan');
+});
