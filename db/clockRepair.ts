@@ -8,6 +8,10 @@ export async function selectLastHandDate(sql: SqlExecutor, maxDate: LocalDate): 
 	return row?.date ?? null;
 }
 
+export async function hasDeletedCards(sql: SqlExecutor): Promise<boolean> {
+	return (await sql.query(`SELECT 1 FROM cards WHERE status = 'burned' LIMIT 1`)).length > 0;
+}
+
 /** Deletes the hands after `maxDate`, and forgets that cards were dealt then. */
 export async function deleteDealsAfter(sql: SqlExecutor, maxDate: LocalDate): Promise<void> {
 	await sql.run('DELETE FROM hands WHERE date > ?', [maxDate]);

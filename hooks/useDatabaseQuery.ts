@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
+import { recordError } from '@/services/app/errorLog';
 
 import { useAppContext } from './useAppContext';
 import { useFocusedTables } from './useFocusedTables';
@@ -21,7 +22,10 @@ export function useDatabaseQuery<Result>(query: (context: AppContext) => Promise
 		let isCurrent = true;
 		query(context).then(
 			value => isCurrent && setResult(() => value),
-			() => isCurrent && showToast(context, { tone: 'error', message: i18n.t('errors.readFailed') }),
+			(error: unknown) => {
+				recordError(context.adapters, 'useDatabaseQuery', error);
+				if (isCurrent) showToast(context, { tone: 'error', message: i18n.t('errors.readFailed') });
+			},
 		);
 		return () => {
 			isCurrent = false;

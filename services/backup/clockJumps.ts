@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
 import { MAX_CLOCK_STEP_DAYS } from '@/config/backup';
-import { deleteDealsAfter, selectLastHandDate, shiftBurnInstants } from '@/db/clockRepair';
+import { deleteDealsAfter, hasDeletedCards, selectLastHandDate, shiftBurnInstants } from '@/db/clockRepair';
 import { isDamageError } from '@/db/integrity';
 import { loadState } from '@/db/loadTables';
 import { addDays, countDaysBetween } from '@/lib/dates/localDate';
 import { parseJsonFlag } from '@/lib/parseJsonFlag';
+import { listSupersededOccurrences } from '@/lib/series/supersededOccurrences';
 import { i18n } from '@/locales/i18n';
 import { readMoment } from '@/services/actions/syncClock';
 import { showToast } from '@/services/actions/toasts';
@@ -55,12 +56,19 @@ async function repairRows(context: AppContext, { fromDate, toDate }: ClockJump):
 	if (wasAhead) showToast(context, { tone: 'info', message: i18n.t('backup.snapshots.clockCorrected') });
 }
 
+/** Only burned cards and missed occurrences disappear with time. */
+async function hasExpiringCards(context: AppContext): Promise<boolean> {
+	const { tables } = context.store.getState();
+	if (listSupersededOccurrences(tables, readMoment(context).planningDate).length > 0) return true;
+	return hasDeletedCards(context.database);
+}
+
 /** Resolves to the history as it stands on `today`. */
 async function followClock(context: AppContext, history: ClockHistory, today: LocalDate): Promise<ClockHistory> {
 	const dayCount = countDaysBetween(history.lastDate, today);
 	if (Math.abs(dayCount) <= MAX_CLOCK_STEP_DAYS) return { ...history, lastDate: today };
 
-	if (dayCount > 0) await saveSnapshot(context, 'clock');
+	if (dayCount > 0 && (await hasExpiringCards(context))) await saveSnapshot(context, 'clock');
 	const jump = { fromDate: history.lastDate, toDate: today };
 	if (!isCorrection(jump, history.lastJump)) return { lastDate: today, lastJump: jump };
 	await repairRows(context, jump);
@@ -68,8 +76,8 @@ async function followClock(context: AppContext, history: ClockHistory, today: Lo
 }
 
 /**
- * Takes a restore point if the date has moved ahead by more than a week, which a wrong clock and a long absence both
- * cause. Call it inside the queue before anything expires. If it resolves to false, nothing may expire yet.
+ * Takes a restore point if cards can expire and the date has moved ahead by more than a week, as after a wrong clock
+ * or a long absence. Call it inside the queue before anything expires. If it resolves to false, nothing may expire yet.
  */
 export async function guardAgainstClockJump(context: AppContext): Promise<boolean> {
 	const today = readMoment(context).calendarDate;

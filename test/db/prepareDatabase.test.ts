@@ -2,9 +2,9 @@ import { MIGRATIONS } from '@/db/migrations';
 import { prepareDatabase } from '@/db/prepareDatabase';
 import { readAllRows, upsertRows } from '@/db/rowSet';
 import { selectMatchingDoneCards } from '@/db/search';
+import { createDatabaseFile } from '@/test/db/createDatabaseFile';
 import { FakeDatabaseProvider } from '@/test/fakes/core/FakeDatabaseProvider';
 import { buildRowSet, buildTestCard } from '@/test/support/builders';
-import { createDatabaseFile } from '@/test/db/createDatabaseFile';
 import { createDataset } from '@/test/support/createDataset';
 
 const ADD_COLUMN = 'ALTER TABLE cards ADD COLUMN color TEXT';

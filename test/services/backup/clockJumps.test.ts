@@ -2,6 +2,7 @@ import { MAX_DAILY_SNAPSHOT_COUNT } from '@/config/backup';
 import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
 import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
 import { createSnapshot, listSnapshots } from '@/services/backup/snapshots';
+import { purgeCard } from '@/services/cards/purgeCards';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { buildTestCard } from '@/test/support/builders';
 import { startTestApp } from '@/test/support/startTestApp';
@@ -107,4 +108,16 @@ describe('with the clock a year behind', () => {
 test('a week without use is no jump', async () => {
 	await app.relaunch('2027-01-20T09:00');
 	expect(await listSnapshotReasons()).toEqual([]);
+});
+
+test('a jump after which nothing can expire takes no restore point', async () => {
+	app = await startTestApp({ rows: { cards: [buildTestCard('Report')] } });
+	await app.relaunch(YEAR_AHEAD);
+	expect(await listSnapshotReasons()).toEqual([]);
+});
+
+test('a jump after which only an occurrence lapses takes one', async () => {
+	await purgeCard(app.context, 'Burned');
+	await app.relaunch(YEAR_AHEAD);
+	expect(await listSnapshotReasons()).toEqual(['clock']);
 });

@@ -62,8 +62,7 @@ describe('daily restore points', () => {
 			await app.setClock(`${date}T10:00`);
 			await advancePastDailyDelay();
 		}
-		const dailySnapshots = (await listSnapshots(app.fakes)).filter(snapshot => snapshot.reason === 'daily');
-		expect(dailySnapshots.map(snapshot => snapshot.localDate)).toEqual([
+		expect(await listSnapshotFields('localDate')).toEqual([
 			'2027-06-01',
 			...listDates('2027-01-15', '2027-01-20').reverse(),
 		]);
