@@ -30,7 +30,7 @@ export const AGENDA_GUTTER_WIDTH = 54;
 const HEADING_HEIGHT = 48;
 const LOAD_HEIGHT = 14;
 const TIME_WIDTH = 36;
-const TWELVE_HOUR_TIME_WIDTH = 60;
+const TWELVE_HOUR_TIME_WIDTHS = { en: 54, 'zh-Hans': 68 };
 /** From this load on, it is rounded to half hours to fit the heading. */
 const MIN_ROUNDED_LOAD_MIN = 120;
 
@@ -147,7 +147,7 @@ export const ItemRow = memo(function ItemRow({ row: { date, item, summary }, hol
 					size={locale.uses24HourClock ? 14 : 13}
 					color="textMuted"
 					maxFontSizeMultiplier={1}
-					style={{ width: locale.uses24HourClock ? TIME_WIDTH : TWELVE_HOUR_TIME_WIDTH }}
+					style={{ width: locale.uses24HourClock ? TIME_WIDTH : TWELVE_HOUR_TIME_WIDTHS[locale.language] }}
 				>
 					{time && formatTime(time)}
 				</Text>

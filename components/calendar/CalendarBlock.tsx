@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { CalendarItem } from '@/lib/calendar/calendarItems';
-import { truncateToWords } from '@/lib/format/fitTitle';
+import { truncateToWords } from '@/lib/format/truncateToWords';
 import { type ColorName, PRIORITY_COLORS } from '@/styles/palettes';
 import { RADII } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';

@@ -21,7 +21,7 @@ import { TimelineDays } from './TimelineDays';
 import { useWeekHeaderLayout, type WeekColumns, WeekHeader } from './WeekHeader';
 
 const GUTTER_WIDTH = 26;
-const TWELVE_HOUR_GUTTER_WIDTH = 38;
+const TWELVE_HOUR_GUTTER_WIDTHS = { en: 32, 'zh-Hans': 44 };
 
 interface WeekViewProps {
 	selectedDate: LocalDate;
@@ -38,7 +38,7 @@ export function WeekView({ selectedDate, holidays, onTurnPage }: WeekViewProps) 
 	const scrollRef = useAnimatedRef<Animated.ScrollView>();
 	const scrollOffset = useScrollOffset(scrollRef);
 
-	const gutterWidth = locale.uses24HourClock ? GUTTER_WIDTH : TWELVE_HOUR_GUTTER_WIDTH;
+	const gutterWidth = locale.uses24HourClock ? GUTTER_WIDTH : TWELVE_HOUR_GUTTER_WIDTHS[locale.language];
 	const selectedIndex = countDaysBetween(page.start, selectedDate);
 	const columns = useMemo<WeekColumns>(
 		() => ({ edges: listColumnEdges(gutterWidth, width, selectedIndex), selectedIndex }),

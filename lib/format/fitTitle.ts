@@ -6,31 +6,14 @@ const LINE_HEIGHT_RATIO = 1.2;
 const NARROW_CHARACTER_WIDTH = 0.47;
 const CAPITAL_CHARACTER_WIDTH = 0.56;
 const WIDE_CHARACTER_WIDTH = 0.9;
-const SPACE_WIDTH = 0.23;
 
 /** Each match is a unit that a line break does not divide: one wide character, or a word with its spaces. */
 const UNIT_PATTERN = /[\u2e80-\uffff]|[^\s\u2e80-\uffff]+\s*/g;
-
-const TRAILING_ARTICLE_PATTERN = / (the|an?) $/;
 
 function measureUnit(unit: string): number {
 	if (unit >= '\u2e80') return WIDE_CHARACTER_WIDTH;
 	const capitalCount = unit.replace(/[^A-Z]/g, '').length;
 	return capitalCount * CAPITAL_CHARACTER_WIDTH + (unit.length - capitalCount) * NARROW_CHARACTER_WIDTH;
-}
-
-/** Returns the leading whole words of `text` that fit `maxWidth` at `fontSize`, which may be none. */
-export function truncateToWords(text: string, maxWidth: number, fontSize: number): string {
-	let result = '';
-	let remainingWidth = maxWidth / fontSize;
-	for (const unit of text.match(UNIT_PATTERN) ?? []) {
-		// Small wide characters are not scaled down, and trailing spaces may overflow.
-		remainingWidth -= unit >= '\u2e80' ? 1 : measureUnit(unit.trimEnd());
-		if (remainingWidth < 0) return result.replace(TRAILING_ARTICLE_PATTERN, '').trimEnd();
-		result += unit;
-		if (unit.endsWith(' ')) remainingWidth -= SPACE_WIDTH;
-	}
-	return result;
 }
 
 /** Returns `Infinity` if a word is wider than a line, or if one character is left alone on the last line. */

@@ -1,4 +1,4 @@
-import { fitTitle, truncateToWords } from '@/lib/format/fitTitle';
+import { fitTitle } from '@/lib/format/fitTitle';
 
 function getFontSize(title) {
 	return fitTitle(title, 290, 280, 50).fontSize;
@@ -22,14 +22,4 @@ test('a title steps down rather than leave one character on its last line', () =
 
 test('Chinese characters are measured as wide', () => {
 	expect(getFontSize('评'.repeat(40))).toBeLessThan(getFontSize('a '.repeat(20)));
-});
-
-test.each([
-	['Scope review', 'Scope'],
-	['Call Sam back', 'Call Sam'],
-	['Pay the rent', 'Pay'],
-	['Quarterly report', ''],
-	['评审设计稿', '评审设计'],
-])('the whole words of "%s" that fit four ems are "%s"', (title, expected) => {
-	expect(truncateToWords(title, 44, 11)).toBe(expected);
 });
