@@ -1,4 +1,3 @@
-import type { Day, Locale, LocaleWidth, Month } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhCN } from 'date-fns/locale/zh-CN';
 
@@ -6,8 +5,11 @@ import type { Language } from '@/types/settings';
 
 export type NameWidth = 'narrow' | 'short' | 'long';
 
-const LOCALES: Record<Language, Locale> = { en: enUS, 'zh-Hans': zhCN };
-const LOCALE_WIDTHS: Record<NameWidth, LocaleWidth> = { narrow: 'narrow', short: 'abbreviated', long: 'wide' };
+type Day = Parameters<typeof enUS.localize.day>[0];
+type Month = Parameters<typeof enUS.localize.month>[0];
+
+const LOCALES = { en: enUS, 'zh-Hans': zhCN };
+const LOCALE_WIDTHS = { narrow: 'narrow', short: 'abbreviated', long: 'wide' } as const;
 
 /** `isoWeekday` is 1 for Monday. */
 export function getWeekdayName(isoWeekday: number, width: NameWidth, language: Language): string {
