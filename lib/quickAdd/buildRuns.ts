@@ -12,12 +12,12 @@ import { resolveMinuteOfDay, toClockTime } from './resolveTime';
 
 // A run grows in three steps: adjacent phrases merge, two runs form a range, and several runs form a list.
 
-const ADJACENT_PATTERN = /^[\s,.()]*(?:(?:on the|on|at|of|in|@|的|T)\s*)?$/i;
+const ADJACENT_PATTERN = /^[\s,.()]*(?:(?:u[mh]|[呃嗯]),? ?)?(?:(?:on the|on|at|of|in|@|的|T)\s*)?$/i;
 /** These join a day to its time: "Saturday from 7pm", "Jan 20 - 3pm". */
 const TIME_LINK_PATTERN = /^\s*(?:,? ?from|between|for|[-–—:|·]|从)\s*$/i;
 const RANGE_PATTERN = /^\s*(?:to|through|thru|until|'?till?|[-–—~]+|一?直?到|至)\s*$/i;
-const AND_PATTERN = /^\s*(?:,? ?(?:and|&)(?: again| also| then)?(?: on| at)?|[和及与跟]|以及|还有)\s*$/i;
-const SEPARATOR_PATTERN = /^\s*[,/+、]?\s*$/;
+const AND_PATTERN = /^\s*(?:,? ?(?:and|&)(?: again| also| then)?(?: on| at)?|[和及与跟、]|以及|还有)\s*$/i;
+const SEPARATOR_PATTERN = /^\s*[,/+]\s*$/;
 const BETWEEN_PATTERN = /\bbetween $/i;
 
 const HALF_DAY_MIN = minutesInDay / 2;
@@ -44,6 +44,8 @@ function joinAdjacentRuns(first: PhraseRun, second: PhraseRun, link: string, tod
 	const { bareNumber } = second.parts;
 	const isTimeLink = hasTime(second.parts) && (bareNumber === undefined || /from|between|从/i.test(link));
 	if (!ADJACENT_PATTERN.test(link) && !(isTimeLink && TIME_LINK_PATTERN.test(link))) return null;
+	// A weekday before a daily rule is its exception or its start: 除了周日每天.
+	if (second.parts.repetition?.freq === 'daily' && (getWeekdays(first.parts)?.length ?? 5) < 3) return null;
 	// A number before a day is an hour only with a part of the day: "8 this evening", but "buy 8 tomorrow".
 	const isLeadingNumber = first.parts.bareNumber !== undefined && !first.parts.repetition && first.start > 0;
 	if (isLeadingNumber && !second.parts.period) return null;
@@ -134,9 +136,9 @@ function completeList(run: PhraseRun, text: string, hasRule: boolean, today: Loc
 	const [first = run.parts] = variants;
 	const timeKeys = new Set(variants.map(variant => JSON.stringify(pickTime(variant))));
 	const weekdays = variants.flatMap(variant => getWeekdays(variant) ?? []);
-	const isTimetable =
-		variants.every(({ findDate }) => findDate) &&
-		(weekdays.length > 2 || !/\band\b|[&和及与跟、]/i.test(text.slice(run.start, run.end)));
+	const isTersePair =
+		hasTime(first) && /^[a-z]/i.test(run.phrases[0]?.text ?? '') && !/\band\b|&/i.test(text.slice(run.start, run.end));
+	const isTimetable = variants.every(({ findDate }) => findDate) && (weekdays.length > 2 || isTersePair);
 	if (timeKeys.size > 1 || !variants.every(getWeekdays) || !(hasRule || isTimetable))
 		return { ...run, parts: first, variants };
 	const repetition = first.repetition ?? (hasRule ? undefined : { interval: 1 });
@@ -171,11 +173,14 @@ export function buildRuns(text: string, phrases: SchedulePhrase[], { today }: Pa
 		return RANGE_PATTERN.test(link) || isBetween ? joinRange(first, second, hasRule, today) : null;
 	}).map(run => completeWeekdayRange(run, hasRule, today));
 	return reduceRuns(text, ranges, (list, item, link) => {
-		// A space or comma alone lists only weekdays, numbers or times, as "tomorrow, Monday" may be one day misnamed.
-		const isAlike = [getWeekdays, isMonthDay, hasTime].some(
-			test => test(list.variants?.at(-1) ?? list.parts) && test(item.parts),
-		);
-		const isListed = AND_PATTERN.test(link) || link === '、' || (isAlike && SEPARATOR_PATTERN.test(link));
+		const isAlike = (test: (parts: ScheduleParts) => unknown) =>
+			test(list.variants?.at(-1) ?? list.parts) && test(item.parts);
+		// A comma lists only like items, as "tomorrow, Monday" may be one day misnamed. Weekdays and 早晚 need no mark.
+		const isListed =
+			AND_PATTERN.test(link) ||
+			(SEPARATOR_PATTERN.test(link) && [getWeekdays, isMonthDay, hasTime].some(isAlike)) ||
+			(link.trim() === '' && isAlike(getWeekdays)) ||
+			(link === '' && isAlike(({ period }) => period));
 		return isListed ? joinListItem(list, item, today) : null;
 	}).map(run => completeList(run, text, hasRule, today));
 }

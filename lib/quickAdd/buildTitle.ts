@@ -5,7 +5,7 @@ import type { TitleCut } from './phrase';
 const SYMBOL_MASK = '\uE003';
 
 const REQUEST_PREFIX_PATTERN =
-	/^(?:(?:please |can you )?(?:remind me|set a reminder|add a reminder)(?: to| about| that| of|[,:])? |(?:请|记得|麻烦)?提醒(?:一下我|我一下|我(?![们的爸妈哥姐弟妹家])|一下(?=[\s,]))[\s,:]*)(?=\S)/i;
+	/^(?:(?:(?:please|can you|could you|hey|siri|ok|okay|so|u[mh]|oh|and),? )*(?:remind me|set a reminder|add a reminder)(?: to| about| that| of|[,:])? |(?:请|记得|麻烦)?提醒(?:一下我|我一下|我(?![们的爸妈哥姐弟妹家])|一下(?=[\s,]))[\s,:]*)(?=\S)/i;
 
 const SEPARATOR = String.raw`[\s,，、;；:：~–—|·]|-(?=\s|${PHRASE_MASK})|(?<=${PHRASE_MASK})-`;
 const REMOVED = String.raw`(?:[(（[【]\s*${PHRASE_MASK}[${PHRASE_MASK}\s,，]*[)）\]】]|${PHRASE_MASK}+的?)`;

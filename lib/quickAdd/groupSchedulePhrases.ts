@@ -5,7 +5,7 @@ import { addDuration, hasCalendarUnit } from './durations';
 import { applyMarkers } from './markers';
 import { hasDay } from './mergeParts';
 import type { ParseContext, ScheduleGroup, ScheduleParts, SchedulePhrase } from './phrase';
-import { isDescriptive, isInPosition, isSubordinate } from './position';
+import { isDescriptive, isInPosition, isReportedClause, isSubordinate } from './position';
 import { shiftClock } from './resolveTime';
 
 /** Applies the offset of `parts` to its date or time. It keeps an offset that has no anchor or lands in the past. */
@@ -24,8 +24,9 @@ function applyOffset(parts: ScheduleParts, { today }: ParseContext): SchedulePar
 }
 
 function isScheduling(maskedText: string, group: ScheduleGroup): boolean {
-	const { hasMarker, phrases, parts } = group;
-	const isInPlace = hasMarker || phrases.length > 1 || phrases.some(phrase => isInPosition(maskedText, phrase));
+	const { hasMarker, phrases, parts, start, end } = group;
+	const isInPlace =
+		hasMarker || phrases.length > 1 || phrases.some(phrase => isInPosition(maskedText, { ...phrase, start, end }));
 	const canDescribe = !hasMarker || Boolean(parts.endDate ?? parts.endClock) || maskedText[group.end] === '的';
 	return isInPlace && !(canDescribe && isDescriptive(maskedText, group, parts));
 }
@@ -46,10 +47,10 @@ export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase
 	for (const run of runs) {
 		const group = applyMarkers(maskedText, { ...run, parts: applyOffset(run.parts, context) }, hasRule);
 		// In "call tomorrow to confirm Friday" the second day is the topic of the call.
-		const isTopic = groups.some(
-			earlierGroup =>
-				isRestatement(group, earlierGroup) && isSubordinate(maskedText.slice(earlierGroup.end, group.start)),
-		);
+		const isTopic = groups.some(earlierGroup => {
+			const link = maskedText.slice(earlierGroup.end, group.start);
+			return isRestatement(group, earlierGroup) ? isSubordinate(link) : group.role === 'plan' && isReportedClause(link);
+		});
 		if (!isTopic && isScheduling(maskedText, group)) groups.push(group);
 	}
 	return groups;

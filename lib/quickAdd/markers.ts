@@ -58,7 +58,7 @@ const MARKERS: Marker[] = [
 			'(?:(?:截[止至](?:日期|时间)?|ddl|deadline) ?[到于是为]?|最[晚迟](?:要?在|到)?|不[晚迟]于|不能晚于|期限) ?:? ?',
 		),
 		suffix: createSuffix(
-			String.raw`,? (?:at the (?:very )?latest|latest(?=\W*$))\b`,
+			String.raw`,? (?:at the (?:very )?latest|or (?:sooner|earlier|before)|latest(?=\W*$))\b`,
 			' ?(?:deadline|ddl|due)$',
 			` ?(?:下班)?${BEFORE}(?:截止)?`,
 			' ?截止(?!日期|时间)',
@@ -91,17 +91,19 @@ const MARKERS: Marker[] = [
 
 /** Words that carry no meaning of their own. They do not make an ambiguous phrase count. */
 const NEUTRAL_PREFIX = createPrefix(
-	String.raw`\b(?:(?:some ?time|any ?time)(?: around)?|around|at) `,
+	String.raw`\b(?:(?:some ?time|any ?time)(?: around)?|around|(?<!\b(?:would|I|d|you|we|t) )like|at) `,
 	'[@~] ?',
-	'(?:(?:务必|必须|一定要|要|需要?|请)?[赶定]?(?<![现正实存所好自])在|(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约) ?',
+	'(?:请?(?:务必|必须|一定要|要|需要?)?[赶定]?(?<![现正实存所好自])在|(?:请|务必|须|需|将)*(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约) ?',
 );
 const NEUTRAL_SUFFIX = createSuffix('的时候', '[当那]天', '左右', String.raw` (?:or so|some ?time)\b`);
 /** These would be left without a complement when the run ends the clause: "the exam is on Friday". */
 const COPULA_PREFIX = createPrefix(
 	String.raw`(?<=\w )(?:is|are) `,
-	String.raw`(?<=\w,? )(?:and )?remind me `,
+	String.raw`(?<=\S )(?:and )?remind me `,
 	'(?<=[^,但可就还总])是',
 );
+/** These would be left without a subject when the run starts the text: "tomorrow is Dad's birthday". */
+const COPULA_SUFFIX = createSuffix(' is(?= )', '是(?![否不])');
 const CLAUSE_END_PATTERN = new RegExp(`^(?!\\s*\\w)(?:${CLAUSE_END}|。)`, 'i');
 
 function measureMatch(pattern: RegExp | undefined, text: string): number {
@@ -111,7 +113,9 @@ function measureMatch(pattern: RegExp | undefined, text: string): number {
 /** Returns `run` with the role that the words around it give it, and with its span extended over those words. */
 export function applyMarkers(text: string, run: PhraseRun, hasRule: boolean): ScheduleGroup {
 	let start = run.start - measureMatch(NEUTRAL_PREFIX, text.slice(0, run.start));
-	let end = run.end + measureMatch(NEUTRAL_SUFFIX, text.slice(run.end));
+	// In "Friday (Jan 15)" the closing bracket belongs to the run.
+	let end = run.end + (/\([^)]*$/.test(text.slice(run.start, run.end)) && text[run.end] === ')' ? 1 : 0);
+	end += measureMatch(NEUTRAL_SUFFIX, text.slice(end));
 	const textBefore = text.slice(0, start);
 	const textAfter = text.slice(end);
 
@@ -123,6 +127,8 @@ export function applyMarkers(text: string, run: PhraseRun, hasRule: boolean): Sc
 	end += measureMatch(marker?.suffix, textAfter);
 	start -= measureMatch(NEUTRAL_PREFIX, text.slice(0, start));
 	if (CLAUSE_END_PATTERN.test(text.slice(end))) start -= measureMatch(COPULA_PREFIX, text.slice(0, start));
+
+	if (text.slice(0, start).trim() === '') end += measureMatch(COPULA_SUFFIX, text.slice(end));
 
 	const role = marker?.role ?? 'plan';
 	return {

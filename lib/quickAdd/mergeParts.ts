@@ -1,7 +1,7 @@
 import { addDays, getIsoWeekday } from '@/lib/dates/localDate';
 import type { LocalDate } from '@/types/dates';
 
-import { createSchedule, selectInScope, selectMonthDay } from './dateValues';
+import { createSchedule, selectInScope, selectMonthDay, selectWeekdays, selectYearDay } from './dateValues';
 import type { DayPeriod, ScheduleParts } from './phrase';
 
 /** A day of the month falls on a given weekday at least once in 20 months. */
@@ -30,8 +30,17 @@ export function toMonthDay(parts: ScheduleParts, today: LocalDate): SchedulePart
 	return day && { ...parts, ...pickDay(day), clock: undefined, bareNumber: undefined };
 }
 
+/** 下周的今天 is today's weekday in the next week, and 明年今天 today's date in the next year. */
+function selectSameDay(date: LocalDate, unit: keyof typeof FREQUENCIES_BY_SCOPE): ScheduleParts | null {
+	if (unit === 'week') return selectWeekdays(date, [getIsoWeekday(date)]);
+	const day = Number(date.slice(8));
+	return unit === 'month' ? selectMonthDay(date, day) : selectYearDay(date, Number(date.slice(5, 7)), day);
+}
+
 /** "Next week" + "Tuesday", "the 3rd" + "next month", "Easter" + "2028". */
-function mergeScope({ scope }: ScheduleParts, day: ScheduleParts): ScheduleParts | null {
+function mergeScope({ scope }: ScheduleParts, parts: ScheduleParts): ScheduleParts | null {
+	const isRelativeDay = !parts.selector && !parts.findDate && !parts.scope;
+	const day = (scope && isRelativeDay && parts.date && selectSameDay(parts.date, scope.unit)) || parts;
 	const frequencies: (string | undefined)[] = scope ? FREQUENCIES_BY_SCOPE[scope.unit] : [];
 	if (!frequencies.includes(day.selector?.freq)) return null;
 	const value = selectInScope(createSchedule(day), scope);
@@ -54,9 +63,14 @@ function mergeWeekday(weekday: ScheduleParts, day: ScheduleParts): ScheduleParts
 
 function mergeDays(first: ScheduleParts, second: ScheduleParts): ScheduleParts | null {
 	if (!hasDay(first) || !hasDay(second)) return pickDay(hasDay(first) ? first : second);
-	if (first.date && first.date === second.date && !first.selector && !second.selector) return pickDay(first);
+	// A day may be named twice: 3月8号妇女节.
+	const sameDay = first.date && first.date === second.date ? pickDay(first) : null;
 	return (
-		mergeScope(first, second) ?? mergeScope(second, first) ?? mergeWeekday(first, second) ?? mergeWeekday(second, first)
+		mergeScope(first, second) ??
+		mergeScope(second, first) ??
+		mergeWeekday(first, second) ??
+		mergeWeekday(second, first) ??
+		sameDay
 	);
 }
 

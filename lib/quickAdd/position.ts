@@ -17,11 +17,13 @@ const DIRECTLY_AFTER_MAIN_VERB_PATTERN = new RegExp(`${CHINESE_MAIN_VERB}(?:一?
 
 const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their) $/i;
 const TOPIC_PREFIX_PATTERN =
-	/(?:\b(?:(?<!what |how )about|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[改推挪延调移]迟?期?[到至成为])$/i;
+	/(?:\b(?:(?<!what |how )about|my|your|our|their|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[改推挪延调移]迟?期?[到至成为])$/i;
 /** Both ends of "move it from Monday to Friday" are its topic. */
-const MOVE_PATTERN = /\b(?:move|moved|reschedule|push|change|shift|postpone|switch|swap|extend)\b/i;
+const MOVE_PATTERN = /\b(?:move|reschedul|push|change|postpone|switch|swap|extend|bump)\w* (?!(?:house|out|in|day)\b)/i;
+const MOVED_FROM_PATTERN = /^ ?(?:[改推挪延调移换]迟?期?|提前)[到至成为]/;
+const REPORTED_CLAUSE_PATTERN = /\b(?:that|if|whether|because) [^.,;]*\w[^.,;]*$/i;
 const SUBORDINATE_PATTERN =
-	/\b(?:to|about|that|if|whether|for|re|because|so|since|is|are|it's)\b|说|问|确认|告诉|通知|[订约买]|因为/i;
+	/\b(?:to|about|that|if|whether|for|re|because|so|since|is|are|it's)\b|说|问|确认|告诉|通知|[订约买把]|因为/i;
 
 function isAtClauseStart(maskedText: string, span: Span): boolean {
 	return CLAUSE_START_PATTERN.test(maskedText.slice(0, span.start));
@@ -49,11 +51,17 @@ export function isInPosition(maskedText: string, phrase: Span & { text: string; 
 /** Returns whether the date at `span` describes something in the title: "notes from Monday", 订明天的机票. */
 export function isDescriptive(maskedText: string, span: Span, { clock, endDate, endClock }: ScheduleParts): boolean {
 	const textBefore = maskedText.slice(0, span.start);
+	if (MOVED_FROM_PATTERN.test(maskedText.slice(span.end))) return true;
 	if (maskedText[span.end] === '的') return !(clock && isAtClauseStart(maskedText, span));
 	if (/\bfor $/i.test(textBefore) || ((endDate ?? endClock) && MOVE_PATTERN.test(textBefore))) return true;
 	const startsNounPhrase =
 		DETERMINER_PATTERN.test(textBefore) || (!clock && DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore));
 	return (startsNounPhrase && !isAtClauseEnd(maskedText, span)) || TOPIC_PREFIX_PATTERN.test(textBefore);
+}
+
+/** Returns whether `text` opens a clause whose days and times are not those of the task: "tell Ann that", "if". */
+export function isReportedClause(text: string): boolean {
+	return REPORTED_CLAUSE_PATTERN.test(text);
 }
 
 /** Returns whether `text` opens a clause that says what the task is about: "to confirm", 问. */

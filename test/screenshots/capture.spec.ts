@@ -7,6 +7,10 @@ const TEXTS = {
 		everyField: 'Write the bid tomorrow 3pm due Friday at noon !!! 1.5h #work #clients @Lin @Sam',
 		list: '- Buy stamps tomorrow\n- Call the vet at 3 #home\n- Renew the passport by 1 March\n- Oil the hinges\n- Book the hall',
 		long: 'Read the notes from the planning call. '.repeat(12),
+		reminder: 'Send the essay to @Kim by Friday 11:59pm, remind me a day before',
+		offer: 'Take pills every day at 8am and 8pm #health',
+		ambiguous: 'Choir every Monday at 7 和@张伟排练',
+		range: 'Conference Jan 20 to Jan 22',
 		transcript: 'Call the dentist tomorrow at half past four',
 	},
 	'zh-Hans': {
@@ -14,6 +18,10 @@ const TEXTS = {
 		everyField: '明天下午3点 写标书 周五中午12点前 !!! 1.5小时 #工作 #客户 @小林 @老王',
 		list: '1. 明天买邮票\n2. 下午3点给兽医打电话 #家里\n3. 3月1日前换护照\n4. 给门轴上油\n5. 订场地',
 		long: '把规划会上的记录从头再读一遍，整理出要跟进的事。'.repeat(12),
+		reminder: '周五23:59前把论文发给@小林，提前一天提醒我',
+		offer: '每月1号和15号交房租 #家里',
+		ambiguous: '每周一7点和@张伟吃饭',
+		range: '1月20日至22日出差',
 		transcript: '明天下午四点半给牙医打电话',
 	},
 };
@@ -28,6 +36,10 @@ test('quick add', async ({ app, page, t, capture, variant }) => {
 	for (const [name, text] of [
 		['filled', texts.filled],
 		['every-field', texts.everyField],
+		['reminder', texts.reminder],
+		['offer', texts.offer],
+		['ambiguous', texts.ambiguous],
+		['range', texts.range],
 		['suggestions', `${texts.transcript} #`],
 		['long-text', texts.long],
 		['list', texts.list],
@@ -51,6 +63,17 @@ test('quick add', async ({ app, page, t, capture, variant }) => {
 	await app.failNextWrite();
 	await page.getByRole('button', { name: t('capture.add'), exact: true }).click();
 	await capture('quick-add-write-failed');
+});
+
+test('quick add drafts', async ({ app, page, t, capture, variant }) => {
+	await app.open({ path: '/add' });
+	await page.getByRole('textbox', { name: t('capture.inputLabel') }).fill(TEXTS[variant.language].transcript);
+	await app.evaluate(({ fakes }) =>
+		fakes.sharedTextReceiver.shareText('5 exercises to do every morning\nhttps://example.com/exercises'),
+	);
+	await capture('quick-add-shared-page');
+	await page.getByRole('button', { name: t('capture.clear'), exact: true }).click();
+	await capture('quick-add-cleared');
 });
 
 test('links', async ({ app, page, t, capture }) => {

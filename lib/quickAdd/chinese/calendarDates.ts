@@ -21,7 +21,7 @@ import { WEEK, WEEKDAY, WEEKDAYS } from './weekdays';
 import { CLASSIFIER, YEAR_OFFSETS } from './words';
 
 const MONTH_OFFSETS = createWordTable({ 这: 0, 本: 0, 今: 0, 下: 1, 下下: 2 });
-const MONTH_BOUNDARIES = createWordTable({ 初: 1, 中: 15, 底: LAST, 末: LAST, 最后一天: LAST, 第一天: 1 });
+const MONTH_BOUNDARIES = createWordTable({ 初: 1, 中: 15, 中旬: 15, 底: LAST, 末: LAST, 最后一天: LAST, 第一天: 1 });
 
 /** 号 before one of these nouns numbers a thing: 3号线, 5号电池. */
 const NUMBERED_NOUN = joinWords(
@@ -86,7 +86,7 @@ export const CHINESE_CALENDAR_DATE_MATCHERS = [
 			return extendSchedule(selectQuarterBoundary(today, day, MONTH_OFFSETS.getValue(offset)), { position: 'edge' });
 		},
 	),
-	createMatcher(`月(?<boundary>[初底末]|中(?![心国午文学]))|(?<dayName>最后一天|第一天)`, (groups, { today }) => {
+	createMatcher(`月(?<boundary>[初底末]|中旬|中(?![心国午文学]))|(?<dayName>最后一天|第一天)`, (groups, { today }) => {
 		const value = selectMonthDay(today, MONTH_BOUNDARIES.getValue(groups.boundary ?? groups.dayName) ?? LAST);
 		if (groups.dayName) return extendSchedule(value, { date: undefined, position: 'none' });
 		return extendSchedule(value, { position: 'edge' });
@@ -101,9 +101,12 @@ export const CHINESE_CALENDAR_DATE_MATCHERS = [
 		const scope = createScope(today, 'month', MONTH_OFFSETS.getValue(groups.monthOffset) ?? 0);
 		return createSchedule({ date, scope, position: isCurrentMonth ? 'none' : 'clauseEnd' });
 	}),
-	// 3.15 is a date with 号 or 日, or where it starts a Chinese clause. Elsewhere it is a version or a price.
+	createMatcher(`(?<yearOffset>${YEAR_OFFSETS.pattern})(?=的?[今明]天)`, ({ yearOffset }, { today }) =>
+		createSchedule({ scope: createScope(today, 'year', YEAR_OFFSETS.getValue(yearOffset) ?? 0), position: 'none' }),
+	),
+	// 3.15 is a date with 号 or 日, with deadline wording, or where it starts a Chinese clause. Elsewhere it is a version or a price.
 	createMatcher(
-		String.raw`(?<![\w.])(?<month>\d{1,2})\.(?<day>\d{1,2})(?:(?<unit>[号日])|(?<=^[\d.]+)(?= ?[${HAN}])(?! ?(?:[版元折万倍米寸]|公|小时|英寸|${CLASSIFIER})))`,
+		String.raw`(?<![\w.])(?<month>\d{1,2})\.(?<day>\d{1,2})(?:(?<unit>[号日])|(?<=(?:ddl|DDL|截止[到于]?|日期)[ :]*[\d.]+)(?![\d.])|(?= ?(?:之?前|截止))|(?<=^[\d.]+)(?= ?[${HAN}])(?! ?(?:[版元折万倍米寸]|公|小时|英寸|${CLASSIFIER})))`,
 		(groups, { today }) =>
 			extendSchedule(selectDay(groups, Number(groups.day), today), {
 				position: groups.unit ? 'anywhere' : 'clauseEnd',

@@ -41,16 +41,17 @@ export function parseDuration(text = ''): Duration {
 	}, {});
 }
 
+const IN_ADVANCE = '(?:提[前早]|预先)';
 const REMIND = '(?:提醒|通知|叫)(?:一下我|我一下|一下|我)?';
 
 /** 提前两天提醒我. Without 提醒 it must end the clause, as 提前两天订票 is the task itself. */
 export const CHINESE_REMINDER_MATCHER = createMatcher(
-	`(?:记得|请|并|要)?(?:${REMIND}(?=提前))?提前 ?(?<offsets>${DURATION}(?:[和、](?:提前)?${DURATION})*) ?(?:各?${REMIND}(?<![知叫])|(?=$|[ ,。;)${PHRASE_MASK}]))`,
+	`(?:记得|请|并|要)?(?:${REMIND}(?=${IN_ADVANCE}))?${IN_ADVANCE} ?(?<offsets>${DURATION}(?:[和、]${IN_ADVANCE}?${DURATION})*) ?(?:各?${REMIND}(?<![知叫])|(?=$|[ ,。;)${PHRASE_MASK}]))`,
 	({ offsets = '' }) => createReminder(offsets.split(/[和、]/).map(parseDuration)),
 );
 
 /** 后 is "after" unless it starts one of these words. */
-const AFTER = '[以之过]?后(?![台端勤备续])';
+const AFTER = '[以之过]?后(?![台端勤]|备(?!份)|续(?![签费约保租]))';
 
 export const CHINESE_OFFSET_MATCHERS = [
 	// After a date: 中秋节前一天, 1月20日的三天后.
@@ -80,7 +81,7 @@ export const CHINESE_OFFSET_MATCHERS = [
 
 /** 15分钟, 一个半小时, 花半小时. */
 export const CHINESE_ESTIMATE_MATCHER = createMatcher(
-	`(?<!提前|迟到|推迟|延长|缩短|超过|不到|[每隔前后到至~-])(?<prefix>(?:预计|估计|大约|大概|需要|耗时|用时|时长|(?<![浇买赏种插])花|(?<![使费信])用|(?<![预签])约|(?<=[计概约])要)+ ?)?` +
+	`(?<!${IN_ADVANCE}|迟到|推迟|延长|缩短|超过|不到|[每隔前后到至~-])(?<prefix>(?:预计|估计|大约|大概|需要|耗时|用时|时长|(?<![浇买赏种插])花|(?<![使费信])用|(?<![预签])约|(?<=[计概约])要)+ ?)?` +
 		`(?<length>${DURATION})(?:左右)?(?![前的])(?:时间(?=${CHINESE_VERB}))?`,
 	({ length }) => {
 		const duration = parseDuration(length);

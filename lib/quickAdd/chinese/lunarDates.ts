@@ -65,7 +65,7 @@ const FESTIVAL_NAMES = createWordTable({
 
 const FESTIVAL_NOUN = joinWords(
 	`月饼 礼 粽 粥 蒜 灯笼 晚会 联欢 活动 海报 贺卡 祝福 文案 假期 放假 习俗 手抄报 作文 档 促销 福利 方案 安排 计划 攻略 值班表
-	红包 年货 装饰 主题 期间 车票 机票 木 上河图 课 蛋 树`,
+	红包 年货 装饰 主题 期间 车票 机票 木 上河图 广场 路 大道 课 蛋 树`,
 );
 
 const FESTIVAL_DAY_NAMES = ['二月二', '五月五', '七月七', '七月十五', '八月十五', '九月九'];

@@ -1,7 +1,7 @@
 import { WORKDAYS } from '@/config/weekdays';
 import { addDays } from '@/lib/dates/localDate';
 
-import { createMatcher, createWordTable } from '../createMatcher';
+import { createMatcher, createWordTable, PHRASE_MASK } from '../createMatcher';
 import { createSchedule, createScope, listWeekdayRange, selectWeekdays, WEEKEND_DAYS } from '../dateValues';
 import { addDuration } from '../durations';
 import { NUMBER } from './numbers';
@@ -28,7 +28,7 @@ const WEEK_OFFSETS = createWordTable({ 这: 0, 本: 0, 今: 0, 下: 1, 下下: 2
 
 export const WEEK = '(?:周|星期|礼拜)';
 /** Excludes a character that starts the next word: 每周一次, 下周天气, 本周日程. */
-export const WEEKDAY = String.raw`(?:[一二三四五六](?![次遍趟点])|日(?![程志历常])|天(?!气)|[1-7](?![\d次遍点:个]|小时|分钟))`;
+export const WEEKDAY = String.raw`(?:(?!一[定直共])[一二三四五六](?![次遍趟点])|日(?![程志历常])|天(?!气)|[1-7](?![\d次遍点:个]|小时|分钟))`;
 /** In 整理一下周报 the 下 belongs to the verb. */
 const WEEK_PREFIX = `(?:(?<offset>(?<!(?<!${WEEK})一)${WEEK_OFFSETS.pattern})一?个?)`;
 /** After a numeral, 周 is a duration, as in 一周三练. */
@@ -38,7 +38,7 @@ const NOT_A_DURATION = String.raw`(?<![\d一两二三四五六七八九十几]�
 const NOT_A_SURNAME = '(?<!(?<![一二三四五六日天点午上])[跟和与]|[问找给叫请]|通知|联系|告诉)';
 
 /** A weekday that continues a list without 周. It must not start a time or a quantity. */
-const BARE_WEEKDAY = `(?:[一二三四五六](?![点时起定直早大共般块周天月年]|十|分钟|小时|${CLASSIFIER})|日(?![语本文报记常程料用]))`;
+const BARE_WEEKDAY = `(?:(?!一[起定直早大共般块])[一二三四五六](?![点时周天月年]|十|分钟|小时|${CLASSIFIER})|日(?![语本文报记常程料用]))`;
 
 function listWeekdays(text: string): number[] {
 	return [...text].flatMap(character => WEEKDAYS.getValue(character) ?? []);
@@ -96,3 +96,9 @@ export const CHINESE_WEEKDAY_MATCHERS = [
 		},
 	),
 ];
+
+/** A notice gives the weekday after the date: 1/20(三). */
+export const CHINESE_BRACKETED_WEEKDAY_MATCHER = createMatcher(
+	String.raw`(?<=${PHRASE_MASK} ?\()(?<weekday>[一二三四五六日])(?=\))`,
+	({ weekday }, { today }) => selectWeekdays(today, [WEEKDAYS.getValue(weekday) ?? 1]),
+);

@@ -43,7 +43,7 @@ const DIGITS_OR_HOUR = String.raw`(?<number>${HOUR})(?![\w%'/]|[.:]\d)`;
 
 /** A number that takes its unit from the phrase that it is linked to: "2-4pm", "Jan 5 and 12", "Monday 9". */
 export const BARE_NUMBER_MATCHER = createMatcher(
-	String.raw`\b(?=${HOUR})(?<![$£€¥#.:])${NOT_AN_IDENTIFIER}${DIGITS_OR_HOUR}` +
+	String.raw`\b(?=${HOUR})(?<![$£€¥#.:])(?:${NOT_AN_IDENTIFIER}|(?=\d+[-–]${PHRASE_MASK}))${DIGITS_OR_HOUR}` +
 		joinPatterns(
 			String.raw`(?<=${PHRASE_MASK}(?:${LINK}|, | )\w+)(?:${CLAUSE_END}|(?=${LINK}${PHRASE_MASK})|(?<=[-–~]\w+))`,
 			String.raw`(?=(?:[、,] ?\d+)*${LINK}${PHRASE_MASK})(?! [-–] )`,

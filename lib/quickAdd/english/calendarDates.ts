@@ -13,7 +13,7 @@ import {
 } from '../dateValues';
 import type { ParseContext } from '../phrase';
 import { NUMBER_WORD, ORDINAL, parseEnglishNumber } from './numbers';
-import { CLAUSE_END, createWordMatcher, MONTHS, NOT_AN_IDENTIFIER, WEEKDAYS, WORKDAY } from './words';
+import { CLAUSE_END, createWordMatcher, MONTHS, NOT_AN_IDENTIFIER, TASK_VERB, WEEKDAYS, WORKDAY } from './words';
 
 const MONTH = String.raw`(?<month>${MONTHS.pattern})(?![a-z])`;
 /** A number before one of these is an hour or a quantity. */
@@ -41,12 +41,14 @@ function readDate({ month, day, spokenDay, year, shortYear }: MatchGroups, { tod
 /** Dates with a month name: "the 5th of May", "March 8", "June twenty first", "the second Tuesday of November". */
 export const ENGLISH_CALENDAR_DATE_MATCHERS = [
 	createWordMatcher(
-		`(?:the )?(?<ordinal>${ORDINAL}|last) (?:(?<weekday>${WEEKDAYS.pattern})|${WORKDAY})` +
+		`(?:the )?(?<ordinal>${ORDINAL}|last)` +
+			// In "first and third Monday" the first ordinal takes the weekday of the second.
+			`(?: (?<weekday>${WEEKDAYS.pattern})| ${WORKDAY}|(?= (?:and|&) (?:${ORDINAL}|last) (?<sharedWeekday>${WEEKDAYS.pattern})))` +
 			`(?:${OF_THE_MONTH}| (?:of|in) ${MONTH})?(?! (?:before|after|from))`,
-		({ ordinal, weekday, month, ofMonth }, { today }) => {
+		({ ordinal, weekday, sharedWeekday, month, ofMonth }, { today }) => {
 			const weekOfMonth = readOrdinal(ordinal);
 			if (weekOfMonth === 0 || weekOfMonth > MAX_WEEK_OF_MONTH) return null;
-			const isoWeekday = WEEKDAYS.getValue(weekday);
+			const isoWeekday = WEEKDAYS.getValue(weekday ?? sharedWeekday);
 			const selector = createNthWeekdaySelector(
 				weekOfMonth,
 				isoWeekday ? [isoWeekday] : WORKDAYS,
@@ -73,7 +75,7 @@ export const ENGLISH_CALENDAR_DATE_MATCHERS = [
 export const ENGLISH_MONTH_DAY_MATCHERS = [
 	createWordMatcher(
 		`(?<article>the )?(?<ordinal>${ORDINAL}|last(?= day))(?<!(?:'s|\\b(?:his|her|my|our|their|in|a)) \\w+)(?: day)?` +
-			String.raw`(?:${OF_THE_MONTH}|(?! of (?!${PHRASE_MASK}))${CLAUSE_END}|(?= ?[-–/] ?\d)|(?<=(?:^(?:on|by|before) the|${PHRASE_MASK},?(?: the)?) \d+\w\w))`,
+			String.raw`(?:${OF_THE_MONTH}|(?! of (?!${PHRASE_MASK}))${CLAUSE_END}|(?= ?[-–/] ?\d)|(?<=(?:^(?:on|by|before) the|\b(?:every|each)(?= \d+\w\w ${TASK_VERB}\b)|${PHRASE_MASK},?(?: the)?) \d+\w\w))`,
 		({ article, ordinal = '', ofMonth }, { today }) => {
 			const hasDigits = /^\d/.test(ordinal);
 			const value = selectMonthDay(today, readOrdinal(ordinal));

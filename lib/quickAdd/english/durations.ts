@@ -68,6 +68,12 @@ export const ENGLISH_WEEKDAY_OFFSET_MATCHER = createWordMatcher(
 	},
 );
 
+/** The British "a week on Friday" and "two weeks today". */
+export const ENGLISH_WEEK_OFFSET_MATCHER = createWordMatcher(
+	String.raw`(?<weeks>${AMOUNT} (?:weeks?|fortnight))(?<!\b(?:in|for|once|twice|times|every) \w+ \w+)(?= (?:today|tomorrow|on ${WEEKDAYS.pattern})\b)`,
+	({ weeks }) => createSchedule({ offset: { duration: parseDuration(weeks), direction: 1 } }),
+);
+
 export const ENGLISH_DURATION_MATCHERS = [
 	// "remind me 2 weeks before", "alert 1 day and 1 hour before", "with a 10 min reminder".
 	createWordMatcher(
@@ -81,13 +87,13 @@ export const ENGLISH_DURATION_MATCHERS = [
 					.map(parseDuration),
 			),
 	),
-	// "a week before" + a date. A bare "a week" counts from the day after it in "a week on Friday" and "a week today".
+	// "a week before" + a date.
 	createWordMatcher(
-		`(?:in )?(?:(?<duration>${DURATION})|${THE_DAY}|day) ${DIRECTION}(?= ${PHRASE_MASK})|(?<!(?:in|for|once|twice|times) )(?<weeks>a (?:week|fortnight))(?= (?:on )?${PHRASE_MASK})`,
-		({ duration, article = 'day', weeks, before }) =>
+		`(?:in )?(?:(?<duration>${DURATION})|${THE_DAY}|day) ${DIRECTION}(?= ${PHRASE_MASK})`,
+		({ duration, article = 'day', before }) =>
 			createSchedule({
 				offset: {
-					duration: parseDuration(duration ?? weeks ?? `a ${article.replace(/night/i, 'day')}`),
+					duration: parseDuration(duration ?? `a ${article.replace(/night/i, 'day')}`),
 					direction: before ? -1 : 1,
 				},
 				...(/night/i.test(article) && { period: 'night' }),

@@ -35,6 +35,14 @@ const FESTIVAL_NAMES = createWordTable({
 	'winter solstice': FESTIVALS.winterSolstice,
 	'st patrick day': FESTIVALS.saintPatrick,
 	'april fool day': FESTIVALS.aprilFools,
+	'mlk day': FESTIVALS.martinLutherKing,
+	'martin luther king day': FESTIVALS.martinLutherKing,
+	'president day': FESTIVALS.presidents,
+	juneteenth: FESTIVALS.juneteenth,
+	'independence day': FESTIVALS.usIndependence,
+	'bonfire night': FESTIVALS.bonfire,
+	'veteran day': FESTIVALS.veterans,
+	'women day': FESTIVALS.women,
 	'memorial day': FESTIVALS.memorial,
 	'labor day': FESTIVALS.usLabor,
 	'black friday': FESTIVALS.blackFriday,
@@ -48,7 +56,7 @@ const FESTIVAL_NAMES = createWordTable({
 });
 
 /** The table omits possessives, which may follow any word of a name. */
-const POSSESSIVE = "(?:'?s)?";
+const POSSESSIVE = "(?:'s|s'?)?";
 const FESTIVAL_NAME = FESTIVAL_NAMES.pattern.replaceAll('[ -]+', `${POSSESSIVE}[ -]+`);
 
 /** A festival directly after the first word is the object of that verb: "research the Lantern Festival". */
@@ -59,9 +67,9 @@ export const ENGLISH_FESTIVAL_MATCHERS = [
 		`${NOT_AN_OBJECT}(?:the )?(?<name>${FESTIVAL_NAME})${POSSESSIVE}(?: festival)?(?: day)?(?! (?:cards?|gifts?|party|tree|lights|plans|presents|shopping|deals?|sales?|eggs?|decorations|costumes?)\\b)`,
 		({ name = '' }, { today }, text) => {
 			const selectFestival =
-				FESTIVAL_NAMES.getValue(name) ?? FESTIVAL_NAMES.getValue(name.replace(/'?s(?= (?:day|eve)$)/i, ''));
+				FESTIVAL_NAMES.getValue(name) ?? FESTIVAL_NAMES.getValue(name.replace(/(?:'s|s'?)(?= (?:day|eve)$)/i, ''));
 			// "Christmas" alone is a season as often as a day.
-			const position = /(?: day|eve|festival)$/i.test(text) ? 'clauseEnd' : 'none';
+			const position = /(?: day|sunday|monday|good friday|eve|festival)$/i.test(text) ? 'clauseEnd' : 'none';
 			return extendSchedule(selectFestival?.(today) ?? null, { position });
 		},
 	),

@@ -5,7 +5,7 @@ import { createClock, shiftClock } from '../resolveTime';
 import { HOUR, MINUTE_WORD, NUMBER, parseEnglishNumber } from './numbers';
 import { CLAUSE_END, createWordMatcher, DAY_PERIODS, NOT_AN_IDENTIFIER, TASK_VERB, WEEKDAYS } from './words';
 
-const AT = String.raw`(?:(?:at (?:around|about|like|approx\.?|exactly)|at|around|approx\.?) )`;
+const AT = String.raw`(?:(?:at,? (?:(?:around|about|like|approx\.?|exactly|u[mh]|erm?),? ?){1,2}(?<! )|at|around|approx\.?) )`;
 const MERIDIEM = String.raw`(?:[ap]\.m\.?|[ap] ?m|in the [ap]m)`;
 const SECONDS = String.raw`(?::[0-5]\d)?`;
 const MINUTES = String.raw`(?:[:.](?<minute>[0-5]\d)|[ -](?<minuteWord>${MINUTE_WORD})| (?<minuteDigits>[0-5][05])\b)`;
@@ -13,6 +13,13 @@ const PRECISION = '(?:[ -]?ish| sharp)?';
 const O_CLOCK = "(?: ?o'? ?clock)";
 const HALF_DAY_PERIODS = createWordTable<DayPeriod>({ am: 'morning', pm: 'afternoon', eve: 'evening' });
 const NAMED_HOUR = '(?:12 ?|twelve )?(?<name>noon|mid[ -]?day|mid-?night)';
+
+/** Two bare numbers further apart than this are more likely a score. */
+const MAX_BARE_RANGE_HOURS = 9;
+/** After these nouns, two numbers are hours: "lunch 12-1". */
+const EVENT_NOUN = joinWords(
+	'meeting mtg lunch dinner call class gym shift work workshop party practice training interview',
+);
 
 /** After these verbs, "by 5" and "at 5" are quantities. */
 const QUANTITY_VERB = joinWords(
@@ -110,9 +117,13 @@ export const ENGLISH_TIME_MATCHERS = [
 	// A part of the day beside a day or a time: "Friday evening", "tomorrow am", "morning and evening".
 	createWordMatcher(
 		String.raw`(?<=(?:days?|weekend|morr?ow|tmrw?|\b${WEEKDAYS.pattern}|${PHRASE_MASK}|(?:morning|noon) (?:and|&)) )` +
-			String.raw`(?:early |late |mid[ -]?)?(?:(?<period>${DAY_PERIODS.pattern})s?|(?<half>${HALF_DAY_PERIODS.pattern}))`,
-		({ period, half = '' }) =>
-			createSchedule({ period: DAY_PERIODS.getValue(period) ?? HALF_DAY_PERIODS.getValue(half), position: 'none' }),
+			String.raw`(?:early |late |mid[ -]?)?(?:(?<period>${DAY_PERIODS.pattern})(?<plural>s)?|(?<half>${HALF_DAY_PERIODS.pattern}))`,
+		({ period, plural, half = '' }) =>
+			createSchedule({
+				period: DAY_PERIODS.getValue(period) ?? HALF_DAY_PERIODS.getValue(half),
+				position: 'none',
+				...(plural && { repetition: { interval: 1 } }),
+			}),
 	),
 	createWordMatcher(
 		`(?<=^|on |[,.] )(?:the )?(?<period>${DAY_PERIODS.pattern})(?= (?:of )?${PHRASE_MASK})`,
@@ -124,10 +135,12 @@ export const ENGLISH_TIME_MATCHERS = [
 export const ENGLISH_BARE_HOUR_MATCHERS = [
 	// "Tuesday 10-11", "from 2 to 4".
 	createWordMatcher(
-		String.raw`(?=${HOUR})${NOT_AN_IDENTIFIER}(?<hour>${HOUR})(?: ?[-–~] ?| (?:to|until|till?) |(?<=between \w+) and )(?<endHour>${HOUR})${CLAUSE_END}`,
-		({ hour, endHour }) => {
+		String.raw`(?=${HOUR})${NOT_AN_IDENTIFIER}(?<=(?<event>\b${EVENT_NOUN} )?)(?<hour>${HOUR})(?: ?[-–~] ?| (?:to|until|till?) |(?<=between \w+) and )(?<endHour>${HOUR})` +
+			String.raw`(?:${CLAUSE_END}|(?<=${PHRASE_MASK} \d+-\d+)(?! \w+s\b))`,
+		({ hour, endHour, event }) => {
 			const [clock, endClock] = [readClock({ hour }), readClock({ hour: endHour })];
-			return clock && endClock && createSchedule({ clock, endClock, position: 'none' });
+			if (!clock || !endClock || (endClock.hour - clock.hour + 24) % 12 > MAX_BARE_RANGE_HOURS) return null;
+			return createSchedule({ clock, endClock, position: event ? 'clauseEnd' : 'none' });
 		},
 	),
 	createWordMatcher(
@@ -135,7 +148,7 @@ export const ENGLISH_BARE_HOUR_MATCHERS = [
 		readTime,
 	),
 	createWordMatcher(
-		String.raw`${AT}${NOT_A_QUANTITY}(?<hour>\d{1,2})(?<minute>[0-5][05])${PRECISION}${CLAUSE_END}`,
+		String.raw`(?:${AT}${NOT_A_QUANTITY}|(?<=${PHRASE_MASK} )(?=\d{4}))(?<hour>\d{1,2})(?<minute>[0-5][05])${PRECISION}${CLAUSE_END}`,
 		readTime,
 	),
 	createWordMatcher(
@@ -149,7 +162,8 @@ export const ENGLISH_BARE_HOUR_MATCHERS = [
 		'',
 	),
 	// With minutes, beside a day: "Friday 7.30", "eight forty tomorrow".
-	createWordMatcher(String.raw`(?<hour>${HOUR})(?:(?<=${PHRASE_MASK} \w+)|(?<=[a-z]))${MINUTES}${CLAUSE_END}`, groups =>
-		extendSchedule(readTime(groups), { position: 'none' }),
+	createWordMatcher(
+		String.raw`(?<hour>${HOUR})(?:(?<=${PHRASE_MASK} \w+)|(?<=[a-z])|(?=\.(?:00|15|30|45) ${PHRASE_MASK}))${MINUTES}${CLAUSE_END}`,
+		groups => extendSchedule(readTime(groups), { position: 'none' }),
 	),
 ];
