@@ -1,26 +1,26 @@
-import { minutesInDay } from 'date-fns/constants';
-
 import { WORKDAYS } from '@/config/weekdays';
-import { getMonthStart } from '@/lib/dates/localMonth';
-import { fromMinuteOfDay } from '@/lib/dates/localTime';
 import type { LocalDate } from '@/types/dates';
 
-import { listWeekdayRange, selectWeekdays } from './dateValues';
+import { selectWeekdays } from './dateValues';
+import { CORRECTION } from './english/words';
 import { getWeekdays, hasDay, hasTime, mergeParts, pickDay, pickTime, toMonthDay } from './mergeParts';
 import type { ParseContext, PhraseRun, ScheduleParts, SchedulePhrase } from './phrase';
-import { resolveMinuteOfDay, toClockTime } from './resolveTime';
+import { alignDays, createRange, isMonthDay } from './ranges';
 
-// A run grows in three steps: adjacent phrases merge, two runs form a range, and several runs form a list.
+// A run grows in four steps: adjacent phrases merge, two runs form a range, a correction replaces a run, and several
+// runs form a list.
 
 const ADJACENT_PATTERN = /^[\s,.()]*(?:(?:u[mh]|[呃嗯]),? ?)?(?:(?:on the|on|at|of|in|@|的|T)\s*)?$/i;
 /** These join a day to its time: "Saturday from 7pm", "Jan 20 - 3pm". */
 const TIME_LINK_PATTERN = /^\s*(?:,? ?from|between|for|[-–—:|·]|从)\s*$/i;
-const RANGE_PATTERN = /^\s*(?:to|through|thru|until|'?till?|[-–—~]+|一?直?到|至)\s*$/i;
+const RANGE_PATTERN = /^\s*(?:to|through|thru|until|'?till?|[-–—~]+|(?:一?直?到|至)(?:次日|第二天)?)\s*$/i;
 const AND_PATTERN = /^\s*(?:,? ?(?:and|&)(?: again| also| then)?(?: on| at)?|[和及与跟、]|以及|还有)\s*$/i;
 const SEPARATOR_PATTERN = /^\s*[,/+]\s*$/;
+const CORRECTION_PATTERN = new RegExp(`^${CORRECTION}$`, 'i');
+const NEGATION_PATTERN = /(?:\bnot (?:on |at )?|不是)$/i;
+const CONTRAST_PATTERN = /^(?:,? (?:but|it's) |, |,?而?是)$/i;
 const BETWEEN_PATTERN = /\bbetween $/i;
 
-const HALF_DAY_MIN = minutesInDay / 2;
 const MAX_VARIANT_COUNT = 7;
 
 function joinRuns(first: PhraseRun, second: PhraseRun, parts: ScheduleParts): PhraseRun {
@@ -55,58 +55,11 @@ function joinAdjacentRuns(first: PhraseRun, second: PhraseRun, link: string, tod
 	return parts && joinRuns(first, second, parts);
 }
 
-function isMonthDay({ selector, clock }: ScheduleParts): boolean {
-	return Boolean(selector?.byMonthDay) && !clock;
-}
-
-/** A day without a month or week takes that of its neighbor: "Jan 20 to 22", "1 and 15 March", 下周一和周三. */
-function alignDays(first: ScheduleParts, second: ScheduleParts, today: LocalDate): [ScheduleParts, ScheduleParts] {
-	const start = (second.selector?.byMonthDay && !hasDay(first) && toMonthDay(first, today)) || first;
-	const end = (isMonthDay(start) && toMonthDay(second, today)) || second;
-	const inMonthOf = (day: ScheduleParts, { date = today, selector }: ScheduleParts): ScheduleParts => ({
-		...day,
-		date: day.findDate?.(getMonthStart(date)),
-		selector: selector?.byMonth ? { ...selector, byMonthDay: day.selector?.byMonthDay } : day.selector,
-	});
-	const lacksMonth = ({ findDate, selector }: ScheduleParts) => findDate && selector?.freq === 'monthly';
-	if (lacksMonth(start) && !lacksMonth(end) && end.selector?.byMonthDay) return [inMonthOf(start, end), end];
-	if (lacksMonth(end) && start.selector?.byMonth) return [start, inMonthOf(end, start)];
-	return [start, start.date && !start.findDate && end.findDate ? { ...end, date: end.findDate(start.date) } : end];
-}
-
-function createDateRange(start: ScheduleParts, end: ScheduleParts): ScheduleParts | null {
-	const endDate = start.date && (end.findDate?.(start.date) ?? end.date);
-	if (!start.date || !endDate || endDate <= start.date) return null;
-	const shared = { ...pickTime(hasTime(start) ? start : end), repetition: start.repetition ?? end.repetition };
-	const [[firstWeekday] = [], [lastWeekday] = []] = [getWeekdays(start), getWeekdays(end)];
-	if (!firstWeekday || !lastWeekday) return shared.repetition ? null : { ...start, ...shared, endDate };
-	return {
-		...start,
-		...shared,
-		endDate,
-		selector: selectWeekdays(endDate, listWeekdayRange(firstWeekday, lastWeekday)).selector,
-	};
-}
-
-/** In "11-1pm" the start is the reading that comes last before the end. */
-function createTimeRange(start: ScheduleParts, end: ScheduleParts): ScheduleParts | null {
-	if (!start.clock || !end.clock || (hasDay(start) && hasDay(end))) return null;
-	const endMinute = end.clock.isExact || end.period ? resolveMinuteOfDay(end) : undefined;
-	const parts = mergeParts(start, { ...end, clock: undefined, period: undefined });
-	if (!parts || endMinute === undefined) return parts && { ...parts, endClock: end.clock };
-
-	const toClock = (minute: number) => toClockTime(fromMinuteOfDay((minute + minutesInDay) % minutesInDay));
-	if (start.clock.isExact || start.period) return { ...parts, endClock: toClock(endMinute) };
-	const lengthMin = (endMinute - (start.clock.hour * 60 + start.clock.minute) + minutesInDay) % HALF_DAY_MIN;
-	return { ...parts, clock: toClock(endMinute - (lengthMin || HALF_DAY_MIN)), endClock: toClock(endMinute) };
-}
-
 function joinRange(first: PhraseRun, second: PhraseRun, hasRule: boolean, today: LocalDate): PhraseRun | null {
 	const endsRule = hasRule && getWeekdays(first.parts) && hasDay(second.parts) && !getWeekdays(second.parts);
 	if (endsRule || first.parts.endDate || first.parts.endClock) return null;
-	const [start, end] = alignDays(first.parts, second.parts, today);
-	const parts = hasDay(start) && hasDay(end) ? createDateRange(start, end) : createTimeRange(start, end);
-	return parts && joinRuns(first, second, { ...parts, bareNumber: undefined });
+	const parts = createRange(first.parts, second.parts, today);
+	return parts && joinRuns(first, second, parts);
 }
 
 /** Each item of a list takes the parts that it lacks from the others: "every day at 8am and 8pm". */
@@ -121,11 +74,14 @@ function completeVariants(items: ScheduleParts[]): ScheduleParts[] {
 	});
 }
 
+function areSameKind(first: ScheduleParts, second: ScheduleParts): boolean {
+	return (hasDay(first) && hasDay(second)) || (hasTime(first) && hasTime(second));
+}
+
 function joinListItem(list: PhraseRun, item: PhraseRun, today: LocalDate): PhraseRun | null {
 	const items = list.variants ?? [list.parts];
 	const [previous, next] = alignDays(items.at(-1) ?? list.parts, item.parts, today);
-	const isSameKind = (hasDay(previous) && hasDay(next)) || (hasTime(previous) && hasTime(next));
-	if (!isSameKind || items.length === MAX_VARIANT_COUNT) return null;
+	if (!areSameKind(previous, next) || items.length === MAX_VARIANT_COUNT) return null;
 	return { ...joinRuns(list, item, list.parts), variants: [...items.slice(0, -1), previous, next] };
 }
 
@@ -156,31 +112,48 @@ function completeWeekdayRange(run: PhraseRun, hasRule: boolean, today: LocalDate
 	return { ...run, parts: { ...parts, ...pickDay(selectWeekdays(today, weekdays)), repetition } };
 }
 
+/** "Tuesday, no wait, Wednesday" and "not Thursday, Friday" mean the second day, and "Friday, not Thursday" the first. */
+function joinCorrection(first: PhraseRun, second: PhraseRun, text: string, hasRule: boolean): PhraseRun | null {
+	if (!areSameKind(first.parts, second.parts)) return null;
+	const link = text.slice(first.end, second.start);
+	const [, correctedParts = second.parts] = completeVariants([first.parts, second.parts]);
+	if (CORRECTION_PATTERN.test(link)) return joinRuns(first, second, correctedParts);
+	// Beside a rule, "not" starts an exception.
+	if (hasRule) return null;
+	if (/^[ ,]*$/.test(link.replace(NEGATION_PATTERN, '')) && NEGATION_PATTERN.test(link))
+		return joinRuns(first, second, first.parts);
+	const negation = CONTRAST_PATTERN.test(link) && NEGATION_PATTERN.exec(text.slice(0, first.start));
+	return negation ? { ...joinRuns(first, second, correctedParts), start: negation.index } : null;
+}
+
+/** A comma lists only like items, as "tomorrow, Monday" may be one day misnamed. Weekdays and 早晚 need no mark. */
+function isListLink(link: string, previous: ScheduleParts, next: ScheduleParts): boolean {
+	const areAlike = (test: (parts: ScheduleParts) => unknown) => Boolean(test(previous) && test(next));
+	if (SEPARATOR_PATTERN.test(link)) return [getWeekdays, isMonthDay, hasTime].some(areAlike);
+	if (link.trim() === '') return areAlike(getWeekdays) || (link === '' && areAlike(({ period }) => period));
+	return AND_PATTERN.test(link);
+}
+
+function isRangeLink(link: string, text: string, first: PhraseRun): boolean {
+	const isBetween = AND_PATTERN.test(link) && BETWEEN_PATTERN.test(text.slice(0, first.phrases.at(-1)?.start));
+	return isBetween || RANGE_PATTERN.test(link);
+}
+
 /** Joins `phrases` into runs by the words between them. `text` has every phrase masked. */
 export function buildRuns(text: string, phrases: SchedulePhrase[], { today }: ParseContext): PhraseRun[] {
 	const hasRule = phrases.some(phrase => phrase.repetition);
-	const singleRuns = phrases.map(phrase => ({
+	let runs = phrases.map((phrase): PhraseRun => ({
 		start: phrase.start,
 		end: phrase.end,
 		parts: phrase,
 		phrases: [phrase],
 	}));
-	const mergedRuns = reduceRuns(text, singleRuns, (first, second, link) =>
-		joinAdjacentRuns(first, second, link, today),
-	);
-	const ranges = reduceRuns(text, mergedRuns, (first, second, link) => {
-		const isBetween = AND_PATTERN.test(link) && BETWEEN_PATTERN.test(text.slice(0, first.phrases.at(-1)?.start));
-		return RANGE_PATTERN.test(link) || isBetween ? joinRange(first, second, hasRule, today) : null;
-	}).map(run => completeWeekdayRange(run, hasRule, today));
-	return reduceRuns(text, ranges, (list, item, link) => {
-		const isAlike = (test: (parts: ScheduleParts) => unknown) =>
-			test(list.variants?.at(-1) ?? list.parts) && test(item.parts);
-		// A comma lists only like items, as "tomorrow, Monday" may be one day misnamed. Weekdays and 早晚 need no mark.
-		const isListed =
-			AND_PATTERN.test(link) ||
-			(SEPARATOR_PATTERN.test(link) && [getWeekdays, isMonthDay, hasTime].some(isAlike)) ||
-			(link.trim() === '' && isAlike(getWeekdays)) ||
-			(link === '' && isAlike(({ period }) => period));
-		return isListed ? joinListItem(list, item, today) : null;
-	}).map(run => completeList(run, text, hasRule, today));
+	runs = reduceRuns(text, runs, (first, second, link) => joinAdjacentRuns(first, second, link, today));
+	runs = reduceRuns(text, runs, (first, second, link) =>
+		isRangeLink(link, text, first) ? joinRange(first, second, hasRule, today) : null,
+	).map(run => completeWeekdayRange(run, hasRule, today));
+	runs = reduceRuns(text, runs, (first, second) => joinCorrection(first, second, text, hasRule));
+	return reduceRuns(text, runs, (list, item, link) =>
+		isListLink(link, list.variants?.at(-1) ?? list.parts, item.parts) ? joinListItem(list, item, today) : null,
+	).map(run => completeList(run, text, hasRule, today));
 }

@@ -23,7 +23,7 @@ const FILLER_WORD = joinWords('the a on at in i it that um uh');
 const LINK = joinPatterns(
 	String.raw`[ ,(]+(?:${FILLER_WORD},? )*${LINK_WORD}(?:,? (?:${LINK_WORD}|${FILLER_WORD}))*[ ,]+`,
 	'[-–—~/&+]',
-	`[ ,]*(?:或者?是?|还是|[到至和、]|不对|不是|不,|哦不|改成|要不)[ ,是]*`,
+	`[ ,]*(?:或者?是?|还是|[到至和、]|而?是|不对|不是|不,|哦不|改成|要不)[ ,是]*`,
 );
 
 const FRAGMENT = joinPatterns(
@@ -54,7 +54,7 @@ const MODIFIER_AFTER = joinPatterns(
 	`${CHINESE_NUMBER}${PHRASE_MASK}`,
 	// A time in another zone is not the local time.
 	String.raw` \(?(?:[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|aest|sgt|hkt|(?:eastern|pacific|central|their|his|her) time|eastern|pacific)\b`,
-	String.raw` ?(?:[之以]后|过后|前后|以来|后(?![台端勤厨院门天])|除外|[上中下]旬|第${CHINESE_NUMBER}[个周天]|${CHINESE_NUMBER}次|各|\d[\d:.]*(?=$|[ ,]))`,
+	String.raw` ?(?:[之以]后|过后|前后|以来|后(?![台端勤厨院门天])|除外|[上中下]旬|第${CHINESE_NUMBER}[个周天]|${CHINESE_NUMBER}次|各|(?<! )\d[\d:.]*(?=$|[ ,]))`,
 );
 
 /** Wording that changes the schedule from anywhere in the sentence. */

@@ -21,6 +21,7 @@ const canBoundRule = (parts: ScheduleParts, hasRule: boolean) => hasRule && Bool
 const BEFORE = `(?:[之以]前|前(?:(?=${CHINESE_VERB}(?<!进))|(?![往台端任面排门厅后辈夕景进线沿提男女夫妻几]|同事)))`;
 /** After these verbs, "for" names the day of the appointment and not its topic. */
 const BOOKING_VERB = String.raw`\b(?:book|schedule|reserve|arrange|set|reservation|appointment|appt|reminder|alarm)\w*\b`;
+const VERB_WITH_ON = String.raw`\b(?:turn|switch|put|try|log|sign|pass|work|move|carry|keep|leave|get|decide|focus)\b`;
 const STARTING = String.raw`\b(?:starting|starts|beginning|begins|effective|as of)(?: on| from| at)? `;
 
 /** The first applicable marker wins. */
@@ -81,11 +82,12 @@ const MARKERS: Marker[] = [
 		prefix: createPrefix(String.raw`\b(?:on )?(?:this|next) `),
 		isApplicable: parts => parts.selector?.freq === 'yearly',
 	},
-	// Only a named day takes "on", which leaves it in "turn the heating on tomorrow".
+	{ role: 'plan', prefix: createPrefix(String.raw`\bon `), isApplicable: ({ selector }) => Boolean(selector) },
+	// Before other days "on" may belong to the verb: "turn the heating on tomorrow".
 	{
 		role: 'plan',
-		prefix: createPrefix(String.raw`\bon `),
-		isApplicable: parts => Boolean(parts.selector ?? parts.findDate),
+		prefix: createPrefix(String.raw`\bon (?<!${VERB_WITH_ON}.*)`),
+		isApplicable: ({ date }) => Boolean(date),
 	},
 ];
 

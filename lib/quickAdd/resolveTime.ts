@@ -7,7 +7,7 @@ import type { LocalDate, LocalTime } from '@/types/dates';
 import { joinWords } from './createMatcher';
 import type { ClockTime, DayPeriod, ParseContext, ScheduleParts } from './phrase';
 
-const HALF_DAY_MIN = minutesInDay / 2;
+export const HALF_DAY_MIN = minutesInDay / 2;
 /** Without a marker, an hour from 1 to this one is in the afternoon. */
 const LAST_AFTERNOON_HOUR = 6;
 const FIRST_WAKING_HOUR = 3;

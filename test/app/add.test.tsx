@@ -74,7 +74,7 @@ test('a pasted list becomes a card per line', async () => {
 	await enterText('stamps\nmilk tomorrow');
 	await userEvent.press(screen.getByRole('radio', { name: 'A card per line' }));
 	await pressButton('Add 2 cards');
-	expect(await screen.findByText('Added 2 cards')).toBeOnTheScreen();
+	expect(await screen.findByText('Added: 2 cards')).toBeOnTheScreen();
 	expect((await app.readRows()).cards).toHaveLength(2);
 });
 
@@ -110,4 +110,92 @@ test('a draft that shared text displaced can be resumed', async () => {
 	await addCard(app);
 	await pressButton('Draft: Buy stamps');
 	expect(getInput()).toHaveDisplayValue('Buy stamps');
+});
+
+test('the sheet shows the title that it will save', async () => {
+	await renderApp({ path: '/add' });
+	await enterText('Send the essay to @Kim by Friday');
+	expect(screen.getByLabelText('Card title: Send the essay to Kim')).toBeOnTheScreen();
+});
+
+test('a reminder in the text is saved', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Essay by Friday, remind me a day before');
+	expect(await addCard(app)).toMatchObject({ title: 'Essay', reminderOffsets: [1440] });
+});
+
+test('Ring after closing is saved with the card', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Take the tablets at 11pm');
+	await userEvent.press(screen.getByRole('switch', { name: /Ring after closing/ }));
+	expect(await addCard(app)).toMatchObject({ ignoresClosingTime: true });
+});
+
+test('one tap moves an hour to the evening', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Choir Friday at 7');
+	await pressButton(/^(19:00|7:00\sPM)\?$/);
+	expect(await addCard(app)).toMatchObject({ plannedTime: '19:00' });
+});
+
+test('one tap moves the boundary of a Chinese name', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('和@张伟来吃饭');
+	await pressButton('@张伟来?');
+	expect(await addCard(app)).toMatchObject({ title: '和张伟来吃饭', people: ['张伟来'] });
+});
+
+test('two times add a card each', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Take pills tomorrow at 8am and 8pm');
+	await pressButton('Add 2 cards');
+	await app.waitUntilIdle();
+	expect((await app.readRows()).cards.map(card => card.plannedTime).sort()).toEqual(['08:00', '20:00']);
+});
+
+test('declining the two cards keeps the whole text as one title', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Take pills at 8am and 8pm');
+	await userEvent.press(screen.getByRole('radio', { name: 'One card' }));
+	expect(await addCard(app)).toMatchObject({ title: 'Take pills at 8am and 8pm', plannedTime: null });
+});
+
+test('a list shows every card', async () => {
+	await renderApp({ path: '/add' });
+	await enterText('one\ntwo\nthree\nfour\nfive\nsix');
+	await userEvent.press(screen.getByRole('radio', { name: 'A card per line' }));
+	expect(screen.getAllByLabelText(/^Card title:/)).toHaveLength(6);
+});
+
+test("the Hand button puts the new card in today's hand", async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Buy stamps');
+	await pressButton('Add to today’s hand');
+	await app.waitUntilIdle();
+	const { cards, hands } = await app.readRows();
+	expect(hands).toMatchObject([{ cardIds: [cards[0].id] }]);
+});
+
+test('undo takes back an added card', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Buy stamps');
+	await addCard(app);
+	await pressButton('Undo');
+	await app.waitUntilIdle();
+	expect((await app.readRows()).cards).toEqual([]);
+});
+
+test('Clear can be undone', async () => {
+	await renderApp({ path: '/add' });
+	await enterText('Buy stamps');
+	await pressButton('Clear the text');
+	await pressButton('Undo clear');
+	expect(getInput()).toHaveDisplayValue('Buy stamps');
+});
+
+test('a displaced draft is in sight beside the shared text', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Buy stamps');
+	await act(() => app.fakes.sharedTextReceiver.shareText('Read this'));
+	expect(screen.getByRole('button', { name: 'Draft: Buy stamps' })).toBeOnTheScreen();
 });

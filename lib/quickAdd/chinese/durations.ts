@@ -46,7 +46,7 @@ const REMIND = '(?:提醒|通知|叫)(?:一下我|我一下|一下|我)?';
 
 /** 提前两天提醒我. Without 提醒 it must end the clause, as 提前两天订票 is the task itself. */
 export const CHINESE_REMINDER_MATCHER = createMatcher(
-	`(?:记得|请|并|要)?(?:${REMIND}(?=${IN_ADVANCE}))?${IN_ADVANCE} ?(?<offsets>${DURATION}(?:[和、]${IN_ADVANCE}?${DURATION})*) ?(?:各?${REMIND}(?<![知叫])|(?=$|[ ,。;)${PHRASE_MASK}]))`,
+	`(?:记得|请|并|要)?(?:${REMIND}(?=${IN_ADVANCE}))?(?:${IN_ADVANCE}|(?<=[ ,])前(?=${DURATION}${REMIND})) ?(?<offsets>${DURATION}(?:[和、]${IN_ADVANCE}?${DURATION})*) ?(?:各?${REMIND}(?<![知叫])|(?=$|[ ,。;)${PHRASE_MASK}]))`,
 	({ offsets = '' }) => createReminder(offsets.split(/[和、]/).map(parseDuration)),
 );
 

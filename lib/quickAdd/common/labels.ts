@@ -27,41 +27,46 @@ const TIME_WORD_PATTERN = new RegExp(`^(?:${TIME_WORD})`);
 const BOUNDARY_PATTERN = new RegExp(`^(?:${TIME_WORD}|${CHINESE_VERB}|[的说])`);
 /** A form of address ends a name: 王老师, 李总. */
 const TITLED_NAME_PATTERN = new RegExp(
-	`^.{0,3}?${joinWords('老师 经理 医生 大夫 律师 师傅 主任 教授 老板 阿姨 叔叔 先生 女士 小姐 同学 教练 总监 会计')}|^.[总姐哥工叔姨]`,
+	`^.{0,3}?${joinWords('妈妈 爸爸 老师 经理 医生 大夫 律师 师傅 主任 教授 老板 阿姨 叔叔 先生 女士 小姐 同学 教练 总监 会计')}|^.[总姐哥叔姨]`,
 );
 const MIN_NAME_LENGTH = 2;
 /** A longer run of Chinese characters is a name and the words after it. */
-const MAX_NAME_LENGTHS = { tag: 6, person: 3 };
+const MAX_PERSON_LENGTH = 3;
 
 function findKnownName(run: string, names: readonly string[] = []): string | undefined {
 	const matchingNames = names.map(normalizeText).filter(name => name && run.startsWith(name));
 	return matchingNames.sort((first, second) => second.length - first.length)[0];
 }
 
+/** A single character at the end of `run` is more likely part of the name than a verb. */
 function findBoundary(run: string, pattern: RegExp): number | undefined {
-	for (let index = MIN_NAME_LENGTH; index < run.length; index++) {
-		// A single character at the end is more likely part of the name than a verb.
-		if (pattern.test(run.slice(index)) && (index < run.length - 1 || run.length > 3)) return index;
+	for (let index = MIN_NAME_LENGTH; index < run.length - 1; index++) {
+		if (pattern.test(run.slice(index))) return index;
 	}
 	return undefined;
 }
 
+function guessTag(run: string, isSetApart: boolean): string {
+	const timeIndex = run.length > 4 ? findBoundary(run, TIME_WORD_PATTERN) : undefined;
+	if (timeIndex === undefined && isSetApart) return run;
+	return run.slice(0, timeIndex ?? findBoundary(run, BOUNDARY_PATTERN));
+}
+
+function guessPerson(run: string, isSetApart: boolean): string {
+	const titledName = TITLED_NAME_PATTERN.exec(run)?.[0];
+	if (titledName) return titledName;
+	if (run.length <= MAX_PERSON_LENGTH || run.includes('·')) return run;
+	const boundaryIndex = findBoundary(run, BOUNDARY_PATTERN) ?? run.length;
+	if (isSetApart && boundaryIndex === run.length) return run;
+	return run.slice(0, boundaryIndex <= MAX_PERSON_LENGTH ? boundaryIndex : MIN_NAME_LENGTH);
+}
+
 /** Chinese has no spaces, so a name ends at a known label, else before the first time or verb. */
 function findChineseName(run: string, kind: LabelKind, isSetApart: boolean, context: ParseContext): string {
-	const chosenName = findKnownName(run, context.chosenNames);
-	if (chosenName) return chosenName;
-	const knownName = findKnownName(run, context.knownLabels?.[kind === 'tag' ? 'tags' : 'people']);
-	const timeIndex = run.length > 4 ? findBoundary(run, TIME_WORD_PATTERN) : undefined;
-	const isShort = run.length <= MAX_NAME_LENGTHS[kind] && timeIndex === undefined;
-	if (run.includes('·') || (isSetApart && (isShort || (kind === 'tag' && timeIndex === undefined)))) return run;
-	const titledName = kind === 'person' ? TITLED_NAME_PATTERN.exec(run)?.[0] : undefined;
-	const endIndex =
-		kind === 'tag' ? (timeIndex ?? findBoundary(run, BOUNDARY_PATTERN)) : findBoundary(run, BOUNDARY_PATTERN);
-	return (
-		knownName ??
-		titledName ??
-		run.slice(0, endIndex ?? (run.length > MAX_NAME_LENGTHS[kind] + 1 ? MIN_NAME_LENGTH : undefined))
-	);
+	const guessedName = kind === 'tag' ? guessTag(run, isSetApart) : guessPerson(run, isSetApart);
+	// A space on both sides marks a new name, even one that starts like a known one.
+	const knownNames = isSetApart && guessedName === run ? [] : context.knownLabels?.[kind === 'tag' ? 'tags' : 'people'];
+	return findKnownName(run, context.chosenNames) ?? findKnownName(run, knownNames) ?? guessedName;
 }
 
 /** `#tag` and `@person`. */
@@ -73,7 +78,9 @@ export const matchLabels: Matcher = (text, context) =>
 		if (kind === 'tag' && NON_TAG_PATTERN.test(run)) return [];
 		if (groups.closing || !HAN_PATTERN.test(run)) return { kind, name: run, start, end };
 
-		const isSetApart = end < text.length || /[\s,]$/.test(text.slice(0, start));
+		const textBefore = text.slice(0, start);
+		const isSetApart =
+			end < text.length ? kind === 'tag' || !HAN_PATTERN.test(textBefore.slice(-1)) : /[\s,]$/.test(textBefore);
 		const name = findChineseName(run, kind, isSetApart, context);
 		const isCertain = name === run && (isSetApart || run.length <= MIN_NAME_LENGTH);
 		const alternativeNames = [name.slice(0, -1), run.slice(0, name.length + 1)].filter(

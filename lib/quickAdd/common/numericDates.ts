@@ -1,7 +1,7 @@
 import { createMatcher, joinPatterns, type MatchGroups, PHRASE_MASK } from '../createMatcher';
 import { createSchedule, extendSchedule, selectYearDay } from '../dateValues';
 import { HOUR, parseEnglishNumber } from '../english/numbers';
-import { CLAUSE_END, NOT_AN_IDENTIFIER } from '../english/words';
+import { CLAUSE_END, CORRECTION, NOT_AN_IDENTIFIER } from '../english/words';
 import type { ParseContext } from '../phrase';
 import { createClock } from '../resolveTime';
 
@@ -45,7 +45,7 @@ const DIGITS_OR_HOUR = String.raw`(?<number>${HOUR})(?![\w%'/]|[.:]\d)`;
 export const BARE_NUMBER_MATCHER = createMatcher(
 	String.raw`\b(?=${HOUR})(?<![$£€¥#.:])(?:${NOT_AN_IDENTIFIER}|(?=\d+[-–]${PHRASE_MASK}))${DIGITS_OR_HOUR}` +
 		joinPatterns(
-			String.raw`(?<=${PHRASE_MASK}(?:${LINK}|, | )\w+)(?:${CLAUSE_END}|(?=${LINK}${PHRASE_MASK})|(?<=[-–~]\w+))`,
+			String.raw`(?<=${PHRASE_MASK}(?:${LINK}|${CORRECTION}|, | )\w+)(?:${CLAUSE_END}|(?=${LINK}${PHRASE_MASK})|(?<=[-–~]\w+))`,
 			String.raw`(?=(?:[、,] ?\d+)*${LINK}${PHRASE_MASK})(?! [-–] )`,
 			`(?=,? ${PHRASE_MASK})`,
 		),

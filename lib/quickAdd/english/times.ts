@@ -3,7 +3,15 @@ import { createSchedule, extendSchedule } from '../dateValues';
 import type { ClockTime, DayPeriod } from '../phrase';
 import { createClock, shiftClock } from '../resolveTime';
 import { HOUR, MINUTE_WORD, NUMBER, parseEnglishNumber } from './numbers';
-import { CLAUSE_END, createWordMatcher, DAY_PERIODS, NOT_AN_IDENTIFIER, TASK_VERB, WEEKDAYS } from './words';
+import {
+	CLAUSE_END,
+	CORRECTION,
+	createWordMatcher,
+	DAY_PERIODS,
+	NOT_AN_IDENTIFIER,
+	TASK_VERB,
+	WEEKDAYS,
+} from './words';
 
 const AT = String.raw`(?:(?:at,? (?:(?:around|about|like|approx\.?|exactly|u[mh]|erm?),? ?){1,2}(?<! )|at|around|approx\.?) )`;
 const MERIDIEM = String.raw`(?:[ap]\.m\.?|[ap] ?m|in the [ap]m)`;
@@ -144,7 +152,7 @@ export const ENGLISH_BARE_HOUR_MATCHERS = [
 		},
 	),
 	createWordMatcher(
-		`${AT}${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?${PRECISION}(?:${CLAUSE_END}|(?= ${TASK_VERB}\\b| ?[-–] ?\\d))`,
+		`${AT}${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?${PRECISION}(?:${CLAUSE_END}|(?= ${TASK_VERB}\\b| ?[-–] ?\\d|${CORRECTION}))`,
 		readTime,
 	),
 	createWordMatcher(

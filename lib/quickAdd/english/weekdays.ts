@@ -57,7 +57,7 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 		'',
 	),
 	createWordMatcher(
-		String.raw`(?<!black |good |easter )(?:(?<prefix>this|(?<coming>(?:this |the )?(?:up)?coming)|(?<next>next|nxt)) )?(?<weekday>${WEEKDAYS.pattern})(?:\.(?= [\d${PHRASE_MASK}]))?(?<afterNext> after next)?`,
+		String.raw`(?<!black |good |easter )(?:(?<prefix>this|(?<coming>(?:this |the |(?<=^|\bon |\bby ))(?:up)?coming)|(?<next>next|nxt)) )?(?<weekday>${WEEKDAYS.pattern})(?:\.(?= [\d${PHRASE_MASK}]))?(?<afterNext> after next)?`,
 		({ prefix, coming, next, weekday = '', afterNext }, { today }) => {
 			const weekdays = [WEEKDAYS.getValue(weekday) ?? 1];
 			const value = selectWeekdays(coming ? addDays(today, 1) : today, weekdays, afterNext ? 2 : next ? 1 : 0);

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-
 import { RRule } from 'rrule';
 
 import { getIsoWeekday } from '@/lib/dates/localDate';
