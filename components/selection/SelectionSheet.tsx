@@ -42,7 +42,7 @@ function SelectionDateSheet({ name, selection: { selectedCards, applyAction }, o
 	}
 
 	const sharedProps = {
-		subject: t('deck.cardCount', { count: selectedCards.length }),
+		subject: t('common.cardCount', { count: selectedCards.length }),
 		getNote: getDeadlineNote,
 		onClose: () => onChangeSheet(null),
 	};
@@ -97,7 +97,7 @@ function MoreActionsDialog({ selection: { selectedCards, applyAction }, onChange
 
 	return (
 		<ChoiceDialog
-			title={t('deck.cardCount', { count: selectedCards.length })}
+			title={t('common.cardCount', { count: selectedCards.length })}
 			choices={choices}
 			onSelect={handleChoice}
 			onClose={() => onChangeSheet(null)}

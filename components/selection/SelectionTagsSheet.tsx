@@ -86,7 +86,7 @@ export function SelectionTagsSheet({ cards, onConfirm, onClose }: SelectionTagsS
 	return (
 		<Sheet
 			title={t('deck.labels.tags')}
-			subject={t('deck.cardCount', { count: cards.length })}
+			subject={t('common.cardCount', { count: cards.length })}
 			actions={
 				<ActionButton
 					label={t('deck.selection.applyTags')}

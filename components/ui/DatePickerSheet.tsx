@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
+import { getIsoWeekday } from '@/lib/dates/localDate';
 import { listDateShortcuts } from '@/lib/format/dateShortcuts';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
@@ -40,7 +41,7 @@ interface DateShortcutBarProps {
 function DateShortcutBar({ minimumDate, color, getNote, isNoteShown, onSelect }: DateShortcutBarProps) {
 	const t = useTranslator();
 	const { isCompact } = useTheme();
-	const { today, formatShortDate } = useFormatter();
+	const { today, formatDate, formatWeekdayName } = useFormatter();
 	const shortcuts = listDateShortcuts(today, minimumDate).map(shortcut => ({
 		...shortcut,
 		note: getNote(shortcut.date),
@@ -55,7 +56,7 @@ function DateShortcutBar({ minimumDate, color, getNote, isNoteShown, onSelect }:
 					<SegmentButton
 						key={name}
 						label={t(SHORTCUT_LABEL_KEYS[name])}
-						aria-valuetext={[formatShortDate(date), note].filter(Boolean).join(', ')}
+						aria-valuetext={[formatDate(date), note].filter(Boolean).join(', ')}
 						fill="surface"
 						onPress={() => onSelect(date)}
 						style={styles.shortcut}
@@ -66,7 +67,7 @@ function DateShortcutBar({ minimumDate, color, getNote, isNoteShown, onSelect }:
 						<View style={styles.date}>
 							{note !== null && <Icon name="flag" size={10} color="actionPrimary" />}
 							<Text variant="caption" size={12} color="textMuted" maxFontSizeMultiplier={1.1}>
-								{formatShortDate(date)}
+								{formatWeekdayName(getIsoWeekday(date))}
 							</Text>
 						</View>
 					</SegmentButton>

@@ -23,8 +23,8 @@ export const triage = {
 		remaining_other: '{{count}} more are waiting, now or another day.',
 		tiles: {
 			doNow: 'For today',
-			schedule: 'Scheduled',
-			delegate: 'Delegated',
+			schedule: 'Planned',
+			delegate: 'Waiting',
 			burn: 'Burned',
 			keep: 'Kept',
 			complete: 'Done',
