@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { DelegateRow } from '@/components/deck/DelegateRow';
 import { PlaceRow } from '@/components/places/PlaceRow';
 import { RemindRow } from '@/components/reminders/RemindRow';
 import { NoteLinks } from '@/components/today/NoteLinks';
@@ -75,6 +76,7 @@ export const EditorFields = memo(function EditorFields({ card, steps, cardForm }
 				<EstimateRow {...fieldProps} />
 				{isOpen && <RepeatRow card={card} saveForm={saveForm} />}
 				{isOpen && <PlaceRow card={card} />}
+				<DelegateRow card={card} />
 				<LabelRow name="tags" {...fieldProps} />
 				<LabelRow name="people" {...fieldProps} />
 			</Section>

@@ -1,13 +1,14 @@
+import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { type Deadline, getDueDate, shiftDeadline } from '@/lib/cards/deadline';
 import { listSteps } from '@/lib/cards/findCard';
 import { saveCard, saveRule, saveSteps, touchCard } from '@/lib/cards/writeCard';
 import { countDaysBetween, getLaterDate } from '@/lib/dates/localDate';
-import { getHandCardIds, setHandCardIds, syncHandMembership } from '@/lib/deal/hand';
+import { getHandCardIds, removeFromHand, setHandCardIds } from '@/lib/deal/hand';
 import { ValidationError } from '@/lib/errors';
 import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
 import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
 import type { Draft } from '@/lib/tables/Draft';
-import type { Card } from '@/types/card';
+import type { Card, CustomizableField } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
 
@@ -36,15 +37,18 @@ export function getFirstDeadline(card: Deadline & Pick<Card, 'plannedDate'>, fir
 
 /** `occurrence` takes over the checked steps, snooze, focus sessions and hand position of `card`, if it has any. */
 function transferProgress(draft: Draft, card: Card, occurrence: Card, checkedIndexes: number[]): void {
-	const handCardIds = getHandCardIds(draft.tables, draft.now.planningDate);
+	const today = draft.now.planningDate;
+	const handCardIds = getHandCardIds(draft.tables, today);
 	const sessions = [...draft.tables.focusSessions.values()].filter(session => session.cardId === card.id);
 	const { snoozeUntil, delegatedTo, lastDealtDate, pinnedDate } = card;
-	const isInHand = handCardIds.includes(card.id);
-	if (!isInHand && checkedIndexes.length + sessions.length === 0 && !(snoozeUntil ?? delegatedTo ?? pinnedDate)) return;
+	const staysInHand = handCardIds.includes(card.id) && !isPlannedLater(occurrence, today);
+	if (!staysInHand) removeFromHand(draft, card.id);
+	const isDeferred = isSnoozed(card, today) || delegatedTo !== null;
+	const hasProgress = checkedIndexes.length > 0 || sessions.length > 0 || (pinnedDate ?? today) > today;
+	if (!staysInHand && !isDeferred && !hasProgress) return;
 
-	const customizedFields = (snoozeUntil ?? delegatedTo) ? (['plannedDate'] as const) : [];
-	const progress = { snoozeUntil, delegatedTo, lastDealtDate, pinnedDate, customizedFields: [...customizedFields] };
-	const savedCard = saveCard(draft, occurrence, progress);
+	const customizedFields: CustomizableField[] = isDeferred ? ['plannedDate'] : [];
+	saveCard(draft, occurrence, { snoozeUntil, delegatedTo, lastDealtDate, pinnedDate, customizedFields });
 	const steps = draft.tables.steps.get(occurrence.id) ?? [];
 	saveSteps(
 		draft,
@@ -52,12 +56,11 @@ function transferProgress(draft: Draft, card: Card, occurrence: Card, checkedInd
 		steps.map(step => ({ ...step, done: checkedIndexes.includes(step.order) })),
 	);
 	for (const session of sessions) draft.set('focusSessions', session.id, { ...session, cardId: occurrence.id });
-	if (!isInHand) return;
+	if (!staysInHand) return;
 	setHandCardIds(
 		draft,
 		handCardIds.map(id => (id === card.id ? occurrence.id : id)),
 	);
-	syncHandMembership(draft, savedCard);
 }
 
 /** Makes `card` the template of a new series, and returns the id of its first occurrence. */

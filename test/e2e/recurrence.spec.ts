@@ -87,3 +87,59 @@ test('acceptance 8: an occurrence deleted with "Only this" stays absent and the 
 	await tapControl(page, 'radio', 'Month');
 	expect(await collectDashedDates(page, 'Run', 1)).toEqual(['Fri 15 Jan', 'Fri 29 Jan']);
 });
+
+const GYM_ROWS = buildTestSeries('Gym', { freq: 'weekly', startDate: '2027-01-13' });
+
+test('"All upcoming" covers what was typed before and after an app switch', async ({ app, page }) => {
+	await app.open({ path: '/card/Gym_2027-01-13', rows: GYM_ROWS });
+	await page.getByRole('textbox', { name: 'Title' }).fill('Swim');
+	await app.setForeground(false);
+	await app.setForeground(true);
+	await page.getByRole('textbox', { name: 'Notes' }).fill('Goggles');
+	await tapControl(page, 'button', 'Back');
+	await tapControl(page, 'button', 'All upcoming');
+	await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+
+	await app.navigate('/card/Gym_2027-02-03');
+
+	await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Swim');
+	await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Goggles');
+});
+
+test('a paused series has no dates before the pause ends', async ({ app, page }) => {
+	await app.open({ path: '/card/Gym_2027-01-13', rows: GYM_ROWS });
+	await page.getByRole('button', { name: /^Repeat, / }).tap();
+	await tapControl(page, 'button', 'Pause, Off');
+	await tapControl(page, 'button', 'Set');
+	await saveRuleAndShowMonth(page);
+
+	expect(await collectDashedDates(page, 'Gym', 1)).toEqual(['Wed 20 Jan', 'Wed 27 Jan']);
+});
+
+test('Undo brings back a repeat that was ended', async ({ app, page }) => {
+	await app.open({ path: '/card/Gym_2027-01-13', rows: GYM_ROWS });
+	await page.getByRole('button', { name: /^Repeat, / }).tap();
+	await tapControl(page, 'button', 'Don’t repeat');
+	await tapControl(page, 'button', 'End repeat');
+	await expect(page.getByRole('button', { name: 'Repeat, Never' })).toBeVisible();
+
+	await tapControl(page, 'button', 'Undo');
+
+	await expect(page.getByRole('button', { name: 'Repeat, Every Wednesday' })).toBeVisible();
+});
+
+test('Snooze applies to a daily card whose sheet was open at midnight', async ({ app, page }) => {
+	const rows = buildTestSeries('Run', { freq: 'daily', startDate: '2027-01-13' });
+	await app.open({ path: '/card/Run_2027-01-13', now: '2027-01-13T23:58', rows, settings: { closingTime: '24:00' } });
+	await tapControl(page, 'button', 'Snooze');
+	await app.setClock('2027-01-14T00:01');
+
+	await page
+		.getByRole('dialog')
+		.getByRole('button', { name: /^Snooze until/ })
+		.tap();
+
+	await expect
+		.poll(async () => (await app.readRows()).cards)
+		.toContainEqual(expect.objectContaining({ id: 'Run_2027-01-13', snoozeUntil: '2027-01-15' }));
+});

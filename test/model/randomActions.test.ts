@@ -1,5 +1,6 @@
 import { readContents } from '@/db/contents';
 import { runQuery } from '@/services/actions/runQuery';
+import { buildTestSeries, buildTestSteps } from '@/test/support/builders';
 import { createRandom } from '@/test/support/createRandom';
 import { startPermittedApp } from '@/test/support/reminders';
 
@@ -15,8 +16,15 @@ const ACTIONS_PER_SEED = 100;
 const FAILURE_INTERVAL = 10;
 const LOGGED_ACTION_COUNT = 12;
 
+/** A series that the random user never edits, so that every seed has an untouched one. */
+const ROUTINE_ID = 'Routine';
+const ROUTINE_ROWS = {
+	...buildTestSeries(ROUTINE_ID, { freq: 'daily', startDate: '2027-01-13' }),
+	steps: buildTestSteps(ROUTINE_ID, ['one', 'two']),
+};
+
 async function createWorld(seed) {
-	const app = await startPermittedApp();
+	const app = await startPermittedApp({ rows: ROUTINE_ROWS });
 	return {
 		app,
 		get context() {
@@ -30,7 +38,7 @@ async function createWorld(seed) {
 
 async function runCardAction(world, card) {
 	const { model, random } = world;
-	const name = random.pickItem(Object.keys(CARD_ACTIONS));
+	const name = random.pickItem(card.ruleId === ROUTINE_ID ? NON_EDITING_ACTION_NAMES : Object.keys(CARD_ACTIONS));
 	if (!NON_EDITING_ACTION_NAMES.includes(name)) model.touchedRuleIds.add(card.ruleId);
 	await CARD_ACTIONS[name](world, card);
 	return `${name} ${card.id}`;

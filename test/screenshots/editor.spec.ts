@@ -13,7 +13,6 @@ test('editor sheets', async ({ app, page, t, capture }) => {
 	await app.open({ path: '/card/catalogue' });
 	await capture('editor');
 	await openSheet(t('editor.planned'));
-	await page.getByRole('button', { name: t('common.picker.nextWeek') }).tap();
 	await capture('editor-planned');
 	await openSheet(t('common.picker.time'));
 	await capture('editor-time');

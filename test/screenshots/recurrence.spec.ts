@@ -1,3 +1,4 @@
+import { buildDeadline } from '@/lib/cards/deadline';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 
 import { test } from './support/fixtures';
@@ -28,6 +29,34 @@ test('an existing rule', async ({ app, page, t, capture }) => {
 	const pattern = { freq: 'daily', interval: 3, isCompletionBased: true, startDate: '2027-01-15' };
 	await openBuilder({ app, page, t }, 'Water_2027-01-15', buildTestSeries('Water', pattern));
 	await capture('repeat-after-completion');
+});
+
+test('a rule with deadlines', async ({ app, page, t, capture }) => {
+	const cards = [buildTestCard('Rent', buildDeadline('2027-01-25', null))];
+	const selectChoice = await openBuilder({ app, page, t }, 'Rent', { cards });
+	await selectChoice('frequencies.monthly');
+	await capture('repeat-run-up');
+	await selectChoice('frequencies.weekly');
+	await page.getByRole('switch', { name: t('recurrence.chinaWorkdays') }).tap();
+	await capture('repeat-workdays');
+});
+
+test('pausing and ending a rule', async ({ app, page, t, capture }) => {
+	const tapButton = name => page.getByRole('button', { name, exact: true }).tap();
+	await openBuilder(
+		{ app, page, t },
+		'Gym_2027-01-13',
+		buildTestSeries('Gym', { freq: 'weekly', startDate: '2027-01-13' }),
+	);
+	await tapButton(t('recurrence.builder.remove'));
+	await capture('repeat-end-question');
+	await tapButton(t('common.cancel'));
+	await page.getByRole('button', { name: `${t('recurrence.builder.pause')}, ` }).tap();
+	await capture('repeat-pause-sheet');
+	await tapButton(t('common.set'));
+	await capture('repeat-paused');
+	await tapButton(t('recurrence.builder.confirm'));
+	await capture('editor-paused');
 });
 
 test('a lunar rule outside the table', async ({ app, page, t, capture }) => {

@@ -173,6 +173,12 @@ describe('adding a rule to a card', () => {
 		]);
 	});
 
+	test('a first occurrence that is still ahead stays virtual', async () => {
+		const app = await startTestApp({ rows });
+		const { value } = await setRecurrence(app.context, 'a', { ...DAILY, startDate: '2027-01-20' });
+		expect(app.state.tables.cards.has(value)).toBe(false);
+	});
+
 	test('it leaves the hand when the rule starts later', async () => {
 		const app = await startTestApp({ rows });
 		await setRecurrence(app.context, 'a', { ...DAILY, startDate: '2027-01-20' });
