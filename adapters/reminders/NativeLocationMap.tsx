@@ -2,8 +2,8 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
 
-import { METERS_PER_DEGREE } from '@/lib/places/coordinates';
-import { fromMapDatum, toMapDatum } from '@/lib/places/mapDatum';
+import { METERS_PER_DEGREE } from '@/lib/location/coordinates';
+import { fromMapDatum, toMapDatum } from '@/lib/location/mapDatum';
 import type { Coordinates, LocationMapProps } from '@/types/adapters/reminders';
 
 const VISIBLE_RADIUS_COUNT = 3.2;

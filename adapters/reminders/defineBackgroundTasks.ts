@@ -5,7 +5,7 @@ import { defineTask } from 'expo-task-manager';
 import { GEOFENCE_TASK_NAME, NOTIFICATION_ACTION_TASK_NAME } from '@/config/reminders';
 import { waitUntilIdle } from '@/services/app/backgroundTasks';
 import { initializeApp } from '@/services/app/initializeApp';
-import { handleGeofenceEvent } from '@/services/places/handleGeofenceEvent';
+import { handleGeofenceEvent } from '@/services/location/handleGeofenceEvent';
 import { handleNotificationAction } from '@/services/reminders/handleNotificationAction';
 import type { Adapters } from '@/types/adapters';
 

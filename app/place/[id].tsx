@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { LocationPicker } from '@/components/places/LocationPicker';
+import { LocationPicker } from '@/components/location/LocationPicker';
 
-export default function PlaceRoute() {
+export default function LocationRoute() {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	return <LocationPicker cardId={id} />;
 }

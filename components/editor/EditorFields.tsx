@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { DelegateRow } from '@/components/deck/DelegateRow';
-import { PlaceRow } from '@/components/places/PlaceRow';
+import { LocationRow } from '@/components/location/LocationRow';
 import { RemindRow } from '@/components/reminders/RemindRow';
 import { NoteLinks } from '@/components/today/NoteLinks';
 import { ScreenScrollView } from '@/components/ui/Screen';
@@ -75,7 +75,7 @@ export const EditorFields = memo(function EditorFields({ card, steps, cardForm }
 				{isOpen && <FormRemindRow card={card} {...fieldProps} />}
 				<EstimateRow {...fieldProps} />
 				{isOpen && <RepeatRow card={card} saveForm={saveForm} />}
-				{isOpen && <PlaceRow card={card} />}
+				{isOpen && <LocationRow card={card} />}
 				<DelegateRow card={card} />
 				<LabelRow name="tags" {...fieldProps} />
 				<LabelRow name="people" {...fieldProps} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useLocationAlertNotice } from '@/components/places/useLocationAlertNotice';
+import { useLocationAlertNotice } from '@/components/location/useLocationAlertNotice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -15,7 +15,7 @@ import { useMoment } from '@/hooks/useMoment';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isClosedAt } from '@/lib/dates/localTime';
-import { listActiveLocations } from '@/lib/places/activeLocations';
+import { listActiveLocations } from '@/lib/location/activeLocations';
 import { planReminders } from '@/lib/reminders/planReminders';
 import { requestPermission } from '@/services/app/permissions';
 import { CLOSING_HISTORY_FLAG, parseFormerClosedPeriods } from '@/services/reminders/closingHistory';

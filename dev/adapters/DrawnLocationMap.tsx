@@ -1,4 +1,4 @@
-import { METERS_PER_DEGREE } from '@/lib/places/coordinates';
+import { METERS_PER_DEGREE } from '@/lib/location/coordinates';
 import type { LocationMapProps } from '@/types/adapters/reminders';
 import { useState } from 'react';
 import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';

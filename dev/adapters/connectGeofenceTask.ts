@@ -1,5 +1,5 @@
 import { initializeApp } from '@/services/app/initializeApp';
-import { handleGeofenceEvent } from '@/services/places/handleGeofenceEvent';
+import { handleGeofenceEvent } from '@/services/location/handleGeofenceEvent';
 import type { FakeAdapters } from '@/test/fakes/createFakeAdapters';
 import type { Adapters } from '@/types/adapters';
 

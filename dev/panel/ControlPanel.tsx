@@ -8,8 +8,8 @@ import { CaptureControls } from './CaptureControls';
 import { ClockControls } from './ClockControls';
 import { FaultControls } from './FaultControls';
 import { FocusControls } from './FocusControls';
+import { LocationControls } from './LocationControls';
 import { type ControlsProps, PanelButton, PanelSection } from './PanelControls';
-import { PlacesControls } from './PlacesControls';
 import { RemindersControls } from './RemindersControls';
 import { SystemControls } from './SystemControls';
 
@@ -45,7 +45,7 @@ export function ControlPanel({ fakes, onReinstall }: ControlPanelProps) {
 			<FaultControls fakes={fakes} />
 			<CaptureControls fakes={fakes} />
 			<RemindersControls fakes={fakes} />
-			<PlacesControls fakes={fakes} />
+			<LocationControls fakes={fakes} />
 			<FocusControls fakes={fakes} />
 			<CalendarControls fakes={fakes} />
 		</>

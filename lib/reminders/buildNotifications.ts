@@ -118,10 +118,10 @@ export function buildLocationAlertBody(
 	isDeferred: boolean,
 	{ t }: Formatter,
 ): NotificationBody {
-	const locationLabel = label || t('places.alert.unnamed');
+	const locationLabel = label || t('location.alert.unnamed');
 	return buildCardBody(
 		card,
-		t(isDeferred ? 'places.alert.deferred' : 'places.alert.arrived', { label: locationLabel }),
+		t(isDeferred ? 'location.alert.deferred' : 'location.alert.arrived', { label: locationLabel }),
 	);
 }
 

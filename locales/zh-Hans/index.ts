@@ -8,9 +8,9 @@ import { editor } from './editor';
 import { errors } from './errors';
 import { focus } from './focus';
 import { importing } from './importing';
+import { location } from './location';
 import { nextHand } from './nextHand';
 import { permissions } from './permissions';
-import { places } from './places';
 import { recurrence } from './recurrence';
 import { reminders } from './reminders';
 import { review } from './review';
@@ -33,7 +33,7 @@ export const messages = {
 	importing,
 	nextHand,
 	permissions,
-	places,
+	location,
 	recurrence,
 	reminders,
 	review,

@@ -12,8 +12,8 @@ export interface AppContext {
 	/** Use it only from a task of `databaseQueue`, normally through `runAction`, `runQuery` or `runBulkWrite`. */
 	database: Database;
 	databaseQueue: TaskQueue;
-	/** Work that follows from state or from system events, and that may itself use the database. */
-	backgroundQueue: TaskQueue;
+	/** The unfinished work that follows from state or from system events. It may itself use the database. */
+	backgroundTasks: Set<Promise<void>>;
 	/** What `stopApp` must call. */
 	subscriptions: Unsubscribe[];
 }

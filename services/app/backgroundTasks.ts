@@ -19,8 +19,9 @@ export interface BackgroundTaskOptions {
 
 const DEFAULT_TASK_NAME = 'Background task';
 
-function trackTask({ backgroundQueue }: AppContext, task: Promise<void>): void {
-	void backgroundQueue.enqueue(() => task);
+function trackTask({ backgroundTasks }: AppContext, task: Promise<void>): void {
+	backgroundTasks.add(task);
+	void task.finally(() => backgroundTasks.delete(task));
 }
 
 async function runWithTimeout(task: () => Promise<unknown>, options: BackgroundTaskOptions): Promise<void> {
@@ -90,9 +91,9 @@ export function startReconciler(
 }
 
 /** Resolves when every write and all the work that follows from it has finished or timed out. */
-export async function waitUntilIdle({ databaseQueue, backgroundQueue }: AppContext): Promise<void> {
-	while (!databaseQueue.isIdle || !backgroundQueue.isIdle) {
+export async function waitUntilIdle({ databaseQueue, backgroundTasks }: AppContext): Promise<void> {
+	while (!databaseQueue.isIdle || backgroundTasks.size > 0) {
 		await databaseQueue.waitUntilIdle();
-		await backgroundQueue.waitUntilIdle();
+		await Promise.all(backgroundTasks);
 	}
 }

@@ -56,7 +56,7 @@ async function createContext(adapters: Adapters, database: Database): Promise<Ap
 		adapters,
 		store,
 		...watchForDamage(database, error => reportDatabaseFailure(context, 'damaged', error)),
-		backgroundQueue: new TaskQueue(),
+		backgroundTasks: new Set(),
 		subscriptions: [],
 	};
 	if (!flags) startFlagReadRetries(context);

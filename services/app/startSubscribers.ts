@@ -3,19 +3,21 @@ import { startDailySnapshots } from '@/services/backup/startDailySnapshots';
 import { startHolidaySync } from '@/services/calendar/holidays';
 import { startSharedTextIntake } from '@/services/capture/startSharedTextIntake';
 import { applyPendingEdit } from '@/services/cards/CardEditSession';
-import { startFocusSync } from '@/services/focus/startFocusSync';
+import { startLockScreenSync } from '@/services/focus/startLockScreenSync';
+import { startSessionLogging } from '@/services/focus/startSessionLogging';
 import { startReminders } from '@/services/reminders/startReminders';
 import { startWidgetSync } from '@/services/widget/startWidgetSync';
 
 import type { AppContext } from './AppContext';
-import { followLanguage, followSystemEvents } from './followSystem';
+import { subscribeToLanguage, subscribeToSystemEvents } from './systemSubscriptions';
 
 /** Starts everything that reacts to the store or to the phone. No action schedules anything itself. */
 export function startSubscribers(context: AppContext): void {
-	followLanguage(context);
-	followSystemEvents(context);
+	subscribeToLanguage(context);
+	subscribeToSystemEvents(context);
 	startHolidaySync(context);
-	startFocusSync(context);
+	startSessionLogging(context);
+	startLockScreenSync(context);
 	startWidgetSync(context);
 	startReminders(context);
 	startSharedTextIntake(context);

@@ -6,8 +6,8 @@ import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 import { startReconciler } from '@/services/app/backgroundTasks';
 import { requestPermission } from '@/services/app/permissions';
-import { GEOFENCE_STATES_FLAG } from '@/services/places/geofenceStates';
-import { startGeofences } from '@/services/places/startGeofences';
+import { GEOFENCE_STATES_FLAG } from '@/services/location/geofenceStates';
+import { startGeofences } from '@/services/location/startGeofences';
 import type { AppState } from '@/store/appStore';
 import { selectLocale } from '@/store/selectors';
 

@@ -14,7 +14,7 @@ const readCard = async (app, cardId) => (await app.readRows()).cards.find(card =
 
 async function startDrag(app, block) {
 	const point = await app.touch.pressDown(block);
-	await app.touch.holdStill(LONG_PRESS_MS);
+	await app.touch.waitInPage(LONG_PRESS_MS);
 	return point;
 }
 
@@ -83,7 +83,7 @@ test('a long press without movement changes nothing and opens nothing', async ({
 	await app.open({ path: '/calendar', rows: { cards: [{ ...CALL, plannedTime: '10:07' }] } });
 	await startDrag(app, getButton(page, /^Call, planned/));
 	await app.touch.release();
-	await app.touch.holdStill(LONG_PRESS_MS);
+	await app.touch.waitInPage(LONG_PRESS_MS);
 
 	await expect(getButton(page, 'Call, planned, Today, 10:07')).toBeVisible();
 });

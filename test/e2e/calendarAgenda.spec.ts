@@ -45,7 +45,7 @@ test('agenda: a card can be dragged to a day without cards', async ({ app, page 
 test('agenda: a drag past the deadline says so', async ({ app, page }) => {
 	await openAgenda(app, page, { cards: [{ ...CALL, ...buildDeadline('2027-01-13', null) }, TAX] });
 	await app.touch.pressDown(getButton(page, /^Call, planned/));
-	await app.touch.holdStill(LONG_PRESS_MS);
+	await app.touch.waitInPage(LONG_PRESS_MS);
 	await app.touch.moveTo(getButton(page, /^Tax, planned/));
 	await expect(page.getByText('Fri 15 Jan · 10:00 · After its deadline')).toBeVisible();
 });
@@ -55,7 +55,7 @@ test('agenda: a card held at the bottom reaches the next month', async ({ app, p
 	const { y, height } = await page.getByTestId('agenda-view').boundingBox();
 
 	const { x } = await app.touch.pressDown(getButton(page, /^Call, planned/));
-	await app.touch.holdStill(LONG_PRESS_MS);
+	await app.touch.waitInPage(LONG_PRESS_MS);
 	await app.touch.moveTo({ x, y: y + height - 2 });
 	await page.waitForFunction(() => document.body.textContent.includes('Feb 2027'));
 	await app.touch.moveTo({ x, y: y + height / 2 }, 1);

@@ -16,7 +16,7 @@ test('a double tap on Deal more does not act on the new card', async ({ app, pag
 	await app.touch.doubleTap({ x: x + width * 0.6, y: y + height / 2 });
 
 	await expect(page.getByTestId('top-card')).toBeVisible();
-	await app.touch.holdStill(1000);
+	await app.touch.waitInPage(1000);
 	expect(await listStatuses(app)).toEqual(['done', 'open', 'open', 'open']);
 });
 

@@ -48,7 +48,7 @@ test('a double tap on Done completes one card', async ({ app, page }) => {
 	});
 
 	await expectTopTitle(page, 'Second');
-	await app.touch.holdStill(1000);
+	await app.touch.waitInPage(1000);
 	await expect(page.getByRole('button', { name: '2 cards left' })).toBeVisible();
 });
 

@@ -62,7 +62,7 @@ test('dragging', async ({ app, page, t, capture }) => {
 	for (const mode of ['agenda', 'week', 'month']) {
 		await showView(page, t, mode);
 		const { x, y } = await app.touch.pressDown(page.getByRole('button', { name: title }).first());
-		await app.touch.holdStill(700);
+		await app.touch.waitInPage(700);
 		await app.touch.moveTo({ x: x + 85, y: y + 110 });
 		await capture(`calendar-${mode}-drag`);
 		// A drop above the view cancels.

@@ -1,5 +1,5 @@
 import { createLocalDateTime, createMoment } from '@/lib/dates/localTime';
-import { handleGeofenceEvent } from '@/services/places/handleGeofenceEvent';
+import { handleGeofenceEvent } from '@/services/location/handleGeofenceEvent';
 
 import { createTestAdapters, TestApp } from './startTestApp';
 

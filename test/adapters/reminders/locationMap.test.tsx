@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { createRemindersAdapters } from '@/adapters/reminders/createRemindersAdapters';
 import { NativeLocationMap } from '@/adapters/reminders/NativeLocationMap';
-import { toMapDatum } from '@/lib/places/mapDatum';
+import { toMapDatum } from '@/lib/location/mapDatum';
 import { hasPlayServices } from '@/modules/handful-platform';
 
 jest.mock('@/modules/handful-platform', () => ({ hasPlayServices: jest.fn() }));

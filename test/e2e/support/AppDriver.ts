@@ -107,7 +107,7 @@ export class AppDriver {
 
 	async longPress(target: TouchTarget): Promise<void> {
 		await this.touch.pressDown(target);
-		await this.touch.holdStill(LONG_PRESS_MS);
+		await this.touch.waitInPage(LONG_PRESS_MS);
 		await this.touch.release();
 	}
 
@@ -115,7 +115,7 @@ export class AppDriver {
 	async drag(source: TouchTarget, destination: TouchTarget): Promise<void> {
 		const destinationPoint = await resolvePoint(destination);
 		await this.touch.pressDown(source);
-		await this.touch.holdStill(LONG_PRESS_MS);
+		await this.touch.waitInPage(LONG_PRESS_MS);
 		await this.touch.moveTo(destinationPoint);
 		await this.touch.release();
 	}

@@ -73,7 +73,7 @@ export class TouchScreen {
 	}
 
 	/** The timer runs in the page, so a shorter long-press timer fires first however busy the machine is. */
-	async holdStill(durationMs: number): Promise<void> {
+	async waitInPage(durationMs: number): Promise<void> {
 		await this.page.evaluate(delayMs => new Promise(resolve => setTimeout(resolve, delayMs)), durationMs);
 	}
 
@@ -89,7 +89,7 @@ export class TouchScreen {
 
 	/** The finger rests first. Lifting it in motion starts a fling, and Chromium spends the next tap on stopping that. */
 	async release(): Promise<void> {
-		await this.holdStill(REST_BEFORE_RELEASE_MS);
+		await this.waitInPage(REST_BEFORE_RELEASE_MS);
 		await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 	}
 

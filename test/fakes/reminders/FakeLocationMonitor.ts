@@ -1,4 +1,4 @@
-import { calculateDistanceM } from '@/lib/places/coordinates';
+import { calculateDistanceM } from '@/lib/location/coordinates';
 import { Emitter } from '@/test/fakes/core/Emitter';
 import type {
 	Coordinates,

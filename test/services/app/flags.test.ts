@@ -2,7 +2,7 @@ import { QUICK_ADD_DRAFT_FLAG } from '@/config/capture';
 import { ONBOARDED_FLAG } from '@/config/onboarding';
 import { dismissToast } from '@/services/actions/toasts';
 import { setFlag } from '@/services/app/flags';
-import { GEOFENCE_STATES_FLAG } from '@/services/places/geofenceStates';
+import { GEOFENCE_STATES_FLAG } from '@/services/location/geofenceStates';
 import { buildTestCard } from '@/test/support/builders';
 import { createTestAdapters, TestApp } from '@/test/support/startTestApp';
 

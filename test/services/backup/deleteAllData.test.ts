@@ -78,7 +78,7 @@ describe('after a kill', () => {
 			jest.spyOn(target, method).mockImplementationOnce(() => new Promise(() => resolve(undefined)));
 			void deleteAllData(app.context);
 		});
-		await stopApp({ ...app.context, databaseQueue: new TaskQueue(), backgroundQueue: new TaskQueue() });
+		await stopApp({ ...app.context, databaseQueue: new TaskQueue(), backgroundTasks: new Set() });
 		await app.launch();
 	}
 

@@ -12,7 +12,7 @@ import { useCurrentPosition } from '@/hooks/useCurrentPosition';
 import { useLocationAvailability } from '@/hooks/useLocationAvailability';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { formatRadius } from '@/lib/places/formatLocation';
+import { formatRadius } from '@/lib/location/formatLocation';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { LocationMapProps } from '@/types/adapters/reminders';
@@ -32,8 +32,8 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 
 	const isMapShown = mapState === 'shown';
 	const diagram = <RadiusDiagram radiusM={radiusM} hasPin={pin !== null} />;
-	const emptyCaption = t(isMapShown ? 'places.mapHint' : 'places.noPin');
-	const locatingReason = status === 'locating' ? t('places.locating') : null;
+	const emptyCaption = t(isMapShown ? 'location.mapHint' : 'location.noPin');
+	const locatingReason = status === 'locating' ? t('location.locating') : null;
 	return (
 		<>
 			<View
@@ -41,7 +41,7 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 			>
 				{isMapShown && LocationMap ? (
 					<Suspense fallback={diagram}>
-						<LocationMap {...props} color={colors.actionPrimary} accessibilityLabel={t('places.map')} />
+						<LocationMap {...props} color={colors.actionPrimary} accessibilityLabel={t('location.map')} />
 					</Suspense>
 				) : (
 					diagram
@@ -57,8 +57,8 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 					fill="surface"
 					icon="location-crosshairs"
 					iconColor="actionPrimary"
-					label={locatingReason ?? t('places.useCurrentPosition')}
-					disabledReason={availability === 'available' ? locatingReason : t(`places.${availability}`)}
+					label={locatingReason ?? t('location.useCurrentPosition')}
+					disabledReason={availability === 'available' ? locatingReason : t(`location.${availability}`)}
 					onPress={requestPosition}
 				/>
 				{LocationMap && (
@@ -66,7 +66,7 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 						fill="surface"
 						icon="map"
 						iconColor="actionSchedule"
-						label={t(isMapShown ? 'places.hideMap' : 'places.showMap')}
+						label={t(isMapShown ? 'location.hideMap' : 'location.showMap')}
 						onPress={() => setMapState(isMapShown ? 'hidden' : 'confirming')}
 					/>
 				)}
@@ -78,14 +78,14 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 			)}
 			{status === 'failed' && (
 				<View style={styles.notice}>
-					<Note color="actionDelete">{t('places.positionFailed')}</Note>
+					<Note color="actionDelete">{t('location.positionFailed')}</Note>
 				</View>
 			)}
 			{mapState === 'confirming' && (
 				<ConfirmDialog
-					title={t('places.mapConsent.title')}
-					message={t('places.mapConsent.message')}
-					confirmLabel={t('places.showMap')}
+					title={t('location.mapConsent.title')}
+					message={t('location.mapConsent.message')}
+					confirmLabel={t('location.showMap')}
 					color="actionSchedule"
 					onConfirm={() => setMapState('shown')}
 					onClose={() => setMapState('hidden')}

@@ -1,6 +1,6 @@
-import type { places as english } from '../en/places';
+import type { location as english } from '../en/location';
 
-export const places: typeof english = {
+export const location: typeof english = {
 	title: '地点',
 	name: '名称',
 	namePlaceholder: '选填',

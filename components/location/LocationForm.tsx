@@ -18,15 +18,15 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
 import { findLocationOwner, findLocationReminder } from '@/lib/cards/findCard';
-import { isLocationLimitReached } from '@/lib/places/activeLocations';
-import { formatCoordinate, parseCoordinates } from '@/lib/places/coordinates';
-import { formatRadius } from '@/lib/places/formatLocation';
+import { isLocationLimitReached } from '@/lib/location/activeLocations';
+import { formatCoordinate, parseCoordinates } from '@/lib/location/coordinates';
+import { formatRadius } from '@/lib/location/formatLocation';
 import { isSuccess } from '@/services/actions/runAction';
 import {
 	removeLocationReminder,
 	requestLocationAlertPermissions,
 	setLocationReminder,
-} from '@/services/places/setLocationReminder';
+} from '@/services/location/setLocationReminder';
 import { SPACING } from '@/styles/tokens';
 import type { Coordinates } from '@/types/adapters/reminders';
 import type { Card } from '@/types/card';
@@ -52,7 +52,7 @@ export function LocationForm({ card }: { card: Card }) {
 	const isLimitReached = useTables((tables, today) =>
 		isLocationLimitReached(tables, today, findLocationOwner(tables, today, card)),
 	);
-	const limitReason = isLimitReached ? t('places.limitReached', { limit: MAX_LOCATION_REMINDER_COUNT }) : null;
+	const limitReason = isLimitReached ? t('location.limitReached', { limit: MAX_LOCATION_REMINDER_COUNT }) : null;
 
 	const { control, formState, handleSubmit, setValue } = useForm({ defaultValues: getDefaultValues(location) });
 	const { isDirty, isSubmitting } = formState;
@@ -92,34 +92,34 @@ export function LocationForm({ card }: { card: Card }) {
 				)}
 				<PinSelector pin={parseCoordinates({ lat, lng })} radiusM={radiusM} onPinChange={setPin} />
 				<LocationFieldRows control={control} onPinChange={setPin} />
-				<Section title={t('places.radius')}>
+				<Section title={t('location.radius')}>
 					<SegmentedChoice
-						label={t('places.radius')}
+						label={t('location.radius')}
 						choices={RADIUS_CHOICES_M.map(value => ({ value, label: formatRadius(value) }))}
 						value={radiusM}
 						onSelect={value => setValue('radiusM', value, { shouldDirty: true })}
 					/>
 				</Section>
 				<View style={styles.notes}>
-					<Note>{t('places.privacy')}</Note>
-					{willPrompt && !notice && <Note>{t('places.permissionPreview')}</Note>}
-					{card.ruleId !== null && <Note icon="repeat">{t('places.appliesToSeries')}</Note>}
+					<Note>{t('location.privacy')}</Note>
+					{willPrompt && !notice && <Note>{t('location.permissionPreview')}</Note>}
+					{card.ruleId !== null && <Note icon="repeat">{t('location.appliesToSeries')}</Note>}
 				</View>
 			</ScreenScrollView>
 			<SegmentBar roundEdge="bottom">
 				{location && (
-					<ActionButton variant="outline" color="actionDelete" label={t('places.remove')} onPress={removeLocation} />
+					<ActionButton variant="outline" color="actionDelete" label={t('location.remove')} onPress={removeLocation} />
 				)}
 				<ActionButton
-					label={t('places.save')}
+					label={t('location.save')}
 					disabledReason={limitReason}
 					onPress={() => !isSubmitting && handleSubmit(saveLocation)()}
 				/>
 			</SegmentBar>
 			{isConfirmingDiscard && (
 				<ConfirmDialog
-					title={t('places.discard.title')}
-					message={t('places.discard.message')}
+					title={t('location.discard.title')}
+					message={t('location.discard.message')}
 					confirmLabel={t('common.discard')}
 					color="actionDelete"
 					onConfirm={leaveScreen}

@@ -1,8 +1,8 @@
 import { isSuccess } from '@/services/actions/runAction';
 import { completeCard } from '@/services/cards/completeCard';
-import { GEOFENCE_STATES_FLAG } from '@/services/places/geofenceStates';
-import { handleGeofenceEvent } from '@/services/places/handleGeofenceEvent';
-import { removeLocationReminder, setLocationReminder } from '@/services/places/setLocationReminder';
+import { GEOFENCE_STATES_FLAG } from '@/services/location/geofenceStates';
+import { handleGeofenceEvent } from '@/services/location/handleGeofenceEvent';
+import { removeLocationReminder, setLocationReminder } from '@/services/location/setLocationReminder';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import {
 	buildTestLocation,

@@ -1,4 +1,4 @@
-import { formatCoordinate } from '@/lib/places/coordinates';
+import { formatCoordinate } from '@/lib/location/coordinates';
 import type { Coordinates, LocationAvailability } from '@/types/adapters/reminders';
 
 import { PanelButton, PanelList, PanelSection, PanelSelect, type ControlsProps } from './PanelControls';
@@ -12,7 +12,7 @@ function describePosition({ lat, lng }: Coordinates): string {
 	return `${formatCoordinate(lat)}, ${formatCoordinate(lng)}`;
 }
 
-export function PlacesControls({ fakes: { locationMonitor, lifecycle } }: ControlsProps) {
+export function LocationControls({ fakes: { locationMonitor, lifecycle } }: ControlsProps) {
 	function leaveRegion({ lat, lng }: Coordinates): void {
 		locationMonitor.moveTo({ lat: lat + (lat > 0 ? -LEAVING_OFFSET_DEGREES : LEAVING_OFFSET_DEGREES), lng });
 	}

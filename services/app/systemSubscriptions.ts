@@ -9,7 +9,7 @@ import { startPermissionSync } from './permissions';
 import { withTimeout } from './withTimeout';
 
 /** Keeps the language of `i18n` equal to the store's. */
-export function followLanguage({ store, subscriptions }: AppContext): void {
+export function subscribeToLanguage({ store, subscriptions }: AppContext): void {
 	function applyLanguage(state: AppState) {
 		const { language } = selectLocale(state);
 		if (i18n.language !== language) void i18n.changeLanguage(language);
@@ -19,7 +19,7 @@ export function followLanguage({ store, subscriptions }: AppContext): void {
 }
 
 /** Follows the clock, and on each return to the foreground re-reads what may have changed meanwhile. */
-export function followSystemEvents(context: AppContext): void {
+export function subscribeToSystemEvents(context: AppContext): void {
 	const { clock, device, lifecycle } = context.adapters;
 	const launchTimeZone = device.getTimeZone();
 

@@ -1,5 +1,5 @@
-import { calculateDistanceM } from '@/lib/places/coordinates';
-import { fromMapDatum, toMapDatum } from '@/lib/places/mapDatum';
+import { calculateDistanceM } from '@/lib/location/coordinates';
+import { fromMapDatum, toMapDatum } from '@/lib/location/mapDatum';
 
 const GCJ02_CITIES = [
 	['Shanghai', 31.2304, 121.4737],

@@ -7,8 +7,8 @@ const METERS_PER_KILOMETER = 1000;
 
 export function formatRadius(radiusM: number): string {
 	return radiusM < METERS_PER_KILOMETER
-		? i18n.t('places.meters', { distance: radiusM })
-		: i18n.t('places.kilometers', { distance: radiusM / METERS_PER_KILOMETER });
+		? i18n.t('location.meters', { distance: radiusM })
+		: i18n.t('location.kilometers', { distance: radiusM / METERS_PER_KILOMETER });
 }
 
 export function formatLocationName({ label, lat, lng }: LocationReminder): string {

@@ -1,6 +1,6 @@
 import { LOCATION_ALERT_COOLDOWN_MS } from '@/config/reminders';
 import { createFormatter } from '@/lib/format/createFormatter';
-import { findAlertCard, listActiveLocations } from '@/lib/places/activeLocations';
+import { findAlertCard, listActiveLocations } from '@/lib/location/activeLocations';
 import { buildLocationAlertBody, getLocationAlertId } from '@/lib/reminders/buildNotifications';
 import { findDeferral } from '@/lib/reminders/closingTime';
 import type { AppContext } from '@/services/app/AppContext';

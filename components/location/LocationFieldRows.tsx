@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { TextInput } from '@/components/ui/TextInput';
 import { MAX_LOCATION_LABEL_LENGTH } from '@/config/reminders';
 import { useTranslator } from '@/hooks/useTranslator';
-import { parseCoordinate, parseCoordinatePair, type CoordinateAxis } from '@/lib/places/coordinates';
+import { parseCoordinate, parseCoordinatePair, type CoordinateAxis } from '@/lib/location/coordinates';
 import { SIZES } from '@/styles/tokens';
 import type { Coordinates } from '@/types/adapters/reminders';
 
@@ -44,13 +44,13 @@ function CoordinateRow({ axis, control, onPinChange }: LocationFieldRowsProps & 
 	return (
 		<Row
 			icon={axis === 'lat' ? 'arrows-up-down' : 'arrows-left-right'}
-			label={t(`places.${axis}`)}
-			note={invalid && <Note color="actionDelete">{t(`places.invalid.${axis}`)}</Note>}
+			label={t(`location.${axis}`)}
+			note={invalid && <Note color="actionDelete">{t(`location.invalid.${axis}`)}</Note>}
 			trailing={
 				<TextInput
 					ref={ref}
-					label={t(`places.${axis}`)}
-					placeholder={t(`places.placeholder.${axis}`)}
+					label={t(`location.${axis}`)}
+					placeholder={t(`location.placeholder.${axis}`)}
 					keyboardType={COORDINATE_KEYBOARD_TYPE}
 					returnKeyType="done"
 					autoCorrect={false}
@@ -73,11 +73,11 @@ export function LocationFieldRows(props: LocationFieldRowsProps) {
 		<Section>
 			<Row
 				icon="tag"
-				label={t('places.name')}
+				label={t('location.name')}
 				trailing={
 					<TextInput
-						label={t('places.name')}
-						placeholder={t('places.namePlaceholder')}
+						label={t('location.name')}
+						placeholder={t('location.namePlaceholder')}
 						maxLength={MAX_LOCATION_LABEL_LENGTH}
 						returnKeyType="done"
 						value={field.value}

@@ -11,7 +11,7 @@ export function LocationPicker({ cardId }: { cardId: string }) {
 	const { state, card } = useCard(cardId);
 	return (
 		<Screen>
-			<BackHeader title={t('places.title')} />
+			<BackHeader title={t('location.title')} />
 			{card && <LocationForm key={card.id} card={card} />}
 			{state === 'missing' && <MissingCardState />}
 		</Screen>

@@ -1,5 +1,5 @@
-import { listActiveLocations } from '@/lib/places/activeLocations';
-import { calculateDistanceM } from '@/lib/places/coordinates';
+import { listActiveLocations } from '@/lib/location/activeLocations';
+import { calculateDistanceM } from '@/lib/location/coordinates';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
@@ -78,7 +78,7 @@ export function startGeofences(context: AppContext): void {
 		reconcileGeofences,
 		{
 			name: 'Geofences',
-			onFailure: () => showToast(context, { tone: 'error', message: i18n.t('places.monitoringFailed') }),
+			onFailure: () => showToast(context, { tone: 'error', message: i18n.t('location.monitoringFailed') }),
 		},
 	);
 	context.subscriptions.push(

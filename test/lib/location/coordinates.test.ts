@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { calculateDistanceM, formatCoordinate, parseCoordinate, parseCoordinatePair } from '@/lib/places/coordinates';
+import { calculateDistanceM, formatCoordinate, parseCoordinate, parseCoordinatePair } from '@/lib/location/coordinates';
 
 test.each([
 	['31.2304', 'lat', 31.2304],

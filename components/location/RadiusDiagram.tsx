@@ -6,7 +6,7 @@ import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/config/limits';
 import { RADIUS_CHOICES_M } from '@/config/reminders';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { formatRadius } from '@/lib/places/formatLocation';
+import { formatRadius } from '@/lib/location/formatLocation';
 
 const MIN_DRAWN_RADIUS = 24;
 const MAX_DRAWN_RADIUS = 45;
@@ -22,7 +22,7 @@ export function RadiusDiagram({ radiusM, hasPin }: { radiusM: number; hasPin: bo
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const color = hasPin ? 'actionPrimary' : 'textMuted';
-	const label = hasPin ? t('places.diagram', { radius: formatRadius(radiusM) }) : t('places.noPin');
+	const label = hasPin ? t('location.diagram', { radius: formatRadius(radiusM) }) : t('location.noPin');
 	return (
 		<View accessible role="img" aria-label={label} style={styles.diagram}>
 			<Svg viewBox="-50 -50 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>

@@ -17,7 +17,7 @@ export function useLocationAlertNotice({ willRequest = false } = {}): ReactEleme
 	const isMissing = (name: keyof typeof permissions) =>
 		willRequest ? permissions[name] === 'denied' : permissions[name] !== 'granted';
 
-	if (availability !== 'available') return <Note color="actionPrimary">{t(`places.${availability}`)}</Note>;
+	if (availability !== 'available') return <Note color="actionPrimary">{t(`location.${availability}`)}</Note>;
 	if (permissions.location === 'denied' || isMissing('backgroundLocation')) {
 		return <PermissionNotice permission="backgroundLocation" explanation={t('permissions.backgroundLocationOff')} />;
 	}

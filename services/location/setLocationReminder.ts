@@ -2,7 +2,7 @@ import { MAX_LOCATION_REMINDER_COUNT } from '@/config/limits';
 import { findLocationOwner } from '@/lib/cards/findCard';
 import { touchCard } from '@/lib/cards/writeCard';
 import { ValidationError } from '@/lib/errors';
-import { isLocationLimitReached } from '@/lib/places/activeLocations';
+import { isLocationLimitReached } from '@/lib/location/activeLocations';
 import { i18n } from '@/locales/i18n';
 import { runCardAction } from '@/services/actions/runCardAction';
 import type { AppContext } from '@/services/app/AppContext';
@@ -39,7 +39,7 @@ export function removeLocationReminder(context: AppContext, cardId: string) {
 			draft.set('locationReminders', owner.id, null);
 			touchCard(draft, owner, { locationId: null });
 		},
-		{ describeForUndo: () => ({ tone: 'delete', message: i18n.t('places.removed') }) },
+		{ describeForUndo: () => ({ tone: 'delete', message: i18n.t('location.removed') }) },
 	);
 }
 

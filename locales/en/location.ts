@@ -1,4 +1,4 @@
-export const places = {
+export const location = {
 	title: 'Place',
 	name: 'Name',
 	namePlaceholder: 'Optional',
