@@ -10,7 +10,7 @@ import { alignDays, createRange, isMonthDay } from './ranges';
 // A run grows in four steps: adjacent phrases merge, two runs form a range, a correction replaces a run, and several
 // runs form a list.
 
-const ADJACENT_PATTERN = /^[\s,.()]*(?:(?:u[mh]|[呃嗯]),? ?)?(?:(?:on the|on|at|of|in|@|的|T)\s*)?$/i;
+const ADJACENT_PATTERN = /^[\s,.()]*(?:(?:u[mh]|[呃嗯]),? ?)?(?:(?:on the|on|at|of|in|@|的)\s*)?$/i;
 /** These join a day to its time: "Saturday from 7pm", "Jan 20 - 3pm". */
 const TIME_LINK_PATTERN = /^\s*(?:,? ?from|between|for|[-–—:|·]|从)\s*$/i;
 const RANGE_PATTERN = /^\s*(?:to|through|thru|until|'?till?|[-–—~]+|(?:一?直?到|至)(?:次日|第二天)?)\s*$/i;
@@ -44,8 +44,10 @@ function joinAdjacentRuns(first: PhraseRun, second: PhraseRun, link: string, tod
 	const { bareNumber } = second.parts;
 	const isTimeLink = hasTime(second.parts) && (bareNumber === undefined || /from|between|从/i.test(link));
 	if (!ADJACENT_PATTERN.test(link) && !(isTimeLink && TIME_LINK_PATTERN.test(link))) return null;
-	// A weekday before a daily rule is its exception or its start: 除了周日每天.
-	if (second.parts.repetition?.freq === 'daily' && (getWeekdays(first.parts)?.length ?? 5) < 3) return null;
+	// A weekday beside a daily rule is its exception or its start: 除了周日每天.
+	const isDailyRule = [first, second].some(({ parts }) => parts.repetition?.freq === 'daily');
+	if (isDailyRule && [first, second].some(({ parts }) => (getWeekdays(parts)?.length ?? WORKDAYS.length) < 3))
+		return null;
 	// A number before a day is an hour only with a part of the day: "8 this evening", but "buy 8 tomorrow".
 	const isLeadingNumber = first.parts.bareNumber !== undefined && !first.parts.repetition && first.start > 0;
 	if (isLeadingNumber && !second.parts.period) return null;
@@ -126,11 +128,12 @@ function joinCorrection(first: PhraseRun, second: PhraseRun, text: string, hasRu
 	return negation ? { ...joinRuns(first, second, correctedParts), start: negation.index } : null;
 }
 
-/** A comma lists only like items, as "tomorrow, Monday" may be one day misnamed. Weekdays and 早晚 need no mark. */
+/** A comma lists only like items, as "tomorrow, Monday" may be one day misnamed. Weekdays and times need no mark. */
 function isListLink(link: string, previous: ScheduleParts, next: ScheduleParts): boolean {
 	const areAlike = (test: (parts: ScheduleParts) => unknown) => Boolean(test(previous) && test(next));
 	if (SEPARATOR_PATTERN.test(link)) return [getWeekdays, isMonthDay, hasTime].some(areAlike);
-	if (link.trim() === '') return areAlike(getWeekdays) || (link === '' && areAlike(({ period }) => period));
+	const isStatedTime = ({ clock, period, bareNumber }: ScheduleParts) => (link === '' ? period : clock && !bareNumber);
+	if (link.trim() === '') return [getWeekdays, isStatedTime].some(areAlike);
 	return AND_PATTERN.test(link);
 }
 

@@ -43,7 +43,7 @@ export function buildTitle(text: string, cuts: TitleCut[]): string {
 		.replace(GAP_PATTERN, (gap, index: number) =>
 			getGapReplacement(gap, maskedText[index - 1], maskedText[index + gap.length]),
 		)
-		.replace(/^[.。]\s+/, '')
+		.replace(/^[.?。？]\s+/, '')
 		.trim();
 	return title.slice(REQUEST_PREFIX_PATTERN.exec(normalizeText(title))?.[0].length);
 }

@@ -20,9 +20,11 @@ export function maskSpans(text: string, spans: readonly Span[], mask: string): s
 	);
 }
 
+/** The pattern compiles on first use, which keeps it out of the app's launch. */
 export function createMatcher(source: string, readPhrase: PhraseReader, flags = ''): Matcher {
-	const pattern = new RegExp(source, `g${flags}`);
+	let pattern: RegExp | undefined;
 	return (text, context) => {
+		pattern ??= new RegExp(source, `g${flags}`);
 		const phrases: ReturnType<Matcher> = [];
 		pattern.lastIndex = 0;
 		for (let match = pattern.exec(text); match; match = pattern.exec(text)) {

@@ -12,6 +12,7 @@ import { HAN_PATTERN, LITERAL_MASK, maskSpans, PHRASE_MASK } from './createMatch
 import { ENGLISH_CALENDAR_DATE_MATCHERS, ENGLISH_MONTH_DAY_MATCHERS } from './english/calendarDates';
 import {
 	ENGLISH_DURATION_MATCHERS,
+	ENGLISH_REMINDER_MATCHER,
 	ENGLISH_WEEK_OFFSET_MATCHER,
 	ENGLISH_WEEKDAY_OFFSET_MATCHER,
 } from './english/durations';
@@ -20,7 +21,16 @@ import { ENGLISH_RELATIVE_DATE_MATCHERS } from './english/relativeDates';
 import { ENGLISH_EVERY_MATCHER, ENGLISH_REPETITION_MATCHERS, ENGLISH_RULE_LIMIT_MATCHERS } from './english/repetitions';
 import { ENGLISH_BARE_HOUR_MATCHERS, ENGLISH_TIME_MATCHERS } from './english/times';
 import { ENGLISH_WEEKDAY_MATCHERS } from './english/weekdays';
+import { MONTHS, WEEKDAYS } from './english/words';
 import type { Matcher, ParseContext, Phrase } from './phrase';
+
+/** Skips `matchers`, whose patterns are slow to compile, until the text has a word that they need. */
+function requireWord(wordPattern: RegExp, matchers: Matcher[]): Matcher[] {
+	return matchers.map(matchPhrases => (text, context) => (wordPattern.test(text) ? matchPhrases(text, context) : []));
+}
+
+const DATE_WORD_PATTERN = new RegExp(`${MONTHS.pattern}|${WEEKDAYS.pattern}|day`, 'i');
+const UNIT_WORD_PATTERN = /\d|min|hour|hr|day|night|week|wk|month|year|yr|times|sessions|lessons|classes|occurrences/i;
 
 // Each matcher sees only the text that earlier ones left, so a longer form precedes the forms that it contains.
 
@@ -45,7 +55,7 @@ const CHINESE_MATCHERS: Matcher[] = [
 /** These also read the times of Chinese text that are written with a colon. */
 const ENGLISH_MATCHERS: Matcher[] = [
 	...ENGLISH_FESTIVAL_MATCHERS,
-	...ENGLISH_CALENDAR_DATE_MATCHERS,
+	...requireWord(DATE_WORD_PATTERN, ENGLISH_CALENDAR_DATE_MATCHERS),
 	...ENGLISH_TIME_MATCHERS,
 	ENGLISH_WEEKDAY_OFFSET_MATCHER,
 	ENGLISH_WEEK_OFFSET_MATCHER,
@@ -53,8 +63,11 @@ const ENGLISH_MATCHERS: Matcher[] = [
 	...ENGLISH_REPETITION_MATCHERS,
 	...ENGLISH_WEEKDAY_MATCHERS,
 	...ENGLISH_MONTH_DAY_MATCHERS,
-	...ENGLISH_RULE_LIMIT_MATCHERS,
-	...ENGLISH_DURATION_MATCHERS,
+	...requireWord(UNIT_WORD_PATTERN, [
+		...ENGLISH_RULE_LIMIT_MATCHERS,
+		ENGLISH_REMINDER_MATCHER,
+		...ENGLISH_DURATION_MATCHERS,
+	]),
 	...ENGLISH_BARE_HOUR_MATCHERS,
 	ENGLISH_EVERY_MATCHER,
 	BARE_NUMBER_MATCHER,

@@ -25,6 +25,7 @@ function applyOffset(parts: ScheduleParts, { today }: ParseContext): SchedulePar
 
 function isScheduling(maskedText: string, group: ScheduleGroup): boolean {
 	const { hasMarker, phrases, parts, start, end } = group;
+	if (phrases.every(({ bareNumber }) => bareNumber !== undefined) && !parts.endClock) return false;
 	const isInPlace =
 		hasMarker || phrases.length > 1 || phrases.some(phrase => isInPosition(maskedText, { ...phrase, start, end }));
 	const canDescribe = !hasMarker || Boolean(parts.endDate ?? parts.endClock) || maskedText[group.end] === '的';

@@ -74,13 +74,18 @@ const MARKERS: Marker[] = [
 	},
 	{
 		role: 'plan',
-		prefix: createPrefix(STARTING, String.raw`\b(?:(?:is )?(?:scheduled|planned|set) for|for(?<=${BOOKING_VERB}.*)) `),
+		prefix: createPrefix(
+			STARTING,
+			'^from ',
+			String.raw`\b(?:(?:is )?(?:scheduled|planned|set) for|for(?<=${BOOKING_VERB}.*)) `,
+		),
 	},
 	{ role: 'plan', prefix: createPrefix(String.raw`\bfor `), isApplicable: ({ clock }) => Boolean(clock) },
 	{
 		role: 'plan',
-		prefix: createPrefix(String.raw`\b(?:on )?(?:this|next) `),
-		isApplicable: parts => parts.selector?.freq === 'yearly',
+		prefix: createPrefix(String.raw`\b(?:on )?(?:this|(?:the )?next) `),
+		isApplicable: ({ findDate, selector }) =>
+			Boolean(findDate) && selector?.freq !== 'weekly' && selector?.freq !== 'monthly',
 	},
 	{ role: 'plan', prefix: createPrefix(String.raw`\bon `), isApplicable: ({ selector }) => Boolean(selector) },
 	// Before other days "on" may belong to the verb: "turn the heating on tomorrow".
@@ -94,10 +99,18 @@ const MARKERS: Marker[] = [
 /** Words that carry no meaning of their own. They do not make an ambiguous phrase count. */
 const NEUTRAL_PREFIX = createPrefix(
 	String.raw`\b(?:(?:some ?time|any ?time)(?: around)?|around|(?<!\b(?:would|I|d|you|we|t) )like|at) `,
+	String.raw`\b(?:(?:in |during |for )?the week (?:of|commencing|beginning)|w/c) `,
+	String.raw`(?:\b(?:when|date|time)|(?<![止名])(?:时间|日期)): ?`,
 	'[@~] ?',
 	'(?:请?(?:务必|必须|一定要|要|需要?)?[赶定]?(?<![现正实存所好自])在|(?:请|务必|须|需|将)*(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约) ?',
 );
-const NEUTRAL_SUFFIX = createSuffix('的时候', '[当那]天', '左右', String.raw` (?:or so|some ?time)\b`);
+const NEUTRAL_SUFFIX = createSuffix(
+	'的时候',
+	'[当那]天',
+	'左右',
+	'一整天|全天',
+	String.raw` (?:all day|or so|some ?time)\b`,
+);
 /** These would be left without a complement when the run ends the clause: "the exam is on Friday". */
 const COPULA_PREFIX = createPrefix(
 	String.raw`(?<=\w )(?:is|are) `,

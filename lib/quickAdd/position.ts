@@ -17,7 +17,7 @@ const DIRECTLY_AFTER_MAIN_VERB_PATTERN = new RegExp(`${CHINESE_MAIN_VERB}(?:一?
 
 const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their) $/i;
 const TOPIC_PREFIX_PATTERN =
-	/(?:\b(?:(?<!what |how )about|my|your|our|their|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[改推挪延调移]迟?期?[到至成为])$/i;
+	/(?:\b(?:(?<!what |how )about|dated|was|were|my|your|our|their|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[改推挪延调移]迟?期?[到至成为])$/i;
 /** Both ends of "move it from Monday to Friday" are its topic. */
 const MOVE_PATTERN = /\b(?:move|reschedul|push|change|postpone|switch|swap|extend|bump)\w* (?!(?:house|out|in|day)\b)/i;
 const MOVED_FROM_PATTERN = /^ ?(?:[改推挪延调移换]迟?期?|提前)[到至成为]/;

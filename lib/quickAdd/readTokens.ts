@@ -37,8 +37,7 @@ function readSchedules(sentence: Sentence, maskedText: string, phrases: Phrase[]
 
 	const opaqueSpans = sentence.phrases.filter(phrase => phrase.kind !== 'schedule' || !phrases.includes(phrase));
 	const text = maskSpans(sentence.normalizedText, opaqueSpans, LITERAL_MASK);
-	const unreadSpans = schedulePhrases.filter(({ bareNumber }) => bareNumber === undefined);
-	return isReadWhole(text, groups, unreadSpans) ? schedules : [];
+	return isReadWhole(text, groups, schedulePhrases) ? schedules : [];
 }
 
 /** Resolves `phrases`, which are those of `sentence` that the user has not returned to the title. */

@@ -59,7 +59,8 @@ export function resolveSchedule(
 	text: string,
 	context: ParseContext,
 ): ResolvedToken[] | null {
-	if (groups.some(({ parts }) => parts.offset)) return null;
+	const planTimeCount = groups.filter(({ role, parts }) => role !== 'deadline' && parts.clock).length;
+	if (planTimeCount > 1 || groups.some(({ parts }) => parts.offset)) return null;
 	const ruleGroup = groups.find(({ role, parts }) => parts.repetition && role !== 'ruleException');
 	const resolution = ruleGroup
 		? resolveRule(ruleGroup, groups, phrases, context)

@@ -55,7 +55,11 @@ export function shiftClock(clock: ClockTime, minuteCount: number): ClockTime {
 	return { ...clock, minute: clock.minute + minuteCount };
 }
 
-function resolveHour({ hour, isExact }: ClockTime, period?: DayPeriod, hint?: ParseContext['periodHint']): number {
+function resolveHour(
+	{ hour, minute, isExact }: ClockTime,
+	period?: DayPeriod,
+	hint?: ParseContext['periodHint'],
+): number {
 	if (hour > 12) return hour;
 	switch (period) {
 		case 'earlyMorning':
@@ -63,13 +67,15 @@ function resolveHour({ hour, isExact }: ClockTime, period?: DayPeriod, hint?: Pa
 		case 'morning':
 			return hour;
 		case 'afternoon':
-		case 'evening':
 			return (hour % 12) + 12;
+		case 'evening':
+			return hour + 12;
 		case 'night':
 			return hour % 12 < FIRST_NIGHT_HOUR ? (hour % 12) + 24 : hour + 12;
 		default:
 			if (isExact || hour === 12 || (hint === 'morning' && hour >= FIRST_WAKING_HOUR)) return hour;
-			return hint === 'evening' || hour <= LAST_AFTERNOON_HOUR ? hour + 12 : hour;
+			// 11:59 is the last minute of the day.
+			return hint === 'evening' || (hour === 11 && minute === 59) || hour <= LAST_AFTERNOON_HOUR ? hour + 12 : hour;
 	}
 }
 

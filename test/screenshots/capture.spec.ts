@@ -90,10 +90,10 @@ test('links', async ({ app, page, t, capture }) => {
 test('links with a long title and then an empty hand', async ({ app, capture, variant }) => {
 	await app.open({ path: '/count', rows: { cards: [buildTestCard(TEXTS[variant.language].long.slice(0, 200))] } });
 	await capture('link-count-long-title');
-	await app.navigate('/finish?delivery=1&isLaunch=false');
+	await app.navigate('/finish?delivery=1');
 	await capture('link-finish-long-title');
 	await app.setClock('2027-01-13T23:00');
-	await app.navigate('/finish?delivery=2&isLaunch=false');
+	await app.navigate('/finish?delivery=2');
 	await capture('link-finish-empty');
 	await app.navigate('/count');
 	await capture('link-count-empty');

@@ -80,7 +80,7 @@ export const CHINESE_CALENDAR_DATE_MATCHERS = [
 		(groups, { today }) => selectDay(groups, MONTH_BOUNDARIES.getValue(groups.boundary) ?? LAST, today),
 	),
 	createMatcher(
-		`(?:(?<offset>${MONTH_OFFSETS.pattern})个?)?季度?的?(?<boundary>[初底末]|最后一天|第一天)`,
+		`${NUMBER_START}(?:(?<offset>${MONTH_OFFSETS.pattern})个?)?季度?的?(?<boundary>[初底末]|最后一天|第一天)`,
 		({ offset, boundary }, { today }) => {
 			const day = MONTH_BOUNDARIES.getValue(boundary) === 1 ? 1 : LAST;
 			return extendSchedule(selectQuarterBoundary(today, day, MONTH_OFFSETS.getValue(offset)), { position: 'edge' });

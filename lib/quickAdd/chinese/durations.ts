@@ -31,7 +31,7 @@ const TERM_PATTERN = new RegExp(
 	'g',
 );
 /** 15分钟, 一个半小时, 两周, 一年零三个月. */
-export const DURATION = `(?:${NUMBER_START}${TERM}(?:[零又]?${TERM}|(?<=时)零?${NUMBER}分)?)`;
+export const DURATION = `(?:${NUMBER_START}${TERM}(?:[零又]${TERM}|(?<=时)零?${NUMBER}分钟?)?)`;
 
 export function parseDuration(text = ''): Duration {
 	return [...text.matchAll(TERM_PATTERN)].reduce<Duration>((duration, { groups = {} }) => {

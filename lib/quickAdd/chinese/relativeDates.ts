@@ -8,7 +8,7 @@ import { DAY_PERIODS } from './words';
 const DAY_OFFSETS = createWordTable({ 今: 0, 明: 1, 听: 1, 后: 2, 大后: 3, 大大后: 4 });
 
 /** Before 明 or 后, these characters form other words, as in 说明天气 and 然后天天练. */
-const NOT_IN_WORD = '(?<![说证发聪文透表声注查照光简]明|[然最以之前先午饭课]后|[如至当]今)';
+const NOT_IN_WORD = '(?<!说明(?!天(?![气然]))|[证发聪文透表声注查照光简今]明|[然最以之前先午饭课明]后|[如至当]今)';
 
 export const CHINESE_RELATIVE_DATE_MATCHERS = [
 	createMatcher(

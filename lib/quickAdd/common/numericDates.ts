@@ -6,7 +6,7 @@ import type { ParseContext } from '../phrase';
 import { createClock } from '../resolveTime';
 
 const NUMBER_START = String.raw`(?=\d)(?<![\w$£€¥#./:]|[农阴旧]历的? ?|lunar )${NOT_AN_IDENTIFIER}`;
-const NUMBER_END = String.raw`(?![\d%]|[./:]\d|(?!T\d)[A-Za-z])[号日]?`;
+const NUMBER_END = String.raw`(?![\d%]|[./:]\d|(?!T\d)[A-Za-z])(?:[号日]|T(?=\d))?`;
 const FRACTION_PATTERN = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
 const MAX_MONTH_DAY = 31;
 
@@ -47,7 +47,7 @@ export const BARE_NUMBER_MATCHER = createMatcher(
 		joinPatterns(
 			String.raw`(?<=${PHRASE_MASK}(?:${LINK}|${CORRECTION}|, | )\w+)(?:${CLAUSE_END}|(?=${LINK}${PHRASE_MASK})|(?<=[-–~]\w+))`,
 			String.raw`(?=(?:[、,] ?\d+)*${LINK}${PHRASE_MASK})(?! [-–] )`,
-			`(?=,? ${PHRASE_MASK})`,
+			String.raw`(?<!\b(?:for|of|to|with|buy|take|order|get) \w+)(?=,? ${PHRASE_MASK})`,
 		),
 	({ number }) => {
 		const bareNumber = parseEnglishNumber(number);

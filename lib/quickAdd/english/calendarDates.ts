@@ -18,7 +18,7 @@ import { CLAUSE_END, createWordMatcher, MONTHS, NOT_AN_IDENTIFIER, TASK_VERB, WE
 const MONTH = String.raw`(?<month>${MONTHS.pattern})(?![a-z])`;
 /** A number before one of these is an hour or a quantity. */
 const NOT_A_DAY = String.raw`(?![:.]\d| ?(?:[ap]\.?m\b|o'? ?clock|h(?:ou)?rs?\b|min))`;
-const JOINED_YEAR = String.raw`(?:(?:[/-]|,? (?:of )?)(?<year>2[01]\d\d)|,? '(?<shortYear>\d\d))?`;
+const JOINED_YEAR = String.raw`(?:(?:[/-]|,? (?:of )?)(?<year>2[01]\d\d)|,? (?:'|two thousand (?:and )?|twenty (?=twenty|thirty))(?<shortYear>\d\d|${NUMBER_WORD}))?`;
 const OF_THE_MONTH = '(?<ofMonth> (?:of|in) (?:the )?month)';
 const MAX_WEEK_OF_MONTH = 5;
 
@@ -27,13 +27,8 @@ function readOrdinal(text = ''): number {
 }
 
 function readDate({ month, day, spokenDay, year, shortYear }: MatchGroups, { today }: ParseContext, text: string) {
-	const yearText = year ?? (shortYear && `20${shortYear}`);
-	const value = selectYearDay(
-		today,
-		MONTHS.getValue(month) ?? 0,
-		readOrdinal(day ?? spokenDay),
-		yearText ? Number(yearText) : undefined,
-	);
+	const fullYear = shortYear ? 2000 + parseEnglishNumber(shortYear) : Number(year) || undefined;
+	const value = selectYearDay(today, MONTHS.getValue(month) ?? 0, readOrdinal(day ?? spokenDay), fullYear);
 	// "May" and "march" are also verbs.
 	return extendSchedule(value, { position: /\b(?:may|march)\b/.test(text) ? 'edge' : 'anywhere' });
 }
@@ -61,8 +56,8 @@ export const ENGLISH_CALENDAR_DATE_MATCHERS = [
 	),
 	createWordMatcher(String.raw`(?<year>2[01]\d\d)[/-]${MONTH}[/-](?<day>\d{1,2})`, readDate),
 	createWordMatcher(
-		String.raw`(?:the )?(?:(?<day>${ORDINAL}|last(?= day)|(?=\d)${NOT_AN_IDENTIFIER}(?<!\bat )\d{1,2})(?: day)?(?: of | in |[ /-]?))${MONTH}${JOINED_YEAR}` +
-			String.raw`(?! (?:be|have|need|not)\b| \d{1,2}(?:st|nd|rd|th)?\b${NOT_A_DAY}(?![-–]| to \d))`,
+		String.raw`(?:the )?(?:(?<day>${ORDINAL}|last(?= day)|(?=\d)${NOT_AN_IDENTIFIER}(?<!\bat )\d{1,2})(?: day)?(?: of | in |\. |[ /-]?))${MONTH}(?:\.(?= \d))?${JOINED_YEAR}` +
+			String.raw`(?! (?:be|have|need|not)\b|(?<=[a-z] \d+ [a-z]+) [a-z]+[^s\W]s$| \d{1,2}(?:st|nd|rd|th)?\b${NOT_A_DAY}(?![-–]| to \d))`,
 		readDate,
 	),
 	createWordMatcher(
@@ -75,7 +70,7 @@ export const ENGLISH_CALENDAR_DATE_MATCHERS = [
 export const ENGLISH_MONTH_DAY_MATCHERS = [
 	createWordMatcher(
 		`(?<article>the )?(?<ordinal>${ORDINAL}|last(?= day))(?<!(?:'s|\\b(?:his|her|my|our|their|in|a)) \\w+)(?: day)?` +
-			String.raw`(?:${OF_THE_MONTH}|(?! of (?!${PHRASE_MASK}))${CLAUSE_END}|(?= ?[-–/] ?\d)|(?<=(?:^(?:on|by|before) the|\b(?:every|each)(?= \d+\w\w ${TASK_VERB}\b)|${PHRASE_MASK},?(?: the)?) \d+\w\w))`,
+			String.raw`(?:${OF_THE_MONTH}|(?! of (?!${PHRASE_MASK}))${CLAUSE_END}|(?= ?[-–/] ?\d)|(?<=\bon the [\w -]+)(?= ${TASK_VERB} )|(?<=(?:^(?:on|by|before) the|\b(?:every|each)(?= \d+\w\w ${TASK_VERB}\b)|${PHRASE_MASK},?(?: the)?) \d+\w\w))`,
 		({ article, ordinal = '', ofMonth }, { today }) => {
 			const hasDigits = /^\d/.test(ordinal);
 			const value = selectMonthDay(today, readOrdinal(ordinal));

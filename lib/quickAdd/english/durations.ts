@@ -1,6 +1,6 @@
 import { WORKDAYS } from '@/config/weekdays';
 
-import { createWordTable, PHRASE_MASK } from '../createMatcher';
+import { createWordTable, type MatchGroups, PHRASE_MASK } from '../createMatcher';
 import { createSchedule } from '../dateValues';
 import { addDurationToNow, createReminder, extendDuration, hasCalendarUnit, type UnitSize } from '../durations';
 import type { Duration } from '../phrase';
@@ -26,15 +26,17 @@ export const UNITS = createWordTable<UnitSize>({
 	...createUnitEntries(['year', 'yr'], { unit: 'year', size: 1 }),
 });
 
-/** An abbreviation of one or two letters needs digits before it, which excludes "a m" and "and". */
-const UNIT = String.raw`(?:more )?(?:(?=\w{3}|hr|wk|yr)(?<=[\d ])|(?<=\d ?))${UNITS.pattern}s?(?![a-z])`;
-const TERM = String.raw`${AMOUNT} ?${UNIT}(?: and a half|(?<=h|hr)[0-5]\d\b)?`;
+const UNIT = String.raw`(?:more )?${UNITS.pattern}s?(?![a-z])`;
+/** A unit of one or two letters needs digits before it, which excludes "a m" and "and". */
+const FIRST_TERM = String.raw`${AMOUNT} ?(?<=[\d ])(?!(?<!\d ?)(?:[mhdw]|mo)s?\b)${UNIT}`;
+const FURTHER_TERM = String.raw` and a half|(?<=h|hr)[0-5]\d\b(?! ?m)|(?: and)? ?${NUMBER} ?(?:days?|hours?|minutes?|months?|mins?|(?<=\d ?)[mh])\b`;
 const TERM_PATTERN = new RegExp(
-	String.raw`(?<amount>${AMOUNT}) ?(?:more )?(?<unit>${UNITS.pattern})s?(?![a-z])(?:(?<half> and a half)|(?<minutes>[0-5]\d\b))?`,
+	String.raw`(?<amount>${AMOUNT}) ?(?:more )?(?<unit>${UNITS.pattern})s?(?![a-z])(?:(?<half> and a half)|(?<minutes>[0-5]\d\b(?! ?m)))?`,
 	'gi',
 );
 /** "90 min", "1h30", "an hour and a half", "2 weeks and 3 days". */
-export const DURATION = `(?:${TERM}(?:(?: and)? ?${TERM}){0,2})`;
+export const DURATION = `(?:${FIRST_TERM}(?:${FURTHER_TERM})*)`;
+const WHOLE_DURATION_PATTERN = new RegExp(`^${DURATION}$`, 'i');
 
 export function parseDuration(text = ''): Duration {
 	return [...text.matchAll(TERM_PATTERN)].reduce<Duration>((duration, { groups = {} }) => {
@@ -47,9 +49,12 @@ export function parseDuration(text = ''): Duration {
 const BEFORE = '(?:before(?:hand)?|prior|ahead(?: of time)?|in advance|earlier|early)';
 const DIRECTION = '(?:(?<before>before|prior to|ahead of)|after|from|following)';
 const THE_DAY = '(?:the (?<article>day|night|week))';
-const REMINDER_OFFSET = `(?:${DURATION}|the (?:day|week))`;
 const REMIND =
 	'(?:(?:and |please )?(?:remind|alert|notify|ping|warn)(?: me)?|(?:(?:with|set|add) )?(?:an? )?(?:reminder|alert|alarm|notification)s?:?)';
+
+const OFFSET_SEPARATOR_PATTERN = new RegExp(`(?: ${BEFORE})?(?:,? and(?: again)?|,) (?!a half)`, 'i');
+/** "Remind me 2 days before March 5" states the plan, when the text has no earlier date to count from. */
+const NOT_BEFORE_FIRST_DATE = `(?! of | (?:to )?${PHRASE_MASK}(?<=^[^${PHRASE_MASK}]*${PHRASE_MASK}))`;
 
 /** After these words a duration is a distance, an amount of change or one end of a range. */
 const NOT_AN_ESTIMATE = String.raw`(?<!\b(?:swim|sprint|dive) (?=\d+ ?m\b)|\b(?:every|to|or|than|last|past|first|extra|of|after|by|back|the|an?) |\d ?[-–] ?)`;
@@ -74,19 +79,20 @@ export const ENGLISH_WEEK_OFFSET_MATCHER = createWordMatcher(
 	({ weeks }) => createSchedule({ offset: { duration: parseDuration(weeks), direction: 1 } }),
 );
 
+function readReminder({ offsets, length }: MatchGroups) {
+	const offsetTexts = (offsets ?? length ?? '').replace(/\bthe /gi, 'a ').split(OFFSET_SEPARATOR_PATTERN);
+	return offsetTexts.every(text => WHOLE_DURATION_PATTERN.test(text))
+		? createReminder(offsetTexts.map(parseDuration))
+		: null;
+}
+
+/** "remind me 2 weeks before", "alert 1 day and 1 hour before", "with a 10 min reminder". */
+export const ENGLISH_REMINDER_MATCHER = createWordMatcher(
+	String.raw`(?:${REMIND} (?<offsets>[\w ,.]{2,60}?) ${BEFORE}${NOT_BEFORE_FIRST_DATE}|(?:with (?:an? )?)?(?<length>(?:\d+ ?|(?<=with an? )\w+ )[a-z]+) (?:reminder|alert|warning))${CLAUSE_END}`,
+	readReminder,
+);
+
 export const ENGLISH_DURATION_MATCHERS = [
-	// "remind me 2 weeks before", "alert 1 day and 1 hour before", "with a 10 min reminder".
-	createWordMatcher(
-		`${REMIND} (?<offsets>${REMINDER_OFFSET}(?:(?: ${BEFORE})?(?:,| and(?: again)?) ${REMINDER_OFFSET})*) ${BEFORE}(?! (?:to |of )?${PHRASE_MASK}(?<=^[^${PHRASE_MASK}]*${PHRASE_MASK})| of )(?: (?:that|it))?${CLAUSE_END}` +
-			`|(?:with (?:an? )?)?(?<length>${DURATION}) (?:reminder|alert|warning|heads up)${CLAUSE_END}`,
-		({ offsets, length = '' }) =>
-			createReminder(
-				(offsets ?? length)
-					.replace(/\bthe /gi, 'a ')
-					.split(/,| and (?!a half)/i)
-					.map(parseDuration),
-			),
-	),
 	// "a week before" + a date.
 	createWordMatcher(
 		`(?:in )?(?:(?<duration>${DURATION})|${THE_DAY}|day) ${DIRECTION}(?= ${PHRASE_MASK})`,
@@ -102,7 +108,7 @@ export const ENGLISH_DURATION_MATCHERS = [
 	// "in 20 minutes", "3 days from now", "within a week".
 	createWordMatcher(
 		`(?:(?<prefix>in|(?<within>within|in (?:less than|under)|in(?= the next)))(?: about| around| exactly| another| the next)? )?` +
-			`(?<duration>${DURATION}|(?<=next )(?:hour|week|month))(?:(?<suffix> from (?:right )?now| later| hence)|'? time|'s time)?`,
+			`(?<duration>${DURATION}|(?<=next )(?:hour|week|month))(?:(?<suffix> from (?:right )?now| later| hence)|'? time|'s time)?(?! (?:before|prior|ahead)\\b(?! ${PHRASE_MASK}))`,
 		({ prefix, within, duration = '', suffix }, context) => {
 			const parts = addDurationToNow(parseDuration(/^[a-z]+$/i.test(duration) ? `a ${duration}` : duration), context);
 			return prefix || suffix ? createSchedule({ ...parts, ...(within && { isDeadline: true }) }) : null;
@@ -110,7 +116,7 @@ export const ENGLISH_DURATION_MATCHERS = [
 	),
 	// "30m", "1.5h", "for half an hour".
 	createWordMatcher(
-		String.raw`${NOT_AN_ESTIMATE}(?<prefix>(?:for|(?:(?:should|will|it) )?takes?(?= (?:about |around )?${DURATION}${CLAUSE_END})|est\.?|estimated?:?|allow) )?(?:about |around |approx\.? |roughly )?(?<duration>${DURATION})(?: long)?` +
+		String.raw`${NOT_AN_ESTIMATE}(?<prefix>(?:for|(?:it )?takes|(?:should|will) take|est\.?|estimated?:?|allow) )?(?:about |around |approx\.? |roughly )?(?<duration>${DURATION})(?: long)?` +
 			String.raw`(?! (?:before|after|early|late|ago|of|from|a day|away|drive|walk)\b|-\d)`,
 		({ prefix, duration: durationText }, _context, text) => {
 			const duration = parseDuration(durationText);

@@ -56,7 +56,7 @@ export const ENGLISH_RELATIVE_DATE_MATCHERS = [
 		},
 	),
 	createWordMatcher(
-		`eod|cob|eob|close of (?:business|play)|(?:the )?end of (?:the )?(?:work ?|business )?day|(?:the )?end of(?= (?:this |next )?(?:${DAY_OFFSETS.pattern}|${WEEKDAYS.pattern})\\b)`,
+		`eod|cob|eob|close of (?:business|play)|(?:the )?end of (?:the )?(?:work ?|business )?day|(?:the )?end of(?= (?:this |next |the )?(?:${DAY_OFFSETS.pattern}|${WEEKDAYS.pattern})\\b)`,
 		() => createSchedule({ isDeadline: true, position: 'clauseEnd' }),
 	),
 	createWordMatcher(
@@ -73,7 +73,7 @@ export const ENGLISH_RELATIVE_DATE_MATCHERS = [
 		(_groups, { now }) => createSchedule({ date: now.calendarDate, clock: toClockTime(now.time) }),
 	),
 	createWordMatcher(
-		`(?:early )?(?:(?<!\\bthe )next|(?<current>this)) (?<unit>week|wk|month|year)|(?:the )?(?<afterNext>week|month) after next${CLAUSE_END}`,
+		`(?:early )?(?:(?<!\\bthe )next|(?<=\\bof )the (?:next|following)|(?<current>this|the current)) (?<unit>week|wk|month|year)|(?:the )?(?<afterNext>week|month) after next${CLAUSE_END}`,
 		({ current, unit, afterNext }, { today }, text) => {
 			const unitText = (unit ?? afterNext ?? '').toLowerCase();
 			const scopeUnit = unitText === 'month' || unitText === 'year' ? unitText : 'week';

@@ -14,13 +14,13 @@ import {
 } from './words';
 
 const AT = String.raw`(?:(?:at,? (?:(?:around|about|like|approx\.?|exactly|u[mh]|erm?),? ?){1,2}(?<! )|at|around|approx\.?) )`;
-const MERIDIEM = String.raw`(?:[ap]\.m\.?|[ap] ?m|in the [ap]m)`;
+const MERIDIEM = String.raw`(?:[ap] ?\. ?m(?: ?\.)?|[ap] ?m|in the [ap]m)`;
 const SECONDS = String.raw`(?::[0-5]\d)?`;
 const MINUTES = String.raw`(?:[:.](?<minute>[0-5]\d)|[ -](?<minuteWord>${MINUTE_WORD})| (?<minuteDigits>[0-5][05])\b)`;
 const PRECISION = '(?:[ -]?ish| sharp)?';
 const O_CLOCK = "(?: ?o'? ?clock)";
 const HALF_DAY_PERIODS = createWordTable<DayPeriod>({ am: 'morning', pm: 'afternoon', eve: 'evening' });
-const NAMED_HOUR = '(?:12 ?|twelve )?(?<name>noon|mid[ -]?day|mid-?night)';
+const NAMED_HOUR = '(?:12 ?|twelve )?(?<name>noon|mid[ -]?day|mid[ -]?night)';
 
 /** Two bare numbers further apart than this are more likely a score. */
 const MAX_BARE_RANGE_HOURS = 9;
