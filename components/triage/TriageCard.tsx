@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLate } from '@/hooks/useIsLate';
 import { useTranslator } from '@/hooks/useTranslator';
 import { countDaysBetween, toLocalDate } from '@/lib/dates/localDate';
 import { describeDeadline } from '@/lib/format/describeCard';
@@ -23,13 +24,14 @@ interface TriageCardProps {
 export function TriageCard({ card, source, size, onOpen }: TriageCardProps) {
 	const t = useTranslator();
 	const formatter = useFormatter();
+	const isLate = useIsLate(card);
 	const missedDate = source === 'missedPlans' ? card.plannedDate : null;
 	const date = missedDate ?? toLocalDate(new Date(card.lastTouchedAt));
 	const dayCount = countDaysBetween(date, formatter.today);
 	const [firstTag] = card.tags;
 	const badgeLabel =
 		(card.delegatedTo && t('deck.row.waitingOn', { name: card.delegatedTo })) ??
-		describeDeadline(card, formatter)?.accessibleText ??
+		describeDeadline(card, formatter, isLate)?.accessibleText ??
 		(firstTag && `#${firstTag}`);
 
 	return (
