@@ -10,6 +10,10 @@ import { readCsvBatches, type CsvRecord } from './readCsvRecords';
 
 const MAX_PREAMBLE_CELL_COUNT = 3;
 
+function checkColumnCount({ lineNumber, cells }: CsvRecord): void {
+	if (cells.length > MAX_CSV_COLUMN_COUNT) throw new ImportError('tooManyColumns', { lineNumber });
+}
+
 function checkColumns({ format, lineNumber, cells, columns }: CsvHeader): void {
 	const missingColumn = format.requiredColumns.find(column => !columns.includes(column));
 	if (missingColumn) {
@@ -62,6 +66,7 @@ function findIncompleteLine(header: CsvHeader, records: CsvRecord[], isUntermina
 /** Reads the records under `header`. A wrong header is rejected before any of them is read. */
 export async function readCsvTable(file: ImportFile, header: CsvHeader, options: ImportOptions): Promise<CsvTable> {
 	const { columnMatch, dateOrder = null } = options;
+	checkColumnCount(header);
 	if (!columnMatch) checkColumns(header);
 	const names = columnMatch?.columns.map(column => column.name) ?? header.cells;
 	const columns = columnMatch?.columns.map(column => column.field) ?? header.columns;
@@ -72,9 +77,7 @@ export async function readCsvTable(file: ImportFile, header: CsvHeader, options:
 	let isBehindFence = false;
 	for await (const batch of readCsvBatches(file, header.delimiter)) {
 		for (const record of batch.records) {
-			if (record.cells.length > MAX_CSV_COLUMN_COUNT) {
-				throw new ImportError('tooManyColumns', { lineNumber: record.lineNumber });
-			}
+			checkColumnCount(record);
 			if (isMarkdownFence(record)) isBehindFence = record.lineNumber > header.lineNumber && !isBehindFence;
 			else if (record.lineNumber >= firstLineNumber && !isBehindFence) records.push(record);
 			else if (record.lineNumber < header.lineNumber) checkPreambleRecord(record);

@@ -93,6 +93,11 @@ test('an export of another app is told which of its columns it lacks', async () 
 	await expect(parsing).rejects.toMatchObject({ code: 'missingColumn', column: 'TYPE' });
 });
 
+test('a header with too many columns is not blamed for their names', async () => {
+	const parsing = parseLines('day,'.repeat(MAX_CSV_COLUMN_COUNT + 1));
+	await expect(parsing).rejects.toMatchObject({ code: 'tooManyColumns', lineNumber: 1 });
+});
+
 test('rejects a row with too many columns', async () => {
 	const parsing = parseLines('title', `Call${'\t'.repeat(MAX_CSV_COLUMN_COUNT)}`);
 	await expect(parsing).rejects.toMatchObject({ code: 'tooManyColumns', lineNumber: 2 });
