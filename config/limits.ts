@@ -8,7 +8,6 @@ export const MAX_IMPORT_FILE_BYTES = MAX_IMPORT_FILE_MEGABYTES * 1024 * 1024;
 /** In characters: several times a row with the longest notes, in which every character is a doubled quotation mark. */
 export const MAX_CSV_RECORD_LENGTH = 2_000_000;
 export const MAX_CSV_COLUMN_COUNT = 100;
-export const MAX_SCHEDULED_REMINDER_COUNT = 60;
 
 export const MIN_DEAL_SIZE = 1;
 export const MAX_DEAL_SIZE = 9;
