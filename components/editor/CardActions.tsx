@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { DeleteScopeDialog } from '@/components/series/ScopeDialogs';
 import { SnoozeSheet } from '@/components/today/SnoozeSheet';
-import { SplitSheet } from '@/components/today/SplitSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -29,7 +28,7 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 	const goBack = useGoBack();
 	const openFocus = useOpenFocus();
 	const isInHand = useTables((tables, today) => getHandCardIds(tables, today).includes(card.id));
-	const [openSheet, setOpenSheet] = useState<'snooze' | 'split' | 'deleteScope' | null>(null);
+	const [openSheet, setOpenSheet] = useState<'snooze' | 'deleteScope' | null>(null);
 
 	async function runAfterSave(action: () => unknown) {
 		if ((await cardForm.saveForm()) === 'saved') await action();
@@ -82,12 +81,6 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 						onPress={() => void runAfterSave(() => setOpenSheet('snooze'))}
 					/>
 					<SegmentButton
-						label={t('today.split')}
-						icon="scissors"
-						iconColor="actionSplit"
-						onPress={() => void runAfterSave(() => setOpenSheet('split'))}
-					/>
-					<SegmentButton
 						label={t(isInHand ? 'editor.inHand' : 'editor.addToHand')}
 						text={isInHand ? undefined : t('editor.addToHandShort')}
 						icon={isInHand ? 'clone' : 'plus'}
@@ -123,7 +116,6 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 				)}
 			</SegmentBar>
 			{openSheet === 'snooze' && <SnoozeSheet card={card} onClose={() => setOpenSheet(null)} />}
-			{openSheet === 'split' && <SplitSheet card={card} onClose={() => setOpenSheet(null)} />}
 			{openSheet === 'deleteScope' && <DeleteScopeDialog onSelect={deleteInScope} onClose={() => setOpenSheet(null)} />}
 		</View>
 	);

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { DelegateRow } from '@/components/deck/DelegateRow';
 import { LocationRow } from '@/components/location/LocationRow';
 import { RemindRow } from '@/components/reminders/RemindRow';
 import { NoteLinks } from '@/components/today/NoteLinks';
+import { SplitSheet } from '@/components/today/SplitSheet';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -54,7 +55,12 @@ export const EditorFields = memo(function EditorFields({ card, steps, cardForm }
 	const context = useAppContext();
 	const { form, saveForm, changeFields } = cardForm;
 	const fieldProps = { control: form.control, onChange: changeFields };
+	const [isSplitting, setIsSplitting] = useState(false);
 	const isOpen = card.status === 'open';
+
+	async function openSplitSheet() {
+		if ((await saveForm()) === 'saved') setIsSplitting(true);
+	}
 
 	async function checkStep(stepId: string, isDone: boolean) {
 		// A step that was just typed must be stored before it can be checked.
@@ -66,7 +72,12 @@ export const EditorFields = memo(function EditorFields({ card, steps, cardForm }
 			<CardStatusRows card={card} />
 			<View style={[styles.card, { backgroundColor: colors.card }]}>
 				<TextFields control={form.control} card={card} />
-				<StepList form={form} storedSteps={steps} onCheck={(stepId, isDone) => void checkStep(stepId, isDone)} />
+				<StepList
+					form={form}
+					storedSteps={steps}
+					onCheck={(stepId, isDone) => void checkStep(stepId, isDone)}
+					onSplit={isOpen ? () => void openSplitSheet() : undefined}
+				/>
 			</View>
 			<NoteLinks notes={card.notes} />
 			<PriorityBar {...fieldProps} />
@@ -80,6 +91,7 @@ export const EditorFields = memo(function EditorFields({ card, steps, cardForm }
 				<LabelRow name="tags" {...fieldProps} />
 				<LabelRow name="people" {...fieldProps} />
 			</Section>
+			{isSplitting && <SplitSheet card={card} onClose={() => setIsSplitting(false)} />}
 		</ScreenScrollView>
 	);
 });

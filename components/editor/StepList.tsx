@@ -10,7 +10,7 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { CardFormValues, StepDraft } from '@/lib/editor/cardFormValues';
 import { moveStep, setStepText } from '@/lib/editor/stepDrafts';
-import { SIZES } from '@/styles/tokens';
+import { SIZES, SPACING } from '@/styles/tokens';
 import type { Step } from '@/types/card';
 
 import { StepInputRow, type StepHandlers } from './StepInputRow';
@@ -45,9 +45,10 @@ interface StepListProps {
 	/** The source of the checks. */
 	storedSteps: readonly Step[];
 	onCheck: (stepId: string, isDone: boolean) => void;
+	onSplit?: () => void;
 }
 
-export function StepList({ form, storedSteps, onCheck }: StepListProps) {
+export function StepList({ form, storedSteps, onCheck, onSplit }: StepListProps) {
 	const t = useTranslator();
 	const { haptics, idGenerator } = useAdapters();
 	const steps = useWatch({ control: form.control, name: 'steps' });
@@ -96,6 +97,7 @@ export function StepList({ form, storedSteps, onCheck }: StepListProps) {
 		form.setValue('steps', [...form.getValues('steps'), { id, text: '' }]);
 	}
 
+	const isAtLimit = steps.length >= MAX_STEP_COUNT;
 	const limitMessage = t('errors.validation.tooManySteps', { limit: MAX_STEP_COUNT });
 	return (
 		<View>
@@ -112,12 +114,15 @@ export function StepList({ form, storedSteps, onCheck }: StepListProps) {
 				/>
 			))}
 			{showsAllSteps ? (
-				<ListButton
-					icon="plus"
-					label={t('editor.steps.add')}
-					disabledReason={steps.length >= MAX_STEP_COUNT ? limitMessage : null}
-					onPress={addStep}
-				/>
+				<View style={styles.buttonRow}>
+					<ListButton
+						icon="plus"
+						label={t('editor.steps.add')}
+						disabledReason={isAtLimit ? limitMessage : null}
+						onPress={addStep}
+					/>
+					{onSplit && !isAtLimit && <ListButton icon="scissors" label={t('today.split')} onPress={onSplit} />}
+				</View>
 			) : (
 				<ListButton
 					icon="chevron-down"
@@ -131,7 +136,14 @@ export function StepList({ form, storedSteps, onCheck }: StepListProps) {
 }
 
 const styles = StyleSheet.create({
-	button: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 5 },
+	buttonRow: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: SPACING.screenMargin },
+	button: {
+		flexShrink: 1,
+		minHeight: SIZES.touchTarget,
+		flexDirection: 'row',
+		alignItems: 'center',
+		paddingHorizontal: 5,
+	},
 	buttonIcon: { width: SIZES.touchTarget, alignItems: 'center' },
 	buttonText: { flexShrink: 1 },
 });

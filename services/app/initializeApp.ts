@@ -17,7 +17,6 @@ import { recordError } from './errorLog';
 import { readFlags, startFlagReadRetries } from './flags';
 import { readPermissions } from './permissions';
 import { startSubscribers } from './startSubscribers';
-import { TaskQueue } from './TaskQueue';
 
 const runningApps = new WeakMap<Adapters, Promise<AppContext>>();
 

@@ -48,3 +48,11 @@ test('a card with the most steps opens with a bounded number of rows', async () 
 	await renderEditor(Array.from({ length: MAX_STEP_COUNT }, (_, index) => `Item ${index}`));
 	expect(screen.getAllByRole('checkbox')).toHaveLength(20);
 });
+
+test('Split cuts the text that was just typed', async () => {
+	const app = await renderEditor([]);
+	await replaceText('Title', 'Draft, send');
+	await pressButton('Split');
+	await pressButton('Add 2 steps');
+	expect(await readSavedSteps(app)).toMatchObject([{ text: 'Draft' }, { text: 'send' }]);
+});
