@@ -30,10 +30,6 @@ const compactCardSchema = v.pipe(
 	v.transform(card => buildCard(card)),
 );
 
-export function parseBackup(text: string): Backup {
-	return parseBackupDocument(parseJson(text));
-}
-
 /**
  * Returns the contents of a parsed JSON backup, or throws an `ImportError` with the first cause for rejecting it.
  * It empties the tables of `json` as it goes, so that a large backup is never in memory twice.
@@ -60,14 +56,6 @@ export function parseBackupDocument(json: unknown): Backup {
 	};
 	checkIntegrity(backup);
 	return version === 1 ? { ...backup, ...upgradeSeries(backup) } : backup;
-}
-
-function parseJson(text: string): unknown {
-	try {
-		return JSON.parse(text);
-	} catch {
-		throw new ImportError('invalidJson');
-	}
 }
 
 /** Runs before the other checks, because a later version may have any structure. */

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { parseBackup } from '@/lib/backup/parseBackup';
+import { parseBackupDocument } from '@/lib/backup/parseBackup';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { isTemplate } from '@/lib/cards/cardState';
 import { exportCsv } from '@/lib/export/exportCsv';
@@ -32,7 +32,7 @@ const CLOCK_JUMPS_MS = [
 
 function exportBackup({ app, rows }) {
 	const exportedAt = app.fakes.clock.getNow().toISOString();
-	return parseBackup(serializeBackup({ ...rows, exportedAt }));
+	return parseBackupDocument(JSON.parse(serializeBackup({ ...rows, exportedAt })));
 }
 
 function mergeOwnBackup(world) {

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import { readContents } from '@/db/contents';
 import { checkIntegrity } from '@/lib/backup/checkIntegrity';
-import { parseBackup } from '@/lib/backup/parseBackup';
 import { addDays } from '@/lib/dates/localDate';
 import { listOpenCards } from '@/lib/deck/listOpenCards';
+import { readBackupFile } from '@/lib/import/readBackupFile';
 import { runQuery } from '@/services/actions/runQuery';
 import { stopApp } from '@/services/app/initializeApp';
 import { backupExporter } from '@/services/backup/backupExporter';
@@ -23,6 +23,7 @@ import { startFocus } from '@/services/focus/sessionActions';
 import { addCardToHand } from '@/services/hand/addCardToHand';
 import { setRecurrence } from '@/services/series/seriesActions';
 import { updateSettings } from '@/services/settings/updateSettings';
+import { createImportFile } from '@/test/fakes/import/FakeFilePicker';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
 import { startTestApp } from '@/test/support/startTestApp';
 
@@ -104,7 +105,7 @@ async function applyActions(app, actions) {
 
 async function exportBackup(app) {
 	await exportData(app.context, backupExporter);
-	return parseBackup(new TextDecoder().decode(app.fakes.fileSharer.sharedFiles.at(-1).bytes));
+	return readBackupFile(createImportFile('backup.json', app.fakes.fileSharer.sharedFiles.at(-1).bytes));
 }
 
 test('any database that the app can reach, purges included, survives export, deletion and import', async () => {
