@@ -25,7 +25,7 @@ function TokenChips({ quickAdd }: { quickAdd: QuickAdd }) {
 	return tokens.map(token => (
 		<Fragment key={`${token.kind}:${token.name}`}>
 			{token.impliedBy ? (
-				<Chip {...getTokenChip(token, result)} fill="surface" />
+				<Chip {...getTokenChip(token, result)} fill="surface" isLarge />
 			) : (
 				<Chip {...getTokenChip(token, result)} onRemove={() => quickAdd.removeToken(token)} />
 			)}

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,6 +20,9 @@ import type { QuickAddDraft } from '@/types/quickAdd';
 import { DraftInput } from './DraftInput';
 import { DraftPreview } from './DraftPreview';
 
+/** Below this window width, four buttons leave no room for "Add to deck". */
+const MIN_FULL_LABEL_WIDTH = 360;
+
 export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 	const t = useTranslator();
 	const context = useAppContext();
@@ -29,6 +32,7 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 	const { draft, result, cardCount, isCardPerLine } = quickAdd;
 	const { isListening, toggleDictation, cancelDictation } = useDictation();
 	const isClosed = useAppStore(selectIsClosed);
+	const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
 	const [clearedDraft, setClearedDraft] = useState<QuickAddDraft | null>(null);
 	if (clearedDraft && draft.text !== '') setClearedDraft(null);
 	const missingTitleReason = isCardPerLine || result.title ? null : t('capture.needsTitle');
@@ -94,6 +98,7 @@ export function QuickAddForm({ defaultPlan }: { defaultPlan: DefaultPlan }) {
 				/>
 				<ActionButton
 					label={cardCount > 1 ? t('capture.addMany', { count: cardCount }) : t('capture.add')}
+					text={isNarrow && cardCount === 1 ? t('capture.addShort') : undefined}
 					disabledReason={missingTitleReason}
 					onPress={() => addCards()}
 				/>

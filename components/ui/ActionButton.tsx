@@ -10,6 +10,8 @@ import { Text } from './Text';
 import type { TouchableProps } from './Touchable';
 
 export interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
+	/** The visible text, when it differs from `label`. */
+	text?: string;
 	color?: ColorName;
 	/** `fill` is for the main action, `outline` for a choice. */
 	variant?: 'fill' | 'outline';
@@ -18,7 +20,15 @@ export interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function ActionButton(props: ActionButtonProps) {
-	const { color = 'actionPrimary', variant = 'fill', icon, iconPosition = 'start', style, ...touchableProps } = props;
+	const {
+		text,
+		color = 'actionPrimary',
+		variant = 'fill',
+		icon,
+		iconPosition = 'start',
+		style,
+		...touchableProps
+	} = props;
 	const { colors } = useTheme();
 	const contentColor = variant === 'fill' ? 'onAccent' : color;
 	return (
@@ -30,7 +40,7 @@ export function ActionButton(props: ActionButtonProps) {
 			<>
 				{icon && <Icon name={icon} color={contentColor} />}
 				<Text variant="action" color={contentColor} numberOfLines={1} adjustsFontSizeToFit style={styles.text}>
-					{props.label}
+					{text ?? props.label}
 				</Text>
 			</>
 		</SegmentButton>

@@ -15,22 +15,26 @@ interface ChipProps {
 	icon?: IconName;
 	fill?: ColorName;
 	isUpperCase?: boolean;
+	/** Gives a chip that cannot be pressed the size of one that can, for a row with both. */
+	isLarge?: boolean;
 	onPress?: () => void;
 	/** Adds a cross; pressing the chip then removes it. */
 	onRemove?: () => void;
 }
 
-export function Chip({ label, icon, fill = 'surface', isUpperCase = false, onPress, onRemove }: ChipProps) {
+export function Chip(props: ChipProps) {
+	const { label, icon, fill = 'surface', isUpperCase = false, onPress, onRemove } = props;
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const color = getForegroundColor(fill);
 	const handlePress = onRemove ?? onPress;
+	const isLarge = props.isLarge ?? Boolean(handlePress);
 	const chip = (
-		<View style={[styles.chip, handlePress && styles.pressableChip, { backgroundColor: colors[fill] }]}>
+		<View style={[styles.chip, isLarge && styles.largeChip, { backgroundColor: colors[fill] }]}>
 			{icon && <Icon name={icon} size={12} color={color} />}
 			<Text
 				variant="chip"
-				size={handlePress ? undefined : 14}
+				size={isLarge ? undefined : 14}
 				color={color}
 				numberOfLines={1}
 				style={[styles.text, isUpperCase && styles.upperCase]}
@@ -40,7 +44,7 @@ export function Chip({ label, icon, fill = 'surface', isUpperCase = false, onPre
 			{onRemove && <Icon name="xmark" size={12} color={color} />}
 		</View>
 	);
-	if (!handlePress) return chip;
+	if (!handlePress) return isLarge ? <View style={styles.target}>{chip}</View> : chip;
 	return (
 		<Touchable
 			label={onRemove ? t('common.remove', { name: label }) : label}
@@ -64,7 +68,7 @@ const styles = StyleSheet.create({
 		gap: 6,
 		paddingHorizontal: 10,
 	},
-	pressableChip: { minHeight: 36 },
+	largeChip: { minHeight: 36 },
 	target: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
 	text: { flexShrink: 1 },
 	upperCase: { textTransform: 'uppercase' },

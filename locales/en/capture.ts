@@ -4,6 +4,7 @@ export const capture = {
 	placeholder: 'What needs doing?',
 	hint: 'Try: tomorrow 3pm · by Friday · #tag · @name',
 	add: 'Add to deck',
+	addShort: 'Add',
 	addMany_one: 'Add {{count}} card',
 	addMany_other: 'Add {{count}} cards',
 	addToHand: 'Add to today’s hand',

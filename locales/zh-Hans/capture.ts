@@ -6,6 +6,7 @@ export const capture: typeof english = {
 	placeholder: '要做什么？',
 	hint: '试试：明天3点 · 周五前 · #标签 · @人名',
 	add: '放入牌堆',
+	addShort: '放入牌堆',
 	addMany_one: '添加 {{count}} 张',
 	addMany_other: '添加 {{count}} 张',
 	addToHand: '加入今天的手牌',

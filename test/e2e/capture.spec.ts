@@ -39,6 +39,28 @@ test('the input is empty and focused after a card is added', async ({ app, page 
 	await expect(getInput(page)).toBeFocused();
 });
 
+test("a new card reaches today's hand in two taps", async ({ app, page }) => {
+	await app.open({ path: '/', rows: HAND_ROWS });
+	await page.getByRole('button', { name: 'Add a card' }).first().click();
+	await getInput(page).fill('Buy stamps');
+	await page.getByRole('button', { name: 'Add to today’s hand' }).click();
+
+	await expect(page.getByText('In your hand: Buy stamps')).toBeVisible();
+});
+
+test('the last card of a long list can be scrolled into sight', async ({ app, page }) => {
+	await app.open({ path: '/add' });
+	await getInput(page).fill(Array.from({ length: 40 }, (_, index) => `Pack box ${index + 1}`).join('\n'));
+	await page.getByRole('radio', { name: 'A card per line' }).click();
+	await page.getByRole('group', { name: 'Card title: Pack box 1', exact: true }).hover();
+
+	await expect(async () => {
+		await page.mouse.wheel(0, 2000);
+		await expect(page.getByRole('group', { name: 'Card title: Pack box 40' })).toBeInViewport({ timeout: 500 });
+	}).toPass();
+	await expect(page.getByRole('button', { name: 'Add 40 cards' })).toBeInViewport();
+});
+
 test('pinyin composition is not interrupted by the preview', async ({ app, page }) => {
 	await app.open({ path: '/add' });
 	await getInput(page).fill('明天');

@@ -1,5 +1,5 @@
 import { FESTIVALS } from '../common/festivals';
-import { createWordTable } from '../createMatcher';
+import { createWordTable, joinWords } from '../createMatcher';
 import { extendSchedule, selectLunarDay } from '../dateValues';
 import { ORDINAL, parseEnglishNumber } from './numbers';
 import { createWordMatcher } from './words';
@@ -62,13 +62,19 @@ const FESTIVAL_NAMES = createWordTable({
 const POSSESSIVE = "(?:'s|s'?)?";
 const FESTIVAL_NAME = FESTIVAL_NAMES.pattern.replaceAll('[ -]+', `${POSSESSIVE}[ -]+`);
 
+/** Before one of these nouns a festival is the topic of the task. */
+const FESTIVAL_NOUN = joinWords(
+	'cards? gifts? party tree lights plans presents shopping deals? sales? eggs? decorations costumes?',
+);
+
 /** A festival directly after the first word is the object of that verb: "research the Lantern Festival". */
 const NOT_AN_OBJECT = String.raw`(?<!^(?!on |by |before |every |the )\w+ (?:the )?)`;
 
 export const ENGLISH_FESTIVAL_MATCHERS = [
 	createWordMatcher(
-		`${NOT_AN_OBJECT}(?:the )?(?<name>${FESTIVAL_NAME})${POSSESSIVE}(?: festival)?(?: day)?(?! (?:cards?|gifts?|party|tree|lights|plans|presents|shopping|deals?|sales?|eggs?|decorations|costumes?)\\b)`,
-		({ name = '' }, { today }, text) => {
+		`${NOT_AN_OBJECT}(?:the )?(?<name>${FESTIVAL_NAME})${POSSESSIVE}(?: festival)?(?: day)?(?=(?<noun> ${FESTIVAL_NOUN}\\b)?)`,
+		({ name = '', noun }, { today }, text) => {
+			if (noun) return { kind: 'literal' };
 			const selectFestival =
 				FESTIVAL_NAMES.getValue(name) ?? FESTIVAL_NAMES.getValue(name.replace(/(?:'s|s'?)(?= (?:day|eve)$)/i, ''));
 			// "Christmas" alone is a season as often as a day.

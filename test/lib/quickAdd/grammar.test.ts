@@ -23,6 +23,7 @@ describe('a schedule that is not understood whole stays in the title', () => {
 		['a distance from an event', 'Call Ann 2 hours before the flight on Friday at 6pm'],
 		['a time whose day was not read', "Friday's meeting at 3pm"],
 		['a second time', 'Flight departs 6:40am arrives 9:15am Friday'],
+		['a festival before a noun', "New Year's Eve party tickets"],
 		['a move between two days', '把会议从周一改到周三'],
 		['an open end', '周五以后再说'],
 		['a count for each week', '每周三次健身'],
