@@ -44,10 +44,10 @@ function joinAdjacentRuns(first: PhraseRun, second: PhraseRun, link: string, tod
 	const { bareNumber } = second.parts;
 	const isTimeLink = hasTime(second.parts) && (bareNumber === undefined || /from|between|从/i.test(link));
 	if (!ADJACENT_PATTERN.test(link) && !(isTimeLink && TIME_LINK_PATTERN.test(link))) return null;
-	// A weekday beside a daily rule is its exception or its start: 除了周日每天.
+	// A day or two beside a daily rule are its exception or its bounds: 除了周日每天.
 	const isDailyRule = [first, second].some(({ parts }) => parts.repetition?.freq === 'daily');
-	if (isDailyRule && [first, second].some(({ parts }) => (getWeekdays(parts)?.length ?? WORKDAYS.length) < 3))
-		return null;
+	const isFewDays = ({ parts }: PhraseRun) => hasDay(parts) && (getWeekdays(parts)?.length ?? 1) < 3;
+	if (isDailyRule && [first, second].some(isFewDays)) return null;
 	// A number before a day is an hour only with a part of the day: "8 this evening", but "buy 8 tomorrow".
 	const isLeadingNumber = first.parts.bareNumber !== undefined && !first.parts.repetition && first.start > 0;
 	if (isLeadingNumber && !second.parts.period) return null;
@@ -83,7 +83,8 @@ function areSameKind(first: ScheduleParts, second: ScheduleParts): boolean {
 function joinListItem(list: PhraseRun, item: PhraseRun, today: LocalDate): PhraseRun | null {
 	const items = list.variants ?? [list.parts];
 	const [previous, next] = alignDays(items.at(-1) ?? list.parts, item.parts, today);
-	if (!areSameKind(previous, next) || items.length === MAX_VARIANT_COUNT) return null;
+	const hasPassed = [previous, next].some(({ date }) => date !== undefined && date < today);
+	if (hasPassed || !areSameKind(previous, next) || items.length === MAX_VARIANT_COUNT) return null;
 	return { ...joinRuns(list, item, list.parts), variants: [...items.slice(0, -1), previous, next] };
 }
 

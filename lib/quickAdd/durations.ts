@@ -63,7 +63,7 @@ export function addDurationToNow(duration: Duration, { now, today }: ParseContex
 		return { date: addDuration(toLocalDate(endTime), duration), clock: toClockTime(toLocalTime(endTime)) };
 	}
 	const date = addDuration(today, duration);
-	if (duration.day || duration.year) return { date };
+	if (duration.day || duration.year || !hasCalendarUnit(duration)) return { date };
 	const scope: ScheduleParts['scope'] = duration.week
 		? { unit: 'week', startDate: getWeekStart(date) }
 		: { unit: 'month', startDate: getMonthStart(date) };

@@ -5,7 +5,7 @@ import { addDuration, hasCalendarUnit } from './durations';
 import { applyMarkers } from './markers';
 import { hasDay } from './mergeParts';
 import type { ParseContext, ScheduleGroup, ScheduleParts, SchedulePhrase } from './phrase';
-import { isDescriptive, isInPosition, isReportedClause, isSubordinate } from './position';
+import { isDescriptive, isInMessage, isInPosition, isReportedClause, isSubordinate } from './position';
 import { shiftClock } from './resolveTime';
 
 /** Applies the offset of `parts` to its date or time. It keeps an offset that has no anchor or lands in the past. */
@@ -26,6 +26,7 @@ function applyOffset(parts: ScheduleParts, { today }: ParseContext): SchedulePar
 function isScheduling(maskedText: string, group: ScheduleGroup): boolean {
 	const { hasMarker, phrases, parts, start, end } = group;
 	if (phrases.every(({ bareNumber }) => bareNumber !== undefined) && !parts.endClock) return false;
+	if (group.role === 'plan' && isInMessage(maskedText, group)) return false;
 	const isInPlace =
 		hasMarker || phrases.length > 1 || phrases.some(phrase => isInPosition(maskedText, { ...phrase, start, end }));
 	const canDescribe = !hasMarker || Boolean(parts.endDate ?? parts.endClock) || maskedText[group.end] === '的';

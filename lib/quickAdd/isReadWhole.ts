@@ -44,7 +44,7 @@ const MODIFIER_BEFORE = joinPatterns(
 	String.raw`\b(?:\d+|${NUMBER_WORD}|few|several|some) (?:day|week|month|year)s `,
 	String.raw`\b${ORDINAL}(?:,| and| or| &) `,
 	String.raw`\b\d+(?:[-–~/.:]| or (?:on |at )?)`,
-	String.raw`(?:[每隔逢]个?|除了|[农阴旧]历|[单双]周的?|[上中下]旬的?|[前后]的|${CHINESE_NUMBER}[到至或~-]|[\d一二两三四五六七八九十][年月]的?|倒数) ?`,
+	String.raw`(?:[每隔逢]个?|[上下]个|除了|[农阴旧]历|[单双]周的?|[上中下]旬的?|[前后]的|${CHINESE_NUMBER}[到至或~-]|[\d一二两三四五六七八九十][年月]的?|倒数) ?`,
 );
 
 /** Words that change the meaning of the phrase before them. */

@@ -22,6 +22,7 @@ const BEFORE = `(?:[之以]前|前(?:(?=${CHINESE_VERB}(?<!进))|(?![往台端�
 /** After these verbs, "for" names the day of the appointment and not its topic. */
 const BOOKING_VERB = String.raw`\b(?:book|schedule|reserve|arrange|set|reservation|appointment|appt|reminder|alarm)\w*\b`;
 const VERB_WITH_ON = String.raw`\b(?:turn|switch|put|try|log|sign|pass|work|move|carry|keep|leave|get|decide|focus)\b`;
+const FROM_THEN_ON = ' ?起(?![床飞来草诉名早])';
 const STARTING = String.raw`\b(?:starting|starts|beginning|begins|effective|as of)(?: on| from| at)? `;
 
 /** The first applicable marker wins. */
@@ -47,7 +48,7 @@ const MARKERS: Marker[] = [
 	{
 		role: 'ruleStart',
 		prefix: createPrefix(STARTING, String.raw`\b(?:from|start) `, '[从自] ?'),
-		suffix: createSuffix(' ?(?:开始|起(?![床飞来草]))', String.raw` onwards?\b`),
+		suffix: createSuffix(' ?开始', FROM_THEN_ON, String.raw` onwards?\b`),
 		isApplicable: (parts, hasRule) => canBoundRule(parts, hasRule) && (parts.selector?.byWeekday?.length ?? 1) === 1,
 	},
 	{
@@ -80,6 +81,7 @@ const MARKERS: Marker[] = [
 			String.raw`\b(?:(?:is )?(?:scheduled|planned|set) for|for(?<=${BOOKING_VERB}.*)) `,
 		),
 	},
+	{ role: 'plan', suffix: createSuffix(FROM_THEN_ON), isApplicable: ({ clock, period }) => !clock && !period },
 	{ role: 'plan', prefix: createPrefix(String.raw`\bfor `), isApplicable: ({ clock }) => Boolean(clock) },
 	{
 		role: 'plan',

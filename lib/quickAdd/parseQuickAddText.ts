@@ -1,5 +1,5 @@
 import { createMoment } from '@/lib/dates/localTime';
-import type { QuickAddOptions, QuickAddResult } from '@/types/quickAdd';
+import type { QuickAddOptions, QuickAddResult, QuickAddTokenKind } from '@/types/quickAdd';
 
 import { buildTitle } from './buildTitle';
 import { LITERAL_MASK } from './createMatcher';
@@ -9,6 +9,13 @@ import type { ParseContext, Phrase, ResolvedToken } from './phrase';
 import { readTokens } from './readTokens';
 import { findPeriodHint } from './resolveTime';
 import { splitHeadline } from './splitHeadline';
+
+/** A card cannot have these fields without one of the listed ones. */
+const ANCHOR_KINDS: Partial<Record<QuickAddTokenKind, QuickAddTokenKind[]>> = {
+	time: ['date'],
+	rule: ['date'],
+	reminder: ['date', 'deadline'],
+};
 
 function maskLiteralText(headline: string, literalText = ''): string {
 	// The headline of a long text ends before its literal text does.
@@ -38,8 +45,10 @@ function applyRemovals(tokens: ResolvedToken[], fallbackTokens: ResolvedToken[],
 	const result = [...keptTokens, ...newTokens];
 	const isSupported = ({ impliedBy }: ResolvedToken) =>
 		!impliedBy || result.some(token => !token.impliedBy && impliedBy.includes(token.kind));
-	const hasAnchor = result.some(token => isSupported(token) && (token.kind === 'date' || token.kind === 'deadline'));
-	return result.filter(token => isSupported(token) && (hasAnchor || token.kind !== 'reminder'));
+	const kinds = result.filter(isSupported).map(({ kind }) => kind);
+	const hasAnchor = ({ kind }: ResolvedToken) =>
+		ANCHOR_KINDS[kind]?.some(anchorKind => kinds.includes(anchorKind)) ?? true;
+	return result.filter(token => isSupported(token) && hasAnchor(token));
 }
 
 function buildResult(headline: string, notes: string, tokens: ResolvedToken[]): QuickAddResult {

@@ -22,6 +22,9 @@ const TOPIC_PREFIX_PATTERN =
 const MOVE_PATTERN = /\b(?:move|reschedul|push|change|postpone|switch|swap|extend|bump)\w* (?!(?:house|out|in|day)\b)/i;
 const MOVED_FROM_PATTERN = /^ ?(?:[改推挪延调移换]迟?期?|提前)[到至成为]/;
 const REPORTED_CLAUSE_PATTERN = /\b(?:that|if|whether|because) [^.,;]*\w[^.,;]*$/i;
+/** A question or a message to pass on has its own days: "ask if we can meet at 3". */
+const MESSAGE_PATTERN =
+	/\b(?:(?:ask|find out)\b[^.,;]* (?:if|whether|what|when)|(?:tell \w+|let \w+ know) (?:that|I|we|he|she|they))\b[^.,;]*$/i;
 const SUBORDINATE_PATTERN =
 	/\b(?:to|about|that|if|whether|for|re|because|so|since|is|are|it's)\b|说|问|确认|告诉|通知|[订约买把]|因为/i;
 
@@ -57,6 +60,10 @@ export function isDescriptive(maskedText: string, span: Span, { clock, endDate, 
 	const startsNounPhrase =
 		DETERMINER_PATTERN.test(textBefore) || (!clock && DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore));
 	return (startsNounPhrase && !isAtClauseEnd(maskedText, span)) || TOPIC_PREFIX_PATTERN.test(textBefore);
+}
+
+export function isInMessage(maskedText: string, span: Span): boolean {
+	return MESSAGE_PATTERN.test(maskedText.slice(0, span.start));
 }
 
 /** Returns whether `text` opens a clause whose days and times are not those of the task: "tell Ann that", "if". */

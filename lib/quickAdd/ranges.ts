@@ -62,6 +62,8 @@ function createTimeRange(start: ScheduleParts, end: ScheduleParts): SchedulePart
 /** Returns the range of dates or times from `first` to `second`, or null when they form none. */
 export function createRange(first: ScheduleParts, second: ScheduleParts, today: LocalDate): ScheduleParts | null {
 	const [start, end] = alignDays(first, second, today);
+	// "10-15 Jan" on the 13th has begun, and its first day cannot be planned.
+	if (start.date && start.date < today) return null;
 	const parts = hasDay(start) && hasDay(end) ? createDateRange(start, end) : createTimeRange(start, end);
 	return parts && { ...parts, bareNumber: undefined };
 }

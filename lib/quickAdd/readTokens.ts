@@ -35,7 +35,9 @@ function readSchedules(sentence: Sentence, maskedText: string, phrases: Phrase[]
 	const schedules = results.filter(tokens => tokens !== null);
 	if (schedules.length < results.length) return [];
 
-	const opaqueSpans = sentence.phrases.filter(phrase => phrase.kind !== 'schedule' || !phrases.includes(phrase));
+	const hasRule = groups.some(({ parts }) => parts.repetition);
+	const isScheduleWording = ({ kind }: Phrase) => kind === 'schedule' || (kind === 'ruleDuration' && !hasRule);
+	const opaqueSpans = sentence.phrases.filter(phrase => !isScheduleWording(phrase) || !phrases.includes(phrase));
 	const text = maskSpans(sentence.normalizedText, opaqueSpans, LITERAL_MASK);
 	return isReadWhole(text, groups, schedulePhrases) ? schedules : [];
 }

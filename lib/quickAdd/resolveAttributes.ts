@@ -6,7 +6,7 @@ import { isInPosition } from './position';
 
 /** Words that take a person as their object. */
 const PERSON_HEAD = String.raw`\b${joinWords(
-	`with to for from and or of by at about on w/ cc call ring phone email text message ping ask tell remind meet see
+	`with to for from and or of by at about on w/ cc then call ring phone email text message ping ask tell remind meet see
 	visit thank invite pay send give help let get show contact interview chase nudge up off if when that`,
 )} |[和跟与同给找向对问约叫请让帮陪替等接送为带见催]|通知|联系|告诉|提醒|回复|感谢|邀请|拜访|发给|&`;
 const AFTER_HEAD_PATTERN = new RegExp(`(?:${PERSON_HEAD}) ?$|[${HAN}]$|^\\s*\\w+ $`, 'i');

@@ -90,6 +90,13 @@ function limitRule(rule: QuickAddRule, startDate: LocalDate, limit: Phrase | und
 	return count && isOnePerUnit ? { ...rule, count } : { ...rule, until: addDays(addDuration(startDate, duration), -1) };
 }
 
+/** A range or a whole week bounds a rule at both ends: "every day next week". */
+function findPeriodEnd(group: ScheduleGroup | undefined): LocalDate | undefined {
+	const { endDate, scope, date } = group?.parts ?? {};
+	const isWholeScope = scope && group?.role === 'plan' && date === scope.startDate;
+	return isWholeScope ? addDays(addDuration(scope.startDate, { [scope.unit]: 1 }), -1) : endDate;
+}
+
 /** The deadline is that of the first occurrence; later ones keep the same offset. */
 function getRuleDeadline({ parts }: ScheduleGroup, startDate: LocalDate, statesRuleDay: boolean): ScheduleParts {
 	const date = statesRuleDay ? startDate : (parts.findDate?.(startDate) ?? parts.date ?? startDate);
@@ -137,7 +144,7 @@ export function resolveRule(
 	if (!startDate) return null;
 
 	const endGroup = findGroup('ruleEnd');
-	const until = endGroup?.parts.findDate?.(startDate) ?? endGroup?.parts.date ?? startGroup?.parts.endDate;
+	const until = endGroup?.parts.findDate?.(startDate) ?? endGroup?.parts.date ?? findPeriodEnd(startGroup);
 	const limit = until ? undefined : findRuleLimit(phrases, ruleGroup);
 	const limitedRule = until ? { ...rule, until } : limitRule(rule, startDate, limit);
 	if (limitedRule.until && limitedRule.until < startDate) return null;

@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@/config/limits';
+import { removeListMarker } from '@/lib/cards/normalizeCardFields';
 
 /** Matches up to the end of the first sentence. A full stop after a short word may be an abbreviation. */
 const FIRST_SENTENCE_PATTERN = /^.+?(?:[。！？]|(?:\S{4}\.|[^\s!][!?])(?=\s))/;
@@ -17,7 +18,8 @@ function truncateLine(line: string): string {
 export function splitHeadline(text: string): { headline: string; notes: string } {
 	const trimmedText = text.trim();
 	const lineEnd = trimmedText.search(/[\r\n\u2028\u2029]|$/);
-	const firstLine = trimmedText.slice(0, lineEnd).trim();
+	const line = trimmedText.slice(0, lineEnd).trim();
+	const firstLine = lineEnd < trimmedText.length ? removeListMarker(line) : line;
 	return {
 		headline: firstLine.length > MAX_TITLE_LENGTH ? truncateLine(firstLine) : firstLine,
 		notes: trimmedText.length > MAX_TITLE_LENGTH ? trimmedText : trimmedText.slice(lineEnd).trim(),

@@ -15,6 +15,7 @@ export const UNITS = createWordTable<UnitSize>({
 	天: { unit: 'day', size: 1 },
 	日: { unit: 'day', size: 1 },
 	工作日: { unit: 'day', size: 1, weekdays: WORKDAYS },
+	工作天: { unit: 'day', size: 1, weekdays: WORKDAYS },
 	周: { unit: 'week', size: 1 },
 	星期: { unit: 'week', size: 1 },
 	礼拜: { unit: 'week', size: 1 },

@@ -1,9 +1,9 @@
-import { createMatcher, createWordTable, joinWords, type MatchGroups } from '../createMatcher';
+import { createMatcher, createWordTable, joinWords, type MatchGroups, PHRASE_MASK } from '../createMatcher';
 import { createSchedule } from '../dateValues';
 import type { StandalonePosition } from '../phrase';
 import { createClock, shiftClock } from '../resolveTime';
 import { NUMBER, NUMBER_START, parseChineseNumber, TENS_NUMERAL } from './numbers';
-import { CLASSIFIER, DAY_PERIODS } from './words';
+import { CHINESE_VERB, CLASSIFIER, DAY_PERIODS } from './words';
 
 const MINUTE_WORDS = createWordTable({ 半: 30, 一刻: 15, 三刻: 45 });
 
@@ -52,7 +52,7 @@ export const CHINESE_TIME_MATCHERS = [
 
 /** 早 and 晚 are periods only directly before a time. 早一点 and 晚一点 mean "a little earlier" and "a little later". */
 export const CHINESE_SHORT_PERIOD_MATCHER = createMatcher(
-	`(?<![每一大傍最朝夜])(?<period>[早晚])(?=(?!一点) ?${NUMBER}[点时:]|(?<=早)晚)|(?<=早)(?<pairedPeriod>晚)`,
-	({ period, pairedPeriod }) =>
-		createSchedule({ period: DAY_PERIODS.getValue(period ?? pairedPeriod), position: 'none' }),
+	`(?<![每一大傍最朝夜])(?<period>[早晚])(?=(?!一点) ?${NUMBER}[点时:]|(?<=早)晚)|(?<=早)(?<pairedPeriod>晚)|(?<=${PHRASE_MASK})(?<trailingPeriod>晚)(?=$|[ ,]|(?![上安到来去回睡起交])${CHINESE_VERB})`,
+	({ period, pairedPeriod, trailingPeriod }) =>
+		createSchedule({ period: DAY_PERIODS.getValue(period ?? pairedPeriod ?? trailingPeriod), position: 'none' }),
 );

@@ -17,7 +17,7 @@ const AT = String.raw`(?:(?:at,? (?:(?:around|about|like|approx\.?|exactly|u[mh]
 const MERIDIEM = String.raw`(?:[ap] ?\. ?m(?: ?\.)?|[ap] ?m|in the [ap]m)`;
 const SECONDS = String.raw`(?::[0-5]\d)?`;
 const MINUTES = String.raw`(?:[:.](?<minute>[0-5]\d)|[ -](?<minuteWord>${MINUTE_WORD})| (?<minuteDigits>[0-5][05])\b)`;
-const PRECISION = '(?:[ -]?ish| sharp)?';
+const PRECISION = '(?:[ -]?ish| sharp| on the dot)?';
 const O_CLOCK = "(?: ?o'? ?clock)";
 const HALF_DAY_PERIODS = createWordTable<DayPeriod>({ am: 'morning', pm: 'afternoon', eve: 'evening' });
 const NAMED_HOUR = '(?:12 ?|twelve )?(?<name>noon|mid[ -]?day|mid[ -]?night)';
@@ -165,13 +165,13 @@ export const ENGLISH_BARE_HOUR_MATCHERS = [
 	),
 	// After a day, as in "tomorrow at 7 call Kim". A capital after the number starts an address.
 	createWordMatcher(
-		String.raw`[Aa]t (?<=(?:^|${PHRASE_MASK},? )[Aa]t )(?<hour>${HOUR})${MINUTES}?(?= (?![A-Z][a-z]+ (?:St|Ave|R(?:oa)?d|Lane)))`,
+		String.raw`(?:[Aa]t |(?<=@))(?<=(?:^|${PHRASE_MASK},? )(?:[Aa]t |@))(?<hour>${HOUR})${MINUTES}?(?= (?![A-Z][a-z]+ (?:St|Ave|R(?:oa)?d|Lane)))`,
 		readTime,
 		'',
 	),
 	// With minutes, beside a day: "Friday 7.30", "eight forty tomorrow".
 	createWordMatcher(
-		String.raw`(?<hour>${HOUR})(?:(?<=${PHRASE_MASK} \w+)|(?<=[a-z])|(?=\.(?:00|15|30|45) ${PHRASE_MASK}))${MINUTES}${CLAUSE_END}`,
+		String.raw`(?<hour>${HOUR})(?:(?<=${PHRASE_MASK} \w+)|(?<=[a-z])|(?<!\b(?:pay|send|transfer|owe|costs?) \w+)(?=\.(?:00|15|30|45) ${PHRASE_MASK}))${MINUTES}${CLAUSE_END}`,
 		groups => extendSchedule(readTime(groups), { position: 'none' }),
 	),
 ];

@@ -24,6 +24,8 @@ describe('a schedule that is not understood whole stays in the title', () => {
 		['a time whose day was not read', "Friday's meeting at 3pm"],
 		['a second time', 'Flight departs 6:40am arrives 9:15am Friday'],
 		['a festival before a noun', "New Year's Eve party tickets"],
+		['a day in a message to pass on', 'Ask if we can meet at 3'],
+		['a range that has begun', 'Conference 10-15 Jan'],
 		['a move between two days', '把会议从周一改到周三'],
 		['an open end', '周五以后再说'],
 		['a count for each week', '每周三次健身'],
@@ -94,6 +96,8 @@ test.each([
 test.each([
 	['Run every day except Sunday', 'Run', { freq: 'weekly', byWeekday: [1, 2, 3, 4, 5, 6] }],
 	['每天除了周日跑步', '跑步', { freq: 'weekly', byWeekday: [1, 2, 3, 4, 5, 6] }],
+	['Walk every day next week', 'Walk', { freq: 'daily', until: '2027-01-24' }],
+	['从1月20日到2月5日每天打卡', '打卡', { freq: 'daily', until: '2027-02-05' }],
 	['Gym Mon Wed Fri 7am', 'Gym', { freq: 'weekly', byWeekday: [1, 3, 5] }],
 	['周一到周五早上7点跑步', '跑步', { freq: 'weekly', byWeekday: [1, 2, 3, 4, 5] }],
 	['法定工作日 8:25 打卡', '打卡', { freq: 'weekly', byWeekday: [1, 2, 3, 4, 5], usesHolidayCalendar: true }],
