@@ -1,16 +1,17 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { startTransition, useCallback, useEffect, useMemo, useState } from 'react';
 
 import {
-	addDoneItems,
 	type CalendarPage,
+	createPageSelector,
 	filterItems,
 	getOpenItemsByDate,
 	type ItemsByDate,
 } from '@/lib/calendar/calendarItems';
 import {
 	type DateRange,
-	getPageRange,
+	getMonthRange,
 	getRangeKey,
+	getWeekRange,
 	type GridMode,
 	listAdjacentRanges,
 } from '@/lib/calendar/calendarRange';
@@ -26,8 +27,8 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useFirstWeekday } from './useFirstWeekday';
 import { useFocusedTables } from './useFocusedTables';
 
-/** Lets a turned page paint before the next one is computed. */
-const READ_AHEAD_DELAY_MS = 200;
+/** Lets a turned page paint before the next one is rendered. */
+const PRELOAD_DELAY_MS = 200;
 
 function useCalendarTables(): Tables {
 	const { store } = useAppContext();
@@ -42,31 +43,44 @@ export function useOpenItemsSelector(): (range: DateRange) => ItemsByDate {
 	return useCallback(range => filterItems(getOpenItemsByDate(tables, today, range), filter), [tables, today, filter]);
 }
 
-/**
- * Returns the filtered open and done items of the week or month of `date`. The adjacent pages are read ahead, so that a turned
- * page appears whole and renders once.
- */
-export function useCalendarPage(mode: GridMode, date: LocalDate): CalendarPage {
-	const { start, end } = getPageRange(mode, date, useFirstWeekday());
+/** The done cards of the adjacent pages are read ahead, so that a turned page appears whole and renders once. */
+function usePageSelector(mode: GridMode, { start, end }: DateRange): (range: DateRange) => CalendarPage {
 	const tables = useCalendarTables();
 	const today = useAppStore(state => state.planningDate);
+	const filter = useCardFilter();
 	const readDoneCards = useCallback(
 		(context: AppContext) =>
 			readDoneCardsByRange(context, [{ start, end }, ...listAdjacentRanges(mode, { start, end })]),
 		[mode, start, end],
 	);
-	const doneCards = useDatabaseQuery(readDoneCards)?.get(getRangeKey({ start, end }));
+	const doneCardsByRange = useDatabaseQuery(readDoneCards);
+	const selectPage = useMemo(() => createPageSelector(tables, today, filter), [tables, today, filter]);
+	return useCallback(
+		range => selectPage(range, doneCardsByRange?.get(getRangeKey(range))),
+		[selectPage, doneCardsByRange],
+	);
+}
 
+/** Returns the filtered open and done items of the week of `date`. */
+export function useWeekPage(date: LocalDate): CalendarPage {
+	const range = getWeekRange(date, useFirstWeekday());
+	return usePageSelector('week', range)(range);
+}
+
+/**
+ * Returns the filtered open and done items of the month of `date`. `preloadedPages` follows later, in an interruptible
+ * render, with that month and the two beside it.
+ */
+export function useMonthPages(date: LocalDate): { page: CalendarPage; preloadedPages: CalendarPage[] } {
+	const { start, end } = getMonthRange(date);
+	const getPage = usePageSelector('month', { start, end });
+	const [preloadedPages, setPreloadedPages] = useState<CalendarPage[]>([]);
 	useEffect(() => {
 		const timer = setTimeout(() => {
-			for (const range of listAdjacentRanges(mode, { start, end })) getOpenItemsByDate(tables, today, range);
-		}, READ_AHEAD_DELAY_MS);
+			const ranges = [{ start, end }, ...listAdjacentRanges('month', { start, end })];
+			startTransition(() => setPreloadedPages(ranges.map(getPage)));
+		}, PRELOAD_DELAY_MS);
 		return () => clearTimeout(timer);
-	}, [tables, today, mode, start, end]);
-
-	const filter = useCardFilter();
-	return useMemo(() => {
-		const itemsByDate = addDoneItems(getOpenItemsByDate(tables, today, { start, end }), tables, doneCards ?? []);
-		return { start, end, itemsByDate: filterItems(itemsByDate, filter) };
-	}, [tables, today, start, end, doneCards, filter]);
+	}, [getPage, start, end]);
+	return { page: getPage({ start, end }), preloadedPages };
 }

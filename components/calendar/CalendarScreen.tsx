@@ -10,7 +10,7 @@ import { useCalendarNavigation } from '@/hooks/useCalendarNavigation';
 import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHolidays } from '@/hooks/useHolidays';
-import { type CalendarMode, getPageRange } from '@/lib/calendar/calendarRange';
+import { type CalendarMode, getWeekRange } from '@/lib/calendar/calendarRange';
 import { getHolidayRange, type HolidaysByDate } from '@/lib/calendar/holidays';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
@@ -30,7 +30,7 @@ const FILTER_BAR = <FilterBar />;
 
 function CalendarHeader({ mode, date }: { mode: CalendarMode; date: LocalDate }) {
 	const { t, today, formatDateRange, formatMonthYear } = useFormatter();
-	const { start, end } = getPageRange('week', date, useFirstWeekday());
+	const { start, end } = getWeekRange(date, useFirstWeekday());
 	const year = end.slice(0, 4);
 	const yearSuffix = today.startsWith(year) ? '' : ` ${year}`;
 	const periodText = mode === 'week' ? formatDateRange(start, end) + yearSuffix : formatMonthYear(date, 'short');

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCalendarPage } from '@/hooks/useCalendarItems';
+import { useWeekPage } from '@/hooks/useCalendarItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Holiday } from '@/lib/calendar/holidays';
@@ -25,7 +25,7 @@ export function DaySheet({ date, holiday, actions, onClose }: DaySheetProps) {
 	const t = useTranslator();
 	const { formatLongDate } = useFormatter();
 	const windowHeight = useWindowDimensions().height;
-	const items = useCalendarPage('week', date).itemsByDate.get(date) ?? [];
+	const items = useWeekPage(date).itemsByDate.get(date) ?? [];
 	const listHeight = Math.min(Math.max(1, items.length) * ESTIMATED_ROW_HEIGHT, windowHeight * MAX_LIST_HEIGHT_RATIO);
 
 	function addCard() {

@@ -74,10 +74,17 @@ function MonthWeeks(props: MonthWeeksProps) {
 	));
 }
 
-export function MonthGrid({
-	onTurnPage,
-	...props
-}: MonthWeeksProps & { onTurnPage: (direction: PageDirection) => void }) {
+/** Consecutive months have different slots. */
+function getMonthSlot({ start }: CalendarPage): number {
+	return Number(start.slice(5, 7)) % 3;
+}
+
+interface MonthGridProps extends MonthWeeksProps {
+	preloadedPages: CalendarPage[];
+	onTurnPage: (direction: PageDirection) => void;
+}
+
+export function MonthGrid({ preloadedPages, onTurnPage, ...props }: MonthGridProps) {
 	const { page } = props;
 	const { formatWeekdayName } = useFormatter();
 	const weekdays = listGridWeekdays(useFirstWeekday());
@@ -86,7 +93,7 @@ export function MonthGrid({
 
 	return (
 		<GestureDetector gesture={gesture}>
-			<View testID="month-grid" collapsable={false}>
+			<View testID="month-grid" collapsable={false} style={{ height: geometry.height }}>
 				<View aria-hidden style={[styles.row, styles.weekdays]}>
 					{weekdays.map(weekday => (
 						<Text key={weekday} variant="labelTiny" color="textMuted" style={styles.weekday}>
@@ -95,11 +102,16 @@ export function MonthGrid({
 					))}
 				</View>
 				<DragHandleContext value={handle}>
-					<PageStack
-						page={page}
-						originPage={originPage}
-						renderPage={stackedPage => <MonthWeeks {...props} page={stackedPage} />}
-					/>
+					<View style={styles.pages}>
+						<PageStack
+							page={page}
+							originPage={originPage}
+							preloadedPages={preloadedPages}
+							getSlot={getMonthSlot}
+							style={styles.page}
+							renderPage={stackedPage => <MonthWeeks {...props} page={stackedPage} />}
+						/>
+					</View>
 				</DragHandleContext>
 				{source && (
 					<DragPreview
@@ -117,6 +129,8 @@ export function MonthGrid({
 
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row' },
+	pages: { flex: 1, overflow: 'hidden' },
+	page: { position: 'absolute', top: 0, left: 0, right: 0 },
 	weekdays: { height: WEEKDAYS_HEIGHT },
 	weekday: { flex: 1, textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useCalendarPage } from '@/hooks/useCalendarItems';
+import { useMonthPages } from '@/hooks/useCalendarItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { CalendarPage } from '@/lib/calendar/calendarItems';
@@ -33,10 +33,11 @@ interface MonthViewProps {
 /** The grid scrolls away with the list under it, so that a full day can use the whole screen. */
 const MonthPage = memo(function MonthPage({
 	page,
+	preloadedPages,
 	selectedDate,
 	holidays,
 	onTurnPage,
-}: MonthViewProps & { page: CalendarPage }) {
+}: MonthViewProps & { page: CalendarPage; preloadedPages: CalendarPage[] }) {
 	const t = useTranslator();
 	const { formatDate } = useFormatter();
 	const actions = useCalendarActions();
@@ -47,6 +48,7 @@ const MonthPage = memo(function MonthPage({
 		<>
 			<MonthGrid
 				page={page}
+				preloadedPages={preloadedPages}
 				selectedDate={selectedDate}
 				holidays={holidays}
 				width={size.width}
@@ -88,7 +90,7 @@ const MonthPage = memo(function MonthPage({
 
 /** Reading ahead renders this component again, but not the page. */
 export function MonthView(props: MonthViewProps) {
-	return <MonthPage {...props} page={useCalendarPage('month', props.selectedDate)} />;
+	return <MonthPage {...props} {...useMonthPages(props.selectedDate)} />;
 }
 
 const styles = StyleSheet.create({

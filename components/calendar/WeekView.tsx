@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
-import { useCalendarPage } from '@/hooks/useCalendarItems';
+import { useWeekPage } from '@/hooks/useCalendarItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useGridGestures } from '@/hooks/useGridGestures';
 import { DragHandleContext } from '@/hooks/useItemDrag';
@@ -32,7 +32,7 @@ interface WeekViewProps {
 /** Seven days on a timeline. The selected one is wide enough to read, and the others show blocks without text. */
 export function WeekView({ selectedDate, holidays, onTurnPage }: WeekViewProps) {
 	const { locale } = useFormatter();
-	const page = useCalendarPage('week', selectedDate);
+	const page = useWeekPage(selectedDate);
 	const width = useWindowDimensions().width - 2 * SPACING.screenMargin;
 	const [height, setHeight] = useState(0);
 	const scrollRef = useAnimatedRef<Animated.ScrollView>();

@@ -152,6 +152,19 @@ export function filterItems(itemsByDate: ItemsByDate, filter: CardFilter): Items
 	);
 }
 
+/** Returns a function that gives the page of a range, and the same object until its `doneCards` change. */
+export function createPageSelector(tables: Tables, today: LocalDate, filter: CardFilter) {
+	const cache = new Map<string, { doneCards: readonly Card[] | undefined; page: CalendarPage }>();
+	return (range: DateRange, doneCards: readonly Card[] | undefined): CalendarPage => {
+		const entry = cache.get(getRangeKey(range));
+		if (entry && entry.doneCards === doneCards) return entry.page;
+		const itemsByDate = addDoneItems(getOpenItemsByDate(tables, today, range), tables, doneCards ?? []);
+		const page = { ...range, itemsByDate: filterItems(itemsByDate, filter) };
+		cache.set(getRangeKey(range), { doneCards, page });
+		return page;
+	};
+}
+
 /** Fits `items` into `lineCount` lines. When they do not all fit, the last line is left for `overflowCount`. */
 export function truncateItems(items: readonly CalendarItem[], lineCount: number) {
 	if (items.length <= lineCount) return { visibleItems: items, overflowCount: 0 };

@@ -22,9 +22,8 @@ export function getMonthRange(date: LocalDate): DateRange {
 	return { start: getMonthStart(date), end: getMonthEnd(date) };
 }
 
-/** Returns the week or the month that contains `date`. `firstWeekday` is an ISO weekday. */
-export function getPageRange(mode: GridMode, date: LocalDate, firstWeekday: number): DateRange {
-	if (mode === 'month') return getMonthRange(date);
+/** `firstWeekday` is an ISO weekday. */
+export function getWeekRange(date: LocalDate, firstWeekday: number): DateRange {
 	const start = getGridWeekStart(date, firstWeekday);
 	return { start, end: addDays(start, 6) };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildDeadline } from '@/lib/cards/deadline';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
@@ -141,6 +141,22 @@ describe('month', () => {
 		await showMonth(await renderCalendar({ rows }));
 		expect(screen.getAllByTestId('daily-mark')).toHaveLength(3);
 		expect(screen.queryByRole('button', { name: /repeats/ })).toBeNull();
+	});
+
+	test('the next month is mounted ahead, hidden from screen readers', async () => {
+		const app = await renderCalendar({ rows: { cards: [buildTestCard('Visa', { plannedDate: '2027-02-10' })] } });
+		await showMonth(app);
+		await app.advanceTimers(1000);
+		expect(screen.getByText('Visa', { includeHiddenElements: true })).not.toBeVisible();
+	});
+
+	test('a month that was mounted ahead shows a later change', async () => {
+		const app = await renderCalendar();
+		await showMonth(app);
+		await app.advanceTimers(1000);
+		await act(() => app.addCard({ title: 'Visa', plannedDate: '2027-02-10' }));
+		await pressButton('Next month');
+		expect(getButton('Visa, planned, Wed 10 Feb')).toBeOnTheScreen();
 	});
 
 	test('in Chinese a rest day keeps its lunar label', async () => {

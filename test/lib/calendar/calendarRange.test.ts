@@ -1,4 +1,4 @@
-import { getAdjacentPageDate, getPageRange } from '@/lib/calendar/calendarRange';
+import { getAdjacentPageDate, getWeekRange } from '@/lib/calendar/calendarRange';
 
 const TODAY = '2027-01-13';
 
@@ -7,7 +7,7 @@ test.each([
 	[6, '2027-01-09'],
 	[7, '2027-01-10'],
 ])('with the first weekday %i, the week of today starts on %s', (firstWeekday, expected) => {
-	expect(getPageRange('week', TODAY, firstWeekday).start).toBe(expected);
+	expect(getWeekRange(TODAY, firstWeekday).start).toBe(expected);
 });
 
 test.each([
