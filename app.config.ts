@@ -5,6 +5,10 @@ import englishStrings from './locales/native/en.json';
 const APPLICATION_ID = 'app.handful.planner';
 const BACKGROUND_COLOR = '#000000';
 
+const usageDescriptions = Object.fromEntries(
+	Object.entries(englishStrings.ios).filter(([key]) => key.endsWith('UsageDescription')),
+);
+
 /** Optional. With a key the Android build offers the map, and keeps INTERNET to load its tiles. */
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -15,6 +19,7 @@ const WIDGET_OPTIONS = {
 	widgets: [
 		{
 			name: 'HandWidget',
+			// On iOS these two texts are the keys of their translations in locales/native.
 			displayName: 'Handful',
 			description: 'Your current card and how many are left.',
 			ios: {
@@ -62,7 +67,7 @@ const config: ExpoConfig = {
 		bundleIdentifier: APPLICATION_ID,
 		supportsTablet: false,
 		config: { usesNonExemptEncryption: false },
-		infoPlist: { ...englishStrings.ios },
+		infoPlist: usageDescriptions,
 	},
 	android: {
 		package: APPLICATION_ID,
@@ -79,7 +84,8 @@ const config: ExpoConfig = {
 		// Mods run in reverse order, so the privacy plugins come first to see what the others add.
 		'./plugins/withIosPrivacy',
 		['./plugins/withAndroidPrivacy', { isInternetAllowed: Boolean(googleMapsApiKey) }],
-		'expo-router',
+		// The sitemap is a development screen, and it throws in a release build.
+		['expo-router', { sitemap: false }],
 		'expo-font',
 		'expo-sqlite',
 		'expo-system-ui',
@@ -108,6 +114,8 @@ const config: ExpoConfig = {
 		// Listed before expo-widgets, it would duplicate the App Group entitlement.
 		['expo-share-intent', SHARE_INTENT_OPTIONS],
 		'./plugins/withLauncherShortcuts',
+		'./plugins/withAndroidIntentReplayGuard',
+		'./plugins/withIosBackgroundLaunch',
 	],
 };
 

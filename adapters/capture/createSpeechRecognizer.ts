@@ -29,6 +29,16 @@ function selectLanguageTag(installedTags: string[], { language, languageTag }: D
 	return [languageTag, 'en-US'].find(tag => englishTags.includes(tag)) ?? englishTags[0];
 }
 
+/** On iOS the library leaves the audio session active, and another app's music resumes only once it is inactive. */
+function releaseAudioSession(): void {
+	if (Platform.OS !== 'ios') return;
+	try {
+		ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+	} catch {
+		// AVAudioSession throws while it is busy, as during a call. The transcript is still valid.
+	}
+}
+
 function createOnDeviceSession(lang: string): SpeechSession {
 	return {
 		start: onTranscript =>
@@ -47,6 +57,7 @@ function createOnDeviceSession(lang: string): SpeechSession {
 					}),
 					ExpoSpeechRecognitionModule.addListener('end', () => {
 						for (const subscription of subscriptions) subscription.remove();
+						releaseAudioSession();
 						resolve(outcome);
 					}),
 				];

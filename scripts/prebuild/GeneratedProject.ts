@@ -1,3 +1,4 @@
+import type { ExpoConfig } from 'expo/config';
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -40,6 +41,11 @@ export class GeneratedProject {
 			...libraries.map(library => library.platforms.android),
 		];
 		return projects.map(project => project.sourceDir);
+	}
+
+	/** Returns the configuration that the app reads through expo-constants. */
+	readPublicConfig(): ExpoConfig {
+		return JSON.parse(this.runExpoBinary('cli', ['config', '--type', 'public', '--json']));
 	}
 
 	delete(): void {

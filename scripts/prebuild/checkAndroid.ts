@@ -102,6 +102,12 @@ export function checkAndroid(project: GeneratedProject): void {
 		assert.ok(await hasIntentFilter(project, 'android.intent.action.SEND', { 'android:mimeType': 'text/*' }));
 	});
 
+	test('a replayed intent is replaced before the libraries read it in onCreate', () => {
+		const source = project.readText(`${MAIN_DIRECTORY}/java/app/handful/planner/MainActivity.kt`);
+		assert.match(source, /^import android\.content\.Intent$/m);
+		assert.match(source, /fun onCreate.*FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*setIntent\(.*super\.onCreate/s);
+	});
+
 	test('the text selection menu has an activity', async () => {
 		assert.match(JSON.stringify(await readLibraryManifests(project)), /android\.intent\.action\.PROCESS_TEXT/);
 	});

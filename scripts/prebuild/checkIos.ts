@@ -1,4 +1,5 @@
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -50,6 +51,13 @@ export function checkIos(project: GeneratedProject): void {
 		assert.equal(infoPlist.UIBackgroundModes, undefined);
 	});
 
+	test('JavaScript starts in didFinishLaunching, where a launch for a geofence event has no scene', () => {
+		assert.match(
+			project.readText('ios/Handful/AppDelegate.swift'),
+			/dependencyProvider = .*factory\.rootViewFactory\.initializeReactHost\(.*return super\.application/s,
+		);
+	});
+
 	test('the database directory is not exposed through the Files app', () => {
 		assert.ok(!infoPlist.UIFileSharingEnabled);
 	});
@@ -65,6 +73,23 @@ export function checkIos(project: GeneratedProject): void {
 
 	test('the widget extension has the widget', () => {
 		assert.match(project.readText('ios/ExpoWidgetsTarget/index.swift'), /HandWidget\(\)/);
+	});
+
+	test("the widget gallery's texts have a Chinese translation", () => {
+		const widgetSource = project.readText('ios/ExpoWidgetsTarget/HandWidget.swift');
+		const chineseStrings = project.readText('ios/Handful/Supporting/zh-Hans.lproj/Localizable.strings');
+		for (const modifier of ['configurationDisplayName', 'description']) {
+			const [, key] = new RegExp(`\\.${modifier}\\((".+")\\)`).exec(widgetSource) ?? [];
+			assert.ok(chineseStrings.includes(`${key} = `), `${key} is missing from Localizable.strings`);
+		}
+	});
+
+	test('the widget extension contains the translations of all three locales', () => {
+		const xcodeProject = IOSConfig.XcodeUtils.getPbxproj(project.directory);
+		const [, target] = IOSConfig.Target.findNativeTargetByName(xcodeProject, 'ExpoWidgetsTarget');
+		const phase = target.buildPhases.find(({ comment }: { comment: string }) => comment === 'Resources');
+		const { files } = xcodeProject.hash.project.objects.PBXResourcesBuildPhase[phase.value];
+		assert.equal(JSON.stringify(files).match(/Localizable\.strings/g)?.length, 3);
 	});
 
 	test('live activities are enabled without push updates', () => {

@@ -10,6 +10,7 @@ jest.mock('expo-speech-recognition', () => ({
 		start: jest.fn(),
 		stop: jest.fn(),
 		abort: jest.fn(),
+		setAudioSessionActiveIOS: jest.fn(),
 		supportsOnDeviceRecognition: jest.fn(),
 		getSupportedLocales: jest.fn(),
 		addListener(eventName, listener) {
@@ -101,4 +102,22 @@ test('the end of a session removes its listeners', async () => {
 	void (await createSession()).start(jest.fn());
 	emitEvent('end');
 	expect(mockListeners.size).toBe(0);
+});
+
+test.each([
+	['ios', [[false, { notifyOthersOnDeactivation: true }]]],
+	['android', []],
+])('the end of a session deactivates the audio session only on iOS (%s)', async (os, expectedCalls) => {
+	void (await createSession({ os })).start(jest.fn());
+	emitEvent('end');
+	expect(nativeModule.setAudioSessionActiveIOS.mock.calls).toEqual(expectedCalls);
+});
+
+test('a session ends although the audio session cannot be deactivated', async () => {
+	nativeModule.setAudioSessionActiveIOS.mockImplementationOnce(() => {
+		throw new Error('Session deactivation failed');
+	});
+	const outcome = (await createSession()).start(jest.fn());
+	emitEvent('end');
+	expect(await outcome).toBe('noSpeech');
 });
