@@ -67,6 +67,8 @@ const MISSING_IN_HERMES = [
 	{ object: 'Object', property: 'groupBy' },
 	{ object: 'Map', property: 'groupBy' },
 	{ object: 'crypto', property: 'randomUUID' },
+	{ object: 'Intl', property: 'DisplayNames' },
+	{ object: 'Intl', property: 'Locale' },
 	{ object: 'Intl', property: 'Segmenter' },
 	{ object: 'Intl', property: 'RelativeTimeFormat' },
 	{ object: 'Intl', property: 'ListFormat' },

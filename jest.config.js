@@ -3,7 +3,7 @@ const expoPreset = require('jest-expo/jest-preset');
 // A zone with DST and a negative offset exposes code that confuses UTC with local time.
 process.env.TZ = 'America/New_York';
 
-const UNTRANSPILED_PACKAGES = ['@shopify/flash-list', '@formatjs'];
+const UNTRANSPILED_PACKAGES = ['@shopify/flash-list'];
 const [allowListPattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 
 const sharedConfig = {

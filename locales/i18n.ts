@@ -1,7 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/zh.js';
+import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
