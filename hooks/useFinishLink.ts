@@ -9,7 +9,7 @@ import { useAppStore } from './useAppStore';
 /** Handles each delivery of the finish link once. Returns the card to show: null for none, undefined until known. */
 export function useFinishLink(): string | null | undefined {
 	const context = useAppContext();
-	const { delivery = '', isLaunch } = useLocalSearchParams<{ delivery?: string; isLaunch?: string }>();
+	const { delivery = '' } = useLocalSearchParams<{ delivery?: string }>();
 	// A link can arrive before the foreground event, and today's hand is dealt only after it.
 	const isForeground = useAppStore(state => state.isForeground);
 	const handledDelivery = useRef<string | null>(null);
@@ -18,8 +18,8 @@ export function useFinishLink(): string | null | undefined {
 	useEffect(() => {
 		if (!isForeground || handledDelivery.current === delivery) return;
 		handledDelivery.current = delivery;
-		void handleFinishLink(context, isLaunch !== 'false').then(setCardId);
-	}, [context, delivery, isForeground, isLaunch]);
+		void handleFinishLink(context).then(setCardId);
+	}, [context, delivery, isForeground]);
 
 	return cardId;
 }

@@ -1,23 +1,17 @@
 import { usePathname, useRouter } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { QUICK_ADD_REQUESTED_FLAG } from '@/config/capture';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { setFlag } from '@/services/app/flags';
-import { clearFinishLinkReplay } from '@/services/capture/finishLink';
 
 /** Opens the quick add sheet when text has been shared with the app. Mount it once, inside the router. */
 export function SharedTextNavigator() {
 	const context = useAppContext();
 	const router = useRouter();
 	const pathname = usePathname();
-	const [launchPathname] = useState(pathname);
 	const isRequested = useAppStore(state => QUICK_ADD_REQUESTED_FLAG in state.flags);
-
-	useEffect(() => {
-		if (launchPathname !== '/finish') void clearFinishLinkReplay(context);
-	}, [context, launchPathname]);
 
 	useEffect(() => {
 		if (!isRequested) return;

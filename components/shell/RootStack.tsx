@@ -6,6 +6,7 @@ import { NotificationNavigator } from '@/components/reminders/NotificationNaviga
 import { DAY_PALETTE } from '@/styles/palettes';
 import { DURATIONS_MS } from '@/styles/tokens';
 
+import { LinkListener } from './LinkListener';
 import { ScreenLayers } from './ScreenLayers';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: DAY_PALETTE.background } };
@@ -32,6 +33,7 @@ export function RootStack() {
 				<Stack.Screen name="focus" options={bottomUpOptions} />
 				<Stack.Screen name="tomorrow" options={bottomUpOptions} />
 			</Stack>
+			<LinkListener />
 			<NotificationNavigator />
 			<SharedTextNavigator />
 		</ThemeProvider>

@@ -1,19 +1,21 @@
 import { redirectSystemPath } from '@/app/+native-intent';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { type ControlsProps, PanelButton, PanelCheckbox, PanelSection, PanelTextField } from './PanelControls';
+import type { Preview } from '../createPreview';
+import { PanelButton, PanelCheckbox, PanelSection, PanelTextField } from './PanelControls';
 
 const WORD_INTERVAL_MS = 220;
 
-/** Routes `url` as the phone does for a link that arrives while the app is running. */
-function openLink(url: string): void {
-	const path = redirectSystemPath({ path: url, initial: false });
-	if (path) router.navigate(path);
-}
-
-export function CaptureControls({ fakes: { speechRecognizer, sharedTextReceiver } }: ControlsProps) {
+/** `router` is that of the iframe. This page has its own copy of expo-router, in which no navigator is mounted. */
+export function CaptureControls({ fakes, router }: Pick<Preview, 'fakes' | 'router'>) {
+	const { speechRecognizer, sharedTextReceiver } = fakes;
 	const [text, setText] = useState('Call the dentist tomorrow at half past four');
+
+	/** Routes `url` as the phone does for a link that arrives while the app is running. */
+	function openLink(url: string): void {
+		const path = redirectSystemPath({ path: url, initial: false });
+		if (path) router.navigate(path);
+	}
 
 	async function dictateText() {
 		let transcript = '';

@@ -1,6 +1,7 @@
 import { toLocalDate } from '@/lib/dates/localDate';
 import type { Language } from '@/types/settings';
 
+import type { Preview } from '../createPreview';
 import { createSampleDeck, SAMPLE_SETTINGS } from '../sample/createSampleDeck';
 import type { Seed } from '../writeSeed';
 import { CalendarControls } from './CalendarControls';
@@ -9,7 +10,7 @@ import { ClockControls } from './ClockControls';
 import { FaultControls } from './FaultControls';
 import { FocusControls } from './FocusControls';
 import { LocationControls } from './LocationControls';
-import { type ControlsProps, PanelButton, PanelSection } from './PanelControls';
+import { PanelButton, PanelSection } from './PanelControls';
 import { RemindersControls } from './RemindersControls';
 import { SystemControls } from './SystemControls';
 
@@ -21,12 +22,13 @@ const SAMPLE_PERMISSIONS: Seed['permissions'] = {
 	backgroundLocation: 'granted',
 };
 
-interface ControlPanelProps extends ControlsProps {
+interface ControlPanelProps {
+	preview: Preview;
 	/** Erases the installation and starts the app again, with `seed` if there is one. */
 	onReinstall: (seed: Seed | null) => void;
 }
 
-export function ControlPanel({ fakes, onReinstall }: ControlPanelProps) {
+export function ControlPanel({ preview: { fakes, router }, onReinstall }: ControlPanelProps) {
 	function loadSampleDeck(language: Language) {
 		const rows = createSampleDeck(language, toLocalDate(new Date()));
 		onReinstall({ rows, settings: { ...SAMPLE_SETTINGS, language }, permissions: SAMPLE_PERMISSIONS });
@@ -43,7 +45,7 @@ export function ControlPanel({ fakes, onReinstall }: ControlPanelProps) {
 			<ClockControls fakes={fakes} />
 			<SystemControls fakes={fakes} />
 			<FaultControls fakes={fakes} />
-			<CaptureControls fakes={fakes} />
+			<CaptureControls fakes={fakes} router={router} />
 			<RemindersControls fakes={fakes} />
 			<LocationControls fakes={fakes} />
 			<FocusControls fakes={fakes} />

@@ -29,9 +29,7 @@ export function PreviewPage() {
 			<aside className="panel" aria-label="Preview controls" onClick={refresh} onChange={refresh}>
 				<h1>Handful preview</h1>
 				<p>These controls stand in for the phone. They are not part of the app.</p>
-				<div className="panel-sections">
-					{preview && <ControlPanel fakes={preview.fakes} onReinstall={reinstallApp} />}
-				</div>
+				<div className="panel-sections">{preview && <ControlPanel preview={preview} onReinstall={reinstallApp} />}</div>
 			</aside>
 		</div>
 	);

@@ -16,6 +16,12 @@ export function isShareExtensionUrl(url: string): boolean {
 	return url.startsWith(`${LINK_SCHEME}://dataUrl=`);
 }
 
+/** Returns whether `url` is one of the app's links and opens a screen other than the quick add sheet. */
+export function leavesQuickAdd(url: string): boolean {
+	const isAddLink = ACTION_URL_PATTERN.exec(url)?.[1]?.toLowerCase() === 'add';
+	return url.toLowerCase().startsWith(`${LINK_SCHEME}:`) && !isAddLink && !isShareExtensionUrl(url);
+}
+
 /** A `%` that starts no escape stays as it is, and invalid UTF-8 becomes U+FFFD. */
 function decodeText(encodedText: string): string {
 	// Only form encoding writes a space as `+`, and it leaves no other kind of space.
@@ -45,7 +51,7 @@ export function resolveIncomingUrl(url: string, delivery: LinkDelivery): string 
 		case 'count':
 			return '/count';
 		case 'finish':
-			return `/finish?delivery=${delivery.id}&isLaunch=${delivery.isLaunch}`;
+			return `/finish?delivery=${delivery.id}`;
 		default:
 			return url;
 	}

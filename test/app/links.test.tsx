@@ -5,6 +5,7 @@ import { redirectSystemPath } from '@/app/+native-intent';
 import { ONBOARDED_FLAG } from '@/config/onboarding';
 import { setFlag } from '@/services/app/flags';
 import { buildTestCard } from '@/test/support/builders';
+import { listStackRoutes } from '@/test/support/listStackRoutes';
 import { renderApp } from '@/test/support/renderApp';
 
 const HAND_ROWS = { cards: [buildTestCard('first', { priority: 3 }), buildTestCard('second')] };
@@ -80,6 +81,19 @@ test('a finish can be undone after its toast has gone', async () => {
 	await pressButton('Not done');
 	await app.waitUntilIdle();
 	expect(app.listHandTitles()).toEqual(['first', 'second']);
+});
+
+test('a tapped reminder closes the quick add sheet before it opens its card', async () => {
+	const app = await renderApp({
+		path: '/add',
+		rows: { cards: [buildTestCard('call', { plannedDate: '2027-01-13', plannedTime: '10:00' })] },
+		prepare: fakes => fakes.permissions.request('notifications'),
+	});
+	const [{ id }] = app.fakes.notifier.pending;
+	await app.setClock('2027-01-13T10:00');
+	await act(async () => app.fakes.notifier.tapNotification(id));
+	await app.waitUntilIdle();
+	expect(listStackRoutes(app.router)).toEqual(['(tabs)', 'card/[id]']);
 });
 
 test('a link on the Settings page is copied', async () => {

@@ -37,4 +37,21 @@ test.describe('in a wide window', () => {
 
 		await expect(phone.getByText('Closed', { exact: true })).toBeVisible();
 	});
+
+	for (const [url, buttonName] of [
+		['handful://add', 'Add to deck'],
+		['handful://count', 'Open Today'],
+		['handful://finish', 'Open Today'],
+	]) {
+		test(`the panel opens ${url}`, async ({ page }) => {
+			const phone = page.frameLocator('iframe');
+			await page.goto('/');
+			await page.getByRole('button', { name: 'Load English sample' }).click({ timeout: LAUNCH_TIMEOUT_MS });
+			await phone.getByRole('tab', { name: 'Today' }).waitFor();
+
+			await page.getByRole('button', { name: url }).click();
+
+			await expect(phone.getByRole('button', { name: buttonName })).toBeVisible();
+		});
+	}
 });

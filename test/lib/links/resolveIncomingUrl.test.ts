@@ -15,7 +15,7 @@ test.each([
 	['handful:///count/', '/count'],
 	['HANDFUL://Add', '/add'],
 	['handful://add?text=%20', '/add'],
-	['handful://finish', '/finish?delivery=7&isLaunch=false'],
+	['handful://finish', '/finish?delivery=7'],
 	['handful://focus', 'handful://focus'],
 ])('%s leads to %s', (url, expectedPath) => {
 	expect(resolveIncomingUrl(url, WARM_DELIVERY)).toBe(expectedPath);
