@@ -2,11 +2,13 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
+import { installCryptoPolyfill } from './adapters/core/expoCrypto';
 import { createDeviceAdapters } from './adapters/createDeviceAdapters';
 import { defineBackgroundTasks } from './adapters/reminders/defineBackgroundTasks';
 import { AppRoot } from './AppRoot';
 
 void preventAutoHideAsync();
+installCryptoPolyfill();
 
 const adapters = createDeviceAdapters();
 

@@ -1,19 +1,25 @@
 import type { Adapters } from '@/types/adapters';
 
-import { createBackupAdapters } from './backup/createBackupAdapters';
-import { createCalendarAdapters } from './calendar/createCalendarAdapters';
-import { createCaptureAdapters } from './capture/createCaptureAdapters';
-import { appLifecycle } from './core/appLifecycle';
+import { externalStorage } from './backup/externalStorage';
+import { createFileSharer } from './backup/fileSharer';
+import { createSnapshotStorage } from './backup/snapshotStorage';
+import { createCalendarStore } from './calendar/createCalendarStore';
+import { createSharedTextReceiver } from './capture/createSharedTextReceiver';
+import { createSpeechRecognizer } from './capture/createSpeechRecognizer';
 import { asyncFlagStorage } from './core/asyncFlagStorage';
-import { expoDevice } from './core/expoDevice';
-import { expoHaptics } from './core/expoHaptics';
+import { uuidGenerator } from './core/expoCrypto';
 import { sqliteDatabaseProvider } from './core/sqliteDatabase';
-import { systemClock } from './core/systemClock';
-import { uuidGenerator } from './core/uuidGenerator';
-import { createFocusAdapters } from './focus/createFocusAdapters';
-import { createImportAdapters } from './import/createImportAdapters';
+import { appLifecycle, expoClipboard, expoDevice, expoHaptics, systemClock } from './core/systemAdapters';
+import { focusAlert } from './focus/focusAlert';
+import { focusCalendar } from './focus/focusCalendar';
+import { focusCountdown } from './focus/focusCountdown';
+import { homeWidget } from './focus/handWidget';
+import { filePicker } from './import/filePicker';
+import { systemReminderStore } from './import/systemReminderStore';
+import { createLocationMonitor } from './reminders/createLocationMonitor';
+import { createNotifier } from './reminders/createNotifier';
 import { createPermissions } from './reminders/createPermissions';
-import { createRemindersAdapters } from './reminders/createRemindersAdapters';
+import { getLocationMap } from './reminders/getLocationMap';
 
 export function createDeviceAdapters(): Adapters {
 	return {
@@ -25,11 +31,27 @@ export function createDeviceAdapters(): Adapters {
 		idGenerator: uuidGenerator,
 		databaseProvider: sqliteDatabaseProvider,
 		permissions: createPermissions(),
-		...createCalendarAdapters(),
-		...createCaptureAdapters(),
-		...createFocusAdapters(),
-		...createRemindersAdapters(),
-		...createImportAdapters(),
-		...createBackupAdapters(),
+
+		calendarStore: createCalendarStore(),
+
+		speechRecognizer: createSpeechRecognizer(),
+		sharedTextReceiver: createSharedTextReceiver(),
+		clipboard: expoClipboard,
+
+		focusAlert,
+		focusCalendar,
+		focusCountdown,
+		homeWidget,
+
+		notifier: createNotifier(),
+		locationMonitor: createLocationMonitor(),
+		LocationMap: getLocationMap(),
+
+		filePicker,
+		systemReminderStore,
+
+		externalStorage,
+		fileSharer: createFileSharer(),
+		snapshotStorage: createSnapshotStorage(),
 	};
 }

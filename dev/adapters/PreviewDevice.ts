@@ -1,4 +1,4 @@
-import { expoDevice } from '@/adapters/core/expoDevice';
+import { expoDevice } from '@/adapters/core/systemAdapters';
 import type { Device, DeviceLocale } from '@/types/adapters/core';
 
 /** The browser's locale and time zone. `localeOverride` simulates a phone that is set to another language. */

@@ -1,7 +1,7 @@
-import { appLifecycle } from '@/adapters/core/appLifecycle';
 import { asyncFlagStorage } from '@/adapters/core/asyncFlagStorage';
+import { uuidGenerator } from '@/adapters/core/expoCrypto';
 import { sqliteDatabaseProvider } from '@/adapters/core/sqliteDatabase';
-import { uuidGenerator } from '@/adapters/core/uuidGenerator';
+import { appLifecycle } from '@/adapters/core/systemAdapters';
 import { createFakeAdapters } from '@/test/fakes/createFakeAdapters';
 import type { Adapters } from '@/types/adapters';
 

@@ -2,16 +2,13 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { createRemindersAdapters } from '@/adapters/reminders/createRemindersAdapters';
+import { getLocationMap } from '@/adapters/reminders/getLocationMap';
 import { NativeLocationMap } from '@/adapters/reminders/NativeLocationMap';
 import { toMapDatum } from '@/lib/location/mapDatum';
 import { hasPlayServices } from '@/modules/handful-platform';
 
 jest.mock('@/modules/handful-platform', () => ({ hasPlayServices: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
-jest.mock('expo-location', () => ({}));
-jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
-jest.mock('expo-task-manager', () => ({}));
 jest.mock('react-native-maps', () => {
 	const { useImperativeHandle } = jest.requireActual('react');
 	const { View } = jest.requireActual('react-native');
@@ -47,7 +44,7 @@ test.each([
 	Platform.OS = os;
 	Constants.expoConfig.extra.hasGoogleMapsApiKey = hasKey;
 	hasPlayServices.mockReturnValue(isPlayInstalled);
-	expect(createRemindersAdapters().LocationMap !== null).toBe(expected);
+	expect(getLocationMap() !== null).toBe(expected);
 });
 
 test('the pin and the circle are drawn in the map datum', async () => {

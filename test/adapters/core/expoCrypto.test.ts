@@ -1,4 +1,4 @@
-import { installCryptoPolyfill } from '@/adapters/backup/installCryptoPolyfill';
+import { installCryptoPolyfill } from '@/adapters/core/expoCrypto';
 import { exportIcal } from '@/lib/export/exportIcal';
 import { buildTestCard } from '@/test/support/builders';
 

@@ -1,12 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { ShareIntentModule } from 'expo-share-intent';
 import { AppState, Platform } from 'react-native';
 
-import { createCaptureAdapters } from '@/adapters/capture/createCaptureAdapters';
+import { createSharedTextReceiver } from '@/adapters/capture/createSharedTextReceiver';
 
-jest.mock('expo-speech-recognition', () => ({}));
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(), addEventListener: jest.fn() }));
 jest.mock('expo-share-intent', () => ({
 	parseShareIntent: jest.requireActual('expo-share-intent').parseShareIntent,
@@ -20,7 +17,7 @@ const EXTENSION_URL = 'handful://dataUrl=handfulShareKey?nonce=1#text';
 function subscribeOn(os) {
 	jest.replaceProperty(Platform, 'OS', os);
 	const listener = jest.fn();
-	createCaptureAdapters().sharedTextReceiver.subscribe(listener);
+	createSharedTextReceiver().subscribe(listener);
 	return listener;
 }
 
@@ -80,9 +77,4 @@ describe('on Android', () => {
 		emitPayload({ text: null, meta: { title: 'notes.txt' } });
 		expect(listener).not.toHaveBeenCalled();
 	});
-});
-
-test('the clipboard receives the text', async () => {
-	await createCaptureAdapters().clipboard.writeText('handful://count');
-	expect(setStringAsync).toHaveBeenCalledWith('handful://count');
 });
