@@ -88,6 +88,8 @@ test('filter: it follows a tag that is merged into another', async ({ app, page 
 test('filter: the Deck follows a change made in the Calendar', async ({ app, page }) => {
 	await app.open({ path: '/deck', rows });
 	await page.getByRole('tab', { name: 'Calendar' }).tap();
+	// The navigator keeps the previous tab attached for a moment, with chips of the same names.
+	await page.getByRole('heading', { name: 'Deck' }).waitFor({ state: 'hidden' });
 	await getChip(page, '#work').tap();
 	await page.getByRole('tab', { name: 'Deck' }).tap();
 	await expectListedTitles(page, ['Invoice', 'Report']);
