@@ -3,6 +3,7 @@ import type { LocalDate } from '@/types/dates';
 
 import { selectWeekdays } from './dateValues';
 import { CORRECTION } from './english/words';
+import { HEDGE, HESITATION } from './fillers';
 import { getWeekdays, hasDay, hasTime, mergeParts, pickDay, pickTime, toMonthDay } from './mergeParts';
 import type { ParseContext, PhraseRun, ScheduleParts, SchedulePhrase } from './phrase';
 import { alignDays, createRange, isMonthDay } from './ranges';
@@ -10,9 +11,12 @@ import { alignDays, createRange, isMonthDay } from './ranges';
 // A run grows in four steps: adjacent phrases merge, two runs form a range, a correction replaces a run, and several
 // runs form a list.
 
-const ADJACENT_PATTERN = /^[\s,.()]*(?:(?:u[mh]|[呃嗯]),? ?)?(?:(?:on the|on|at|of|in|@|的)\s*)?$/i;
+const ADJACENT_PATTERN = new RegExp(
+	String.raw`^[\s,.()]*(?:(?:${HESITATION}|${HEDGE}|say|那个|大概|大约|差不多),? ?)*(?:(?:on the|on|at|of|in|@|的)\s*)?$`,
+	'i',
+);
 /** These join a day to its time: "Saturday from 7pm", "Jan 20 - 3pm". */
-const TIME_LINK_PATTERN = /^\s*(?:,? ?from|between|for|[-–—:|·]|从)\s*$/i;
+const TIME_LINK_PATTERN = /^\s*(?:,? ?from|about|between|for|[-–—:|·]|从)\s*$/i;
 const RANGE_PATTERN = /^\s*(?:to|through|thru|until|'?till?|[-–—~]+|(?:一?直?到|至)(?:次日|第二天)?)\s*$/i;
 const AND_PATTERN = /^\s*(?:,? ?(?:and|&)(?: again| also| then)?(?: on| at)?|[和及与跟、]|以及|还有)\s*$/i;
 const SEPARATOR_PATTERN = /^\s*[,/+]\s*$/;

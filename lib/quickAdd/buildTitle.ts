@@ -1,11 +1,12 @@
 import { HAN_PATTERN, maskSpans, PHRASE_MASK } from './createMatcher';
+import { LEAD_IN, REQUEST } from './fillers';
 import { normalizeText } from './normalizeText';
 import type { TitleCut } from './phrase';
 
 const SYMBOL_MASK = '\uE003';
 
-const REQUEST_PREFIX_PATTERN =
-	/^(?:(?:(?:please|can you|could you|hey|siri|ok|okay|so|u[mh]|oh|and),? )*(?:remind me|set a reminder|add a reminder)(?: to| about| that| of|[,:])? |(?:请|记得|麻烦)?提醒(?:一下我|我一下|我(?![们的爸妈哥姐弟妹家])|一下(?=[\s,]))[\s,:]*)(?=\S)/i;
+const REQUEST_PATTERN = new RegExp(`^${REQUEST}(?=\\S)`, 'i');
+const REQUEST_OR_LEAD_IN_PATTERN = new RegExp(`^(?:${REQUEST}|${LEAD_IN})+(?=\\S)`, 'i');
 
 const SEPARATOR = String.raw`[\s,，、;；:：~–—|·]|-(?=\s|${PHRASE_MASK})|(?<=${PHRASE_MASK})-`;
 const REMOVED = String.raw`(?:[(（[【]\s*${PHRASE_MASK}[${PHRASE_MASK}\s,，]*[)）\]】]|${PHRASE_MASK}+的?)`;
@@ -26,7 +27,7 @@ function getGapReplacement(gap: string, previousCharacter = '', nextCharacter = 
 }
 
 /** Returns `text` without `cuts`, the separators and conjunctions that they leave, and a leading "remind me to". */
-export function buildTitle(text: string, cuts: TitleCut[]): string {
+export function buildTitle(text: string, cuts: TitleCut[], hasSchedule: boolean): string {
 	const textWithoutSymbols = maskSpans(
 		text.replace(/[\uE000-\uE00F]/g, ' '),
 		cuts.filter(cut => cut.isInWord),
@@ -45,5 +46,6 @@ export function buildTitle(text: string, cuts: TitleCut[]): string {
 		)
 		.replace(/^[.?。？]\s+/, '')
 		.trim();
-	return title.slice(REQUEST_PREFIX_PATTERN.exec(normalizeText(title))?.[0].length);
+	const prefixPattern = hasSchedule ? REQUEST_OR_LEAD_IN_PATTERN : REQUEST_PATTERN;
+	return title.slice(prefixPattern.exec(normalizeText(title))?.[0].length);
 }

@@ -50,7 +50,7 @@ export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase
 		const group = applyMarkers(maskedText, { ...run, parts: applyOffset(run.parts, context) }, hasRule);
 		// In "call tomorrow to confirm Friday" the second day is the topic of the call.
 		const isTopic = groups.some(earlierGroup => {
-			const link = maskedText.slice(earlierGroup.end, group.start);
+			const link = maskedText.slice(earlierGroup.end, run.start);
 			return isRestatement(group, earlierGroup) ? isSubordinate(link) : group.role === 'plan' && isReportedClause(link);
 		});
 		if (!isTopic && isScheduling(maskedText, group)) groups.push(group);

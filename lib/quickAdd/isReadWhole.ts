@@ -1,5 +1,6 @@
+import { CHINESE_VERB } from './chinese/words';
 import { joinPatterns, joinWords, maskSpans, PHRASE_MASK } from './createMatcher';
-import { NUMBER_WORD, ORDINAL } from './english/numbers';
+import { HOUR, NUMBER_WORD, ORDINAL } from './english/numbers';
 import { CLAUSE_END, MONTHS, WEEKDAYS } from './english/words';
 import { hasDay } from './mergeParts';
 import type { ScheduleGroup, SchedulePhrase } from './phrase';
@@ -18,7 +19,7 @@ const CHINESE_UNIT = '个?(?:分钟?|小时|点|[天日号周月年]|星期|礼�
 /** Words that relate two dates or times: alternatives, ranges, offsets, exceptions and corrections. */
 const LINK_WORD = joinWords(
 	`or and to till til until through thru before after from of past since following prior except but not no unless
-	instead rather than maybe possibly either actually wait sorry mean make`,
+	onwards instead rather than maybe possibly either actually wait sorry mean make`,
 );
 const FILLER_WORD = joinWords('the a on at in i it that um uh');
 const LINK = joinPatterns(
@@ -31,6 +32,7 @@ const FRAGMENT = joinPatterns(
 	`${UNREAD_MASK}+`,
 	String.raw`\b(?:${MONTH}|${WEEKDAYS.pattern}(?<=day)|yesterday|mid(?:day|night|week))\b`,
 	`${CHINESE_NUMBER}${CHINESE_UNIT}`,
+	`(?:[早晚]|[上下中]午|[早晚]上)(?!一[点些下起])${CHINESE_NUMBER}`,
 );
 
 /** A number that counts no noun. */
@@ -40,11 +42,11 @@ const LONE_NUMBER = String.raw`(?:the )?(?:\d+(?:st|nd|rd|th|:\d\d)?|${NUMBER_WO
 const MODIFIER_BEFORE = joinPatterns(
 	`${FRAGMENT}(?:${LINK}|[ ,]*|的)`,
 	String.raw`\b(?:${UNIT}|${ORDINAL}|eve|end|start|beginning|middle|half|rest) (?:before|after|from|following|of|prior to|ahead of) `,
-	String.raw`\b(?:every|each|other|alternate|alternating|last|previous|following|next|early|late|mid|half|past|either|except)[ -]`,
+	String.raw`\b(?:every|each|other|alternate|alternating|last|previous|following|next|early|late|mid|half|past|either|except|not|most|often|(?:each|every) and)[ -]`,
 	String.raw`\b(?:\d+|${NUMBER_WORD}|few|several|some) (?:day|week|month|year)s `,
 	String.raw`\b${ORDINAL}(?:,| and| or| &) `,
 	String.raw`\b\d+(?:[-–~/.:]| or (?:on |at )?)`,
-	String.raw`(?:[每隔逢]个?|[上下]个|除了|[农阴旧]历|[单双]周的?|[上中下]旬的?|[前后]的|${CHINESE_NUMBER}[到至或~-]|[\d一二两三四五六七八九十][年月]的?|倒数) ?`,
+	String.raw`(?:[每隔逢]个?|不早|[距离]|[上下]个|除了|[农阴旧]历|[单双]周的?|[上中下]旬的?|[前后]的|${CHINESE_NUMBER}[到至或~-]|[\d一二两三四五六七八九十][年月]的?|倒数) ?`,
 );
 
 /** Words that change the meaning of the phrase before them. */
@@ -55,6 +57,10 @@ const MODIFIER_AFTER = joinPatterns(
 	String.raw` (?:ago|earlier|onwards?|or (?:later|earlier|sooner|after|before)|after next|week|fortnight|last ${UNIT})${CLAUSE_END}`,
 	String.raw` (?:in|during|throughout|through) (?:${MONTH}|april|may|june|august)\b`,
 	String.raw`,? 19\d\d\b`,
+	// A number that reads like an hour, whatever follows it.
+	String.raw` (?:(?:at|by|before|b4|after|around|till?) ${HOUR}(?![\d:.,]| (?:[a-z]+s\b|\w+ (?:st|street|road|rd|ave|avenue|lane)\b))|${HOUR} ?(?:plus|ish|thirty|fifteen|forty))`,
+	`(?!一[起定直])${CHINESE_NUMBER}(?:${CHINESE_VERB}|食)(?<![包下])`,
+	' at the earliest|往后|还有',
 	// A numeral between two phrases belongs to one of them.
 	`${CHINESE_NUMBER}${PHRASE_MASK}`,
 	// A time in another zone is not the local time.
@@ -82,7 +88,7 @@ const PARTIAL_READ_PATTERNS = [
 const TIME_OFFSET_PATTERN = /(?:\b(?:minutes?|mins?|hours?|hrs?)|\d[hm]) (?:before|after|prior|ahead|early)\b/i;
 /** A time without a day would fall on today or tomorrow, and not on the day that was not read: "Friday's call at 3". */
 const DAY_FRAGMENT_PATTERN = new RegExp(
-	String.raw`${UNREAD_MASK}|\b(?:${WEEKDAYS.pattern}(?<=day)s?|tomorrow|yesterday|on the ${ORDINAL}(?! floor))\b|${CHINESE_NUMBER}月|初[一二三四五六七八九十](?![一次个])|[次隔]日|第二天`,
+	String.raw`${UNREAD_MASK}|\b(?:${WEEKDAYS.pattern}(?<=day)s?|tomorrow|yesterday|(?:pay|birth)day|\w+(?:'s)? (?:day|eve)(?! (?:care|trip|off|shift))|eid|diwali|hanukkah|passover|on the ${ORDINAL}(?! floor))\b|${CHINESE_NUMBER}月|初[一二三四五六七八九十](?![一次个])|[次隔]日|第二天|[当那]天|明朝|.节(?![目课约奏省日])`,
 	'i',
 );
 

@@ -1,6 +1,7 @@
 import { CHINESE_VERB } from './chinese/words';
 import { joinPatterns } from './createMatcher';
 import { CLAUSE_END } from './english/words';
+import { HEDGE, HESITATION } from './fillers';
 import type { PhraseRun, ScheduleGroup, ScheduleParts, ScheduleRole } from './phrase';
 
 /** Words around a run that give it a role, and leave the title with it. */
@@ -56,11 +57,11 @@ const MARKERS: Marker[] = [
 		prefix: createPrefix(
 			String.raw`\b(?:(?:is |are |it's )?due(?: date)?|(?:with a |the )?deadline|ddl)(?: back| in)?(?: is)?(?: on| by| before| of| for| at)? ?[:-]? ?`,
 			// "Stop by Friday" is a visit on Friday.
-			String.raw`\b(?:(?<!\b(?:stop|drop|swing|come|pop|pass)(?:s|\w?ing)? )by(?: no later than| latest)?|(?:on or )?before|b4|prior to|not? later than|nlt|within) `,
+			String.raw`\b(?:(?<!\b(?:stop|drop|swing|come|pop|pass)(?:s|\w?ing)? )(?:(?:at the )?latest )?by(?: no later than| latest)?|(?:at the )?latest(?: on)?(?<!the latest(?<!at the latest))|(?:on or |just |right )?before|b4|prior to|not? later than|nlt|within) `,
 			'(?:(?:截[止至](?:日期|时间)?|ddl|deadline) ?[到于是为]?|最[晚迟](?:要?在|到)?|不[晚迟]于|不能晚于|期限) ?:? ?',
 		),
 		suffix: createSuffix(
-			String.raw`,? (?:at the (?:very )?latest|or (?:sooner|earlier|before)|latest(?=\W*$))\b`,
+			String.raw`,? (?:at the (?:very |absolute )?latest|or (?:sooner|earlier|before)|latest(?=\W*$))\b`,
 			' ?(?:deadline|ddl|due)$',
 			` ?(?:下班)?${BEFORE}(?:截止)?`,
 			' ?截止(?!日期|时间)',
@@ -100,18 +101,19 @@ const MARKERS: Marker[] = [
 
 /** Words that carry no meaning of their own. They do not make an ambiguous phrase count. */
 const NEUTRAL_PREFIX = createPrefix(
-	String.raw`\b(?:(?:some ?time|any ?time)(?: around)?|around|(?<!\b(?:would|I|d|you|we|t) )like|at) `,
+	String.raw`(?:(?:${HEDGE}|${HESITATION}|\bat),? ){1,3}`,
+	`(?:${HESITATION}|那个啥?|哎呀?)+[ ,]*`,
 	String.raw`\b(?:(?:in |during |for )?the week (?:of|commencing|beginning)|w/c) `,
 	String.raw`(?:\b(?:when|date|time)|(?<![止名])(?:时间|日期)): ?`,
 	'[@~] ?',
-	'(?:请?(?:务必|必须|一定要|要|需要?)?[赶定]?(?<![现正实存所好自])在|(?:请|务必|须|需|将)*(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约) ?',
+	'(?:请?(?:务必|必须|一定要|要|需要?)?[赶定]?(?<![现正实存所好自])在|(?:请|务必|须|需|将)*(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约|差不多|可能|估计|尽量|争取|最好|等一?下|[待等一]会儿?) ?',
 );
 const NEUTRAL_SUFFIX = createSuffix(
 	'的时候',
 	'[当那]天',
-	'左右',
+	'左右|(?:的|这个)?样子|[吧喔啊呀啦哦](?!台)(?:大概)?',
 	'一整天|全天',
-	String.raw` (?:all day|or so|some ?time)\b`,
+	String.raw`[ -](?:all day|or so|or something|ish|itself|some ?time|I think|maybe)\b`,
 );
 /** These would be left without a complement when the run ends the clause: "the exam is on Friday". */
 const COPULA_PREFIX = createPrefix(

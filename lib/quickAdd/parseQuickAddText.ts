@@ -10,6 +10,7 @@ import { readTokens } from './readTokens';
 import { findPeriodHint } from './resolveTime';
 import { splitHeadline } from './splitHeadline';
 
+const SCHEDULE_KINDS: QuickAddTokenKind[] = ['date', 'time', 'deadline', 'rule'];
 /** A card cannot have these fields without one of the listed ones. */
 const ANCHOR_KINDS: Partial<Record<QuickAddTokenKind, QuickAddTokenKind[]>> = {
 	time: ['date'],
@@ -56,6 +57,7 @@ function buildResult(headline: string, notes: string, tokens: ResolvedToken[]): 
 		title: buildTitle(
 			headline,
 			tokens.flatMap(({ spans }) => spans),
+			tokens.some(({ kind, phrases }) => SCHEDULE_KINDS.includes(kind) && phrases.length > 0),
 		),
 		...(notes && { notes }),
 		tokens: tokens.map(({ fields, spans, ...token }) => token),

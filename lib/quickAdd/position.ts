@@ -58,7 +58,8 @@ export function isDescriptive(maskedText: string, span: Span, { clock, endDate, 
 	if (maskedText[span.end] === '的') return !(clock && isAtClauseStart(maskedText, span));
 	if (/\bfor $/i.test(textBefore) || ((endDate ?? endClock) && MOVE_PATTERN.test(textBefore))) return true;
 	const startsNounPhrase =
-		DETERMINER_PATTERN.test(textBefore) || (!clock && DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore));
+		DETERMINER_PATTERN.test(textBefore) ||
+		((!clock || textBefore.endsWith('买')) && DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore));
 	return (startsNounPhrase && !isAtClauseEnd(maskedText, span)) || TOPIC_PREFIX_PATTERN.test(textBefore);
 }
 

@@ -21,7 +21,17 @@ import { WEEK, WEEKDAY, WEEKDAYS } from './weekdays';
 import { CLASSIFIER, YEAR_OFFSETS } from './words';
 
 const MONTH_OFFSETS = createWordTable({ 这: 0, 本: 0, 今: 0, 下: 1, 下下: 2 });
-const MONTH_BOUNDARIES = createWordTable({ 初: 1, 中: 15, 中旬: 15, 底: LAST, 末: LAST, 最后一天: LAST, 第一天: 1 });
+const MONTH_BOUNDARIES = createWordTable({
+	初: 1,
+	中: 15,
+	中旬: 15,
+	头: 1,
+	尾: LAST,
+	底: LAST,
+	末: LAST,
+	最后一天: LAST,
+	第一天: 1,
+});
 
 /** 号 before one of these nouns numbers a thing: 3号线, 5号电池. */
 const NUMBERED_NOUN = joinWords(
@@ -86,11 +96,14 @@ export const CHINESE_CALENDAR_DATE_MATCHERS = [
 			return extendSchedule(selectQuarterBoundary(today, day, MONTH_OFFSETS.getValue(offset)), { position: 'edge' });
 		},
 	),
-	createMatcher(`月(?<boundary>[初底末]|中旬|中(?![心国午文学]))|(?<dayName>最后一天|第一天)`, (groups, { today }) => {
-		const value = selectMonthDay(today, MONTH_BOUNDARIES.getValue(groups.boundary ?? groups.dayName) ?? LAST);
-		if (groups.dayName) return extendSchedule(value, { date: undefined, position: 'none' });
-		return extendSchedule(value, { position: 'edge' });
-	}),
+	createMatcher(
+		`月(?<boundary>[初底末头尾]|中旬|中(?![心国午文学]))|(?<dayName>最后一天|第一天)`,
+		(groups, { today }) => {
+			const value = selectMonthDay(today, MONTH_BOUNDARIES.getValue(groups.boundary ?? groups.dayName) ?? LAST);
+			if (groups.dayName) return extendSchedule(value, { date: undefined, position: 'none' });
+			return extendSchedule(value, { position: 'edge' });
+		},
+	),
 	createMatcher(`(?:(?<yearOffset>${YEAR_OFFSETS.pattern})年?|年)[底末]`, (groups, { today }) =>
 		extendSchedule(selectYearDay(today, 12, LAST, readYear(groups, today)), { position: 'clauseEnd' }),
 	),

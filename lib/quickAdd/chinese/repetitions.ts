@@ -42,7 +42,7 @@ export const CHINESE_REPETITION_MATCHERS = [
 		createSchedule({ repetition: { freq: 'daily', interval: 1 }, period: DAY_PERIODS.getValue(period) }),
 	),
 	createMatcher(
-		`(?:以后)?(?:每[个逢]?(?<skip>隔一?个?|双|两个?)?|(?<alternate>隔))(?=${PHRASE_MASK})`,
+		`(?:以后)?(?:每[个逢]?(?<skip>隔一?个?|双|两个?)?|(?<![相重])逢|(?<alternate>隔))(?=${PHRASE_MASK})`,
 		({ skip, alternate }) => createSchedule({ repetition: { interval: skip || alternate ? 2 : 1 } }),
 	),
 ];

@@ -12,6 +12,9 @@ const COUNTED_NOUN = joinWords(
 	'点 儿 建议 意见 要求 想法 看法 体会 感想 心得 原因 理由 问题 内容 不足 启示 思考 注意 一线 水 式 半径',
 );
 
+/** An hour without 点, after a day or a part of it: 周五晚8开黑. */
+const UNMARKED_HOUR = `(?:1[0-2]|[1-9]|十[一二]?|[五六七八九])(?=$|[ ,]|${CHINESE_VERB})`;
+
 /** After these words, a number of 点 counts points. */
 const NOT_A_COUNT = '(?<![这那]|以[上下]|总结|补充|强调|提出|归纳|列出|写出|涨了?|跌了?)';
 
@@ -34,11 +37,15 @@ function getPosition({ hour = '', unit, minute, suffix }: MatchGroups): Standalo
 }
 
 export const CHINESE_TIME_MATCHERS = [
+	createMatcher(`(?<period>[早晚])(?<hour>${UNMARKED_HOUR})`, ({ period, hour }) => {
+		const clock = readClock(hour);
+		return clock && createSchedule({ clock, period: DAY_PERIODS.getValue(period), position: 'none' });
+	}),
 	createMatcher(
 		`(?:差(?<leadingMinutes>一刻|${NUMBER}分)|${NUMBER_START}${NOT_A_COUNT})(?<hour>${NUMBER}) ?` +
 			// The start of a range may omit its unit: 两到四点.
 			`(?:(?<unit>[点时])(?!${COUNTED_NOUN}|间|代|期|区)|(?<!\\d)(?=[到至]${NUMBER}点))(?:钟?(?<minute>${MINUTE}))?` +
-			`(?<suffix>钟|整(?![理合改顿]))?(?:差(?<minutesBefore>一刻|${NUMBER}分))?(?:左右|多(?!吃|喝|买))?`,
+			`(?<suffix>来?钟|整(?![理合改顿]))?(?:差(?<minutesBefore>一刻|${NUMBER}分))?(?:左右|多(?!吃|喝|买))?`,
 		groups => {
 			const clock = readClock(groups.hour, groups.minute);
 			const minuteCount = readMinute(groups.leadingMinutes ?? groups.minutesBefore);
@@ -47,6 +54,9 @@ export const CHINESE_TIME_MATCHERS = [
 	),
 	createMatcher(`(?<period>${DAY_PERIODS.pattern})(?!茶|好)`, ({ period = '' }) =>
 		period.length > 1 ? createSchedule({ period: DAY_PERIODS.getValue(period), position: 'edge' }) : null,
+	),
+	createMatcher(`(?<=${PHRASE_MASK})(?<hour>${UNMARKED_HOUR})(?!包)`, ({ hour }) =>
+		createSchedule({ clock: readClock(hour) ?? undefined, bareNumber: parseChineseNumber(hour), position: 'none' }),
 	),
 ];
 

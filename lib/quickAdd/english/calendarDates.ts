@@ -50,8 +50,9 @@ export const ENGLISH_CALENDAR_DATE_MATCHERS = [
 				MONTHS.getValue(month),
 			);
 			const value = selectByRule(today, selector);
-			// Without a month, "last Friday" is in the past, so it counts only beside a rule or a month.
-			return ofMonth || month ? value : extendSchedule(value, { date: undefined, position: 'none' });
+			// "The first Thursday of the month" is a routine. Without a month, "last Friday" is in the past, so it counts only beside a rule or a month.
+			if (ofMonth) return extendSchedule(value, { repetition: { interval: 1 } });
+			return month ? value : extendSchedule(value, { date: undefined, position: 'none' });
 		},
 	),
 	createWordMatcher(String.raw`(?<year>2[01]\d\d)[/-]${MONTH}[/-](?<day>\d{1,2})`, readDate),

@@ -3,6 +3,7 @@ import { WORKDAYS } from '@/config/weekdays';
 import { createWordTable, type MatchGroups, PHRASE_MASK } from '../createMatcher';
 import { createSchedule } from '../dateValues';
 import { addDurationToNow, createReminder, extendDuration, hasCalendarUnit, type UnitSize } from '../durations';
+import { HEDGE, HESITATION } from '../fillers';
 import type { Duration } from '../phrase';
 import { AMOUNT, NUMBER, ORDINAL, parseEnglishNumber } from './numbers';
 import { CLAUSE_END, createWordMatcher, WEEKDAYS } from './words';
@@ -57,7 +58,7 @@ const OFFSET_SEPARATOR_PATTERN = new RegExp(`(?: ${BEFORE})?(?:,? and(?: again)?
 const NOT_BEFORE_FIRST_DATE = `(?! of | (?:to )?${PHRASE_MASK}(?<=^[^${PHRASE_MASK}]*${PHRASE_MASK}))`;
 
 /** After these words a duration is a distance, an amount of change or one end of a range. */
-const NOT_AN_ESTIMATE = String.raw`(?<!\b(?:swim|sprint|dive) (?=\d+ ?m\b)|\b(?:every|to|or|than|last|past|first|extra|of|after|by|back|the|an?) |\d ?[-–] ?)`;
+const NOT_AN_ESTIMATE = String.raw`(?<!\b(?:swim|sprint|dive) (?=\d+ ?m\b)|\b(?:every|to|or|than|last|past|first|extra|of|after|by|back|in|like|the|an?) |\d ?[-–] ?)`;
 /** "100m" and "250m" are distances, and "3M" is a name or millions. */
 const NON_DURATION_PATTERN = /^(?:for )?(?:\d+M|\d+00 ?m|(?:2[5-9]|[3-9]\d)\d ?m)$/;
 
@@ -75,7 +76,7 @@ export const ENGLISH_WEEKDAY_OFFSET_MATCHER = createWordMatcher(
 
 /** The British "a week on Friday" and "two weeks today". */
 export const ENGLISH_WEEK_OFFSET_MATCHER = createWordMatcher(
-	String.raw`(?<weeks>${AMOUNT} (?:weeks?|fortnight))(?<!\b(?:in|for|once|twice|times|every) \w+ \w+)(?= (?:today|tomorrow|on ${WEEKDAYS.pattern})\b)`,
+	String.raw`(?<weeks>${AMOUNT} (?:weeks?|fortnight))(?<!\b(?:in|for|once|twice|times|every) \w+ \w+)(?= (?:today|tomorrow|(?:on )?${WEEKDAYS.pattern})\b)`,
 	({ weeks }) => createSchedule({ offset: { duration: parseDuration(weeks), direction: 1 } }),
 );
 
@@ -107,8 +108,8 @@ export const ENGLISH_DURATION_MATCHERS = [
 	),
 	// "in 20 minutes", "3 days from now", "within a week".
 	createWordMatcher(
-		`(?:(?<prefix>in|(?<within>within|in (?:less than|under)|in(?= the next)))(?: about| around| exactly| another| the next)? )?` +
-			`(?<duration>${DURATION}|(?<=next )(?:hour|week|month))(?:(?<suffix> from (?:right )?now| later| hence)|'? time|'s time)?(?! (?:before|prior|ahead)\\b(?! ${PHRASE_MASK}))`,
+		`(?:(?<prefix>(?<within>within|in (?:less than|under)|in(?= the next))|in)(?:,? (?:about|another|the next|${HEDGE}|${HESITATION}))*,? )?` +
+			`(?<duration>${DURATION}|(?<=next )(?:hour|week|month))(?:(?<suffix> from (?:right )?now| later| hence)|'? time|'s time| or so)?(?! (?:before|prior|ahead)\\b(?! ${PHRASE_MASK}))`,
 		({ prefix, within, duration = '', suffix }, context) => {
 			const parts = addDurationToNow(parseDuration(/^[a-z]+$/i.test(duration) ? `a ${duration}` : duration), context);
 			return prefix || suffix ? createSchedule({ ...parts, ...(within && { isDeadline: true }) }) : null;
@@ -116,7 +117,7 @@ export const ENGLISH_DURATION_MATCHERS = [
 	),
 	// "30m", "1.5h", "for half an hour".
 	createWordMatcher(
-		String.raw`${NOT_AN_ESTIMATE}(?<prefix>(?:for|(?:it )?takes|(?:should|will) take|est\.?|estimated?:?|allow) )?(?:about |around |approx\.? |roughly )?(?<duration>${DURATION})(?: long)?` +
+		String.raw`${NOT_AN_ESTIMATE}(?<prefix>(?:for|(?:it )?takes|(?:should|will) take|est\.?|estimated?:?|allow) )?(?:(?:about|${HEDGE}) )?(?<duration>${DURATION})(?: long)?` +
 			String.raw`(?! (?:before|after|early|late|ago|of|from|a day|away|drive|walk)\b|-\d)`,
 		({ prefix, duration: durationText }, _context, text) => {
 			const duration = parseDuration(durationText);

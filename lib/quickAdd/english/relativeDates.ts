@@ -19,6 +19,7 @@ import { CLAUSE_END, createWordMatcher, DAY_PERIODS, MONTHS, WEEKDAYS } from './
 const DAY_OFFSETS = createWordTable({
 	today: 0,
 	'later today': 0,
+	'later on today': 0,
 	tdy: 0,
 	...Object.fromEntries(
 		'tomorrow tomorow tommorow tommorrow tomoz tomo tmrw tmr tmw 2moro'.split(' ').map(word => [word, 1]),

@@ -81,9 +81,6 @@ export const ENGLISH_TIME_MATCHERS = [
 			String.raw`(?:${NAMED_HOUR}|(?<hour>${HOUR})${O_CLOCK}?(?: ?(?<meridiem>${MERIDIEM}))?)`,
 		readRelativeTime,
 	),
-	createWordMatcher(`${AT}?half (?<hour>${HOUR})${PRECISION}${CLAUSE_END}`, groups =>
-		readTime({ ...groups, minute: '30' }),
-	),
 	// A number before a spoken minute may be a day, as in "the 5 10 am", so only words and "at" allow a space.
 	createWordMatcher(
 		String.raw`${AT}?(?<hour>${NUMBER})(?:(?:(?<=[a-z]|at \d+)|(?=[:.]))${MINUTES}${SECONDS})?${O_CLOCK}?${PRECISION} ?(?<meridiem>${MERIDIEM})${PRECISION}`,
@@ -141,6 +138,9 @@ export const ENGLISH_TIME_MATCHERS = [
 
 /** A number that only its context marks as an hour: "at 7", "by five thirty". Dates are matched before it. */
 export const ENGLISH_BARE_HOUR_MATCHERS = [
+	createWordMatcher(`${AT}?half (?<hour>${HOUR})${PRECISION}${CLAUSE_END}`, groups =>
+		readTime({ ...groups, minute: '30' }),
+	),
 	// "Tuesday 10-11", "from 2 to 4".
 	createWordMatcher(
 		String.raw`(?=${HOUR})${NOT_AN_IDENTIFIER}(?<=(?<event>\b${EVENT_NOUN} )?)(?<hour>${HOUR})(?: ?[-–~] ?| (?:to|until|till?) |(?<=between \w+) and )(?<endHour>${HOUR})` +
@@ -160,7 +160,7 @@ export const ENGLISH_BARE_HOUR_MATCHERS = [
 		readTime,
 	),
 	createWordMatcher(
-		String.raw`(?<=\b(?:by|before|due|alarm for) |@ ?)${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?${CLAUSE_END}`,
+		String.raw`(?<=\b(?:by|before|b4|due|alarm for) |@ ?)${NOT_A_QUANTITY}(?<hour>${HOUR})${MINUTES}?${CLAUSE_END}`,
 		readTime,
 	),
 	// After a day, as in "tomorrow at 7 call Kim". A capital after the number starts an address.

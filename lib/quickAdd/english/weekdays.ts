@@ -5,7 +5,7 @@ import { createWordTable, PHRASE_MASK } from '../createMatcher';
 import { selectWeekdays, WEEKEND_DAYS } from '../dateValues';
 import { addDuration } from '../durations';
 import { AMOUNT } from './numbers';
-import { createWordMatcher, WEEKDAYS, WORKDAY } from './words';
+import { CLAUSE_END, createWordMatcher, WEEKDAYS, WORKDAY } from './words';
 
 const TIMETABLES = createWordTable({
 	mwf: [1, 3, 5],
@@ -49,7 +49,7 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 	),
 	// After a person, a weekday cannot describe the next word: "meet Sam Monday downtown".
 	createWordMatcher(
-		'(?<weekday>[A-Za-z]+day)(?<= (?:(?!Next|This|Last|Black|Good|Easter)[A-Z][a-z]+|him|them|mom|mum|dad) \\w+)(?= [a-z])(?! after next)',
+		'(?<weekday>[A-Za-z]+day)(?<= (?:(?!Next|This|Last|Black|Good|Easter)[A-Z][a-z]+|him|them|mom|mum|dad) \\w+)(?= [a-z])(?! after next| week)',
 		({ weekday }, { today }) => {
 			const isoWeekday = WEEKDAYS.getValue(weekday);
 			return isoWeekday ? selectWeekdays(today, [isoWeekday]) : null;
@@ -57,11 +57,15 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 		'',
 	),
 	createWordMatcher(
-		String.raw`(?<!black |good |easter )(?:(?<prefix>this|(?<coming>(?:this |the |(?<=^|\bon |\bby ))(?:up)?coming)|(?<next>next|nxt)) )?(?<weekday>${WEEKDAYS.pattern})(?:\.(?= [\d${PHRASE_MASK}]))?(?<afterNext> after next)?`,
-		({ prefix, coming, next, weekday = '', afterNext }, { today }) => {
+		String.raw`(?<!black |good |easter )(?:(?<prefix>this|(?<coming>(?:this |the |(?<=^|\bon |\bby ))(?:up)?coming)|(?<next>next|nxt)) )?(?<weekday>${WEEKDAYS.pattern})(?:\.(?= [\d${PHRASE_MASK}]))?(?:(?<afterNext> after next)|(?<weekLater> week${CLAUSE_END}))?`,
+		({ prefix, coming, next, weekday = '', afterNext, weekLater }, { today }) => {
 			const weekdays = [WEEKDAYS.getValue(weekday) ?? 1];
-			const value = selectWeekdays(coming ? addDays(today, 1) : today, weekdays, afterNext ? 2 : next ? 1 : 0);
-			if (prefix || afterNext) return { ...value, findDate: undefined };
+			const value = selectWeekdays(
+				addDays(today, weekLater ? 7 : coming ? 1 : 0),
+				weekdays,
+				afterNext ? 2 : next ? 1 : 0,
+			);
+			if (prefix || afterNext || weekLater) return { ...value, findDate: undefined };
 			if (!AMBIGUOUS_ABBREVIATION_PATTERN.test(weekday)) return { ...value, position: 'edge' };
 			return { ...value, position: weekday === weekday.toUpperCase() ? 'none' : 'clauseEnd' };
 		},

@@ -62,7 +62,7 @@ export const TASK_VERB = joinWords(
 
 /** The words with which a speaker replaces what they just said. */
 export const CORRECTION =
-	'(?:[ ,.]+(?:(?:no|wait|sorry|actually|oh|or rather|I mean|make (?:that|it))[ ,.]+){1,3}|[ ,]*(?:哦?不对|哦不|不,)[ ,]*(?:应该)?是?)';
+	'(?:[ ,.]+(?:(?:no|wait|sorry|um|uh|scratch that|actually|oh|or rather|I mean|make (?:that|it))[ ,.]+){1,3}|[ ,]*(?:[哦啊呃哎]?(?:不对|不是,|说错了)|[哦啊]不|不,)[ ,]*(?:应该)?是?)';
 
 /** Matches where an English clause ends. */
 export const CLAUSE_END = String.raw`(?=\s*(?:$|[,.;:!?()–—${PHRASE_MASK}]|-[ ${PHRASE_MASK}])|\s+(?:&|${FUNCTION_WORD}(?!\w)))`;
