@@ -88,9 +88,8 @@ test('filter: it follows a tag that is merged into another', async ({ app, page 
 test('filter: the Deck follows a change made in the Calendar', async ({ app, page }) => {
 	await app.open({ path: '/deck', rows });
 	await page.getByRole('tab', { name: 'Calendar' }).tap();
-	// The navigator keeps the previous tab attached for a moment, with chips of the same names.
-	await page.getByRole('heading', { name: 'Deck' }).waitFor({ state: 'hidden' });
-	await getChip(page, '#work').tap();
+	// The Deck stays mounted with chips of the same names. It is inert, which a query by role ignores.
+	await getChip(page, '#work').and(page.locator(':not([inert] *)')).tap();
 	await page.getByRole('tab', { name: 'Deck' }).tap();
 	await expectListedTitles(page, ['Invoice', 'Report']);
 });
