@@ -19,7 +19,7 @@ import {
 import { ENGLISH_FESTIVAL_MATCHERS } from './english/festivals';
 import { ENGLISH_RELATIVE_DATE_MATCHERS } from './english/relativeDates';
 import { ENGLISH_EVERY_MATCHER, ENGLISH_REPETITION_MATCHERS, ENGLISH_RULE_LIMIT_MATCHERS } from './english/repetitions';
-import { ENGLISH_BARE_HOUR_MATCHERS, ENGLISH_TIME_MATCHERS } from './english/times';
+import { ENGLISH_CONTEXTUAL_TIME_MATCHERS, ENGLISH_TIME_MATCHERS } from './english/times';
 import { ENGLISH_WEEKDAY_MATCHERS } from './english/weekdays';
 import { MONTHS, WEEKDAYS } from './english/words';
 import type { Matcher, ParseContext, Phrase } from './phrase';
@@ -68,7 +68,7 @@ const ENGLISH_MATCHERS: Matcher[] = [
 		ENGLISH_REMINDER_MATCHER,
 		...ENGLISH_DURATION_MATCHERS,
 	]),
-	...ENGLISH_BARE_HOUR_MATCHERS,
+	...ENGLISH_CONTEXTUAL_TIME_MATCHERS,
 	ENGLISH_EVERY_MATCHER,
 	BARE_NUMBER_MATCHER,
 ];

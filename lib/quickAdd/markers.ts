@@ -32,7 +32,7 @@ const MARKERS: Marker[] = [
 		role: 'ruleException',
 		prefix: createPrefix(
 			String.raw`\b(?:except(?: for)?|excluding|excl\.?|(?:but )?not|but|apart from|other than|skip(?:ping)?)(?: on| at)?(?: the)? `,
-			'(?:除了|除去|除|不含|不包括) ?',
+			'(?:除了|除咗|除去|除|不含|不包括) ?',
 		),
 		suffix: createSuffix(' ?(?:除外|不算|休息|不用|[以之]外|外(?![出卖面语]))', String.raw` (?:off|excluded)\b`),
 		isApplicable: (parts, hasRule) => hasRule && parts.selector?.freq === 'weekly',

@@ -18,8 +18,10 @@ import {
 } from '../dateValues';
 import { NUMBER, NUMBER_START, parseChineseNumber, YEAR_NUMBER } from './numbers';
 import { WEEK, WEEKDAY, WEEKDAYS } from './weekdays';
-import { CLASSIFIER, YEAR_OFFSETS } from './words';
+import { CHINESE_VERB, CLASSIFIER, YEAR_OFFSETS } from './words';
 
+/** Taiwan's calendar counts years from 1912. */
+const MINGUO_YEAR_OFFSET = 1911;
 const MONTH_OFFSETS = createWordTable({ 这: 0, 本: 0, 今: 0, 下: 1, 下下: 2 });
 const MONTH_BOUNDARIES = createWordTable({
 	初: 1,
@@ -39,13 +41,15 @@ const NUMBERED_NOUN = joinWords(
 	选手 文件 公路 出口 入口 病房 螺丝 宿舍 地铁 风球 台风 游 元素`,
 );
 
-export const YEAR = `(?:(?:(?<year>${YEAR_NUMBER}) ?年|(?<yearOffset>${YEAR_OFFSETS.pattern}))的? ?)`;
+export const YEAR = `(?:(?:(?<year>${YEAR_NUMBER}) ?年|民国(?<minguoYear>\\d{3})年|(?<yearOffset>${YEAR_OFFSETS.pattern}))的? ?)`;
 const NAMED_MONTH = `${YEAR}?${NUMBER_START}(?<month>${NUMBER}|元) ?月份?`;
 const RELATIVE_MONTH = `(?<!一)(?<monthOffset>${MONTH_OFFSETS.pattern})个?月`;
+const RANGE_END = `(?=$|[ ,。]|${CHINESE_VERB})`;
 const DAY_UNIT = `(?:号(?!${NUMBERED_NOUN})|日(?!元))`;
 
-export function readYear({ year, yearOffset }: MatchGroups, today: LocalDate): number | undefined {
+export function readYear({ year, minguoYear, yearOffset }: MatchGroups, today: LocalDate): number | undefined {
 	if (year) return parseChineseNumber(year);
+	if (minguoYear) return Number(minguoYear) + MINGUO_YEAR_OFFSET;
 	const offset = YEAR_OFFSETS.getValue(yearOffset);
 	return offset === undefined ? undefined : getYear(today) + offset;
 }
@@ -117,9 +121,9 @@ export const CHINESE_CALENDAR_DATE_MATCHERS = [
 	createMatcher(`(?<yearOffset>${YEAR_OFFSETS.pattern})(?=的?[今明]天)`, ({ yearOffset }, { today }) =>
 		createSchedule({ scope: createScope(today, 'year', YEAR_OFFSETS.getValue(yearOffset) ?? 0), position: 'none' }),
 	),
-	// 3.15 is a date with 号 or 日, with deadline wording, or where it starts a Chinese clause. Elsewhere it is a version or a price.
+	// 3.15 is a date with 号 or 日, with deadline wording, in a range, or where it starts a Chinese clause. Elsewhere it is a version or a price.
 	createMatcher(
-		String.raw`(?<![\w.])(?<month>\d{1,2})\.(?<day>\d{1,2})(?:(?<unit>[号日])|(?<=(?:ddl|DDL|截止[到于]?|日期)[ :]*[\d.]+)(?![\d.])|(?= ?(?:之?前|截止))|(?<=^[\d.]+)(?= ?[${HAN}])(?! ?(?:[版元折万倍米寸]|公|小时|英寸|${CLASSIFIER})))`,
+		String.raw`(?<![\w.])(?<month>\d{1,2})\.(?<day>\d{1,2})(?:(?<unit>[号日])|(?<=(?:ddl|DDL|截止[到于]?|日期)[ :]*[\d.]+)(?![\d.])|(?= ?(?:之?前|截止))|(?<=\.\d\d)(?=[-~到至]\d+\.\d\d${RANGE_END})|(?<=\.\d\d[-~到至]\d+\.\d\d)${RANGE_END}|(?<=^[\d.]+)(?= ?[${HAN}])(?! ?(?:[版元折万倍米寸]|公|小时|英寸|${CLASSIFIER})))`,
 		(groups, { today }) =>
 			extendSchedule(selectDay(groups, Number(groups.day), today), {
 				position: groups.unit ? 'anywhere' : 'clauseEnd',

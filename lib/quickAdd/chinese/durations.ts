@@ -11,6 +11,7 @@ export const UNITS = createWordTable<UnitSize>({
 	分钟: { unit: 'minute', size: 1 },
 	刻钟: { unit: 'minute', size: 15 },
 	小时: { unit: 'minute', size: 60 },
+	钟: { unit: 'minute', size: 60 },
 	钟头: { unit: 'minute', size: 60 },
 	天: { unit: 'day', size: 1 },
 	日: { unit: 'day', size: 1 },
@@ -25,8 +26,8 @@ export const UNITS = createWordTable<UnitSize>({
 });
 
 const AMOUNT = String.raw`(?:\d{1,2}\.\d{1,2}|${NUMBER}|半)`;
-/** A number of months needs 个, as 3月 is March. */
-const TERM = `${AMOUNT} ?(?:个半?|(?!月)|(?<=半))${UNITS.pattern}(?:(?<=[时年])半(?!个?小时))?`;
+/** A number of months needs 个, as 3月 is March. The Cantonese 钟 is an hour only in an offset, and else a clock. */
+const TERM = `${AMOUNT} ?(?:个半?|(?!月)|(?<=半))${UNITS.pattern}(?:(?<!钟)|(?<=[分刻]钟)|(?<=[个半]钟)(?=[之以]?[后内]))(?:(?<=[时年])半(?!个?小时))?`;
 const TERM_PATTERN = new RegExp(
 	`(?<amount>${AMOUNT}) ?个?(?<half>半)?(?<unit>${UNITS.pattern}|分)(?<halfAfter>半)?`,
 	'g',

@@ -12,6 +12,7 @@ export const DAY_PERIODS = createWordTable<DayPeriod>({
 	晨: 'morning',
 	早间: 'morning',
 	上昼: 'morning',
+	朝: 'morning',
 	朝早: 'morning',
 	上午: 'morning',
 	中午: 'noon',

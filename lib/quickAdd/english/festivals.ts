@@ -4,6 +4,7 @@ import { extendSchedule, selectLunarDay } from '../dateValues';
 import { ORDINAL, parseEnglishNumber } from './numbers';
 import { createWordMatcher } from './words';
 
+/** A name whose date depends on the country, such as Independence Day, is not read. */
 const FESTIVAL_NAMES = createWordTable({
 	'lunar new year': FESTIVALS.lunarNewYear,
 	'chinese new year': FESTIVALS.lunarNewYear,
@@ -45,7 +46,8 @@ const FESTIVAL_NAMES = createWordTable({
 	'martin luther king day': FESTIVALS.martinLutherKing,
 	'president day': FESTIVALS.presidents,
 	juneteenth: FESTIVALS.juneteenth,
-	'independence day': FESTIVALS.usIndependence,
+	'burns night': FESTIVALS.burns,
+	'pancake day': FESTIVALS.pancake,
 	'bonfire night': FESTIVALS.bonfire,
 	'veteran day': FESTIVALS.veterans,
 	'women day': FESTIVALS.women,

@@ -119,9 +119,17 @@ export const ENGLISH_TIME_MATCHERS = [
 	createWordMatcher(`(?:mid[ -]?(?=morning|afternoon)|(?=lunch))(?<period>${DAY_PERIODS.pattern})`, ({ period }) =>
 		createSchedule({ period: DAY_PERIODS.getValue(period), position: 'clauseEnd' }),
 	),
+	createWordMatcher(
+		`(?<=^|on |[,.] )(?:the )?(?<period>${DAY_PERIODS.pattern})(?= (?:of )?${PHRASE_MASK})`,
+		({ period }) => createSchedule({ period: DAY_PERIODS.getValue(period), position: 'none' }),
+	),
+];
+
+/** Words and numbers that only their context marks as a time: "at 7", "by five thirty". Dates are matched before it. */
+export const ENGLISH_CONTEXTUAL_TIME_MATCHERS = [
 	// A part of the day beside a day or a time: "Friday evening", "tomorrow am", "morning and evening".
 	createWordMatcher(
-		String.raw`(?<=(?:days?|weekend|morr?ow|tmrw?|\b${WEEKDAYS.pattern}|${PHRASE_MASK}|(?:morning|noon) (?:and|&)) )` +
+		String.raw`(?<=${PHRASE_MASK} (?:and |& )?)` +
 			String.raw`(?:early |late |mid[ -]?)?(?:(?<period>${DAY_PERIODS.pattern})(?<plural>s)?|(?<half>${HALF_DAY_PERIODS.pattern}))`,
 		({ period, plural, half = '' }) =>
 			createSchedule({
@@ -130,14 +138,6 @@ export const ENGLISH_TIME_MATCHERS = [
 				...(plural && { repetition: { interval: 1 } }),
 			}),
 	),
-	createWordMatcher(
-		`(?<=^|on |[,.] )(?:the )?(?<period>${DAY_PERIODS.pattern})(?= (?:of )?${PHRASE_MASK})`,
-		({ period }) => createSchedule({ period: DAY_PERIODS.getValue(period), position: 'none' }),
-	),
-];
-
-/** A number that only its context marks as an hour: "at 7", "by five thirty". Dates are matched before it. */
-export const ENGLISH_BARE_HOUR_MATCHERS = [
 	createWordMatcher(`${AT}?half (?<hour>${HOUR})${PRECISION}${CLAUSE_END}`, groups =>
 		readTime({ ...groups, minute: '30' }),
 	),

@@ -5,7 +5,7 @@ import { createWordTable, PHRASE_MASK } from '../createMatcher';
 import { selectWeekdays, WEEKEND_DAYS } from '../dateValues';
 import { addDuration } from '../durations';
 import { AMOUNT } from './numbers';
-import { CLAUSE_END, createWordMatcher, WEEKDAYS, WORKDAY } from './words';
+import { CLAUSE_END, createWordMatcher, TASK_VERB, WEEKDAYS, WORKDAY } from './words';
 
 const TIMETABLES = createWordTable({
 	mwf: [1, 3, 5],
@@ -57,7 +57,7 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 		'',
 	),
 	createWordMatcher(
-		String.raw`(?<!black |good |easter )(?:(?<prefix>this|(?<coming>(?:this |the |(?<=^|\bon |\bby ))(?:up)?coming)|(?<next>next|nxt)) )?(?<weekday>${WEEKDAYS.pattern})(?:\.(?= [\d${PHRASE_MASK}]))?(?:(?<afterNext> after next)|(?<weekLater> week${CLAUSE_END}))?`,
+		String.raw`(?<!black |good |easter )(?:(?<prefix>this|(?<coming>(?:this |the |(?=(?:up)?coming)(?<=^|\bon |\bby |^${TASK_VERB} .*))(?:up)?coming)|(?<next>next|nxt)) )?(?<weekday>${WEEKDAYS.pattern})(?:\.(?= [\d${PHRASE_MASK}]))?(?:(?<afterNext> after next)|(?<weekLater> week${CLAUSE_END}))?`,
 		({ prefix, coming, next, weekday = '', afterNext, weekLater }, { today }) => {
 			const weekdays = [WEEKDAYS.getValue(weekday) ?? 1];
 			const value = selectWeekdays(
