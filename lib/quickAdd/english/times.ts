@@ -3,15 +3,7 @@ import { createSchedule, extendSchedule } from '../dateValues';
 import type { ClockTime, DayPeriod } from '../phrase';
 import { createClock, shiftClock } from '../resolveTime';
 import { HOUR, MINUTE_WORD, NUMBER, parseEnglishNumber } from './numbers';
-import {
-	CLAUSE_END,
-	CORRECTION,
-	createWordMatcher,
-	DAY_PERIODS,
-	NOT_AN_IDENTIFIER,
-	TASK_VERB,
-	WEEKDAYS,
-} from './words';
+import { CLAUSE_END, CORRECTION, createWordMatcher, DAY_PERIODS, NOT_AN_IDENTIFIER, TASK_VERB } from './words';
 
 const AT = String.raw`(?:(?:at,? (?:(?:around|about|like|approx\.?|exactly|u[mh]|erm?),? ?){1,2}(?<! )|at|around|approx\.?) )`;
 const MERIDIEM = String.raw`(?:[ap] ?\. ?m(?: ?\.)?|[ap] ?m|in the [ap]m)`;
