@@ -18,7 +18,7 @@ export interface TouchableProps extends Omit<ComponentProps<typeof Pressable>, '
 /** The base of every control: a role, an accessible name, pressed and disabled states, and the double-tap filter. */
 export function Touchable({ label, disabledReason, isRepeatable, role = 'button', style, ...props }: TouchableProps) {
 	const isDisabled = Boolean(disabledReason);
-	const pressHandlers = useDoubleTapFilter(props, isRepeatable);
+	const pressHandlers = useDoubleTapFilter(props, { label, isRepeatable });
 	return (
 		<Pressable
 			role={role}

@@ -72,3 +72,41 @@ test('a screen reader’s clicks on two controls both act', async () => {
 	await fireEvent(getButton('Second'), 'press', { timeStamp: 200, nativeEvent: {} });
 	expect(pressedLabels).toEqual(['First', 'Second']);
 });
+
+describe('a control that appears some time after the first tap', () => {
+	const LATE_TAP_GAP_MS = DOUBLE_TAP.timeoutMs + 100;
+	const renderButtons = labels =>
+		labels.map(label => <Touchable key={label} label={label} onPress={() => pressedLabels.push(label)} />);
+	let nowMs;
+
+	beforeEach(() => {
+		nowMs = performance.now();
+		jest.spyOn(performance, 'now').mockImplementation(() => nowMs);
+	});
+	afterEach(() => jest.restoreAllMocks());
+
+	/** Taps First, shows `labels` after `delayMs`, and taps Second at the same point. */
+	async function tapAcrossChange(initialLabels, labels, delayMs) {
+		await render(<>{renderButtons(initialLabels)}</>);
+		await tapAfter(DELIBERATE_TAP_GAP_MS, getButton('First'));
+		nowMs += delayMs;
+		await screen.rerender(<>{renderButtons(labels)}</>);
+		nowMs += LATE_TAP_GAP_MS - delayMs;
+		await tapAfter(LATE_TAP_GAP_MS, getButton('Second'));
+	}
+
+	test('ignores a tap within the timeout of being mounted', async () => {
+		await tapAcrossChange(['First'], ['First', 'Second'], 200);
+		expect(pressedLabels).toEqual(['First']);
+	});
+
+	test('ignores a tap within the timeout of being uncovered', async () => {
+		await tapAcrossChange(['First', 'Second'], ['Second'], 200);
+		expect(pressedLabels).toEqual(['First']);
+	});
+
+	test('takes a tap once it has been shown for the timeout', async () => {
+		await tapAcrossChange(['First'], ['Second'], 50);
+		expect(pressedLabels).toEqual(['First', 'Second']);
+	});
+});

@@ -24,15 +24,30 @@ export async function resolvePoint(target: TouchTarget): Promise<Point> {
 	return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Runs in the page. Sets the attribute of `RECENT_TOUCH_SELECTOR` for `timeoutMs` after each touch. */
+/**
+ * Runs in the page. Sets the attribute of `RECENT_TOUCH_SELECTOR` for `timeoutMs` after each touch, and after each
+ * change of the controls that follows it, up to twice `timeoutMs` from the touch.
+ */
 function markRecentTouches(timeoutMs: number): void {
 	let timer: ReturnType<typeof setTimeout>;
-	function markTouch() {
+	let endTime = 0;
+	function extendMark() {
+		const durationMs = Math.min(timeoutMs, endTime - performance.now());
+		if (durationMs <= 0) return;
 		document.documentElement.toggleAttribute('data-recent-touch', true);
 		clearTimeout(timer);
-		timer = setTimeout(() => document.documentElement.toggleAttribute('data-recent-touch', false), timeoutMs);
+		timer = setTimeout(() => document.documentElement.toggleAttribute('data-recent-touch', false), durationMs);
+	}
+	function markTouch() {
+		endTime = performance.now() + 2 * timeoutMs;
+		extendMark();
 	}
 	for (const type of ['pointerup', 'click']) window.addEventListener(type, markTouch, { capture: true });
+	new MutationObserver(extendMark).observe(document, {
+		subtree: true,
+		childList: true,
+		attributeFilter: ['aria-label'],
+	});
 }
 
 /** One finger, sent through Chromium's own input pipeline. */
@@ -48,7 +63,7 @@ export class TouchScreen {
 	async separateTaps(): Promise<void> {
 		await this.page.addInitScript(markRecentTouches, DOUBLE_TAP.timeoutMs);
 		const recentTouch = this.page.locator(RECENT_TOUCH_SELECTOR);
-		await this.page.addLocatorHandler(recentTouch, () => sleep(DOUBLE_TAP.timeoutMs), { noWaitAfter: true });
+		await this.page.addLocatorHandler(recentTouch, () => this.waitUntilTouchExpires(), { noWaitAfter: true });
 	}
 
 	/** Taps `target`, and `gapMs` later `secondTarget`, which is by default whatever is then at the same point. */
@@ -63,6 +78,18 @@ export class TouchScreen {
 			await this.session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp });
 			await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
 		}
+	}
+
+	/** Swipes twice from `target` by `distanceX`, without a pause between the two. */
+	async doubleSwipe(target: TouchTarget, distanceX: number): Promise<void> {
+		const start = await this.pressDown(target);
+		const end = { x: start.x + distanceX, y: start.y };
+		await this.moveTo(end);
+		await this.release();
+		this.position = start;
+		await this.session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+		await this.moveTo(end);
+		await this.release();
 	}
 
 	async pressDown(target: TouchTarget): Promise<Point> {
@@ -93,7 +120,7 @@ export class TouchScreen {
 		await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 	}
 
-	private waitUntilTouchExpires(): Promise<void> {
-		return this.page.locator(RECENT_TOUCH_SELECTOR).waitFor({ state: 'detached' });
+	private async waitUntilTouchExpires(): Promise<void> {
+		await this.page.waitForFunction(selector => !document.querySelector(selector), RECENT_TOUCH_SELECTOR);
 	}
 }
