@@ -80,16 +80,16 @@ function getMinuteOfPlanningDate(now: WallClock): number {
 	return toMinuteOfDay(now.time) + (now.calendarDate === now.planningDate ? 0 : minutesInDay);
 }
 
-/** Of two cards that are equally near, it returns the one that is still ahead. */
+/** Returns the nearest card, unless that is more than `BANNER_LEAD_MIN` ahead. A tie goes to the card still ahead. */
 function findTimedCardBanner({ tables, now }: TodayBannerInputs): TimedCardBanner | undefined {
 	const currentMinute = getMinuteOfPlanningDate(now);
-	return listTimedCards(tables, now.planningDate)
+	const [nearest] = listTimedCards(tables, now.planningDate)
 		.map(({ card, time, minute }) => ({ kind: 'timedCard' as const, card, time, minutesUntil: minute - currentMinute }))
-		.filter(banner => banner.minutesUntil <= BANNER_LEAD_MIN)
 		.sort(
 			(first, second) =>
 				Math.abs(first.minutesUntil) - Math.abs(second.minutesUntil) || second.minutesUntil - first.minutesUntil,
-		)[0];
+		);
+	return nearest && nearest.minutesUntil <= BANNER_LEAD_MIN ? nearest : undefined;
 }
 
 export function isReturnAfterAbsence({ flags, now }: Pick<TodayBannerInputs, 'flags' | 'now'>): boolean {

@@ -39,6 +39,11 @@ describe('a timed card', () => {
 		expect(selectBanner(`${TODAY}T09:41`, { cards: [{ ...cards[0], ...fields }] })).toBeNull();
 	});
 
+	test('leaves once the next one is nearer, also while that is more than two hours ahead', () => {
+		const rows = { cards: [cards[0], buildTestCard('tablet', { plannedDate: TODAY, plannedTime: '22:30' })] };
+		expect(selectBanner(`${TODAY}T18:00`, rows)).toBeNull();
+	});
+
 	test('may be a virtual occurrence', () => {
 		const rows = buildTestSeries('tablets', { freq: 'daily', startDate: TODAY }, { plannedTime: '10:00' });
 		expect(selectBanner(`${TODAY}T09:41`, rows)).toMatchObject({ kind: 'timedCard', minutesUntil: 19 });
