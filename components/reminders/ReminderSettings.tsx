@@ -14,11 +14,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useMoment } from '@/hooks/useMoment';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
+import { useClosingHistory } from '@/hooks/useUpcomingReminders';
 import { isClosedAt } from '@/lib/dates/localTime';
 import { listActiveLocations } from '@/lib/location/activeLocations';
 import { planReminders } from '@/lib/reminders/planReminders';
 import { requestPermission } from '@/services/app/permissions';
-import { CLOSING_HISTORY_FLAG, parseFormerClosedPeriods } from '@/services/reminders/closingHistory';
 import { setDailyHandNotification } from '@/services/reminders/dailyHandNotification';
 import { selectSettings } from '@/store/selectors';
 import type { LocalTime } from '@/types/dates';
@@ -101,12 +101,9 @@ function NextReminderRow() {
 	const { t, formatInstant } = useFormatter();
 	const now = useMoment();
 	const tables = useAppStore(state => state.tables);
-	const closingHistory = useAppStore(state => state.flags[CLOSING_HISTORY_FLAG]);
+	const history = useClosingHistory();
 	// A single slot is not reserved, so it goes to the earliest notification.
-	const [next] = planReminders(tables, now, {
-		slotCount: 1,
-		formerClosedPeriods: parseFormerClosedPeriods(closingHistory),
-	});
+	const [next] = planReminders(tables, now, { slotCount: 1, history });
 	const value = next ? formatInstant(new Date(next.fireAtMs).toISOString()) : t('common.none');
 	return <Row icon="hourglass-half" label={t('reminders.settings.next')} value={value} />;
 }

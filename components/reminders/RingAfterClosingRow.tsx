@@ -28,7 +28,7 @@ export function RingAfterClosingRow({ schedule, frequency, onChange, isAlwaysSho
 	const settings = useAppStore(selectSettings);
 	const reminders = useUpcomingReminders(schedule, frequency);
 	const closedReminder = useUpcomingReminders({ ...schedule, ignoresClosingTime: true }, frequency).find(
-		({ type, fireAtMs }) => type !== 'extra' && findDeferral(fireAtMs, { current: settings, former: [] }) !== null,
+		({ type, fireAtMs }) => type !== 'extra' && findDeferral(fireAtMs, { current: settings }) !== null,
 	);
 	if (!closedReminder && !isAlwaysShown) return null;
 

@@ -103,12 +103,27 @@ function getNotificationId({ entries: [{ card, reminder }], fireAtMs }: PlannedN
 	return offsetMin === 0 ? `${name}:${card.id}` : `${name}-${offsetMin}:${card.id}`;
 }
 
+/** A plan reuses its entries until their cards change, so most notifications are the same after a write. */
+const notificationsByEntry = new WeakMap<CardReminder, { cacheKey: string; notification: CardNotification }>();
+
 export function buildNotifications(plan: PlannedNotification[], formatter: Formatter): CardNotification[] {
 	const translate = createCachingTranslator(formatter);
-	return plan.map(planned => {
+	const cacheKey = JSON.stringify([formatter.locale, formatter.today]);
+
+	function buildNotification(planned: PlannedNotification): CardNotification {
 		const body = buildBody(planned, formatter, translate);
 		if (planned.isAtLimit) body.text = translate('reminders.text.atLimit', { text: body.text });
 		return { id: getNotificationId(planned), fireAt: new Date(planned.fireAtMs).toISOString(), body };
+	}
+
+	return plan.map(planned => {
+		if (planned.isAtLimit || planned.entries.length > 1) return buildNotification(planned);
+		const [entry] = planned.entries;
+		const cached = notificationsByEntry.get(entry);
+		if (cached?.cacheKey === cacheKey) return cached.notification;
+		const notification = buildNotification(planned);
+		notificationsByEntry.set(entry, { cacheKey, notification });
+		return notification;
 	});
 }
 

@@ -2,20 +2,27 @@ import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import { DEFAULT_DEADLINE_OFFSETS_MIN, REPEAT_DELAYS_MIN, UNTIMED_REMINDER_TIME } from '@/config/reminders';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
-import { addDays } from '@/lib/dates/localDate';
+import { addDays, toLocalDate } from '@/lib/dates/localDate';
 import type { Card, CardFields } from '@/types/card';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Frequency } from '@/types/recurrence';
 
-import { type ClosingHistory, findDeadlineSummaryMs, findDeferral, toEpochMs } from './closingTime';
+import {
+	type ClosingHistory,
+	findClosedPeriod,
+	findDeadlineSummaryMs,
+	findDeferral,
+	isExemptAt,
+	toEpochMs,
+} from './closingTime';
 
 /** The fields with which the user chooses a card's reminders. */
 export type ReminderOptions = Pick<CardFields, 'reminderOffsets' | 'repeatsReminder' | 'ignoresClosingTime'>;
 
-/** The fields that decide when a card rings. A card that is not stored yet has no snooze and no extra reminder. */
+/** The fields that decide when a card rings. A card that is not stored yet lacks the optional ones. */
 export type ReminderSchedule = ReminderOptions &
 	Pick<CardFields, 'plannedDate' | 'plannedTime' | 'dueAt' | 'isDueAllDay'> &
-	Partial<Pick<Card, 'snoozeUntil' | 'extraReminderAt'>>;
+	Partial<Pick<Card, 'id' | 'ruleId' | 'lastTouchedAt' | 'snoozeUntil' | 'extraReminderAt'>>;
 
 /** The plan or deadline that a reminder is about. */
 export interface ReminderSubject {
@@ -130,15 +137,14 @@ function sortReminders(reminders: Reminder[]): Reminder[] {
 		.sort((first, second) => first.fireAtMs - second.fireAtMs);
 }
 
-/** Returns each time at which an open card with `schedule` rings, past ones included, earliest first. */
-export function listReminders(
+function listRemindersWithSummaries(
 	schedule: ReminderSchedule,
 	frequency: Frequency | undefined,
 	history: ClosingHistory,
 ): Reminder[] {
 	const { extraReminderAt, ignoresClosingTime, repeatsReminder } = schedule;
 	const deferReminders = (list: Reminder[]) =>
-		ignoresClosingTime ? list : list.flatMap(reminder => applyClosingTime(reminder, history));
+		list.flatMap(entry => (isExemptAt(schedule, history, entry.fireAtMs) ? entry : applyClosingTime(entry, history)));
 
 	const subject = findMainSubject(schedule);
 	const requested = listOffsetReminders(schedule, subject, frequency).filter(
@@ -155,4 +161,35 @@ export function listReminders(
 	}
 	if (repeatsReminder) reminders.push(...deferReminders(listRepeats(reminders)));
 	return sortReminders(reminders);
+}
+
+/** Returns the dates on which the summary of a former closed period has named the card as it now is. */
+function listFormerSummaryDates(
+	schedule: ReminderSchedule,
+	frequency: Frequency | undefined,
+	history: ClosingHistory,
+): LocalDate[] {
+	const { lastTouchedAt } = schedule;
+	if (!lastTouchedAt) return [];
+	return (history.former ?? []).flatMap(period =>
+		listRemindersWithSummaries(schedule, frequency, { current: period })
+			.filter(({ type, fireAtMs }) => type === 'summary' && findClosedPeriod(history, fireAtMs) === period)
+			.filter(({ fireAtMs }) => fireAtMs > Date.parse(lastTouchedAt))
+			.map(({ fireAtMs }) => toLocalDate(new Date(fireAtMs))),
+	);
+}
+
+/** Returns each time at which an open card with `schedule` rings, past ones included, earliest first. */
+export function listReminders(
+	schedule: ReminderSchedule,
+	frequency: Frequency | undefined,
+	history: ClosingHistory,
+): Reminder[] {
+	const reminders = listRemindersWithSummaries(schedule, frequency, history);
+	if (!history.former?.length || !reminders.some(({ type }) => type === 'summary')) return reminders;
+	// A card is in one summary an evening, also when the closing time has since been moved later.
+	const dates = listFormerSummaryDates(schedule, frequency, history);
+	return reminders.filter(
+		({ type, fireAtMs }) => type !== 'summary' || !dates.includes(toLocalDate(new Date(fireAtMs))),
+	);
 }

@@ -1,9 +1,10 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { MAX_CLOSING_TIME } from '@/config/limits';
 import { CLOSING_SUMMARY_LEAD_MIN, DEFERRED_REMINDER_TIME } from '@/config/reminders';
 import { addDays, toLocalDate } from '@/lib/dates/localDate';
 import { createLocalDateTime, isClosedAt, toLocalTime } from '@/lib/dates/localTime';
+import type { Card } from '@/types/card';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Settings } from '@/types/settings';
 
@@ -13,14 +14,24 @@ export interface FormerClosedPeriod extends ClosedPeriod {
 	replacedAtMs: number;
 }
 
+/** The value that `ignoresClosingTime` had until `replacedAtMs`. */
+export interface FormerExemption {
+	/** The id of a card, or the rule id for a template. */
+	ownerId: string;
+	ignoresClosingTime: boolean;
+	replacedAtMs: number;
+}
+
 /**
- * The closed period now and before its recent changes. A past reminder is judged by the period that applied at its
- * time, so a change neither drops one that waits for the morning nor defers one that has fired.
+ * The closed period, and the recent changes to it and to the cards' exemptions from it. A past reminder is judged by
+ * what applied at its time, so a change neither drops one that waits for the morning nor repeats one that has fired.
  */
 export interface ClosingHistory {
 	current: ClosedPeriod;
 	/** Oldest first. */
-	former: readonly FormerClosedPeriod[];
+	former?: readonly FormerClosedPeriod[];
+	/** Oldest first. */
+	formerExemptions?: readonly FormerExemption[];
 }
 
 /** The fire times that stand in for a time during the night. */
@@ -34,18 +45,21 @@ export function toEpochMs(date: LocalDate, time: LocalTime): number {
 	return new Date(createLocalDateTime(date, time)).getTime();
 }
 
-/** Returns `former` with `period` appended, without the entries that can no longer affect a reminder. */
-export function appendClosedPeriod(
-	former: readonly FormerClosedPeriod[],
-	{ closingTime, dayStartTime }: ClosedPeriod,
-	nowMs: number,
-): FormerClosedPeriod[] {
-	const recent = former.filter(({ replacedAtMs }) => replacedAtMs <= nowMs && replacedAtMs > nowMs - millisecondsInDay);
-	return [...recent, { closingTime, dayStartTime, replacedAtMs: nowMs }];
+/** Returns the closed period that applied, or will apply, at `timeMs`. */
+export function findClosedPeriod({ current, former }: ClosingHistory, timeMs: number): ClosedPeriod {
+	return former?.find(({ replacedAtMs }) => timeMs <= replacedAtMs) ?? current;
 }
 
-function findClosedPeriod({ current, former }: ClosingHistory, timeMs: number): ClosedPeriod {
-	return former.find(({ replacedAtMs }) => timeMs <= replacedAtMs) ?? current;
+/** Returns the value that `card.ignoresClosingTime` had, or will have, at `timeMs`. */
+export function isExemptAt(
+	card: Pick<Card, 'ignoresClosingTime'> & Partial<Pick<Card, 'id' | 'ruleId'>>,
+	{ formerExemptions }: ClosingHistory,
+	timeMs: number,
+): boolean {
+	const formerExemption = formerExemptions?.find(
+		({ ownerId, replacedAtMs }) => timeMs <= replacedAtMs && (ownerId === card.id || ownerId === card.ruleId),
+	);
+	return (formerExemption ?? card).ignoresClosingTime;
 }
 
 function getNightTimes(date: LocalDate, time: LocalTime, { closingTime }: ClosedPeriod): NightTimes {

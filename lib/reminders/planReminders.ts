@@ -4,26 +4,25 @@ import { RESERVED_SLOT_DAY_COUNT, RESERVED_SLOT_RATIO } from '@/config/reminders
 import { findRule } from '@/lib/cards/findCard';
 import { addDays } from '@/lib/dates/localDate';
 import { listStoredOpenCards } from '@/lib/deck/listOpenCards';
+import { findNextOccurrence, listOccurrences } from '@/lib/recurrence/occurrenceDates';
 import { getLeadDays, listSeries, type Series } from '@/lib/series/listSeries';
-import { findVirtualOccurrence, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
+import { getOccurrence, isVirtualDate } from '@/lib/series/virtualOccurrences';
 import type { Card } from '@/types/card';
 import type { LocalDate, Moment } from '@/types/dates';
-import type { Frequency } from '@/types/recurrence';
+import type { RecurrenceRule } from '@/types/recurrence';
 import type { Tables } from '@/types/tables';
 
 import { isFrequent, listReminders, type Reminder } from './cardReminders';
-import { type ClosingHistory, type FormerClosedPeriod, toEpochMs } from './closingTime';
+import { type ClosingHistory, toEpochMs } from './closingTime';
 
 /** Series are expanded over each of these spans in turn, until their reminders fill the slots. */
 const EXPANSION_DAY_COUNTS = [15, 30, 60, 120, 240, 480, 730];
 
-/** Which reminders get the reserved slots. A lower rank goes first, and `unreserved` gets none. */
-const RANKS = { firstDeadlineAlert: 0, reserved: 1, unreserved: 2 };
-
 export interface CardReminder {
 	card: Card;
 	reminder: Reminder;
-	rank: number;
+	/** False for the regular reminders of a daily or weekly series, which get no reserved slot. */
+	canReserveSlot: boolean;
 }
 
 export interface PlannedNotification {
@@ -37,7 +36,8 @@ export interface PlannedNotification {
 export interface PlanOptions {
 	/** The greatest number of notifications to return. */
 	slotCount: number;
-	formerClosedPeriods?: readonly FormerClosedPeriod[];
+	/** Defaults to the closed period of the settings, with no changes. */
+	history?: ClosingHistory;
 }
 
 interface PlanInput {
@@ -49,63 +49,89 @@ interface PlanInput {
 	cacheKey: string;
 }
 
-const reminderCache = new WeakMap<Card, { cacheKey: string; frequency?: Frequency; reminders: Reminder[] }>();
-
-/** Caches `listReminders`, because every write plans again and changes few cards. */
-function listCachedReminders({ history, cacheKey }: PlanInput, card: Card, frequency?: Frequency): Reminder[] {
-	const entry = reminderCache.get(card);
-	if (entry?.cacheKey === cacheKey && entry.frequency === frequency) return entry.reminders;
-	const reminders = listReminders(card, frequency, history);
-	reminderCache.set(card, { cacheKey, frequency, reminders });
-	return reminders;
+/** The reminders of a series' dates, virtual or not, as far as a plan has needed them. */
+interface SeriesExpansion {
+	cacheKey: string;
+	template: Card;
+	/** Null when the series has no reminders. */
+	leadDayCount: number | null;
+	/** The reminders that each of `EXPANSION_DAY_COUNTS` adds. */
+	spans: CardReminder[][];
+	nextDate: LocalDate;
 }
 
-function listUpcomingReminders(input: PlanInput, card: Card): CardReminder[] {
-	const { tables, nowMs } = input;
-	if (card.plannedDate === null && card.dueAt === null && card.extraReminderAt === null) return [];
-	const frequency = findRule(tables, card)?.freq;
-	const upcoming = listCachedReminders(input, card, frequency).filter(({ fireAtMs }) => fireAtMs > nowMs);
-	if (upcoming.length === 0) return [];
-	const firstDeadlineAlert = upcoming.find(({ subject }) => subject?.kind === 'due');
+// Every write plans again and changes few cards and rules, so the reminders of each are cached by its identity.
+const remindersByCard = new WeakMap<Card, { cacheKey: string; isRoutine: boolean; entries: CardReminder[] }>();
+const expansionsByRule = new WeakMap<RecurrenceRule, SeriesExpansion>();
 
-	function getRank(reminder: Reminder): number {
-		const isDistant = reminder.fireAtMs > nowMs + RESERVED_SLOT_DAY_COUNT * millisecondsInDay;
-		if (isDistant || (isFrequent(frequency) && reminder.type !== 'extra')) return RANKS.unreserved;
-		return reminder === firstDeadlineAlert ? RANKS.firstDeadlineAlert : RANKS.reserved;
+function listCardReminders({ history, cacheKey }: PlanInput, card: Card, rule?: RecurrenceRule): CardReminder[] {
+	const isRoutine = isFrequent(rule?.freq);
+	const cached = remindersByCard.get(card);
+	if (cached?.cacheKey === cacheKey && cached.isRoutine === isRoutine) return cached.entries;
+	const entries = listReminders(card, rule?.freq, history).map(reminder => ({
+		card,
+		reminder,
+		canReserveSlot: !isRoutine || reminder.type === 'extra',
+	}));
+	remindersByCard.set(card, { cacheKey, isRoutine, entries });
+	return entries;
+}
+
+/** Returns by how many days a reminder of `series` can precede its occurrence, or null if it has no reminders. */
+function findReminderLeadDayCount(input: PlanInput, series: Series): number | null {
+	const date = findNextOccurrence(series.rule, series.currentDate ?? input.today);
+	if (date === null) return null;
+	const [first] = listCardReminders(input, getOccurrence(series, date), series.rule);
+	if (!first) return null;
+	// This occurrence's run-up may be cut short, and DST can add a day.
+	const leadMs = toEpochMs(date, '00:00') - first.reminder.fireAtMs;
+	return Math.max(0, Math.ceil(leadMs / millisecondsInDay)) + getLeadDays(series) + 1;
+}
+
+function getSeriesExpansion(input: PlanInput, series: Series): SeriesExpansion {
+	const { rule, template, currentDate } = series;
+	const cacheKey = `${input.cacheKey} ${input.today} ${currentDate}`;
+	let expansion = expansionsByRule.get(rule);
+	if (expansion?.cacheKey !== cacheKey || expansion.template !== template) {
+		const leadDayCount = findReminderLeadDayCount(input, series);
+		expansion = { cacheKey, template, leadDayCount, spans: [], nextDate: currentDate ?? input.today };
+		expansionsByRule.set(rule, expansion);
 	}
-
-	return upcoming.map(reminder => ({ card, reminder, rank: getRank(reminder) }));
+	return expansion;
 }
 
-/** Returns a function that lists the reminders of further occurrences, up to all that fire within `dayCount` days. */
-function createSeriesExpander(input: PlanInput, series: Series): (dayCount: number) => CardReminder[] {
-	const { tables, today } = input;
-	const sample = findVirtualOccurrence(tables, series);
-	const frequency = series.rule.freq;
-	const [firstReminder] = sample ? listCachedReminders(input, sample, frequency) : [];
-	if (!sample || !firstReminder) return () => [];
-
-	// A reminder can precede its occurrence by weeks. The sample's run-up may be cut short, and DST can add a day.
-	const leadMs = toEpochMs(sample.occurrenceDate, '00:00') - firstReminder.fireAtMs;
-	const leadDayCount = Math.max(0, Math.ceil(leadMs / millisecondsInDay)) + getLeadDays(series) + 1;
-	let start = series.currentDate ?? today;
-
-	return dayCount => {
-		const spanDayCount = isFrequent(frequency) ? dayCount : Math.max(dayCount, RESERVED_SLOT_DAY_COUNT);
-		const end = addDays(today, spanDayCount + leadDayCount);
-		const occurrences = start > end ? [] : listVirtualOccurrences(tables, series, start, end);
-		start = addDays(end, 1);
-		return occurrences.flatMap(card => listUpcomingReminders(input, card));
-	};
+/** Returns the reminders of the virtual occurrences in the span at `spanIndex`. Ask for the spans in order. */
+function listSeriesReminders(input: PlanInput, series: Series, spanIndex: number, dayCount: number): CardReminder[] {
+	const { rule } = series;
+	const expansion = getSeriesExpansion(input, series);
+	if (expansion.leadDayCount === null) return [];
+	let span = expansion.spans[spanIndex];
+	if (!span) {
+		const spanDayCount = isFrequent(rule.freq) ? dayCount : Math.max(dayCount, RESERVED_SLOT_DAY_COUNT);
+		const end = addDays(input.today, spanDayCount + expansion.leadDayCount);
+		const dates = expansion.nextDate > end ? [] : listOccurrences(rule, expansion.nextDate, end);
+		span = dates.flatMap(date => listCardReminders(input, getOccurrence(series, date), rule));
+		expansion.spans.push(span);
+		expansion.nextDate = addDays(end, 1);
+	}
+	return span.filter(({ card }) => card.occurrenceDate && isVirtualDate(input.tables, series, card.occurrenceDate));
 }
 
 /** Returns the upcoming reminders of the stored cards, and of enough occurrences to exceed `slotCount`. */
 function listCandidates(input: PlanInput, slotCount: number): CardReminder[] {
 	const { tables, today, nowMs } = input;
-	const expanders = listSeries(tables, today).map(series => createSeriesExpander(input, series));
-	let candidates = listStoredOpenCards(tables, today).flatMap(card => listUpcomingReminders(input, card));
-	for (const dayCount of EXPANSION_DAY_COUNTS) {
-		candidates = candidates.concat(expanders.flatMap(expandSeries => expandSeries(dayCount)));
+	const candidates: CardReminder[] = [];
+	function addUpcoming(entries: CardReminder[]): void {
+		for (const entry of entries) if (entry.reminder.fireAtMs > nowMs) candidates.push(entry);
+	}
+
+	for (const card of listStoredOpenCards(tables, today)) {
+		if (card.plannedDate === null && card.dueAt === null && card.extraReminderAt === null) continue;
+		addUpcoming(listCardReminders(input, card, findRule(tables, card)));
+	}
+	for (const [spanIndex, dayCount] of EXPANSION_DAY_COUNTS.entries()) {
+		for (const series of listSeries(tables, today))
+			addUpcoming(listSeriesReminders(input, series, spanIndex, dayCount));
 		const endMs = nowMs + dayCount * millisecondsInDay;
 		const expanded = candidates.filter(({ reminder }) => reminder.fireAtMs <= endMs && reminder.type !== 'summary');
 		if (expanded.length > slotCount) break;
@@ -131,34 +157,43 @@ function groupNotifications(candidates: CardReminder[]): PlannedNotification[] {
 	return notifications.sort((first, second) => first.fireAtMs - second.fireAtMs);
 }
 
-/** Fills the reserved slots by rank, and all other slots with the earliest of the remaining `notifications`. */
-function allocateSlots(notifications: PlannedNotification[], slotCount: number): PlannedNotification[] {
-	if (notifications.length <= slotCount) return notifications;
-	const listRanked = (rank: number) => notifications.filter(({ entries }) => entries.some(each => each.rank === rank));
-	const ranked = new Set([...listRanked(RANKS.firstDeadlineAlert), ...listRanked(RANKS.reserved)]);
-	const reserved = [...ranked].slice(0, Math.floor(slotCount * RESERVED_SLOT_RATIO));
-	const reservedSet = new Set(reserved);
-	const others = notifications.filter(entry => !reservedSet.has(entry)).slice(0, slotCount - reserved.length);
+/** Returns those of the sorted `notifications` that may take a reserved slot, each deadline's first alert first. */
+function listReservable(notifications: PlannedNotification[], nowMs: number): PlannedNotification[] {
+	const endMs = nowMs + RESERVED_SLOT_DAY_COUNT * millisecondsInDay;
+	const alertedCards = new Set<Card>();
+	const firstAlerts: PlannedNotification[] = [];
+	const others: PlannedNotification[] = [];
+	for (const notification of notifications) {
+		if (notification.fireAtMs > endMs) break;
+		const entries = notification.entries.filter(entry => entry.canReserveSlot);
+		if (entries.length === 0) continue;
+		const unalerted = entries.filter(
+			({ card, reminder }) => reminder.subject?.kind === 'due' && !alertedCards.has(card),
+		);
+		for (const { card } of unalerted) alertedCards.add(card);
+		(unalerted.length > 0 ? firstAlerts : others).push(notification);
+	}
+	return firstAlerts.concat(others);
+}
 
-	const selected = new Set([...reserved, ...others]);
-	const lastOther = others.at(-1);
-	return notifications
-		.filter(entry => selected.has(entry))
-		.map(entry => (entry === lastOther ? { ...entry, isAtLimit: true } : entry));
+/** Fills the reserved slots first, and all other slots with the earliest of the remaining `notifications`. */
+function allocateSlots(notifications: PlannedNotification[], slotCount: number, nowMs: number): PlannedNotification[] {
+	if (notifications.length <= slotCount) return notifications;
+	const selected = new Set(listReservable(notifications, nowMs).slice(0, Math.floor(slotCount * RESERVED_SLOT_RATIO)));
+	for (const notification of notifications) {
+		if (selected.size === slotCount) break;
+		if (selected.has(notification)) continue;
+		selected.add(notification);
+		notification.isAtLimit = selected.size === slotCount;
+	}
+	return notifications.filter(notification => selected.has(notification));
 }
 
 /** Returns the notifications to have pending for the open cards and the future occurrences, earliest first. */
-export function planReminders(
-	tables: Tables,
-	now: Moment,
-	{ slotCount, formerClosedPeriods = [] }: PlanOptions,
-): PlannedNotification[] {
+export function planReminders(tables: Tables, now: Moment, options: PlanOptions): PlannedNotification[] {
+	const { slotCount, history = { current: tables.settings } } = options;
 	const nowMs = Date.parse(now.instant);
-	// An entry from the future is left over from before the clock was set back.
-	const former = formerClosedPeriods.filter(({ replacedAtMs }) => replacedAtMs <= nowMs);
-	const { closingTime, dayStartTime } = tables.settings;
-	const history = { current: { closingTime, dayStartTime }, former };
 	const cacheKey = JSON.stringify([history, new Date(nowMs).getTimezoneOffset()]);
 	const input = { tables, today: now.planningDate, nowMs, history, cacheKey };
-	return allocateSlots(groupNotifications(listCandidates(input, slotCount)), slotCount);
+	return allocateSlots(groupNotifications(listCandidates(input, slotCount)), slotCount, nowMs);
 }

@@ -30,7 +30,7 @@ function findReminderOn({ tables }: Draft, card: Card, date: LocalDate): Reminde
 	const { settings } = tables;
 	const startMs = toEpochMs(date, settings.dayStartTime);
 	const endMs = toEpochMs(addDays(date, 1), '00:00');
-	return listReminders(card, findRule(tables, card)?.freq, { current: settings, former: [] }).find(
+	return listReminders(card, findRule(tables, card)?.freq, { current: settings }).find(
 		({ type, fireAtMs }) => type !== 'summary' && fireAtMs >= startMs && fireAtMs < endMs,
 	);
 }

@@ -26,7 +26,7 @@ function isAlertDue(previous: GeofenceState | undefined, event: GeofenceEvent, n
 function sendAlert({ adapters, store }: AppContext, card: Card, location: LocationReminder): Promise<void> {
 	const { clock, notifier } = adapters;
 	const state = store.getState();
-	const history = { current: state.tables.settings, former: [] };
+	const history = { current: state.tables.settings };
 	const deferral = card.ignoresClosingTime ? null : findDeferral(clock.getNow().getTime(), history);
 	const formatter = createFormatter(selectLocale(state), state.planningDate);
 	const body = buildLocationAlertBody(card, location, deferral !== null, formatter);

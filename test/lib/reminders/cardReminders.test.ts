@@ -11,7 +11,7 @@ const planAt = (plannedTime, plannedDate = TODAY) => ({ plannedDate, plannedTime
 
 /** Returns each reminder as `DD HH:mm`, followed by "summary" for a line of the closing summary. */
 function listFireTimes(fields, { closingTime = '22:00', dayStartTime = '00:00', frequency } = {}) {
-	const history = { current: { closingTime, dayStartTime }, former: [] };
+	const history = { current: { closingTime, dayStartTime } };
 	return listReminders(buildTestCard('Card', fields), frequency, history).map(({ type, fireAtMs }) => {
 		const dayAndTime = toLocalDateTime(fireAtMs).slice(8).replace('T', ' ');
 		return type === 'summary' ? `${dayAndTime} summary` : dayAndTime;

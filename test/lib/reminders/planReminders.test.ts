@@ -192,7 +192,7 @@ test('the plan of daily and weekly series equals the earliest reminders of all t
 			const tables = buildTables(rows);
 			const expected = listSeries(tables, TODAY)
 				.flatMap(series => listVirtualOccurrences(tables, series, '2026-01-01', '2029-01-01'))
-				.flatMap(card => listReminders(card, 'daily', { current: tables.settings, former: [] }))
+				.flatMap(card => listReminders(card, 'daily', { current: tables.settings }))
 				.map(({ fireAtMs }) => toLocalDateTime(fireAtMs))
 				.filter(fireTime => fireTime > NOW);
 			expect(listFireTimes(rows)).toEqual(expected.sort().slice(0, SLOT_COUNT));

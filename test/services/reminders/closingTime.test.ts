@@ -1,11 +1,14 @@
 import { buildDeadline } from '@/lib/cards/deadline';
 import { completeCard } from '@/services/cards/completeCard';
+import { updateCard } from '@/services/cards/updateCard';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { listPendingTimes, startPermittedApp } from '@/test/support/reminders';
 
 const TODAY = '2027-01-13';
 const NEXT_MORNING = '2027-01-14T08:00';
+
+const buildDailySeries = fields => buildTestSeries('Pills', { freq: 'daily', startDate: TODAY }, fields);
 
 describe('changing the closing time', () => {
 	async function changeClosingTime({ from, to, at, plannedTime = '21:30' }) {
@@ -45,6 +48,46 @@ describe('changing the closing time', () => {
 	test('does not defer a reminder that has fired', async () => {
 		const app = await changeClosingTime({ from: '22:00', to: '21:00', at: '21:45' });
 		expect(listPendingTimes(app.fakes)).toEqual([]);
+	});
+
+	test('does not repeat a closing summary that has fired', async () => {
+		const app = await changeClosingTime({ from: '21:00', to: '22:00', at: '20:50', plannedTime: '22:30' });
+		expect(listPendingTimes(app.fakes)).toEqual([NEXT_MORNING]);
+	});
+
+	test('moves a closing summary that is still ahead', async () => {
+		const app = await changeClosingTime({ from: '21:00', to: '22:00', at: '20:30', plannedTime: '22:30' });
+		expect(listPendingTimes(app.fakes)).toEqual([`${TODAY}T21:45`, NEXT_MORNING]);
+	});
+
+	test('gives a second closing summary to a card that was edited after the first', async () => {
+		const app = await changeClosingTime({ from: '21:00', to: '22:00', at: '20:50', plannedTime: null });
+		await updateCard(app.context, 'Call', { plannedTime: '22:30' });
+		await app.waitUntilIdle();
+		expect(listPendingTimes(app.fakes)).toEqual([`${TODAY}T21:45`, NEXT_MORNING]);
+	});
+});
+
+describe.each([
+	['a card', 'Pills', undefined, fields => ({ cards: [buildTestCard('Pills', { plannedDate: TODAY, ...fields })] })],
+	['one occurrence', `Pills_${TODAY}`, 'single', buildDailySeries],
+	['a series', `Pills_${TODAY}`, 'series', buildDailySeries],
+])('switching ignoresClosingTime of %s after its 22:30 reminder time', (_, cardId, scope, buildRows) => {
+	async function listTimesAfterSwitch(ignoresClosingTime) {
+		const rows = buildRows({ plannedTime: '22:30', ignoresClosingTime: !ignoresClosingTime });
+		const app = await startPermittedApp({ rows, now: `${TODAY}T22:10` });
+		await app.setClock(`${TODAY}T22:40`);
+		await updateCard(app.context, cardId, { ignoresClosingTime }, { scope });
+		await app.waitUntilIdle();
+		return listPendingTimes(app.fakes);
+	}
+
+	test('on keeps the reminder that waits for the morning', async () => {
+		expect(await listTimesAfterSwitch(true)).toContain(NEXT_MORNING);
+	});
+
+	test('off does not repeat the reminder that has fired', async () => {
+		expect(await listTimesAfterSwitch(false)).not.toContain(NEXT_MORNING);
 	});
 });
 

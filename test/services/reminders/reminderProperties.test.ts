@@ -32,6 +32,7 @@ const cardArbitrary = fc.record({
 	dueDate: fc.option(dateArbitrary),
 	dueTime: fc.option(timeArbitrary),
 	snoozeUntil: fc.option(dateArbitrary, { freq: 2 }),
+	extraReminderTime: fc.option(timeArbitrary, { freq: 2 }),
 	options: optionsArbitrary,
 });
 
@@ -54,9 +55,11 @@ const scenarioArbitrary = fc.record({
 });
 
 function startScenario({ cards, series, nowTime, pendingLimit, ...settings }) {
-	const cardRows = cards.map(({ plan, dueDate, dueTime, snoozeUntil, options }, index) =>
-		buildTestCard(`Card${index}`, { ...plan, ...buildDeadline(dueDate, dueTime), snoozeUntil, ...options }),
-	);
+	const cardRows = cards.map(({ plan, dueDate, dueTime, snoozeUntil, extraReminderTime, options }, index) => {
+		const extraReminderAt = extraReminderTime && new Date(`${TODAY}T${extraReminderTime}`).toISOString();
+		const deadline = buildDeadline(dueDate, dueTime);
+		return buildTestCard(`Card${index}`, { ...plan, ...deadline, snoozeUntil, extraReminderAt, ...options });
+	});
 	const seriesRows = series.map(({ freq, startDate, plannedTime, dueTime, options }, index) => {
 		const deadline = buildDeadline(dueTime && startDate, dueTime);
 		return buildTestSeries(`Series${index}`, { freq, startDate }, { plannedTime, ...deadline, ...options });
@@ -97,12 +100,13 @@ test('with default reminders, every deadline more than a day ahead has an alert 
 		expect(deadlines.filter(card => !isAlerted(card))).toEqual([]);
 	}));
 
-test('no notification falls in the closed period unless its card asks', () =>
+test('no notification falls in the closed period unless its card asks, with ignoresClosingTime or extraReminderAt', () =>
 	assertProperty(async (app, { pending }) => {
 		const { settings } = app.state.tables;
 		for (const { fireAt, body } of pending) {
 			if (!isClosedAt(getTimePart(toLocalDateTime(fireAt)), settings)) continue;
-			expect(await app.getCard(body.cardId)).toMatchObject({ ignoresClosingTime: true });
+			const { ignoresClosingTime, extraReminderAt } = await app.getCard(body.cardId);
+			expect(ignoresClosingTime || extraReminderAt === fireAt).toBe(true);
 		}
 	}));
 
