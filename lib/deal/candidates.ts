@@ -3,6 +3,7 @@ import { getDueDate } from '@/lib/cards/deadline';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { listOpenCards, listStoredOpenCards } from '@/lib/deck/listOpenCards';
 import { listSeries } from '@/lib/series/listSeries';
+import { listSupersededOccurrences } from '@/lib/series/supersededOccurrences';
 import { findCurrentVirtualOccurrence } from '@/lib/series/virtualOccurrences';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
@@ -34,9 +35,11 @@ export const listCardsOutsideHand = memoizeSelector((tables, today): readonly Ca
 	);
 });
 
-export const listDealCandidates = memoizeSelector((tables, today): readonly Card[] =>
-	listCardsOutsideHand(tables, today).filter(card => !isPlannedLater(card, today)),
-);
+/** Returns the cards that can be dealt on `date`, which may be ahead. Occurrences that have lapsed by then cannot. */
+export const listDealCandidates = memoizeSelector((tables, date): readonly Card[] => {
+	const lapsedCards = new Set<Card>(listSupersededOccurrences(tables, date));
+	return listCardsOutsideHand(tables, date).filter(card => !isPlannedLater(card, date) && !lapsedCards.has(card));
+});
 
 /** Drops the `cards` with a tag whose schedule excludes `date`, unless they are planned for it or due by it. */
 export function filterByTagSchedules(tables: Tables, date: LocalDate, cards: readonly Card[]): readonly Card[] {

@@ -1,5 +1,3 @@
-import { listSupersededOccurrences } from '@/lib/series/supersededOccurrences';
-import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
@@ -16,12 +14,6 @@ export interface DealOptions {
 	excludedCardIds?: readonly string[];
 }
 
-/** Returns the deal candidates on `date`, which may be ahead: occurrences that will have lapsed are left out. */
-export const listCandidatesOn = memoizeSelector((tables, date): readonly Card[] => {
-	const lapsedCards = new Set<Card>(listSupersededOccurrences(tables, date));
-	return listDealCandidates(tables, date).filter(card => !lapsedCards.has(card));
-});
-
 /**
  * Returns the first deal of `date` in hand order. It takes the pinned candidates whatever the budget, then fills up to
  * `dealSize` by score.
@@ -31,7 +23,7 @@ export function selectDeal(tables: Tables, date: LocalDate, options: DealOptions
 	const { dealSize, budgetMin } = tables.settings;
 	const isPinned = (card: Card) => (pinnedCardIds ? pinnedCardIds.includes(card.id) : card.pinnedDate === date);
 
-	const candidates = listCandidatesOn(tables, date);
+	const candidates = listDealCandidates(tables, date);
 	const pinnedCards = candidates.filter(isPinned);
 	const otherCandidates = candidates.filter(card => !isPinned(card) && !excludedCardIds.includes(card.id));
 	const scoredCards = pickCards(tables, date, filterByTagSchedules(tables, date, otherCandidates), {

@@ -1,10 +1,10 @@
 import { isPlannedLater } from '@/lib/cards/cardState';
 import { getDueDate } from '@/lib/cards/deadline';
-import { filterByTagSchedules } from '@/lib/deal/candidates';
+import { filterByTagSchedules, listDealCandidates } from '@/lib/deal/candidates';
 import { compareHandTimes } from '@/lib/deal/hand';
 import { getBudgetCost, pickCards, sumBudgetCosts } from '@/lib/deal/pickCards';
 import { rankCards } from '@/lib/deal/rankCards';
-import { listCandidatesOn, selectDeal } from '@/lib/deal/selectDeal';
+import { selectDeal } from '@/lib/deal/selectDeal';
 import { listDeckCards } from '@/lib/deck/listOpenCards';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
@@ -24,7 +24,7 @@ export interface HandPreview {
 
 /** Returns every card that the user can pick for `date`: the deal's candidates, and the cards planned after it. */
 export const listPickableCards = memoizeSelector((tables, date): readonly Card[] => [
-	...listCandidatesOn(tables, date),
+	...listDealCandidates(tables, date),
 	...listDeckCards(tables, date).filter(card => isPlannedLater(card, date)),
 ]);
 
@@ -49,7 +49,7 @@ function listIds(cards: readonly Card[]): string[] {
 
 /** Returns the cards that the deal could take besides `cards`. */
 function listOtherCandidates(tables: Tables, date: LocalDate, cards: readonly Card[]): Card[] {
-	return omitCards(filterByTagSchedules(tables, date, listCandidatesOn(tables, date)), listIds(cards));
+	return omitCards(filterByTagSchedules(tables, date, listDealCandidates(tables, date)), listIds(cards));
 }
 
 function getRemainingMin(tables: Tables, cards: readonly Card[]): number {
@@ -122,7 +122,7 @@ export function pinPreviewCard(tables: Tables, preview: HandPreview, cardId: str
 
 /** Returns the cards planned or due on `date` that are not among the preview's `cards`, by time, untimed first. */
 export function listUndealtPlans(tables: Tables, date: LocalDate, cards: readonly Card[]): Card[] {
-	const plans = listCandidatesOn(tables, date).filter(card => card.plannedDate === date || getDueDate(card) === date);
+	const plans = listDealCandidates(tables, date).filter(card => card.plannedDate === date || getDueDate(card) === date);
 	return rankCards(tables, date, omitCards(plans, listIds(cards))).sort((first, second) =>
 		compareHandTimes(first, second, date),
 	);

@@ -4,6 +4,7 @@ import { findActiveSession, findSessionCard } from '@/lib/focus/sessionState';
 import { getRemainingMs } from '@/lib/focus/sessionTime';
 import type { AppContext } from '@/services/app/AppContext';
 import { startReconciler } from '@/services/app/backgroundTasks';
+import { refreshDay } from '@/services/hand/refreshDay';
 import type { AppState } from '@/store/appStore';
 import type { LocalTime } from '@/types/dates';
 
@@ -22,7 +23,8 @@ function isUndoPending({ tables, toast }: AppState): boolean {
 function selectInputs(state: AppState): unknown[] {
 	const session = findActiveSession(state.tables);
 	if (!session) return [];
-	return [session, findSessionCard(state.tables, session), state.time, state.isForeground, isUndoPending(state)];
+	const { tables, calendarDate, time, isForeground } = state;
+	return [session, findSessionCard(tables, session), calendarDate, time, isForeground, isUndoPending(state)];
 }
 
 /** Logs the active session once it is over. It waits for the foreground, where the user can see the result. */
@@ -35,6 +37,9 @@ export function startSessionLogging(context: AppContext): void {
 		// A rollback changes the inputs, so a failed write would otherwise be retried without pause.
 		if (!state.isForeground || isUndoPending(state) || state.time === failureTime) return;
 		failureTime = (await logEndedSession(context)) ? undefined : state.time;
+		// The session may have kept an occurrence from lapsing.
+		if (findActiveSession(state.tables) && !findActiveSession(context.store.getState().tables))
+			await refreshDay(context);
 	}
 
 	/** The store's time changes once a minute, so the last minute needs a timeout. */

@@ -16,6 +16,7 @@ import { purgeCard } from '@/services/cards/purgeCards';
 import { listDeletedCards, restoreCard } from '@/services/cards/softDeleteCard';
 import { pauseFocus, resumeFocus, stopFocus } from '@/services/focus/sessionActions';
 import { dealAdditionalCards, dealCardOverBudget } from '@/services/hand/dealAdditionalCards';
+import { refreshDay } from '@/services/hand/refreshDay';
 import { importCards } from '@/services/import/importCards';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { parseContents } from '@/test/support/importFiles';
@@ -90,7 +91,10 @@ export const APP_ACTIONS = {
 	async undo({ app, context, model }) {
 		const { toast } = app.state;
 		if (!toast?.undoChanges) return;
-		if (isSuccess(await undoAction(context, toast.id))) model.undo(toast.id);
+		if (!isSuccess(await undoAction(context, toast.id))) return;
+		model.undo(toast.id);
+		// An occurrence that an undo reopens after a change of date lapses with the next clock tick.
+		await refreshDay(context);
 	},
 
 	async replaceWithBackup(world) {

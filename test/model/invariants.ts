@@ -8,7 +8,7 @@ import { listOpenCards } from '@/lib/deck/listOpenCards';
 import { shouldKeepPending } from '@/lib/reminders/notificationValidity';
 import { TABLE_NAMES } from '@/lib/tables/changeSet';
 import { readMoment } from '@/services/actions/syncClock';
-import { planNotifications } from '@/services/reminders/reconcileNotifications';
+import { createPlan, translatePlan } from '@/services/reminders/reconcileNotifications';
 import { buildTables } from '@/test/support/buildTables';
 
 function isRunning(session) {
@@ -81,7 +81,7 @@ function* findCardViolations({ rows, model }, { deck, calendar }) {
 	}
 }
 
-/** An untouched series never has two open cards that have arrived. A card in focus today stays until it is over. */
+/** An untouched series never has two open cards that have arrived. A card in focus today stays, but is not dealt. */
 function* findDoubledSeries({ app, rows, model }) {
 	const today = app.state.planningDate;
 	const recentSessions = rows.focusSessions.filter(
@@ -90,7 +90,7 @@ function* findDoubledSeries({ app, rows, model }) {
 	const arrivedRuleIds = app
 		.select(listOpenCards)
 		.filter(card => card.ruleId !== null && !model.touchedRuleIds.has(card.ruleId) && card.plannedDate <= today)
-		.filter(card => !recentSessions.some(session => session.cardId === card.id))
+		.filter(card => card.lastDealtDate === today || !recentSessions.some(session => session.cardId === card.id))
 		.map(card => card.ruleId);
 	if (new Set(arrivedRuleIds).size !== arrivedRuleIds.length) yield `a series is doubled in ${arrivedRuleIds}`;
 }
@@ -102,7 +102,9 @@ function* findReminderViolations({ app }, databaseTables) {
 	const retained = pending.filter(notification => shouldKeepPending(databaseTables, now, notification));
 	const toKey = ({ id, fireAt }) => `${id} at ${fireAt}`;
 	const pendingKeys = new Set(pending.map(toKey));
-	const expectedKeys = new Set([...retained, ...planNotifications(app.context, retained.length)].map(toKey));
+	const expectedKeys = new Set(
+		[...retained, ...translatePlan(app.context, createPlan(app.context, retained.length))].map(toKey),
+	);
 	for (const key of expectedKeys) if (!pendingKeys.has(key)) yield `${key} is not scheduled`;
 	for (const key of pendingKeys) if (!expectedKeys.has(key)) yield `${key} is stale`;
 }

@@ -5,6 +5,7 @@ import { restoreCard, softDeleteCard } from '@/services/cards/softDeleteCard';
 import { setStepDone } from '@/services/cards/steps';
 import { updateCard } from '@/services/cards/updateCard';
 import { startFocus } from '@/services/focus/sessionActions';
+import { dealAdditionalCards } from '@/services/hand/dealAdditionalCards';
 import { setRecurrence } from '@/services/series/seriesActions';
 import { setTimeZone, TEST_TIME_ZONES } from '@/test/support/timeZones';
 
@@ -118,6 +119,33 @@ describe('missed occurrences', () => {
 			await app.setClock(`2027-01-${day + 1}T09:00`);
 		}
 		expect(listOpenIds(app)).toEqual(['s_2027-01-16']);
+	});
+
+	test('one whose session ran out while the app was closed does not stay beside the next', async () => {
+		const app = await startSeriesApp(DAILY);
+		await startFocus(app.context, TODAY_ID, 25);
+		await app.relaunch('2027-01-14T09:00');
+		expect(listOpenIds(app)).toEqual(['s_2027-01-14']);
+	});
+
+	async function focusAcrossMidnight() {
+		const app = await startSeriesApp(DAILY, { now: '2027-01-13T23:50' });
+		await startFocus(app.context, TODAY_ID, 25);
+		await app.setClock('2027-01-14T00:01');
+		return app;
+	}
+
+	test('one in focus at midnight can still be completed after the session', async () => {
+		const app = await focusAcrossMidnight();
+		await app.setClock('2027-01-14T00:20');
+		await app.setClock('2027-01-14T00:21');
+		expect(listOpenIds(app)).toContain(TODAY_ID);
+	});
+
+	test('one in focus at midnight is not dealt', async () => {
+		const app = await focusAcrossMidnight();
+		await dealAdditionalCards(app.context);
+		expect(app.state.tables.hands.get('2027-01-14').cardIds).toEqual(['s_2027-01-14']);
 	});
 
 	test('the focus session of a lapsed one stays in the history', async () => {
