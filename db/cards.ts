@@ -3,8 +3,9 @@ import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { RowSet } from '@/types/tables';
 
+import { selectHands } from './hands';
 import { JSON_LIST } from './SqlTable';
-import { cardsTable, locationRemindersTable, stepsTable } from './tables';
+import { cardsTable, focusSessionsTable, locationRemindersTable, stepsTable } from './tables';
 
 /** Cards with the rows that belong to them. */
 type CardRows = Pick<RowSet, 'cards' | 'steps' | 'locationReminders'>;
@@ -21,6 +22,19 @@ export async function selectCardRows(sql: SqlExecutor, condition: string, parame
 
 export function selectCardRowsById(sql: SqlExecutor, cardIds: readonly string[]): Promise<CardRows> {
 	return selectCardRows(sql, `id IN ${JSON_LIST}`, [JSON.stringify(cardIds)]);
+}
+
+/** Returns the hands and focus sessions that refer to any of `cardIds`. */
+export async function selectReferencingRows(
+	sql: SqlExecutor,
+	cardIds: readonly string[],
+): Promise<Pick<RowSet, 'hands' | 'focusSessions'>> {
+	const clause = `WHERE cardId IN ${JSON_LIST}`;
+	const parameters = [JSON.stringify(cardIds)];
+	return {
+		hands: await selectHands(sql, `WHERE date IN (SELECT date FROM handCards ${clause})`, parameters),
+		focusSessions: await focusSessionsTable.select(sql, clause, parameters),
+	};
 }
 
 /** Returns the burned cards of each series whose template is among `cardIds`. */

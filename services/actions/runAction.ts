@@ -1,9 +1,11 @@
+import { selectReferencingRows } from '@/db/cards';
 import { writeChanges } from '@/db/writeChanges';
 import { ValidationError } from '@/lib/errors';
 import { haveCommonRow, isChangeSetEmpty } from '@/lib/tables/changeSet';
 import { Draft } from '@/lib/tables/Draft';
 import type { AppContext } from '@/services/app/AppContext';
 import { recordError } from '@/services/app/errorLog';
+import type { SqlExecutor } from '@/types/adapters/database';
 import type { Toast, ToastContent } from '@/types/toast';
 
 import { syncClock } from './syncClock';
@@ -33,6 +35,15 @@ function keepValidToast(toast: Toast | null, draft: Draft): Toast | null {
 	return toast?.undoChanges && haveCommonRow(toast.undoChanges, draft.changes) ? null : toast;
 }
 
+/** Deleting a card also unlinks past hands and focus sessions that are not in the store. The undo must relink them. */
+async function addReferencesToInverse(sql: SqlExecutor, { changes, inverse }: Draft): Promise<void> {
+	const cardIds = [...changes.cards.keys()].filter(cardId => changes.cards.get(cardId) === null);
+	if (cardIds.length === 0) return;
+	const { hands, focusSessions } = await selectReferencingRows(sql, cardIds);
+	for (const hand of hands) inverse.hands.set(hand.date, hand);
+	for (const session of focusSessions) inverse.focusSessions.set(session.id, session);
+}
+
 async function commitDraft({ database, store }: AppContext, draft: Draft, content: ToastContent | null) {
 	const { tables, toast } = store.getState();
 	store.setState({
@@ -40,6 +51,7 @@ async function commitDraft({ database, store }: AppContext, draft: Draft, conten
 		toast: content ? createToast(content, draft.inverse) : keepValidToast(toast, draft),
 	});
 	try {
+		if (content) await addReferencesToInverse(database, draft);
 		await database.runTransaction(() => writeChanges(database, draft.changes, draft.inverse));
 	} catch (error) {
 		store.setState({ tables });
