@@ -1,3 +1,4 @@
+import { isOccurrence } from '@/lib/cards/cardState';
 import { createOccurrenceId } from '@/lib/series/occurrenceId';
 import type { Card } from '@/types/card';
 import type { Instant } from '@/types/dates';
@@ -18,31 +19,32 @@ export interface MergeCounts {
 }
 
 /**
- * Merges by id. For cards and rules the newer `updatedAt` wins and a tie keeps the local row. Steps and location reminders
- * follow their card. Exceptions, hands and focus sessions are united. */
+ * Merges by id. For cards and rules the newer `updatedAt` wins and a tie keeps the local row. Steps and location
+ * reminders follow their card. Exceptions, hands and focus sessions are the union of both sides.
+ */
 export function mergeRows(local: RowSet, incoming: RowSet): { rows: RowSet; counts: MergeCounts } {
-	const exceptions = uniteRows(local.exceptions, incoming.exceptions, getExceptionKey, shouldReplaceException);
+	const exceptions = mergeByKey(local.exceptions, incoming.exceptions, getExceptionKey, shouldReplaceException);
 	// Where the two versions of a card belong to different rules, the loser takes its whole series with it.
 	const isCardNewer = (incomingCard: Card, localCard: Card) =>
 		incomingCard.ruleId === localCard.ruleId
 			? isNewer(incomingCard, localCard)
 			: getLastChange(incoming, incomingCard) > getLastChange(local, localCard);
 	const incomingCards = omitPurgedOccurrences(incoming.cards, local.cards, exceptions);
-	const cards = uniteRows(local.cards, incomingCards, getId, isCardNewer);
+	const cards = mergeByKey(local.cards, incomingCards, getId, isCardNewer);
 
 	const localCards = new Set(local.cards);
 	const acceptedCardIds = new Set(cards.filter(card => !localCards.has(card)).map(getId));
 	const mergeCardChildren = <Row extends { id: string; cardId: string }>(localRows: Row[], incomingRows: Row[]) =>
-		uniteRows(
+		mergeByKey(
 			localRows.filter(row => !acceptedCardIds.has(row.cardId)),
 			incomingRows.filter(row => acceptedCardIds.has(row.cardId)),
 			getId,
 		);
 
 	const rows = clearDanglingReferences({
-		...reconcileSeries({ cards, exceptions, rules: uniteRows(local.rules, incoming.rules, getId, isNewer) }),
+		...reconcileSeries({ cards, exceptions, rules: mergeByKey(local.rules, incoming.rules, getId, isNewer) }),
 		steps: mergeCardChildren(local.steps, incoming.steps),
-		hands: uniteRows(local.hands, incoming.hands, hand => hand.date),
+		hands: mergeByKey(local.hands, incoming.hands, hand => hand.date),
 		focusSessions: mergeFocusSessions(local.focusSessions, incoming.focusSessions),
 		locationReminders: mergeCardChildren(local.locationReminders, incoming.locationReminders),
 	});
@@ -58,7 +60,7 @@ export function mergeRows(local: RowSet, incoming: RowSet): { rows: RowSet; coun
 	return { rows, counts };
 }
 
-function uniteRows<Row>(
+function mergeByKey<Row>(
 	localRows: Row[],
 	incomingRows: Row[],
 	getKey: (row: Row) => string,
@@ -95,14 +97,14 @@ function shouldReplaceException(incomingRow: RecurrenceException, localRow: Recu
 function omitPurgedOccurrences(incomingCards: Card[], localCards: Card[], exceptions: RecurrenceException[]): Card[] {
 	const purgedIds = new Set(exceptions.filter(exception => exception.kind === 'deleted').map(getExceptionKey));
 	for (const card of localCards) purgedIds.delete(card.id);
-	return incomingCards.filter(card => card.status !== 'open' || !purgedIds.has(card.id));
+	return incomingCards.filter(card => card.status !== 'open' || !isOccurrence(card) || !purgedIds.has(card.id));
 }
 
 /** An ended session replaces its running version. A running session is not imported while another runs here. */
 function mergeFocusSessions(localSessions: FocusSession[], incomingSessions: FocusSession[]): FocusSession[] {
 	const isRunning = (session: FocusSession) => session.endedAt === null;
 	const hasRunningSession = localSessions.some(isRunning);
-	return uniteRows(
+	return mergeByKey(
 		localSessions,
 		incomingSessions.filter(session => !(hasRunningSession && isRunning(session))),
 		getId,

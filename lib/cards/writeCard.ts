@@ -58,20 +58,25 @@ export function hasCheckedStep(draft: Draft, card: Card): boolean {
 	return draft.tables.steps.get(card.id)?.some(step => step.done) ?? false;
 }
 
-/** Turns `card` into an ordinary card. */
-export function detachOccurrence(draft: Draft, card: Occurrence): Card {
-	const detachedCard = touchCard(draft, card, { ruleId: null, occurrenceDate: null, customizedFields: [] });
-	draft.set('exceptions', card.id, null);
-	return detachedCard;
-}
-
-/** Deletes `card` without the ash heap, and leaves the exception that keeps its date deleted. */
-export function skipOccurrence(draft: Draft, card: Occurrence): void {
-	deleteCard(draft, card.id);
+/** Keeps the rule from deriving the id of `card` again. */
+function excludeOccurrenceDate(draft: Draft, card: Occurrence): void {
 	draft.set('exceptions', card.id, buildException(draft, { ...card, status: 'burned' }));
 }
 
-/** Deletes an open card and every reference to it. */
+/** Turns `card` into an ordinary card, which keeps its id. */
+export function detachOccurrence(draft: Draft, card: Occurrence): Card {
+	const detachedCard = touchCard(draft, card, { ruleId: null, occurrenceDate: null, customizedFields: [] });
+	excludeOccurrenceDate(draft, card);
+	return detachedCard;
+}
+
+/** Deletes `card` without the ash heap. Its date stays deleted. */
+export function skipOccurrence(draft: Draft, card: Occurrence): void {
+	deleteCard(draft, card.id);
+	excludeOccurrenceDate(draft, card);
+}
+
+/** Deletes an open card and the references to it in the store. The foreign keys clear those in the database. */
 export function deleteCard(draft: Draft, cardId: string): void {
 	draft.set('cards', cardId, null);
 	draft.set('steps', cardId, null);
