@@ -98,10 +98,15 @@ function getRemainingPattern(pattern: RecurrencePattern, today: LocalDate): Requ
 	return { ...rule, startDate, count: rule.count - countOccurrencesBefore(rule, startDate) };
 }
 
-/** A null `pattern` gives a weekly rule from the card's planned date, else its due date, else today. */
+/** A null `pattern` gives a weekly rule on the day of the card's planned date, else its due date, else today. */
 export function createRuleForm(pattern: RecurrencePattern | null, card: CardDates, today: LocalDate): RuleForm {
 	const cardDate = card.plannedDate ?? card.dueDate ?? today;
-	const rule = getRemainingPattern(pattern ?? { freq: 'weekly', startDate: cardDate }, today);
+	// Dates before today would use up `count` without ever appearing.
+	const startDate = getLaterDate(cardDate, today);
+	const rule = getRemainingPattern(
+		pattern ?? { freq: 'weekly', byWeekday: [getIsoWeekday(cardDate)], startDate },
+		today,
+	);
 	const defaults = getDayFields(pattern ? (findNextOccurrence(rule, today) ?? rule.startDate) : cardDate);
 	const isOnlyDue = !pattern && card.plannedDate === null && card.dueDate !== null && card.dueDate >= today;
 	return {
@@ -127,7 +132,7 @@ export function createRuleForm(pattern: RecurrencePattern | null, card: CardDate
 		pausedUntil: rule.pausedUntil !== null && rule.pausedUntil > today ? rule.pausedUntil : null,
 		endMode: getEndMode(rule),
 		count: rule.count ?? DEFAULT_COUNT,
-		until: rule.until ?? addMonths(getLaterDate(cardDate, today), DEFAULT_UNTIL_MONTH_COUNT),
+		until: rule.until ?? addMonths(startDate, DEFAULT_UNTIL_MONTH_COUNT),
 	};
 }
 

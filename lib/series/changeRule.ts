@@ -1,4 +1,4 @@
-import { getStandingDate, isPristine, type Occurrence } from '@/lib/cards/cardState';
+import { getStandingDate, isPristine, isSnoozed, type Occurrence } from '@/lib/cards/cardState';
 import { markSnoozed, markUnsnoozed } from '@/lib/cards/transitions';
 import { deleteCard, hasCheckedStep, saveCard, saveRule, touchCard } from '@/lib/cards/writeCard';
 import { getLaterDate } from '@/lib/dates/localDate';
@@ -58,21 +58,25 @@ export function changePattern(draft: Draft, series: Series, card: Occurrence, pa
 		{ ...pattern, effectiveDate: draft.now.planningDate, pausedUntil, holidays },
 		draft.now.instant,
 	);
-	getFirstDate(rule);
+	// The caller applies `pattern.pausedUntil` next, so the stored pause must not fail the validation.
+	getFirstDate({ ...rule, ...pattern, effectiveDate: rule.effectiveDate });
 	if (rule.isCompletionBased) applyCompletionRule(draft, series, card, rule);
 	else applyFixedRule(draft, series, rule);
 }
 
-/** Skips the occurrences before `until`. One that the user has set is snoozed until then instead. */
+/** Skips the occurrences before `until`. One that holds the user's edits or progress is snoozed until then instead. */
 export function pauseSeries(draft: Draft, series: Series, until: LocalDate): void {
 	const pausedRule = { ...series.rule, pausedUntil: until };
 	// Without a later occurrence, no card would remain through which to end the pause.
 	if (findNextOccurrence(pausedRule, until) === null) throw new ValidationError('pauseAfterEnd');
 	for (const card of series.openOccurrences) {
 		if (getStandingDate(card) >= until) continue;
-		if (isPristine(card)) deleteCard(draft, card.id);
-		else if (card.snoozeUntil === series.rule.pausedUntil || (card.snoozeUntil ?? '') < until)
+		const isSkipped = !pausedRule.isCompletionBased && card.occurrenceDate < until;
+		if (isPristine(card) && (isSkipped || !hasCheckedStep(draft, card))) {
+			deleteCard(draft, card.id);
+		} else if (card.snoozeUntil === series.rule.pausedUntil || !isSnoozed(card, until)) {
 			markSnoozed(draft, card, until);
+		}
 	}
 	saveRule(draft, pausedRule);
 	ensureOpenOccurrence(draft, series.rule.id);

@@ -6,7 +6,7 @@ import type { Draft } from '@/lib/tables/Draft';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrenceRule } from '@/types/recurrence';
 
-import { findSeries } from './listSeries';
+import { findSeries, type Series } from './listSeries';
 import { createOccurrenceId } from './occurrenceId';
 import { findVirtualOccurrence, getOccurrence, isDateUsed } from './virtualOccurrences';
 
@@ -18,10 +18,15 @@ export function getAdvancedRule(rule: RecurrenceRule, handledDate: LocalDate): R
 	return { ...rule, startDate: getDateAfterCompletion(rule, handledDate), count, pausedUntil: null };
 }
 
+/** Checks the rule first, because `findSeries` scans every card again after each write. */
+function findCompletionSeries({ tables, now }: Draft, ruleId: string): Series | undefined {
+	return tables.rules.get(ruleId)?.isCompletionBased ? findSeries(tables, now.planningDate, { ruleId }) : undefined;
+}
+
 /** A card that was finished early can hold the id of the rule's date. The open one then takes the next unused id. */
 export function ensureOpenOccurrence(draft: Draft, ruleId: string): void {
-	const series = findSeries(draft.tables, draft.now.planningDate, { ruleId });
-	if (!series?.rule.isCompletionBased || series.openOccurrences.length > 0) return;
+	const series = findCompletionSeries(draft, ruleId);
+	if (!series || series.openOccurrences.length > 0) return;
 	const date = findNextOccurrence(series.rule, series.rule.startDate);
 	if (date === null || !isDateUsed(draft.tables, ruleId, date)) return;
 
@@ -32,8 +37,8 @@ export function ensureOpenOccurrence(draft: Draft, ruleId: string): void {
 
 /** Call it after `card` was completed or skipped on `handledDate`. */
 export function advanceCompletionRule(draft: Draft, card: Occurrence, handledDate: LocalDate): void {
-	const series = findSeries(draft.tables, draft.now.planningDate, card);
-	if (!series?.rule.isCompletionBased || series.openOccurrences.length > 0) return;
+	const series = findCompletionSeries(draft, card.ruleId);
+	if (!series || series.openOccurrences.length > 0) return;
 	const { rule } = series;
 	if (rule.count === 1) {
 		saveRule(draft, { ...rule, startDate: card.occurrenceDate, pausedUntil: null });
@@ -45,8 +50,8 @@ export function advanceCompletionRule(draft: Draft, card: Occurrence, handledDat
 
 /** Takes back the occurrence that followed `card`. Call it before `card` is open again. */
 export function rewindCompletionRule(draft: Draft, card: Occurrence): void {
-	const series = findSeries(draft.tables, draft.now.planningDate, card);
-	if (!series?.rule.isCompletionBased) return;
+	const series = findCompletionSeries(draft, card.ruleId);
+	if (!series) return;
 	const { rule, openOccurrences } = series;
 	const hasNext = openOccurrences.length > 0 || findVirtualOccurrence(draft.tables, series) !== undefined;
 	for (const nextCard of openOccurrences) {

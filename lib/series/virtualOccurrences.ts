@@ -12,7 +12,9 @@ import { createOccurrenceId } from './occurrenceId';
 
 /** Returns the date from which the deadline of a template or an occurrence is measured. */
 export function getAnchorDate(card: Card, rule: RecurrenceRule): LocalDate {
-	return card.occurrenceDate ?? card.plannedDate ?? rule.startDate;
+	if (card.occurrenceDate === null) return card.plannedDate ?? rule.startDate;
+	// The occurrence of a completion-based rule keeps its id when the rule's one date changes.
+	return rule.isCompletionBased && rule.pausedUntil === null ? rule.startDate : card.occurrenceDate;
 }
 
 /** A run-up starts no earlier than the rule, or a new card would arrive as a missed plan. */

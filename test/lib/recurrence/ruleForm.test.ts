@@ -1,5 +1,11 @@
 import { fillPatternDefaults } from '@/lib/recurrence/fillPatternDefaults';
-import { buildPattern, createRuleForm, toggleWeekday, updateRuleForm } from '@/lib/recurrence/ruleForm';
+import {
+	buildPattern,
+	createRuleForm,
+	listUpcomingDates,
+	toggleWeekday,
+	updateRuleForm,
+} from '@/lib/recurrence/ruleForm';
 
 const TODAY = '2027-01-13';
 const UNDATED = { plannedDate: null, dueDate: null };
@@ -70,4 +76,9 @@ describe('a card with only a deadline', () => {
 
 test('the last weekday cannot be removed', () => {
 	expect(toggleWeekday([3], 3)).toEqual([3]);
+});
+
+test('a new rule on a missed plan keeps its weekday and its whole count', () => {
+	const pattern = editForm({ plannedDate: '2027-01-04', dueDate: null }, { endMode: 'count', count: 2 });
+	expect(listUpcomingDates(pattern, TODAY, 4)).toEqual(['2027-01-18', '2027-01-25']);
 });

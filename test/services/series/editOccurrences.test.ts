@@ -1,3 +1,4 @@
+import { buildDeadline } from '@/lib/cards/deadline';
 import { listSteps } from '@/lib/cards/findCard';
 import { listOpenCards } from '@/lib/deck/listOpenCards';
 import { completeCard } from '@/services/cards/completeCard';
@@ -76,6 +77,15 @@ describe('editing fields', () => {
 		const app = await startSeriesApp(DAILY);
 		await updateCard(app.context, TODAY_ID, { steps: [{ text: 'stretch' }] }, SERIES);
 		expect(listStepTexts(app, await app.getCard('s_2027-02-01'))).toEqual(['stretch']);
+	});
+
+	test('a deadline keeps its offset in a completion-based series whose start was changed', async () => {
+		const pattern = { ...DAILY, interval: 7, isCompletionBased: true };
+		const app = await startSeriesApp(pattern);
+		await setRecurrence(app.context, TODAY_ID, { ...pattern, startDate: '2027-01-25' });
+		await updateCard(app.context, TODAY_ID, buildDeadline('2027-01-26', null), SERIES);
+		await completeCard(app.context, TODAY_ID);
+		expect(listCalendarCards(app)).toMatchObject([{ plannedDate: '2027-01-20', dueAt: '2027-01-21T23:59' }]);
 	});
 
 	test('a checked step stays checked when the series gains another', async () => {

@@ -1,6 +1,9 @@
+import { buildDeadline } from '@/lib/cards/deadline';
+import { listSteps } from '@/lib/cards/findCard';
 import { listDeckCards } from '@/lib/deck/listOpenCards';
 import { completeCard } from '@/services/cards/completeCard';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
+import { setStepDone } from '@/services/cards/steps';
 import { updateCard } from '@/services/cards/updateCard';
 import { setRecurrence, setSeriesPause } from '@/services/series/seriesActions';
 import { startTestApp } from '@/test/support/startTestApp';
@@ -51,6 +54,25 @@ describe('a pause', () => {
 		await updateCard(app.context, TODAY_ID, { notes: 'mine' });
 		await setSeriesPause(app.context, TODAY_ID, '2027-01-20');
 		expect(await app.getCard(TODAY_ID)).toMatchObject({ notes: 'mine', snoozeUntil: '2027-01-20' });
+	});
+
+	test.each([
+		['a completion-based rule', { ...DAILY, isCompletionBased: true }, {}],
+		['a run-up', { freq: 'monthly', startDate: '2027-01-19', leadDays: 7 }, buildDeadline('2027-01-19', null)],
+	])('keeps the checked steps of a card that it only delays, under %s', async (_, pattern, fields) => {
+		const app = await startSeriesApp(pattern, { fields, stepTexts: ['one', 'two'] });
+		const [cardId] = listOpenIds(app);
+		await setStepDone(app.context, cardId, `${cardId}:0`, true);
+		await setSeriesPause(app.context, cardId, '2027-01-16');
+		await app.relaunch('2027-01-16T09:00');
+		const [card] = app.select(listDeckCards);
+		expect(app.select((tables, today) => listSteps(tables, today, card))[0].done).toBe(true);
+	});
+
+	test('can be cleared together with an end that lies inside it', async () => {
+		const app = await startPausedApp(WEDNESDAYS, '2027-02-10');
+		await setRecurrence(app.context, 's_2027-02-10', { ...WEDNESDAYS, until: '2027-01-27', pausedUntil: null });
+		expect(listCalendarDates(app)).toEqual(['01-13', '01-20', '01-27']);
 	});
 
 	test('survives a change of the rule', async () => {
