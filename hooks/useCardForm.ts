@@ -1,5 +1,5 @@
 import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type CardFormField, type CardFormValues, toFormValues } from '@/lib/editor/cardFormValues';
 import { showToast } from '@/services/actions/toasts';
@@ -30,6 +30,12 @@ export interface CardForm {
 	/** Sets fields from a picker and saves them. */
 	changeFields(changes: Partial<CardFormValues>): void;
 	discardChanges(): void;
+}
+
+/** The props of an editor control whose value is picked instead of typed. */
+export interface FieldProps {
+	control: Control<CardFormValues>;
+	onChange: CardForm['changeFields'];
 }
 
 interface CardFormState {

@@ -5,6 +5,7 @@ import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
+import type { FieldProps } from '@/hooks/useCardForm';
 import { useDeadlineNote } from '@/hooks/useDeadlineNote';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -12,8 +13,6 @@ import { buildDeadline, getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { isPastDeadline } from '@/lib/editor/isPastDeadline';
 import type { ColorName } from '@/styles/palettes';
 import type { LocalDate, LocalTime } from '@/types/dates';
-
-import type { FieldProps } from './fieldProps';
 
 interface DateTimeRowProps {
 	label: string;

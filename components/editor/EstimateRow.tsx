@@ -5,11 +5,10 @@ import { NumberWheelSheet } from '@/components/ui/NumberWheelSheet';
 import { Row } from '@/components/ui/Row';
 import { DEFAULT_ESTIMATE_MIN } from '@/config/defaults';
 import { MAX_ESTIMATE_MIN } from '@/config/limits';
+import type { FieldProps } from '@/hooks/useCardForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { listDurations } from '@/lib/format/wheelValues';
-
-import type { FieldProps } from './fieldProps';
 
 const ESTIMATE_MINUTES = listDurations(1, MAX_ESTIMATE_MIN);
 

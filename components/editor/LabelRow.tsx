@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
+import type { FieldProps } from '@/hooks/useCardForm';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 
-import type { FieldProps } from './fieldProps';
-import { LABEL_KINDS, type LabelKind } from './labelKinds';
-import { LabelSheet } from './LabelSheet';
+import { LABEL_KINDS, type LabelKind, LabelSheet } from './LabelSheet';
 
 export const LabelRow = memo(function LabelRow({ name, control, onChange }: FieldProps & { name: LabelKind }) {
 	const t = useTranslator();

@@ -16,7 +16,12 @@ import { listKnownLabels } from '@/lib/deck/listKnownLabels';
 import { addTypedLabels, suggestLabels } from '@/lib/editor/labels';
 import { SIZES, SPACING } from '@/styles/tokens';
 
-import { LABEL_KINDS, type LabelKind } from './labelKinds';
+export const LABEL_KINDS = {
+	tags: { prefix: '#', icon: 'hashtag', color: 'actionSnooze' },
+	people: { prefix: '@', icon: 'user', color: 'actionSplit' },
+} as const;
+
+export type LabelKind = keyof typeof LABEL_KINDS;
 
 interface LabelSheetProps {
 	kind: LabelKind;

@@ -4,11 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { PRIORITY_LABEL_KEYS, PriorityDots } from '@/components/ui/PriorityDots';
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
+import type { FieldProps } from '@/hooks/useCardForm';
 import { useTranslator } from '@/hooks/useTranslator';
 import { PRIORITY_COLORS } from '@/styles/palettes';
 import { PRIORITIES } from '@/types/card';
-
-import type { FieldProps } from './fieldProps';
 
 export const PriorityBar = memo(function PriorityBar({ control, onChange }: FieldProps) {
 	const t = useTranslator();

@@ -42,7 +42,7 @@ export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['
 		if (!isSuccess(result)) return;
 		setIsBuilderOpen(false);
 		// If the card's own date is gone, the series' next occurrence takes over from it.
-		if (result.value !== card.id) router.setParams({ id: result.value });
+		if (result.value !== card.id) router.setParams({ id: result.value, previousId: card.id });
 	}
 
 	return (
