@@ -110,7 +110,7 @@ test('a paused series has no dates before the pause ends', async ({ app, page })
 	await app.open({ path: '/card/Gym_2027-01-13', rows: GYM_ROWS });
 	await page.getByRole('button', { name: /^Repeat, / }).tap();
 	await tapControl(page, 'button', 'Pause, Off');
-	await tapControl(page, 'button', 'Set');
+	await tapControl(page, 'button', 'Set Wed 20 Jan');
 	await saveRuleAndShowMonth(page);
 
 	expect(await collectDashedDates(page, 'Gym', 1)).toEqual(['Wed 20 Jan', 'Wed 27 Jan']);
@@ -136,7 +136,7 @@ test('Snooze applies to a daily card whose sheet was open at midnight', async ({
 
 	await page
 		.getByRole('dialog')
-		.getByRole('button', { name: /^Snooze until/ })
+		.getByRole('button', { name: /^Snooze to/ })
 		.tap();
 
 	await expect

@@ -53,7 +53,7 @@ test('pausing and ending a rule', async ({ app, page, t, capture }) => {
 	await tapButton(t('common.cancel'));
 	await page.getByRole('button', { name: `${t('recurrence.builder.pause')}, ` }).tap();
 	await capture('repeat-pause-sheet');
-	await tapButton(t('common.set'));
+	await page.getByRole('button', { name: new RegExp(`^${t('common.picker.setTo', { date: '.*20' })}`) }).tap();
 	await capture('repeat-paused');
 	await tapButton(t('recurrence.builder.confirm'));
 	await capture('editor-paused');
