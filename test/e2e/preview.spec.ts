@@ -19,7 +19,7 @@ test.describe('in a wide window', () => {
 	test('the panel loads the sample deck into a fresh install', async ({ page }) => {
 		const phone = page.frameLocator('iframe');
 		await page.goto('/');
-		await expect(phone.getByRole('button', { name: 'Next' })).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
+		await expect(phone.getByRole('button', { name: 'Skip' })).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
 
 		await page.getByRole('button', { name: 'Load Chinese sample' }).click();
 		await phone.getByRole('tab', { name: '牌堆' }).click();
