@@ -67,7 +67,7 @@ export function editCard(draft: Draft, card: Card, changes: CardChanges, scope: 
 	);
 	if (changedNames.length === 0) return card;
 
-	const isMoved = changedNames.includes('plannedDate');
+	const isMoved = changedNames.includes('plannedDate') || (scope === 'single' && changedNames.includes('plannedTime'));
 	const plannedCard = isMoved ? planCard(draft, card, fields.plannedDate, fields.plannedTime) : card;
 	let savedCard = customizeCard(draft, plannedCard, changedNames, fields);
 	if (changedNames.includes('steps')) saveSteps(draft, card.id, steps);
