@@ -1,6 +1,8 @@
+import { useRouter } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
 import { findCard, listSteps, resolveCard } from '@/lib/cards/findCard';
+import { type ActionResult, isSuccess } from '@/services/actions/runAction';
 import { loadCard } from '@/services/actions/runCardAction';
 import type { Card, Step } from '@/types/card';
 
@@ -30,4 +32,12 @@ export function useCard(cardId: string): CardLookup {
 	const steps = useMemo(() => card && listSteps(tables, today, card), [tables, today, card]);
 	if (card && steps) return { state: 'found', card, steps };
 	return { state: isLoaded ? 'missing' : 'loading' };
+}
+
+/** Returns a function that points the editor at the card that replaces `cardId` after a series action, if one does. */
+export function useFollowCard(cardId: string): (result: ActionResult<string>) => void {
+	const router = useRouter();
+	return result => {
+		if (isSuccess(result) && result.value !== cardId) router.setParams({ id: result.value, previousId: cardId });
+	};
 }

@@ -6,6 +6,8 @@ import { SegmentBar } from '@/components/ui/SegmentBar';
 import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useFollowCard } from '@/hooks/useCard';
+import type { CardForm } from '@/hooks/useCardForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isSnoozed } from '@/lib/cards/cardState';
@@ -40,11 +42,16 @@ function StatusRow({ icon, color, text, action }: StatusRowProps) {
 }
 
 /** Says what keeps the card out of the deck: done, burned, paused, snoozed or waiting on someone. */
-export function CardStatusRows({ card }: { card: Card }) {
+export function CardStatusRows({ card, saveForm }: { card: Card; saveForm: CardForm['saveForm'] }) {
 	const t = useTranslator();
 	const { today, formatDate, formatCompletion } = useFormatter();
 	const context = useAppContext();
 	const rule = useAppStore(state => findRule(state.tables, card));
+	const followCard = useFollowCard(card.id);
+
+	async function endPause() {
+		if ((await saveForm()) === 'saved') followCard(await setSeriesPause(context, card.id, null));
+	}
 
 	if (card.status === 'burned') return <StatusRow icon="fire" color="actionDelete" text={t('editor.status.burned')} />;
 	if (card.doneAt !== null) {
@@ -66,7 +73,7 @@ export function CardStatusRows({ card }: { card: Card }) {
 					icon="pause"
 					color="actionSnooze"
 					text={t('editor.status.pausedUntil', { date: formatDate(rule.pausedUntil) })}
-					action={{ label: t('editor.status.resume'), onPress: () => void setSeriesPause(context, card.id, null) }}
+					action={{ label: t('editor.status.resume'), onPress: () => void endPause() }}
 				/>
 			)}
 			{card.snoozeUntil !== null && isSnoozed(card, today) && (

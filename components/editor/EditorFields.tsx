@@ -68,7 +68,7 @@ export const EditorFields = memo(function EditorFields({ card, steps, cardForm }
 
 	return (
 		<ScreenScrollView>
-			<CardStatusRows card={card} />
+			<CardStatusRows card={card} saveForm={saveForm} />
 			<View style={[styles.card, { backgroundColor: colors.card }]}>
 				<TextFields control={form.control} card={card} />
 				<StepList

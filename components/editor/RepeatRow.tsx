@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState, type ComponentProps } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useFollowCard } from '@/hooks/useCard';
 import type { CardForm } from '@/hooks/useCardForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -26,7 +26,7 @@ function BuilderOverlay(props: ComponentProps<typeof RecurrenceBuilder>) {
 export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['saveForm'] }) {
 	const t = useTranslator();
 	const { locale } = useFormatter();
-	const router = useRouter();
+	const followCard = useFollowCard(card.id);
 	const context = useAppContext();
 	const series = useAppStore(state => findSeries(state.tables, state.planningDate, card));
 	const [isBuilderOpen, setIsBuilderOpen] = useState(false);
@@ -39,10 +39,8 @@ export function RepeatRow({ card, saveForm }: { card: Card; saveForm: CardForm['
 
 	async function applyChange(change: Promise<ActionResult<string>>) {
 		const result = await change;
-		if (!isSuccess(result)) return;
-		setIsBuilderOpen(false);
-		// If the card's own date is gone, the series' next occurrence takes over from it.
-		if (result.value !== card.id) router.setParams({ id: result.value, previousId: card.id });
+		if (isSuccess(result)) setIsBuilderOpen(false);
+		followCard(result);
 	}
 
 	return (

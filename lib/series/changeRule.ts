@@ -86,6 +86,7 @@ export function pauseSeries(draft: Draft, series: Series, until: LocalDate): voi
 export function resumeSeries(draft: Draft, { rule, openOccurrences }: Series): void {
 	for (const card of openOccurrences) {
 		if (card.snoozeUntil === rule.pausedUntil) markUnsnoozed(draft, card);
+		else if (rule.isCompletionBased && isPristine(card) && !hasCheckedStep(draft, card)) deleteCard(draft, card.id);
 	}
 	saveRule(draft, { ...rule, pausedUntil: draft.now.planningDate });
 	ensureOpenOccurrence(draft, rule.id);

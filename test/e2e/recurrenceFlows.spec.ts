@@ -221,6 +221,17 @@ test('a pause moves the reminders past its end', async ({ app, page }) => {
 	await expect.poll(readFirstReminder).toMatch(/^2027-01-25/);
 });
 
+test('the editor follows a completion-based card to today when its pause is ended', async ({ app, page }) => {
+	await addCard(app, page, 'Water every! 7 days');
+	await openBuilder(page, 'Water');
+	await pickDate(page, 'Pause, Off', 'Monday 25 January');
+	await tapButton(page, 'Set repeat');
+
+	await tapButton(page, 'Resume');
+
+	await expect(getButton(page, 'Planned, Today')).toBeVisible();
+});
+
 test('a run-up deals the card seven days before its deadline', async ({ app, page }) => {
 	await addCard(app, page, 'Rent due Jan 25');
 	await openBuilder(page, 'Rent');

@@ -69,6 +69,13 @@ describe('a pause', () => {
 		expect(app.select((tables, today) => listSteps(tables, today, card))[0].done).toBe(true);
 	});
 
+	test('returns the occurrence of a completion-based rule when it is ended after a series edit', async () => {
+		const app = await startPausedApp({ ...DAILY, isCompletionBased: true }, '2027-01-25');
+		await updateCard(app.context, 's_2027-01-25', { title: 'Swim' }, { scope: 'series' });
+		await setSeriesPause(app.context, 's_2027-01-25', null);
+		expect(listCalendarDates(app)).toEqual(['01-13']);
+	});
+
 	test('can be cleared together with an end that lies inside it', async () => {
 		const app = await startPausedApp(WEDNESDAYS, '2027-02-10');
 		await setRecurrence(app.context, 's_2027-02-10', { ...WEDNESDAYS, until: '2027-01-27', pausedUntil: null });
