@@ -13,7 +13,7 @@ import { useSnapshots } from '@/hooks/useSnapshots';
 import { useTranslator } from '@/hooks/useTranslator';
 import { ImportError } from '@/lib/import/ImportError';
 import { pickBackupFile, readSalvageableContents, recoverDatabase } from '@/services/backup/recoverDatabase';
-import { readSnapshot } from '@/services/backup/restoreSnapshot';
+import { readSnapshot } from '@/services/backup/snapshots';
 import type { Backup, DatabaseSnapshot } from '@/types/backup';
 
 import { BusyIndicator } from './BusyIndicator';

@@ -75,7 +75,6 @@ export const backup = {
 		restored: 'Restored',
 		restoreFailed: 'Couldn’t restore this point. Nothing was changed. Try an earlier one, or free up some space.',
 		dailyFailed: 'Couldn’t save today’s restore point. Is the phone full?',
-		clockCorrected: 'Date corrected. Cards missing? See Restore points.',
 	},
 	recovery: {
 		causes: {

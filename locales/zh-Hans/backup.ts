@@ -70,7 +70,6 @@ export const backup: typeof english = {
 		restored: '已恢复',
 		restoreFailed: '恢复失败，数据没有改动。可以试试更早的恢复点，或清理一些存储空间。',
 		dailyFailed: '今天的恢复点没能保存，手机存储空间可能已满。',
-		clockCorrected: '日期已校正。少了卡片？请看恢复点。',
 	},
 	recovery: {
 		causes: {

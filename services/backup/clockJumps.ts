@@ -4,19 +4,20 @@ import { MAX_CLOCK_STEP_DAYS } from '@/config/backup';
 import { deleteDealsAfter, hasDeletedCards, selectLastHandDate, shiftBurnInstants } from '@/db/clockRepair';
 import { isDamageError } from '@/db/integrity';
 import { loadState } from '@/db/loadTables';
+import { readAllRows, upsertRows } from '@/db/rowSet';
+import { listExpiredRows } from '@/lib/backup/listExpiredRows';
 import { addDays, countDaysBetween } from '@/lib/dates/localDate';
 import { parseJsonFlag } from '@/lib/parseJsonFlag';
 import { listSupersededOccurrences } from '@/lib/series/supersededOccurrences';
-import { i18n } from '@/locales/i18n';
 import { readMoment } from '@/services/actions/syncClock';
-import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 import { reportDatabaseFailure } from '@/services/app/databaseFailure';
 import { recordError } from '@/services/app/errorLog';
 import { setFlag } from '@/services/app/flags';
 import type { LocalDate } from '@/types/dates';
+import type { RowSet } from '@/types/tables';
 
-import { saveSnapshot } from './snapshots';
+import { listSnapshots, readSnapshot, saveSnapshot } from './snapshots';
 
 const CLOCK_HISTORY_FLAG = 'clockHistory';
 /** A local date differs from the UTC date, and from the date in another time zone, by less than this. */
@@ -36,24 +37,49 @@ async function inferClockHistory({ database }: AppContext, today: LocalDate): Pr
 	return { lastDate: (await selectLastHandDate(database, today)) ?? today, lastJump: null };
 }
 
-/** Returns whether `jump` goes the other way than `lastJump`, and ends no earlier than that one began. */
-function isCorrection(jump: ClockJump, lastJump: ClockJump | null): boolean {
-	if (lastJump === null) return false;
-	const isForward = ({ fromDate, toDate }: ClockJump) => toDate > fromDate;
-	return isForward(jump) !== isForward(lastJump) && jump.toDate > addDays(lastJump.fromDate, -ZONE_MARGIN_DAYS);
+function countJumpDays({ fromDate, toDate }: ClockJump): number {
+	return countDaysBetween(fromDate, toDate);
 }
 
-/** Undoes what the wrong clock wrote: hands in the future, or burn dates that would expire early. */
-async function repairRows(context: AppContext, { fromDate, toDate }: ClockJump): Promise<void> {
+/**
+ * Returns whether `jump` can undo `lastJump`: it goes the other way, and the two together move the date ahead, by the
+ * days without use.
+ */
+function isCorrection(jump: ClockJump, lastJump: ClockJump): boolean {
+	const dayCount = countJumpDays(jump);
+	const lastDayCount = countJumpDays(lastJump);
+	return Math.sign(dayCount) !== Math.sign(lastDayCount) && dayCount + lastDayCount > -ZONE_MARGIN_DAYS;
+}
+
+/** Resolves to the rows from before `wrongJump`, unless they were not saved or the deck has been replaced since. */
+async function readRowsBeforeJump(context: AppContext, wrongJump: ClockJump): Promise<RowSet | null> {
+	const { adapters } = context;
+	const snapshot = (await listSnapshots(adapters)).find(({ reason }) => reason !== 'daily');
+	if (snapshot?.reason !== 'clock' || snapshot.localDate !== wrongJump.toDate) return null;
+	return readSnapshot(adapters, snapshot).catch((error: unknown) => {
+		recordError(adapters, 'readRowsBeforeJump', error);
+		return null;
+	});
+}
+
+/** Brings back what expired while the clock was ahead, and removes what was dealt then. */
+async function undoForwardJump(context: AppContext, wrongJump: ClockJump, today: LocalDate): Promise<void> {
+	const { database } = context;
+	const earlierRows = await readRowsBeforeJump(context, wrongJump);
+	if (earlierRows) await upsertRows(database, listExpiredRows(earlierRows, await readAllRows(database)));
+	await deleteDealsAfter(database, addDays(today, ZONE_MARGIN_DAYS));
+}
+
+/** Undoes what the clock did to the rows between `wrongJump` and its `correction`. */
+async function repairRows(context: AppContext, wrongJump: ClockJump, correction: ClockJump): Promise<void> {
 	const { adapters, database, store } = context;
-	const wasAhead = fromDate > toDate;
-	await database.runTransaction(() =>
-		wasAhead
-			? deleteDealsAfter(database, addDays(toDate, ZONE_MARGIN_DAYS))
-			: shiftBurnInstants(database, addDays(fromDate, ZONE_MARGIN_DAYS), countDaysBetween(fromDate, toDate)),
-	);
+	const startDate = addDays(wrongJump.toDate, -ZONE_MARGIN_DAYS);
+	const endDate = addDays(correction.fromDate, ZONE_MARGIN_DAYS);
+	await database.runTransaction(async () => {
+		if (countJumpDays(wrongJump) > 0) await undoForwardJump(context, wrongJump, correction.toDate);
+		await shiftBurnInstants(database, startDate, endDate, countJumpDays(correction));
+	});
 	store.setState({ ...(await loadState(database, adapters.clock.getNow())), toast: null });
-	if (wasAhead) showToast(context, { tone: 'info', message: i18n.t('backup.snapshots.clockCorrected') });
 }
 
 /** Only burned cards and missed occurrences disappear with time. */
@@ -70,8 +96,8 @@ async function followClock(context: AppContext, history: ClockHistory, today: Lo
 
 	if (dayCount > 0 && (await hasExpiringCards(context))) await saveSnapshot(context, 'clock');
 	const jump = { fromDate: history.lastDate, toDate: today };
-	if (!isCorrection(jump, history.lastJump)) return { lastDate: today, lastJump: jump };
-	await repairRows(context, jump);
+	if (history.lastJump === null || !isCorrection(jump, history.lastJump)) return { lastDate: today, lastJump: jump };
+	await repairRows(context, history.lastJump, jump);
 	return { lastDate: today, lastJump: null };
 }
 

@@ -11,8 +11,7 @@ import type { Database } from '@/types/adapters/database';
 import type { Backup } from '@/types/backup';
 
 import { writeBackup } from './importBackup';
-import { withMemoryDatabase } from './restoreSnapshot';
-import { writeSnapshot } from './snapshots';
+import { withMemoryDatabase, writeSnapshot } from './snapshots';
 
 // Recovery never writes to the damaged file. It builds a new one in memory and replaces the old one as a whole.
 

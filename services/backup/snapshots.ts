@@ -1,12 +1,14 @@
+import { readContents } from '@/db/contents';
 import { checkDatabaseIntegrity } from '@/db/integrity';
 import { countCards } from '@/db/maintenance';
+import { prepareDatabase } from '@/db/prepareDatabase';
 import { createSnapshotFileName, listExpiredSnapshots, parseSnapshotFileNames } from '@/lib/backup/snapshotFiles';
 import { createMoment } from '@/lib/dates/localTime';
 import type { AppContext } from '@/services/app/AppContext';
 import { recordError } from '@/services/app/errorLog';
 import type { Adapters } from '@/types/adapters';
 import type { Database } from '@/types/adapters/database';
-import type { DatabaseSnapshot, SnapshotReason } from '@/types/backup';
+import type { Backup, DatabaseSnapshot, SnapshotReason } from '@/types/backup';
 
 /** The running app, or what exists of it during a launch or a recovery. */
 type SnapshotSource = { adapters: Adapters; database: Database };
@@ -14,6 +16,32 @@ type SnapshotSource = { adapters: Adapters; database: Database };
 /** Returns the restore points, the last one made first. It works while the database does not open. */
 export async function listSnapshots({ snapshotStorage }: Adapters): Promise<DatabaseSnapshot[]> {
 	return parseSnapshotFileNames(await snapshotStorage.listFileNames());
+}
+
+/** Opens `bytes` as a database in memory for the duration of `work`. No bytes give an empty one. */
+export async function withMemoryDatabase<Result>(
+	{ databaseProvider }: Adapters,
+	bytes: Uint8Array,
+	work: (database: Database) => Promise<Result>,
+): Promise<Result> {
+	const database = await databaseProvider.openInMemory(bytes);
+	try {
+		return await work(database);
+	} finally {
+		await database.close();
+	}
+}
+
+/** Resolves to the contents of `snapshot` in the current schema. It rejects if the file is damaged. */
+export async function readSnapshot(adapters: Adapters, { fileName, createdAt }: DatabaseSnapshot): Promise<Backup> {
+	const bytes = await adapters.snapshotStorage.readFile(fileName);
+	// SQLite takes an empty file for a valid database without rows.
+	if (bytes.length === 0) throw new Error(`Snapshot "${fileName}" is empty.`);
+	return withMemoryDatabase(adapters, bytes, async database => {
+		await checkDatabaseIntegrity(database);
+		await prepareDatabase(database);
+		return { ...(await readContents(database)), exportedAt: createdAt };
+	});
 }
 
 /** Stores a copy of the database and resolves to its file name, or to null without cards. Damage makes it reject. */
