@@ -3,7 +3,7 @@ import { buildSearchIndexEntry, createMasks, listTokens, type SearchableFields }
 import type { SqlExecutor, SqlValue } from '@/types/adapters/database';
 import type { Card } from '@/types/card';
 
-import { JSON_LIST, SqlTable } from './SqlTable';
+import { SqlTable } from './SqlTable';
 import { cardsTable, SEARCH_MASK_COLUMNS } from './tables';
 
 /** SQLite limits the depth of an expression and the length of a `LIKE` pattern. `filterCards` checks the rest. */
@@ -34,29 +34,18 @@ function createTokenCondition(token: string): Condition {
 	};
 }
 
-/** Returns the cards of `cardIds` in that order. It reads only those that `knownCards` lacks, and adds them to it. */
-async function loadCards(sql: SqlExecutor, cardIds: string[], knownCards: Map<string, Card>): Promise<Card[]> {
-	const missingIds = cardIds.filter(cardId => !knownCards.has(cardId));
-	if (missingIds.length > 0) {
-		const cards = await cardsTable.select(sql, `WHERE id IN ${JSON_LIST}`, [JSON.stringify(missingIds)]);
-		for (const card of cards) knownCards.set(card.id, card);
-	}
-	return cardIds.flatMap(cardId => knownCards.get(cardId) ?? []);
-}
-
 /** Returns up to `limit` done cards that contain all of the folded `words`, most recently done first. */
 export async function selectMatchingDoneCards(
 	sql: SqlExecutor,
 	words: readonly string[],
 	limit: number,
-	knownCards: Map<string, Card>,
 ): Promise<Card[]> {
 	const tokens = words
 		.flatMap(listTokens)
 		.filter(token => token.length <= MAX_TOKEN_LENGTH)
 		.slice(0, MAX_TOKEN_COUNT);
 	const conditions = [...listMaskConditions(words), ...tokens.map(createTokenCondition)];
-	const statement = `SELECT id FROM cards INDEXED BY doneCardsWithSearchMasks
+	const clause = `INDEXED BY doneCardsWithSearchMasks
 		WHERE status = 'done' ${conditions.map(({ expression }) => `AND ${expression}`).join(' ')}
 		ORDER BY doneDate DESC, doneAt DESC LIMIT ? OFFSET ?`;
 	const parameters = conditions.flatMap(condition => condition.parameters);
@@ -65,14 +54,9 @@ export async function selectMatchingDoneCards(
 	const uncheckedWords = words.filter(word => !tokens.includes(word));
 	let matches: Card[] = [];
 	for (let offset = 0, pageSize = limit; ; offset += pageSize, pageSize *= 2) {
-		const rows = await sql.query<{ id: string }>(statement, [...parameters, pageSize, offset]);
-		const candidates = await loadCards(
-			sql,
-			rows.map(row => row.id),
-			knownCards,
-		);
+		const candidates = await cardsTable.select(sql, clause, [...parameters, pageSize, offset]);
 		matches = matches.concat(filterCards(candidates, uncheckedWords));
-		if (matches.length >= limit || rows.length < pageSize) return matches.slice(0, limit);
+		if (matches.length >= limit || candidates.length < pageSize) return matches.slice(0, limit);
 	}
 }
 
