@@ -11,6 +11,7 @@ import type { Adapters } from '@/types/adapters';
 import { LAUNCH_READ_TIMEOUT_MS, withTimeout } from './withTimeout';
 
 export const ERROR_LOG_FLAG = 'errorLog';
+const FATAL_WRITE_TIMEOUT_MS = 1000;
 
 // The log needs neither the database nor a running app, and stays in memory if flag storage fails.
 const errorLogs = new WeakMap<Adapters, Promise<ErrorEntry[]>>();
@@ -26,23 +27,32 @@ export function readErrorLog(adapters: Adapters): Promise<ErrorEntry[]> {
 	);
 }
 
-function updateErrorLog(adapters: Adapters, update: (entries: ErrorEntry[]) => ErrorEntry[]): void {
+/** Resolves when the log is stored. It never rejects, because a failure of the log has nowhere to be logged. */
+function updateErrorLog(adapters: Adapters, update: (entries: ErrorEntry[]) => ErrorEntry[]): Promise<void> {
 	const updatedLog = readErrorLog(adapters).then(update);
 	errorLogs.set(adapters, updatedLog);
-	updatedLog
+	return updatedLog
 		.then(entries => adapters.flagStorage.write(ERROR_LOG_FLAG, entries.length > 0 ? JSON.stringify(entries) : null))
-		// A failure of the log has nowhere to be logged.
 		.catch(() => undefined);
+}
+
+function storeError(adapters: Adapters, source: string, error: unknown): Promise<void> {
+	const entry = createErrorEntry(source, error, adapters.clock.getNow().toISOString());
+	return updateErrorLog(adapters, entries => addErrorEntry(entries, entry));
 }
 
 /** Adds `error` to the local log, without its message. `source` is a constant that names the operation. */
 export function recordError(adapters: Adapters, source: string, error: unknown): void {
-	const entry = createErrorEntry(source, error, adapters.clock.getNow().toISOString());
-	updateErrorLog(adapters, entries => addErrorEntry(entries, entry));
+	void storeError(adapters, source, error);
+}
+
+/** Like `recordError`, but resolves once the log is stored or the write has timed out. */
+export function recordFatalError(adapters: Adapters, source: string, error: unknown): Promise<void> {
+	return withTimeout(storeError(adapters, source, error), FATAL_WRITE_TIMEOUT_MS, 'storeError').catch(() => undefined);
 }
 
 export function clearErrorLog(adapters: Adapters): void {
-	updateErrorLog(adapters, () => []);
+	void updateErrorLog(adapters, () => []);
 }
 
 export async function shareErrorLog(adapters: Adapters): Promise<void> {
