@@ -58,6 +58,7 @@ export interface CardCounts {
 
 export type ImportWarningCode =
 	| 'incompleteRow'
+	| 'skippedLine'
 	| 'totalRow'
 	| 'unreadableValue'
 	| 'titleShortened'
@@ -81,7 +82,8 @@ export type ImportWarningCode =
 /** Something in the source that a card cannot hold as it is. */
 export interface ImportWarning {
 	code: ImportWarningCode;
-	cardId: string;
+	/** Null for a line that yields no card. */
+	cardId: string | null;
 	title: string;
 	/** Null for a source that is not a file. */
 	lineNumber: number | null;
@@ -94,6 +96,8 @@ export interface ImportWarning {
 /** Rows that are only inserted, never merged. Their ids derive from the source. */
 export interface CardImport extends RowSet {
 	format: 'csv' | 'todoist' | 'ticktick' | 'reminders';
+	/** The projects of a Todoist import. */
+	projectNames?: string[];
 	warnings: ImportWarning[];
 }
 

@@ -5,6 +5,8 @@ import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
 import type { CardImport } from '@/types/import';
 
+import { getOriginalProjectName, getProjectIdSuffix } from './todoist/todoistText';
+
 export type StoredTickTickCard = Pick<Card, 'id' | 'title' | 'createdAt' | 'doneAt' | 'ruleId'>;
 
 export interface StoredIds {
@@ -28,7 +30,7 @@ const TICKTICK_MATCHERS: CardMatcher[] = [
 ];
 
 /** A TickTick task keeps its creation time when it is completed, moved or renamed. Each stored card matches once. */
-function findChangedTickTickIds(cards: Card[], stored: StoredIds): string[] {
+function findChangedTickTickIds({ cards }: CardImport, stored: StoredIds): string[] {
 	const importedIds = new Set(cards.map(card => card.id));
 	const unmatchedCardsByTime = groupRows(
 		stored.ticktickCards.filter(card => !importedIds.has(card.id)),
@@ -51,29 +53,30 @@ function findChangedTickTickIds(cards: Card[], stored: StoredIds): string[] {
 }
 
 /**
- * Version 1.0 stored Todoist ids without the final project hash. Such ids count for a project when they cover most
- * of its tasks. Fewer are tasks of the same wording in another project.
+ * Finds Todoist tasks that are stored with another ending than their project's: none, by version 1.0, or that of the
+ * project whose second download this may be. They count when they cover most of the project's tasks. Fewer are tasks
+ * of the same wording in another project.
  */
-function findLegacyTodoistIds(cards: Card[], stored: StoredIds): string[] {
-	const getLegacyId = ({ id }: Card) => id.slice(0, id.lastIndexOf('-'));
-	const taskCards = cards.filter(card => !isOccurrence(card));
+function findRenamedTodoistIds({ cards, projectNames = [] }: CardImport, stored: StoredIds): string[] {
 	const claimedIds = new Set<string>();
-	return [...groupRows(taskCards, card => card.id.slice(getLegacyId(card).length)).values()].flatMap(projectCards => {
-		const matches = projectCards.filter(
-			card => stored.cardIds.has(getLegacyId(card)) && !claimedIds.has(getLegacyId(card)),
-		);
-		// A later import of the project stored its new tasks with the hash.
-		const currentCount = projectCards.filter(
-			card => stored.cardIds.has(card.id) && !stored.cardIds.has(getLegacyId(card)),
-		).length;
-		if (matches.length * 2 <= projectCards.length - currentCount) return [];
-		for (const card of matches) claimedIds.add(getLegacyId(card));
-		return matches.map(card => card.id);
+	return projectNames.flatMap(projectName => {
+		const suffix = getProjectIdSuffix(projectName);
+		const earlierSuffixes = ['', getProjectIdSuffix(getOriginalProjectName(projectName))];
+		// A later import of the project stored its new tasks under their present ids.
+		const missingCards = cards.filter(card => card.id.endsWith(suffix) && !stored.cardIds.has(card.id));
+		const matches = missingCards.flatMap(({ id }) => {
+			const earlierIds = earlierSuffixes.map(earlierSuffix => id.slice(0, -suffix.length) + earlierSuffix);
+			const storedId = earlierIds.find(earlierId => stored.cardIds.has(earlierId) && !claimedIds.has(earlierId));
+			return storedId === undefined ? [] : [{ id, storedId }];
+		});
+		if (matches.length * 2 <= missingCards.length) return [];
+		for (const { storedId } of matches) claimedIds.add(storedId);
+		return matches.map(({ id }) => id);
 	});
 }
 
 /** A CSV of version 1.0 does not say which part of a split series held an occurrence, so any part's counts. */
-function findRenamedOccurrenceIds(cards: Card[], stored: StoredIds): string[] {
+function findRenamedOccurrenceIds({ cards }: CardImport, stored: StoredIds): string[] {
 	const partIdsBySeriesId = groupRows([...stored.ruleIds], getOriginalRuleId);
 	const importedIds = new Set(cards.map(card => card.id));
 	const isStoredInOtherPart = ({ ruleId, occurrenceDate }: Occurrence) =>
@@ -89,13 +92,13 @@ function findRenamedOccurrenceIds(cards: Card[], stored: StoredIds): string[] {
 
 const CHANGED_ID_FINDERS = {
 	csv: findRenamedOccurrenceIds,
-	todoist: findLegacyTodoistIds,
+	todoist: findRenamedTodoistIds,
 	ticktick: findChangedTickTickIds,
 	reminders: () => [],
 };
 
 /** Returns the ids of the cards in `rows` that an earlier import stored, under the same id or another. */
-export function findPresentCardIds({ format, cards }: CardImport, stored: StoredIds): Set<string> {
-	const sameIds = cards.filter(card => stored.cardIds.has(card.id)).map(card => card.id);
-	return new Set(sameIds.concat(CHANGED_ID_FINDERS[format](cards, stored)));
+export function findPresentCardIds(rows: CardImport, stored: StoredIds): Set<string> {
+	const sameIds = rows.cards.filter(card => stored.cardIds.has(card.id)).map(card => card.id);
+	return new Set(sameIds.concat(CHANGED_ID_FINDERS[rows.format](rows, stored)));
 }

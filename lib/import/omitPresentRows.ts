@@ -33,6 +33,6 @@ export function omitPresentRows(rows: CardImport, stored: StoredIds): CardImport
 		rules,
 		steps: rows.steps.filter(step => newCardIds.has(step.cardId)),
 		exceptions: rows.exceptions.filter(exception => newRuleIds.has(exception.ruleId)),
-		warnings: rows.warnings.filter(warning => newCardIds.has(warning.cardId)),
+		warnings: rows.warnings.filter(({ cardId }) => cardId === null || newCardIds.has(cardId)),
 	};
 }

@@ -1,7 +1,7 @@
-import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
+import { MAX_IMPORT_FILE_BYTES, MAX_TITLE_LENGTH } from '@/config/limits';
 import type { ImportFile } from '@/types/adapters/import';
 import type { Moment } from '@/types/dates';
-import type { CardImport, ColumnMatch, ImportOptions, ParsedImport } from '@/types/import';
+import type { CardImport, ColumnMatch, ImportOptions, ImportWarning, ParsedImport } from '@/types/import';
 
 import { readMatchedTasks } from './appCsv/appCsvFormat';
 import { mergeMatchedColumns, suggestColumnMatch } from './appCsv/columnMatch';
@@ -25,6 +25,15 @@ function addIncompleteRowWarning(rows: CardImport, { incompleteLineNumber: lineN
 	rows.warnings.unshift({ code: 'incompleteRow', value: '', cardId: card.id, title: card.title, lineNumber });
 }
 
+/** Lists the lines outside the table under To check, because a task can look like a title or a closing remark. */
+function addSkippedLineWarnings(rows: CardImport, { skippedRecords }: CsvTable): void {
+	const warnings = skippedRecords.map(({ lineNumber, cells }): ImportWarning => {
+		const title = cells.filter(Boolean).join(', ').slice(0, MAX_TITLE_LENGTH);
+		return { code: 'skippedLine', value: '', cardId: null, title, lineNumber };
+	});
+	rows.warnings = warnings.concat(rows.warnings);
+}
+
 async function readCsvFile(
 	file: ImportFile,
 	header: CsvHeader,
@@ -39,7 +48,10 @@ async function readCsvFile(
 			? readMatchedTasks(mergeMatchedColumns(table, columnMatch), now)
 			: header.format.readTasks(table, now);
 		const rows = buildCardImport(format, tasks, now, file.byteCount);
+		// TickTick itself writes export details above its header.
+		if (format !== 'ticktick') addSkippedLineWarnings(rows, table);
 		addIncompleteRowWarning(rows, table);
+		if (format === 'todoist') rows.projectNames = [getProjectName(file.name)];
 		return format === 'csv' ? linkOccurrences(rows, now.planningDate) : rows;
 	} catch (error) {
 		// Half of a date is not a date, but the cause is the truncation.
@@ -84,6 +96,7 @@ async function readTodoistProjects(files: ImportFile[], now: Moment, options: Im
 	}
 	return {
 		...buildCardImport('todoist', [], now),
+		projectNames: files.map(file => getProjectName(file.name)),
 		cards: projects.flatMap(project => project.cards),
 		steps: projects.flatMap(project => project.steps),
 		rules: projects.flatMap(project => project.rules),

@@ -150,6 +150,7 @@ export const importing = {
 	},
 	warnings: {
 		incompleteRow: 'This last row has fewer cells than the header. Check that the file is not cut short.',
+		skippedLine: 'This line is outside the table and is left out. If it is a task, move it to just below the header.',
 		unreadableValue: '“{{value}}” couldn’t be read. It is kept in the notes.',
 		totalRow: 'This looks like a row of totals, not a task. It becomes a card that you can burn.',
 		titleShortened: 'The title is too long for a card. All of it is in the notes.',

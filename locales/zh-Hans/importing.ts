@@ -149,6 +149,7 @@ export const importing: typeof english = {
 		importMore: '继续导入',
 	},
 	warnings: {
+		skippedLine: '这一行在表格之外，不会导入。如果它是任务，请把它移到表头下面一行。',
 		incompleteRow: '最后这一行的单元格比表头少，请确认文件是完整的。',
 		unreadableValue: '无法识别“{{value}}”，已写入备注。',
 		totalRow: '这一行像是合计，不是任务。它会成为一张卡片，你可以烧掉它。',

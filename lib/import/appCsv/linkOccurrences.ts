@@ -1,5 +1,6 @@
 import { getOriginalRuleId } from '@/lib/backup/upgradeSeries';
-import { isTemplate, type Occurrence } from '@/lib/cards/cardState';
+import { isOccurrence, isPristine, isTemplate, type Occurrence } from '@/lib/cards/cardState';
+import { getLaterDate } from '@/lib/dates/localDate';
 import { findPreviousOccurrence } from '@/lib/recurrence/occurrenceDates';
 import type { SeriesDefinition } from '@/lib/series/listSeries';
 import { createOccurrenceId, parseOccurrenceId } from '@/lib/series/occurrenceId';
@@ -8,7 +9,7 @@ import { groupRows } from '@/lib/tables/groupRows';
 import { CUSTOMIZABLE_FIELDS, type Card, type CustomizableField } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { CardImport } from '@/types/import';
-import type { RecurrenceRule } from '@/types/recurrence';
+import type { RecurrenceException, RecurrenceRule } from '@/types/recurrence';
 
 // Version 1.0 could split a series into parts, the rules `series` and `series~suffix`, and gave the occurrences of
 // every part the id `series_date`. Each part is now a series of its own, as after `upgradeSeries`.
@@ -31,6 +32,23 @@ function listCustomizedFields(card: Occurrence, series: SeriesDefinition, getSte
 	return CUSTOMIZABLE_FIELDS.filter((name: CustomizableField) => {
 		if (name === 'steps') return getStepText(card) !== getStepText(series.template);
 		return String(card[name]) !== String(original[name]) || (name === 'plannedDate' && card.snoozeUntil !== null);
+	});
+}
+
+/**
+ * The CSV does not say why an open occurrence outlasted a later date of its series: it was edited, or that date was
+ * deleted in advance. It counts as planned by the user, because it would otherwise lapse as soon as it is imported.
+ */
+function keepOutlastingOccurrences(cards: Card[], exceptions: RecurrenceException[], today: LocalDate): Card[] {
+	const arrivedRows = [...cards.filter(isOccurrence), ...exceptions].filter(row => row.occurrenceDate <= today);
+	const lastDates = new Map<string, LocalDate>();
+	for (const { ruleId, occurrenceDate } of arrivedRows) {
+		lastDates.set(ruleId, getLaterDate(occurrenceDate, lastDates.get(ruleId) ?? null));
+	}
+	return cards.map(card => {
+		if (card.status !== 'open' || !isOccurrence(card) || !isPristine(card)) return card;
+		const lastDate = lastDates.get(card.ruleId) ?? card.occurrenceDate;
+		return card.occurrenceDate < lastDate ? { ...card, customizedFields: ['plannedDate'] } : card;
 	});
 }
 
@@ -59,7 +77,7 @@ export function linkOccurrences(rows: CardImport, today: LocalDate): CardImport 
 		return coveringPart ?? namedRule;
 	}
 
-	const newIds = new Map<string, string>();
+	const newIds = new Map<string | null, string>();
 	const cards = rows.cards.map(card => {
 		const link = card.ruleId === null ? parseOccurrenceId(card.id) : null;
 		const rule = link && findRule(link.ruleId, link.occurrenceDate);
@@ -72,17 +90,18 @@ export function linkOccurrences(rows: CardImport, today: LocalDate): CardImport 
 		if (id !== card.id) newIds.set(card.id, id);
 		return { ...occurrence, id, customizedFields };
 	});
-	const relinkRow = <Row extends { cardId: string }>(row: Row): Row => {
+	const relinkRow = <Row extends { cardId: string | null }>(row: Row): Row => {
 		const cardId = newIds.get(row.cardId);
 		return cardId === undefined ? row : { ...row, cardId };
 	};
+	const exceptions = moveExceptionsToParts(rows, findRule);
 	return {
 		...rows,
-		cards,
+		cards: keepOutlastingOccurrences(cards, exceptions, today),
 		steps: rows.steps.map(relinkRow),
 		warnings: rows.warnings.map(relinkRow),
 		rules: rows.rules.map(rule => retireEndedPart(rule, partsBySeriesId.get(getOriginalRuleId(rule.id)) ?? [], today)),
-		exceptions: moveExceptionsToParts(rows, findRule),
+		exceptions,
 	};
 }
 

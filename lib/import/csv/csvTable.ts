@@ -22,6 +22,8 @@ export interface CsvTable {
 	columns: (string | null)[];
 	/** The records below the header. */
 	records: CsvRecord[];
+	/** The records above the header or behind a closing Markdown fence. */
+	skippedRecords: CsvRecord[];
 	/** The user's choice, for a file whose dates prove no order. */
 	fallbackDateOrder: DateOrder | null;
 	/** Set when the last record lacks cells, so that the file may be truncated there. */

@@ -73,16 +73,22 @@ export async function readCsvTable(file: ImportFile, header: CsvHeader, options:
 	const firstLineNumber = columnMatch?.hasHeader === false ? 1 : header.lineNumber + 1;
 
 	const records: CsvRecord[] = [];
+	const skippedRecords: CsvRecord[] = [];
 	let isUnterminated = false;
 	let isBehindFence = false;
 	for await (const batch of readCsvBatches(file, header.delimiter)) {
 		for (const record of batch.records) {
 			checkColumnCount(record);
-			if (isMarkdownFence(record)) isBehindFence = record.lineNumber > header.lineNumber && !isBehindFence;
-			else if (record.lineNumber >= firstLineNumber && !isBehindFence) records.push(record);
-			else if (record.lineNumber < header.lineNumber) checkPreambleRecord(record);
+			if (isMarkdownFence(record)) {
+				isBehindFence = record.lineNumber > header.lineNumber && !isBehindFence;
+			} else if (record.lineNumber >= firstLineNumber && !isBehindFence) {
+				records.push(record);
+			} else if (record.lineNumber !== header.lineNumber) {
+				if (record.lineNumber < header.lineNumber) checkPreambleRecord(record);
+				skippedRecords.push(record);
+			}
 		}
-		checkCsvSize(file.byteCount, records.length, 0);
+		checkCsvSize(file.byteCount, records.length + skippedRecords.length, 0);
 		isUnterminated = batch.isUnterminated && !isBehindFence;
 	}
 
@@ -97,6 +103,7 @@ export async function readCsvTable(file: ImportFile, header: CsvHeader, options:
 		names,
 		columns,
 		records: taskRecords.filter(hasKnownValue),
+		skippedRecords,
 		fallbackDateOrder: dateOrder,
 		incompleteLineNumber,
 	};

@@ -5,9 +5,9 @@ import { buildDeadline } from '@/lib/cards/deadline';
 import { i18n } from '@/locales/i18n';
 import type { Moment } from '@/types/dates';
 
-import { createIdFactory, hashText } from '../createIdFactory';
+import { createIdFactory } from '../createIdFactory';
 import { createTodoistDateReader, isRecurrenceText, type TodoistDate, type TodoistDateReader } from './todoistDates';
-import { getPersonName, getProjectName, splitComment, splitContent } from './todoistText';
+import { getPersonName, getProjectIdSuffix, getProjectName, splitComment, splitContent } from './todoistText';
 import { amountCell, countCell, createKeywordCell, textCell } from '../csv/cellSchemas';
 import type { CsvFormat, CsvTable } from '../csv/csvTable';
 import { detectDateOrder } from '../csv/detectDateOrder';
@@ -109,9 +109,9 @@ function* readTasks(table: CsvTable, now: Moment): Generator<ImportedTask> {
 	const parseRecord = createRecordParser(rowSchema, table);
 	const projectName = getProjectName(table.fileName);
 	const projectTag = INBOX_NAME_PATTERN.test(projectName) ? '' : projectName;
-	const projectHash = hashText(projectName.toLowerCase());
+	const idSuffix = getProjectIdSuffix(projectName);
 	const createContentId = createIdFactory('todoist');
-	const createId = (identifyingValues: string[]) => `${createContentId(identifyingValues)}-${projectHash}`;
+	const createId = (identifyingValues: string[]) => createContentId(identifyingValues) + idSuffix;
 	// Free text such as "in 5 days" identifies a row by its wording, because its date changes from day to day.
 	const getDateKey = (text: string) => parseDateCell(text.toLowerCase(), dateOrder)?.date ?? text;
 

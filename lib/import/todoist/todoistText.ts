@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { hashText } from '../createIdFactory';
+
 /** A label follows white space, which sets it apart from an email address. */
 const LABEL_PATTERN = /(^|\s)@([^\s@]+)/g;
 const MARKDOWN_LINK_PATTERN = /\[([^[\]]+)\]\((https?:\/\/[^\s()]+)\)/g;
@@ -52,15 +54,27 @@ export function getPersonName(cell: string): string {
 	return cell.replace(/ ?\(\d+\)$/, '');
 }
 
-/**
- * Only the name of an export says which project it holds. A backup's files add the project's id, as in
- * `Home [2203306141].csv`, and a second download adds a counter, as in `Home (1).csv`.
- */
+/** What browsers and file managers append to the name of a second file: `(1)`, `- Copy (2)`, `的副本`. */
+const COPY_SUFFIX_PATTERN = /( ?\(\d\d?\)| - (copy|副本)|的副本( \d\d?)?)+$/i;
+/** `Home 2` and `Home copy` are the names of a second download on iOS and macOS, but may also be a project's own. */
+const AMBIGUOUS_COPY_SUFFIX_PATTERN = /([ -]\d\d?| copy)+$/i;
+
+/** Only the name of an export says which project it holds. A backup adds the project's id: `Home [2203306141].csv`. */
 export function getProjectName(fileName: string): string {
 	return fileName
 		.normalize('NFC')
 		.replace(/(\.(csv|tsv|txt))+$/i, '')
-		.replace(/ ?\(\d\d?\)$/, '')
+		.replace(COPY_SUFFIX_PATTERN, '')
 		.replace(/ \[\w{6,}\]$/, '')
 		.trim();
+}
+
+/** Returns the name of the project of which `projectName` may be a second download, or else `projectName`. */
+export function getOriginalProjectName(projectName: string): string {
+	return getProjectName(projectName.replace(AMBIGUOUS_COPY_SUFFIX_PATTERN, ''));
+}
+
+/** Returns the ending of the card ids of a project. */
+export function getProjectIdSuffix(projectName: string): string {
+	return `-${hashText(projectName.toLowerCase())}`;
 }

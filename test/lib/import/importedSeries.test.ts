@@ -55,3 +55,16 @@ describe('a series that version 1.0 exported in two parts', () => {
 		expect([cards[2].id, steps[1].cardId]).toEqual(['gym~a_2027-01-11', 'gym~a_2027-01-11']);
 	});
 });
+
+test.each([
+	['deleted in advance', 'X-EXCEPT=20270111;', ''],
+	['done', '', 'r_2027-01-11,Pay,2027-01-11,,done'],
+])('an exported open occurrence stays although a later one was %s', async (_description, rulePart, laterRow) => {
+	const rows = await parseLines(
+		'id,title,planned,recurrence,status',
+		`template,Pay,2027-01-04,FREQ=WEEKLY;${rulePart}X-ID=r,open`,
+		'r_2027-01-04,Pay,2027-01-04,,open',
+		laterRow,
+	);
+	expect(listPlannedDates(rows)).toContain('2027-01-04');
+});

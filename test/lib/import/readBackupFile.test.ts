@@ -50,3 +50,35 @@ test('a deeply nested field is rejected with its path', async () => {
 test('a CSV file is rejected as not a backup', async () => {
 	await expect(readText('title\nCall')).rejects.toMatchObject({ code: 'notBackup' });
 });
+
+test('the fields of version 2 survive a backup', async () => {
+	const [card, ...otherCards] = backup.cards;
+	const cardFields = {
+		reminderOffsets: [0, 1440],
+		repeatsReminder: true,
+		ignoresClosingTime: true,
+		extraReminderAt: '2027-01-13T15:00:00.000Z',
+		pinnedDate: '2027-01-14',
+		doneUtcOffsetMin: 345,
+		customizedFields: ['notes'],
+	};
+	const ruleFields = {
+		effectiveDate: '2027-01-13',
+		pausedUntil: '2027-04-01',
+		leadDays: 7,
+		usesHolidayCalendar: true,
+		holidays: { '2027-02-08': 'restDay' },
+	};
+	const settingsFields = {
+		dayStartTime: '04:00',
+		dailyHandNotificationTime: '07:30',
+		tagSchedules: [{ tag: 'work', weekdays: [1, 5] }],
+	};
+	const expected = {
+		...backup,
+		cards: [{ ...card, ...cardFields }, ...otherCards],
+		rules: backup.rules.map(rule => ({ ...rule, ...ruleFields })),
+		settings: { ...backup.settings, ...settingsFields },
+	};
+	expect(await readText(serializeBackup(expected))).toEqual(expected);
+});

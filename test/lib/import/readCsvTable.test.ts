@@ -47,6 +47,13 @@ test('export details above the header are not mistaken for it', async () => {
 	expect(cards).toMatchObject([{ title: 'Call', notes: 'Soon' }]);
 });
 
+test.each([
+	['sorted above the header', ['Call,2027-02-01', 'title,due', 'Write,2027-02-02'], 'Call, 2027-02-01', 1],
+	['behind a line that looks like a fence', ['title', 'Write', '~~~', 'Call'], 'Call', 4],
+])('a task %s is listed as skipped', async (_description, lines, title, lineNumber) => {
+	expect((await parseLines(...lines)).warnings).toMatchObject([{ code: 'skippedLine', title, lineNumber }]);
+});
+
 test('decomposed accents are composed', async () => {
 	expect(await parseFirstCard('title', 'Cafe\u0301')).toMatchObject({ title: 'Café' });
 });

@@ -1,5 +1,7 @@
 import { LAST_BACKUP_FLAG } from '@/config/backup';
 import { MAX_IMPORT_FILE_BYTES, MAX_NOTES_LENGTH } from '@/config/limits';
+import { stepsTable } from '@/db/tables';
+import { estimateBackupBytes } from '@/lib/import/checkCsvSize';
 import { exportData } from '@/services/backup/exportData';
 import { EXPORTERS } from '@/services/backup/exporters';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
@@ -62,4 +64,12 @@ test('a backup that import would refuse for its size is not shared', async () =>
 	const cards = Array.from({ length: cardCount }, (_, index) => buildTestCard(`Card ${index}`, { notes }));
 	const app = await startTestApp({ rows: { cards } });
 	expect(await exportData(app.context, EXPORTERS.json)).toBe('tooLarge');
+});
+
+test('a CSV file that import would refuse for its row count is not shared', async () => {
+	const app = await startTestApp({ rows: { cards: [buildTestCard('Card')] } });
+	const stepCount = Math.ceil(MAX_IMPORT_FILE_BYTES / estimateBackupBytes(0, 0, 1));
+	// Storing a million rows would take most of a minute.
+	jest.spyOn(stepsTable, 'select').mockResolvedValueOnce(Array(stepCount).fill({ cardId: 'Other' }));
+	expect(await exportData(app.context, EXPORTERS.csv)).toBe('tooLarge');
 });

@@ -78,9 +78,17 @@ describe('a Todoist project', () => {
 		expect(await listNewTitles(app, createProject('Work', 'Plan'))).toEqual(['Plan']);
 	});
 
-	test('adds nothing when it is downloaded again', async () => {
-		const app = await startAppWithImport(createProject('Home', 'Plan'));
-		expect(await listNewTitles(app, createProject('Home (1)', 'Plan'))).toEqual([]);
+	test.each(['Home (1)', 'Home(1)', 'Home 2', 'Home-2', 'Home copy', 'Home - Copy (2)', 'Home的副本'])(
+		'adds only its new tasks when it is downloaded again as %s',
+		async name => {
+			const app = await startAppWithImport(createProject('Home', 'Plan', 'Paint'));
+			expect(await listNewTitles(app, createProject(name, 'Plan', 'Paint', 'Sand'))).toEqual(['Sand']);
+		},
+	);
+
+	test('whose name only looks like a second download keeps a task of the same title', async () => {
+		const app = await startAppWithImport(createProject('Sprint', 'Plan', 'Paint'));
+		expect(await listNewTitles(app, createProject('Sprint 2', 'Plan', 'Hire'))).toEqual(['Plan', 'Hire']);
 	});
 
 	test('that version 1.0 imported adds only its new tasks', async () => {
