@@ -6,6 +6,8 @@ export type ToastTone = 'complete' | 'schedule' | 'snooze' | 'delete' | 'split' 
 export interface ToastContent {
 	message: string;
 	tone: ToastTone;
+	/** Runs after a successful undo, to restore state that is not in the tables. */
+	onUndo?: () => Promise<void>;
 }
 
 export interface Toast extends ToastContent {

@@ -1,6 +1,7 @@
 import { minutesInDay } from 'date-fns/constants';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -22,7 +23,9 @@ import { HolidayMark, LunarDayLabel, useDayLabel, useHasLunarLabels } from './Da
 const NUMBER_HEIGHT = 20;
 const LUNAR_LABEL_HEIGHT = 11;
 const LINE_HEIGHT = 17;
-const MIN_LINE_COUNT = 2;
+/** The lines of a cell shrink to this height before it shows fewer than `PREFERRED_LINE_COUNT`. */
+const MIN_LINE_HEIGHT = 14;
+const PREFERRED_LINE_COUNT = 2;
 const CELL_GAP = 2;
 const CELL_PADDING = 2;
 const BORDER_WIDTH = 2;
@@ -32,8 +35,11 @@ function getHeadingHeight(hasLunarLabel: boolean): number {
 	return NUMBER_HEIGHT + (hasLunarLabel ? LUNAR_LABEL_HEIGHT : 0);
 }
 
-export function getMinCellHeight(hasLunarLabel: boolean): number {
-	return getHeadingHeight(hasLunarLabel) + MIN_LINE_COUNT * LINE_HEIGHT + CELL_GAP;
+/** Returns `preferredHeight`, increased to fit two lines as far as `maxHeight` allows, and always to fit one. */
+export function getCellHeight(preferredHeight: number, maxHeight: number, hasLunarLabel: boolean): number {
+	const emptyHeight = getHeadingHeight(hasLunarLabel) + CELL_GAP;
+	const legibleHeight = Math.min(emptyHeight + PREFERRED_LINE_COUNT * LINE_HEIGHT, maxHeight);
+	return Math.floor(Math.max(preferredHeight, legibleHeight, emptyHeight + MIN_LINE_HEIGHT));
 }
 
 /** A bar along the bottom of a cell whose length is the part of the day that has passed. */
@@ -83,7 +89,9 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
 	const { selectDate } = useCalendarActions();
 	const hasLunarLabel = useHasLunarLabels();
 	const headingHeight = getHeadingHeight(hasLunarLabel);
-	const lineCount = Math.floor((height - headingHeight - CELL_GAP) / LINE_HEIGHT);
+	const bodyHeight = height - headingHeight - CELL_GAP;
+	const lineHeight = clamp(Math.floor(bodyHeight / PREFERRED_LINE_COUNT), MIN_LINE_HEIGHT, LINE_HEIGHT);
+	const lineCount = Math.floor(bodyHeight / lineHeight);
 	const blockItems = items.filter(item => !item.isDaily);
 	const { visibleItems, overflowCount } = truncateItems(blockItems, lineCount);
 	const fill = {
@@ -118,7 +126,7 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
 				{overflowCount > 0 && (
 					<OverflowCount
 						count={overflowCount}
-						style={[styles.overflow, { top: headingHeight + visibleItems.length * LINE_HEIGHT - BORDER_WIDTH }]}
+						style={[styles.overflow, { top: headingHeight + visibleItems.length * lineHeight - BORDER_WIDTH }]}
 					/>
 				)}
 			</Touchable>
@@ -127,7 +135,7 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
 					key={index}
 					item={item}
 					width={width - CELL_GAP - 2 * CELL_PADDING}
-					height={LINE_HEIGHT - SPACING.rowGap}
+					height={lineHeight - SPACING.rowGap}
 				/>
 			))}
 			{hasNowMark && <NowMark />}

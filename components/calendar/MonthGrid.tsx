@@ -16,7 +16,7 @@ import type { LocalDate } from '@/types/dates';
 
 import { useHasLunarLabels } from './DayLabels';
 import { DragPreview } from './DragPreview';
-import { BlankCell, getMinCellHeight, MonthCell } from './MonthCell';
+import { BlankCell, getCellHeight, MonthCell } from './MonthCell';
 import { PageStack } from './PageStack';
 
 const WEEKDAYS_HEIGHT = 20;
@@ -27,14 +27,16 @@ interface MonthWeeksProps {
 	holidays: HolidaysByDate;
 	width: number;
 	preferredHeight: number;
+	/** The visible height. A drag does not scroll the grid, so it cannot reach a row below that. */
+	maxHeight: number;
 }
 
-function useMonthGeometry({ page, width, preferredHeight }: MonthWeeksProps): DragGeometry {
+function useMonthGeometry({ page, width, preferredHeight, maxHeight }: MonthWeeksProps): DragGeometry {
 	const blankCellCount = getGridColumnIndex(page.start, useFirstWeekday());
 	const dayCount = page.itemsByDate.size;
 	const rowCount = Math.ceil((blankCellCount + dayCount) / 7);
-	const minRowHeight = getMinCellHeight(useHasLunarLabels());
-	const rowHeight = Math.max(minRowHeight, Math.floor((preferredHeight - WEEKDAYS_HEIGHT) / rowCount));
+	const toRowHeight = (gridHeight: number) => (gridHeight - WEEKDAYS_HEIGHT) / rowCount;
+	const rowHeight = getCellHeight(toRowHeight(preferredHeight), toRowHeight(maxHeight), useHasLunarLabels());
 	return {
 		width,
 		height: WEEKDAYS_HEIGHT + rowCount * rowHeight,

@@ -53,6 +53,7 @@ const MonthPage = memo(function MonthPage({
 				holidays={holidays}
 				width={size.width}
 				preferredHeight={size.height * GRID_HEIGHT_RATIO}
+				maxHeight={size.height}
 				onTurnPage={onTurnPage}
 			/>
 			<View style={styles.dayHeading}>

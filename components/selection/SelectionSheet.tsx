@@ -52,6 +52,7 @@ function SelectionDateSheet({ name, selection: { selectedCards, applyAction }, o
 				title={t('deck.selection.snoozeTitle')}
 				color="actionSnooze"
 				minimumDate={addDays(today, 1)}
+				getConfirmLabel={date => t('today.snoozeSheet.confirm', { date })}
 				onConfirm={date => void applyAction(cardIds => snoozeCard(context, cardIds, date))}
 				{...sharedProps}
 			/>

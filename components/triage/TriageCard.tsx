@@ -2,16 +2,24 @@ import { StyleSheet } from 'react-native';
 
 import { CardFace } from '@/components/stack/CardFace';
 import type { CardSize } from '@/components/stack/CardStack';
+import { CardBadge } from '@/components/today/CardBadge';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsLate } from '@/hooks/useIsLate';
 import { useTranslator } from '@/hooks/useTranslator';
 import { countDaysBetween, toLocalDate } from '@/lib/dates/localDate';
-import { describeDeadline } from '@/lib/format/describeCard';
 import type { Card } from '@/types/card';
 import type { TriageSource } from '@/types/triage';
+
+/** Shows the deadline as Today does. Without one it names the person who has the card, or else its first tag. */
+function TriageBadge({ card }: { card: Card }) {
+	const t = useTranslator();
+	const [firstTag] = card.tags;
+	if (card.dueAt !== null) return <CardBadge card={card} />;
+	if (card.delegatedTo) return <Chip label={t('deck.row.waitingOn', { name: card.delegatedTo })} fill="cardTint" />;
+	return firstTag ? <Chip label={`#${firstTag}`} fill="cardTint" /> : null;
+}
 
 interface TriageCardProps {
 	card: Card;
@@ -24,15 +32,9 @@ interface TriageCardProps {
 export function TriageCard({ card, source, size, onOpen }: TriageCardProps) {
 	const t = useTranslator();
 	const formatter = useFormatter();
-	const isLate = useIsLate(card);
 	const missedDate = source === 'missedPlans' ? card.plannedDate : null;
 	const date = missedDate ?? toLocalDate(new Date(card.lastTouchedAt));
 	const dayCount = countDaysBetween(date, formatter.today);
-	const [firstTag] = card.tags;
-	const badgeLabel =
-		(card.delegatedTo && t('deck.row.waitingOn', { name: card.delegatedTo })) ??
-		describeDeadline(card, formatter, isLate)?.accessibleText ??
-		(firstTag && `#${firstTag}`);
 
 	return (
 		<CardFace
@@ -45,7 +47,7 @@ export function TriageCard({ card, source, size, onOpen }: TriageCardProps) {
 					style={StyleSheet.absoluteFill}
 				/>
 			}
-			badge={badgeLabel ? <Chip label={badgeLabel} fill="cardTint" /> : null}
+			badge={<TriageBadge card={card} />}
 			footer={
 				<Text color="cardTextMuted" size={14} numberOfLines={2} maxFontSizeMultiplier={1}>
 					{t(missedDate ? 'triage.plannedFor' : 'triage.untouchedSince', { date: formatter.formatShortDate(date) })}

@@ -8,8 +8,8 @@ import type { TriageAction, TriageSource } from '@/types/triage';
 
 interface TriageChoice {
 	action: TriageAction;
-	/** The row before the action. An undo, or a failed write, puts the same object back. */
-	card: Card;
+	/** The card's value before the action. An undo or a failed write restores it, and a deal does not change it. */
+	lastTouchedAt: Card['lastTouchedAt'];
 }
 
 /** One round of triage. A card is pending until an action changes it, so that editing it keeps it on the stack. */
@@ -26,7 +26,7 @@ export function useTriageBatch(source: TriageSource) {
 	for (const cardId of batchIds) {
 		const card = tables.cards.get(cardId);
 		const choice = choicesById[cardId];
-		if (choice && choice.card !== card) chosenActions.push(choice.action);
+		if (choice && choice.lastTouchedAt !== card?.lastTouchedAt) chosenActions.push(choice.action);
 		else if (card && isSortable(card, today)) pendingCards.push(card);
 	}
 
@@ -37,7 +37,8 @@ export function useTriageBatch(source: TriageSource) {
 		chosenActions,
 		/** A null `action` withdraws the choice. */
 		recordChoice(card: Card, action: TriageAction | null) {
-			setChoicesById(choices => ({ ...choices, [card.id]: action ? { action, card } : undefined }));
+			const choice = action ? { action, lastTouchedAt: card.lastTouchedAt } : undefined;
+			setChoicesById(choices => ({ ...choices, [card.id]: choice }));
 		},
 		startNextBatch() {
 			setBatchIds(takeBatchIds());

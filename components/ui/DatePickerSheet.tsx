@@ -5,7 +5,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getIsoWeekday } from '@/lib/dates/localDate';
-import { listDateShortcuts } from '@/lib/format/dateShortcuts';
+import { type DateShortcut, listDateShortcuts } from '@/lib/format/dateShortcuts';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 import type { LocalDate, LocalTime } from '@/types/dates';
@@ -49,6 +49,13 @@ function DateShortcutBar({ minimumDate, color, getNote, isNoteShown, onSelect }:
 	const firstNote = shortcuts.find(shortcut => shortcut.note !== null)?.note;
 	if (shortcuts.length === 0) return null;
 
+	// A weekday alone would not say which weekend or week is meant.
+	function describeDate(name: DateShortcut['name'], date: LocalDate): string {
+		const weekday = formatWeekdayName(getIsoWeekday(date));
+		if (name === 'today' || name === 'tomorrow') return weekday;
+		return t('deck.dayHeading', { weekday, day: Number(date.slice(8)) });
+	}
+
 	return (
 		<>
 			<SegmentBar style={styles.bar}>
@@ -67,7 +74,7 @@ function DateShortcutBar({ minimumDate, color, getNote, isNoteShown, onSelect }:
 						<View style={styles.date}>
 							{note !== null && <Icon name="flag" size={10} color="actionPrimary" />}
 							<Text variant="caption" size={12} color="textMuted" maxFontSizeMultiplier={1.1}>
-								{formatWeekdayName(getIsoWeekday(date))}
+								{describeDate(name, date)}
 							</Text>
 						</View>
 					</SegmentButton>

@@ -57,6 +57,15 @@ export function setFilterMode(filter: CardFilter, key: string, mode: FilterMode 
 	return { included: updateList('included'), excluded: updateList('excluded') };
 }
 
+/** Returns `filter` with `newLabel` in the mode of `label`. A null `newLabel` only removes `label`. */
+export function replaceFilterLabel(filter: CardFilter, label: string, newLabel: string | null): CardFilter {
+	const { key } = createLabel(label);
+	const remainder = setFilterMode(filter, key, null);
+	return newLabel === null
+		? remainder
+		: setFilterMode(remainder, createLabel(newLabel).key, getFilterMode(filter, key));
+}
+
 /** Returns the empty filter unless `json` is a serialized `CardFilter`. */
 export function parseFilter(json: string | undefined): CardFilter {
 	return parseJsonFlag(json, FILTER_SCHEMA) ?? EMPTY_FILTER;

@@ -3,7 +3,7 @@ import type { calendar as english } from '../en/calendar';
 export const calendar: typeof english = {
 	title: '日历',
 	modes: { agenda: '列表', week: '周', month: '月' },
-	previous: { agenda: '更早的日子', week: '上一周', month: '上个月' },
+	previous: { agenda: '往前翻', week: '上一周', month: '上个月' },
 	next: { agenda: '下个月', week: '下一周', month: '下个月' },
 	goToToday: '回到今天',
 	allDay: '全天',
@@ -36,7 +36,7 @@ export const calendar: typeof english = {
 		dayWithLoad: '{{dayLabel}}，约 {{load}}',
 		continue: '查看{{month}}及以后',
 		empty: { title: '暂无安排', message: '有计划或截止日期的卡片，会按天排在这里。' },
-		noMatch: { title: '没有匹配', message: '没有符合筛选的安排。' },
+		noMatch: { title: '没有匹配的卡片', message: '没有符合筛选的安排。' },
 	},
 	holidays: {
 		setting: '法定节假日',
@@ -53,7 +53,7 @@ export const calendar: typeof english = {
 			noAccess: '显示节假日需要日历权限。',
 			noCalendar: '手机上没有节假日日历。',
 			hidden: '节假日日历在手机上被隐藏了。',
-			failed: '未能读取节假日。',
+			failed: '没能读取节假日。',
 		},
 		rule: {
 			knownUntil: '已读取到{{date}}的放假和调休，之后按周一至周五重复。',

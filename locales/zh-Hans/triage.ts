@@ -15,7 +15,7 @@ export const triage: typeof english = {
 		delegate: '交给别人',
 		burn: '烧掉',
 		keep: '先留着',
-		complete: '已完成',
+		complete: '完成',
 	},
 	scheduleTitle: '安排到',
 	summary: {
@@ -44,7 +44,7 @@ export const triage: typeof english = {
 	missedPlans: {
 		kept: '已留下，不定日期：{{title}}',
 		allClear: '之前的计划都整理完了。',
-		emptyTitle: '都跟上了',
-		emptyMessage: '没有之前计划的卡片。',
+		emptyTitle: '都整理完了',
+		emptyMessage: '没有过了计划日期的卡片。',
 	},
 };

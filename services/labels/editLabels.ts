@@ -1,7 +1,7 @@
 import { selectCardRowsById } from '@/db/cards';
 import { selectLabelCombinations, selectLabeledCardIds } from '@/db/labels';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
-import { getFilterMode, setFilterMode } from '@/lib/deck/cardFilter';
+import { getFilterMode, replaceFilterLabel } from '@/lib/deck/cardFilter';
 import { ValidationError } from '@/lib/errors';
 import {
 	getLabelName,
@@ -20,6 +20,7 @@ import { i18n } from '@/locales/i18n';
 import { type ActionResult, isSuccess, runAction } from '@/services/actions/runAction';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
+import type { ToastContent } from '@/types/toast';
 
 import { readCardFilter, saveCardFilter } from './cardFilter';
 
@@ -62,18 +63,11 @@ function replaceOnCards(draft: Draft, cardIds: string[], label: string, newName:
 	}
 }
 
-async function replaceInFilter(context: AppContext, label: string, newLabel: string | null): Promise<void> {
-	const filter = readCardFilter(context);
-	const { key } = createLabel(label);
-	const mode = getFilterMode(filter, key);
-	if (mode === null) return;
-	const remainder = setFilterMode(filter, key, null);
-	await saveCardFilter(context, newLabel ? setFilterMode(remainder, createLabel(newLabel).key, mode) : remainder);
-}
-
 /** Replaces `label` on every card and template, in its schedule and in the filter. A null `newName` removes it. */
 async function replaceEverywhere(context: AppContext, label: string, newName: string | null): Promise<ActionResult> {
 	const newLabel = newName && withLabelName(label, newName);
+	const filter = readCardFilter(context);
+	const isInFilter = getFilterMode(filter, createLabel(label).key) !== null;
 	let cardIds: string[] = [];
 	let mergeTarget: string | undefined;
 
@@ -94,14 +88,15 @@ async function replaceEverywhere(context: AppContext, label: string, newName: st
 		draft.setSettings({ ...settings, tagSchedules });
 	}
 
-	function describeForUndo() {
-		if (newLabel === null) return { tone: 'delete', message: i18n.t('deck.labels.removed', { label }) } as const;
+	function describeForUndo(): ToastContent {
+		const onUndo = isInFilter ? () => saveCardFilter(context, filter) : undefined;
+		if (newLabel === null) return { tone: 'delete', message: i18n.t('deck.labels.removed', { label }), onUndo };
 		const messageKey = mergeTarget ? 'deck.labels.merged' : 'deck.labels.renamed';
-		return { tone: 'info', message: i18n.t(messageKey, { label: mergeTarget ?? newLabel }) } as const;
+		return { tone: 'info', message: i18n.t(messageKey, { label: mergeTarget ?? newLabel }), onUndo };
 	}
 
 	const result = await runAction(context, replaceInDraft, { loadRows, describeForUndo });
-	if (isSuccess(result)) await replaceInFilter(context, label, newLabel);
+	if (isSuccess(result) && isInFilter) await saveCardFilter(context, replaceFilterLabel(filter, label, newLabel));
 	return result;
 }
 

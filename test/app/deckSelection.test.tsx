@@ -100,7 +100,7 @@ describe('an action on the selection', () => {
 		const app = await renderSelection({ now: '2027-01-13T23:58' });
 		await pressButton('Snooze');
 		await app.setClock('2027-01-14T00:01');
-		await pressButton(/^Set /);
+		await pressButton('Snooze to Fri 15 Jan');
 		expect(await readField(app, 'snoozeUntil')).toEqual(['2027-01-15', '2027-01-15', null]);
 	});
 

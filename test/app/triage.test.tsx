@@ -93,6 +93,21 @@ test('an edited card stays on the stack', async () => {
 	expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
 
+test('a sheet keeps its card when the midnight deal takes that card', async () => {
+	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2), now: '2027-01-17T23:58' });
+	await sendToBox(app, 'Schedule');
+	await app.setClock('2027-01-18T00:01');
+	await sendToBox(app, 'Tomorrow');
+	expect((await app.getCard('Card 1')).plannedDate).toBe('2027-01-19');
+});
+
+test('a deadline that passed earlier today reads as late', async () => {
+	const [card] = buildStaleRows(1).cards;
+	const rows = { cards: [{ ...card, dueAt: '2027-01-17T08:00' }] };
+	await renderApp({ path: '/triage', rows, now: SUNDAY });
+	expect(screen.getByText('Late since 08:00')).toBeOnTheScreen();
+});
+
 test('delegating past the deadline shows a note', async () => {
 	const [card] = buildStaleRows(1).cards;
 	const app = await renderApp({ path: '/triage', rows: { cards: [{ ...card, dueAt: '2027-01-15T18:00' }] } });

@@ -186,3 +186,19 @@ test('scrolling the month reaches every card of a full day', async ({ app, page 
 		await expect(page.getByRole('button', { name: 'Move L' })).toBeInViewport({ timeout: 500 });
 	}).toPass();
 });
+
+test.describe('on a screen of 320 by 568 points', () => {
+	test.use({ viewport: { width: 320, height: 568 } });
+
+	for (const [rowCount, month] of [
+		[5, '2027-01'],
+		[6, '2027-05'],
+	]) {
+		test(`a Chinese month of ${rowCount} rows fits under the filter bar`, async ({ app, page }) => {
+			const rows = { cards: [{ ...CALL, tags: ['work'] }] };
+			await app.open({ path: '/calendar', rows, language: 'zh-Hans', now: `${month}-13T09:00` });
+			await page.getByRole('radio', { name: '月' }).tap();
+			await expect(getButton(page, new RegExp(`^${Number(month.slice(5))}月31日`))).toBeInViewport({ ratio: 1 });
+		});
+	}
+});

@@ -91,6 +91,15 @@ test('a removed tag leaves the filter', async () => {
 	expect(readCardFilter(app.context)).toEqual(EMPTY_FILTER);
 });
 
+test('undoing a rename restores the filter', async () => {
+	const app = await startLabeledApp();
+	const filter = { included: ['#café'], excluded: [] };
+	await saveCardFilter(app.context, filter);
+	await renameLabel(app.context, '#café', 'coffee');
+	await app.undo();
+	expect(readCardFilter(app.context)).toEqual(filter);
+});
+
 describe('the days of a tag', () => {
 	const schedule = { tag: 'café', weekdays: WEEKEND };
 	const getSchedules = app => app.state.tables.settings.tagSchedules;
