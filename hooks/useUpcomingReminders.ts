@@ -14,7 +14,7 @@ export function useClosingHistory(): ClosingHistory {
 	return parseClosingHistory(flagValue, useAppStore(selectSettings), clock.getNow().getTime());
 }
 
-/** Returns the times at which an open card with `schedule` is still to ring, earliest first. */
+/** Returns the upcoming reminders of an open card with `schedule`, earliest first. */
 export function useUpcomingReminders(schedule: ReminderSchedule, frequency: Frequency | undefined): Reminder[] {
 	const nowMs = Date.parse(useMoment().instant);
 	return listReminders(schedule, frequency, useClosingHistory()).filter(({ fireAtMs }) => fireAtMs > nowMs);

@@ -11,22 +11,26 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFocusSession } from '@/hooks/useFocusSession';
 import { useTranslator } from '@/hooks/useTranslator';
-import { formatCountdown } from '@/lib/focus/sessionTime';
+import { createMoment } from '@/lib/dates/localTime';
+import { formatCountdown, getPlannedEndMs } from '@/lib/focus/sessionTime';
 import { pauseFocus, resumeFocus } from '@/services/focus/sessionActions';
 import { acknowledgeSession, selectAcknowledgedSessionId } from '@/services/focus/sessionResults';
 import { SPACING } from '@/styles/tokens';
 
-/** The minimized session. A completed one stays until the user has seen it, dismissed it or finished its card. */
+/** The minimized session. A completed one stays until it is seen or dismissed, its card is finished or its day ends. */
 export function FocusBar() {
 	const t = useTranslator();
 	const context = useAppContext();
 	const router = useRouter();
 	const view = useFocusSession();
 	const acknowledgedSessionId = useAppStore(selectAcknowledgedSessionId);
+	const planningDate = useAppStore(state => state.planningDate);
+	const dayStartTime = useAppStore(state => state.tables.settings.dayStartTime);
 	if (!view) return null;
 
 	const { session, card, remainingMs } = view;
-	const isSummaryPending = session.id !== acknowledgedSessionId && card?.status === 'open';
+	const isCurrent = createMoment(new Date(getPlannedEndMs(session)), dayStartTime).planningDate >= planningDate;
+	const isSummaryPending = isCurrent && session.id !== acknowledgedSessionId && card?.status === 'open';
 	const isVisible = session.completed ? isSummaryPending : session.endedAt === null;
 	if (!isVisible) return null;
 

@@ -21,7 +21,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useTheme } from '@/hooks/useTheme';
 import { isPlannedLater } from '@/lib/cards/cardState';
 import { addDays } from '@/lib/dates/localDate';
-import { sumBudgetCosts } from '@/lib/deal/pickCards';
+import { getRemainingMin, sumBudgetCosts } from '@/lib/deal/selectBestCards';
 import {
 	listPickableCards,
 	listPickChoices,
@@ -175,7 +175,7 @@ function NextHand({ date }: { date: LocalDate }) {
 						<PreviewNotes
 							date={date}
 							cards={cards}
-							excessMin={usedMin - (budgetMin ?? Infinity)}
+							excessMin={-getRemainingMin(tables, cards)}
 							swapDisabledReason={swapDisabledReasons.find(reason => reason !== null)}
 						/>
 						<Section title={plans.length > 0 ? t('nextHand.alsoPlanned') : undefined}>

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLate } from '@/hooks/useIsLate';
 import { useTheme } from '@/hooks/useTheme';
 import { getDueDate } from '@/lib/cards/deadline';
 import { addDays, getIsoWeekday } from '@/lib/dates/localDate';
@@ -24,13 +25,13 @@ const CORNER_HEIGHT_RATIO = 0.28;
 const LARGE_CARD_WIDTH = 150;
 
 /** Returns why `card` is in tomorrow's hand, in two or three words. */
-function describeReason(card: Card, formatter: Formatter): string {
+function describeReason(card: Card, isLate: boolean, formatter: Formatter): string {
 	const { t, today } = formatter;
 	const tomorrow = addDays(today, 1);
 	const time = getTimeOn(card, tomorrow);
 	const dueDate = getDueDate(card);
-	if (dueDate !== null && dueDate <= today)
-		return t(dueDate < today ? 'nextHand.reason.late' : 'nextHand.reason.dueToday');
+	if (isLate) return t('nextHand.reason.late');
+	if (dueDate === today) return t('nextHand.reason.dueToday');
 	if (time !== null) return formatter.formatTime(time);
 	if (dueDate !== null) {
 		const weekday = formatter.formatWeekdayName(getIsoWeekday(dueDate));
@@ -52,13 +53,14 @@ export function PreviewCardFace({ card, isPinned, width, height }: PreviewCardFa
 	const router = useRouter();
 	const formatter = useFormatter();
 	const { colors } = useTheme();
+	const isLate = useIsLate(card);
 	const isLarge = width >= LARGE_CARD_WIDTH && height > width;
 	const padding = isLarge ? SPACING.inset : width * 0.085;
 	const cornerSize = Math.round(height * CORNER_HEIGHT_RATIO);
 	const titleScale = isLarge ? 1 : SMALL_TITLE_SCALE;
 	const titleHeight = height - padding - REASON_HEIGHT - cornerSize * 0.85;
 	const title = fitTitle(card.title, (width - 2 * padding) * titleScale, titleHeight * titleScale, MAX_TITLE_SIZE);
-	const reason = isPinned ? formatter.t('nextHand.reason.picked') : describeReason(card, formatter);
+	const reason = isPinned ? formatter.t('nextHand.reason.picked') : describeReason(card, isLate, formatter);
 	const estimate = card.estimateMin === null ? null : formatter.formatDuration(card.estimateMin);
 	const cornerStyle = {
 		width: cornerSize,

@@ -6,7 +6,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useUpcomingReminders } from '@/hooks/useUpcomingReminders';
 import { findRule } from '@/lib/cards/findCard';
 import type { ReminderOptions } from '@/lib/reminders/cardReminders';
-import { describeFireTimes, describeSilence } from '@/lib/reminders/describeReminders';
+import { describeFireTimes, describeMissingReminder } from '@/lib/reminders/describeReminders';
 import { describeReminderOffset } from '@/lib/reminders/reminderOffsets';
 import type { Card } from '@/types/card';
 
@@ -19,7 +19,7 @@ interface RemindRowProps {
 	onChange: (changes: Partial<ReminderOptions>) => void;
 }
 
-/** The card editor's row for reminders. It shows when the card will ring, and opens the choices. */
+/** The card editor's row for reminders. It shows its fire times, and opens the choices. */
 export function RemindRow({ card, onChange }: RemindRowProps) {
 	const formatter = useFormatter();
 	const { t } = formatter;
@@ -39,7 +39,7 @@ export function RemindRow({ card, onChange }: RemindRowProps) {
 
 	function getNote(): string | null {
 		if (reminders.length > 0) return describeFireTimes(reminders, formatter);
-		return offsets?.length ? describeSilence(card, formatter) : null;
+		return offsets?.length ? describeMissingReminder(card, formatter) : null;
 	}
 
 	function confirmChanges(changes: Partial<ReminderOptions>) {

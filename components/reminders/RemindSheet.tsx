@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useUpcomingReminders } from '@/hooks/useUpcomingReminders';
 import { findMainSubject, type ReminderOptions, type ReminderSchedule } from '@/lib/reminders/cardReminders';
-import { describeReminderReason, describeSilence } from '@/lib/reminders/describeReminders';
+import { describeReminderReason, describeMissingReminder } from '@/lib/reminders/describeReminders';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { Frequency } from '@/types/recurrence';
@@ -41,7 +41,7 @@ function FireTimeList({ schedule, frequency }: { schedule: ReminderSchedule; fre
 					</Text>
 				</View>
 			))}
-			{reminders.length === 0 && <Text color="cardTextMuted">{describeSilence(schedule, formatter)}</Text>}
+			{reminders.length === 0 && <Text color="cardTextMuted">{describeMissingReminder(schedule, formatter)}</Text>}
 		</View>
 	);
 }

@@ -19,7 +19,7 @@ import { isClosedAt } from '@/lib/dates/localTime';
 import { listActiveLocations } from '@/lib/location/activeLocations';
 import { planReminders } from '@/lib/reminders/planReminders';
 import { requestPermission } from '@/services/app/permissions';
-import { setDailyHandNotification } from '@/services/reminders/dailyHandNotification';
+import { setDailyHandNotification } from '@/services/settings/updateSettings';
 import { selectSettings } from '@/store/selectors';
 import type { LocalTime } from '@/types/dates';
 

@@ -5,6 +5,7 @@ import { useTables } from '@/hooks/useTables';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { findRule } from '@/lib/cards/findCard';
 import { countDaysBetween } from '@/lib/dates/localDate';
+import { getDayEnd, isDueBefore } from '@/lib/deal/undealtCards';
 import { describeDeadline } from '@/lib/format/describeCard';
 import { describeRuleBriefly } from '@/lib/recurrence/describeRule';
 import type { Card } from '@/types/card';
@@ -16,6 +17,7 @@ export function CardBadge({ card }: { card: Card }) {
 	const formatter = useFormatter();
 	const { t, today, locale } = formatter;
 	const rule = useTables(tables => findRule(tables, card));
+	const dayEnd = useTables(getDayEnd);
 	const deadline = describeDeadline(card, formatter, useIsLate(card));
 	const dueDate = getDueDate(card);
 
@@ -26,7 +28,7 @@ export function CardBadge({ card }: { card: Card }) {
 		return <Chip isUpperCase icon="flag" fill="actionDelete" label={deadline.accessibleText} />;
 	}
 	const daysToDue = countDaysBetween(today, dueDate);
-	const dueTime = daysToDue === 0 ? getDueTime(card) : null;
+	const dueTime = isDueBefore(card, dayEnd) ? getDueTime(card) : null;
 	const date = dueTime === null ? formatter.formatRelativeDate(dueDate, 'long') : formatter.formatTime(dueTime);
 	return (
 		<Chip

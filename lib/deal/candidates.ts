@@ -11,7 +11,7 @@ import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
 import { getHandCardIds, summarizeHand } from './hand';
-import { getBudgetCost } from './pickCards';
+import { getBudgetCost } from './selectBestCards';
 
 /** Whether "Deal more" can deal, or the reason why it cannot. */
 export type DealAvailability =

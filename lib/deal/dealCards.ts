@@ -3,11 +3,13 @@ import { isClosedAt } from '@/lib/dates/localTime';
 import { findSeries } from '@/lib/series/listSeries';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card } from '@/types/card';
+import type { LocalDate } from '@/types/dates';
+import type { Tables } from '@/types/tables';
 
-import { getRemainingBudget, listAutomaticCandidates } from './candidates';
-import { insertIntoHand, setHandCardIds } from './hand';
-import { type DealLimits, pickCards } from './pickCards';
-import { selectDeal } from './selectDeal';
+import { filterByTagSchedules, getRemainingBudget, listAutomaticCandidates, listDealCandidates } from './candidates';
+import { compareHandTimes, insertIntoHand, setHandCardIds } from './hand';
+import { rankCards } from './rankCards';
+import { type DealLimits, getRemainingMin, selectBestCards } from './selectBestCards';
 
 export function isClosed({ now, tables }: Draft): boolean {
 	return isClosedAt(now.time, tables.settings);
@@ -37,9 +39,26 @@ export function dealCards(draft: Draft, limits?: DealLimits): number {
 	const { tables } = draft;
 	const today = draft.now.planningDate;
 	const defaultLimits = { cardCount: tables.settings.dealSize, remainingMin: getRemainingBudget(tables, today) };
-	const cards = pickCards(tables, today, listAutomaticCandidates(tables, today), limits ?? defaultLimits);
+	const cards = selectBestCards(tables, today, listAutomaticCandidates(tables, today), limits ?? defaultLimits);
 	appendToHand(draft, cards);
 	return cards.length;
+}
+
+/**
+ * Returns the first deal of `date` in hand order. It takes the pinned candidates whatever the budget, then fills up to
+ * `dealSize` by score.
+ */
+export function selectDeal(tables: Tables, date: LocalDate): Card[] {
+	const candidates = listDealCandidates(tables, date);
+	const pinnedCards = candidates.filter(card => card.pinnedDate === date);
+	const otherCandidates = candidates.filter(card => card.pinnedDate !== date);
+	const scoredCards = selectBestCards(tables, date, filterByTagSchedules(tables, date, otherCandidates), {
+		cardCount: tables.settings.dealSize - pinnedCards.length,
+		remainingMin: getRemainingMin(tables, pinnedCards),
+	});
+	return rankCards(tables, date, [...pinnedCards, ...scoredCards]).sort((first, second) =>
+		compareHandTimes(first, second, date),
+	);
 }
 
 /** Deals the date's one automatic hand, which may be empty, unless it exists or it is past closing time. */

@@ -4,7 +4,7 @@ import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
 import { listAutomaticCandidates, listDealCandidates } from './candidates';
-import { getBudgetCost, pickCards } from './pickCards';
+import { getBudgetCost, selectBestCards } from './selectBestCards';
 
 export type DealFilter =
 	{ kind: 'maxMinutes'; minutes: number } | { kind: 'tag'; tag: string } | { kind: 'leastRecentlyDealt' };
@@ -29,7 +29,7 @@ export function listFilteredCandidates(tables: Tables, today: LocalDate, filter:
 export function findFilteredCard(tables: Tables, today: LocalDate, filter: DealFilter): Card | undefined {
 	const cards = listFilteredCandidates(tables, today, filter);
 	if (filter.kind !== 'leastRecentlyDealt') {
-		return pickCards(tables, today, cards, { cardCount: 1, remainingMin: Infinity })[0];
+		return selectBestCards(tables, today, cards, { cardCount: 1, remainingMin: Infinity })[0];
 	}
 	// A card that was never dealt has been waiting since its creation. An instant sorts after its own date.
 	const getWaitStart = (card: Card) => card.lastDealtDate ?? card.createdAt;

@@ -6,7 +6,7 @@ import type { Card } from '@/types/card';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
-import { sumBudgetCosts } from './pickCards';
+import { sumBudgetCosts } from './selectBestCards';
 
 export interface HandSummary {
 	/** False until the first foreground launch of the date before closing time. */

@@ -103,7 +103,7 @@ function findCatchUpBanner(inputs: TodayBannerInputs): DismissibleBanner | undef
 	return cardCount >= MIN_CATCH_UP_CARD_COUNT ? { kind: 'catchUp' } : undefined;
 }
 
-/** It is left out when the deck is empty or the user has already kept picks for tomorrow. */
+/** Returns undefined when the deck is empty or a card is already pinned for the next date. */
 function findNextHandBanner({ tables, now }: TodayBannerInputs): DismissibleBanner | undefined {
 	if (getMinuteOfPlanningDate(now) < toMinuteOfDay(tables.settings.closingTime) - BANNER_LEAD_MIN) return undefined;
 	const nextDate = addDays(now.planningDate, 1);

@@ -25,7 +25,7 @@ export function getDayEnd(tables: Tables, today: LocalDate): LocalDateTime {
 	return createLocalDateTime(addDays(today, 1), tables.settings.dayStartTime);
 }
 
-function isDueBefore(card: Card, dateTime: LocalDateTime): boolean {
+export function isDueBefore(card: Card, dateTime: LocalDateTime): boolean {
 	return card.dueAt !== null && card.dueAt < dateTime;
 }
 

@@ -86,7 +86,8 @@ export function describeDeadline(card: Card, formatter: Formatter, isLate = fals
 		return { text: time, accessibleText: t('today.lateSince', { time }), urgency: 'overdue' };
 	}
 	const text = daysToDue === 0 && dueTime ? formatter.formatTime(dueTime) : formatter.formatRelativeDate(dueDate);
+	if (daysToDue === 1) return { text, accessibleText: t('today.dueTomorrow'), urgency: 'soon' };
 	const isDueToday = daysToDue === 0 && dueTime === null;
 	const accessibleText = isDueToday ? t('today.score.dueToday') : t('deck.row.due', { date: text });
-	return { text, accessibleText, urgency: daysToDue <= 1 ? 'soon' : 'later' };
+	return { text, accessibleText, urgency: daysToDue === 0 ? 'soon' : 'later' };
 }

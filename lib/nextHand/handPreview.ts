@@ -1,10 +1,10 @@
 import { isPlannedLater } from '@/lib/cards/cardState';
 import { getDueDate } from '@/lib/cards/deadline';
 import { filterByTagSchedules, listDealCandidates } from '@/lib/deal/candidates';
+import { selectDeal } from '@/lib/deal/dealCards';
 import { compareHandTimes } from '@/lib/deal/hand';
-import { getBudgetCost, pickCards, sumBudgetCosts } from '@/lib/deal/pickCards';
 import { rankCards } from '@/lib/deal/rankCards';
-import { selectDeal } from '@/lib/deal/selectDeal';
+import { getBudgetCost, getRemainingMin, selectBestCards } from '@/lib/deal/selectBestCards';
 import { listDeckCards } from '@/lib/deck/listOpenCards';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
@@ -52,10 +52,6 @@ function listOtherCandidates(tables: Tables, date: LocalDate, cards: readonly Ca
 	return omitCards(filterByTagSchedules(tables, date, listDealCandidates(tables, date)), listIds(cards));
 }
 
-function getRemainingMin(tables: Tables, cards: readonly Card[]): number {
-	return (tables.settings.budgetMin ?? Infinity) - sumBudgetCosts(cards);
-}
-
 /** Returns the hand that keeping `preview` would deal: its cards that can still be picked, filled up by score. */
 export function listPreviewCards(tables: Tables, { date, cardIds }: HandPreview): Card[] {
 	const pickableCards = listPickableCards(tables, date);
@@ -63,7 +59,7 @@ export function listPreviewCards(tables: Tables, { date, cardIds }: HandPreview)
 	const cardCount = tables.settings.dealSize - cards.length;
 	if (cardCount <= 0) return cards;
 	const limits = { cardCount, remainingMin: getRemainingMin(tables, cards) };
-	return [...cards, ...pickCards(tables, date, listOtherCandidates(tables, date, cards), limits)];
+	return [...cards, ...selectBestCards(tables, date, listOtherCandidates(tables, date, cards), limits)];
 }
 
 export type SwapAvailability = 'available' | 'noCandidate' | 'overBudget';
@@ -92,8 +88,8 @@ export function replacePreviewCard(tables: Tables, preview: HandPreview, cardId:
 
 	const candidates = listOtherCandidates(tables, date, cards);
 	const limits = { cardCount: 1, remainingMin: getSwapBudget(tables, cards, replacedCard) };
-	const [unseenCard] = pickCards(tables, date, omitCards(candidates, excludedCardIds), limits);
-	const replacement = unseenCard ?? pickCards(tables, date, candidates, limits)[0];
+	const [unseenCard] = selectBestCards(tables, date, omitCards(candidates, excludedCardIds), limits);
+	const replacement = unseenCard ?? selectBestCards(tables, date, candidates, limits)[0];
 	if (!replacement) return preview;
 	return {
 		date,

@@ -19,7 +19,7 @@ import {
 /** The fields with which the user chooses a card's reminders. */
 export type ReminderOptions = Pick<CardFields, 'reminderOffsets' | 'repeatsReminder' | 'ignoresClosingTime'>;
 
-/** The fields that decide when a card rings. A card that is not stored yet lacks the optional ones. */
+/** The fields that determine a card's reminders. A card that is not stored yet lacks the optional ones. */
 export type ReminderSchedule = ReminderOptions &
 	Pick<CardFields, 'plannedDate' | 'plannedTime' | 'dueAt' | 'isDueAllDay'> &
 	Partial<Pick<Card, 'id' | 'ruleId' | 'lastTouchedAt' | 'snoozeUntil' | 'extraReminderAt'>>;
@@ -89,7 +89,7 @@ function listOffsetReminders(
 	return reminders;
 }
 
-function isSilencedBySnooze({ subject, fireAtMs }: Reminder, { snoozeUntil }: ReminderSchedule): boolean {
+function isSuppressedBySnooze({ subject, fireAtMs }: Reminder, { snoozeUntil }: ReminderSchedule): boolean {
 	return !!snoozeUntil && subject?.kind === 'planned' && fireAtMs < toEpochMs(snoozeUntil, '00:00');
 }
 
@@ -97,7 +97,7 @@ function buildSummaryLine(subject: ReminderSubject | null, fireAtMs: number): Re
 	return { type: 'summary', subject, offsetMin: 0, fireAtMs, deferredFromMs: null };
 }
 
-/** Returns `reminder`, or what stands in for it when it falls in the closed period. */
+/** Returns `reminder`, or its replacements when it falls in the closed period. */
 function applyClosingTime(reminder: Reminder, history: ClosingHistory): Reminder[] {
 	const night = findDeferral(reminder.fireAtMs, history);
 	if (!night) return [reminder];
@@ -148,7 +148,7 @@ function listRemindersWithSummaries(
 
 	const subject = findMainSubject(schedule);
 	const requested = listOffsetReminders(schedule, subject, frequency).filter(
-		entry => !isSilencedBySnooze(entry, schedule),
+		entry => !isSuppressedBySnooze(entry, schedule),
 	);
 	if (requested.length === 0 && !extraReminderAt) return requested;
 
@@ -179,7 +179,7 @@ function listFormerSummaryDates(
 	);
 }
 
-/** Returns each time at which an open card with `schedule` rings, past ones included, earliest first. */
+/** Returns the reminders of an open card with `schedule`, past ones included, earliest first. */
 export function listReminders(
 	schedule: ReminderSchedule,
 	frequency: Frequency | undefined,

@@ -34,8 +34,8 @@ export interface ClosingHistory {
 	formerExemptions?: readonly FormerExemption[];
 }
 
-/** The fire times that stand in for a time during the night. */
-export interface NightTimes {
+/** The fire times that replace a time in the closed period. */
+export interface Deferral {
 	summaryAtMs: number;
 	morningAtMs: number;
 }
@@ -62,7 +62,7 @@ export function isExemptAt(
 	return (formerExemption ?? card).ignoresClosingTime;
 }
 
-function getNightTimes(date: LocalDate, time: LocalTime, { closingTime }: ClosedPeriod): NightTimes {
+function getDeferral(date: LocalDate, time: LocalTime, { closingTime }: ClosedPeriod): Deferral {
 	const eveningDate = time < DEFERRED_REMINDER_TIME ? addDays(date, -1) : date;
 	return {
 		summaryAtMs: toEpochMs(eveningDate, closingTime) - CLOSING_SUMMARY_LEAD_MIN * millisecondsInMinute,
@@ -71,15 +71,15 @@ function getNightTimes(date: LocalDate, time: LocalTime, { closingTime }: Closed
 }
 
 /** Returns null unless `timeMs` is in the closed period. */
-export function findDeferral(timeMs: number, history: ClosingHistory): NightTimes | null {
+export function findDeferral(timeMs: number, history: ClosingHistory): Deferral | null {
 	const date = new Date(timeMs);
 	const time = toLocalTime(date);
 	const period = findClosedPeriod(history, timeMs);
-	return isClosedAt(time, period) ? getNightTimes(toLocalDate(date), time, period) : null;
+	return isClosedAt(time, period) ? getDeferral(toLocalDate(date), time, period) : null;
 }
 
 /** Returns when the closing summary names a deadline, or null unless it falls between closing and the morning. */
 export function findDeadlineSummaryMs(date: LocalDate, time: LocalTime, period: ClosedPeriod): number | null {
 	const isOvernight = time >= period.closingTime || time < DEFERRED_REMINDER_TIME;
-	return isOvernight && period.closingTime !== MAX_CLOSING_TIME ? getNightTimes(date, time, period).summaryAtMs : null;
+	return isOvernight && period.closingTime !== MAX_CLOSING_TIME ? getDeferral(date, time, period).summaryAtMs : null;
 }

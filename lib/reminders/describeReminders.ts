@@ -36,7 +36,7 @@ export function describeReminderReason(reminder: Reminder, formatter: Formatter)
 }
 
 /** Returns why a card with `schedule` has no upcoming reminder. */
-export function describeSilence(schedule: ReminderSchedule, { t }: Formatter): string {
+export function describeMissingReminder(schedule: ReminderSchedule, { t }: Formatter): string {
 	const subject = findMainSubject(schedule);
 	if (schedule.reminderOffsets?.length === 0) return t('reminders.remind.silent.off');
 	if (subject === null) return t('reminders.remind.silent.undated');

@@ -1,7 +1,7 @@
-import { MAX_DELIVERY_DELAY_MS } from '@/config/reminders';
+import { DEFERRED_REMINDER_TIME, MAX_DELIVERY_DELAY_MS } from '@/config/reminders';
 import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { findCard, findLocationReminder } from '@/lib/cards/findCard';
-import { toLocalDate } from '@/lib/dates/localDate';
+import { addDays, toLocalDate } from '@/lib/dates/localDate';
 import { indexSeries } from '@/lib/series/listSeries';
 import { createOccurrenceId, parseOccurrenceId } from '@/lib/series/occurrenceId';
 import type { CardNotification } from '@/types/adapters/reminders';
@@ -9,6 +9,7 @@ import type { LocalDate, Moment } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
 import { getScheduleKey, isLocationAlert } from './buildNotifications';
+import { toEpochMs } from './closingTime';
 
 /** Returns the id of the occurrence that has replaced the lapsed occurrence `cardId`, or null for any other card. */
 export function findSupersedingCardId(tables: Tables, today: LocalDate, cardId: string): string | null {
@@ -35,12 +36,19 @@ function isObsolete(tables: Tables, today: LocalDate, notification: CardNotifica
 	return !cardIds.some(id => isCardUnchanged(tables, today, id, notification));
 }
 
-/** Returns the `delivered` notifications that are obsolete, or that a later one about the same thing replaces. */
+/** Returns whether `notification` is a closing summary of several cards, whose own reminders have fired by `now`. */
+function isExpiredSummary({ fireAt, body }: CardNotification, now: Moment): boolean {
+	const morningAtMs = toEpochMs(addDays(toLocalDate(new Date(fireAt)), 1), DEFERRED_REMINDER_TIME);
+	return body.cardId === null && Date.parse(now.instant) >= morningAtMs;
+}
+
+/** Returns the `delivered` notifications that are obsolete or expired, or that a later one about the same thing replaces. */
 export function listDismissibleNotifications(
 	tables: Tables,
-	today: LocalDate,
+	now: Moment,
 	delivered: CardNotification[],
 ): CardNotification[] {
+	const today = now.planningDate;
 	function isReplacedBy(notification: CardNotification, later: CardNotification): boolean {
 		const { cardId } = notification.body;
 		if (later.fireAt <= notification.fireAt) return false;
@@ -51,7 +59,9 @@ export function listDismissibleNotifications(
 
 	return delivered.filter(
 		notification =>
-			isObsolete(tables, today, notification) || delivered.some(other => isReplacedBy(notification, other)),
+			isObsolete(tables, today, notification) ||
+			isExpiredSummary(notification, now) ||
+			delivered.some(other => isReplacedBy(notification, other)),
 	);
 }
 

@@ -21,7 +21,7 @@ function setExtraReminder(draft: Draft, card: Card, fireAtMs: number): number {
 	return fireAtMs;
 }
 
-/** Makes `card` ring again after `REMIND_LATER_DELAY_MIN`, and returns that time. Its dates do not change. */
+/** Sets the extra reminder of `card` to fire after `REMIND_LATER_DELAY_MIN`, and returns that time. Its dates do not change. */
 export function delayReminder(draft: Draft, card: Card): number {
 	return setExtraReminder(draft, card, addMinutes(startOfMinute(draft.now.instant), REMIND_LATER_DELAY_MIN).getTime());
 }
@@ -36,8 +36,8 @@ function findReminderOn({ tables }: Draft, card: Card, date: LocalDate): Reminde
 }
 
 /**
- * Plans `card` for tomorrow, unless it is already planned for then or later, and wakes it by then. Returns the time
- * at which it rings tomorrow: that of its own reminder, or else of an extra one in the morning.
+ * Plans `card` for tomorrow, unless it is already planned for then or later, and unsnoozes it by then. Returns the time
+ * of its reminder tomorrow: that of its own, or else of an extra one at `UNTIMED_REMINDER_TIME`.
  */
 export function postponeReminder(draft: Draft, card: Card): number {
 	const today = draft.now.planningDate;

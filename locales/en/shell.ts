@@ -15,7 +15,7 @@ export const shell = {
 		},
 		dealSizeLine1: 'How many',
 		dealSizeLine2: 'cards a day?',
-		dealSizeMessage: 'Everything goes into the deck. Each morning you are dealt a few, and the rest stay out of sight.',
+		dealSizeMessage: 'Everything goes into the deck. Each morning you are dealt a few, and the rest wait their turn.',
 		closingLine1: 'When does',
 		closingLine2: 'the day end?',
 		closingMessage: 'After closing time no new cards are dealt, the screen dims, and reminders wait until morning.',

@@ -9,6 +9,7 @@ export const today = {
 	minuteUnit: 'min',
 	stepSummary: '{{done}} of {{total}} steps done ›',
 	pastDeadline: 'That is after its deadline ({{date}}).',
+	dueTomorrow: 'Due tomorrow',
 	lateSince: 'Late since {{time}}',
 	linkFailed: 'Couldn’t open that link.',
 	later: 'Later',

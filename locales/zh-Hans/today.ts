@@ -11,6 +11,7 @@ export const today: typeof english = {
 	minuteUnit: '分钟',
 	stepSummary: '已完成 {{done}}/{{total}} 步 ›',
 	pastDeadline: '晚于截止日期（{{date}}）。',
+	dueTomorrow: '明天截止',
 	lateSince: '{{time}} 起逾期',
 	linkFailed: '无法打开这个链接。',
 	later: '稍后',

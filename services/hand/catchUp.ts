@@ -16,7 +16,7 @@ export function planMissedCards(draft: Draft): number {
 	return assignments.length;
 }
 
-/** Spreads the missed plans over the coming days, with one undo. */
+/** Distributes the missed plans over the coming days, with one undo. */
 export function distributeMissedPlans(context: AppContext) {
 	return runAction(context, planMissedCards, {
 		describeForUndo: count => ({ tone: 'schedule', message: i18n.t('today.catchUp.distributed', { count }) }),

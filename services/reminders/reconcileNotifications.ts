@@ -30,10 +30,6 @@ export function translatePlan({ store }: AppContext, plan: PlannedNotification[]
 	return buildNotifications(plan, createFormatter(selectLocale(state), state.planningDate));
 }
 
-export function planNotifications(context: AppContext, retainedCount: number): CardNotification[] {
-	return translatePlan(context, createPlan(context, retainedCount));
-}
-
 function isSameBody(first: NotificationBody, second: NotificationBody): boolean {
 	return first.title === second.title && first.text === second.text && shallow(first.scheduleKeys, second.scheduleKeys);
 }
@@ -68,7 +64,7 @@ export async function reconcileNotifications(context: AppContext, shouldReplaceA
 	// Cancelling first keeps the count under the platform's limit throughout.
 	await Promise.all([
 		...pending.filter(({ id }) => !validIds.has(id)).map(({ id }) => notifier.cancel(id)),
-		...listDismissibleNotifications(tables, now.planningDate, delivered).map(({ id }) => notifier.dismiss(id)),
+		...listDismissibleNotifications(tables, now, delivered).map(({ id }) => notifier.dismiss(id)),
 	]);
 	// Valid notifications stay pending without the permission, whose status may only have been unreadable.
 	if (permissions.notifications === 'granted') {

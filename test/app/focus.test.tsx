@@ -188,6 +188,11 @@ describe('the bar', () => {
 		expect(screen.queryByRole('button', { name: /^Open focus/ })).toBeNull();
 	});
 
+	test('goes on the day after the time was up', async () => {
+		await app.setClock('2027-01-14T08:00');
+		expect(screen.queryByRole('button', { name: /^Open focus/ })).toBeNull();
+	});
+
 	test('pauses the session', async () => {
 		await pressControl('Pause');
 		expect(app.fakes.focusCountdown.content.timer.isPaused).toBe(true);

@@ -20,7 +20,7 @@ async function tapNotification(app, id) {
 }
 
 describe('the editor', () => {
-	test('shows the times at which a card after closing time rings', async () => {
+	test('shows the fire times of a card planned after closing time', async () => {
 		await renderWithCard('/card/Call', { plannedTime: '22:30' });
 		expect(screen.getByText('Today, 21:45\nTomorrow, 08:00')).toBeOnTheScreen();
 	});
@@ -62,7 +62,7 @@ describe('the editor', () => {
 		expect(app.fakes.permissions.openedSettings).toEqual(['exactAlarms']);
 	});
 
-	test('names a place without a label by its coordinates', async () => {
+	test('names a location without a label by its coordinates', async () => {
 		await renderWithCard('/card/Call', { rows: { locationReminders: [buildTestLocation('Call', { label: '' })] } });
 		expect(screen.getByRole('button', { name: 'Place, 31.24, 121.49' })).toBeOnTheScreen();
 	});
@@ -125,21 +125,21 @@ describe('the Remind sheet', () => {
 		expect(screen.getByRole('checkbox', { name: '1 day before' })).toBeDisabled();
 	});
 
-	test('says that a card without dates cannot ring', async () => {
+	test('says that a card without dates has no reminder', async () => {
 		await openSheet({ plannedDate: null, plannedTime: null });
 		expect(screen.getByText(/Give this card a plan or a deadline/)).toBeOnTheScreen();
 	});
 });
 
 describe('Settings', () => {
-	test('turns the morning hand on at 08:00', async () => {
+	test('turns the daily notification on at 08:00', async () => {
 		const app = await renderWithCard('/settings');
 		await pressControl('switch', 'Morning hand');
 		await app.waitUntilIdle();
 		expect(app.fakes.notifier.dailyNotification).toMatchObject({ time: '08:00' });
 	});
 
-	test('changes the time of the morning hand', async () => {
+	test('changes the time of the daily notification', async () => {
 		const app = await renderWithCard('/settings');
 		await pressControl('switch', 'Morning hand');
 		await pressButton('Nudge me at, 08:00');

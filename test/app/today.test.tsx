@@ -215,6 +215,12 @@ describe('the front of a card', () => {
 		expect(screen.getByText('Late since 10:00')).toBeOnTheScreen();
 	});
 
+	test('shows the time of a deadline after midnight and before the day start', async () => {
+		const rows = { cards: [buildTestCard('First', { dueAt: '2027-01-14T02:00' })] };
+		await renderApp({ rows, settings: { dayStartTime: '04:00' } });
+		expect(screen.getByText('Due 02:00')).toBeOnTheScreen();
+	});
+
 	test('shows the planned time', async () => {
 		await renderApp({ rows: { cards: [buildTestCard('First', { plannedDate: '2027-01-13', plannedTime: '18:30' })] } });
 		expect(screen.getByText('18:30')).toBeOnTheScreen();
@@ -257,4 +263,14 @@ describe('the front of a card', () => {
 		await fireLayout(screen.getByRole('checkbox', { name: 'Pack' }), 60);
 		expect(screen.queryByRole('checkbox', { name: 'Post' })).toBeNull();
 	});
+});
+
+test('the next hand shows a deadline that passed earlier today as late', async () => {
+	await renderApp({
+		now: '2027-01-13T16:00',
+		rows: { cards: [buildTestCard('First', { dueAt: '2027-01-13T10:00' })] },
+	});
+	await pressButton('1 card left');
+	await pressButton('Tomorrow’s hand');
+	expect(await screen.findByText('Late')).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ test('a double swipe acts on one card', async ({ app, page }) => {
 	expect(await listStatuses(app)).toEqual(['done', 'open', 'open', 'open']);
 });
 
-test('a double tap on Clear in a date sheet does not burn the card', async ({ app, page }) => {
+test('a double tap on Clear in a date sheet does not delete the card', async ({ app, page }) => {
 	await app.open({ rows: { cards: [{ ...cards[0], plannedDate: '2027-01-20' }] }, path: '/card/First' });
 	await page.getByRole('button', { name: /^Plan/ }).tap();
 

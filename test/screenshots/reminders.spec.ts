@@ -34,7 +34,7 @@ function findButton(scope, name) {
 	return scope.getByRole('button', { name, exact: true });
 }
 
-test('a new place', async ({ app, page, t, capture }) => {
+test('a new location', async ({ app, page, t, capture }) => {
 	await app.open({ path: '/card/dentist' });
 	await app.navigate('/place/dentist');
 	await capture('place-empty');
@@ -49,7 +49,7 @@ test('a new place', async ({ app, page, t, capture }) => {
 	await capture('place-discard');
 });
 
-test('an existing place', async ({ app, page, t, capture }) => {
+test('an existing location', async ({ app, page, t, capture }) => {
 	await app.open({ path: '/place/parcel', permissions: GRANTED });
 	await capture('place');
 	await findButton(page, t('location.showMap')).tap();
@@ -141,7 +141,7 @@ test('the reminder notes of quick add', async ({ app, page, t, variant, capture 
 	await capture('remind-quick-add-denied');
 });
 
-test('the morning hand', async ({ app, page, t, capture }) => {
+test('the daily notification', async ({ app, page, t, capture }) => {
 	await app.open({ path: '/settings', permissions: GRANTED });
 	const dailySwitch = page.getByRole('switch', { name: t('reminders.dailyHand.label') });
 	await dailySwitch.tap();

@@ -39,3 +39,8 @@ test.each([
 test('a done card shows no deadline', () => {
 	expect(describeDeadline(buildTestCard('Card', { status: 'done', dueAt: '2027-01-11T10:00' }), formatter)).toBeNull();
 });
+
+test('a deadline tomorrow reads "Due tomorrow" in full', () => {
+	const card = buildTestCard('Card', { dueAt: '2027-01-14T10:00' });
+	expect(describeDeadline(card, formatter).accessibleText).toBe('Due tomorrow');
+});

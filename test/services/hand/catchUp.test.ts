@@ -38,7 +38,7 @@ describe.each([distributeMissedPlans, clearMissedPlans])('%p', catchUp => {
 test.each([
 	['keeps a time before the deadline', '08:00', '08:00'],
 	['drops a time after the deadline', '15:00', null],
-])('spreading %s', async (_, plannedTime, expectedTime) => {
+])('distributing %s', async (_, plannedTime, expectedTime) => {
 	const app = await startWithMissedPlans([{ plannedTime, dueAt: '2027-01-14T09:00' }]);
 	await distributeMissedPlans(app.context);
 	expect(await app.getCard('plan 0')).toMatchObject({ plannedDate: '2027-01-14', plannedTime: expectedTime });

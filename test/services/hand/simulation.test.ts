@@ -1,8 +1,8 @@
 import { isSnoozed } from '@/lib/cards/cardState';
 import { getDueDate } from '@/lib/cards/deadline';
 import { addDays, listDates } from '@/lib/dates/localDate';
+import { selectDeal } from '@/lib/deal/dealCards';
 import { summarizeHand } from '@/lib/deal/hand';
-import { selectDeal } from '@/lib/deal/selectDeal';
 import { listMissedPlans, listUndealtTodayCards } from '@/lib/deal/undealtCards';
 import { listOpenCards } from '@/lib/deck/listOpenCards';
 import { completeCard } from '@/services/cards/completeCard';

@@ -115,6 +115,15 @@ describe('the closing summary', () => {
 		]);
 	});
 
+	test.each([
+		['07:59', true],
+		['08:00', false],
+	])('at %s the next day is shown: %s', async (time, isShown) => {
+		const app = await deliverSummary([ESSAY, TABLET]);
+		await app.setClock(`2027-01-14T${time}`);
+		expect(app.fakes.notifier.delivered.some(({ body }) => body.cardId === null)).toBe(isShown);
+	});
+
 	test('counts the cards beyond five', async () => {
 		const app = await deliverSummary(Array.from({ length: 8 }, (_, index) => ({ ...ESSAY, id: `Essay ${index}` })));
 		expect(app.fakes.notifier.delivered[0].body.text).toMatch(/\nand 3 more$/);

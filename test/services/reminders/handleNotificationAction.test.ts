@@ -31,7 +31,7 @@ async function pressAction(action, fields, now) {
 describe('In 15 min', () => {
 	const PLAN = { plannedDate: TODAY, plannedTime: '10:00' };
 
-	test('rings 15 minutes after the press', async () => {
+	test('fires 15 minutes after the press', async () => {
 		await pressAction('remindLater', PLAN, `${TODAY}T10:07`);
 		expect(listPendingTimes(app.fakes)).toEqual([`${TODAY}T10:22`]);
 	});
@@ -41,7 +41,7 @@ describe('In 15 min', () => {
 		expect(await app.getCard('Card')).toMatchObject({ ...PLAN, rescheduleCount: 0 });
 	});
 
-	test('rings also when that is after closing', async () => {
+	test('fires also when that is after closing', async () => {
 		await pressAction('remindLater', { plannedDate: TODAY, plannedTime: '21:50' }, `${TODAY}T21:50`);
 		expect(listPendingTimes(app.fakes)).toEqual([`${TODAY}T22:05`]);
 	});
@@ -57,28 +57,28 @@ describe('In 15 min', () => {
 describe('Tomorrow', () => {
 	const DEADLINE = buildDeadline(TODAY, '17:00');
 
-	test('on a timed plan rings at that time tomorrow', async () => {
+	test('on a timed plan fires at that time tomorrow', async () => {
 		await pressAction('postpone', { plannedDate: TODAY, plannedTime: '10:00' }, `${TODAY}T10:00`);
 		expect(listPendingTimes(app.fakes)).toEqual([`${TOMORROW}T10:00`]);
 	});
 
-	test("on today's deadline rings tomorrow morning", async () => {
+	test("on today's deadline fires tomorrow morning", async () => {
 		await pressAction('postpone', DEADLINE, `${TODAY}T17:00`);
 		expect(app.fakes.notifier.pending).toMatchObject([{ body: { text: 'Was due yesterday at 17:00' } }]);
 		expect(listPendingTimes(app.fakes)).toEqual([`${TOMORROW}T09:00`]);
 	});
 
-	test('says when the card rings again', async () => {
+	test('reports the next fire time', async () => {
 		await pressAction('postpone', DEADLINE, `${TODAY}T17:00`);
 		expect(app.state.toast.message).toBe('Next reminder: Tomorrow, 09:00 · Card');
 	});
 
-	test.each([null, TOMORROW])('wakes a snoozed card that is planned for %s', async plannedDate => {
+	test.each([null, TOMORROW])('unsnoozes a snoozed card that is planned for %s', async plannedDate => {
 		await pressAction('postpone', { ...DEADLINE, plannedDate, snoozeUntil: '2027-01-20' }, `${TODAY}T17:00`);
 		expect(await app.getCard('Card')).toMatchObject({ plannedDate: TOMORROW, snoozeUntil: null });
 	});
 
-	test("on last night's deferred reminder rings the next morning", async () => {
+	test("on last night's deferred reminder fires the next morning", async () => {
 		await pressAction('postpone', { plannedDate: TODAY, plannedTime: '22:30' }, `${TOMORROW}T08:00`);
 		expect(listPendingTimes(app.fakes)[0]).toBe('2027-01-15T09:00');
 	});
@@ -138,13 +138,13 @@ describe("on last night's reminder of a daily card", () => {
 		expect(await readStatuses()).toEqual({ [CURRENT_ID]: 'open' });
 	});
 
-	test('In 15 min rings, also when the app stays open meanwhile', async () => {
+	test('In 15 min fires, also when the app stays open meanwhile', async () => {
 		await reportEvents(await prepareLapsedEvent('remindLater'));
 		await app.setClock(`${TOMORROW}T08:05`);
 		expect(findExtraTime()).toBe(`${TOMORROW}T08:15`);
 	});
 
-	test('Tomorrow rings the next morning', async () => {
+	test('Tomorrow fires the next morning', async () => {
 		await reportEvents(await prepareLapsedEvent('postpone'));
 		await app.setClock('2027-01-15T07:00');
 		expect(findExtraTime()).toBe('2027-01-15T09:00');

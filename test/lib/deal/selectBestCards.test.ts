@@ -1,11 +1,11 @@
-import { pickCards } from '@/lib/deal/pickCards';
+import { selectBestCards } from '@/lib/deal/selectBestCards';
 import { buildTestCard } from '@/test/support/builders';
 import { buildTables } from '@/test/support/buildTables';
 
 const TODAY = '2027-01-13';
 
 function pickTitles(cards, { cardCount = 9, remainingMin = Infinity } = {}) {
-	return pickCards(buildTables({ cards }), TODAY, cards, { cardCount, remainingMin }).map(card => card.title);
+	return selectBestCards(buildTables({ cards }), TODAY, cards, { cardCount, remainingMin }).map(card => card.title);
 }
 
 test('the highest scores are dealt, whatever the order of entry', () => {

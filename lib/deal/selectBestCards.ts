@@ -19,6 +19,11 @@ export function sumBudgetCosts(cards: readonly Card[]): number {
 	return cards.reduce((total, card) => total + getBudgetCost(card), 0);
 }
 
+/** Returns the minutes of the budget that `cards` leave: `Infinity` without a budget, and negative beyond it. */
+export function getRemainingMin({ settings }: Tables, cards: readonly Card[]): number {
+	return (settings.budgetMin ?? Infinity) - sumBudgetCosts(cards);
+}
+
 function findBestCard(rankedCards: RankedCard[], remainingMin: number): RankedCard | undefined {
 	return rankedCards.reduce<RankedCard | undefined>((best, entry) => {
 		const isBetter = !best || compareRankedCards(entry, best) < 0;
@@ -30,16 +35,21 @@ function findBestCard(rankedCards: RankedCard[], remainingMin: number): RankedCa
  * Returns the best `candidates` on `date`, skipping any whose estimate exceeds the minutes that remain.
  * A hand is so small that one scan per card is faster than sorting the deck.
  */
-export function pickCards(tables: Tables, date: LocalDate, candidates: readonly Card[], limits: DealLimits): Card[] {
+export function selectBestCards(
+	tables: Tables,
+	date: LocalDate,
+	candidates: readonly Card[],
+	limits: DealLimits,
+): Card[] {
 	const rankedCards = candidates.map(card => createRankedCard(tables, date, card));
-	const pickedCards: Card[] = [];
+	const selectedCards: Card[] = [];
 	let { remainingMin } = limits;
-	while (pickedCards.length < limits.cardCount) {
+	while (selectedCards.length < limits.cardCount) {
 		const best = findBestCard(rankedCards, remainingMin);
 		if (!best) break;
 		rankedCards.splice(rankedCards.indexOf(best), 1);
-		pickedCards.push(best.card);
+		selectedCards.push(best.card);
 		remainingMin -= getBudgetCost(best.card);
 	}
-	return pickedCards;
+	return selectedCards;
 }
