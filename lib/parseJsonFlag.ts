@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-/** Returns the JSON in `flagValue`, or undefined if the flag is unset, cut off or does not match `schema`. */
+/** Returns the JSON in `flagValue`, or undefined if the flag is unset, truncated or does not match `schema`. */
 export function parseJsonFlag<Value>(
 	flagValue: string | undefined,
 	schema: v.GenericSchema<unknown, Value>,

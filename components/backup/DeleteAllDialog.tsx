@@ -7,8 +7,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
-import { backupExporter } from '@/services/backup/backupExporter';
 import { deleteAllData } from '@/services/backup/deleteAllData';
+import { backupExporter } from '@/services/backup/exportData';
 
 import { ErrorNote } from './ErrorNote';
 import { TaskDialog } from './TaskDialog';

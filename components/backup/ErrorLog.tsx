@@ -10,7 +10,7 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { ErrorEntry } from '@/lib/backup/errorEntries';
+import type { ErrorEntry } from '@/lib/errorEntries';
 import { readErrorLog, shareErrorLog } from '@/services/app/errorLog';
 
 import { ErrorNote } from './ErrorNote';

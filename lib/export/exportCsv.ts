@@ -2,9 +2,8 @@ import Papa from 'papaparse';
 
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { ESCAPED_TEXT_PATTERN, formatNames } from '@/lib/import/appCsv/appCsvCells';
-import { formatWallClock } from '@/lib/import/formatWallClock';
+import { formatSteps, formatWallClock } from '@/lib/import/fieldText';
 import { formatRruleText } from '@/lib/import/rruleText';
-import { formatSteps } from '@/lib/import/stepText';
 import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
 import { APP_CSV_COLUMNS, type AppCsvColumn } from '@/types/import';

@@ -4,7 +4,7 @@ import { findLocationReminder, findRule, listSteps } from '@/lib/cards/findCard'
 import { compareNullLast } from '@/lib/compare';
 import { BUCKETS, groupDeckCards } from '@/lib/deck/groupDeckCards';
 import { listSnoozedCards } from '@/lib/deck/listOpenCards';
-import { formatWallClock } from '@/lib/import/formatWallClock';
+import { formatWallClock } from '@/lib/import/fieldText';
 import { describeRule } from '@/lib/recurrence/describeRule';
 import { findSeries, getLeadDays, isPaused } from '@/lib/series/listSeries';
 import { groupRows } from '@/lib/tables/groupRows';

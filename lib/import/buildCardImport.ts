@@ -7,10 +7,10 @@ import type { Moment } from '@/types/dates';
 import type { CardImport } from '@/types/import';
 
 import { checkCsvSize } from './checkCsvSize';
+import { formatSteps } from './fieldText';
 import { addSeriesRows, createSeries } from './importedSeries';
 import { appendNotes, keepInNotes, type ImportedTask } from './importedTask';
 import { ImportError } from './ImportError';
-import { formatSteps } from './stepText';
 
 /** Converts `tasks` to rows within the app's limits. Whatever exceeds a limit moves into the notes. */
 export function buildCardImport(

@@ -47,8 +47,8 @@ async function readJsonDocument(file: ImportFile): Promise<unknown> {
 export async function readBackupFile(file: ImportFile): Promise<Backup> {
 	const leadingText = await readLeadingText(file);
 	if (!BACKUP_MARKER_PATTERN.test(leadingText) && !TABLE_START_PATTERN.test(leadingText)) {
-		const isCutInsideMarker = `{"format":"${BACKUP_FORMAT}"`.startsWith(leadingText.replace(/\s/g, ''));
-		throw new ImportError(isCutInsideMarker ? 'invalidJson' : 'notBackup');
+		const isTruncatedInsideMarker = `{"format":"${BACKUP_FORMAT}"`.startsWith(leadingText.replace(/\s/g, ''));
+		throw new ImportError(isTruncatedInsideMarker ? 'invalidJson' : 'notBackup');
 	}
 	return parseBackupDocument(await readJsonDocument(file));
 }

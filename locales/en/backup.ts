@@ -28,7 +28,7 @@ export const backup = {
 		problems: {
 			empty: 'No open card has a deadline, so there is nothing to export.',
 			tooLarge:
-				'This file would be over {{limit}} MB, the most that Handful can import. Empty the ash heap or shorten very long notes, then try again.',
+				'As a backup your cards are over {{limit}} MB, the most that Handful can import. Empty the ash heap or shorten very long notes, then try again.',
 			failed: 'Couldn’t export. Check that the phone has free space, then try again.',
 		},
 	},

@@ -222,8 +222,7 @@ export const importing = {
 		unclosedQuote: 'A quotation mark opens here and never closes. The file may have been cut short.',
 		misplacedQuote: 'A quoted cell has a stray quotation mark. Inside a cell, write each one twice ("").',
 		missingColumn: 'The header has no “{{column}}” column. It reads: {{value}}',
-		unknownColumn:
-			'Handful doesn’t know the column “{{column}}”. Match the columns to keep it as notes or a tag, or to skip it.',
+		unknownColumn: 'Handful doesn’t know the column “{{column}}”. Match the columns to choose what it becomes.',
 		duplicateColumn: 'The header has the column “{{column}}” twice. Remove one of them.',
 		rowAboveHeader: 'This row is above the header. Move the row of column names to the top.',
 		extraCell: '“{{value}}” is under no column name. If it belongs to the cell before it, put that cell in quotes.',

@@ -24,7 +24,7 @@ export const backup: typeof english = {
 		},
 		problems: {
 			empty: '未完成的卡片都没有截止日期，没有可导出的内容。',
-			tooLarge: '文件会超过 {{limit}} MB 的导入上限。请清空灰烬堆或缩短很长的备注后再试。',
+			tooLarge: '这些卡片的备份会超过 {{limit}} MB 的导入上限。请清空灰烬堆或缩短很长的备注后再试。',
 			failed: '导出失败。请确认手机还有存储空间，然后再试一次。',
 		},
 	},

@@ -218,7 +218,7 @@ export const importing: typeof english = {
 		unclosedQuote: '这里的引号没有闭合，文件可能不完整。',
 		misplacedQuote: '带引号的单元格里多了一个引号。单元格内的引号要连写两个（""）。',
 		missingColumn: '表头缺少“{{column}}”列。现在的表头是：{{value}}',
-		unknownColumn: '一手牌不认识“{{column}}”这一列。匹配列之后，可以把它用作备注或标签，也可以跳过。',
+		unknownColumn: '一手牌不认识“{{column}}”这一列。请匹配列，选择它的用途。',
 		duplicateColumn: '表头里“{{column}}”列出现了两次，请删除其中一列。',
 		rowAboveHeader: '这一行在表头上面。请把列名那一行移到最上方。',
 		extraCell: '“{{value}}”上方没有列名。如果它属于前一个单元格，请给那个单元格加上引号。',

@@ -4,7 +4,7 @@ import {
 	errorEntriesSchema,
 	formatErrorEntries,
 	type ErrorEntry,
-} from '@/lib/backup/errorEntries';
+} from '@/lib/errorEntries';
 import { parseJsonFlag } from '@/lib/parseJsonFlag';
 import type { Adapters } from '@/types/adapters';
 

@@ -16,16 +16,16 @@ export const FLAG_WRITE_TIMEOUT_MS = 2000;
 /** Drafts are written on every keystroke, so a failure is shown once per launch. */
 const contextsWithReportedFailure = new WeakSet<AppContext>();
 
-function isCutOff(name: string, value: string): boolean {
+function isTruncated(name: string, value: string): boolean {
 	if (value === '') return name !== ONBOARDED_FLAG;
 	return /^[[{]/.test(value) && parseJsonFlag(value, v.unknown()) === undefined;
 }
 
-/** Resolves to the stored flags, without those that were cut off. It rejects if the storage fails or hangs. */
+/** Resolves to the stored flags, without those that were truncated. It rejects if the storage fails or hangs. */
 export async function readFlags({ flagStorage }: Adapters): Promise<Record<string, string>> {
 	const flags = await withTimeout(flagStorage.readAll(), LAUNCH_READ_TIMEOUT_MS, 'flagStorage.readAll');
 	return Object.fromEntries(
-		Object.entries(flags).filter(([name, value]) => name !== ERROR_LOG_FLAG && !isCutOff(name, value)),
+		Object.entries(flags).filter(([name, value]) => name !== ERROR_LOG_FLAG && !isTruncated(name, value)),
 	);
 }
 

@@ -13,8 +13,7 @@ import { setFlag } from '@/services/app/flags';
 import { TaskQueue } from '@/services/app/TaskQueue';
 import type { OpenDirectory } from '@/types/adapters/backup';
 
-import { backupExporter } from './backupExporter';
-import { buildExportFile } from './exportData';
+import { backupExporter, buildExportFile } from './exportData';
 import { COPY_TIMEOUT_MS, subscribeToDailyUse } from './startDailySnapshots';
 
 /** Leaving the app renews the day's file at most this often. */

@@ -12,7 +12,7 @@ import { LAUNCH_READ_TIMEOUT_MS, withTimeout } from '@/services/app/withTimeout'
 const DELETION_FLAG = 'isDeletionPending';
 const KEPT_FLAGS = [ONBOARDED_FLAG, DELETION_FLAG];
 
-/** Flags may hold drafts. It includes those that the store lacks because they were cut off or could not be read. */
+/** Flags may hold drafts. It includes those that the store lacks because they were truncated or could not be read. */
 async function deleteFlags({ adapters, store }: AppContext): Promise<void> {
 	const keptEntries = Object.entries(store.getState().flags).filter(([name]) => KEPT_FLAGS.includes(name));
 	store.setState({ flags: Object.fromEntries(keptEntries) });

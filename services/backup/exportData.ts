@@ -1,8 +1,13 @@
+import { LAST_BACKUP_FLAG } from '@/config/backup';
 import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
+import { readContents } from '@/db/contents';
+import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { ImportError } from '@/lib/import/ImportError';
+import { runQuery } from '@/services/actions/runQuery';
 import { readMoment } from '@/services/actions/syncClock';
 import type { AppContext } from '@/services/app/AppContext';
 import { recordError } from '@/services/app/errorLog';
+import { setFlag } from '@/services/app/flags';
 import type { SharedFile } from '@/types/adapters/backup';
 import type { Moment } from '@/types/dates';
 
@@ -14,6 +19,17 @@ export interface Exporter extends Pick<SharedFile, 'mimeType' | 'uti'> {
 	buildText(context: AppContext, now: Moment): Promise<string | null>;
 	onShared?(context: AppContext, now: Moment): Promise<void>;
 }
+
+export const backupExporter: Exporter = {
+	fileNameSuffix: 'backup.json',
+	mimeType: 'application/json',
+	uti: 'public.json',
+	isImportable: true,
+	async buildText(context, now) {
+		return serializeBackup({ ...(await runQuery(context, readContents)), exportedAt: now.instant });
+	},
+	onShared: (context, now) => setFlag(context, LAST_BACKUP_FLAG, now.instant),
+};
 
 export type ExportOutcome = 'shared' | 'cancelled' | 'empty' | 'tooLarge' | 'failed';
 

@@ -11,8 +11,7 @@ import { runQuery } from '@/services/actions/runQuery';
 import { selectLocale } from '@/store/selectors';
 import type { ExportFormat } from '@/types/backup';
 
-import { backupExporter } from './backupExporter';
-import type { Exporter } from './exportData';
+import { backupExporter, type Exporter } from './exportData';
 
 /** Only the export screen imports this module, so the CSV and iCal libraries load when that route first opens. */
 export const EXPORTERS: Record<ExportFormat, Exporter> = {

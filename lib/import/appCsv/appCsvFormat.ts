@@ -6,16 +6,16 @@ import type { Moment } from '@/types/dates';
 import { APP_CSV_COLUMNS, type DateOrder } from '@/types/import';
 
 import { createIdFactory, type IdFactory } from '../createIdFactory';
+import { parseNames, unescapeText } from './appCsvCells';
 import { countCell, createDateCell, createKeywordCell, durationCell } from '../csv/cellSchemas';
 import type { CsvFormat, CsvTable } from '../csv/csvTable';
 import { detectDateOrder } from '../csv/detectDateOrder';
 import { isPlaceholder } from '../csv/foldCell';
 import { createCellError, createRecordParser, getCell } from '../csv/parseRecord';
 import { drainArray } from '../drainArray';
+import { parseSteps } from '../fieldText';
 import { buildCompletion, createImportedTask, keepInNotes, setRrule, type ImportedTask } from '../importedTask';
 import type { ImportError } from '../ImportError';
-import { parseSteps } from '../stepText';
-import { parseNames, unescapeText } from './appCsvCells';
 
 const DATE_COLUMNS = ['due', 'planned', 'snooze_until', 'created_at', 'completed_at'];
 

@@ -9,6 +9,8 @@ import { isPlaceholder, normalizeColumnName } from '../csv/foldCell';
 const SAMPLE_VALUE_COUNT = 3;
 /** The fields that can take several columns, with the text that joins their cells. */
 const SEPARATORS_BY_FIELD: Partial<Record<AppCsvColumn, string>> = { notes: '\n', tags: ',', people: ',' };
+const HOURS_NAME_PATTERN = /\b(h|hrs?|hours?)\b|小[时時]/i;
+const DAYS_NAME_PATTERN = /\bdays?\b|天/i;
 
 function hasValue(cell: string): boolean {
 	return cell !== '' && !isPlaceholder(cell);
@@ -49,6 +51,13 @@ export function suggestColumnMatch({ lineNumber, cells, sampleRecords }: CsvHead
 	return assignField(match, Math.max(0, match.columns.findIndex(isText)), 'title');
 }
 
+/** An estimate without a unit counts as minutes, so it takes the unit that its column's name gives. */
+function addDurationUnit(cell: string, columnName: string): string {
+	if (!/^[\d.,]+$/.test(cell)) return cell;
+	if (HOURS_NAME_PATTERN.test(columnName)) return `${cell} h`;
+	return DAYS_NAME_PATTERN.test(columnName) ? `${cell} d` : cell;
+}
+
 /** Returns `table` with one column per field. A value that joins the notes from another column keeps its label. */
 export function mergeMatchedColumns(table: CsvTable, { columns, hasHeader }: ColumnMatch): CsvTable {
 	const fields = [...new Set(columns.map(column => column.field))].filter(field => field !== null);
@@ -64,7 +73,11 @@ export function mergeMatchedColumns(table: CsvTable, { columns, hasHeader }: Col
 		record.cells = fields.map((field, fieldIndex) =>
 			(sourcesByField[fieldIndex] ?? [])
 				.filter(({ index }) => hasValue(cells[index] ?? ''))
-				.map(({ index, name, isLabelled }) => (isLabelled ? `${name}: ${cells[index]}` : cells[index]))
+				.map(({ index, name, isLabelled }) => {
+					const cell = cells[index] ?? '';
+					if (field === 'estimate_min') return addDurationUnit(cell, name);
+					return isLabelled ? `${name}: ${cell}` : cell;
+				})
 				.join(SEPARATORS_BY_FIELD[field]),
 		);
 	}

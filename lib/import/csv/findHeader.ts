@@ -48,10 +48,11 @@ function recognizeFormat(cells: string[]): CsvFormat {
 	return EXTERNAL_FORMATS.find(isRecognized) ?? appCsvFormat;
 }
 
-/** Returns how many of `cells` are column names. One synonym alone, such as "Done" or "Tasks", may be any text. */
+/** Returns how many of `cells` are column names. One alone, such as "Done" or "Planned", may be a value, unless it is `title`. */
 function countColumnNames(cells: string[]): number {
-	const synonymCount = countDistinct(cells.map(findColumnByName));
-	return Math.max(countDistinct(matchColumns(recognizeFormat(cells), cells)), synonymCount > 1 ? synonymCount : 0);
+	const columns = matchColumns(recognizeFormat(cells), cells);
+	const nameCount = Math.max(countDistinct(columns), countDistinct(cells.map(findColumnByName)));
+	return nameCount > 1 || columns.includes('title') ? nameCount : 0;
 }
 
 function buildHeader({ delimiter, records }: DelimitedRecords, record: CsvRecord): CsvHeader {

@@ -6,7 +6,7 @@ import type { CardImport } from '@/types/import';
 
 import { buildCardImport } from '../buildCardImport';
 import { createIdFactory } from '../createIdFactory';
-import { formatWallClock } from '../formatWallClock';
+import { formatWallClock } from '../fieldText';
 import { appendNotes, createImportedTask, keepInNotes, setRrule, type ImportedTask } from '../importedTask';
 import { setAlarms, type ImportedAlarm } from '../setAlarms';
 

@@ -11,7 +11,7 @@ import type { Moment } from '@/types/dates';
 import { createIdFactory, type IdFactory } from '../createIdFactory';
 import type { CsvFormat, CsvTable } from '../csv/csvTable';
 import { drainArray } from '../drainArray';
-import { formatWallClock } from '../formatWallClock';
+import { formatWallClock } from '../fieldText';
 import {
 	addSubtask,
 	buildCompletion,

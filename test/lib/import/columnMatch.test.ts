@@ -34,6 +34,20 @@ test('finds the header under a title', async () => {
 	expect((await suggestMatch('Tasks\n\nWas,Wann\nAnrufen,heute')).headerLineNumber).toBe(3);
 });
 
+test('does not take a row for the header because one of its values is a column name', async () => {
+	expect((await suggestMatch('Chore,Room,Stage\nSweep,Hall,Started\nPaint,Hall,Planned')).headerLineNumber).toBe(1);
+});
+
+test.each([
+	['Estimate (h)', 120],
+	['Duration (hours)', 120],
+	['时长（小时）', 120],
+	['Estimate (min)', 2],
+	['Duration (days)', null],
+])('2 under %s is an estimate of %j minutes', async (columnName, estimateMin) => {
+	expect((await parseMatched(`Task,${columnName}\nPaint,2`)).cards).toMatchObject([{ estimateMin }]);
+});
+
 test('names a column that has values and no header cell', async () => {
 	expect((await suggestMatch('Task,\nCall,Soon')).columns[1].name).toBe('Column 2');
 });

@@ -134,7 +134,7 @@ describe('a file of several chunks', () => {
 	});
 });
 
-describe('a file that is cut off in its last row', () => {
+describe('a file that is truncated in its last row', () => {
 	test.each([
 		['handful.csv', 'Learn the uk', 9],
 		['todoist.csv', 'Order bu', 15],

@@ -1,4 +1,4 @@
-import { MAX_ERROR_ENTRY_COUNT } from '@/lib/backup/errorEntries';
+import { MAX_ERROR_ENTRY_COUNT } from '@/lib/errorEntries';
 import { readErrorLog, recordError, shareErrorLog } from '@/services/app/errorLog';
 import { createTestAdapters } from '@/test/support/startTestApp';
 

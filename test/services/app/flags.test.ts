@@ -61,7 +61,7 @@ test.each([
 	[GEOFENCE_STATES_FLAG, '[["Report",{"regionId":"of'],
 	[QUICK_ADD_DRAFT_FLAG, '{"current":{"text":"Call'],
 	[QUICK_ADD_DRAFT_FLAG, ''],
-])('%s cut off as %j is dropped at launch', async (name, value) => {
+])('%s truncated to %j is dropped at launch', async (name, value) => {
 	await fakes.flagStorage.write(name, value);
 	expect((await new TestApp(fakes).launch()).state.flags).not.toHaveProperty(name);
 });

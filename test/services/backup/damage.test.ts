@@ -98,7 +98,7 @@ describe.each([
 		}
 	});
 
-	test('what can still be read makes a sound deck whose backup imports', async () => {
+	test('what can still be read makes a valid database whose backup imports', async () => {
 		for (const fakes of listPhones()) {
 			const app = await recoverAndLaunch(fakes, await readSalvageableContents(fakes));
 			await runQuery(app.context, checkDatabaseIntegrity);
@@ -114,7 +114,7 @@ test('a damaged database does not become a restore point', async () => {
 	expect([...fakes.snapshotStorage.files.keys()]).toEqual([intact.snapshotName]);
 });
 
-test('a search that meets damage leads to recovery', async () => {
+test('a search that reads a damaged page leads to recovery', async () => {
 	const app = await new TestApp(createPhoneWithDamagedHistory()).launch();
 	expect(app.state.databaseFailure).toBeNull();
 	await expect(searchDoneCards(app.context, ['e'], 1000)).rejects.toThrow('malformed');
@@ -141,7 +141,7 @@ test('starting with an empty deck keeps what could be read as a restore point', 
 	expect(await listSnapshots(app.fakes)).toMatchObject([{ reason: 'salvage' }, { reason: 'daily' }]);
 });
 
-test('a file that was cut short gives the cards before the cut', async () => {
+test('a truncated file yields the cards before the truncation', async () => {
 	const salvage = await readSalvageableContents(createPhone(intact.bytes.slice(0, -5 * PAGE_SIZE)));
 	expect(salvage.cards.length).toBeGreaterThan(50);
 });

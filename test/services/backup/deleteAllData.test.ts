@@ -4,9 +4,8 @@ import { readErrorLog, recordError } from '@/services/app/errorLog';
 import { setFlag } from '@/services/app/flags';
 import { stopApp } from '@/services/app/initializeApp';
 import { TaskQueue } from '@/services/app/TaskQueue';
-import { backupExporter } from '@/services/backup/backupExporter';
 import { deleteAllData } from '@/services/backup/deleteAllData';
-import { exportData } from '@/services/backup/exportData';
+import { backupExporter, exportData } from '@/services/backup/exportData';
 import { createSnapshot } from '@/services/backup/snapshots';
 import { buildLinkedRows } from '@/test/support/backupBuilders';
 import { buildRowSet } from '@/test/support/builders';
@@ -65,7 +64,7 @@ test('the error log is deleted', async () => {
 	expect(await readErrorLog(app.fakes)).toEqual([]);
 });
 
-test('a draft that was cut off is deleted too', async () => {
+test('a truncated draft is deleted too', async () => {
 	await app.fakes.flagStorage.write('quickAddDrafts', '{"current":{"text":"Call the cli');
 	await deleteAllData(app.context);
 	expect(await app.fakes.flagStorage.readAll()).toEqual({});

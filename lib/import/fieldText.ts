@@ -1,6 +1,14 @@
+import type { LocalDate, LocalTime } from '@/types/dates';
+
 import type { ImportedStep } from './importedTask';
 
 const STEP_LINE_PATTERN = /^(?:[-*•] +)?(?:\[([ xX]?)\])?(.*)$/s;
+
+/** Returns `2027-01-13 10:00` or `2027-01-13`, the form that files and notes use. Without a date it is empty. */
+export function formatWallClock(date: LocalDate | null, time: LocalTime | null): string {
+	if (date === null) return '';
+	return time === null ? date : `${date} ${time}`;
+}
 
 /** Returns one line per step: `[x] text` when it is done, otherwise `[ ] text`. */
 export function formatSteps(steps: readonly ImportedStep[]): string {
