@@ -1,3 +1,4 @@
+import type { StoredIds, StoredTickTickCard } from '@/lib/import/presentRows';
 import type { SqlExecutor, SqlValue } from '@/types/adapters/database';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
@@ -54,4 +55,36 @@ export async function selectLatestOccurrenceIds(sql: SqlExecutor, date: LocalDat
 /** Returns the burned cards, most recently burned first. */
 export function selectDeletedCards(sql: SqlExecutor): Promise<Card[]> {
 	return cardsTable.select(sql, `WHERE status = 'burned' ORDER BY burnedAt DESC, id`);
+}
+
+/** Returns the done cards planned from `start` through `end`, and those without a plan that were due then. */
+export function selectDoneCardsInRange(sql: SqlExecutor, start: LocalDate, end: LocalDate): Promise<Card[]> {
+	return cardsTable.select(
+		sql,
+		`INDEXED BY doneCardsByCalendarDate
+		WHERE status = 'done' AND coalesce(plannedDate, substr(dueAt, 1, 10)) BETWEEN ? AND ?`,
+		[start, end],
+	);
+}
+
+/** Returns the logged minutes of every session on the card. */
+export async function selectFocusMinutes(sql: SqlExecutor, cardId: string): Promise<number> {
+	const statement = 'SELECT sum(minutes) AS minutes FROM focusSessions WHERE cardId = ?';
+	const [row] = await sql.query<{ minutes: number | null }>(statement, [cardId]);
+	return row?.minutes ?? 0;
+}
+
+async function selectIds(sql: SqlExecutor, tableName: 'cards' | 'rules'): Promise<Set<string>> {
+	const rows = await sql.query<{ id: string }>(`SELECT id FROM ${tableName}`);
+	return new Set(rows.map(row => row.id));
+}
+
+export async function selectStoredIds(sql: SqlExecutor): Promise<StoredIds> {
+	return {
+		cardIds: await selectIds(sql, 'cards'),
+		ruleIds: await selectIds(sql, 'rules'),
+		ticktickCards: await sql.query<StoredTickTickCard>(
+			`SELECT id, title, createdAt, doneAt, ruleId FROM cards WHERE id GLOB 'ticktick-*' ORDER BY id`,
+		),
+	};
 }

@@ -1,4 +1,4 @@
-import { selectDoneCardsInRange } from '@/db/calendarCards';
+import { selectDoneCardsInRange } from '@/db/cards';
 import { type DateRange, getRangeKey } from '@/lib/calendar/calendarRange';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';

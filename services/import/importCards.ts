@@ -1,6 +1,6 @@
+import { selectStoredIds } from '@/db/cards';
 import { upsertRows } from '@/db/rowSet';
-import { selectStoredIds } from '@/db/storedIds';
-import { omitPresentRows } from '@/lib/import/omitPresentRows';
+import { omitPresentRows } from '@/lib/import/presentRows';
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import type { AppContext } from '@/services/app/AppContext';
 import { createBatchListener, type ProgressListener } from '@/services/backup/importBackup';

@@ -1,8 +1,8 @@
-import { selectStoredIds } from '@/db/storedIds';
+import { selectStoredIds } from '@/db/cards';
 import type { MergeCounts } from '@/lib/backup/mergeRows';
 import { isOccurrence } from '@/lib/cards/cardState';
 import { countCards } from '@/lib/import/countCards';
-import { omitPresentRows } from '@/lib/import/omitPresentRows';
+import { omitPresentRows } from '@/lib/import/presentRows';
 import { readImportFiles } from '@/lib/import/readImportFiles';
 import { convertReminderLists } from '@/lib/import/reminders/convertReminderLists';
 import { runQuery } from '@/services/actions/runQuery';

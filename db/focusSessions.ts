@@ -1,8 +1,0 @@
-import type { SqlExecutor } from '@/types/adapters/database';
-
-/** Returns the logged minutes of every session on the card. */
-export async function selectFocusMinutes(sql: SqlExecutor, cardId: string): Promise<number> {
-	const statement = 'SELECT sum(minutes) AS minutes FROM focusSessions WHERE cardId = ?';
-	const [row] = await sql.query<{ minutes: number | null }>(statement, [cardId]);
-	return row?.minutes ?? 0;
-}
