@@ -60,7 +60,7 @@ export function wasDeletedWithSeries(tables: Tables, card: Card, template: Card)
 	return card.ruleId === template.ruleId && card.burnedAt === template.burnedAt && !tables.exceptions.has(card.id);
 }
 
-/** Returns the burned cards as the ash heap lists them: a burned series once, as its template. */
+/** Returns the burned cards, with each burned series reduced to its template. */
 export function collapseDeletedSeries(tables: Tables, deletedCards: Card[]): Card[] {
 	const templates = deletedCards.filter(isTemplate);
 	return deletedCards.filter(

@@ -2,7 +2,7 @@ import type { actions as english } from '../en/actions';
 
 export const actions: typeof english = {
 	completed: '已完成：{{title}}',
-	reopened: '已重新打开：{{title}}',
+	reopened: '已标为未完成：{{title}}',
 	postponed: '明天再做：{{title}}',
 	postponedPastDeadline: '明天再做，届时已逾期：{{title}}',
 	postponedIntoNext: '已并入明天那张：{{title}}',

@@ -15,7 +15,7 @@ export const editor: typeof english = {
 	neverRepeats: '不重复',
 	burn: '烧掉',
 	complete: '完成',
-	reopen: '重新打开',
+	reopen: '标为未完成',
 	restore: '恢复',
 	addToHand: '加入手牌',
 	addToHandShort: '手牌',

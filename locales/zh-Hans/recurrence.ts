@@ -75,7 +75,7 @@ export const recurrence: typeof english = {
 		day: '日期',
 		lastDay: '最后一天',
 		shortMonthNote: '没有这一天的月份，改在当月最后一天。',
-		fifthWeekdayNote: '没有第五个的月份会跳过。',
+		fifthWeekdayNote: '当月不足五个时，跳过该月。',
 		lunarMonth: '农历月份',
 		lunarDay: '农历日期',
 		lunarValue: '{{name}}',

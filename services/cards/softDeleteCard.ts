@@ -37,7 +37,7 @@ export function restoreCard(context: AppContext, cardIds: CardIds) {
 	);
 }
 
-/** Returns the ash heap, most recently burned first. A template in it stands for its whole series. */
+/** Returns the burned cards, the most recent first. A template stands for its whole series. */
 export async function listDeletedCards(context: AppContext): Promise<Card[]> {
 	const deletedCards = await runQuery(context, selectDeletedCards);
 	return collapseDeletedSeries(context.store.getState().tables, deletedCards);

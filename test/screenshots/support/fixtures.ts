@@ -40,9 +40,9 @@ class VariantDriver extends AppDriver {
 				await options.beforeLaunch?.();
 			},
 		});
-		// A launch after closing time would deal no hand, so night falls after the launch.
-		const nightfall = `${date}T${NIGHT_TIME}`;
-		if (isNight && now < nightfall) await this.setClock(nightfall);
+		// A launch after closing time would deal no hand, so the clock passes closing time after the launch.
+		const nightDateTime = `${date}T${NIGHT_TIME}`;
+		if (isNight && now < nightDateTime) await this.setClock(nightDateTime);
 	}
 }
 

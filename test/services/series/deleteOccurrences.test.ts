@@ -68,7 +68,7 @@ describe('this and following', () => {
 		expect(listOpenIds(app)).toEqual([]);
 	});
 
-	test('sends later materialized occurrences to the ash heap', async () => {
+	test('burns later stored occurrences', async () => {
 		const app = await startSeriesApp(DAILY);
 		await updateCard(app.context, 's_2027-01-20', { notes: 'edited' });
 		await softDeleteCard(app.context, 's_2027-01-16', 'following');
@@ -97,7 +97,7 @@ describe('the whole series', () => {
 		expect(listCalendarDates(await deleteSeries())).toEqual([]);
 	});
 
-	test('is one entry in the ash heap', async () => {
+	test('is listed as one burned card', async () => {
 		expect(await listDeletedIds(await deleteSeries())).toEqual(['s']);
 	});
 

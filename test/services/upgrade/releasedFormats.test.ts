@@ -66,7 +66,7 @@ describe.each([
 		expect(addedDates.filter(date => date <= '2027-01-13')).toEqual([]);
 	});
 
-	test('keeps the ash heap, with each part of a burned series', async () => {
+	test('keeps the burned cards, with each part of a burned series', async () => {
 		const { deleted } = await readVisibleState(await openApp());
 		expect(deleted).toEqual([...releasedScreens.deleted, 'Book club | 2026-12-31 | New room'].sort());
 	});
