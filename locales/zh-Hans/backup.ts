@@ -35,7 +35,7 @@ export const backup: typeof english = {
 		empty: '没有卡片。',
 		sections: {
 			today: '今天',
-			thisWeek: '本周',
+			thisWeek: '未来一周',
 			someday: '以后',
 			noDate: '无日期',
 			snoozed: '已暂缓',
@@ -43,7 +43,7 @@ export const backup: typeof english = {
 		},
 		planned: '计划 {{date}}',
 		due: '截止 {{date}}',
-		snoozedUntil: '暂缓至 {{date}}',
+		snoozedUntil: '暂缓到 {{date}}',
 		location: '地点 {{label}}',
 		waitingOn: '等待 {{person}}',
 	},

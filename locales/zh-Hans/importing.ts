@@ -40,7 +40,7 @@ export const importing: typeof english = {
 	writingBody: '已完成 {{percent}}%，请不要退出一手牌。',
 	match: {
 		headline: '匹配列',
-		body: '点按“{{fileName}}”的某一列，更改它的用途。',
+		body: '轻点“{{fileName}}”的某一列，更改它的用途。',
 		columnNumber: '第 {{number}} 列',
 		columnLabel: '{{name}}，用作{{field}}。{{samples}}',
 		noValues: '前几行是空的',
@@ -159,7 +159,7 @@ export const importing: typeof english = {
 		unsupportedRrule: '卡片不支持它的重复方式，所以只会出现一次。规则已写入备注。',
 		recurrenceStartsLater: '它的日期不在重复的日子上，第一次会出现在{{value}}。',
 		unreadableDate: '无法把“{{value}}”识别为日期，已写入备注。',
-		holidayCalendar: '一手牌能读取手机上的节假日日历后，它会按法定工作日重复；在那之前按周一到周五重复。',
+		holidayCalendar: '一手牌能读取手机上的节假日日历后，它会按法定工作日重复；在那之前按周一至周五重复。',
 		assumedStartDate: 'Todoist 没有导出下一次重复的日期，所以从{{value}}开始。',
 		assumedPastDate: '日期没有年份，按刚过去的{{value}}处理。',
 		estimateTooLong: '{{value}} 分钟超出了预计用时的上限，已写入备注。',
