@@ -42,7 +42,7 @@ interface ItemDragOptions {
 
 /**
  * Reschedules a calendar item by a long press and a drag. One gesture covers the whole view, so that it continues
- * across a page turn or a scroll, and an item costs no gesture of its own.
+ * across a page turn or a scroll, and items need no gesture handlers.
  */
 export function useItemDrag({ getSourceTop, onStart, findDropPlan }: ItemDragOptions) {
 	const context = useAppContext();

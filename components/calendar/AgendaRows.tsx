@@ -15,13 +15,14 @@ import {
 } from '@/lib/calendar/agendaRows';
 import type { Holiday, HolidaysByDate } from '@/lib/calendar/holidays';
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import { getDayOfMonth } from '@/lib/dates/localMonth';
 import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
 
 import { useCalendarActions } from './CalendarActions';
-import { getDeadlineColor } from './CalendarBlock';
+import { useDeadlineColor } from './CalendarBlock';
 import { DAY_SUBTITLE_HEIGHT, HolidayMark, LunarDayLabel, useDayLabel, useHasLunarLabels } from './DayLabels';
 import { ItemButton } from './ItemButton';
 
@@ -45,7 +46,7 @@ function DateLines({ date, holiday, color }: { date: LocalDate; holiday: Holiday
 				{holiday && <HolidayMark holiday={holiday} color={color} />}
 			</View>
 			<Text variant="action" size={24} color={color} maxFontSizeMultiplier={1} style={styles.dayNumber}>
-				{Number(date.slice(8))}
+				{getDayOfMonth(date)}
 			</Text>
 		</>
 	);
@@ -114,12 +115,12 @@ interface ItemRowProps {
 /** One card with its whole title. The heading of a date extends from its first row over the following ones. */
 export const ItemRow = memo(function ItemRow({ row: { date, item, summary }, holiday, isDropTarget }: ItemRowProps) {
 	const { colors, isCompact } = useTheme();
-	const { t, locale, today, formatTime } = useFormatter();
+	const { t, locale, formatTime } = useFormatter();
 	const { card, time, isDue, isVirtual } = item;
 	const headingHeight =
 		HEADING_HEIGHT + (useHasLunarLabels() ? DAY_SUBTITLE_HEIGHT : 0) + (summary?.loadMin ? LOAD_HEIGHT : 0);
-	const deadlineColor = getDeadlineColor(date, today);
-	const restingFill = isVirtual ? colors.background : colors.surfaceLow;
+	const deadlineColor = useDeadlineColor(item);
+	const defaultFill = isVirtual ? colors.background : colors.surfaceLow;
 
 	return (
 		<View testID="agenda-row" style={summary ? styles.firstRow : styles.row}>
@@ -138,7 +139,7 @@ export const ItemRow = memo(function ItemRow({ row: { date, item, summary }, hol
 				item={item}
 				style={[
 					styles.card,
-					{ backgroundColor: isDropTarget ? colors.surface : restingFill },
+					{ backgroundColor: isDropTarget ? colors.surface : defaultFill },
 					isVirtual && [styles.dashed, { borderColor: colors.textMuted }],
 				]}
 			>
@@ -154,8 +155,8 @@ export const ItemRow = memo(function ItemRow({ row: { date, item, summary }, hol
 				<Text variant="rowTitle" size={17} color={isVirtual ? 'textMuted' : 'text'} style={styles.title}>
 					{card.title}
 				</Text>
-				{isDue && isCompact && <Icon name="flag" size={14} color={deadlineColor} />}
-				{isDue && !isCompact && (
+				{deadlineColor && isCompact && <Icon name="flag" size={14} color={deadlineColor} />}
+				{deadlineColor && !isCompact && (
 					<View>
 						<Chip isUpperCase icon="flag" fill={deadlineColor} label={t('calendar.agenda.due')} />
 					</View>
@@ -195,7 +196,7 @@ export function EmptyDatesRow({ row, holidays, dropDate }: EmptyDatesRowProps) {
 				</Text>
 				<View style={styles.weekday}>
 					<Text variant="chip" color={color ?? 'textMuted'} maxFontSizeMultiplier={1}>
-						{Number(date.slice(8))}
+						{getDayOfMonth(date)}
 					</Text>
 					{holiday && <HolidayMark holiday={holiday} color={color} />}
 				</View>

@@ -93,7 +93,7 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 	const { t, formatMonthYear } = useFormatter();
 	const { selectDate } = useCalendarActions();
 	const listRef = useRef<FlashListRef<AgendaRow>>(null);
-	// The list learns of its own offset some frames late.
+	// `getAbsoluteLastScrollOffset` lags `scrollToOffset` by several frames.
 	const dragScrollOffset = useRef(0);
 	const [size, setSize] = useState({ width: 0, height: 0 });
 	const [minRowCount, setMinRowCount] = useState(BATCH_ROW_COUNT);
@@ -197,7 +197,7 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 });
 
 const styles = StyleSheet.create({
-	// The first row of a date brings its own gap.
+	// The first row of a date has its own top padding.
 	view: { flex: 1, marginTop: -SPACING.segmentGap },
 	empty: { flex: 1, paddingBottom: SPACING.inset },
 	footer: { marginVertical: SPACING.inset },

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLate } from '@/hooks/useIsLate';
 import { useTheme } from '@/hooks/useTheme';
 import type { CalendarItem } from '@/lib/calendar/calendarItems';
 import { truncateToWords } from '@/lib/format/truncateToWords';
@@ -29,12 +30,14 @@ const LANE_PADDING = 3;
 /** A shorter block gives every line to its title. */
 const MIN_DETAIL_LINE_COUNT = 3;
 
-export function getDeadlineColor(date: LocalDate, today: LocalDate): ColorName {
-	return date < today ? 'actionDelete' : 'actionPrimary';
+/** Returns null unless the deadline of `item` is on its date. */
+export function useDeadlineColor({ card, isDue }: CalendarItem): ColorName | null {
+	const isLate = useIsLate(card);
+	if (!isDue) return null;
+	return isLate ? 'actionDelete' : 'actionPrimary';
 }
 
-function getColors({ kind, date, isDue, isVirtual }: CalendarItem, today: LocalDate) {
-	const accent = isDue ? getDeadlineColor(date, today) : null;
+function getColors({ kind, isVirtual }: CalendarItem, accent: ColorName | null) {
 	if (kind === 'done') return { fill: 'surface', color: 'textMuted' } as const;
 	if (isVirtual) return { fill: 'surfaceLow', color: accent ?? 'textMuted' } as const;
 	return accent ? ({ fill: accent, color: 'onAccent' } as const) : ({ fill: 'card', color: 'cardText' } as const);
@@ -49,7 +52,7 @@ interface BlockProps {
 /** White when planned, amber when due, red when late, indigo when done, and dashed when virtual. */
 function Block({ item, style, renderContent }: BlockProps) {
 	const { colors } = useTheme();
-	const { fill, color } = getColors(item, useFormatter().today);
+	const { fill, color } = getColors(item, useDeadlineColor(item));
 	return (
 		<ItemButton
 			item={item}
@@ -182,7 +185,7 @@ interface OverflowButtonProps {
 	style?: StyleProp<ViewStyle>;
 }
 
-/** Stands for the cards of `date` that do not fit, and shows them all when pressed. */
+/** Counts the cards of `date` that do not fit. A press opens the day's sheet. */
 export function OverflowButton({ date, count, hasText = true, style }: OverflowButtonProps) {
 	const { t, formatLongDate } = useFormatter();
 	const { openDay } = useCalendarActions();

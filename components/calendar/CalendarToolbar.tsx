@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { CALENDAR_MODES, type CalendarMode, type PageDirection } from '@/lib/calendar/calendarRange';
+import { getDayOfMonth } from '@/lib/dates/localMonth';
 import { SIZES } from '@/styles/tokens';
 
 /** A calendar leaf that shows today's day of the month. */
@@ -18,7 +19,7 @@ function TodayButton({ onPress }: { onPress: () => void }) {
 		<SegmentButton label={t('calendar.goToToday')} onPress={onPress} style={styles.square}>
 			<View style={[styles.leaf, { borderColor: colors.actionPrimary }]}>
 				<Text variant="chip" size={13} color="actionPrimary" maxFontSizeMultiplier={1}>
-					{Number(today.slice(8))}
+					{getDayOfMonth(today)}
 				</Text>
 			</View>
 		</SegmentButton>

@@ -5,7 +5,7 @@ import { useHolidays } from '@/hooks/useHolidays';
 import { getHolidayRange } from '@/lib/calendar/holidays';
 import type { RecurrenceRule } from '@/types/recurrence';
 
-/** Says how far a rule with `usesHolidayCalendar` has holiday data, or why it has none. It fits a row's `note`. */
+/** Shows the last date of a rule's holiday data, or why it has none. It fits a row's `note`. */
 export function HolidayDataNote({ holidays = {} }: { holidays?: RecurrenceRule['holidays'] }) {
 	const { t, today, formatShortDate } = useFormatter();
 	const { state } = useHolidays(getHolidayRange(today), true);

@@ -8,7 +8,7 @@ import type { HolidayState } from '@/hooks/useHolidays';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACING } from '@/styles/tokens';
 
-/** Says why holidays are on but not shown, and leads to the setting. */
+/** Explains why enabled holidays are not shown. A press opens the setting. */
 export function HolidayNotice({ status }: { status: HolidayState['status'] }) {
 	const t = useTranslator();
 	const router = useRouter();

@@ -10,6 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { type CalendarItem, truncateItems } from '@/lib/calendar/calendarItems';
 import type { Holiday } from '@/lib/calendar/holidays';
+import { getDayOfMonth } from '@/lib/dates/localMonth';
 import { toMinuteOfDay } from '@/lib/dates/localTime';
 import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
@@ -26,6 +27,7 @@ const LINE_HEIGHT = 17;
 /** The lines of a cell shrink to this height before it shows fewer than `PREFERRED_LINE_COUNT`. */
 const MIN_LINE_HEIGHT = 14;
 const PREFERRED_LINE_COUNT = 2;
+const OVERFLOW_COUNT_HEIGHT = 11;
 const CELL_GAP = 2;
 const CELL_PADDING = 2;
 const BORDER_WIDTH = 2;
@@ -65,7 +67,7 @@ function getNumberColor(date: LocalDate, today: LocalDate): ColorName {
 	return date < today ? 'textMuted' : 'text';
 }
 
-/** Takes the width of a day that belongs to another month. */
+/** A spacer for a date outside the month. */
 export function BlankCell() {
 	return <View style={styles.cell} />;
 }
@@ -86,14 +88,15 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
 	const { date, items, holiday, width, height, isSelected, hasNowMark } = props;
 	const { colors } = useTheme();
 	const { today } = useFormatter();
-	const { selectDate } = useCalendarActions();
+	const { selectDate, openDay } = useCalendarActions();
 	const hasLunarLabel = useHasLunarLabels();
 	const headingHeight = getHeadingHeight(hasLunarLabel);
 	const bodyHeight = height - headingHeight - CELL_GAP;
 	const lineHeight = clamp(Math.floor(bodyHeight / PREFERRED_LINE_COUNT), MIN_LINE_HEIGHT, LINE_HEIGHT);
 	const lineCount = Math.floor(bodyHeight / lineHeight);
 	const blockItems = items.filter(item => !item.isDaily);
-	const { visibleItems, overflowCount } = truncateItems(blockItems, lineCount);
+	const fitsCountUnderLines = bodyHeight - lineCount * lineHeight >= OVERFLOW_COUNT_HEIGHT;
+	const { visibleItems, overflowCount } = truncateItems(blockItems, lineCount, fitsCountUnderLines ? 0 : 1);
 	const fill = {
 		backgroundColor: date === today ? colors.surface : colors.surfaceLow,
 		borderColor: isSelected ? colors.actionPrimary : 'transparent',
@@ -104,11 +107,11 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
 			<Touchable
 				label={useDayLabel(date, items.length, holiday)}
 				aria-selected={isSelected}
-				onPress={() => selectDate(date)}
+				onPress={() => (isSelected ? openDay(date) : selectDate(date))}
 				style={[styles.background, fill]}
 			>
 				<Text variant="chip" size={14} color={getNumberColor(date, today)} maxFontSizeMultiplier={1} style={styles.day}>
-					{Number(date.slice(8))}
+					{getDayOfMonth(date)}
 				</Text>
 				{holiday && (
 					<View style={styles.mark}>
@@ -171,6 +174,6 @@ const styles = StyleSheet.create({
 		borderStyle: 'dashed',
 	},
 	lunarLabel: { position: 'absolute', top: NUMBER_HEIGHT - 2 * BORDER_WIDTH, left: 1 },
-	overflow: { position: 'absolute', left: 0, right: 0, textAlign: 'center' },
+	overflow: { position: 'absolute', left: 0, right: 0, textAlign: 'center', lineHeight: OVERFLOW_COUNT_HEIGHT },
 	now: { position: 'absolute', left: 0, bottom: 0, height: 3, pointerEvents: 'none' },
 });

@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { type CalendarItem, type CalendarPage, truncateItems } from '@/lib/calendar/calendarItems';
 import type { Holiday, HolidaysByDate } from '@/lib/calendar/holidays';
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import { getDayOfMonth } from '@/lib/dates/localMonth';
 import { SHAPES } from '@/styles/shapes';
 import { SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
@@ -83,7 +84,7 @@ function DayHeading({ date, items, isSelected, holiday }: DayProps & { holiday: 
 				{hasLunarLabels && mark}
 			</View>
 			<Text variant="label" size={isSelected ? 19 : 17} color={todayColor} maxFontSizeMultiplier={1} style={styles.day}>
-				{Number(date.slice(8))}
+				{getDayOfMonth(date)}
 			</Text>
 			{hasLunarLabels ? <LunarDayLabel date={date} color={todayColor} /> : mark}
 		</Touchable>

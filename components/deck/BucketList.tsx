@@ -11,6 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { addDays, getIsoWeekday } from '@/lib/dates/localDate';
+import { getDayOfMonth } from '@/lib/dates/localMonth';
 import { type Bucket, BUCKETS } from '@/lib/deck/groupDeckCards';
 import { type CardsByBucket, type DeckItem, listDeckItems } from '@/lib/deck/listDeckItems';
 import type { LocalDate } from '@/types/dates';
@@ -32,7 +33,7 @@ function DayHeading({ date }: { date: LocalDate }) {
 	const t = useTranslator();
 	const { today, formatWeekdayName } = useFormatter();
 	const weekday = formatWeekdayName(getIsoWeekday(date), 'long');
-	const dayText = t('deck.dayHeading', { weekday, day: Number(date.slice(8)) });
+	const dayText = t('deck.dayHeading', { weekday, day: getDayOfMonth(date) });
 	return <SectionLabel>{date === addDays(today, 1) ? t('common.tomorrow') : dayText}</SectionLabel>;
 }
 

@@ -30,7 +30,7 @@ export interface CardRowProps {
 	card: Card;
 	/** Replaces the detail line. */
 	detail?: string;
-	/** Replaces the steps, rule and place from the store, for a card that is not in it. */
+	/** Replaces the steps, rule and location from the store, for a card that is not in it. */
 	relations?: Partial<CardRelations>;
 	/** The planned date that the list already states. Defaults to today. */
 	impliedDate?: LocalDate;

@@ -23,7 +23,7 @@ import { saveCardFilter } from '@/services/labels/cardFilter';
 import { BucketList } from './BucketList';
 import { DeckLinks } from './DeckLinks';
 
-/** Says why no card is listed: the filter hides them, they are snoozed, or there are none. */
+/** Explains why no card is listed: the filter hides them, they are snoozed, or there are none. */
 function EmptyDeck({ isFiltered }: { isFiltered: boolean }) {
 	const t = useTranslator();
 	const context = useAppContext();

@@ -25,7 +25,7 @@ import { SIZES, SPACING } from '@/styles/tokens';
 import { getLabelColor } from './FilterChip';
 import { LabelEditSheet } from './LabelEditSheet';
 
-/** A section's name stands for its heading. */
+/** A string is a section heading. */
 type Item = 'tags' | 'people' | LabelCount;
 
 function listItems(labels: LabelCount[]): Item[] {

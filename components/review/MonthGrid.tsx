@@ -6,7 +6,7 @@ import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
+import { getDayOfMonth, listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
 import { getHeatLevel } from '@/lib/review/activity';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
@@ -47,7 +47,7 @@ function DayCell({ date, totals, isSelected, onSelect }: DayCellProps) {
 			<View style={[styles.fill, { backgroundColor: colors[fill], opacity }]} />
 			{isSelected && <View style={[styles.fill, styles.selection, { borderColor: colors.actionPrimary }]} />}
 			<Text variant="label" color={textColor}>
-				{Number(date.slice(8))}
+				{getDayOfMonth(date)}
 			</Text>
 		</Touchable>
 	);

@@ -23,7 +23,7 @@ import { LabelChips } from './LabelChips';
 /** Less than the default, because a keystroke can replace every rendered row. */
 const DRAW_DISTANCE = 100;
 
-/** A section's name stands for its label. */
+/** A string is a section heading. */
 type Item = 'open' | 'done' | Card;
 
 function listSectionItems(section: 'open' | 'done', cards: Card[]): Item[] {

@@ -14,7 +14,7 @@ import type { ColorName } from '@/styles/palettes';
 import { SelectionSheet, type SelectionSheetName } from './SelectionSheet';
 import type { CardSelection } from './useCardSelection';
 
-/** The actions on the selected cards. In the Deck it takes the place of the tab bar. */
+/** The actions on the selected cards. In the Deck it replaces the tab bar. */
 export function SelectionBar({ selection }: { selection: CardSelection }) {
 	const t = useTranslator();
 	const context = useAppContext();

@@ -19,7 +19,7 @@ export interface CardSelection {
 	/** Selects `cards` or, if all of them are selected, deselects them. Its identity is stable. */
 	toggleCards: (cards: readonly Card[]) => void;
 	clear: () => void;
-	/** Ends the selection and runs `action` on its cards. A failure brings the selection back. */
+	/** Ends the selection and runs `action` on its cards. A failure restores the selection. */
 	applyAction: (action: (cardIds: string[]) => Promise<ActionResult<unknown>>) => Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useRef } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -7,9 +7,10 @@ import { DataSettingsSection } from '@/components/backup/DataSettingsSection';
 import { HolidaySettings } from '@/components/calendar/HolidaySettings';
 import { LinksSettingsSection } from '@/components/capture/LinksSettingsSection';
 import { FocusSettingsSection } from '@/components/focus/FocusSettingsSection';
-import { LabelsSettingsRow } from '@/components/labels/LabelsSettingsRow';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { BackHeader } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +19,19 @@ import { SPACING } from '@/styles/tokens';
 
 import { DailyHandSection } from './DailyHandSection';
 import { LanguageRow } from './LanguageRow';
+
+function LabelsRow() {
+	const t = useTranslator();
+	const router = useRouter();
+	return (
+		<Row
+			icon="hashtag"
+			label={t('deck.labels.title')}
+			trailing={<Icon name="chevron-right" size={13} color="textMuted" />}
+			onPress={() => router.navigate('/labels')}
+		/>
+	);
+}
 
 /** With `?section=holidays`, it opens scrolled to the holiday rows. */
 export function SettingsScreen() {
@@ -37,7 +51,7 @@ export function SettingsScreen() {
 			<BackHeader title={t('common.settings')} />
 			<ScreenScrollView ref={scrollRef}>
 				<DailyHandSection />
-				<LabelsSettingsRow />
+				<LabelsRow />
 				<FocusSettingsSection />
 				<ReminderSettings />
 				<View onLayout={scrollToHolidays}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { TRIAGE_BATCH_SIZE } from '@/config/triage';
 import { useAppStore } from '@/hooks/useAppStore';
-import { isSortable, listOldestCards, listTriageCards } from '@/lib/triage/listStaleCards';
+import { isTriageCandidate, listOldestCards, listTriageCards } from '@/lib/triage/listStaleCards';
 import type { Card } from '@/types/card';
 import type { TriageAction, TriageSource } from '@/types/triage';
 
@@ -27,7 +27,7 @@ export function useTriageBatch(source: TriageSource) {
 		const card = tables.cards.get(cardId);
 		const choice = choicesById[cardId];
 		if (choice && choice.lastTouchedAt !== card?.lastTouchedAt) chosenActions.push(choice.action);
-		else if (card && isSortable(card, today)) pendingCards.push(card);
+		else if (card && isTriageCandidate(card, today)) pendingCards.push(card);
 	}
 
 	return {

@@ -34,8 +34,8 @@ function getBoxAction(isLeft: boolean, isUp: boolean): TriageAction {
 }
 
 /**
- * Dragging the top card into a box. `dropCard` does the same for a tap. `onDrop` runs once the card is gone, but at
- * once for an action that needs a sheet, behind which the card returns to the stack.
+ * Dragging the top card into a box. `dropCard` does the same for a tap. `onDrop` runs after the exit animation, but
+ * immediately for an action that needs a sheet, behind which the card returns to the stack.
  */
 export function useTriageDrag(cardId: string, onDrop: (action: TriageAction) => void) {
 	const { haptics } = useAdapters();

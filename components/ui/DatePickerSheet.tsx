@@ -5,6 +5,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import { getDayOfMonth } from '@/lib/dates/localMonth';
 import { type DateShortcut, listDateShortcuts } from '@/lib/format/dateShortcuts';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
@@ -53,7 +54,7 @@ function DateShortcutBar({ minimumDate, color, getNote, isNoteShown, onSelect }:
 	function describeDate(name: DateShortcut['name'], date: LocalDate): string {
 		const weekday = formatWeekdayName(getIsoWeekday(date));
 		if (name === 'today' || name === 'tomorrow') return weekday;
-		return t('deck.dayHeading', { weekday, day: Number(date.slice(8)) });
+		return t('deck.dayHeading', { weekday, day: getDayOfMonth(date) });
 	}
 
 	return (

@@ -4,7 +4,7 @@ import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { addMonths, getMonthEnd, listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
+import { addMonths, getDayOfMonth, getMonthEnd, listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
 import { listNumbers } from '@/lib/format/wheelValues';
 import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
@@ -74,7 +74,7 @@ export function MonthPicker({ month, selectedDate, minimumDate, color, onChangeM
 				style={[styles.cell, isSelected && { backgroundColor: colors[color] }]}
 			>
 				<Text variant="label" color={isSelected ? 'onAccent' : unselectedColor}>
-					{Number(date.slice(8))}
+					{getDayOfMonth(date)}
 				</Text>
 			</Touchable>
 		);

@@ -68,7 +68,7 @@ function listOpenItems(tables: Tables, card: Card): CalendarItem[] {
 	const dueDate = getDueDate(card);
 	const isVirtualCard = isVirtual(tables, card);
 	const isDaily = isVirtualCard && isDailyOccurrence(tables, card);
-	// Daily and weekly repeats must not displace stored cards, rent or birthdays.
+	// Virtual daily and weekly occurrences must not displace stored cards or monthly and yearly occurrences.
 	const truncationRank = isVirtualCard && !isInfrequentOccurrence(tables, card) ? 1 : 0;
 
 	function createItem(kind: 'plan' | 'deadline', date: LocalDate, time: LocalTime | null): CalendarItem {
@@ -165,9 +165,11 @@ export function createPageSelector(tables: Tables, today: LocalDate, filter: Car
 	};
 }
 
-/** Fits `items` into `lineCount` lines. When they do not all fit, the last line is left for `overflowCount`. */
-export function truncateItems(items: readonly CalendarItem[], lineCount: number) {
+/** Fits `items` into `lineCount` lines. When they do not all fit, `reservedLineCount` are left for `overflowCount`. */
+export function truncateItems(items: readonly CalendarItem[], lineCount: number, reservedLineCount = 1) {
 	if (items.length <= lineCount) return { visibleItems: items, overflowCount: 0 };
-	const visibleItems = [...items].sort((a, b) => a.truncationRank - b.truncationRank).slice(0, lineCount - 1);
+	const visibleItems = [...items]
+		.sort((a, b) => a.truncationRank - b.truncationRank)
+		.slice(0, lineCount - reservedLineCount);
 	return { visibleItems, overflowCount: items.length - visibleItems.length };
 }

@@ -6,6 +6,10 @@ import type { LocalDate } from '@/types/dates';
 
 import { addDays, getIsoWeekday, listDates, parseLocalDate, toLocalDate } from './localDate';
 
+export function getDayOfMonth(date: LocalDate): number {
+	return Number(date.slice(8));
+}
+
 export function getMonthStart(date: LocalDate): LocalDate {
 	return `${date.slice(0, 7)}-01`;
 }

@@ -1,6 +1,7 @@
 /** Each match is one wide character or one word, with the spaces before it. */
 const WORD_PATTERN = /\s*(?:[\u2e80-\uffff]|[^\s\u2e80-\uffff]+)/g;
-const TRAILING_ARTICLE_PATTERN = / (the|an?)$/;
+/** An article or an opening bracket, which means nothing without the text after it. */
+const INCOMPLETE_ENDING_PATTERN = / (the|an?)$|[（《【「]$/;
 /** Text with a Chinese character is set in the system font, whose Latin letters are not condensed. */
 const SYSTEM_FONT_SCALE = 1.25;
 
@@ -22,7 +23,7 @@ export function truncateToWords(text: string, maxWidth: number, fontSize: number
 			else latinWidth += getLatinWidth(character);
 		}
 		const width = fontSize * (wideCount > 0 ? wideCount + SYSTEM_FONT_SCALE * latinWidth : latinWidth);
-		if (width > maxWidth) return result.replace(TRAILING_ARTICLE_PATTERN, '');
+		if (width > maxWidth) return result.replace(INCOMPLETE_ENDING_PATTERN, '');
 		result += word;
 	}
 	return result;

@@ -12,15 +12,17 @@ import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 import type { TriageSource } from '@/types/triage';
 
-/** Returns whether `card` is open and neither a snooze, a later plan nor a rule will bring it up. */
-export function isSortable(card: Card, today: LocalDate): boolean {
+/** Returns whether `card` is open, and neither snoozed, planned after `today` nor part of a series. */
+export function isTriageCandidate(card: Card, today: LocalDate): boolean {
 	return card.status === 'open' && card.ruleId === null && !isSnoozed(card, today) && !isPlannedLater(card, today);
 }
 
-/** Returns the cards untouched for STALE_DAY_COUNT calendar days or more that nothing else will bring up. */
+/** Returns the triage candidates that are untouched for `STALE_DAY_COUNT` calendar days or more. */
 export const listStaleCards = memoizeSelector((tables, today): readonly Card[] => {
 	const firstFreshInstant = startOfDay(parseLocalDate(addDays(today, 1 - STALE_DAY_COUNT))).toISOString();
-	return listDeckCards(tables, today).filter(card => card.lastTouchedAt < firstFreshInstant && isSortable(card, today));
+	return listDeckCards(tables, today).filter(
+		card => card.lastTouchedAt < firstFreshInstant && isTriageCandidate(card, today),
+	);
 });
 
 export function listTriageCards(tables: Tables, today: LocalDate, source: TriageSource): readonly Card[] {

@@ -3,7 +3,7 @@ import type { AppContext } from '@/services/app/AppContext';
 import { type ActionResult, runAction } from './runAction';
 import { dismissToast } from './toasts';
 
-/** Reverses the action that toast `toastId` reports. It does nothing once that toast is gone. */
+/** Reverses the action that toast `toastId` reports. It does nothing once that toast is dismissed. */
 export async function undoAction(context: AppContext, toastId: number): Promise<ActionResult> {
 	const onUndo = context.store.getState().toast?.onUndo;
 	const result = await runAction(context, draft => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildDeadline } from '@/lib/cards/deadline';
+import { DAY_PALETTE } from '@/styles/palettes';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
@@ -10,9 +11,9 @@ const RUN_SERIES = buildTestSeries('Run', { freq: 'weekly', byWeekday: [4], star
 const renderCalendar = options => renderApp({ path: '/calendar', ...options });
 const getButton = name => screen.getByRole('button', { name });
 
-async function showMonth(app, name = 'Month') {
+async function showMonth(app, name = 'Month', height = 600) {
 	await fireEvent.press(screen.getByRole('radio', { name }));
-	await fireEvent(screen.getByTestId('month-view'), 'layout', { nativeEvent: { layout: { width: 366, height: 600 } } });
+	await fireEvent(screen.getByTestId('month-view'), 'layout', { nativeEvent: { layout: { width: 366, height } } });
 	await app.waitUntilIdle();
 }
 
@@ -30,6 +31,12 @@ describe('week', () => {
 		await renderCalendar({ rows: { cards: [buildTestCard('Visa', { plannedDate: '2027-01-13' })] } });
 		await pressButton(/^Wednesday 13 January/);
 		expect(await screen.findByRole('button', { name: 'Move Visa' })).toBeOnTheScreen();
+	});
+
+	test('a timed deadline turns red when its time passes', async () => {
+		const app = await renderCalendar({ rows: { cards: [buildTestCard('Tax', buildDeadline('2027-01-13', '11:00'))] } });
+		await app.setClock('2027-01-13T11:01');
+		expect(getButton(/^Tax, due/)).toHaveStyle({ backgroundColor: DAY_PALETTE.actionDelete });
 	});
 
 	test('it starts on the first weekday of the phone', async () => {
@@ -159,6 +166,18 @@ describe('month', () => {
 		expect(getButton('Visa, planned, Wed 10 Feb')).toBeOnTheScreen();
 	});
 
+	test('a cell with one line shows a card above the overflow count', async () => {
+		const cards = ['A', 'B', 'C'].map(title => buildTestCard(title, { plannedDate: '2027-01-20' }));
+		await showMonth(await renderCalendar({ rows: { cards }, settings: { language: 'zh-Hans' } }), '月', 310);
+		expect(screen.getByText('+2')).toBeOnTheScreen();
+	});
+
+	test('a press on the selected day opens its sheet', async () => {
+		await showMonth(await renderCalendar());
+		await pressButton(/^Wednesday 13 January/);
+		expect(await screen.findByRole('heading', { name: 'Wednesday 13 January' })).toBeOnTheScreen();
+	});
+
 	test('in Chinese a rest day keeps its lunar label', async () => {
 		const app = await renderCalendar({
 			now: '2027-02-01T09:00',
@@ -177,7 +196,7 @@ describe('month', () => {
 		expect(await screen.findByRole('button', { name: 'Move Visa' })).toBeOnTheScreen();
 	});
 
-	test('a day outside the lunar table says so', async () => {
+	test('a day outside the lunar table shows a note', async () => {
 		await showMonth(await renderCalendar({ now: '2101-06-01T09:00' }));
 		expect(screen.getByText(/Lunar dates cover 1900 to 2100/)).toBeOnTheScreen();
 	});

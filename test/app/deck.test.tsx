@@ -47,7 +47,7 @@ describe('Deck', () => {
 		expect(screen.getByRole('heading', { name: 'Friday 15' })).toBeOnTheScreen();
 	});
 
-	test('it does not call itself empty while its only card is snoozed', async () => {
+	test('the empty state is not shown while its only card is snoozed', async () => {
 		await renderApp({ path: '/deck', rows: { cards: [buildTestCard('Asleep', { snoozeUntil: '2027-02-01' })] } });
 		expect(screen.getByText('1 card is snoozed, and returns by itself.')).toBeOnTheScreen();
 	});
@@ -151,7 +151,7 @@ describe('Search', () => {
 		expect(screen.getByLabelText('Search cards')).toHaveDisplayValue(/^#design/);
 	});
 
-	test('a query without results says so', async () => {
+	test('a query without results shows the empty state', async () => {
 		await renderSearch('zebra');
 		expect(screen.getByText('No match')).toBeOnTheScreen();
 	});

@@ -61,7 +61,7 @@ describe('the filter', () => {
 		expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 	});
 
-	test('says so when it hides every card', async () => {
+	test('shows the empty state when it hides every card', async () => {
 		const app = await renderApp({ path: '/deck', rows });
 		await pressButton('#work, 1 card');
 		await pressControl('checkbox', 'Complete Report');

@@ -83,7 +83,13 @@ describe('an action on the selection', () => {
 		expect(await readField(app, 'plannedDate')).toEqual([null, null, '2027-03-01']);
 	});
 
-	test('Plan says beforehand that a shortcut passes a deadline', async () => {
+	test('the Weekend shortcut shows its date', async () => {
+		await renderSelection();
+		await pressButton('Plan');
+		expect(screen.getByRole('button', { name: 'Weekend' })).toHaveTextContent(/Sat 16/);
+	});
+
+	test('Plan warns when a shortcut passes a deadline', async () => {
 		await renderSelection();
 		await pressButton('Plan');
 		expect(screen.getByText('That is after the deadline of 1 card.')).toBeOnTheScreen();

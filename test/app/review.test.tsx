@@ -17,7 +17,7 @@ const rows = {
 	],
 };
 
-test('without history it says so', async () => {
+test('without history it shows the empty state', async () => {
 	await renderApp({ path: '/review' });
 	expect(await screen.findByRole('heading', { name: 'No history yet' })).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ test.each([
 	expect(within(screen.getByLabelText(sheetTitle)).getByText('Card 1')).toBeOnTheScreen();
 });
 
-test('opening a picker withdraws the undo of the previous card', async () => {
+test('opening a picker dismisses the undo of the previous card', async () => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
 	await sendToBox(app, 'Burn');
 	await sendToBox(app, 'Schedule');
@@ -73,7 +73,7 @@ test('after ten cards the summary offers ten more', async () => {
 	expect(screen.getByRole('heading', { name: 'Card 11' })).toBeOnTheScreen();
 });
 
-test('says so when nothing is stale', async () => {
+test('shows the empty state when nothing is stale', async () => {
 	await renderApp({ path: '/triage' });
 	expect(screen.getByRole('heading', { name: 'Nothing stale' })).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ test('acceptance 4: dragging a card to next week keeps its deadline and counts o
 	await expect(getButton(page, 'Tax, due, Sat 16 Jan')).toBeVisible();
 });
 
-test('a drag shows a live label and lands on a 15-minute step', async ({ app, page }) => {
+test('a drag shows a live label and snaps to a 15-minute step', async ({ app, page }) => {
 	await app.open({ path: '/calendar', rows: { cards: [CALL] } });
 	const friday = await resolvePoint(getButton(page, /^Friday 15 January/));
 

@@ -42,7 +42,7 @@ test('agenda: a card can be dragged to a day without cards', async ({ app, page 
 	await expect(getButton(page, 'Call, planned, Mon 18 Jan, 10:00')).toBeVisible();
 });
 
-test('agenda: a drag past the deadline says so', async ({ app, page }) => {
+test('agenda: a drag past the deadline shows a warning', async ({ app, page }) => {
 	await openAgenda(app, page, { cards: [{ ...CALL, ...buildDeadline('2027-01-13', null) }, TAX] });
 	await app.touch.pressDown(getButton(page, /^Call, planned/));
 	await app.touch.waitInPage(LONG_PRESS_MS);
@@ -73,7 +73,7 @@ test('agenda: a drag that starts at once scrolls the list', async ({ app, page }
 	await expect(getButton(page, 'Pills, repeats, Tomorrow')).not.toBeInViewport();
 });
 
-test('agenda: the day heading leads to a Move button', async ({ app, page }) => {
+test('agenda: the day heading opens a sheet with Move buttons', async ({ app, page }) => {
 	await openAgenda(app, page, { cards: [CALL] });
 	await getButton(page, /^Wednesday 13 January/).tap();
 	await getButton(page, 'Move Call').tap();
