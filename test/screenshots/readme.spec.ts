@@ -16,6 +16,6 @@ test('the screens in the README', async ({ app, page, t, variant, capture }) => 
 	await page.getByRole('textbox').fill(text);
 	await capture('readme-3');
 	await app.relaunch({ path: '/calendar' });
-	await page.getByRole('radio', { name: t('calendar.views.agenda') }).tap();
+	await page.getByRole('radio', { name: t('calendar.modes.agenda') }).tap();
 	await capture('readme-5');
 });
