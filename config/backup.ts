@@ -17,3 +17,5 @@ export const BACKUP_NOTICE_DAYS = 30;
 export const LAST_BACKUP_FLAG = 'lastBackupAt';
 export const AUTOMATIC_BACKUP_FLAG = 'automaticBackup';
 export const DECK_SUMMARY_FLAG = 'deckSummary';
+
+export const DATABASE_NAME = 'handful.db';

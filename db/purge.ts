@@ -11,7 +11,7 @@ export async function selectExpiredCardIds(sql: SqlExecutor, cutoff: Instant): P
 }
 
 /**
- * Deletes cards for good. A template takes its rule with it, and the rule's remaining occurrences become
+ * Deletes cards. A template takes its rule with it, and the rule's remaining occurrences become
  * ordinary cards. Foreign keys remove steps, places and hand entries, and unlink focus sessions.
  */
 export async function purgeCardRows(sql: SqlExecutor, cardIds: string[]): Promise<void> {

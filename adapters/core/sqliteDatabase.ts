@@ -5,10 +5,10 @@ import {
 	type SQLiteDatabase,
 } from 'expo-sqlite';
 
+import { finishDatabaseReplacement } from '@/adapters/backup/snapshotStorage';
+import { DATABASE_NAME } from '@/config/backup';
 import { excludeFromBackup } from '@/modules/handful-platform';
 import type { Database, DatabaseProvider } from '@/types/adapters/database';
-
-export const DATABASE_NAME = 'handful.db';
 
 /** The offset of the header's two file format bytes, which are 2 in WAL mode and 1 otherwise. */
 const FILE_FORMAT_OFFSET = 18;
@@ -30,6 +30,7 @@ function wrapConnection(connection: SQLiteDatabase): Database {
 
 export const sqliteDatabaseProvider: DatabaseProvider = {
 	async open() {
+		await finishDatabaseReplacement();
 		// The restore points are in the same directory.
 		excludeFromBackup(defaultDatabaseDirectory);
 		return wrapConnection(await openDatabaseAsync(DATABASE_NAME));

@@ -1,4 +1,4 @@
-import { DATABASE_NAME } from '@/adapters/core/sqliteDatabase';
+import { DATABASE_NAME } from '@/config/backup';
 import type { DatabaseFaults } from '@/test/fakes/core/DatabaseFaults';
 import type { SnapshotStorage } from '@/types/adapters/backup';
 import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
@@ -18,7 +18,7 @@ async function writeFile(fileName: string, bytes: Uint8Array): Promise<void> {
 	await stream.close();
 }
 
-/** Keeps restore points in the browser's origin private file system, so that they outlast a reload. */
+/** Keeps restore points in the browser's origin private file system, so that they persist across a reload. */
 export function createBrowserSnapshotStorage(databaseFaults: DatabaseFaults): SnapshotStorage {
 	return {
 		writeFile,

@@ -10,7 +10,7 @@ import type { AppContext } from '@/services/app/AppContext';
 import { recordError } from '@/services/app/errorLog';
 import { guardAgainstClockJump } from '@/services/backup/clockJumps';
 
-/** Deletes a burned card for good or, given its template, a burned series. A failure shows a toast. */
+/** Permanently deletes a burned card or, given its template, a burned series. A failure shows a toast. */
 export async function purgeCard(context: AppContext, cardId: string): Promise<void> {
 	try {
 		await runBulkWrite(context, async sql => {
@@ -30,7 +30,7 @@ export async function purgeCard(context: AppContext, cardId: string): Promise<vo
 	}
 }
 
-/** Deletes the cards whose time in the ash heap is over. A failure shows a toast, and the next launch tries again. */
+/** Deletes the cards whose retention period is over. A failure shows a toast, and the next launch tries again. */
 export async function purgeExpiredCards(context: AppContext): Promise<void> {
 	const cutoff = getPurgeCutoff(context.adapters.clock.getNow());
 	try {

@@ -1,8 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { createSnapshotStorage } from '@/adapters/backup/snapshotStorage';
-
-jest.mock('expo-sqlite', () => ({}));
+import { createSnapshotStorage, finishDatabaseReplacement } from '@/adapters/backup/snapshotStorage';
 
 const databaseDirectory = new Directory(Paths.document, 'SQLite');
 const storage = createSnapshotStorage();
@@ -52,6 +50,17 @@ describe('replacing the database file', () => {
 		await storage.replaceDatabaseFile(Uint8Array.of(1), 'archive.db');
 		expect((await storage.listFileNames()).sort()).toEqual(['archive.db', 'archive.db-wal']);
 		expect(new File(databaseDirectory, 'handful.db-wal').exists).toBe(false);
+	});
+
+	test('is finished before the next open if the process ended between its two moves', async () => {
+		const { move } = File.prototype;
+		jest.spyOn(File.prototype, 'move').mockImplementation(function (destination) {
+			return destination.name === 'handful.db' ? Promise.reject(new Error('Killed')) : move.call(this, destination);
+		});
+		await expect(storage.replaceDatabaseFile(new TextEncoder().encode('restored'), 'archive.db')).rejects.toThrow();
+		jest.restoreAllMocks();
+		await finishDatabaseReplacement();
+		expect(await readDatabaseFile()).toBe('restored');
 	});
 
 	test('leaves the old file in place when the disk is full', async () => {

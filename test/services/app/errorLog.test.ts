@@ -45,7 +45,7 @@ test('a recurring error is one entry with a count', async () => {
 	expect(await readErrorLog(fakes)).toMatchObject([{ count: 3 }]);
 });
 
-test('the log outlasts the process', async () => {
+test('the log persists across a relaunch', async () => {
 	recordError(fakes, 'test', new Error());
 	await readErrorLog(fakes);
 	expect(await readErrorLog({ ...fakes })).toMatchObject([{ source: 'test' }]);

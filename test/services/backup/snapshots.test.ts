@@ -81,7 +81,7 @@ test('a database without cards gets no restore point', async () => {
 	expect(await listSnapshots(emptyApp.fakes)).toEqual([]);
 });
 
-test('many imports do not push out a daily restore point', async () => {
+test('many imports do not evict a daily restore point', async () => {
 	await takeSnapshot('daily');
 	for (let index = 0; index < MAX_EVENT_SNAPSHOT_COUNT + 2; index++) await takeSnapshot();
 	expect(await listSnapshotFields('reason')).toEqual([...Array(MAX_EVENT_SNAPSHOT_COUNT).fill('import'), 'daily']);
