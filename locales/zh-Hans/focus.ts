@@ -17,7 +17,7 @@ export const focus: typeof english = {
 	longest: '最长',
 	minutesLogged_one: '分钟已记录',
 	minutesLogged_other: '分钟已记录',
-	exactAlarmsDenied: '闹钟权限已关闭，提醒可能会延迟。',
+	exactAlarmsDenied: '未允许“闹钟和提醒”，提醒可能延迟。',
 	open: '打开专注：{{title}}，{{status}}',
 	minimize: '收起',
 	dismiss: '知道了',
