@@ -1,7 +1,6 @@
 import { minutesInDay } from 'date-fns/constants';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -92,7 +91,7 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
 	const hasLunarLabel = useHasLunarLabels();
 	const headingHeight = getHeadingHeight(hasLunarLabel);
 	const bodyHeight = height - headingHeight - CELL_GAP;
-	const lineHeight = clamp(Math.floor(bodyHeight / PREFERRED_LINE_COUNT), MIN_LINE_HEIGHT, LINE_HEIGHT);
+	const lineHeight = Math.max(MIN_LINE_HEIGHT, Math.min(LINE_HEIGHT, Math.floor(bodyHeight / PREFERRED_LINE_COUNT)));
 	const lineCount = Math.floor(bodyHeight / lineHeight);
 	const blockItems = items.filter(item => !item.isDaily);
 	const fitsCountUnderLines = bodyHeight - lineCount * lineHeight >= OVERFLOW_COUNT_HEIGHT;
