@@ -2,7 +2,7 @@ import type { Adapters } from '@/types/adapters';
 
 import { externalStorage } from './backup/externalStorage';
 import { createFileSharer } from './backup/fileSharer';
-import { createSnapshotStorage } from './backup/snapshotStorage';
+import { createSnapshotStorage, finishDatabaseReplacement } from './backup/snapshotStorage';
 import { createCalendarStore } from './calendar/createCalendarStore';
 import { createSharedTextReceiver } from './capture/createSharedTextReceiver';
 import { createSpeechRecognizer } from './capture/createSpeechRecognizer';
@@ -29,7 +29,10 @@ export function createDeviceAdapters(): Adapters {
 		haptics: expoHaptics,
 		flagStorage: asyncFlagStorage,
 		idGenerator: uuidGenerator,
-		databaseProvider: sqliteDatabaseProvider,
+		databaseProvider: {
+			...sqliteDatabaseProvider,
+			open: () => finishDatabaseReplacement().then(sqliteDatabaseProvider.open),
+		},
 		permissions: createPermissions(),
 
 		calendarStore: createCalendarStore(),

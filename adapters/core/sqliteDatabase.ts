@@ -5,7 +5,6 @@ import {
 	type SQLiteDatabase,
 } from 'expo-sqlite';
 
-import { finishDatabaseReplacement } from '@/adapters/backup/snapshotStorage';
 import { DATABASE_NAME } from '@/config/backup';
 import { excludeFromBackup } from '@/modules/handful-platform';
 import type { Database, DatabaseProvider } from '@/types/adapters/database';
@@ -30,7 +29,6 @@ function wrapConnection(connection: SQLiteDatabase): Database {
 
 export const sqliteDatabaseProvider: DatabaseProvider = {
 	async open() {
-		await finishDatabaseReplacement();
 		// The restore points are in the same directory.
 		excludeFromBackup(defaultDatabaseDirectory);
 		return wrapConnection(await openDatabaseAsync(DATABASE_NAME));
