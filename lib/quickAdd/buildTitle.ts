@@ -1,12 +1,9 @@
-import { HAN_PATTERN, maskSpans, PHRASE_MASK } from './createMatcher';
-import { LEAD_IN, REQUEST } from './fillers';
+import { HAN_PATTERN, LITERAL_MASK, maskSpans, PHRASE_MASK } from './createMatcher';
+import { measureLeadIn } from './fillers';
 import { normalizeText } from './normalizeText';
 import type { TitleCut } from './phrase';
 
 const SYMBOL_MASK = '\uE003';
-
-const REQUEST_PATTERN = new RegExp(`^${REQUEST}(?=\\S)`, 'i');
-const REQUEST_OR_LEAD_IN_PATTERN = new RegExp(`^(?:${REQUEST}|${LEAD_IN})+(?=\\S)`, 'i');
 
 const SEPARATOR = String.raw`[\s,，、;；:：~–—|·]|-(?=\s|${PHRASE_MASK})|(?<=${PHRASE_MASK})-`;
 const REMOVED = String.raw`(?:[(（[【]\s*${PHRASE_MASK}[${PHRASE_MASK}\s,，]*[)）\]】]|${PHRASE_MASK}+的?)`;
@@ -33,19 +30,23 @@ export function buildTitle(text: string, cuts: TitleCut[], hasSchedule: boolean)
 		cuts.filter(cut => cut.isInWord),
 		SYMBOL_MASK,
 	);
-	const maskedText = maskSpans(
+	const maskedSentence = maskSpans(
 		textWithoutSymbols,
 		cuts.filter(cut => !cut.isInWord),
 		PHRASE_MASK,
 	)
 		.replaceAll(SYMBOL_MASK, '')
 		.replace(DANGLING_CONNECTIVE_PATTERN, PHRASE_MASK);
+	// A lead-in may end at a phrase, as in 就是明天, or surround one, as in "remind me tomorrow to".
+	const leadInLength = measureLeadIn(normalizeText(maskedSentence).replaceAll(LITERAL_MASK, PHRASE_MASK), hasSchedule);
+	const endsAtPhrase =
+		maskedSentence[leadInLength] === PHRASE_MASK && HAN_PATTERN.test(maskedSentence.slice(0, leadInLength));
+	const maskedText = maskedSentence.slice(endsAtPhrase ? leadInLength : 0);
 	const title = maskedText
 		.replace(GAP_PATTERN, (gap, index: number) =>
 			getGapReplacement(gap, maskedText[index - 1], maskedText[index + gap.length]),
 		)
 		.replace(/^[.?。？]\s+/, '')
 		.trim();
-	const prefixPattern = hasSchedule ? REQUEST_OR_LEAD_IN_PATTERN : REQUEST_PATTERN;
-	return title.slice(prefixPattern.exec(normalizeText(title))?.[0].length);
+	return title.slice(measureLeadIn(normalizeText(title), hasSchedule));
 }

@@ -4,6 +4,8 @@ import type { Matcher, ParseContext, PhraseValue, Span } from './phrase';
 export const PHRASE_MASK = '\uE000';
 /** Replaces each character of text that stays in the title whatever it contains. */
 export const LITERAL_MASK = '\uE001';
+/** Replaces each character of a phrase that the grammar recognised but that sets no field. */
+export const UNREAD_MASK = '\uE002';
 
 export const HAN = String.raw`\u3400-\u9FFF`;
 export const HAN_PATTERN = new RegExp(`[${HAN}]`);

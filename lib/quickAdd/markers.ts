@@ -63,7 +63,7 @@ const MARKERS: Marker[] = [
 		suffix: createSuffix(
 			String.raw`,? (?:at the (?:very |absolute )?latest|or (?:sooner|earlier|before)|latest(?=\W*$))\b`,
 			' ?(?:deadline|ddl|due)$',
-			` ?(?:下班)?${BEFORE}(?:截止)?`,
+			` ?(?:下班|或)?${BEFORE}(?:截止)?`,
 			' ?截止(?!日期|时间)',
 		),
 	},
@@ -106,7 +106,7 @@ const NEUTRAL_PREFIX = createPrefix(
 	String.raw`\b(?:(?:in |during |for )?the week (?:of|commencing|beginning)|w/c) `,
 	String.raw`(?:\b(?:when|date|time)|(?<![止名])(?:时间|日期)): ?`,
 	'[@~] ?',
-	'(?:请?(?:务必|必须|一定要|要|需要?)?[赶定]?(?<![现正实存所好自])在|(?:请|务必|须|需|将)*(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约|差不多|可能|估计|尽量|争取|最好|等一?下|[待等一]会儿?) ?',
+	'(?:(?:[敬烦]?请)?(?:务必|必须|一定要|要|需要?)?[赶定]?(?<![现正实存所好自])在|(?:[敬烦]?请|务必|须|需|将)*(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约|差不多|可能|估计|尽量|争取|最好|等一?下|[待等一]会儿?) ?',
 );
 const NEUTRAL_SUFFIX = createSuffix(
 	'的时候',

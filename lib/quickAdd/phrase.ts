@@ -114,3 +114,19 @@ export interface ParseContext extends QuickAddOptions {
 
 /** Finds the phrases of one form in `text`, where the phrases of earlier matchers are masked. */
 export type Matcher = (text: string, context: ParseContext) => (PhraseValue & Span)[];
+
+/** The patterns of one language that withdraw a schedule. They match text in which its phrases are masked. */
+export interface UnreadWordRules {
+	/** Ends where a phrase that was read starts. */
+	beforePhrase: string;
+	/** Starts where a phrase that was read ends. */
+	afterPhrase: string;
+	anywhere: string;
+	/** Applies to a schedule that repeats. */
+	withRule: string;
+	/** Applies to a schedule that states only a time. */
+	withoutDay: string;
+	withTime?: string;
+	/** Applies unless one run states both a day and a clock time, as an unknown word may be the missing part. */
+	withIncompleteSchedule?: string;
+}

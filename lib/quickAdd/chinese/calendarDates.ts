@@ -1,7 +1,7 @@
 import { WORKDAYS } from '@/config/weekdays';
 import type { LocalDate } from '@/types/dates';
 
-import { createMatcher, createWordTable, HAN, joinWords, type MatchGroups } from '../createMatcher';
+import { createMatcher, createWordTable, HAN, type MatchGroups } from '../createMatcher';
 import {
 	createNthWeekdaySelector,
 	createSchedule,
@@ -18,7 +18,7 @@ import {
 } from '../dateValues';
 import { NUMBER, NUMBER_START, parseChineseNumber, YEAR_NUMBER } from './numbers';
 import { WEEK, WEEKDAY, WEEKDAYS } from './weekdays';
-import { CHINESE_VERB, CLASSIFIER, YEAR_OFFSETS } from './words';
+import { CHINESE_VERB, CLASSIFIER, NUMBERED_NOUN, YEAR_OFFSETS } from './words';
 
 /** Taiwan's calendar counts years from 1912. */
 const MINGUO_YEAR_OFFSET = 1911;
@@ -34,12 +34,6 @@ const MONTH_BOUNDARIES = createWordTable({
 	最后一天: LAST,
 	第一天: 1,
 });
-
-/** 号 before one of these nouns numbers a thing: 3号线, 5号电池. */
-const NUMBERED_NOUN = joinWords(
-	`线 楼 门 口 店 馆 厅 院 床 房 桌 位 机 车 柜 窗 站 厂 仓 库 字 码 针 钉 球 鞋 色 电池 电梯 会议室 航站楼 教室 诊室
-	选手 文件 公路 出口 入口 病房 螺丝 宿舍 地铁 风球 台风 游 元素`,
-);
 
 export const YEAR = `(?:(?:(?<year>${YEAR_NUMBER}) ?年|民国(?<minguoYear>\\d{3})年|(?<yearOffset>${YEAR_OFFSETS.pattern}))的? ?)`;
 const NAMED_MONTH = `${YEAR}?${NUMBER_START}(?<month>${NUMBER}|元) ?月份?`;

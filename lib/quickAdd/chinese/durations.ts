@@ -58,7 +58,7 @@ const AFTER = '[以之过]?后(?![台端勤]|备(?!份)|续(?![签费约保租])
 export const CHINESE_OFFSET_MATCHERS = [
 	// After a date: 中秋节前一天, 1月20日的三天后.
 	createMatcher(
-		`(?<=${PHRASE_MASK} ?)的?(?:[之以]?(?<direction>[前后])的?(?:(?<duration>${DURATION})|第(?<ordinal>${NUMBER})天)|前夕)`,
+		`(?<=${PHRASE_MASK} ?)的?(?:[之以过]?(?<direction>[前后])的?(?:(?<duration>${DURATION})|第(?<ordinal>${NUMBER})天)|前夕)`,
 		({ direction = '前', duration, ordinal = '1' }) =>
 			createSchedule({
 				offset: { duration: parseDuration(duration ?? `${ordinal}天`), direction: direction === '前' ? -1 : 1 },

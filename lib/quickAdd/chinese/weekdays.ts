@@ -35,7 +35,8 @@ const WEEK_PREFIX = `(?:(?<offset>(?<!(?<!${WEEK})一)${WEEK_OFFSETS.pattern})�
 const NOT_A_DURATION = String.raw`(?<![\d一两二三四五六七八九十几]个?)`;
 
 /** After a word that takes a person, 周 is a surname. */
-const NOT_A_SURNAME = '(?<!(?<![一二三四五六日天点午上])[跟和与]|[问找给叫请]|通知|联系|告诉)';
+const NOT_A_SURNAME =
+	'(?:(?<!(?<![一二三四五六日天点午上])[跟和与]|[问找给叫请]|通知|联系|告诉)|(?<=请)(?=周.(?:之?前|[上下中]午|[早晚]上)))';
 
 /** A weekday that continues a list without 周. It must not start a time or a quantity. */
 const BARE_WEEKDAY = `(?:(?!一[起定直早大共般块])[一二三四五六](?![点时周天月年]|十|分钟|小时|${CLASSIFIER})|日(?![语本文报记常程料用]))`;

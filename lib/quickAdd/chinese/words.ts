@@ -68,3 +68,9 @@ export const CHINESE_VERB = `(?:${CHINESE_COVERB}|${CHINESE_TASK_VERB}|截止|[�
 
 /** Measure words. A numeral before one is a quantity. */
 export const CLASSIFIER = '[个位份次遍趟张本件条只杯瓶袋盒斤块元人楼层号]';
+
+/** 号 before one of these nouns numbers a thing: 3号线, 5号电池. */
+export const NUMBERED_NOUN = joinWords(
+	`线 楼 门 口 店 馆 厅 院 床 房 桌 位 机 车 柜 窗 站 厂 仓 库 字 码 针 钉 球 鞋 色 电池 电梯 会议室 航站楼 教室 诊室
+	选手 文件 公路 出口 入口 病房 螺丝 宿舍 地铁 风球 台风 游 元素`,
+);

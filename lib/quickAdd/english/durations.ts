@@ -58,7 +58,7 @@ const OFFSET_SEPARATOR_PATTERN = new RegExp(`(?: ${BEFORE})?(?:,? and(?: again)?
 const NOT_BEFORE_FIRST_DATE = `(?! of | (?:to )?${PHRASE_MASK}(?<=^[^${PHRASE_MASK}]*${PHRASE_MASK}))`;
 
 /** After these words a duration is a distance, an amount of change or one end of a range. */
-const NOT_AN_ESTIMATE = String.raw`(?<!\b(?:swim|sprint|dive) (?=\d+ ?m\b)|\b(?:every|to|or|than|last|past|first|extra|of|after|by|back|in|like|the|an?) |\d ?[-–] ?)`;
+const NOT_AN_ESTIMATE = String.raw`(?<!\b(?:swim|sprint|dive) (?=\d+ ?m\b)|\b(?:every|to|or|than|last|past|first|extra|of|after|by|back|in|like|the|an?|half|\w+ty(?<=(?:twen|thir|for|fif)ty)) |\bin (?:say|just|only|over|${HEDGE}|${HESITATION}),? |\d ?[-–] ?)`;
 /** "100m" and "250m" are distances, and "3M" is a name or millions. */
 const NON_DURATION_PATTERN = /^(?:for )?(?:\d+M|\d+00 ?m|(?:2[5-9]|[3-9]\d)\d ?m)$/;
 
