@@ -41,6 +41,12 @@ function isRestatement(group: ScheduleGroup, earlierGroup: ScheduleGroup): boole
 	return group.role === earlierGroup.role && Boolean(isSamePart);
 }
 
+/** In "book a table for Feb 14 by Friday" the day after the deadline is the occasion, and not the plan. */
+function isOccasion(maskedText: string, { start, parts }: ScheduleGroup, groups: ScheduleGroup[]): boolean {
+	const dueDate = groups.find(({ role }) => role === 'deadline')?.parts.date;
+	return Boolean(dueDate && parts.date && parts.date > dueDate) && /^for /i.test(maskedText.slice(start));
+}
+
 /** Returns the groups that schedule the task. The other phrases describe something in the title. */
 export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase[], context: ParseContext) {
 	const runs = buildRuns(maskedText, phrases, context);
@@ -55,5 +61,5 @@ export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase
 		});
 		if (!isTopic && isScheduling(maskedText, group)) groups.push(group);
 	}
-	return groups;
+	return groups.filter(group => !isOccasion(maskedText, group, groups));
 }

@@ -54,9 +54,10 @@ export interface ScheduleParts {
 
 /**
  * The position in which an ambiguous phrase counts when it has neither an adjacent phrase nor a marker:
- * `clauseEnd` at the end of a clause or before its main verb, `edge` also at its start, `none` nowhere.
+ * `clauseEnd` at the end of a clause or before its main verb, `clauseStart` at its start and before that verb, `edge` at
+ * either end, `none` nowhere.
  */
-export type StandalonePosition = 'anywhere' | 'edge' | 'clauseEnd' | 'none';
+export type StandalonePosition = 'anywhere' | 'edge' | 'clauseStart' | 'clauseEnd' | 'none';
 
 export type PhraseValue = { position?: StandalonePosition } & (
 	| { kind: 'literal' }

@@ -45,6 +45,7 @@ function isBeforeMainVerb(maskedText: string, span: Span): boolean {
 export function isInPosition(maskedText: string, phrase: Span & { text: string; position?: StandalonePosition }) {
 	const { position = 'anywhere' } = phrase;
 	if (position === 'anywhere' || position === 'none') return position === 'anywhere';
+	if (position === 'clauseStart') return isAtClauseStart(maskedText, phrase) && isBeforeMainVerb(maskedText, phrase);
 	// Chinese uses a space as punctuation.
 	if (maskedText[phrase.end] === ' ' && HAN_END_PATTERN.test(phrase.text)) return true;
 	if (position === 'edge' && isAtClauseStart(maskedText, phrase)) return true;

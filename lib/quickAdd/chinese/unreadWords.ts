@@ -8,7 +8,7 @@ const UNIT = `个?(?:分钟?|刻|小时|钟头?|点|号(?!${NUMBERED_NOUN})|年(
 /** Wording that may name a day or a repeat, whether or not the grammar reads it. */
 const DAY_WORD = joinPatterns(
 	'(?:周|星期|礼拜)[一二三四五六日天末1-7]|[今明后昨前听次隔当那][天日早晚朝儿]|[上下这本]个?(?:[周月]|星期|礼拜)(?![报会饼])',
-	`[月年][底初末中尾头]|工作日|[农阴旧]历|[正腊冬]月|[初廿][一二三四五六七八九十](?![一次个])|第二天|除夕|[每逢]个?[天日周月年]?|隔[周月年]`,
+	`[月年][底初末中尾头]|(?:工作|休息|[平假单双])日|平[时常]|[农阴旧]历|[正腊冬]月|[初廿][一二三四五六七八九十](?![一次个])|第二天|除夕|[每逢]个?[天日周月年]?|隔[周月年]`,
 	`${NUMBER}(?:月|日|号(?!${NUMBERED_NOUN}))`,
 );
 const TIME_WORD = joinPatterns(
@@ -32,12 +32,12 @@ const ORDINARY_WORD = joinPatterns(
 /** A character that continues a date or time when it follows one. */
 const AFTER_CHARACTER = String.raw`[\d一二两三四五六七八九十廿半几或至之前后初末底旬刻钟份各]|以[前后内外来]`;
 /** A character that begins a date or time when it precedes one. */
-const BEFORE_CHARACTER = String.raw`[\d一二两三四五六七八九十廿半几或逢每隔除咗至于从自第上下这那本个前后早晚朝初末底旬距离近为过]`;
+const BEFORE_CHARACTER = String.raw`[\d一二两三四五六七八九十廿半几或逢每隔除咗至于从自第上下这那本个前后早晚朝初末底旬距离近为过日周月]`;
 
 export const CHINESE_UNREAD_WORD_RULES: UnreadWordRules = {
 	beforePhrase: joinPatterns(
 		`${FRAGMENT}(?:${LINK}|[ ,]*|的)`,
-		`${BEFORE_CHARACTER}(?<!一下|[线网楼路马山台][上下]|[饭课班睡][前后]|然后|[a-z]\\d+)`,
+		`${BEFORE_CHARACTER}(?<!一下|[生值念]日|满月|[线网楼路马山台][上下]|[饭课班睡][前后]|然后|[a-z]\\d+)`,
 		`(?:不早|除了|[单双]周的?|[前后旬]的|[^正现实存所好自]在|${NUMBER}[到~-]|倒数|[直持续]到|最[晚迟早快]|[每隔逢]个?) ?`,
 		// One character before the first phrase is a subject or an adverb, or else a part of the phrase.
 		`^(?![我你他她咱请要得就再先还也都并且但那想需须爸妈哥姐弟妹娃])[${HAN}]`,

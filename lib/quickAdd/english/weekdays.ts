@@ -23,12 +23,15 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 		'(?:this(?: coming)?|(?:on|over|at|during) the|(?<next>next)|(?<=(?:by|before) )the) (?:weekend|wknd)',
 		({ next }, { today }) => selectWeekdays(today, WEEKEND_DAYS, next ? 1 : 0),
 	),
-	// A plural repeats by itself: "on Mondays".
-	createWordMatcher(`(?<weekday>${WEEKDAYS.pattern})(?<=day)s`, ({ weekday }, { today }, text) => ({
-		...selectWeekdays(today, [WEEKDAYS.getValue(weekday) ?? 1]),
-		repetition: { interval: 1 },
-		position: /^[A-Z]/.test(text) ? 'clauseEnd' : 'edge',
-	})),
+	// A plural repeats by itself: "on Mondays". Alone in the middle of a sentence it may be part of a name.
+	createWordMatcher(
+		`(?<weekday>${WEEKDAYS.pattern})(?<=day)s(?=(?<nextWord> [a-z])?)`,
+		({ weekday, nextWord }, { today }) => ({
+			...selectWeekdays(today, [WEEKDAYS.getValue(weekday) ?? 1]),
+			repetition: { interval: 1 },
+			position: nextWord ? 'clauseStart' : 'edge',
+		}),
+	),
 	createWordMatcher(`(?<days>${TIMETABLES.pattern})`, ({ days }, { today }) => ({
 		...selectWeekdays(today, TIMETABLES.getValue(days) ?? WORKDAYS),
 		repetition: { interval: 1 },
