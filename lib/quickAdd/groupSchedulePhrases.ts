@@ -1,6 +1,7 @@
 import { minutesInDay } from 'date-fns/constants';
 
 import { buildRuns } from './buildRuns';
+import { maskSpans, PHRASE_MASK } from './createMatcher';
 import { addDuration, hasCalendarUnit } from './durations';
 import { applyMarkers } from './markers';
 import { hasDay } from './mergeParts';
@@ -59,7 +60,7 @@ export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase
 			const link = maskedText.slice(earlierGroup.end, run.start);
 			return isRestatement(group, earlierGroup) ? isSubordinate(link) : group.role === 'plan' && isReportedClause(link);
 		});
-		if (!isTopic && isScheduling(maskedText, group)) groups.push(group);
+		if (!isTopic && isScheduling(maskSpans(maskedText, groups, PHRASE_MASK), group)) groups.push(group);
 	}
 	return groups.filter(group => !isOccasion(maskedText, group, groups));
 }

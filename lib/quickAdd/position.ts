@@ -17,14 +17,14 @@ const DIRECTLY_AFTER_MAIN_VERB_PATTERN = new RegExp(`${CHINESE_MAIN_VERB}(?:一?
 
 const DETERMINER_PATTERN = /\b(?:the|an?|my|our|your|his|their) $/i;
 const TOPIC_PREFIX_PATTERN =
-	/(?:\b(?:(?<!what |how )about|dated|was|were|my|your|our|their|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[改推挪延调移]迟?期?[到至成为])$/i;
+	/(?:\b(?:(?<!what |how )about|dated|was|were|my|your|our|their|after|from|last|not|of|past|previous|re:?|since|than|to|until|till|yesterday|the) |昨天|昨晚|前天|去年|关于|不是|[把给为]|[改推挪延调移]迟?期?[到至成为])$/i;
 /** Both ends of "move it from Monday to Friday" are its topic. */
 const MOVE_PATTERN = /\b(?:move|reschedul|push|change|postpone|switch|swap|extend|bump)\w* (?!(?:house|out|in|day)\b)/i;
 const MOVED_FROM_PATTERN = /^ ?(?:[改推挪延调移换]迟?期?|提前)[到至成为]/;
 const REPORTED_CLAUSE_PATTERN = /\b(?:that|if|whether|because) [^.,;]*\w[^.,;]*$/i;
 /** A question or a message to pass on has its own days: "ask if we can meet at 3". */
 const MESSAGE_PATTERN =
-	/\b(?:(?:ask|find out)\b[^.,;]* (?:if|whether|what|when)|(?:tell \w+|let \w+ know) (?:that|I|we|he|she|they))\b[^.,;]*$/i;
+	/\b(?:(?:ask|find out|check|see|confirm)\b[^.,;]* (?:if|whether|what|when)|(?:tell \w+|let \w+ know) (?:that|I|we|he|she|they))\b[^.,;]*$|(?:告诉|通知(?=.)|[跟和].{1,4}说)[\u3400-\u9FFF]*$/i;
 const SUBORDINATE_PATTERN =
 	/\b(?:to|about|that|if|whether|for|re|because|so|since|is|are|it's)\b|说|问|确认|告诉|通知|[订约买把]|因为/i;
 
@@ -58,9 +58,7 @@ export function isDescriptive(maskedText: string, span: Span, { clock, endDate, 
 	if (MOVED_FROM_PATTERN.test(maskedText.slice(span.end))) return true;
 	if (maskedText[span.end] === '的') return !(clock && isAtClauseStart(maskedText, span));
 	if (/\bfor $/i.test(textBefore) || ((endDate ?? endClock) && MOVE_PATTERN.test(textBefore))) return true;
-	const startsNounPhrase =
-		DETERMINER_PATTERN.test(textBefore) ||
-		((!clock || textBefore.endsWith('买')) && DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore));
+	const startsNounPhrase = DETERMINER_PATTERN.test(textBefore) || DIRECTLY_AFTER_MAIN_VERB_PATTERN.test(textBefore);
 	return (startsNounPhrase && !isAtClauseEnd(maskedText, span)) || TOPIC_PREFIX_PATTERN.test(textBefore);
 }
 

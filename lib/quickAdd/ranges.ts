@@ -1,5 +1,6 @@
 import { minutesInDay } from 'date-fns/constants';
 
+import { addDays } from '@/lib/dates/localDate';
 import { getMonthStart } from '@/lib/dates/localMonth';
 import { fromMinuteOfDay } from '@/lib/dates/localTime';
 import type { LocalDate } from '@/types/dates';
@@ -59,11 +60,18 @@ function createTimeRange(start: ScheduleParts, end: ScheduleParts): SchedulePart
 	return { ...parts, clock: toClock(endMinute - (lengthMin || HALF_DAY_MIN)), endClock: toClock(endMinute) };
 }
 
+/** "Friday 10pm to Saturday 6am" lasts less than a day, so it is a range of times. */
+function isOvernight(start: ScheduleParts, end: ScheduleParts): boolean {
+	if (!start.date || !start.clock || !end.clock || end.date !== addDays(start.date, 1)) return false;
+	return (resolveMinuteOfDay(end) ?? 0) < (resolveMinuteOfDay(start) ?? 0);
+}
+
 /** Returns the range of dates or times from `first` to `second`, or null when they form none. */
 export function createRange(first: ScheduleParts, second: ScheduleParts, today: LocalDate): ScheduleParts | null {
 	const [start, end] = alignDays(first, second, today);
 	// "10-15 Jan" on the 13th has begun, and its first day cannot be planned.
 	if (start.date && start.date < today) return null;
+	if (isOvernight(start, end)) return createRange(start, pickTime(end), today);
 	const parts = hasDay(start) && hasDay(end) ? createDateRange(start, end) : createTimeRange(start, end);
 	return parts && { ...parts, bareNumber: undefined };
 }

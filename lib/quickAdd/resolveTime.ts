@@ -31,7 +31,7 @@ const MORNING_HINT_PATTERN = new RegExp(
 const EVENING_HINT_PATTERN = new RegExp(
 	String.raw`\b${joinWords(
 		'dinner supper drinks cocktails beers? pub bar party movies? cinema concert gig karaoke bed bedtime sleep night tonight evening',
-	)}\b|[今明]晚|晚[饭餐会宴自上]|聚餐|[宵夜][夜宵跑]|喝酒|酒吧|看电影|演唱会|睡觉|上床`,
+	)}\b|\btable for\b|[今明]晚|晚[饭餐会宴自上]|聚餐|[宵夜][夜宵跑]|喝酒|酒吧|看电影|演唱会|睡觉|上床`,
 	'i',
 );
 

@@ -2,7 +2,7 @@ import { createMatcher, HAN, joinWords } from '../createMatcher';
 import type { PhraseValue } from '../phrase';
 
 const FILE_EXTENSIONS = 'pdf docx? xlsx? pptx? csv txt md zip png jpe?g mp[34] json com org net io cn';
-const WEEKDAY_NAME_PREFIXES = 'cyber ash palm shrove maundy giving taco casual ruby freaky tgi';
+const WEEKDAY_NAME_PREFIXES = 'cyber ash palm shrove maundy giving taco casual ruby freaky manic tgi';
 const WEEKDAY_NAME_SUFFIXES = 'school roast paper times best market addams';
 const WEEKDAY = '(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day';
 
@@ -15,7 +15,7 @@ export const LITERAL_MATCHERS = [
 	createMatcher(String.raw`\b[\w-]{1,64}\.${joinWords(FILE_EXTENSIONS)}\b(?:/[^\s${HAN}]*)?`, readLiteral, 'i'),
 	createMatcher(String.raw`《[^》]*》?|“[^”]*”|「[^」]*」|"[^"]*"|\x60[^\x60]*\x60|(?<!\S)'[^']+'(?!\w)`, readLiteral),
 	createMatcher(
-		String.raw`\b${joinWords(WEEKDAY_NAME_PREFIXES)} ${WEEKDAY}\b|\b${WEEKDAY} ${joinWords(WEEKDAY_NAME_SUFFIXES)}\b(?! run)|\b24/7\b|黑色星期[五六]|圣周[四五六]`,
+		String.raw`\b${joinWords(WEEKDAY_NAME_PREFIXES)} ${WEEKDAY}s?\b|\b${WEEKDAY} ${joinWords(WEEKDAY_NAME_SUFFIXES)}\b(?! run)|\b24/7\b|黑色星期[五六]|圣周[四五六]`,
 		readLiteral,
 		'i',
 	),

@@ -77,7 +77,7 @@ export const ENGLISH_MONTH_DAY_MATCHERS = [
 			const value = selectMonthDay(today, readOrdinal(ordinal));
 			if (ofMonth || (article && hasDigits)) return value;
 			// A bare word such as "first" is usually an adverb.
-			if (!article && !hasDigits) return null;
+			if (!article && !hasDigits && !/last/i.test(ordinal)) return null;
 			return extendSchedule(value, { position: hasDigits ? 'clauseEnd' : 'none' });
 		},
 	),

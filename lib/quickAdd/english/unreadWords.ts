@@ -2,7 +2,7 @@ import { joinPatterns, joinWords, LITERAL_MASK, PHRASE_MASK, UNREAD_MASK } from 
 import { HEDGE } from '../fillers';
 import type { UnreadWordRules } from '../phrase';
 import { HOUR, MINUTE_WORD, NUMBER, NUMBER_WORD, ORDINAL } from './numbers';
-import { CLAUSE_END, DAY_PERIODS, MONTHS, NOT_AN_IDENTIFIER, WEEKDAYS } from './words';
+import { CLAUSE_END, DAY_PERIODS, MONTHS, NOT_AN_IDENTIFIER, TASK_VERB, WEEKDAYS } from './words';
 
 const UNIT = String.raw`(?:minute|min|hour|hr|day|night|week|wk|weekend|weekday|fortnight|month|quarter|year|holiday|${DAY_PERIODS.pattern})s?\b`;
 /** Excludes the months that are also first names or verbs. */
@@ -60,11 +60,10 @@ const LONE_NUMBER = String.raw`(?:the )?(?:\d+(?:st|nd|rd|th|:\d\d)?|${NUMBER_WO
 const COUNTED_NOUN = String.raw`(?:[a-z]+s|people|ppl|pax|\w+ (?:st|street|road|rd|ave|avenue|lane))\b`;
 const TIME_ZONE = String.raw`(?:[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|ae[sd]t|sgt|hkt|(?!local )\w+ time(?! ?(?:sheet|table|off|to|for|with))|eastern|pacific)\b`;
 
-/** The only words that may follow an incomplete schedule alone: "call Sam tomorrow please". */
+/** Besides a function word or a verb, only these may follow an incomplete schedule: "call Sam tomorrow please". */
 const TRAILING_WORD = joinWords(
-	'please pls plz thanks thx again too online downtown home here there outside together back off out up',
+	'please pls plz thanks thx again too online downtown home here there outside together back off out up into onto over under without unless instead',
 );
-const SINGLE_WORD = String.raw` (?!${TRAILING_WORD}\b)[a-z]+(?<=[a-z])${CLAUSE_END}`;
 
 /** The contexts in which a fragment at the end of a clause is the topic of the task: "book a table for Feb 14". */
 const TOPIC_PREFIX = String.raw`\b(?:(?:for|about|re|of|from|to|since|dated|the|my|our|your|their|last) (?:the |next )?|${PHRASE_MASK}.* (?:to|about|that|if|whether|for|re|because|so|since|is|are|it's) .*)`;
@@ -104,12 +103,12 @@ export const ENGLISH_UNREAD_WORD_RULES: UnreadWordRules = {
 	),
 	withoutDay: joinPatterns(
 		DAY_WORD,
-		String.raw`\bon ${LITERAL_MASK}|\d[./-]\d+\.?,? ${PHRASE_MASK}`,
+		String.raw`\bon ${LITERAL_MASK}|(?:\d[./-]\d+|(?<![\w'])(?:mo?|tu?|we?|th|fr?|sa|su))\.?,? ${PHRASE_MASK}`,
 		String.raw`\b(?:every|each|${WEEKDAYS.pattern}(?<!the sun)|weekend|payday|\w+(?:'s)? (?:day|eve)(?! (?:care|trip|off|shift))|eid|diwali|hanukkah|passover)\b`,
 	),
 	withTime: String.raw`(?:\b(?:minutes?|mins?|hours?|hrs?)|\d[hm]) (?:before|after|prior|ahead|early)\b`,
 	withIncompleteSchedule: joinPatterns(
-		String.raw`\w ${PHRASE_MASK}+${SINGLE_WORD}`,
+		String.raw`\w ${PHRASE_MASK}+(?!${CLAUSE_END}) (?!(?:${TRAILING_WORD}|${TASK_VERB})\b)[a-z]`,
 		`${PHRASE_MASK} [a-z]+ ${PHRASE_MASK}+ (?<=^${PHRASE_MASK}.*)(?<!${CLAUSE_END} )[a-z]`,
 	),
 };
