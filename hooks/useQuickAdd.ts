@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { QUICK_ADD_DRAFT_FLAG } from '@/config/capture';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
+import { parseQuickAddText, WARM_UP_TEXTS } from '@/lib/quickAdd/parseQuickAddText';
 import { listAcceptedOffers, listLines, readDraft, readLine } from '@/lib/quickAdd/readDraft';
 import { isDayFirstLocale } from '@/lib/resolveDisplayLocale';
 import { addDraftCards } from '@/services/capture/addDraftCards';
@@ -17,6 +18,23 @@ import { useFormatter } from './useFormatter';
 export type DefaultPlan = Pick<QuickAddOptions, 'defaultDate' | 'defaultTime'>;
 export type QuickAdd = ReturnType<typeof useQuickAdd>;
 
+/** Compiles the parser's patterns while the sheet and keyboard open. Input is handled between the timers. */
+function useParserWarmUp(): void {
+	const { clock } = useAppContext().adapters;
+	useEffect(() => {
+		let timer: ReturnType<typeof setTimeout>;
+		function scheduleParse([text, ...remainingTexts]: string[]) {
+			if (text === undefined) return;
+			timer = setTimeout(() => {
+				parseQuickAddText(text, clock.getNow());
+				scheduleParse(remainingTexts);
+			});
+		}
+		scheduleParse(WARM_UP_TEXTS);
+		return () => clearTimeout(timer);
+	}, [clock]);
+}
+
 /** Returns the current draft, what it reads as, and the actions of the quick add sheet. */
 export function useQuickAdd(initialPlan: DefaultPlan) {
 	const context = useAppContext();
@@ -27,6 +45,7 @@ export function useQuickAdd(initialPlan: DefaultPlan) {
 	// "In 30 min" moves with the clock.
 	useAppStore(state => state.time);
 	const [defaultPlan, setDefaultPlan] = useState(initialPlan);
+	useParserWarmUp();
 
 	const { current: draft, earlier: earlierDrafts } = useMemo(() => parseDrafts(storedDrafts), [storedDrafts]);
 	const lines = useMemo(() => listLines(draft.text), [draft.text]);

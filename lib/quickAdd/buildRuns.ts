@@ -16,7 +16,7 @@ const ADJACENT_PATTERN = new RegExp(
 	'i',
 );
 /** These join a day to its time: "Saturday from 7pm", "Jan 20 - 3pm". */
-const TIME_LINK_PATTERN = /^\s*(?:,? ?from|about|between|for|[-–—:|·]|从)\s*$/i;
+const TIME_LINK_PATTERN = /^\s*(?:,? ?from|about|between|for|[-–—:|·⋅•・‧]|从)\s*$/i;
 const RANGE_PATTERN = /^\s*(?:to|through|thru|until|'?till?|[-–—~]+|(?:一?直?到|至)(?:次日|第二天)?)\s*$/i;
 const AND_PATTERN = /^\s*(?:,? ?(?:and|&)(?: again| also| then)?(?: on| at)?|[和及与跟、]|以及|还有)\s*$/i;
 const SEPARATOR_PATTERN = /^\s*[,/+]\s*$/;

@@ -5,7 +5,7 @@ import type { TitleCut } from './phrase';
 
 const SYMBOL_MASK = '\uE003';
 
-const SEPARATOR = String.raw`[\s,，、;；:：~–—|·]|-(?=\s|${PHRASE_MASK})|(?<=${PHRASE_MASK})-`;
+const SEPARATOR = String.raw`[\s,，、;；:：~–—|·⋅•・‧]|-(?=\s|${PHRASE_MASK})|(?<=${PHRASE_MASK})-`;
 const REMOVED = String.raw`(?:[(（[【]\s*${PHRASE_MASK}[${PHRASE_MASK}\s,，]*[)）\]】]|${PHRASE_MASK}+的?)`;
 /** One or more removed spans with the separators around them, and a full stop that they leave at the end. */
 const GAP_PATTERN = new RegExp(`(?:${SEPARATOR})*(?:${REMOVED}(?:${SEPARATOR})*)+(?:[.。]$)?`, 'g');

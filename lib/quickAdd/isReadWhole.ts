@@ -11,20 +11,27 @@ import type { ScheduleGroup, ScheduleParts, SchedulePhrase, UnreadWordRules } fr
 
 type RuleName = keyof UnreadWordRules;
 
-/** Returns a test of the named rules of one language. A pattern compiles on first use. */
-function createRuleTest(rules: UnreadWordRules) {
+const NO_MATCH = '(?!)';
+
+/** Returns a function that gives the pattern of a rule, and compiles it on first use. */
+function createPatternCache(rules: UnreadWordRules) {
 	const sources: UnreadWordRules = {
 		...rules,
 		beforePhrase: `(?<!${PHRASE_MASK})${PHRASE_MASK}(?<=${rules.beforePhrase}${PHRASE_MASK})`,
 		afterPhrase: `${PHRASE_MASK}(?!${PHRASE_MASK})${rules.afterPhrase}`,
 	};
 	const patterns: Partial<Record<RuleName, RegExp>> = {};
-	return (name: RuleName, text: string) =>
-		sources[name] !== undefined && (patterns[name] ??= new RegExp(sources[name], 'i')).test(text);
+	return (name: RuleName) => (patterns[name] ??= new RegExp(sources[name] ?? NO_MATCH, 'gi'));
 }
 
-const matchesEnglishRule = createRuleTest(ENGLISH_UNREAD_WORD_RULES);
-const matchesChineseRule = createRuleTest(CHINESE_UNREAD_WORD_RULES);
+const getEnglishPattern = createPatternCache(ENGLISH_UNREAD_WORD_RULES);
+const getChinesePattern = createPatternCache(CHINESE_UNREAD_WORD_RULES);
+
+function matchesAnyRule(text: string, ruleNames: RuleName[], getPattern: (name: RuleName) => RegExp): boolean {
+	const maskedText = text.replace(getPattern('dayWord'), UNREAD_MASK).replace(getPattern('timeWord'), UNREAD_MASK);
+	const texts = [...new Set([text, maskedText])];
+	return ruleNames.some(name => texts.some(candidate => candidate.search(getPattern(name)) >= 0));
+}
 
 function selectRuleNames(groups: ScheduleGroup[]): RuleName[] {
 	const states = (test: (parts: ScheduleParts) => unknown) => groups.some(({ parts }) => test(parts));
@@ -32,7 +39,7 @@ function selectRuleNames(groups: ScheduleGroup[]): RuleName[] {
 	const ruleNames: RuleName[] = ['beforePhrase', 'afterPhrase', 'anywhere'];
 	if (states(parts => parts.repetition)) ruleNames.push('withRule');
 	if (states(hasTime)) ruleNames.push('withTime');
-	if (!states(statesDay)) ruleNames.push('withoutDay');
+	if (!states(statesDay)) ruleNames.push('dayWord', 'withoutDay');
 	if (!states(parts => statesDay(parts) && parts.clock)) ruleNames.push('withIncompleteSchedule');
 	return ruleNames;
 }
@@ -52,10 +59,6 @@ export function isReadWhole(text: string, groups: ScheduleGroup[], phrases: Sche
 
 	const maskedSentence = maskSpans(maskSpans(text, unreadPhrases, UNREAD_MASK), groups, PHRASE_MASK);
 	const maskedText = maskedSentence.slice(measureLeadIn(maskedSentence, true));
-	const hasChinese = HAN_PATTERN.test(text);
-	const hasEnglish = /\w/.test(maskedText) || !hasChinese;
-	return !ruleNames.some(
-		name =>
-			(hasEnglish && matchesEnglishRule(name, maskedText)) || (hasChinese && matchesChineseRule(name, maskedText)),
-	);
+	if (HAN_PATTERN.test(text) && matchesAnyRule(maskedText, ruleNames, getChinesePattern)) return false;
+	return !/\w/.test(text) || !matchesAnyRule(maskedText, ruleNames, getEnglishPattern);
 }

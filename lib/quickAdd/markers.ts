@@ -1,6 +1,6 @@
 import { CHINESE_VERB } from './chinese/words';
 import { joinPatterns } from './createMatcher';
-import { CLAUSE_END } from './english/words';
+import { CLAUSE_END, NOT_A_VISIT } from './english/words';
 import { HEDGE, HESITATION } from './fillers';
 import type { PhraseRun, ScheduleGroup, ScheduleParts, ScheduleRole } from './phrase';
 
@@ -56,8 +56,7 @@ const MARKERS: Marker[] = [
 		role: 'deadline',
 		prefix: createPrefix(
 			String.raw`\b(?:(?:is |are |it's )?due(?: date)?|(?:with a |the )?deadline|ddl)(?: back| in)?(?: is)?(?: on| by| before| of| for| at)? ?[:-]? ?`,
-			// "Stop by Friday" is a visit on Friday.
-			String.raw`\b(?:(?<!\b(?:stop|drop|swing|come|pop|pass)(?:s|\w?ing)? )(?:(?:at the )?latest )?by(?: no later than| latest)?|(?:at the )?latest(?: on)?(?<!the latest(?<!at the latest))|(?:on or |just |right )?before|b4|prior to|not? later than|nlt|within) `,
+			String.raw`\b(?:${NOT_A_VISIT}(?:(?:at the )?latest )?by(?: no later than| latest)?|(?:at the )?latest(?: on)?(?<!the latest(?<!at the latest))|(?:on or |just |right )?before|b4|prior to|not? later than|nlt|within) `,
 			'(?:(?:截[止至](?:日期|时间)?|ddl|deadline) ?[到于是为]?|最[晚迟](?:要?在|到)?|不[晚迟]于|不能晚于|期限) ?:? ?',
 		),
 		suffix: createSuffix(

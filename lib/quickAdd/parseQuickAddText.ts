@@ -18,6 +18,17 @@ const ANCHOR_KINDS: Partial<Record<QuickAddTokenKind, QuickAddTokenKind[]>> = {
 	reminder: ['date', 'deadline'],
 };
 
+/** Parsing these compiles the patterns of both languages, in steps from the most to the least commonly needed. */
+export const WARM_UP_TEXTS = [
+	'a',
+	'call Sam on Friday',
+	'call at 3',
+	'gym every day 30m',
+	'明天3点开会',
+	'每天8:30跑步',
+	'3点开会 1/2',
+];
+
 function maskLiteralText(headline: string, literalText = ''): string {
 	// The headline of a long text ends before its literal text does.
 	const literal = literalText.startsWith(headline.slice(0, -1)) ? headline : literalText;

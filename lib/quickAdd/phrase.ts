@@ -118,6 +118,9 @@ export type Matcher = (text: string, context: ParseContext) => (PhraseValue & Sp
 
 /** The patterns of one language that withdraw a schedule. They match text in which its phrases are masked. */
 export interface UnreadWordRules {
+	/** The other patterns see a match of these two both as typed and masked as unread. */
+	dayWord: string;
+	timeWord: string;
 	/** Ends where a phrase that was read starts. */
 	beforePhrase: string;
 	/** Starts where a phrase that was read ends. */

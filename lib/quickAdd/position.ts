@@ -24,7 +24,7 @@ const MOVED_FROM_PATTERN = /^ ?(?:[改推挪延调移换]迟?期?|提前)[到至
 const REPORTED_CLAUSE_PATTERN = /\b(?:that|if|whether|because) [^.,;]*\w[^.,;]*$/i;
 /** A question or a message to pass on has its own days: "ask if we can meet at 3". */
 const MESSAGE_PATTERN =
-	/\b(?:(?:ask|find out|check|see|confirm)\b[^.,;]* (?:if|whether|what|when)|(?:tell \w+|let \w+ know) (?:that|I|we|he|she|they))\b[^.,;]*$|(?:告诉|通知(?=.)|[跟和].{1,4}说)[\u3400-\u9FFF]*$/i;
+	/\b(?:(?:ask|find out)\b[^.,;]* (?:if|whether|what|when)|(?:check|see|confirm) (?:if|whether)[^.,;]* (?:is|are|can)|(?:tell \w+|let \w+ know) (?:that|I|we|he|she|they))\b[^.,;]*$|(?:告诉|通知(?=.)|[跟和].{1,4}说)[\u3400-\u9FFF]*$/i;
 const SUBORDINATE_PATTERN =
 	/\b(?:to|about|that|if|whether|for|re|because|so|since|is|are|it's)\b|说|问|确认|告诉|通知|[订约买把]|因为/i;
 

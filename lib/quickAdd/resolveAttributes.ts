@@ -10,7 +10,8 @@ const PERSON_HEAD = String.raw`\b${joinWords(
 	visit thank invite pay send give help let get show contact interview chase nudge up off if when that`,
 )} |[和跟与同给找向对问约叫请让帮陪替等接送为带见催]|通知|联系|告诉|提醒|回复|感谢|邀请|拜访|发给|&`;
 const AFTER_HEAD_PATTERN = new RegExp(`(?:${PERSON_HEAD}) ?$|[${HAN}]$|^\\s*\\w+ $`, 'i');
-const BEFORE_DEPENDENT_PATTERN = /^(?:'s| ?的|[说要想]| (?:is|has|was|will|needs|wants|said|says|owes)\b)/i;
+const BEFORE_DEPENDENT_PATTERN =
+	/^(?:'s| ?的|[说要想]| (?:to|is|has|was|will|can|should|must|needs|wants|said|says|owes)\b)/i;
 const BETWEEN_WORDS_PATTERN = new RegExp(
 	`\\w ${PHRASE_MASK} (?!(?:on|at|by|due|in|for|every|before) ${PHRASE_MASK})[a-z]`,
 	'i',

@@ -16,7 +16,7 @@ const TIME_WORD = joinPatterns(
 	'[上下中]午(?!茶)|[早晚]上|凌晨|傍晚|半夜',
 	`[早晚](?!一[点些下起])${NUMBER}`,
 );
-const FRAGMENT = joinPatterns(`${UNREAD_MASK}+`, DAY_WORD, TIME_WORD);
+const FRAGMENT = `${UNREAD_MASK}+`;
 /** 的 makes a fragment describe a noun: 明天抢1月28日的火车票. */
 const UNATTACHED_FRAGMENT = `${FRAGMENT}(?![${HAN}${UNREAD_MASK}\\d]{0,6}的)`;
 
@@ -35,6 +35,8 @@ const AFTER_CHARACTER = String.raw`[\d一二两三四五六七八九十廿半几
 const BEFORE_CHARACTER = String.raw`[\d一二两三四五六七八九十廿半几或逢每隔除咗至于从自第上下这那本个前后早晚朝初末底旬距离近为过日周月]`;
 
 export const CHINESE_UNREAD_WORD_RULES: UnreadWordRules = {
+	dayWord: DAY_WORD,
+	timeWord: TIME_WORD,
 	beforePhrase: joinPatterns(
 		`${FRAGMENT}(?:${LINK}|[ ,]*|的)`,
 		`${BEFORE_CHARACTER}(?<!一下|[生值念]日|满月|[线网楼路马山台][上下]|[饭课班睡][前后]|然后|[a-z]\\d+)`,
@@ -59,5 +61,5 @@ export const CHINESE_UNREAD_WORD_RULES: UnreadWordRules = {
 		`每隔?${NUMBER}?${UNIT}|提[前早]${NUMBER}${UNIT}|[前后]${NUMBER}个?(?:[天周月]|分钟|小时)|除外|节假日`,
 	),
 	withRule: `除[了咗去]|不[含包]|直到|为止|假期|[寒暑]假|学期|期间|[到至] ?${PHRASE_MASK}|${PHRASE_MASK}(?:不|休息|开始)|${FRAGMENT}(?=$|[ ,;。)]|开始|起|结束|休息|不)(?<=[${HAN}].*)|${NUMBER}次(?<!一次)`,
-	withoutDay: joinPatterns(DAY_WORD, '.节(?![目课约奏省日])', `[今明后昨听天日周年][^ ,]{0,2}${PHRASE_MASK}`),
+	withoutDay: joinPatterns('.节(?![目课约奏省日])', `[今明后昨听天日周年][^ ,]{0,2}${PHRASE_MASK}`),
 };

@@ -98,8 +98,13 @@ export const ENGLISH_TIME_MATCHERS = [
 	),
 	createWordMatcher(String.raw`${AT}?(?<hour>${HOUR})(?:${O_CLOCK}${PRECISION}|[ -]?ish)`, readTime),
 	createWordMatcher(
-		String.raw`${AT}?(?=\d)${NOT_A_REFERENCE}(?<hour>\d{1,2}):(?<minute>[0-5]\d)${SECONDS}${PRECISION}(?: ?hrs)?(?! ?(?:scale|ratio|比例|模型))`,
-		readTime,
+		String.raw`(?<at>${AT})?(?=\d)${NOT_A_REFERENCE}(?<hour>\d{1,2}):(?<minute>[0-5]\d)${SECONDS}${PRECISION}(?: ?hrs)?(?! ?(?:scale|ratio|比例|模型))`,
+		// Alone, an inexact hour with uneven minutes is more likely a reference: "John 3:16".
+		groups => {
+			const time = readTime(groups);
+			const isWeak = !groups.at && !time?.clock?.isExact && Number(groups.minute) % 5 !== 0;
+			return extendSchedule(time, { position: isWeak ? 'none' : 'anywhere' });
+		},
 	),
 	createWordMatcher(`(?<at>${AT})?${NAMED_HOUR}${PRECISION}`, groups =>
 		extendSchedule(readTime(groups), { position: groups.at ? 'anywhere' : 'clauseEnd' }),

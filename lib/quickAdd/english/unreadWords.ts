@@ -2,7 +2,7 @@ import { joinPatterns, joinWords, LITERAL_MASK, PHRASE_MASK, UNREAD_MASK } from 
 import { HEDGE } from '../fillers';
 import type { UnreadWordRules } from '../phrase';
 import { HOUR, MINUTE_WORD, NUMBER, NUMBER_WORD, ORDINAL } from './numbers';
-import { CLAUSE_END, DAY_PERIODS, MONTHS, NOT_AN_IDENTIFIER, TASK_VERB, WEEKDAYS } from './words';
+import { CLAUSE_END, DAY_PERIODS, MONTHS, NOT_A_VISIT, NOT_AN_IDENTIFIER, TASK_VERB, WEEKDAYS } from './words';
 
 const UNIT = String.raw`(?:minute|min|hour|hr|day|night|week|wk|weekend|weekday|fortnight|month|quarter|year|holiday|${DAY_PERIODS.pattern})s?\b`;
 /** Excludes the months that are also first names or verbs. */
@@ -30,7 +30,7 @@ const TIME_WORD = joinPatterns(
 	String.raw`@ ?\d+`,
 );
 
-const FRAGMENT = joinPatterns(`${UNREAD_MASK}+`, DAY_WORD, TIME_WORD);
+const FRAGMENT = `${UNREAD_MASK}+`;
 
 /** Words that relate two dates or times: alternatives, ranges, offsets, exceptions and corrections. */
 const LINK_WORD = joinWords(
@@ -51,7 +51,7 @@ const DANGLING_WORD = joinPatterns(
 		starting latest earliest twenty thirty forty fifty`,
 	),
 	'(?:each|every) and',
-	String.raw`(?<!\b(?:stop|drop|swing|come|pop|pass)\w* )by`,
+	`${NOT_A_VISIT}by`,
 	HEDGE,
 );
 
@@ -69,6 +69,8 @@ const TRAILING_WORD = joinWords(
 const TOPIC_PREFIX = String.raw`\b(?:(?:for|about|re|of|from|to|since|dated|the|my|our|your|their|last) (?:the |next )?|${PHRASE_MASK}.* (?:to|about|that|if|whether|for|re|because|so|since|is|are|it's) .*)`;
 
 export const ENGLISH_UNREAD_WORD_RULES: UnreadWordRules = {
+	dayWord: DAY_WORD,
+	timeWord: TIME_WORD,
 	beforePhrase: joinPatterns(
 		`${FRAGMENT}(?:${LINK}|[ ,]*)`,
 		String.raw`\b(?:${UNIT}|${ORDINAL}|eve|end|start|beginning|middle|half|rest) (?:before|after|from|following|of|prior to|ahead of) `,
@@ -91,7 +93,7 @@ export const ENGLISH_UNREAD_WORD_RULES: UnreadWordRules = {
 		String.raw` \(?${TIME_ZONE}`,
 	),
 	anywhere: joinPatterns(
-		`(?=[\\w@${UNREAD_MASK}])(?<!${UNREAD_MASK})(?=${FRAGMENT}${CLAUSE_END})(?<!${TOPIC_PREFIX}(?:${FRAGMENT} ?|\\w+ (?=\\d))*)`,
+		`${UNREAD_MASK}${CLAUSE_END}(?<!${TOPIC_PREFIX}[${UNREAD_MASK} ]+)`,
 		String.raw`\b(?:once|twice|thrice|times|\dx) (?:a|an|per|each|every|daily|weekly)\b`,
 		String.raw`\b(?:every|each) (?:\w+ ){0,2}(?:${UNIT}|${FRAGMENT}|${WEEKDAYS.pattern}\b)`,
 		String.raw`\b(?:day|week|month)s? (?:before|prior|ahead|earlier|in advance|after)\b`,
@@ -102,7 +104,6 @@ export const ENGLISH_UNREAD_WORD_RULES: UnreadWordRules = {
 		String.raw`\b(?:for|from|to|in|during|over|through|throughout) (?:\w+ ){0,4}(?:${FRAGMENT}|${UNIT}|term|semester|spring|summer|autumn|winter)${CLAUSE_END}`,
 	),
 	withoutDay: joinPatterns(
-		DAY_WORD,
 		String.raw`\bon ${LITERAL_MASK}|(?:\d[./-]\d+|(?<![\w'])(?:mo?|tu?|we?|th|fr?|sa|su))\.?,? ${PHRASE_MASK}`,
 		String.raw`\b(?:every|each|${WEEKDAYS.pattern}(?<!the sun)|weekend|payday|\w+(?:'s)? (?:day|eve)(?! (?:care|trip|off|shift))|eid|diwali|hanukkah|passover)\b`,
 	),

@@ -60,6 +60,9 @@ export const TASK_VERB = joinWords(
 	text tidy vacuum visit walk wash watch water write`,
 );
 
+/** Precedes a "by" that is not a particle: "stop by Friday" is a visit, and "renew the bus pass by Friday" a deadline. */
+export const NOT_A_VISIT = String.raw`(?<!\b(?:stop|drop|swing|com|pop|pass)(?:e?s|\w?ing) |(?:^|[,;] |\b(?:to|and|I|we|you|will|ll|can|please|pls) )(?:stop|drop|swing|come|pop|pass) )`;
+
 /** The words with which a speaker replaces what they just said. */
 export const CORRECTION =
 	'(?:[ ,.]+(?:(?:no|wait|sorry|um|uh|scratch that|actually|oh|or rather|I mean|make (?:that|it))[ ,.]+){1,3}|[ ,]*(?:[哦啊呃哎]?(?:不对|不是,|说错了)|[哦啊]不|不,)[ ,]*(?:应该)?是?)';
