@@ -1,5 +1,5 @@
-import { HAN_PATTERN, LITERAL_MASK, maskSpans, PHRASE_MASK } from './createMatcher';
-import { measureLeadIn } from './fillers';
+import { HAN_PATTERN, maskSpans, PHRASE_MASK } from './createMatcher';
+import { measureClosing, measureLeadIn, measureOpening } from './fillers';
 import { normalizeText } from './normalizeText';
 import type { TitleCut } from './phrase';
 
@@ -37,16 +37,16 @@ export function buildTitle(text: string, cuts: TitleCut[], hasSchedule: boolean)
 	)
 		.replaceAll(SYMBOL_MASK, '')
 		.replace(DANGLING_CONNECTIVE_PATTERN, PHRASE_MASK);
-	// A lead-in may end at a phrase, as in 就是明天, or surround one, as in "remind me tomorrow to".
-	const leadInLength = measureLeadIn(normalizeText(maskedSentence).replaceAll(LITERAL_MASK, PHRASE_MASK), hasSchedule);
-	const endsAtPhrase =
-		maskedSentence[leadInLength] === PHRASE_MASK && HAN_PATTERN.test(maskedSentence.slice(0, leadInLength));
-	const maskedText = maskedSentence.slice(endsAtPhrase ? leadInLength : 0);
+	const openingLength = hasSchedule
+		? measureOpening(maskedSentence.split(PHRASE_MASK).map(normalizeText).join(PHRASE_MASK))
+		: 0;
+	const maskedText = maskedSentence.slice(openingLength);
 	const title = maskedText
 		.replace(GAP_PATTERN, (gap, index: number) =>
 			getGapReplacement(gap, maskedText[index - 1], maskedText[index + gap.length]),
 		)
 		.replace(/^[.?。？]\s+/, '')
 		.trim();
-	return title.slice(measureLeadIn(normalizeText(title), hasSchedule));
+	const task = title.slice(measureLeadIn(normalizeText(title), hasSchedule));
+	return hasSchedule ? task.slice(0, task.length - measureClosing(normalizeText(task))) : task;
 }

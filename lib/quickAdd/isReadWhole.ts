@@ -1,7 +1,7 @@
 import { CHINESE_UNREAD_WORD_RULES } from './chinese/unreadWords';
 import { HAN_PATTERN, maskSpans, PHRASE_MASK, UNREAD_MASK } from './createMatcher';
 import { ENGLISH_UNREAD_WORD_RULES } from './english/unreadWords';
-import { measureLeadIn } from './fillers';
+import { measureLeadIn, measureOpening } from './fillers';
 import { hasDay, hasTime } from './mergeParts';
 import type { ScheduleGroup, ScheduleParts, SchedulePhrase, UnreadWordRules } from './phrase';
 
@@ -58,7 +58,7 @@ export function isReadWhole(text: string, groups: ScheduleGroup[], phrases: Sche
 	if (ruleNames.includes('withoutDay') && unreadPhrases.some(hasDay)) return false;
 
 	const maskedSentence = maskSpans(maskSpans(text, unreadPhrases, UNREAD_MASK), groups, PHRASE_MASK);
-	const maskedText = maskedSentence.slice(measureLeadIn(maskedSentence, true));
+	const maskedText = maskedSentence.slice(measureOpening(maskedSentence) || measureLeadIn(maskedSentence, true));
 	if (HAN_PATTERN.test(text) && matchesAnyRule(maskedText, ruleNames, getChinesePattern)) return false;
 	return !/\w/.test(text) || !matchesAnyRule(maskedText, ruleNames, getEnglishPattern);
 }

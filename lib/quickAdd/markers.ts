@@ -105,18 +105,18 @@ const NEUTRAL_PREFIX = createPrefix(
 	String.raw`\b(?:(?:in |during |for )?the week (?:of|commencing|beginning)|w/c) `,
 	String.raw`(?:\b(?:when|date|time)|(?<![止名])(?:时间|日期)): ?`,
 	'[@~] ?',
-	'(?:(?:[敬烦]?请)?(?:务必|必须|一定要|要|需要?)?[赶定]?(?<![现正实存所好自])在|(?:[敬烦]?请|务必|须|需|将)*(?<![关对由等终属晚迟])定?于|(?<![服听])从|大概|大约|差不多|可能|估计|尽量|争取|最好|等一?下|[待等一]会儿?) ?',
+	'(?:(?:[敬烦]?请)?(?:务必|必须|一定要|要|需要?)?[赶定]?(?<![现正实存所好自])在|(?:[敬烦]?请|务必|须|需|将|[兹拟谨])*(?<![关对由等终属晚迟])[定订]?于|(?<![服听])从|大概|大约|差不多|可能|估计|尽量|争取|最好|等一?下|[待等一]会儿?) ?',
 );
 const NEUTRAL_SUFFIX = createSuffix(
-	'的时候',
+	'的时候|的话|呢',
 	'[当那]天',
 	'左右|(?:的|这个)?样子|[吧喔啊呀啦哦](?!台)(?:大概)?',
 	'一整天|全天',
-	String.raw`[ -](?:all day|or so|or something|ish|itself|some ?time|I think|maybe)\b`,
+	String.raw`[ -](?:all day|or so|or something|ish|itself|some ?time|I think|I guess|um|uh|maybe)\b`,
 );
 /** These would be left without a complement when the run ends the clause: "the exam is on Friday". */
 const COPULA_PREFIX = createPrefix(
-	String.raw`(?<=\w )(?:is|are) `,
+	String.raw`(?<=\w )(?:is|are|will be) `,
 	String.raw`(?<=\S )(?:and )?remind me `,
 	'(?<=[^,但可就还总])是',
 );

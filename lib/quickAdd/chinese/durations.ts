@@ -83,7 +83,7 @@ export const CHINESE_OFFSET_MATCHERS = [
 
 /** 15分钟, 一个半小时, 花半小时. */
 export const CHINESE_ESTIMATE_MATCHER = createMatcher(
-	`(?<!${IN_ADVANCE}|迟到|推迟|延长|缩短|超过|不到|[每隔前后到至~-])(?<prefix>(?:预计|估计|大约|大概|需要|耗时|用时|时长|(?<![浇买赏种插])花|(?<![使费信])用|(?<![预签])约|(?<=[计概约])要)+ ?)?` +
+	`(?<!${IN_ADVANCE}|迟到|推迟|延长|缩短|超过|不到|[每隔前后到至~-]|[上下](?=半天))(?<prefix>(?:预计|估计|大约|大概|需要|耗时|用时|时长|(?<![浇买赏种插])花|(?<![使费信])用|(?<![预签])约|(?<=[计概约])要)+ ?)?` +
 		`(?<length>${DURATION})(?:左右)?(?![前的])(?:时间(?=${CHINESE_VERB}))?`,
 	({ length }) => {
 		const duration = parseDuration(length);

@@ -45,7 +45,7 @@ export const CHINESE_TIME_MATCHERS = [
 		`(?:差(?<leadingMinutes>一刻|${NUMBER}分)|${NUMBER_START}${NOT_A_COUNT})(?<hour>${NUMBER}) ?` +
 			// The start of a range may omit its unit: 两到四点.
 			`(?:(?<unit>[点时])(?!${COUNTED_NOUN}|间|代|期|区)|(?<!\\d)(?=[到至]${NUMBER}点))(?:钟?(?<minute>${MINUTE}))?` +
-			`(?<suffix>来?钟|整(?![理合改顿]))?(?:差(?<minutesBefore>一刻|${NUMBER}分))?(?:左右|多(?!吃|喝|买))?`,
+			`(?<suffix>来?钟|整(?![理合改顿])|(?<=时)正(?![式常在]))?(?:差(?<minutesBefore>一刻|${NUMBER}分))?(?:左右|多(?!吃|喝|买))?`,
 		groups => {
 			const clock = readClock(groups.hour, groups.minute);
 			const minuteCount = readMinute(groups.leadingMinutes ?? groups.minutesBefore);

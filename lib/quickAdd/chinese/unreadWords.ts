@@ -32,7 +32,7 @@ const ORDINARY_WORD = joinPatterns(
 /** A character that continues a date or time when it follows one. */
 const AFTER_CHARACTER = String.raw`[\d一二两三四五六七八九十廿半几或至之前后初末底旬刻钟份各]|以[前后内外来]`;
 /** A character that begins a date or time when it precedes one. */
-const BEFORE_CHARACTER = String.raw`[\d一二两三四五六七八九十廿半几或逢每隔除咗至于从自第上下这那本个前后早晚朝初末底旬距离近为过日周月]`;
+const BEFORE_CHARACTER = String.raw`[\d一二两三四五六七八九十廿半几或逢每隔除咗至于从自第上下这那本个前后早晚朝初末底旬距离近为过的日周月]`;
 
 export const CHINESE_UNREAD_WORD_RULES: UnreadWordRules = {
 	dayWord: DAY_WORD,
@@ -47,18 +47,18 @@ export const CHINESE_UNREAD_WORD_RULES: UnreadWordRules = {
 	afterPhrase: joinPatterns(
 		`${LINK}${UNATTACHED_FRAGMENT}`,
 		`[ ,]*${UNATTACHED_FRAGMENT}`,
-		`(?!${CHINESE_VERB})[${HAN}](?:[${HAN}]?${UNREAD_MASK}+|(?!一)${NUMBER})${CHINESE_VERB}`,
+		`(?!${CHINESE_VERB})[${HAN}](?:${UNATTACHED_FRAGMENT}|(?:[${HAN}]${FRAGMENT}|(?!一)${NUMBER}|[早晚晌]儿?)${CHINESE_VERB})`,
 		`(?!${ORDINARY_WORD})(?:${AFTER_CHARACTER})`,
 		`(?!一[起定直])${NUMBER}${CHINESE_VERB}(?<![包下])`,
 		`[日天早晚朝夜午](?=[ ,黑些点间啲${PHRASE_MASK}]|$)`,
-		'往后|还有|下班[之以]?前|过后|左右|为止|除外|[上中下]旬|第[一二三四五1-5][个周天]',
+		'往后|不到|[上下]半天|还有|下班[之以]?前|过后|左右|为止|除外|[上中下]旬|第[一二三四五1-5][个周天]',
 		` (?:[之以][前后内]|${NUMBER}次)`,
 		// A word between two phrases belongs to one of them, unless it is the whole title.
 		`[${HAN}]{1,2}(?<!${CHINESE_VERB}|我们?)${PHRASE_MASK}+[${HAN}]`,
 	),
 	anywhere: joinPatterns(
 		`${CLAUSE_START}${UNATTACHED_FRAGMENT}(?=$|[ ,;。)${PHRASE_MASK}]|${CHINESE_VERB})(?<=[${HAN}].*|^.*(?=.*[${HAN}]))(?<!${PHRASE_MASK}.*[说问].*)`,
-		`每隔?${NUMBER}?${UNIT}|提[前早]${NUMBER}${UNIT}|[前后]${NUMBER}个?(?:[天周月]|分钟|小时)|除外|节假日`,
+		`每隔?${NUMBER}?${UNIT}|提[前早]${NUMBER}${UNIT}|[前后]${NUMBER}个?(?:[天周月]|分钟|小时)|[天周月]${NUMBER}次|除外|节假日`,
 	),
 	withRule: `除[了咗去]|不[含包]|直到|为止|假期|[寒暑]假|学期|期间|[到至] ?${PHRASE_MASK}|${PHRASE_MASK}(?:不|休息|开始)|${FRAGMENT}(?=$|[ ,;。)]|开始|起|结束|休息|不)(?<=[${HAN}].*)|${NUMBER}次(?<!一次)`,
 	withoutDay: joinPatterns('.节(?![目课约奏省日])', `[今明后昨听天日周年][^ ,]{0,2}${PHRASE_MASK}`),

@@ -16,14 +16,14 @@ const DAY_WORD = String.raw`\b${joinPatterns(
 	String.raw`(?<!(?:'s|his|her|my|our|their) )(?:[12]?\d|3[01])(?:st|nd|rd|th)|on the ${ORDINAL}|\d{1,4}/\d\d?(?:/\d+)?`,
 	'(?:mo?|tu?|we?|th|fr?|sa|su)(?:[/,&] ?(?:tu|we?|th|r|fr?|sa|su))+',
 	`(?:this|next|last|coming|following) ${UNIT}(?<!minute)`,
-	'(?:bi-?)?(?:dai|night|week|fortnight|month|quarter|year|annual|hour)ly|weekdays|weekends',
+	'(?<!(?:the|my|our|a) )(?:bi-?)?(?:dai|night|week|fortnight|month|quarter|year|annual|hour)ly|weekdays|weekends',
 )}\b`;
 
 /** Wording that may name a time or a distance in time. */
 const TIME_WORD = joinPatterns(
 	String.raw`\b${joinPatterns(
 		String.raw`noon|midday|midnight|o'? ?clock|[ap][. ]m|in the (?:early |late )?${DAY_PERIODS.pattern}`,
-		String.raw`(?=\d)(?<![$£€¥#.])${NOT_AN_IDENTIFIER}(?:[012]?\d(?::[0-5]\d|\.(?:00|15|30|45)|h[0-5]\d)|\d{1,4} ?(?:[ap]m|ish|hrs)|1?\dp)`,
+		String.raw`(?=\d)(?<![$£€¥#.])${NOT_AN_IDENTIFIER}(?:[012]?\d(?::[0-5]\d|\.(?:00|15|30|45)|h[0-5]\d)|\d{1,4} ?(?:[ap]m|ish|hrs|[ecmp][sd]t|utc|gmt)|1?\dp)`,
 		`(?:${NUMBER}|an?|few|several|half) ${UNIT}|${NUMBER} (?:times|sessions)`,
 		`(?:at|by|before|b4|after|around|until|till?|half|past) ${HOUR}(?: ${MINUTE_WORD})?`,
 	)}\b`,
@@ -62,7 +62,8 @@ const TIME_ZONE = String.raw`(?:[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|ae[sd]t|s
 
 /** Besides a function word or a verb, only these may follow an incomplete schedule: "call Sam tomorrow please". */
 const TRAILING_WORD = joinWords(
-	'please pls plz thanks thx again too online downtown home here there outside together back off out up into onto over under without unless instead',
+	`please pls plz thanks thx don't again too online downtown home here there outside together
+	back off out up into onto over under without unless instead`,
 );
 
 /** The contexts in which a fragment at the end of a clause is the topic of the task: "book a table for Feb 14". */
@@ -77,13 +78,13 @@ export const ENGLISH_UNREAD_WORD_RULES: UnreadWordRules = {
 		String.raw`\b${DANGLING_WORD}[ -]`,
 		String.raw`\b${ORDINAL}(?:,| and| or| &) `,
 		String.raw`\b\d+(?:[-–~/.:]| or (?:on |at )?)`,
-		'@ ?',
+		'@ ?|[a-z]-',
 	),
 	afterPhrase: joinPatterns(
 		`${LINK}${joinPatterns(FRAGMENT, LONE_NUMBER, String.raw`(?:next |last |this |\w+ (?=\w+s\b))?${UNIT}`)}`,
 		`[ ,]*(?:(?:on|at|in) )?${FRAGMENT}(?!'s)`,
 		` (?:on )?${LONE_NUMBER}`,
-		String.raw` (?:ago|earlier|later|onwards?|latest|earliest|or (?:later|earlier|sooner|after|before)|after next|${UNIT})${CLAUSE_END}`,
+		String.raw` (?:ago|earlier|later|onwards?|latest|earliest|or [a-z]+|after next|${UNIT})${CLAUSE_END}`,
 		String.raw` (?:in|during|throughout|through) ${MONTHS.pattern}\b`,
 		String.raw`,? 19\d\d\b`,
 		String.raw` (?:(?:at|by|before|b4|after|around|about|till?) ${HOUR}(?![\d:.,]| ${COUNTED_NOUN})|${HOUR} ?(?:plus|ish|${MINUTE_WORD}))`,
@@ -96,7 +97,7 @@ export const ENGLISH_UNREAD_WORD_RULES: UnreadWordRules = {
 		`${UNREAD_MASK}${CLAUSE_END}(?<!${TOPIC_PREFIX}[${UNREAD_MASK} ]+)`,
 		String.raw`\b(?:once|twice|thrice|times|\dx) (?:a|an|per|each|every|daily|weekly)\b`,
 		String.raw`\b(?:every|each) (?:\w+ ){0,2}(?:${UNIT}|${FRAGMENT}|${WEEKDAYS.pattern}\b)`,
-		String.raw`\b(?:day|week|month)s? (?:before|prior|ahead|earlier|in advance|after)\b`,
+		String.raw`\b(?:day|night|week|month)s? (?:before|prior|ahead|earlier|in advance|after)\b`,
 		String.raw`\b(?:until|till|starting|beginning) ${FRAGMENT}`,
 	),
 	withRule: joinPatterns(
@@ -104,7 +105,7 @@ export const ENGLISH_UNREAD_WORD_RULES: UnreadWordRules = {
 		String.raw`\b(?:for|from|to|in|during|over|through|throughout) (?:\w+ ){0,4}(?:${FRAGMENT}|${UNIT}|term|semester|spring|summer|autumn|winter)${CLAUSE_END}`,
 	),
 	withoutDay: joinPatterns(
-		String.raw`\bon ${LITERAL_MASK}|(?:\d[./-]\d+|(?<![\w'])(?:mo?|tu?|we?|th|fr?|sa|su))\.?,? ${PHRASE_MASK}`,
+		String.raw`\bon ${LITERAL_MASK}|(?:\d[./-]\d+|(?<![\w'])(?:mo|tu|we|th|sa|su|[mtwrf]{1,4}))\.?,? ${PHRASE_MASK}`,
 		String.raw`\b(?:every|each|${WEEKDAYS.pattern}(?<!the sun)|weekend|payday|\w+(?:'s)? (?:day|eve)(?! (?:care|trip|off|shift))|eid|diwali|hanukkah|passover)\b`,
 	),
 	withTime: String.raw`(?:\b(?:minutes?|mins?|hours?|hrs?)|\d[hm]) (?:before|after|prior|ahead|early)\b`,

@@ -67,8 +67,11 @@ export const NOT_A_VISIT = String.raw`(?<!\b(?:stop|drop|swing|com|pop|pass)(?:e
 export const CORRECTION =
 	'(?:[ ,.]+(?:(?:no|wait|sorry|um|uh|scratch that|actually|oh|or rather|I mean|make (?:that|it))[ ,.]+){1,3}|[ ,]*(?:[哦啊呃哎]?(?:不对|不是,|说错了)|[哦啊]不|不,)[ ,]*(?:应该)?是?)';
 
+/** The first code unit of an emoji. */
+const EMOJI = String.raw`\u2600-\u27BF\uD83C-\uD83E`;
+
 /** Matches where an English clause ends. */
-export const CLAUSE_END = String.raw`(?=\s*(?:$|[,.;:!?()–—${PHRASE_MASK}]|-[ ${PHRASE_MASK}])|\s+(?:&|${FUNCTION_WORD}(?!\w)))`;
+export const CLAUSE_END = String.raw`(?=\s*(?:$|[,.;:!?()–—${EMOJI}${PHRASE_MASK}]|-[ ${PHRASE_MASK}])|\s+(?:&|${FUNCTION_WORD}(?!\w)))`;
 
 /** Excludes a number that identifies or counts something: "room 9a", "chapter 8". */
 export const NOT_AN_IDENTIFIER = String.raw`(?<!\b${joinWords(

@@ -29,6 +29,15 @@ describe('a schedule that is not understood whole stays in the title', () => {
 		['a time on a day that is not known', 'Light the lamps Diwali 6pm'],
 		['an unread hour beside a day', 'Dentist tomorrow three thirty downtown'],
 		['a negated deadline', 'Call not before 10 tomorrow'],
+		['a misspelled day beside a time', 'Dentist wendesday at 3pm'],
+		['an unknown word after a day', 'Call Sam tomorrow teatime'],
+		['an unread time elsewhere in the sentence', 'Tomorrow call Sam after 3'],
+		['a date inside a noun phrase', 'Prepare Jan 20 board pack'],
+		['a preposition without its complement', 'Dentist Jan 18th at half past'],
+		['an unread end of a rule', 'Swim every Tuesday for the rest of the month'],
+		['an unknown day word before a time', '明仔載早上八點開會'],
+		['an unread repeat before a time', '逢一三五下午四点接孩子'],
+		['a numeral after a time', '明天下午三点三下楼'],
 		['a move between two days', '把会议从周一改到周三'],
 		['an open end', '周五以后再说'],
 		['a count for each week', '每周三次健身'],
@@ -42,6 +51,36 @@ describe('a schedule that is not understood whole stays in the title', () => {
 			title: 'Dentist Tuesday or Friday',
 			tags: ['health'],
 		});
+	});
+});
+
+test.each([
+	['Quiz night Thursday 8pm', 'Quiz night'],
+	['Write weekly report Friday', 'Write weekly report'],
+	['Dinner Friday 7pm 4 people', 'Dinner 4 people'],
+	['Stop by Friday', 'Stop by'],
+	['明天三楼开会', '三楼开会'],
+	['周五年会彩排', '年会彩排'],
+])('the time-like word in "%s" does not withdraw the schedule', (text, title) => {
+	expect(parseFields(text)).toMatchObject({ title, plannedDate: expect.any(String) });
+});
+
+describe('lead-ins', () => {
+	test.each([
+		["I'd like you to remind me to call Dad tomorrow", 'call Dad'],
+		['Call Dad tomorrow, remind me', 'Call Dad'],
+		['哦对明天开会', '开会'],
+		['帮我加个日程明天开会', '开会'],
+	])('"%s" has the title "%s"', (text, title) => {
+		expect(parseFields(text)).toEqual({ title, plannedDate: '2027-01-14' });
+	});
+
+	test.each([
+		['Send a reminder to Bob tomorrow', 'Send a reminder to Bob'],
+		['Make a note of the meter reading tomorrow', 'Make a note of the meter reading'],
+		['明天办事记得带伞', '办事记得带伞'],
+	])('the task in "%s" is not one', (text, title) => {
+		expect(parseFields(text)).toEqual({ title, plannedDate: '2027-01-14' });
 	});
 });
 
@@ -84,6 +123,7 @@ test.each([
 	['明天下午2-4点开会', '开会', '14:00', 120],
 	['Call 11-1pm', 'Call', '11:00', 120],
 	['Shift Friday 10pm-6am', 'Shift', '22:00', 480],
+	['Shift Friday 10pm to Saturday 6am', 'Shift', '22:00', 480],
 ])('the time range in "%s" gives a start and an estimate', (text, title, plannedTime, estimateMin) => {
 	expect(parseFields(text)).toMatchObject({ title, plannedTime, estimateMin });
 });
