@@ -66,7 +66,8 @@ const CHINESE_OPENING = joinPatterns(
 	`(?=[^${PHRASE_MASK}]*[记忘醒设加])[${CHINESE_REQUEST_CHARACTERS}${CHINESE_CUE_CHARACTERS} ,:]+`,
 );
 
-const REQUEST_PATTERN = new RegExp(`^${REQUEST}(?=\\S)`, 'i');
+/** "Remind me" stays before an unread time, which would otherwise start the title with its preposition. */
+const REQUEST_PATTERN = new RegExp(`^${REQUEST}(?<!\\bme )(?=\\S)`, 'i');
 const LEAD_IN_PATTERN = new RegExp(`^(?:${REQUEST}|${LEAD_IN})+(?=\\S)`, 'i');
 const OPENING_PATTERN = new RegExp(`^${CHINESE_OPENING}(?=${PHRASE_MASK}.*[^${PHRASE_MASK} ])`);
 const CLOSING_PATTERN =
