@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { QUICK_ADD_DRAFT_FLAG } from '@/config/capture';
 import { listKnownLabels } from '@/lib/deck/listKnownLabels';
+import { listAcceptedOffers, listLines, readDraft, readLine } from '@/lib/quickAdd/draft';
 import { parseQuickAddText, WARM_UP_TEXTS } from '@/lib/quickAdd/parseQuickAddText';
-import { listAcceptedOffers, listLines, readDraft, readLine } from '@/lib/quickAdd/readDraft';
 import { isDayFirstLocale } from '@/lib/resolveDisplayLocale';
 import { addDraftCards } from '@/services/capture/addDraftCards';
 import { parseDrafts, updateDraft } from '@/services/capture/drafts';

@@ -4,8 +4,8 @@ import { Note } from '@/components/ui/Note';
 import { MAX_NOTES_LENGTH } from '@/config/limits';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isPastDeadline } from '@/lib/editor/isPastDeadline';
-import { getCardFields } from '@/lib/quickAdd/readDraft';
-import { splitHeadline } from '@/lib/quickAdd/splitHeadline';
+import { getCardFields } from '@/lib/quickAdd/draft';
+import { splitHeadline } from '@/lib/quickAdd/title';
 import { SPACING } from '@/styles/tokens';
 import type { QuickAddDraft, QuickAddResult } from '@/types/quickAdd';
 

@@ -5,7 +5,7 @@ import { SegmentedChoice } from '@/components/ui/SegmentedChoice';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { QuickAdd } from '@/hooks/useQuickAdd';
 import { useTranslator } from '@/hooks/useTranslator';
-import { getCardFields } from '@/lib/quickAdd/readDraft';
+import { getCardFields } from '@/lib/quickAdd/draft';
 import { updateDraft } from '@/services/capture/drafts';
 import { SIZES, SPACING } from '@/styles/tokens';
 import type { QuickAddDraft } from '@/types/quickAdd';

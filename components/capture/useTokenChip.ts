@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { PRIORITY_LABEL_KEYS } from '@/components/ui/PriorityDots';
 import { useFormatter } from '@/hooks/useFormatter';
 import { countDaysBetween, getIsoWeekday } from '@/lib/dates/localDate';
-import { getPattern } from '@/lib/quickAdd/readDraft';
+import { getPattern } from '@/lib/quickAdd/draft';
 import { describeRule } from '@/lib/recurrence/describeRule';
 import { describeReminderOffset } from '@/lib/reminders/reminderOffsets';
 import { type ColorName, PRIORITY_COLORS } from '@/styles/palettes';

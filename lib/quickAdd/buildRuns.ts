@@ -50,8 +50,8 @@ function joinAdjacentRuns(first: PhraseRun, second: PhraseRun, link: string, tod
 	if (!ADJACENT_PATTERN.test(link) && !(isTimeLink && TIME_LINK_PATTERN.test(link))) return null;
 	// A day or two beside a daily rule are its exception or its bounds: 除了周日每天.
 	const isDailyRule = [first, second].some(({ parts }) => parts.repetition?.freq === 'daily');
-	const isFewDays = ({ parts }: PhraseRun) => hasDay(parts) && (getWeekdays(parts)?.length ?? 1) < 3;
-	if (isDailyRule && [first, second].some(isFewDays)) return null;
+	const hasFewWeekdays = ({ parts }: PhraseRun) => hasDay(parts) && (getWeekdays(parts)?.length ?? 1) < 3;
+	if (isDailyRule && [first, second].some(hasFewWeekdays)) return null;
 	// A number before a day is an hour only with a part of the day: "8 this evening", but "buy 8 tomorrow".
 	const isLeadingNumber = first.parts.bareNumber !== undefined && !first.parts.repetition && first.start > 0;
 	if (isLeadingNumber && !second.parts.period) return null;
@@ -99,10 +99,10 @@ function completeList(run: PhraseRun, text: string, hasRule: boolean, today: Loc
 	const [first = run.parts] = variants;
 	const timeKeys = new Set(variants.map(variant => JSON.stringify(pickTime(variant))));
 	const weekdays = variants.flatMap(variant => getWeekdays(variant) ?? []);
-	const isTersePair =
+	const isAbbreviatedPair =
 		hasTime(first) && /^[a-z]/i.test(run.phrases[0]?.text ?? '') && !/\band\b|&/i.test(text.slice(run.start, run.end));
-	const isTimetable = variants.every(({ findDate }) => findDate) && (weekdays.length > 2 || isTersePair);
-	if (timeKeys.size > 1 || !variants.every(getWeekdays) || !(hasRule || isTimetable))
+	const isWeeklySchedule = variants.every(({ findDate }) => findDate) && (weekdays.length > 2 || isAbbreviatedPair);
+	if (timeKeys.size > 1 || !variants.every(getWeekdays) || !(hasRule || isWeeklySchedule))
 		return { ...run, parts: first, variants };
 	const repetition = first.repetition ?? (hasRule ? undefined : { interval: 1 });
 	return { ...run, variants: undefined, parts: { ...first, ...pickDay(selectWeekdays(today, weekdays)), repetition } };
@@ -113,8 +113,8 @@ function completeWeekdayRange(run: PhraseRun, hasRule: boolean, today: LocalDate
 	const { parts } = run;
 	const weekdays = getWeekdays(parts);
 	if (!parts.endDate || !weekdays) return run;
-	const isRoutine = hasTime(parts) && parts.findDate && weekdays.length >= WORKDAYS.length;
-	if (!hasRule && !isRoutine) return run;
+	const isRecurring = hasTime(parts) && parts.findDate && weekdays.length >= WORKDAYS.length;
+	if (!hasRule && !isRecurring) return run;
 	const repetition = parts.repetition ?? (hasRule ? undefined : { interval: 1 });
 	return { ...run, parts: { ...parts, ...pickDay(selectWeekdays(today, weekdays)), repetition } };
 }
@@ -135,10 +135,10 @@ function joinCorrection(first: PhraseRun, second: PhraseRun, text: string, hasRu
 
 /** A comma lists only like items, as "tomorrow, Monday" may be one day misnamed. Weekdays and times need no mark. */
 function isListLink(link: string, previous: ScheduleParts, next: ScheduleParts): boolean {
-	const areAlike = (test: (parts: ScheduleParts) => unknown) => Boolean(test(previous) && test(next));
-	if (SEPARATOR_PATTERN.test(link)) return [getWeekdays, isMonthDay, hasTime].some(areAlike);
+	const matchesBoth = (test: (parts: ScheduleParts) => unknown) => Boolean(test(previous) && test(next));
+	if (SEPARATOR_PATTERN.test(link)) return [getWeekdays, isMonthDay, hasTime].some(matchesBoth);
 	const isStatedTime = ({ clock, period, bareNumber }: ScheduleParts) => (link === '' ? period : clock && !bareNumber);
-	if (link.trim() === '') return [getWeekdays, isStatedTime].some(areAlike);
+	if (link.trim() === '') return [getWeekdays, isStatedTime].some(matchesBoth);
 	return AND_PATTERN.test(link);
 }
 

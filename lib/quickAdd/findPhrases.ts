@@ -1,7 +1,10 @@
-import { CHINESE_CALENDAR_DATE_MATCHERS, CHINESE_NTH_WEEKDAY_MATCHER } from './chinese/calendarDates';
+import {
+	CHINESE_CALENDAR_DATE_MATCHERS,
+	CHINESE_NTH_WEEKDAY_MATCHER,
+	CHINESE_RELATIVE_DATE_MATCHERS,
+} from './chinese/dates';
 import { CHINESE_ESTIMATE_MATCHER, CHINESE_OFFSET_MATCHERS, CHINESE_REMINDER_MATCHER } from './chinese/durations';
 import { CHINESE_LUNAR_MATCHERS } from './chinese/lunarDates';
-import { CHINESE_RELATIVE_DATE_MATCHERS } from './chinese/relativeDates';
 import { CHINESE_REPETITION_MATCHERS, CHINESE_RULE_LIMIT_MATCHERS } from './chinese/repetitions';
 import { CHINESE_SHORT_PERIOD_MATCHER, CHINESE_TIME_MATCHERS } from './chinese/times';
 import { CHINESE_BRACKETED_WEEKDAY_MATCHER, CHINESE_WEEKDAY_MATCHERS } from './chinese/weekdays';

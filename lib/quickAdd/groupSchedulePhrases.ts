@@ -24,26 +24,26 @@ function applyOffset(parts: ScheduleParts, { today }: ParseContext): SchedulePar
 	return { ...parts, date: shiftedDate, offset: undefined, selector: undefined, findDate: undefined };
 }
 
-function isScheduling(maskedText: string, group: ScheduleGroup): boolean {
+function isScheduleGroup(maskedText: string, group: ScheduleGroup): boolean {
 	const { hasMarker, phrases, parts, start, end } = group;
 	if (phrases.every(({ bareNumber }) => bareNumber !== undefined) && !parts.endClock) return false;
 	if (group.role === 'plan' && isInMessage(maskedText, group)) return false;
-	const isInPlace =
+	const hasValidPosition =
 		hasMarker || phrases.length > 1 || phrases.some(phrase => isInPosition(maskedText, { ...phrase, start, end }));
 	const canDescribe = !hasMarker || Boolean(parts.endDate ?? parts.endClock) || maskedText[group.end] === '的';
-	return isInPlace && !(canDescribe && isDescriptive(maskedText, group, parts));
+	return hasValidPosition && !(canDescribe && isDescriptive(maskedText, group, parts));
 }
 
 /** Returns whether `group` states a day or time that `earlierGroup` already set. */
-function isRestatement(group: ScheduleGroup, earlierGroup: ScheduleGroup): boolean {
+function isDuplicatePart(group: ScheduleGroup, earlierGroup: ScheduleGroup): boolean {
 	const [parts, earlierParts] = [group.parts, earlierGroup.parts];
-	const statesDay = (candidate: ScheduleParts) => hasDay(candidate) || candidate.repetition;
-	const isSamePart = (statesDay(parts) && statesDay(earlierParts)) || (parts.clock && earlierParts.clock);
+	const hasDayOrRule = (candidate: ScheduleParts) => hasDay(candidate) || candidate.repetition;
+	const isSamePart = (hasDayOrRule(parts) && hasDayOrRule(earlierParts)) || (parts.clock && earlierParts.clock);
 	return group.role === earlierGroup.role && Boolean(isSamePart);
 }
 
 /** In "book a table for Feb 14 by Friday" the day after the deadline is the occasion, and not the plan. */
-function isOccasion(maskedText: string, { start, parts }: ScheduleGroup, groups: ScheduleGroup[]): boolean {
+function isEventDate(maskedText: string, { start, parts }: ScheduleGroup, groups: ScheduleGroup[]): boolean {
 	const dueDate = groups.find(({ role }) => role === 'deadline')?.parts.date;
 	return Boolean(dueDate && parts.date && parts.date > dueDate) && /^for /i.test(maskedText.slice(start));
 }
@@ -58,9 +58,11 @@ export function groupSchedulePhrases(maskedText: string, phrases: SchedulePhrase
 		// In "call tomorrow to confirm Friday" the second day is the topic of the call.
 		const isTopic = groups.some(earlierGroup => {
 			const link = maskedText.slice(earlierGroup.end, run.start);
-			return isRestatement(group, earlierGroup) ? isSubordinate(link) : group.role === 'plan' && isReportedClause(link);
+			return isDuplicatePart(group, earlierGroup)
+				? isSubordinate(link)
+				: group.role === 'plan' && isReportedClause(link);
 		});
-		if (!isTopic && isScheduling(maskSpans(maskedText, groups, PHRASE_MASK), group)) groups.push(group);
+		if (!isTopic && isScheduleGroup(maskSpans(maskedText, groups, PHRASE_MASK), group)) groups.push(group);
 	}
-	return groups.filter(group => !isOccasion(maskedText, group, groups));
+	return groups.filter(group => !isEventDate(maskedText, group, groups));
 }

@@ -34,13 +34,13 @@ function matchesAnyRule(text: string, ruleNames: RuleName[], getPattern: (name: 
 }
 
 function selectRuleNames(groups: ScheduleGroup[]): RuleName[] {
-	const states = (test: (parts: ScheduleParts) => unknown) => groups.some(({ parts }) => test(parts));
-	const statesDay = (parts: ScheduleParts) => hasDay(parts) || parts.repetition;
+	const hasPart = (test: (parts: ScheduleParts) => unknown) => groups.some(({ parts }) => test(parts));
+	const hasDayOrRule = (parts: ScheduleParts) => hasDay(parts) || parts.repetition;
 	const ruleNames: RuleName[] = ['beforePhrase', 'afterPhrase', 'anywhere'];
-	if (states(parts => parts.repetition)) ruleNames.push('withRule');
-	if (states(hasTime)) ruleNames.push('withTime');
-	if (!states(statesDay)) ruleNames.push('dayWord', 'withoutDay');
-	if (!states(parts => statesDay(parts) && parts.clock)) ruleNames.push('withIncompleteSchedule');
+	if (hasPart(parts => parts.repetition)) ruleNames.push('withRule');
+	if (hasPart(hasTime)) ruleNames.push('withTime');
+	if (!hasPart(hasDayOrRule)) ruleNames.push('dayWord', 'withoutDay');
+	if (!hasPart(parts => hasDayOrRule(parts) && parts.clock)) ruleNames.push('withIncompleteSchedule');
 	return ruleNames;
 }
 

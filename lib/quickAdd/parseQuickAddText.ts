@@ -1,14 +1,13 @@
 import { createMoment } from '@/lib/dates/localTime';
 import type { QuickAddOptions, QuickAddResult, QuickAddTokenKind } from '@/types/quickAdd';
 
-import { buildTitle } from './buildTitle';
 import { LITERAL_MASK } from './createMatcher';
 import { findPhrases } from './findPhrases';
 import { normalizeText } from './normalizeText';
 import type { ParseContext, Phrase, ResolvedToken } from './phrase';
 import { readTokens } from './readTokens';
 import { findPeriodHint } from './resolveTime';
-import { splitHeadline } from './splitHeadline';
+import { buildTitle, splitHeadline } from './title';
 
 const SCHEDULE_KINDS: QuickAddTokenKind[] = ['date', 'time', 'deadline', 'rule'];
 /** A card cannot have these fields without one of the listed ones. */

@@ -22,14 +22,14 @@ export function alignDays(
 ): [ScheduleParts, ScheduleParts] {
 	const start = (second.selector?.byMonthDay && !hasDay(first) && toMonthDay(first, today)) || first;
 	const end = (isMonthDay(start) && toMonthDay(second, today)) || second;
-	const inMonthOf = (day: ScheduleParts, { date = today, selector }: ScheduleParts): ScheduleParts => ({
+	const moveToMonthOf = (day: ScheduleParts, { date = today, selector }: ScheduleParts): ScheduleParts => ({
 		...day,
 		date: day.findDate?.(getMonthStart(date)),
 		selector: selector?.byMonth ? { ...selector, byMonthDay: day.selector?.byMonthDay } : day.selector,
 	});
 	const lacksMonth = ({ findDate, selector }: ScheduleParts) => findDate && selector?.freq === 'monthly';
-	if (lacksMonth(start) && !lacksMonth(end) && end.selector?.byMonthDay) return [inMonthOf(start, end), end];
-	if (lacksMonth(end) && start.selector?.byMonth) return [start, inMonthOf(end, start)];
+	if (lacksMonth(start) && !lacksMonth(end) && end.selector?.byMonthDay) return [moveToMonthOf(start, end), end];
+	if (lacksMonth(end) && start.selector?.byMonth) return [start, moveToMonthOf(end, start)];
 	return [start, start.date && !start.findDate && end.findDate ? { ...end, date: end.findDate(start.date) } : end];
 }
 

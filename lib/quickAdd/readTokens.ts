@@ -12,7 +12,7 @@ export interface Sentence {
 	phrases: Phrase[];
 }
 
-interface Reading {
+interface SentenceTokens {
 	tokens: ResolvedToken[];
 	/** The tokens of each card, when the text lists days or times that one card cannot hold. */
 	offers: ResolvedToken[][];
@@ -37,13 +37,13 @@ function readSchedules(sentence: Sentence, maskedText: string, phrases: Phrase[]
 
 	const hasRule = groups.some(({ parts }) => parts.repetition);
 	const isScheduleWording = ({ kind }: Phrase) => kind === 'schedule' || (kind === 'ruleDuration' && !hasRule);
-	const opaqueSpans = sentence.phrases.filter(phrase => !isScheduleWording(phrase) || !phrases.includes(phrase));
-	const text = maskSpans(sentence.normalizedText, opaqueSpans, LITERAL_MASK);
+	const literalSpans = sentence.phrases.filter(phrase => !isScheduleWording(phrase) || !phrases.includes(phrase));
+	const text = maskSpans(sentence.normalizedText, literalSpans, LITERAL_MASK);
 	return isReadWhole(text, groups, schedulePhrases) ? schedules : [];
 }
 
 /** Resolves `phrases`, which are those of `sentence` that the user has not returned to the title. */
-export function readTokens(sentence: Sentence, phrases: Phrase[], context: ParseContext): Reading {
+export function readTokens(sentence: Sentence, phrases: Phrase[], context: ParseContext): SentenceTokens {
 	// An ignored phrase stays masked, so that removing one chip does not change how its neighbors are read.
 	const maskedText = sentence.phrases.reduce(
 		(text, phrase) => maskSpans(text, [phrase], phrase.kind === 'literal' ? LITERAL_MASK : PHRASE_MASK),

@@ -10,7 +10,7 @@ import type { ClockTime, DayPeriod, ParseContext, ScheduleParts } from './phrase
 export const HALF_DAY_MIN = minutesInDay / 2;
 /** Without a marker, an hour from 1 to this one is in the afternoon. */
 const LAST_AFTERNOON_HOUR = 6;
-const FIRST_WAKING_HOUR = 3;
+const FIRST_MORNING_HOUR = 3;
 /** At night, an hour before this one is after midnight. */
 const FIRST_NIGHT_HOUR = 5;
 
@@ -73,7 +73,7 @@ function resolveHour(
 		case 'night':
 			return hour % 12 < FIRST_NIGHT_HOUR ? (hour % 12) + 24 : hour + 12;
 		default:
-			if (isExact || hour === 12 || (hint === 'morning' && hour >= FIRST_WAKING_HOUR)) return hour;
+			if (isExact || hour === 12 || (hint === 'morning' && hour >= FIRST_MORNING_HOUR)) return hour;
 			// 11:59 is the last minute of the day.
 			return hint === 'evening' || (hour === 11 && minute === 59) || hour <= LAST_AFTERNOON_HOUR ? hour + 12 : hour;
 	}

@@ -4,7 +4,8 @@ export const capture: typeof english = {
 	title: '快速添加',
 	inputLabel: '新卡片',
 	placeholder: '要做什么？',
-	hint: '试试：明天3点 · 周五前 · #标签 · @人名',
+	// U+2060 keeps a line from breaking after # or @.
+	hint: '试试：明天3点 · 周五前 · #\u2060标签 · @\u2060人名',
 	add: '放入牌堆',
 	addShort: '放入牌堆',
 	addMany_one: '添加 {{count}} 张',

@@ -1,12 +1,5 @@
 import { MAX_LIST_LINE_COUNT } from '@/config/capture';
-import {
-	getCardFields,
-	getPattern,
-	listAcceptedOffers,
-	listLines,
-	readDraft,
-	readLine,
-} from '@/lib/quickAdd/readDraft';
+import { getCardFields, getPattern, listAcceptedOffers, listLines, readDraft, readLine } from '@/lib/quickAdd/draft';
 import { i18n } from '@/locales/i18n';
 import { isSuccess } from '@/services/actions/runAction';
 import { showToast } from '@/services/actions/toasts';

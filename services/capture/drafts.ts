@@ -7,7 +7,7 @@ import {
 	QUICK_ADD_DRAFT_FLAG,
 } from '@/config/capture';
 import { parseJsonFlag } from '@/lib/parseJsonFlag';
-import { createDraft, replaceDraftText } from '@/lib/quickAdd/editDraft';
+import { createDraft, replaceDraftText } from '@/lib/quickAdd/draft';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
@@ -74,10 +74,10 @@ export function updateDraft(context: AppContext, { text, ...changes }: Partial<Q
 
 /** Returns the drafts that fit the limits. The user's own words come first, as shared text can be shared again. */
 function selectKeptDrafts(drafts: QuickAddDraft[]): QuickAddDraft[] {
-	const isOwnText = ({ source }: QuickAddDraft) => source === 'typed' || source === 'voice';
+	const isUserAuthored = ({ source }: QuickAddDraft) => source === 'typed' || source === 'voice';
 	const keptDrafts: QuickAddDraft[] = [];
 	let totalLength = 0;
-	for (const draft of [...drafts.filter(isOwnText), ...drafts.filter(draft => !isOwnText(draft))]) {
+	for (const draft of [...drafts.filter(isUserAuthored), ...drafts.filter(draft => !isUserAuthored(draft))]) {
 		if (keptDrafts.length === MAX_EARLIER_DRAFT_COUNT || totalLength + draft.text.length > MAX_EARLIER_DRAFTS_LENGTH)
 			continue;
 		keptDrafts.push(draft);

@@ -1,5 +1,5 @@
 import { QUICK_ADD_REQUESTED_FLAG } from '@/config/capture';
-import { createDraft } from '@/lib/quickAdd/editDraft';
+import { createDraft } from '@/lib/quickAdd/draft';
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';
 

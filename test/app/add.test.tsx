@@ -176,7 +176,7 @@ test("the Hand button puts the new card in today's hand", async () => {
 	expect(hands).toMatchObject([{ cardIds: [cards[0].id] }]);
 });
 
-test('undo takes back an added card', async () => {
+test('undo deletes an added card', async () => {
 	const app = await renderApp({ path: '/add' });
 	await enterText('Buy stamps');
 	await addCard(app);
@@ -193,7 +193,7 @@ test('Clear can be undone', async () => {
 	expect(getInput()).toHaveDisplayValue('Buy stamps');
 });
 
-test('a displaced draft is in sight beside the shared text', async () => {
+test('a displaced draft is visible beside the shared text', async () => {
 	const app = await renderApp({ path: '/add' });
 	await enterText('Buy stamps');
 	await act(() => app.fakes.sharedTextReceiver.shareText('Read this'));

@@ -48,7 +48,7 @@ test("a new card reaches today's hand in two taps", async ({ app, page }) => {
 	await expect(page.getByText('In your hand: Buy stamps')).toBeVisible();
 });
 
-test('the last card of a long list can be scrolled into sight', async ({ app, page }) => {
+test('the last card of a long list can be scrolled into view', async ({ app, page }) => {
 	await app.open({ path: '/add' });
 	await getInput(page).fill(Array.from({ length: 40 }, (_, index) => `Pack box ${index + 1}`).join('\n'));
 	await page.getByRole('radio', { name: 'A card per line' }).click();

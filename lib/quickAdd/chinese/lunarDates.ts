@@ -5,7 +5,7 @@ import type { LocalDate } from '@/types/dates';
 import { FESTIVALS } from '../common/festivals';
 import { createMatcher, createWordTable, joinWords, type MatchGroups } from '../createMatcher';
 import { extendSchedule, selectLunarDay } from '../dateValues';
-import { readYear, YEAR } from './calendarDates';
+import { readYear, YEAR } from './dates';
 import { NUMBER, NUMBER_START, parseChineseNumber } from './numbers';
 
 const MONTH_NAMES = createWordTable({ 正: 1, 冬: 11, 腊: 12 });

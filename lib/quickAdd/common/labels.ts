@@ -46,27 +46,28 @@ function findBoundary(run: string, pattern: RegExp): number | undefined {
 	return undefined;
 }
 
-function guessTag(run: string, isSetApart: boolean): string {
+function inferTag(run: string, isSpaceDelimited: boolean): string {
 	const timeIndex = run.length > 4 ? findBoundary(run, TIME_WORD_PATTERN) : undefined;
-	if (timeIndex === undefined && isSetApart) return run;
+	if (timeIndex === undefined && isSpaceDelimited) return run;
 	return run.slice(0, timeIndex ?? findBoundary(run, BOUNDARY_PATTERN));
 }
 
-function guessPerson(run: string, isSetApart: boolean): string {
+function inferPerson(run: string, isSpaceDelimited: boolean): string {
 	const titledName = TITLED_NAME_PATTERN.exec(run)?.[0];
 	if (titledName) return titledName;
 	if (run.length <= MAX_PERSON_LENGTH || run.includes('·')) return run;
 	const boundaryIndex = findBoundary(run, BOUNDARY_PATTERN) ?? run.length;
-	if (isSetApart && boundaryIndex === run.length) return run;
+	if (isSpaceDelimited && boundaryIndex === run.length) return run;
 	return run.slice(0, boundaryIndex <= MAX_PERSON_LENGTH ? boundaryIndex : MIN_NAME_LENGTH);
 }
 
 /** Chinese has no spaces, so a name ends at a known label, else before the first time or verb. */
-function findChineseName(run: string, kind: LabelKind, isSetApart: boolean, context: ParseContext): string {
-	const guessedName = kind === 'tag' ? guessTag(run, isSetApart) : guessPerson(run, isSetApart);
+function findChineseName(run: string, kind: LabelKind, isSpaceDelimited: boolean, context: ParseContext): string {
+	const inferredName = kind === 'tag' ? inferTag(run, isSpaceDelimited) : inferPerson(run, isSpaceDelimited);
 	// A space on both sides marks a new name, even one that starts like a known one.
-	const knownNames = isSetApart && guessedName === run ? [] : context.knownLabels?.[kind === 'tag' ? 'tags' : 'people'];
-	return findKnownName(run, context.chosenNames) ?? findKnownName(run, knownNames) ?? guessedName;
+	const knownNames =
+		isSpaceDelimited && inferredName === run ? [] : context.knownLabels?.[kind === 'tag' ? 'tags' : 'people'];
+	return findKnownName(run, context.chosenNames) ?? findKnownName(run, knownNames) ?? inferredName;
 }
 
 /** `#tag` and `@person`. */
@@ -79,14 +80,14 @@ export const matchLabels: Matcher = (text, context) =>
 		if (groups.closing || !HAN_PATTERN.test(run)) return { kind, name: run, start, end };
 
 		const textBefore = text.slice(0, start);
-		const isSetApart =
+		const isSpaceDelimited =
 			end < text.length ? kind === 'tag' || !HAN_PATTERN.test(textBefore.slice(-1)) : /[\s,]$/.test(textBefore);
-		const name = findChineseName(run, kind, isSetApart, context);
-		const isCertain = name === run && (isSetApart || run.length <= MIN_NAME_LENGTH);
+		const name = findChineseName(run, kind, isSpaceDelimited, context);
+		const isUnambiguous = name === run && (isSpaceDelimited || run.length <= MIN_NAME_LENGTH);
 		const alternativeNames = [name.slice(0, -1), run.slice(0, name.length + 1)].filter(
 			other => other && other !== name,
 		);
-		return { kind, name, ...(!isCertain && { alternativeNames }), start, end: start + 1 + name.length };
+		return { kind, name, ...(!isUnambiguous && { alternativeNames }), start, end: start + 1 + name.length };
 	});
 
 /** A name with spaces or symbols: @"Mary Ann". It precedes the literals, which include quoted text. */

@@ -59,10 +59,10 @@ function readRelativeTime(groups: MatchGroups) {
 	const isRange = isBefore && !unit && minuteCount <= 12 && (/^\d/.test(offset) || minuteCount % 5 !== 0);
 	const clock = readClock(groups);
 	if (!clock || isRange || minuteCount >= 60) return null;
-	const isCertain = !isBefore || isFraction || at || unit || meridiem || name;
+	const isUnambiguous = !isBefore || isFraction || at || unit || meridiem || name;
 	return createSchedule({
 		clock: shiftClock(clock, isBefore ? -minuteCount : minuteCount),
-		position: isCertain ? 'anywhere' : 'none',
+		position: isUnambiguous ? 'anywhere' : 'none',
 	});
 }
 

@@ -7,7 +7,7 @@ import { addDuration } from '../durations';
 import { AMOUNT } from './numbers';
 import { CLAUSE_END, createWordMatcher, TASK_VERB, WEEKDAYS, WORKDAY } from './words';
 
-const TIMETABLES = createWordTable({
+const WEEKDAY_SETS = createWordTable({
 	mwf: [1, 3, 5],
 	'm/w/f': [1, 3, 5],
 	tth: [2, 4],
@@ -32,8 +32,8 @@ export const ENGLISH_WEEKDAY_MATCHERS = [
 			position: nextWord ? 'clauseStart' : 'edge',
 		}),
 	),
-	createWordMatcher(`(?<days>${TIMETABLES.pattern})`, ({ days }, { today }) => ({
-		...selectWeekdays(today, TIMETABLES.getValue(days) ?? WORKDAYS),
+	createWordMatcher(`(?<days>${WEEKDAY_SETS.pattern})`, ({ days }, { today }) => ({
+		...selectWeekdays(today, WEEKDAY_SETS.getValue(days) ?? WORKDAYS),
 		repetition: { interval: 1 },
 		position: 'clauseEnd',
 	})),

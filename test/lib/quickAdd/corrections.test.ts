@@ -1,6 +1,5 @@
-import { createDraft, replaceDraftText } from '@/lib/quickAdd/editDraft';
+import { createDraft, replaceDraftText, readDraft } from '@/lib/quickAdd/draft';
 import { parseQuickAddText } from '@/lib/quickAdd/parseQuickAddText';
-import { readDraft } from '@/lib/quickAdd/readDraft';
 
 import { parseFields } from './phrases';
 

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import { MAX_TITLE_LENGTH } from '@/config/limits';
 import { normalizeCardFields } from '@/lib/cards/normalizeCardFields';
+import { getCardFields, getPattern } from '@/lib/quickAdd/draft';
 import { normalizeText } from '@/lib/quickAdd/normalizeText';
 import { parseQuickAddText } from '@/lib/quickAdd/parseQuickAddText';
-import { getCardFields, getPattern } from '@/lib/quickAdd/readDraft';
 import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
 import { setTimeZone } from '@/test/support/timeZones';
 

@@ -9,7 +9,7 @@ async function shareTexts(count, createText = index => `Shared ${index}`) {
 	return app;
 }
 
-test('a typed draft outlasts any number of shares', async () => {
+test('a typed draft is retained after any number of shares', async () => {
 	const app = await shareTexts(MAX_EARLIER_DRAFT_COUNT * 2);
 	expect(getDrafts(app.context).earlier.map(({ text }) => text)).toContain('stamps');
 });
