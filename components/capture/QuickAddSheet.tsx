@@ -11,20 +11,19 @@ import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDictation } from '@/hooks/useDictation';
-import { isValidLocalDate } from '@/lib/dates/localDate';
-import { isValidLocalTime } from '@/lib/dates/localTime';
-import { createDraft } from '@/lib/quickAdd/editDraft';
-import { openDraft, updateDraft } from '@/services/capture/drafts';
+import { useGoBack } from '@/hooks/useGoBack';
 import { type DefaultPlan, useQuickAdd } from '@/hooks/useQuickAdd';
 import { useTranslator } from '@/hooks/useTranslator';
+import { isValidLocalDate } from '@/lib/dates/localDate';
+import { isValidLocalTime } from '@/lib/dates/localTime';
+import { createDraft } from '@/lib/quickAdd/draft';
+import { openDraft, updateDraft } from '@/services/capture/drafts';
 import { selectIsClosed } from '@/store/selectors';
 import { SPACING } from '@/styles/tokens';
 import type { QuickAddDraft } from '@/types/quickAdd';
 
 import { DraftInput } from './DraftInput';
 import { DraftPreview } from './DraftPreview';
-
-import { useGoBack } from '@/hooks/useGoBack';
 
 /** Below this window width, four buttons leave no room for "Add to deck". */
 const MIN_FULL_LABEL_WIDTH = 360;

@@ -63,7 +63,7 @@ const LEAD_IN = joinPatterns(
 /** Chinese has no word boundaries, so these characters are a lead-in only as the whole text before the first phrase. */
 const CHINESE_OPENING = joinPatterns(
 	`[${CHINESE_OPENER_CHARACTERS} ,]+`,
-	`(?=[^${PHRASE_MASK}]*[记忘醒设加])[${CHINESE_REQUEST_CHARACTERS}${CHINESE_CUE_CHARACTERS} ,:]+`,
+	`(?=[^${PHRASE_MASK}]*(?:提醒|[别要]忘|记[得住着一下个]|[设加定]一?[个条]))[${CHINESE_REQUEST_CHARACTERS}${CHINESE_CUE_CHARACTERS} ,:]+`,
 );
 
 /** "Remind me" stays before an unread time, which would otherwise start the title with its preposition. */

@@ -51,7 +51,7 @@ function getGapReplacement(gap: string, previousCharacter = '', nextCharacter = 
 	return /\s/.test(gap) || !HAN_PATTERN.test(previousCharacter + nextCharacter) ? ' ' : '';
 }
 
-/** Returns `text` without `cuts`, the separators and conjunctions that they leave, and a leading "remind me to". */
+/** Returns `text` without `cuts`, the separators and conjunctions that they leave, and a lead-in such as "remind me to". */
 export function buildTitle(text: string, cuts: TitleCut[], hasSchedule: boolean): string {
 	const textWithoutSymbols = maskSpans(
 		text.replace(/[\uE000-\uE00F]/g, ' '),

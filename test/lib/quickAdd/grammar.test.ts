@@ -78,6 +78,8 @@ describe('lead-ins', () => {
 	test.each([
 		['Send a reminder to Bob tomorrow', 'Send a reminder to Bob'],
 		['Make a note of the meter reading tomorrow', 'Make a note of the meter reading'],
+		['设备明天检修', '设备检修'],
+		['日记明天补写', '日记补写'],
 		['明天办事记得带伞', '办事记得带伞'],
 	])('the task in "%s" is not one', (text, title) => {
 		expect(parseFields(text)).toEqual({ title, plannedDate: '2027-01-14' });
