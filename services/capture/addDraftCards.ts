@@ -17,7 +17,7 @@ function readCards(draft: QuickAddDraft, now: Date, options: QuickAddOptions): Q
 	return offeredCards.length > 0 ? offeredCards : [result].filter(card => card.title);
 }
 
-/** Adds the current draft's cards, with one undo, and resolves to their ids. If the write fails, the draft stays. */
+/** Adds the current draft's cards, and resolves to their ids. An undo or a failed write restores the draft. */
 export async function addDraftCards(
 	context: AppContext,
 	options: QuickAddOptions = {},
@@ -40,7 +40,7 @@ export async function addDraftCards(
 
 	// Clearing first lets the user type the next card at once, and leaves a second call nothing to add.
 	updateDraft(context, { text: '' });
-	const outcome = await createCards(context, newCards, { addsToHand });
+	const outcome = await createCards(context, newCards, { addsToHand, onUndo: async () => openDraft(context, draft) });
 	if (!isSuccess(outcome)) {
 		openDraft(context, draft);
 		return [];

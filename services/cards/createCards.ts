@@ -11,6 +11,7 @@ import { type ActionResult, runAction } from '@/services/actions/runAction';
 import type { AppContext } from '@/services/app/AppContext';
 import type { CardFields, CardSource } from '@/types/card';
 import type { RecurrencePattern } from '@/types/recurrence';
+import type { ToastContent } from '@/types/toast';
 
 interface NewCard extends Partial<CardFields> {
 	title: string;
@@ -31,7 +32,7 @@ function insertCard(draft: Draft, { pattern, ...fields }: NewCard): string {
 export function createCards(
 	context: AppContext,
 	newCards: NewCard[],
-	{ addsToHand = false } = {},
+	{ addsToHand = false, onUndo }: { addsToHand?: boolean } & Pick<ToastContent, 'onUndo'> = {},
 ): Promise<ActionResult<string[]>> {
 	const describeAction = describeCardAction(addsToHand ? 'addedToHand' : 'added');
 	return runAction(
@@ -45,6 +46,6 @@ export function createCards(
 			}
 			return cardIds;
 		},
-		{ describeForUndo: () => (newCards[0] ? describeAction(newCards[0], newCards.length) : null) },
+		{ describeForUndo: () => (newCards[0] ? { ...describeAction(newCards[0], newCards.length), onUndo } : null) },
 	);
 }

@@ -185,6 +185,25 @@ test('undo deletes an added card', async () => {
 	expect((await app.readRows()).cards).toEqual([]);
 });
 
+test('undo restores the typed text', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Buy stamps tomorrow');
+	await addCard(app);
+	await pressButton('Undo');
+	await app.waitUntilIdle();
+	expect(getInput()).toHaveDisplayValue('Buy stamps tomorrow');
+});
+
+test('undo keeps the text typed since as a draft', async () => {
+	const app = await renderApp({ path: '/add' });
+	await enterText('Buy stamps');
+	await addCard(app);
+	await enterText('Oil the hinges');
+	await pressButton('Undo');
+	await app.waitUntilIdle();
+	expect(screen.getByRole('button', { name: 'Draft: Oil the hinges' })).toBeOnTheScreen();
+});
+
 test('Clear can be undone', async () => {
 	await renderApp({ path: '/add' });
 	await enterText('Buy stamps');

@@ -61,6 +61,24 @@ test('the last card of a long list can be scrolled into view', async ({ app, pag
 	await expect(page.getByRole('button', { name: 'Add 40 cards' })).toBeInViewport();
 });
 
+test('removing the time chip keeps the repeat', async ({ app, page }) => {
+	await app.open({ path: '/add' });
+	await getInput(page).fill('Gym every Monday at 7am');
+	await page.getByRole('button', { name: 'Remove 07:00' }).click();
+
+	await expect(page.getByRole('group', { name: 'Card title: Gym at 7am' })).toBeVisible();
+	await expect(page.getByRole('button', { name: 'Remove Every Monday' })).toBeVisible();
+});
+
+test('a removed date is read again after the whole text is replaced', async ({ app, page }) => {
+	await app.open({ path: '/add' });
+	await getInput(page).fill('Watch the sunrise tomorrow');
+	await page.getByRole('button', { name: 'Remove Tomorrow' }).click();
+	await getInput(page).fill('Call Mum tomorrow');
+
+	await expect(page.getByRole('button', { name: 'Remove Tomorrow' })).toBeVisible();
+});
+
 test('pinyin composition is not interrupted by the preview', async ({ app, page }) => {
 	await app.open({ path: '/add' });
 	await getInput(page).fill('明天');
