@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCardFilter } from '@/hooks/useCardFilter';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import {
@@ -16,6 +17,7 @@ import {
 import type { Holiday, HolidaysByDate } from '@/lib/calendar/holidays';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { getDayOfMonth } from '@/lib/dates/localMonth';
+import { isFilterActive } from '@/lib/deck/cardFilter';
 import type { ColorName } from '@/styles/palettes';
 import { SHAPES } from '@/styles/shapes';
 import { SIZES, SPACING } from '@/styles/tokens';
@@ -178,6 +180,7 @@ export function EmptyDatesRow({ row, holidays, dropDate }: EmptyDatesRowProps) {
 	const { colors } = useTheme();
 	const { t, today, formatLongDate, formatWeekdayName } = useFormatter();
 	const { addCard } = useCalendarActions();
+	const isFiltered = isFilterActive(useCardFilter());
 
 	function renderDate(date: LocalDate, index: number) {
 		const holiday = holidays.get(date);
@@ -208,7 +211,7 @@ export function EmptyDatesRow({ row, holidays, dropDate }: EmptyDatesRowProps) {
 		<View testID="agenda-row" style={styles.firstRow}>
 			<View style={[styles.gutter, styles.emptyLabel]}>
 				<Text variant="labelTiny" size={10} color="textMuted" maxFontSizeMultiplier={1}>
-					{t('calendar.agenda.free')}
+					{t(isFiltered ? 'calendar.agenda.noMatches' : 'calendar.agenda.free')}
 				</Text>
 			</View>
 			<View style={[styles.emptyDates, { borderColor: colors.surfaceLow }]}>{row.dates.map(renderDate)}</View>

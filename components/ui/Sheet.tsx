@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
 	title: { minHeight: SIZES.segment, justifyContent: 'center', paddingHorizontal: SPACING.groupGap },
 	remarks: {
 		gap: SPACING.segmentGap,
-		paddingTop: SPACING.rowGap,
+		paddingTop: SPACING.groupGap,
 		paddingHorizontal: SPACING.groupGap,
 		paddingBottom: SPACING.groupGap,
 	},

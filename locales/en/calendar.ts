@@ -31,6 +31,7 @@ export const calendar = {
 	agenda: {
 		due: 'Due',
 		free: 'Free',
+		noMatches: 'No matches',
 		dayWithLoad: '{{dayLabel}}, about {{load}}',
 		continue: 'Show {{month}} and later',
 		empty: { title: 'Wide open', message: 'Cards with a plan or a deadline line up here, day by day.' },

@@ -33,6 +33,7 @@ export const calendar: typeof english = {
 	agenda: {
 		due: '截止',
 		free: '空闲',
+		noMatches: '没有匹配',
 		dayWithLoad: '{{dayLabel}}，约 {{load}}',
 		continue: '查看{{month}}及以后',
 		empty: { title: '暂无安排', message: '有计划或截止日期的卡片，会按天排在这里。' },
