@@ -80,6 +80,7 @@ const config: ExpoConfig = {
 		permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
 	},
 	extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+	experiments: { reactCompiler: true },
 	plugins: [
 		// Mods run in reverse order, so the privacy plugins come first to see what the others add.
 		'./plugins/withIosPrivacy',

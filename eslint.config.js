@@ -96,6 +96,8 @@ module.exports = defineConfig([
 					alphabetize: { order: 'asc', caseInsensitive: true },
 				},
 			],
+			// Reports a component or hook that the React Compiler skips, and that would therefore not be memoized.
+			'react-hooks/todo': 'error',
 			// React Native renders quotes in text as written.
 			'react/no-unescaped-entities': 'off',
 		},

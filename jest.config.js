@@ -22,6 +22,9 @@ const SOURCE_PATTERN = '\\.[jt]sx?$';
 const [babelTransformer, babelOptions] = expoPreset.transform[SOURCE_PATTERN];
 const hermesBabelOptions = { ...babelOptions, caller: { ...babelOptions.caller, engine: 'hermes' } };
 
+// Components are tested as the React Compiler emits them.
+const compilerBabelOptions = { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } };
+
 // Reading a global through Jest's sandbox is slow. Fake timers do not replace an injected `Date`.
 const FREQUENT_GLOBALS = ['Array', 'Date', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Promise', 'Set', 'String'];
 
@@ -46,6 +49,12 @@ module.exports = {
 			...sharedConfig,
 			displayName: 'native',
 			testMatch: REACT_NATIVE_DIRECTORIES.map(directory => `${directory}**/*.test.{ts,tsx}`),
+			transform: {
+				// The compiler would add an import to a component inside `jest.mock`, where Jest forbids it.
+				'\\.test\\.tsx?$': [babelTransformer, babelOptions],
+				...expoPreset.transform,
+				[SOURCE_PATTERN]: [babelTransformer, compilerBabelOptions],
+			},
 			resolver: 'react-native-reanimated/jest/resolver',
 			setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
 		},

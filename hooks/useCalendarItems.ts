@@ -18,26 +18,19 @@ import {
 import type { AppContext } from '@/services/app/AppContext';
 import { readDoneCardsByRange } from '@/services/calendar/readDoneCardsByRange';
 import type { LocalDate } from '@/types/dates';
-import type { Tables } from '@/types/tables';
 
-import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
 import { useCardFilter } from './useCardFilter';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDeferredTables } from './useDeferredTables';
 import { useFirstWeekday } from './useFirstWeekday';
-import { useFocusedTables } from './useFocusedTables';
 
 /** Lets a turned page paint before the next one is rendered. */
 const PRELOAD_DELAY_MS = 200;
 
-function useCalendarTables(): Tables {
-	const { store } = useAppContext();
-	return useFocusedTables() ?? store.getState().tables;
-}
-
 /** Returns a function that gives the filtered open items of a range. Its identity changes with its results. */
 export function useOpenItemsSelector(): (range: DateRange) => ItemsByDate {
-	const tables = useCalendarTables();
+	const tables = useDeferredTables(currentTables => currentTables);
 	const today = useAppStore(state => state.planningDate);
 	const filter = useCardFilter();
 	return useCallback(range => filterItems(getOpenItemsByDate(tables, today, range), filter), [tables, today, filter]);
@@ -45,7 +38,7 @@ export function useOpenItemsSelector(): (range: DateRange) => ItemsByDate {
 
 /** The done cards of the adjacent pages are read ahead, so that a turned page appears whole and renders once. */
 function usePageSelector(mode: GridMode, { start, end }: DateRange): (range: DateRange) => CalendarPage {
-	const tables = useCalendarTables();
+	const tables = useDeferredTables(currentTables => currentTables);
 	const today = useAppStore(state => state.planningDate);
 	const filter = useCardFilter();
 	const readDoneCards = useCallback(

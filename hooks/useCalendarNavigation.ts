@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import {
 	CALENDAR_MODES,
@@ -31,44 +31,31 @@ export function useCalendarNavigation() {
 	const mode = CALENDAR_MODES.find(value => value === modeFlag) ?? 'week';
 	const [position, setPosition] = useState<Position>({ selectedDate: null, scrolledDate: null, resetCount: 0 });
 
-	const selectDate = useCallback(
-		(date: LocalDate) => setPosition(previous => ({ ...previous, selectedDate: date, scrolledDate: null })),
-		[],
-	);
+	const selectDate = (date: LocalDate) =>
+		setPosition(previous => ({ ...previous, selectedDate: date, scrolledDate: null }));
 
-	const setScrolledDate = useCallback(
-		(date: LocalDate | null) =>
-			setPosition(previous => (previous.scrolledDate === date ? previous : { ...previous, scrolledDate: date })),
-		[],
-	);
+	const setScrolledDate = (date: LocalDate | null) =>
+		setPosition(previous => (previous.scrolledDate === date ? previous : { ...previous, scrolledDate: date }));
 
-	const goToToday = useCallback(
-		() => setPosition(({ resetCount }) => ({ selectedDate: null, scrolledDate: null, resetCount: resetCount + 1 })),
-		[],
-	);
+	const goToToday = () =>
+		setPosition(({ resetCount }) => ({ selectedDate: null, scrolledDate: null, resetCount: resetCount + 1 }));
 
-	const turnPage = useCallback(
-		(direction: PageDirection) =>
-			setPosition(({ selectedDate, scrolledDate, resetCount }) => ({
-				selectedDate: getAdjacentPageDate(mode, scrolledDate ?? selectedDate ?? today, direction, today),
-				scrolledDate: null,
-				resetCount: mode === 'agenda' ? resetCount + 1 : resetCount,
-			})),
-		[mode, today],
-	);
+	const turnPage = (direction: PageDirection) =>
+		setPosition(({ selectedDate, scrolledDate, resetCount }) => ({
+			selectedDate: getAdjacentPageDate(mode, scrolledDate ?? selectedDate ?? today, direction, today),
+			scrolledDate: null,
+			resetCount: mode === 'agenda' ? resetCount + 1 : resetCount,
+		}));
 
-	const changeMode = useCallback(
-		(nextMode: CalendarMode) => {
-			if (nextMode === mode) return;
-			setPosition(({ selectedDate, scrolledDate, resetCount }) => ({
-				selectedDate: scrolledDate ?? selectedDate,
-				scrolledDate: null,
-				resetCount,
-			}));
-			void setFlag(context, CALENDAR_MODE_FLAG, nextMode);
-		},
-		[context, mode],
-	);
+	function changeMode(nextMode: CalendarMode) {
+		if (nextMode === mode) return;
+		setPosition(({ selectedDate, scrolledDate, resetCount }) => ({
+			selectedDate: scrolledDate ?? selectedDate,
+			scrolledDate: null,
+			resetCount,
+		}));
+		void setFlag(context, CALENDAR_MODE_FLAG, nextMode);
+	}
 
 	const selectedDate = position.selectedDate ?? today;
 	return {

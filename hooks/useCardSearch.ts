@@ -16,8 +16,8 @@ const DONE_PAGE_SIZE = 30;
 export function useCardSearch(query: string) {
 	const words = useMemo(() => parseSearchWords(query), [query]);
 	const allOpenCards = useTables(listOpenCards);
-	const openCards = useMemo(() => rankCards(filterCards(allOpenCards, words), words), [allOpenCards, words]);
-	const labelCounts = useMemo(() => countLabels(openCards, words.at(-1)), [openCards, words]);
+	const openCards = rankCards(filterCards(allOpenCards, words), words);
+	const labelCounts = countLabels(openCards, words.at(-1));
 
 	const [page, setPage] = useState({ query, limit: DONE_PAGE_SIZE });
 	const limit = page.query === query ? page.limit : DONE_PAGE_SIZE;
@@ -28,7 +28,7 @@ export function useCardSearch(query: string) {
 		),
 	);
 	// Until the database answers, the previous result stays, without the cards that no longer belong in it.
-	const doneCards = useMemo(() => filterCards(doneResult?.cards ?? [], words), [doneResult, words]);
+	const doneCards = filterCards(doneResult?.cards ?? [], words);
 
 	function loadMoreDoneCards() {
 		if (doneCards.length === limit) setPage({ query, limit: limit * 2 });

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { type Bucket, BUCKETS } from '@/lib/deck/groupDeckCards';
 import { setFlag } from '@/services/app/flags';
 
@@ -12,7 +10,7 @@ const FLAG_NAME = 'collapsedBuckets';
 export function useCollapsedBuckets() {
 	const context = useAppContext();
 	const flag = useAppStore(state => state.flags[FLAG_NAME] ?? '');
-	const collapsedBuckets = useMemo(() => BUCKETS.filter(bucket => flag.split(',').includes(bucket)), [flag]);
+	const collapsedBuckets = BUCKETS.filter(bucket => flag.split(',').includes(bucket));
 
 	function toggleBucket(toggledBucket: Bucket) {
 		const buckets = BUCKETS.filter(bucket => collapsedBuckets.includes(bucket) !== (bucket === toggledBucket));

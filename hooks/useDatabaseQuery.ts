@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { i18n } from '@/locales/i18n';
@@ -6,7 +7,7 @@ import type { AppContext } from '@/services/app/AppContext';
 import { recordError } from '@/services/app/errorLog';
 
 import { useAppContext } from './useAppContext';
-import { useFocusedTables } from './useFocusedTables';
+import { useAppStore } from './useAppStore';
 
 /**
  * Runs `query` whenever it changes and after every write, while the screen is focused. It returns undefined until
@@ -14,7 +15,8 @@ import { useFocusedTables } from './useFocusedTables';
  */
 export function useDatabaseQuery<Result>(query: (context: AppContext) => Promise<Result>): Result | undefined {
 	const context = useAppContext();
-	const focusedTables = useFocusedTables();
+	const isFocused = useIsFocused();
+	const focusedTables = useAppStore(state => (isFocused ? state.tables : null));
 	const [result, setResult] = useState<Result>();
 
 	useEffect(() => {

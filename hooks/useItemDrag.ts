@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState } from 'react';
+import { createContext, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -87,16 +87,13 @@ export function useItemDrag({ getSourceTop, onStart, findDropPlan }: ItemDragOpt
 	});
 
 	const draggedItemKey = source?.itemKey ?? null;
-	const handle = useMemo<DragHandle>(
-		() => ({
-			draggedItemKey,
-			pressItem: item => pressedSource.set(item.isMovable ? createDragSource(item) : null),
-			releaseItem: item => {
-				if (pressedSource.get()?.itemKey === item.key) pressedSource.set(null);
-			},
-		}),
-		[draggedItemKey, pressedSource],
-	);
+	const handle: DragHandle = {
+		draggedItemKey,
+		pressItem: item => pressedSource.set(item.isMovable ? createDragSource(item) : null),
+		releaseItem: item => {
+			if (pressedSource.get()?.itemKey === item.key) pressedSource.set(null);
+		},
+	};
 
 	return { gesture, handle, motion, source };
 }

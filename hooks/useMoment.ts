@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { createLocalDateTime, createMoment } from '@/lib/dates/localTime';
 import type { Moment } from '@/types/dates';
 
@@ -9,5 +7,5 @@ import { useAppStore } from './useAppStore';
 export function useMoment(): Moment {
 	const dateTime = useAppStore(state => createLocalDateTime(state.calendarDate, state.time));
 	const dayStartTime = useAppStore(state => state.tables.settings.dayStartTime);
-	return useMemo(() => createMoment(new Date(dateTime), dayStartTime), [dateTime, dayStartTime]);
+	return createMoment(new Date(dateTime), dayStartTime);
 }

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useCallback } from 'react';
 
 import { FOCUS_ROUTE } from '@/config/focus';
 import { findActiveSession } from '@/lib/focus/sessionState';
@@ -10,12 +9,9 @@ import { useAppContext } from './useAppContext';
 export function useOpenFocus(): (cardId: string) => void {
 	const router = useRouter();
 	const { store } = useAppContext();
-	return useCallback(
-		cardId => {
-			// The parameter requests a new session; without it the screen shows the current one.
-			const hasSession = findActiveSession(store.getState().tables)?.cardId === cardId;
-			router.navigate({ pathname: FOCUS_ROUTE, params: hasSession ? {} : { cardId } });
-		},
-		[router, store],
-	);
+	return cardId => {
+		// The parameter requests a new session; without it the screen shows the current one.
+		const hasSession = findActiveSession(store.getState().tables)?.cardId === cardId;
+		router.navigate({ pathname: FOCUS_ROUTE, params: hasSession ? {} : { cardId } });
+	};
 }

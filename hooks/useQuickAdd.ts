@@ -14,6 +14,7 @@ import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
 import { useDeferredTables } from './useDeferredTables';
 import { useFormatter } from './useFormatter';
+import { useNow } from './useNow';
 
 export type DefaultPlan = Pick<QuickAddOptions, 'defaultDate' | 'defaultTime'>;
 export type QuickAdd = ReturnType<typeof useQuickAdd>;
@@ -42,15 +43,13 @@ export function useQuickAdd(initialPlan: DefaultPlan) {
 	const storedDrafts = useAppStore(state => state.flags[QUICK_ADD_DRAFT_FLAG]);
 	const dayStartTime = useAppStore(state => selectSettings(state).dayStartTime);
 	const knownLabels = useDeferredTables(listKnownLabels);
-	// "In 30 min" moves with the clock.
-	useAppStore(state => state.time);
+	const now = useNow();
 	const [defaultPlan, setDefaultPlan] = useState(initialPlan);
 	useParserWarmUp();
 
 	const { current: draft, earlier: earlierDrafts } = useMemo(() => parseDrafts(storedDrafts), [storedDrafts]);
 	const lines = useMemo(() => listLines(draft.text), [draft.text]);
 	const options = { ...defaultPlan, isDayFirst: isDayFirstLocale(locale), dayStartTime, knownLabels };
-	const now = context.adapters.clock.getNow();
 	const result = readDraft(draft, now, options);
 	const isCardPerLine = draft.isCardPerLine && lines.length > 1;
 	const acceptedOffers = isCardPerLine ? [] : listAcceptedOffers(draft, result);

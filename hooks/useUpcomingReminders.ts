@@ -4,14 +4,13 @@ import { CLOSING_HISTORY_FLAG, parseClosingHistory } from '@/services/reminders/
 import { selectSettings } from '@/store/selectors';
 import type { Frequency } from '@/types/recurrence';
 
-import { useAdapters } from './useAdapters';
 import { useAppStore } from './useAppStore';
 import { useMoment } from './useMoment';
+import { useNow } from './useNow';
 
 export function useClosingHistory(): ClosingHistory {
 	const flagValue = useAppStore(state => state.flags[CLOSING_HISTORY_FLAG]);
-	const { clock } = useAdapters();
-	return parseClosingHistory(flagValue, useAppStore(selectSettings), clock.getNow().getTime());
+	return parseClosingHistory(flagValue, useAppStore(selectSettings), useNow().getTime());
 }
 
 /** Returns the upcoming reminders of an open card with `schedule`, earliest first. */

@@ -1,6 +1,6 @@
 // Fails when a worklet calls a function that is not one. Such a call throws on a phone's UI thread, but works in the
 // browser and in Jest, which have one thread. The Babel plugin of react-native-worklets decides what is a worklet.
-import { parseSync, transformFileSync, traverse, types } from '@babel/core';
+import { type NodePath, parseSync, transformFileSync, traverse, types } from '@babel/core';
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -13,8 +13,21 @@ const WORKLET_FILE_PATTERN = /'worklet'|react-native-(reanimated|worklets|gestur
 const UI_THREAD_PACKAGES = ['react-native-reanimated', 'react-native-worklets', 'react-native-gesture-handler'];
 const SHARED_VALUE_METHODS = ['get', 'set', 'modify'];
 
+function isWorkletFactoryCall(node: types.Node | null | undefined): boolean {
+	if (!types.isCallExpression(node) || !types.isFunctionExpression(node.callee)) return false;
+	return node.callee.id?.name.endsWith('Factory') ?? false;
+}
+
+/** The React Compiler declares a function as `const name = t0`, after it has assigned that function to `t0`. */
+function isCachedWorklet(init: types.Node | null | undefined, scope: NodePath['scope']): boolean {
+	const assignments = types.isIdentifier(init) ? (scope.getBinding(init.name)?.constantViolations ?? []) : [];
+	return assignments.some(({ node }) => types.isAssignmentExpression(node) && isWorkletFactoryCall(node.right));
+}
+
 function compileFile(filePath: string) {
-	const options = { presets: ['@babel/preset-typescript'], plugins: ['react-native-worklets/plugin'] };
+	// The React Compiler runs first, as in a build. It can move a callback out of a worklet.
+	const plugins = ['babel-plugin-react-compiler', 'react-native-worklets/plugin'];
+	const options = { presets: ['@babel/preset-typescript'], plugins };
 	const ast = transformFileSync(filePath, { ...options, configFile: false, ast: true })?.ast;
 	assert.ok(ast);
 	const workletSources: string[] = [];
@@ -25,13 +38,13 @@ function compileFile(filePath: string) {
 			for (const { local } of node.specifiers) importSources.set(local.name, node.source.value);
 		},
 		// The plugin emits `const _worklet_1_init_data = { code }`, and passes that to a factory in the function's place.
-		VariableDeclarator({ node: { id, init } }) {
+		VariableDeclarator({ node: { id, init }, scope }) {
 			if (!types.isIdentifier(id)) return;
 			if (id.name.endsWith('_init_data') && types.isObjectExpression(init)) {
 				const [code] = init.properties;
 				if (types.isObjectProperty(code) && types.isStringLiteral(code.value)) workletSources.push(code.value.value);
-			} else if (types.isCallExpression(init) && types.isFunctionExpression(init.callee)) {
-				if (init.callee.id?.name.endsWith('Factory')) workletNames.add(id.name);
+			} else if (isWorkletFactoryCall(init) || isCachedWorklet(init, scope)) {
+				workletNames.add(id.name);
 			}
 		},
 	});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp, type SharedValue, useFrameCallback } from 'react-native-reanimated';
@@ -89,7 +89,7 @@ interface AgendaViewProps {
 }
 
 /** The open cards of a year from `startDate`, by date. Dragging a card to another date keeps its time. */
-export const AgendaView = memo(function AgendaView({ startDate, holidays, onScrollToDate }: AgendaViewProps) {
+export function AgendaView({ startDate, holidays, onScrollToDate }: AgendaViewProps) {
 	const { t, formatMonthYear } = useFormatter();
 	const { selectDate } = useCalendarActions();
 	const listRef = useRef<FlashListRef<AgendaRow>>(null);
@@ -194,7 +194,7 @@ export const AgendaView = memo(function AgendaView({ startDate, holidays, onScro
 			</View>
 		</GestureDetector>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	// The first row of a date has its own top padding.

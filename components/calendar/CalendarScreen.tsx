@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { FilterBar } from '@/components/labels/FilterBar';
 import { useAnnouncement } from '@/components/ui/announcements';
@@ -48,16 +48,13 @@ export function CalendarScreen() {
 	const { state: holidayState } = useHolidays(getHolidayRange(selectedDate), holidaysOn);
 	const holidays = holidayState.status === 'ready' ? holidayState.holidays : NO_HOLIDAYS;
 
-	const actions = useMemo<CalendarActions>(
-		() => ({
-			openCard: card => router.push({ pathname: '/card/[id]', params: { id: card.id } }),
-			addCard: (date, time) => router.push({ pathname: '/add', params: time ? { date, time } : { date } }),
-			moveCard: setCardToMove,
-			selectDate,
-			openDay: setSheetDate,
-		}),
-		[router, selectDate],
-	);
+	const actions: CalendarActions = {
+		openCard: card => router.push({ pathname: '/card/[id]', params: { id: card.id } }),
+		addCard: (date, time) => router.push({ pathname: '/add', params: time ? { date, time } : { date } }),
+		moveCard: setCardToMove,
+		selectDate,
+		openDay: setSheetDate,
+	};
 
 	return (
 		<Screen isTab>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -33,7 +32,7 @@ interface CalendarToolbarProps {
 	onGoToToday: () => void;
 }
 
-export const CalendarToolbar = memo(function CalendarToolbar(props: CalendarToolbarProps) {
+export function CalendarToolbar(props: CalendarToolbarProps) {
 	const { mode, onChangeMode, onTurnPage, onGoToToday } = props;
 	const { t } = useFormatter();
 	return (
@@ -69,7 +68,7 @@ export const CalendarToolbar = memo(function CalendarToolbar(props: CalendarTool
 			/>
 		</SegmentBar>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	square: { flexGrow: 0, flexBasis: 'auto', width: SIZES.touchTarget },

@@ -26,17 +26,19 @@ interface DragPreviewProps extends DragEdgeOptions {
 	pageStart: LocalDate;
 }
 
+function isSameTarget(first: DropTarget | null, second: DropTarget | null): boolean {
+	'worklet';
+	if (first === null || second === null) return first === second;
+	return first.dayIndex === second.dayIndex && first.area === second.area && first.minuteOfDay === second.minuteOfDay;
+}
+
 /** The only part of a drag that React renders, and only when the target slot changes. */
 function TargetLabel({ target, source, pageStart }: DragPreviewProps & { target: DerivedValue<DropTarget | null> }) {
 	const [shownTarget, setShownTarget] = useState<DropTarget | null>();
 	useAnimatedReaction(
 		() => target.get(),
 		(current, previous) => {
-			const isSame =
-				current?.dayIndex === previous?.dayIndex &&
-				current?.area === previous?.area &&
-				current?.minuteOfDay === previous?.minuteOfDay;
-			if (!isSame) scheduleOnRN(setShownTarget, current);
+			if (!isSameTarget(current, previous)) scheduleOnRN(setShownTarget, current);
 		},
 	);
 	if (shownTarget === undefined) return null;

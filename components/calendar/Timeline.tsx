@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 
@@ -20,7 +20,7 @@ const INITIAL_NOW_OFFSET = 2 * HOUR_HEIGHT;
 const NOW_DOT_SIZE = 10;
 const HOUR_LABEL_HEIGHT = 14;
 
-const HourLines = memo(function HourLines({ gutterWidth }: { gutterWidth: number }) {
+function HourLines({ gutterWidth }: { gutterWidth: number }) {
 	const { colors } = useTheme();
 	const { locale, formatHour } = useFormatter();
 	return HOURS.map(hour => (
@@ -37,7 +37,7 @@ const HourLines = memo(function HourLines({ gutterWidth }: { gutterWidth: number
 			<View style={[styles.line, { backgroundColor: colors.surfaceLow }]} />
 		</View>
 	));
-});
+}
 
 /** Shown in the week of the calendar date, which is ahead of the planning date until the day starts. */
 function NowLine({ weekStart, columnEdges }: Pick<TimelineProps, 'weekStart' | 'columnEdges'>) {

@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 
 import { useDoubleTapFilter } from '@/components/ui/doubleTap';
@@ -97,13 +97,7 @@ function DaySelector({ date }: { date: LocalDate }) {
 	);
 }
 
-export const TimelineDays = memo(function TimelineDays({
-	page,
-	columns,
-}: {
-	page: CalendarPage;
-	columns: WeekColumns;
-}) {
+export function TimelineDays({ page, columns }: { page: CalendarPage; columns: WeekColumns }) {
 	return (
 		<View style={styles.days}>
 			{[...page.itemsByDate].map(([date, items], dayIndex) => {
@@ -120,7 +114,7 @@ export const TimelineDays = memo(function TimelineDays({
 			})}
 		</View>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	days: { flex: 1, flexDirection: 'row' },

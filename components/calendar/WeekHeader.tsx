@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -120,7 +119,7 @@ interface WeekHeaderProps {
 }
 
 /** The day headings and the all-day row. */
-export const WeekHeader = memo(function WeekHeader({ page, columns, holidays }: WeekHeaderProps) {
+export function WeekHeader({ page, columns, holidays }: WeekHeaderProps) {
 	const { t } = useFormatter();
 	const { lineCount, headingHeight, allDayHeight } = useWeekHeaderLayout(page, holidays);
 	return (
@@ -146,7 +145,7 @@ export const WeekHeader = memo(function WeekHeader({ page, columns, holidays }: 
 			})}
 		</View>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	header: { flexDirection: 'row' },

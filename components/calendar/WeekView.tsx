@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
@@ -40,10 +40,7 @@ export function WeekView({ selectedDate, holidays, onTurnPage }: WeekViewProps) 
 
 	const gutterWidth = locale.uses24HourClock ? GUTTER_WIDTH : TWELVE_HOUR_GUTTER_WIDTHS[locale.language];
 	const selectedIndex = countDaysBetween(page.start, selectedDate);
-	const columns = useMemo<WeekColumns>(
-		() => ({ edges: listColumnEdges(gutterWidth, width, selectedIndex), selectedIndex }),
-		[gutterWidth, width, selectedIndex],
-	);
+	const columns: WeekColumns = { edges: listColumnEdges(gutterWidth, width, selectedIndex), selectedIndex };
 	const { headingHeight, allDayHeight } = useWeekHeaderLayout(page, holidays);
 	const geometry: DragGeometry = {
 		width,

@@ -52,8 +52,9 @@ function SentencePreview({ quickAdd, onChangeText }: SentencePreviewProps) {
 	const context = useAppContext();
 	const { draft, result, acceptedOffers } = quickAdd;
 	// The switch applies to all offered cards, and the latest time of day is the one that closing can affect.
+	const getTime = (card: typeof result) => card.plannedTime ?? '';
 	const latestCard = acceptedOffers.reduce(
-		(latest, card) => ((card.plannedTime ?? '') >= (latest.plannedTime ?? '') ? card : latest),
+		(latest, card) => (getTime(card) >= getTime(latest) ? card : latest),
 		acceptedOffers[0] ?? result,
 	);
 	return (

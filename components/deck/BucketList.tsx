@@ -1,6 +1,6 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SelectableCardRow } from '@/components/selection/SelectableCardRow';
@@ -48,10 +48,7 @@ export function BucketList({ cardsByBucket, selection }: BucketListProps) {
 	const listRef = useRef<FlashListRef<DeckItem>>(null);
 	const [pinnedIndex, setPinnedIndex] = useState(-1);
 	const { collapsedBuckets, toggleBucket } = useCollapsedBuckets();
-	const { items, headerIndexes } = useMemo(
-		() => listDeckItems(cardsByBucket, collapsedBuckets),
-		[cardsByBucket, collapsedBuckets],
-	);
+	const { items, headerIndexes } = listDeckItems(cardsByBucket, collapsedBuckets);
 
 	function renderHeader(bucket: Bucket, index: number, isPinned: boolean) {
 		function toggleExpanded() {

@@ -1,5 +1,5 @@
 import { useNavigation, useRouter } from 'expo-router';
-import { useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { FilterBar } from '@/components/labels/FilterBar';
 import { SelectionBar } from '@/components/selection/SelectionBar';
@@ -70,8 +70,8 @@ export function DeckScreen() {
 	const navigation = useNavigation();
 	const filter = useCardFilter();
 	const allCardsByBucket = useDeferredTables(groupDeckCards);
-	const cardsByBucket = useMemo(() => filterBuckets(allCardsByBucket, filter), [allCardsByBucket, filter]);
-	const cards = useMemo(() => listBucketCards(cardsByBucket), [cardsByBucket]);
+	const cardsByBucket = filterBuckets(allCardsByBucket, filter);
+	const cards = listBucketCards(cardsByBucket);
 	const selection = useCardSelection(cards);
 	const cardCount = BUCKETS.reduce((sum, bucket) => sum + allCardsByBucket[bucket].length, 0);
 

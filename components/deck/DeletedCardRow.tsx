@@ -4,6 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useNow } from '@/hooks/useNow';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isTemplate } from '@/lib/cards/cardState';
 import { countRetentionDaysLeft } from '@/lib/cards/retention';
@@ -33,7 +34,7 @@ export function DeletedCardRow({ card, onPurge }: { card: Card; onPurge: () => v
 	const t = useTranslator();
 	const context = useAppContext();
 	const { formatDate } = useFormatter();
-	const dayCount = countRetentionDaysLeft(card.burnedAt ?? card.updatedAt, context.adapters.clock.getNow());
+	const dayCount = countRetentionDaysLeft(card.burnedAt ?? card.updatedAt, useNow());
 	const occurrenceText = card.occurrenceDate === null ? '' : formatDate(card.occurrenceDate);
 	return (
 		<CardRow

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SelectableCardRow } from '@/components/selection/SelectableCardRow';
@@ -20,7 +19,7 @@ export function SnoozedCardsScreen() {
 	const context = useAppContext();
 	const { formatDate, today } = useFormatter();
 	const tables = useAppStore(state => state.tables);
-	const cards = useMemo(() => listSnoozedCards(tables, today), [tables, today]);
+	const cards = listSnoozedCards(tables, today);
 	const selection = useCardSelection(cards);
 
 	function renderRow(card: Card) {

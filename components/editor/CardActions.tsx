@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DeleteScopeDialog } from '@/components/series/ScopeDialogs';
@@ -22,7 +22,7 @@ import { SPACING } from '@/styles/tokens';
 import type { Card } from '@/types/card';
 import type { DeleteScope } from '@/types/recurrence';
 
-export const CardActions = memo(function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm }) {
+export function CardActions({ card, cardForm }: { card: Card; cardForm: CardForm }) {
 	const t = useTranslator();
 	const context = useAppContext();
 	const goBack = useGoBack();
@@ -119,7 +119,7 @@ export const CardActions = memo(function CardActions({ card, cardForm }: { card:
 			{openSheet === 'deleteScope' && <DeleteScopeDialog onSelect={deleteInScope} onClose={() => setOpenSheet(null)} />}
 		</View>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	actions: { gap: SPACING.segmentGap },

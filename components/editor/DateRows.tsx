@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
@@ -64,7 +64,7 @@ function DateTimeRow(props: DateTimeRowProps) {
 	);
 }
 
-export const DateRows = memo(function DateRows({ control, onChange }: FieldProps) {
+export function DateRows({ control, onChange }: FieldProps) {
 	const t = useTranslator();
 	const { today, formatDateTime } = useFormatter();
 	const [plannedDate, plannedTime, dueAt, isDueAllDay] = useWatch({
@@ -103,4 +103,4 @@ export const DateRows = memo(function DateRows({ control, onChange }: FieldProps
 			/>
 		</>
 	);
-});
+}

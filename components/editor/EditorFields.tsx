@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,7 +49,7 @@ interface EditorFieldsProps {
 	cardForm: CardForm;
 }
 
-export const EditorFields = memo(function EditorFields({ card, steps, cardForm }: EditorFieldsProps) {
+export function EditorFields({ card, steps, cardForm }: EditorFieldsProps) {
 	const { colors } = useTheme();
 	const context = useAppContext();
 	const { form, saveForm, changeFields } = cardForm;
@@ -93,7 +93,7 @@ export const EditorFields = memo(function EditorFields({ card, steps, cardForm }
 			{isSplitting && <SplitSheet card={card} onClose={() => setIsSplitting(false)} />}
 		</ScreenScrollView>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	card: {

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { NumberWheelSheet } from '@/components/ui/NumberWheelSheet';
@@ -12,7 +12,7 @@ import { listDurations } from '@/lib/format/wheelValues';
 
 const ESTIMATE_MINUTES = listDurations(1, MAX_ESTIMATE_MIN);
 
-export const EstimateRow = memo(function EstimateRow({ control, onChange }: FieldProps) {
+export function EstimateRow({ control, onChange }: FieldProps) {
 	const t = useTranslator();
 	const { formatDuration } = useFormatter();
 	const estimateMin = useWatch({ control, name: 'estimateMin' });
@@ -44,4 +44,4 @@ export const EstimateRow = memo(function EstimateRow({ control, onChange }: Fiel
 			)}
 		</>
 	);
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { SPACING } from '@/styles/tokens';
 
 import { LABEL_KINDS, type LabelKind, LabelSheet } from './LabelSheet';
 
-export const LabelRow = memo(function LabelRow({ name, control, onChange }: FieldProps & { name: LabelKind }) {
+export function LabelRow({ name, control, onChange }: FieldProps & { name: LabelKind }) {
 	const t = useTranslator();
 	const labels = useWatch({ control, name });
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -41,7 +41,7 @@ export const LabelRow = memo(function LabelRow({ name, control, onChange }: Fiel
 			)}
 		</>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.segmentGap },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { PRIORITY_LABEL_KEYS, PriorityDots } from '@/components/ui/PriorityDots';
@@ -9,7 +8,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { PRIORITY_COLORS } from '@/styles/palettes';
 import { PRIORITIES } from '@/types/card';
 
-export const PriorityBar = memo(function PriorityBar({ control, onChange }: FieldProps) {
+export function PriorityBar({ control, onChange }: FieldProps) {
 	const t = useTranslator();
 	const selectedPriority = useWatch({ control, name: 'priority' });
 	return (
@@ -34,4 +33,4 @@ export const PriorityBar = memo(function PriorityBar({ control, onChange }: Fiel
 			})}
 		</SegmentBar>
 	);
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Note } from '@/components/ui/Note';
@@ -17,7 +16,7 @@ const LONG_TITLE_LENGTH = 60;
 const LONG_TITLE_SIZE = 19;
 
 /** The card in focus, with its steps. It scrolls when they would crowd the ring. */
-export const FocusCard = memo(function FocusCard({ cardId }: { cardId: string }) {
+export function FocusCard({ cardId }: { cardId: string }) {
 	const t = useTranslator();
 	const context = useAppContext();
 	const { colors } = useTheme();
@@ -57,7 +56,7 @@ export const FocusCard = memo(function FocusCard({ cardId }: { cardId: string })
 			contentContainerStyle={styles.content}
 		/>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	card: { ...SHAPES.roundTop, flexGrow: 0, flexShrink: 0 },

@@ -95,7 +95,7 @@ export function LocationForm({ card }: { card: Card }) {
 				<Section title={t('location.radius')}>
 					<SegmentedChoice
 						label={t('location.radius')}
-						choices={RADIUS_CHOICES_M.map(value => ({ value, label: formatRadius(value) }))}
+						choices={RADIUS_CHOICES_M.map(value => ({ value, label: formatRadius(value, t) }))}
 						value={radiusM}
 						onSelect={value => setValue('radiusM', value, { shouldDirty: true })}
 					/>

@@ -48,7 +48,7 @@ export function PinSelector(props: Pick<LocationMapProps, 'pin' | 'radiusM' | 'o
 				)}
 				<View style={[styles.caption, SHAPES.chip, isMapShown && { backgroundColor: colors.surfaceLow }]}>
 					<Text variant="labelSmall" color="textMuted">
-						{pin ? formatRadius(radiusM) : emptyCaption}
+						{pin ? formatRadius(radiusM, t) : emptyCaption}
 					</Text>
 				</View>
 			</View>

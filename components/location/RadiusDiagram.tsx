@@ -22,7 +22,7 @@ export function RadiusDiagram({ radiusM, hasPin }: { radiusM: number; hasPin: bo
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const color = hasPin ? 'actionPrimary' : 'textMuted';
-	const label = hasPin ? t('location.diagram', { radius: formatRadius(radiusM) }) : t('location.noPin');
+	const label = hasPin ? t('location.diagram', { radius: formatRadius(radiusM, t) }) : t('location.noPin');
 	return (
 		<View accessible role="img" aria-label={label} style={styles.diagram}>
 			<Svg viewBox="-50 -50 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -33,11 +32,8 @@ export function YearView({ review, onChangeYear }: YearViewProps) {
 	const yearEnd = createLocalDate(year, 12, 31);
 	const { doneCount, focusMinutes } = summarizeActivity(activity, yearStart, yearEnd);
 
-	const openMonth = useCallback(
-		(month: LocalDate) =>
-			router.navigate({ pathname: '/history', params: { date: getInitialDate(activity, month, today) } }),
-		[router, activity, today],
-	);
+	const openMonth = (month: LocalDate) =>
+		router.navigate({ pathname: '/history', params: { date: getInitialDate(activity, month, today) } });
 
 	return (
 		<>

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { CardList } from '@/components/deck/CardList';
@@ -42,16 +42,13 @@ interface SearchResultsProps {
 	onChangeIsSelecting: (isSelecting: boolean) => void;
 }
 
-export const SearchResults = memo(function SearchResults(props: SearchResultsProps) {
+export function SearchResults(props: SearchResultsProps) {
 	const { query, onChangeQuery, onChangeIsSelecting } = props;
 	const t = useTranslator();
 	const { words, openCards, doneCards, labelCounts, isLoading, loadMoreDoneCards } = useCardSearch(query);
 	const selection = useCardSelection(openCards);
 	const isSelecting = selection.isActive;
-	const items = useMemo(
-		() => listSectionItems('open', openCards).concat(listSectionItems('done', isSelecting ? [] : doneCards)),
-		[openCards, doneCards, isSelecting],
-	);
+	const items = listSectionItems('open', openCards).concat(listSectionItems('done', isSelecting ? [] : doneCards));
 
 	useLayoutEffect(() => {
 		onChangeIsSelecting(isSelecting);
@@ -111,7 +108,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
 			{isSelecting && <SelectionBar selection={selection} />}
 		</HighlightedWordsContext>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	hint: { paddingHorizontal: SPACING.inset, paddingVertical: SPACING.groupGap },

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
@@ -42,13 +42,10 @@ export function useCardSelection(listedCards: readonly Card[]): CardSelection {
 	const clear = () => setSelectedIds(null);
 	useAndroidBackButton(selectedIds !== null && isFocused, clear);
 
-	const toggleCards = useCallback(
-		(cards: readonly Card[]) => {
-			haptics.play('selection');
-			setSelectedIds(currentIds => toggleIds(currentIds, cards));
-		},
-		[haptics],
-	);
+	function toggleCards(cards: readonly Card[]) {
+		haptics.play('selection');
+		setSelectedIds(currentIds => toggleIds(currentIds, cards));
+	}
 
 	return {
 		isActive: selectedIds !== null,

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '@/hooks/useAdapters';
@@ -23,8 +23,8 @@ interface DisplayProviderProps {
 export function DisplayProvider({ locale, today, isNight, children }: DisplayProviderProps) {
 	const { device } = useAdapters();
 	const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
-	const theme = useMemo(() => ({ colors: isNight ? NIGHT_PALETTE : DAY_PALETTE, isCompact }), [isNight, isCompact]);
-	const formatter = useMemo(() => createFormatter(locale, today), [locale, today]);
+	const theme = { colors: isNight ? NIGHT_PALETTE : DAY_PALETTE, isCompact };
+	const formatter = createFormatter(locale, today);
 	useEffect(() => device.hideSplashScreen(), [device]);
 	return (
 		<ThemeContext value={theme}>
@@ -36,7 +36,7 @@ export function DisplayProvider({ locale, today, isNight, children }: DisplayPro
 /** A `DisplayProvider` for the error screens, which cannot rely on the store. */
 export function DeviceDisplayProvider({ children }: { children: ReactNode }) {
 	const { clock, device } = useAdapters();
-	const locale = useMemo(() => resolveDisplayLocale('system', device.getLocale()), [device]);
+	const locale = resolveDisplayLocale('system', device.getLocale());
 	return (
 		<DisplayProvider locale={locale} today={toLocalDate(clock.getNow())} isNight={false}>
 			{children}

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { SegmentButton } from '@/components/ui/Segment';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -18,7 +16,7 @@ const TOOLS = [
 type ToolName = (typeof TOOLS)[number]['name'];
 
 /** Focus, Snooze and Split. They read the top card when pressed, so a swipe does not render them. */
-export const CardToolBar = memo(function CardToolBar({ onOpenSheet }: { onOpenSheet: (sheet: TodaySheet) => void }) {
+export function CardToolBar({ onOpenSheet }: { onOpenSheet: (sheet: TodaySheet) => void }) {
 	const t = useTranslator();
 	const { store } = useAppContext();
 	const openFocus = useOpenFocus();
@@ -44,4 +42,4 @@ export const CardToolBar = memo(function CardToolBar({ onOpenSheet }: { onOpenSh
 			))}
 		</SegmentBar>
 	);
-});
+}

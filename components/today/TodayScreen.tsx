@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -15,7 +15,7 @@ import { HandView } from './HandView';
 import { TodayBanner } from './TodayBanner';
 import { type TodaySectionProps, type TodaySheet, TodaySheets } from './TodaySheets';
 
-const TodaySections = memo(function TodaySections(props: TodaySectionProps) {
+function TodaySections(props: TodaySectionProps) {
 	const { tables, now, onOpenSheet } = props;
 	const { openCards } = summarizeHand(tables, now.planningDate);
 	const [topCard] = openCards;
@@ -30,7 +30,7 @@ const TodaySections = memo(function TodaySections(props: TodaySectionProps) {
 			)}
 		</>
 	);
-});
+}
 
 /**
  * The counters, the banner and the hand follow a write together, in one interruptible render. A swipe does not wait for

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -15,7 +14,7 @@ interface CheckMarkProps {
 }
 
 /** The circle of a checkbox, without a touch target. */
-export const CheckMark = memo(function CheckMark({ isChecked, isOnCard = false }: CheckMarkProps) {
+export function CheckMark({ isChecked, isOnCard = false }: CheckMarkProps) {
 	const { colors } = useTheme();
 	const surfaceColor = isChecked ? colors.actionComplete : colors.textMuted;
 	const color = isOnCard ? colors.cardTextMuted : surfaceColor;
@@ -24,7 +23,7 @@ export const CheckMark = memo(function CheckMark({ isChecked, isOnCard = false }
 			{isChecked && <Icon name="check" size={11} color={isOnCard ? 'card' : 'onAccent'} />}
 		</View>
 	);
-});
+}
 
 interface CheckboxProps extends CheckMarkProps {
 	label: string;

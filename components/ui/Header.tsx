@@ -1,5 +1,5 @@
 import { type Href, useRouter } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
@@ -30,12 +30,12 @@ interface TabHeaderProps {
 	detailIcon?: IconName;
 }
 
-const LinkButton = memo(function LinkButton({ icon, label, href }: { icon: IconName; label: string; href: Href }) {
+function LinkButton({ icon, label, href }: { icon: IconName; label: string; href: Href }) {
 	const router = useRouter();
 	return <IconButton icon={icon} label={label} onPress={() => router.navigate(href)} />;
-});
+}
 
-export const TabHeader = memo(function TabHeader({ title, detail, detailIcon }: TabHeaderProps) {
+export function TabHeader({ title, detail, detailIcon }: TabHeaderProps) {
 	const t = useTranslator();
 	return (
 		<SegmentBar roundEdge="top">
@@ -52,7 +52,7 @@ export const TabHeader = memo(function TabHeader({ title, detail, detailIcon }: 
 			<LinkButton icon="gear" label={t('common.settings')} href="/settings" />
 		</SegmentBar>
 	);
-});
+}
 
 interface BackHeaderProps {
 	title?: string;

@@ -49,7 +49,7 @@ export function Portal({ children }: { children: ReactNode }) {
 function OverlayLayer({ overlay, isActive }: { overlay: Overlay; isActive: boolean }) {
 	const { id, content, isClosing } = overlay;
 	const registry = useOverlayRegistry();
-	const status = useMemo(() => ({ isClosing, isActive }), [isClosing, isActive]);
+	const status = { isClosing, isActive };
 
 	useEffect(() => {
 		if (!isClosing) return;
@@ -84,7 +84,7 @@ export function OverlayHost({ isFocused = true, children }: { isFocused?: boolea
 	);
 	const topOverlay = overlays.findLast(overlay => !overlay.isClosing);
 	const isBaseActive = isFocused && topOverlay === undefined;
-	const baseStatus = useMemo(() => ({ isClosing: false, isActive: isBaseActive }), [isBaseActive]);
+	const baseStatus = { isClosing: false, isActive: isBaseActive };
 
 	return (
 		<OverlayRegistryContext value={registry}>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -22,11 +21,7 @@ interface PriorityDotsProps {
 	size?: number;
 }
 
-export const PriorityDots = memo(function PriorityDots({
-	priority,
-	color = PRIORITY_COLORS[priority],
-	size = 7,
-}: PriorityDotsProps) {
+export function PriorityDots({ priority, color = PRIORITY_COLORS[priority], size = 7 }: PriorityDotsProps) {
 	const t = useTranslator();
 	const { colors } = useTheme();
 	const dotStyle = { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[color] };
@@ -37,7 +32,7 @@ export const PriorityDots = memo(function PriorityDots({
 			))}
 		</View>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	dots: { flexDirection: 'row', gap: 4 },

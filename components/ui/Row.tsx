@@ -29,8 +29,9 @@ export interface RowProps extends Pick<TouchableProps, 'label' | 'role' | 'aria-
 }
 
 export function Row(props: RowProps) {
-	const { label, icon, value, trailing, note = props.disabledReason, color, iconColor, ...rest } = props;
+	const { label, icon, value, trailing, note: ownNote, color, iconColor, ...rest } = props;
 	const { fill = 'surfaceLow', ...touchableProps } = rest;
+	const note = ownNote ?? props.disabledReason;
 	const { colors } = useTheme();
 	const content = (
 		<>

@@ -1,4 +1,4 @@
-import { Children, createContext, isValidElement, use, useMemo, type ReactNode } from 'react';
+import { Children, createContext, isValidElement, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SHAPES } from '@/styles/shapes';
@@ -35,7 +35,7 @@ interface SegmentShapeProviderProps {
 }
 
 function SegmentShapeProvider({ roundEdge, isFirst, isLast, children }: SegmentShapeProviderProps) {
-	const shape = useMemo(() => getSegmentShape(roundEdge, isFirst, isLast), [roundEdge, isFirst, isLast]);
+	const shape = getSegmentShape(roundEdge, isFirst, isLast);
 	return <SegmentShapeContext value={shape}>{children}</SegmentShapeContext>;
 }
 
