@@ -134,6 +134,17 @@ describe('list', () => {
 		expect(await screen.findByRole('button', { name: 'Visa, planned, Tomorrow' })).toBeOnTheScreen();
 	});
 
+	test('a day whose cards the filter hides is not called free', async () => {
+		const cards = [
+			buildTestCard('Visa', { plannedDate: '2027-01-13' }),
+			buildTestCard('Report', { plannedDate: '2027-01-14', tags: ['work'] }),
+		];
+		await renderCalendar({ rows: { cards } });
+		await showList();
+		await pressButton(/^#work/);
+		expect(screen.getAllByText('No matches')[0]).toBeOnTheScreen();
+	});
+
 	test('without dated cards it offers to add one', async () => {
 		await renderCalendar();
 		await showList();
