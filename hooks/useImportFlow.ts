@@ -71,6 +71,7 @@ export function useImportFlow() {
 		const isAmbiguous = error instanceof ImportError && error.code === 'ambiguousDate';
 		const readings = isAmbiguous ? listDateReadings(error.value ?? '') : [];
 		if (isAmbiguous && readings.length > 0) setStage({ name: 'dateOrder', error, readings });
+		// eslint-disable-next-line react-hooks/todo -- The compiler skips mutual recursion, and this hook needs no memoization.
 		else showFailure(error, 'fileReadFailed', chooseFiles);
 	}
 
