@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
@@ -91,7 +92,9 @@ interface DraftPreviewProps extends SentencePreviewProps {
 }
 
 /** The scrolling part of the sheet. A line of a list is parsed when its row renders, so a long list stays quick. */
-export function DraftPreview({ quickAdd, clearedDraft, onChangeText }: DraftPreviewProps) {
+export function DraftPreview({ quickAdd: latestQuickAdd, clearedDraft, onChangeText }: DraftPreviewProps) {
+	// A typed character shows first, and the preview follows in an interruptible render.
+	const quickAdd = useDeferredValue(latestQuickAdd);
 	const t = useTranslator();
 	const context = useAppContext();
 	const { draft, lines, isCardPerLine } = quickAdd;
