@@ -21,7 +21,7 @@ export const DEFAULT_ESTIMATE_MIN = 15;
 /** The time stored in `dueAt` for a deadline without a time. */
 export const ALL_DAY_DUE_TIME = '23:59';
 
-/** The run-up of a new series whose dates are deadlines. */
+/** The lead time of a new series whose dates are deadlines. */
 export const DEFAULT_LEAD_DAYS = 7;
 
 export const DELETED_CARD_RETENTION_DAYS = 90;

@@ -1,4 +1,4 @@
-/** The identifier of the end-of-focus notification. Reminder reconciliation leaves it alone. */
+/** The identifier of the end-of-focus notification. Reminder reconciliation ignores it. */
 export const FOCUS_ALERT_ID = 'focus:end';
 export const FOCUS_LENGTH_STEP_MIN = 5;
 

@@ -67,13 +67,6 @@ export function selectDoneCardsInRange(sql: SqlExecutor, start: LocalDate, end: 
 	);
 }
 
-/** Returns the logged minutes of every session on the card. */
-export async function selectFocusMinutes(sql: SqlExecutor, cardId: string): Promise<number> {
-	const statement = 'SELECT sum(minutes) AS minutes FROM focusSessions WHERE cardId = ?';
-	const [row] = await sql.query<{ minutes: number | null }>(statement, [cardId]);
-	return row?.minutes ?? 0;
-}
-
 async function selectIds(sql: SqlExecutor, tableName: 'cards' | 'rules'): Promise<Set<string>> {
 	const rows = await sql.query<{ id: string }>(`SELECT id FROM ${tableName}`);
 	return new Set(rows.map(row => row.id));

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/types/adapters/database';
 import type { Instant } from '@/types/dates';
 
-export async function countCards(sql: SqlExecutor): Promise<number> {
+export async function selectCardCount(sql: SqlExecutor): Promise<number> {
 	const [row] = await sql.query<{ cardCount: number }>('SELECT count(*) AS cardCount FROM cards');
 	return row?.cardCount ?? 0;
 }

@@ -12,7 +12,7 @@ export async function selectExpiredCardIds(sql: SqlExecutor, cutoff: Instant): P
 
 /**
  * Deletes cards. A template takes its rule with it, and the rule's remaining occurrences become
- * ordinary cards. Foreign keys remove steps, places and hand entries, and unlink focus sessions.
+ * ordinary cards. Foreign keys remove steps, locations and hand entries, and unlink focus sessions.
  */
 export async function purgeCardRows(sql: SqlExecutor, cardIds: string[]): Promise<void> {
 	const templates = await sql.query<{ ruleId: string }>(

@@ -1,4 +1,5 @@
 import { isClosedAt } from '@/lib/dates/localTime';
+import { createFormatter, type Formatter } from '@/lib/format/createFormatter';
 import { resolveDisplayLocale } from '@/lib/resolveDisplayLocale';
 import type { DisplayLocale, Settings } from '@/types/settings';
 
@@ -15,4 +16,9 @@ export function selectIsClosed(state: AppState): boolean {
 /** Returns a new object on each call; in a component, wrap it in zustand's `useShallow`. */
 export function selectLocale(state: AppState): DisplayLocale {
 	return resolveDisplayLocale(state.tables.settings.language, state.deviceLocale);
+}
+
+/** For services. A component takes the shared one from `useFormatter`. */
+export function selectFormatter(state: AppState): Formatter {
+	return createFormatter(selectLocale(state), state.planningDate);
 }

@@ -17,7 +17,7 @@ export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 export const SNAPSHOT_REASONS = ['daily', 'import', 'restore', 'migration', 'clock', 'salvage'] as const;
 export type SnapshotReason = (typeof SNAPSHOT_REASONS)[number];
 
-/** A stored copy of the database file. The user knows it as a restore point. */
+/** A stored copy of the database file. The user knows it as a snapshot. */
 export interface DatabaseSnapshot {
 	fileName: string;
 	/** Orders snapshots whatever the clock said. It is 0 for those of release 1.0.0, whose names lack it. */

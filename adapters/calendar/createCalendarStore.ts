@@ -1,20 +1,20 @@
 import { EntityTypes, getCalendars, type ExpoCalendarEvent } from 'expo-calendar';
 import { Platform } from 'react-native';
 
-import { addDays, parseLocalDate, toLocalDate } from '@/lib/dates/localDate';
+import { addDays, getLaterDate, parseLocalDate, toLocalDate, toUtcDate } from '@/lib/dates/localDate';
 import type { AllDayEvent, CalendarStore } from '@/types/adapters/calendar';
 import type { LocalDate } from '@/types/dates';
 
 /** Android stores the bounds of an all-day event in UTC; iOS stores them in local time. */
 function toEventDate(date: Date): LocalDate {
-	return Platform.OS === 'android' ? date.toISOString().slice(0, 10) : toLocalDate(date);
+	return Platform.OS === 'android' ? toUtcDate(date) : toLocalDate(date);
 }
 
 function toAllDayEvent(event: ExpoCalendarEvent): AllDayEvent {
 	const startDate = toEventDate(new Date(event.startDate));
 	// An event ends at 23:59:59 of its last day or at the midnight after it.
 	const endDate = toEventDate(new Date(new Date(event.endDate).getTime() - 1));
-	return { title: event.title ?? '', startDate, endDate: endDate < startDate ? startDate : endDate };
+	return { title: event.title ?? '', startDate, endDate: getLaterDate(startDate, endDate) };
 }
 
 export function createCalendarStore(): CalendarStore {

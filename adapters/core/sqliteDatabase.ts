@@ -29,7 +29,7 @@ function wrapConnection(connection: SQLiteDatabase): Database {
 
 export const sqliteDatabaseProvider: DatabaseProvider = {
 	async open() {
-		// The restore points are in the same directory.
+		// The snapshots are in the same directory.
 		excludeFromBackup(defaultDatabaseDirectory);
 		return wrapConnection(await openDatabaseAsync(DATABASE_NAME));
 	},

@@ -20,7 +20,7 @@ interface NotificationData {
 	url?: string;
 }
 
-/** Android hands background tasks the unparsed `dataString` in place of `data`. */
+/** Android passes background tasks the unparsed `dataString` in place of `data`. */
 function readData(content: NotificationContent & { dataString?: string }): NotificationData {
 	return content.data ?? JSON.parse(content.dataString ?? '{}');
 }

@@ -1,6 +1,6 @@
 import { MAX_STEP_COUNT } from '@/config/limits';
 import { ImportError } from '@/lib/import/ImportError';
-import { createOccurrenceId } from '@/lib/series/occurrenceId';
+import { getExceptionKey } from '@/lib/series/occurrenceId';
 import type { Step } from '@/types/card';
 import type { RowSet, TableName } from '@/types/tables';
 
@@ -11,7 +11,7 @@ export function checkIntegrity(rows: RowSet): void {
 	const locationIds = collectUniqueKeys('locationReminders', rows.locationReminders, location => location.id);
 	collectUniqueKeys('locationReminders', rows.locationReminders, location => location.cardId);
 	collectUniqueKeys('steps', rows.steps, step => step.id);
-	collectUniqueKeys('exceptions', rows.exceptions, row => createOccurrenceId(row.ruleId, row.occurrenceDate));
+	collectUniqueKeys('exceptions', rows.exceptions, getExceptionKey);
 	collectUniqueKeys('hands', rows.hands, hand => hand.date);
 	collectUniqueKeys('focusSessions', rows.focusSessions, session => session.id);
 

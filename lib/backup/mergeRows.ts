@@ -1,5 +1,5 @@
 import { isOccurrence } from '@/lib/cards/cardState';
-import { createOccurrenceId } from '@/lib/series/occurrenceId';
+import { getExceptionKey } from '@/lib/series/occurrenceId';
 import type { Card } from '@/types/card';
 import type { Instant } from '@/types/dates';
 import type { FocusSession } from '@/types/focus';
@@ -24,7 +24,7 @@ export interface MergeCounts {
  */
 export function mergeRows(local: RowSet, incoming: RowSet): { rows: RowSet; counts: MergeCounts } {
 	const exceptions = mergeByKey(local.exceptions, incoming.exceptions, getExceptionKey, shouldReplaceException);
-	// Where the two versions of a card belong to different rules, the loser takes its whole series with it.
+	// Where the two versions of a card belong to different rules, the older version is dropped with its whole series.
 	const isCardNewer = (incomingCard: Card, localCard: Card) =>
 		incomingCard.ruleId === localCard.ruleId
 			? isNewer(incomingCard, localCard)
@@ -77,10 +77,6 @@ function mergeByKey<Row>(
 
 function getId(row: { id: string }): string {
 	return row.id;
-}
-
-function getExceptionKey(exception: RecurrenceException): string {
-	return createOccurrenceId(exception.ruleId, exception.occurrenceDate);
 }
 
 function isNewer(incomingRow: { updatedAt: Instant }, localRow: { updatedAt: Instant }): boolean {

@@ -1,4 +1,4 @@
-import { isOccurrence, isPristine, isTemplate } from '@/lib/cards/cardState';
+import { DETACHED_FIELDS, isOccurrence, isPristine, isTemplate } from '@/lib/cards/cardState';
 import { getAdvancedRule } from '@/lib/series/completionRule';
 import { createOccurrenceId } from '@/lib/series/occurrenceId';
 import type { Card } from '@/types/card';
@@ -33,7 +33,7 @@ function advanceHandledRules({ rules, cards, exceptions }: SeriesRows): Recurren
 }
 
 /**
- * Makes rows that were merged by id agree. A rule goes when a newer version of its template card has another rule
+ * Makes rows that were merged by id agree. A rule is dropped when a newer version of its template card has another rule
  * or none. Its occurrences then become ordinary cards, except the open ones on which the user set nothing.
  */
 export function reconcileSeries(rows: SeriesRows): SeriesRows {
@@ -41,7 +41,7 @@ export function reconcileSeries(rows: SeriesRows): SeriesRows {
 	const cards = rows.cards.flatMap(card => {
 		if (!isOccurrence(card) || ruleIds.has(card.ruleId)) return [card];
 		if (card.status === 'open' && isPristine(card)) return [];
-		return [{ ...card, ruleId: null, occurrenceDate: null, customizedFields: [] }];
+		return [{ ...card, ...DETACHED_FIELDS }];
 	});
 	const rules = rows.rules.filter(rule => ruleIds.has(rule.id));
 	const exceptions = rows.exceptions.filter(exception => ruleIds.has(exception.ruleId));

@@ -2,7 +2,7 @@ import { isOccurrence, isPristine, isTemplate, type Occurrence } from '@/lib/car
 import { compareNullLast } from '@/lib/compare';
 import { addDays, getLaterDate } from '@/lib/dates/localDate';
 import { findPreviousOccurrence, isOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
-import { createOccurrenceId } from '@/lib/series/occurrenceId';
+import { createOccurrenceId, getExceptionKey } from '@/lib/series/occurrenceId';
 import { getOccurrence } from '@/lib/series/virtualOccurrences';
 import { groupRows } from '@/lib/tables/groupRows';
 import { type Card, CUSTOMIZABLE_FIELDS, type CustomizableField } from '@/types/card';
@@ -21,9 +21,13 @@ export function getOriginalRuleId(ruleId: string): string {
 
 type PartsBySeries = ReadonlyMap<string, RecurrenceRule[]>;
 
+export function coversDate({ startDate, until }: RecurrenceRule, date: LocalDate): boolean {
+	return startDate <= date && date <= (until ?? date);
+}
+
 function findOwningRuleId(partsBySeries: PartsBySeries, ruleId: string, date: LocalDate): string {
 	const parts = partsBySeries.get(getOriginalRuleId(ruleId)) ?? [];
-	return parts.findLast(({ startDate, until }) => startDate <= date && date <= (until ?? date))?.id ?? ruleId;
+	return parts.findLast(part => coversDate(part, date))?.id ?? ruleId;
 }
 
 /** Gives each occurrence to the part that covers its date, under the id that this part derives. */
@@ -59,7 +63,7 @@ function renameOccurrences(rows: RowSet, partsBySeries: PartsBySeries): RowSet {
 }
 
 /** The last occurrence of a part had lapsed once a later part began, and must not come back. */
-function retireEarlierParts(rows: RowSet, partsBySeries: PartsBySeries, lastActiveDate: LocalDate): RowSet {
+function expireEarlierParts(rows: RowSet, partsBySeries: PartsBySeries, lastActiveDate: LocalDate): RowSet {
 	const rules = rows.rules.map(rule => {
 		const laterParts = partsBySeries.get(getOriginalRuleId(rule.id))?.filter(part => part.startDate > rule.startDate);
 		const startedPart = laterParts?.find(part => findPreviousOccurrence(part, lastActiveDate) !== null);
@@ -86,11 +90,7 @@ function copyLocationsToParts(rows: RowSet): RowSet {
 /** Tomorrow left an unedited occurrence on the date of the next one, hidden until that one replaced it. */
 function skipMergedOccurrences(rows: RowSet): RowSet {
 	const rulesById = new Map(rows.rules.map(rule => [rule.id, rule]));
-	const deletedIds = new Set(
-		rows.exceptions.flatMap(row =>
-			row.kind === 'deleted' ? [createOccurrenceId(row.ruleId, row.occurrenceDate)] : [],
-		),
-	);
+	const deletedIds = new Set(rows.exceptions.flatMap(row => (row.kind === 'deleted' ? [getExceptionKey(row)] : [])));
 	function isMerged(card: Card): boolean {
 		if (!isOccurrence(card) || card.status !== 'open' || !isPristine(card) || card.snoozeUntil !== null) return false;
 		const rule = rulesById.get(card.ruleId);
@@ -104,9 +104,7 @@ function skipMergedOccurrences(rows: RowSet): RowSet {
 		cards: rows.cards.filter(card => !mergedIds.has(card.id)),
 		steps: rows.steps.filter(step => !mergedIds.has(step.cardId)),
 		exceptions: rows.exceptions.map(row =>
-			mergedIds.has(createOccurrenceId(row.ruleId, row.occurrenceDate))
-				? { ...row, kind: 'deleted', movedTo: null }
-				: row,
+			mergedIds.has(getExceptionKey(row)) ? { ...row, kind: 'deleted', movedTo: null } : row,
 		),
 		hands: rows.hands.map(hand => ({ ...hand, cardIds: hand.cardIds.filter(id => !mergedIds.has(id)) })),
 		focusSessions: rows.focusSessions.map(row => (mergedIds.has(row.cardId) ? { ...row, cardId: null } : row)),
@@ -149,5 +147,5 @@ export function upgradeSeries(rows: RowSet): RowSet {
 	// Each day of use has a hand. Taking the date from the data makes every upgrade of the same data equal.
 	const lastActiveDate = rows.hands.reduce((latestDate, hand) => getLaterDate(latestDate, hand.date), '0001-01-01');
 	const renamedRows = skipMergedOccurrences(renameOccurrences(rows, partsBySeries));
-	return deriveCustomizedFields(copyLocationsToParts(retireEarlierParts(renamedRows, partsBySeries, lastActiveDate)));
+	return deriveCustomizedFields(copyLocationsToParts(expireEarlierParts(renamedRows, partsBySeries, lastActiveDate)));
 }

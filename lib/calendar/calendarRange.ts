@@ -14,7 +14,7 @@ export interface DateRange {
 	end: LocalDate;
 }
 
-export function isDateInRange(date: LocalDate, { start, end }: DateRange): boolean {
+function isDateInRange(date: LocalDate, { start, end }: DateRange): boolean {
 	return date >= start && date <= end;
 }
 

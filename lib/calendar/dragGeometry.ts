@@ -6,7 +6,7 @@ export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
 export const TIMELINE_HEIGHT = 25 * HOUR_HEIGHT;
 
 /** The width of the week's selected day, in widths of another day. */
-export const WIDE_COLUMN_WEIGHT = 5.5;
+const WIDE_COLUMN_WEIGHT = 5.5;
 
 const SNAP_MIN = 15;
 const LAST_SLOT_MINUTE = 24 * 60 - SNAP_MIN;

@@ -1,4 +1,5 @@
-import { createLocalDate, listDates } from '@/lib/dates/localDate';
+import { createLocalDate, getEarlierDate, getLaterDate, listDates } from '@/lib/dates/localDate';
+import { getYear } from '@/lib/dates/localMonth';
 import type { AllDayEvent, SystemCalendar } from '@/types/adapters/calendar';
 import type { LocalDate } from '@/types/dates';
 import type { HolidayKind, RecurrenceRule } from '@/types/recurrence';
@@ -33,7 +34,7 @@ export function groupHolidaysByDate(events: AllDayEvent[], rangeStart: LocalDate
 	for (const { title, startDate, endDate } of events) {
 		const holiday = parseHoliday(title);
 		if (!holiday) continue;
-		const dates = listDates(startDate > rangeStart ? startDate : rangeStart, endDate < rangeEnd ? endDate : rangeEnd);
+		const dates = listDates(getLaterDate(startDate, rangeStart), getEarlierDate(endDate, rangeEnd));
 		for (const date of dates) holidays.set(date, holiday);
 	}
 	return holidays;
@@ -41,7 +42,7 @@ export function groupHolidaysByDate(events: AllDayEvent[], rangeStart: LocalDate
 
 /** Returns the range to read for `date`. It covers any page or agenda of `date`, and is the same for a whole year. */
 export function getHolidayRange(date: LocalDate): DateRange {
-	const year = Number(date.slice(0, 4));
+	const year = getYear(date);
 	return { start: createLocalDate(year - 1, 12, 1), end: createLocalDate(year + 1, 12, 31) };
 }
 

@@ -3,6 +3,9 @@ import type { LocalDate } from '@/types/dates';
 
 export type Occurrence = Card & { ruleId: string; occurrenceDate: LocalDate };
 
+/** The fields that turn an occurrence into an ordinary card. */
+export const DETACHED_FIELDS = { ruleId: null, occurrenceDate: null, customizedFields: [] } satisfies Partial<Card>;
+
 export function isOccurrence(card: Card): card is Occurrence {
 	return card.ruleId !== null && card.occurrenceDate !== null;
 }
@@ -27,4 +30,9 @@ export function isSnoozed(card: Card, today: LocalDate): boolean {
 
 export function isPlannedLater(card: Card, today: LocalDate): boolean {
 	return card.plannedDate !== null && card.plannedDate > today;
+}
+
+/** Returns whether `card` is snoozed or planned beyond `today`. */
+export function isDeferred(card: Card, today: LocalDate): boolean {
+	return isSnoozed(card, today) || isPlannedLater(card, today);
 }

@@ -1,14 +1,14 @@
+import { isInfrequent } from '@/lib/recurrence/fillPatternDefaults';
 import { findSeries } from '@/lib/series/listSeries';
 import { parseOccurrenceId } from '@/lib/series/occurrenceId';
 import { copySteps, getOccurrence, listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
 import type { Card, Step } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { LocationReminder } from '@/types/location';
-import type { Frequency, RecurrenceRule } from '@/types/recurrence';
+import type { RecurrenceRule } from '@/types/recurrence';
 import type { Tables } from '@/types/tables';
 
 const NO_STEPS: readonly Step[] = [];
-const INFREQUENT_FREQUENCIES: readonly (Frequency | undefined)[] = ['monthly', 'yearly', 'lunarYearly'];
 
 /** Returns the card in `tables`, or the virtual occurrence, that has the id `cardId`. */
 export function findCard(tables: Tables, today: LocalDate, cardId: string): Card | undefined {
@@ -52,7 +52,7 @@ export function findRule(tables: Tables, card: Card): RecurrenceRule | undefined
 
 /** Returns whether `card` repeats by the month or the year, as rent and birthdays do. */
 export function isInfrequentOccurrence(tables: Tables, card: Card): boolean {
-	return INFREQUENT_FREQUENCIES.includes(findRule(tables, card)?.freq);
+	return isInfrequent(findRule(tables, card)?.freq);
 }
 
 /** Returns the card that holds the location reminder of `card`: itself, or the template of its series. */

@@ -24,6 +24,11 @@ export function removeListMarker(line: string): string {
 	return line.replace(LIST_MARKER_PATTERN, '');
 }
 
+/** Returns the form in which tags and people are compared. */
+export function toLabelKey(label: string): string {
+	return label.toLowerCase();
+}
+
 /** Trims `labels`, strips their `#` or `@`, and drops empty ones and those that differ only in letter case. */
 export function normalizeLabels(labels: readonly string[]): string[] {
 	const labelsByKey = new Map<string, string>();
@@ -31,7 +36,7 @@ export function normalizeLabels(labels: readonly string[]): string[] {
 		const label = cleanText(rawLabel)
 			.replace(/^[\s#＃@＠]+/, '')
 			.trim();
-		if (label !== '' && !labelsByKey.has(label.toLowerCase())) labelsByKey.set(label.toLowerCase(), label);
+		if (label !== '' && !labelsByKey.has(toLabelKey(label))) labelsByKey.set(toLabelKey(label), label);
 	}
 	return [...labelsByKey.values()];
 }

@@ -1,4 +1,5 @@
 import { addDays } from '@/lib/dates/localDate';
+import { getUtcOffsetMin } from '@/lib/dates/localTime';
 import { restoreToHand, syncHandMembership } from '@/lib/deal/hand';
 import { advanceCompletionRule, rewindCompletionRule } from '@/lib/series/completionRule';
 import { findSeries } from '@/lib/series/listSeries';
@@ -14,8 +15,7 @@ import { customizeCard, skipOccurrence, touchCard } from './writeCard';
 
 export function markDone(draft: Draft, card: Card): Card {
 	const { instant, planningDate } = draft.now;
-	// Subtracting from 0 avoids -0, which JSON and SQLite would return as 0.
-	const doneUtcOffsetMin = 0 - new Date(instant).getTimezoneOffset();
+	const doneUtcOffsetMin = getUtcOffsetMin(new Date(instant));
 	const doneCard = touchCard(draft, card, {
 		status: 'done',
 		doneAt: instant,

@@ -3,7 +3,7 @@ import type { Draft } from '@/lib/tables/Draft';
 import type { Card, CustomizableField, Step } from '@/types/card';
 import type { RecurrenceException, RecurrenceRule } from '@/types/recurrence';
 
-import { isOccurrence, type Occurrence } from './cardState';
+import { DETACHED_FIELDS, isOccurrence, type Occurrence } from './cardState';
 import { isVirtual, listSteps } from './findCard';
 
 /** A change to any of these replaces a reminder that was requested from a notification. */
@@ -65,12 +65,12 @@ function excludeOccurrenceDate(draft: Draft, card: Occurrence): void {
 
 /** Turns `card` into an ordinary card, which keeps its id. */
 export function detachOccurrence(draft: Draft, card: Occurrence): Card {
-	const detachedCard = touchCard(draft, card, { ruleId: null, occurrenceDate: null, customizedFields: [] });
+	const detachedCard = touchCard(draft, card, DETACHED_FIELDS);
 	excludeOccurrenceDate(draft, card);
 	return detachedCard;
 }
 
-/** Deletes `card` without the ash heap. Its date stays deleted. */
+/** Deletes `card` permanently. Its date stays deleted. */
 export function skipOccurrence(draft: Draft, card: Occurrence): void {
 	deleteCard(draft, card.id);
 	excludeOccurrenceDate(draft, card);

@@ -13,6 +13,10 @@ export function toLocalDate(date: Date): LocalDate {
 	return createLocalDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
 }
 
+export function toUtcDate(date: Date): LocalDate {
+	return date.toISOString().slice(0, 10);
+}
+
 /** Returns local noon of `date`, for date-fns and `Intl`. Midnight does not exist on some DST dates. */
 export function parseLocalDate(date: LocalDate): Date {
 	return new Date(`${date}T12:00`);
@@ -23,7 +27,7 @@ export function isValidLocalDate(value: string): boolean {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-	return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+	return toUtcDate(new Date(Date.parse(date) + dayCount * millisecondsInDay));
 }
 
 /** Returns the calendar days from `start` to `end`; negative when `end` is earlier. */

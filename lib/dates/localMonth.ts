@@ -6,6 +6,15 @@ import type { LocalDate } from '@/types/dates';
 
 import { addDays, getIsoWeekday, listDates, parseLocalDate, toLocalDate } from './localDate';
 
+export function getYear(date: LocalDate): number {
+	return Number(date.slice(0, 4));
+}
+
+/** Returns 1 for January. */
+export function getMonthNumber(date: LocalDate): number {
+	return Number(date.slice(5, 7));
+}
+
 export function getDayOfMonth(date: LocalDate): number {
 	return Number(date.slice(8));
 }

@@ -37,6 +37,17 @@ export function getTimePart(dateTime: LocalDateTime): LocalTime {
 	return dateTime.slice(11);
 }
 
+/** A time that DST skips becomes the instant one hour later; a repeated time is its first instance. */
+export function toEpochMs(date: LocalDate, time: LocalTime): number {
+	return new Date(createLocalDateTime(date, time)).getTime();
+}
+
+/** Returns the minutes by which the phone's time zone is ahead of UTC at `date`. */
+export function getUtcOffsetMin(date: Date): number {
+	// Subtracting from 0 avoids -0, which JSON and SQLite would return as 0.
+	return 0 - date.getTimezoneOffset();
+}
+
 /** Without `dayStartTime`, the planning date is the calendar date. For the present, services use `readMoment`. */
 export function createMoment(date: Date, dayStartTime: LocalTime = '00:00'): Moment {
 	const calendarDate = toLocalDate(date);

@@ -1,5 +1,6 @@
 import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { getDueDate } from '@/lib/cards/deadline';
+import { toLabelKey } from '@/lib/cards/normalizeCardFields';
 import { getIsoWeekday } from '@/lib/dates/localDate';
 import { listOpenCards, listStoredOpenCards } from '@/lib/deck/listOpenCards';
 import { listSeries } from '@/lib/series/listSeries';
@@ -46,13 +47,13 @@ export function filterByTagSchedules(tables: Tables, date: LocalDate, cards: rea
 	const weekday = getIsoWeekday(date);
 	const excludedTags = tables.settings.tagSchedules
 		.filter(schedule => !schedule.weekdays.includes(weekday))
-		.map(schedule => schedule.tag.toLowerCase());
+		.map(schedule => toLabelKey(schedule.tag));
 	if (excludedTags.length === 0) return cards;
 
 	return cards.filter(card => {
 		const dueDate = getDueDate(card);
 		const isExempt = card.plannedDate === date || (dueDate !== null && dueDate <= date);
-		return isExempt || !card.tags.some(tag => excludedTags.includes(tag.toLowerCase()));
+		return isExempt || !card.tags.some(tag => excludedTags.includes(toLabelKey(tag)));
 	});
 }
 

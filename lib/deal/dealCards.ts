@@ -1,4 +1,5 @@
 import { saveCard } from '@/lib/cards/writeCard';
+import { getLaterDate } from '@/lib/dates/localDate';
 import { isClosedAt } from '@/lib/dates/localTime';
 import { findSeries } from '@/lib/series/listSeries';
 import type { Draft } from '@/lib/tables/Draft';
@@ -27,10 +28,9 @@ export function appendToHand(draft: Draft, cards: readonly Card[]): void {
 /** Adds `cards` to today's hand as the user's own choice. A pick for a later date is kept. */
 export function pinToHand(draft: Draft, cards: readonly Card[]): void {
 	const today = draft.now.planningDate;
-	const getPinnedDate = ({ pinnedDate }: Card) => (pinnedDate !== null && pinnedDate > today ? pinnedDate : today);
 	appendToHand(
 		draft,
-		cards.map(card => ({ ...card, pinnedDate: getPinnedDate(card) })),
+		cards.map(card => ({ ...card, pinnedDate: getLaterDate(today, card.pinnedDate) })),
 	);
 }
 

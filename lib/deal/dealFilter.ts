@@ -1,4 +1,6 @@
 import { compareNullLast } from '@/lib/compare';
+import { getLabelName, isSameName, isTag } from '@/lib/labels/editLabels';
+import { countLabels } from '@/lib/search/countLabels';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
@@ -14,10 +16,8 @@ export function listFilteredCandidates(tables: Tables, today: LocalDate, filter:
 	switch (filter.kind) {
 		case 'maxMinutes':
 			return listAutomaticCandidates(tables, today).filter(card => getBudgetCost(card) <= filter.minutes);
-		case 'tag': {
-			const key = filter.tag.toLowerCase();
-			return listDealCandidates(tables, today).filter(card => card.tags.some(tag => tag.toLowerCase() === key));
-		}
+		case 'tag':
+			return listDealCandidates(tables, today).filter(card => card.tags.some(tag => isSameName(tag, filter.tag)));
 		case 'leastRecentlyDealt':
 			return listAutomaticCandidates(tables, today).filter(
 				card => card.plannedDate === null && card.dueAt === null && card.ruleId === null,
@@ -38,10 +38,6 @@ export function findFilteredCard(tables: Tables, today: LocalDate, filter: DealF
 
 /** Returns the tags of the candidates, most used first. */
 export function listCandidateTags(tables: Tables, today: LocalDate): string[] {
-	const entriesByKey = new Map<string, { tag: string; cardCount: number }>();
-	for (const tag of listDealCandidates(tables, today).flatMap(card => card.tags)) {
-		const entry = entriesByKey.get(tag.toLowerCase()) ?? { tag, cardCount: 0 };
-		entriesByKey.set(tag.toLowerCase(), { ...entry, cardCount: entry.cardCount + 1 });
-	}
-	return [...entriesByKey.values()].sort((first, second) => second.cardCount - first.cardCount).map(({ tag }) => tag);
+	const labels = countLabels(listDealCandidates(tables, today)).map(({ label }) => label);
+	return labels.filter(isTag).map(getLabelName);
 }

@@ -7,7 +7,7 @@ import { listAutomaticCandidates } from './candidates';
 import { compareRankedCards, createRankedCard, type RankedCard } from './rankCards';
 
 /**
- * Why a card is in the hand. `score`: the parts of its score say it all. `freeSlot`: it won neither by score nor by a
+ * Why a card is in the hand. `score`: its score alone explains it. `freeSlot`: it won neither by score nor by a
  * tie-break. The remaining values but `pinned` name the tie-break that it won.
  */
 export type DealReason = 'pinned' | 'score' | 'earlierDeadline' | 'planned' | 'leastRecentlyDealt' | 'freeSlot';

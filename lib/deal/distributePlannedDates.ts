@@ -33,17 +33,17 @@ class PlanCounts {
 
 	/** Returns the latest day through `lastOffset` that is not full or, if all are, the one with the fewest plans. */
 	findLatestOffset(lastOffset: number): number {
-		let emptiestOffset = lastOffset;
+		let minCountOffset = lastOffset;
 		let minCount = Infinity;
 		for (let offset = lastOffset; offset >= 1; offset--) {
 			const count = this.get(offset);
 			if (count < this.capacity) return offset;
 			if (count <= minCount) {
-				emptiestOffset = offset;
+				minCountOffset = offset;
 				minCount = count;
 			}
 		}
-		return emptiestOffset;
+		return minCountOffset;
 	}
 }
 

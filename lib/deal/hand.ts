@@ -1,4 +1,4 @@
-import { isPlannedLater, isSnoozed, isTemplate } from '@/lib/cards/cardState';
+import { isDeferred, isTemplate } from '@/lib/cards/cardState';
 import { compareNullLast } from '@/lib/compare';
 import type { Draft } from '@/lib/tables/Draft';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
@@ -24,7 +24,7 @@ export function getHandCardIds(tables: Tables, date: LocalDate): string[] {
 
 export const summarizeHand = memoizeSelector((tables, today): HandSummary => {
 	const cards = getHandCardIds(tables, today).flatMap(cardId => tables.cards.get(cardId) ?? []);
-	// A hand reused after flying west can hold cards that were burned or became templates since.
+	// A hand reused after a westward change of time zone can hold cards that were burned or became templates since.
 	const openCards = cards.filter(card => card.status === 'open' && !isTemplate(card));
 	const doneCards = cards.filter(card => card.status === 'done');
 	const usedMin = sumBudgetCosts([...openCards, ...doneCards]);
@@ -77,7 +77,7 @@ export function removeFromHand(draft: Draft, cardId: string): void {
 export function restoreToHand(draft: Draft, card: Card): void {
 	const today = draft.now.planningDate;
 	if (card.lastDealtDate !== today || card.status === 'burned' || isTemplate(card)) return;
-	if (!isSnoozed(card, today) && !isPlannedLater(card, today)) insertIntoHand(draft, card);
+	if (!isDeferred(card, today)) insertIntoHand(draft, card);
 }
 
 /** Does nothing if `cardId` is not in the hand or is already the open card at that `end`. */
@@ -94,8 +94,8 @@ export function moveWithinHand(draft: Draft, cardId: string, end: 'top' | 'botto
 /** Takes `card`, as just saved, out of the hand or returns it there, as its status, snooze and plan require. */
 export function syncHandMembership(draft: Draft, card: Card): Card {
 	const today = draft.now.planningDate;
-	const isDeferred = card.status === 'open' && (isSnoozed(card, today) || isPlannedLater(card, today));
-	if (card.status === 'burned' || isDeferred) removeFromHand(draft, card.id);
+	const isOpenAndDeferred = card.status === 'open' && isDeferred(card, today);
+	if (card.status === 'burned' || isOpenAndDeferred) removeFromHand(draft, card.id);
 	else restoreToHand(draft, card);
 	return card;
 }

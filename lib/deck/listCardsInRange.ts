@@ -8,8 +8,8 @@ import type { Tables } from '@/types/tables';
 
 import { listStoredOpenCards } from './listOpenCards';
 
-/** Returns the virtual occurrences that can be planned or due in the range, given the run-up and deadline offset. */
-function listNearbyOccurrences(tables: Tables, series: Series, start: LocalDate, end: LocalDate): Card[] {
+/** Returns the virtual occurrences that can be planned or due in the range, given the lead time and deadline offset. */
+function listCandidateOccurrences(tables: Tables, series: Series, start: LocalDate, end: LocalDate): Card[] {
 	const dueDate = getDueDate(series.template);
 	if (dueDate === null) return listVirtualOccurrences(tables, series, start, end);
 	const dueOffset = countDaysBetween(getAnchorDate(series.template, series.rule), dueDate);
@@ -21,6 +21,6 @@ function listNearbyOccurrences(tables: Tables, series: Series, start: LocalDate,
 export function listCardsInRange(tables: Tables, today: LocalDate, start: LocalDate, end: LocalDate): Card[] {
 	const isInRange = (date: LocalDate | null) => date !== null && date >= start && date <= end;
 	return listStoredOpenCards(tables, today)
-		.concat(listSeries(tables, today).flatMap(series => listNearbyOccurrences(tables, series, start, end)))
+		.concat(listSeries(tables, today).flatMap(series => listCandidateOccurrences(tables, series, start, end)))
 		.filter(card => isInRange(card.plannedDate) || isInRange(getDueDate(card)));
 }

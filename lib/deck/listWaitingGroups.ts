@@ -1,3 +1,4 @@
+import { toLabelKey } from '@/lib/cards/normalizeCardFields';
 import { compareNullLast } from '@/lib/compare';
 import { groupRows } from '@/lib/tables/groupRows';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
@@ -15,7 +16,7 @@ export const listWaitingGroups = memoizeSelector((tables, today): readonly Waiti
 	const cards = listOpenCards(tables, today)
 		.filter(card => card.delegatedTo !== null)
 		.sort((first, second) => compareNullLast(first.snoozeUntil ?? today, second.snoozeUntil ?? today));
-	return [...groupRows(cards, card => card.delegatedTo?.toLowerCase()).values()].map(personCards => ({
+	return [...groupRows(cards, card => toLabelKey(card.delegatedTo ?? '')).values()].map(personCards => ({
 		person: personCards[0]?.delegatedTo ?? '',
 		cards: personCards,
 	}));

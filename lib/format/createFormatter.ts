@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { countDaysBetween, getIsoWeekday, toLocalDate } from '@/lib/dates/localDate';
+import { getYear } from '@/lib/dates/localMonth';
 import { toLocalTime } from '@/lib/dates/localTime';
 import { type Completion, getCompletionTime } from '@/lib/review/completionTime';
 import { i18n } from '@/locales/i18n';
@@ -59,7 +60,7 @@ export function createFormatter(locale: DisplayLocale, today: LocalDate): Format
 	]);
 
 	function formatCalendarDate(date: LocalDate, width: 'short' | 'long', hasWeekday: boolean): string {
-		return buildDateText(date, locale, { width, hasWeekday, hasYear: date.slice(0, 4) !== today.slice(0, 4) });
+		return buildDateText(date, locale, { width, hasWeekday, hasYear: getYear(date) !== getYear(today) });
 	}
 
 	function formatRelativeDate(date: LocalDate, weekdayWidth: 'short' | 'long' = 'short'): string {

@@ -1,10 +1,11 @@
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import { getDayOfMonth, getMonthNumber, getMonthStart, getYear } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 import type { DisplayLocale } from '@/types/settings';
 
 import { getMonthName, getWeekdayName } from './dateNames';
 
-// Text is assembled from name tables because Intl.DateTimeFormat on Hermes makes a native call per date.
+// Text is assembled from date-fns' names because Intl.DateTimeFormat on Hermes makes a native call per date.
 
 const MONTH_FIRST_TAG_PATTERN = /^en$|-(US|CA|PH)\b/;
 
@@ -15,7 +16,7 @@ export interface DateTextOptions {
 }
 
 function splitDate(date: LocalDate) {
-	return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
+	return { year: getYear(date), month: getMonthNumber(date), day: getDayOfMonth(date) };
 }
 
 export function isMonthFirst(locale: DisplayLocale): boolean {
@@ -44,7 +45,7 @@ export function buildDateRangeText(start: LocalDate, end: LocalDate, locale: Dis
 	const startText = buildDateText(start, locale, options);
 	const endText = buildDateText(end, locale, options);
 	if (start === end) return startText;
-	if (start.slice(0, 7) !== end.slice(0, 7)) return `${startText} – ${endText}`;
+	if (getMonthStart(start) !== getMonthStart(end)) return `${startText} – ${endText}`;
 	if (locale.language === 'zh-Hans') return `${startText}–${splitDate(end).day}日`;
 	return isMonthFirst(locale) ? `${startText}–${splitDate(end).day}` : `${splitDate(start).day}–${endText}`;
 }

@@ -1,5 +1,5 @@
 import { getOriginalRuleId } from '@/lib/backup/upgradeSeries';
-import { isOccurrence, isTemplate, type Occurrence } from '@/lib/cards/cardState';
+import { DETACHED_FIELDS, isOccurrence, isTemplate, type Occurrence } from '@/lib/cards/cardState';
 import { createOccurrenceId, parseOccurrenceId } from '@/lib/series/occurrenceId';
 import { groupRows } from '@/lib/tables/groupRows';
 import type { Card } from '@/types/card';
@@ -121,9 +121,7 @@ export function omitPresentRows(rows: CardImport, stored: StoredIds): CardImport
 	const rules = rows.rules.filter(rule => !presentRuleIds.has(rule.id));
 	const newRuleIds = new Set(rules.map(rule => rule.id));
 	const hasRule = ({ ruleId }: Card) => ruleId === null || newRuleIds.has(ruleId) || stored.ruleIds.has(ruleId);
-	const cards = rows.cards
-		.filter(isNew)
-		.map(card => (hasRule(card) ? card : { ...card, ruleId: null, occurrenceDate: null, customizedFields: [] }));
+	const cards = rows.cards.filter(isNew).map(card => (hasRule(card) ? card : { ...card, ...DETACHED_FIELDS }));
 	const newCardIds = new Set(cards.map(card => card.id));
 	return {
 		...rows,

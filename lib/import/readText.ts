@@ -22,13 +22,13 @@ export async function* readTextChunks(file: ImportFile): AsyncGenerator<string> 
 	const decoder = new TextDecoder('utf-8', { fatal: true });
 	for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTE_COUNT) {
 		const bytes = await file.readBytes(offset, CHUNK_BYTE_COUNT);
-		yield decodeOrThrow(() => decoder.decode(bytes, { stream: true }), 'notUtf8');
+		yield decodeChunk(() => decoder.decode(bytes, { stream: true }), 'notUtf8');
 	}
 	// The final call fails only when the file ends inside a character.
-	decodeOrThrow(() => decoder.decode(), 'truncatedFile');
+	decodeChunk(() => decoder.decode(), 'truncatedFile');
 }
 
-function decodeOrThrow(decode: () => string, errorCode: ImportErrorCode): string {
+function decodeChunk(decode: () => string, errorCode: ImportErrorCode): string {
 	try {
 		return decode();
 	} catch {

@@ -3,6 +3,7 @@ import { minutesInDay } from 'date-fns/constants';
 import { MAX_REMINDER_OFFSET_COUNT, MAX_REMINDER_OFFSET_MIN } from '@/config/limits';
 import { UNTIMED_REMINDER_TIME } from '@/config/reminders';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
+import { sortReminderOffsets } from '@/lib/cards/normalizeCardFields';
 import { countDaysBetween } from '@/lib/dates/localDate';
 import { fromMinuteOfDay, toMinuteOfDay } from '@/lib/dates/localTime';
 import type { LocalDate } from '@/types/dates';
@@ -51,5 +52,5 @@ export function setAlarms(task: ImportedTask, alarms: ImportedAlarm[]): void {
 		if (isInRange && (offsets.has(offset) || offsets.size < MAX_REMINDER_OFFSET_COUNT)) offsets.add(offset);
 		else keepInNotes(task, 'alarm', alarm.text);
 	}
-	if (offsets.size > 0) task.card.reminderOffsets = [...offsets].sort((first, second) => second - first);
+	if (offsets.size > 0) task.card.reminderOffsets = sortReminderOffsets([...offsets]);
 }

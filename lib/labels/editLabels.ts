@@ -1,5 +1,5 @@
 import { ISO_WEEKDAYS } from '@/config/weekdays';
-import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
+import { normalizeLabels, toLabelKey } from '@/lib/cards/normalizeCardFields';
 import type { Card } from '@/types/card';
 import type { TagSchedule } from '@/types/settings';
 
@@ -19,7 +19,7 @@ export function withLabelName(label: string, name: string): string {
 }
 
 export function isSameName(first: string, second: string): boolean {
-	return first.toLowerCase() === second.toLowerCase();
+	return toLabelKey(first) === toLabelKey(second);
 }
 
 /** Returns the fields of `card` with `newName` in place of `label`. A null `newName` removes the label. */

@@ -1,5 +1,5 @@
 import { MAX_LOCATION_REMINDER_COUNT } from '@/config/limits';
-import { isPlannedLater, isSnoozed, isTemplate } from '@/lib/cards/cardState';
+import { isDeferred, isTemplate } from '@/lib/cards/cardState';
 import { compareNullLast } from '@/lib/compare';
 import { findSeries } from '@/lib/series/listSeries';
 import { findCurrentVirtualOccurrence, findVirtualOccurrence } from '@/lib/series/virtualOccurrences';
@@ -9,7 +9,7 @@ import type { LocalDate } from '@/types/dates';
 import type { LocationReminder } from '@/types/location';
 import type { Tables } from '@/types/tables';
 
-function isOutstanding(tables: Tables, today: LocalDate, owner: Card): boolean {
+function hasOpenCard(tables: Tables, today: LocalDate, owner: Card): boolean {
 	if (!isTemplate(owner)) return owner.status === 'open';
 	const series = findSeries(tables, today, owner);
 	return series !== undefined && (series.openOccurrences.length > 0 || !!findVirtualOccurrence(tables, series));
@@ -23,7 +23,7 @@ export const listActiveLocations = memoizeSelector((tables, today): LocationRemi
 	[...tables.locationReminders.values()]
 		.flatMap(location => {
 			const owner = tables.cards.get(location.cardId);
-			return location.onEnter && owner && isOutstanding(tables, today, owner) ? [{ location, owner }] : [];
+			return location.onEnter && owner && hasOpenCard(tables, today, owner) ? [{ location, owner }] : [];
 		})
 		.sort((first, second) => compareNullLast(second.owner.lastTouchedAt, first.owner.lastTouchedAt))
 		.slice(0, MAX_LOCATION_REMINDER_COUNT)
@@ -36,7 +36,7 @@ export function findAlertCard(tables: Tables, today: LocalDate, location: Locati
 	const owner = tables.cards.get(location.cardId);
 	const series = owner && isTemplate(owner) ? findSeries(tables, today, owner) : undefined;
 	const candidates = series ? [findCurrentVirtualOccurrence(tables, series), ...series.openOccurrences] : [owner];
-	return candidates.find(card => card && !isSnoozed(card, today) && !isPlannedLater(card, today));
+	return candidates.find(card => card && !isDeferred(card, today));
 }
 
 /** Returns whether the locations of other cards leave no room for one on `owner`. */

@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween } from '@/lib/dates/localDate';
+import { getYear } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
 import { FIRST_LUNAR_YEAR, LAST_LUNAR_YEAR, LUNAR_TABLE, type LunarYearRow } from './lunarTable';
@@ -27,7 +28,7 @@ export function isLunarYearInRange(year: number): boolean {
 
 /** Returns the lunar year that contains `date`. Outside the table it is the Gregorian year. */
 export function getLunarYear(date: LocalDate): number {
-	const year = Number(date.slice(0, 4));
+	const year = getYear(date);
 	return findLunarDateInYear(date, year - 1) ? year - 1 : year;
 }
 
@@ -48,7 +49,7 @@ function findLunarDateInYear(date: LocalDate, year: number): LunarDate | null {
 
 /** Returns null when `date` is outside the table. */
 export function findLunarDate(date: LocalDate): LunarDate | null {
-	const year = Number(date.slice(0, 4));
+	const year = getYear(date);
 	return findLunarDateInYear(date, year) ?? findLunarDateInYear(date, year - 1);
 }
 

@@ -99,7 +99,7 @@ export function replacePreviewCard(tables: Tables, preview: HandPreview, cardId:
 	};
 }
 
-/** Adds the card `cardId`. In a full hand it replaces the lowest-scoring card, sparing the pinned ones if it can. */
+/** Adds the card `cardId`. In a full hand it replaces the lowest-scoring card, an unpinned one if there is any. */
 export function pinPreviewCard(tables: Tables, preview: HandPreview, cardId: string): HandPreview {
 	const cards = listPreviewCards(tables, preview);
 	const cardIds = listIds(cards);

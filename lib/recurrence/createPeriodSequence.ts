@@ -1,8 +1,9 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 
-import { WORKDAYS } from '@/config/weekdays';
+import { ISO_WEEKDAYS, WORKDAYS } from '@/config/weekdays';
 import { addDays, countDaysBetween, createLocalDate, getIsoWeekday, getWeekStart } from '@/lib/dates/localDate';
+import { getMonthNumber, getYear } from '@/lib/dates/localMonth';
 import { fromLunarDate, getLunarYear, isLunarYearInRange } from '@/lib/lunar/lunarDate';
 import type { LocalDate } from '@/types/dates';
 import type { RecurrencePattern } from '@/types/recurrence';
@@ -49,7 +50,7 @@ function createWeeklySequence({ startDate, interval, byWeekday }: CompletePatter
 
 /** Monday to Friday, without the rest days in `holidays` and with its workdays. */
 function createWorkdaySequence(pattern: CompletePattern): PeriodSequence {
-	const weeks = createWeeklySequence({ ...pattern, byWeekday: [1, 2, 3, 4, 5, 6, 7] });
+	const weeks = createWeeklySequence({ ...pattern, byWeekday: ISO_WEEKDAYS });
 	const isWorkday = (date: LocalDate, dayIndex: number) =>
 		date in pattern.holidays ? pattern.holidays[date] === 'workday' : dayIndex < WORKDAYS.length;
 	return { ...weeks, listPeriodDates: index => weeks.listPeriodDates(index).filter(isWorkday), isUniform: false };
@@ -72,7 +73,7 @@ function findDayOfMonth(pattern: CompletePattern, year: number, month: number): 
 
 /** Returns the number of months since January of year 0. */
 function getMonthIndex(date: LocalDate): number {
-	return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+	return getYear(date) * 12 + getMonthNumber(date) - 1;
 }
 
 function createMonthSequence(pattern: CompletePattern, originMonthIndex: number, periodLength: number): PeriodSequence {
@@ -119,7 +120,7 @@ export function createPeriodSequence(partialPattern: RecurrencePattern): PeriodS
 		case 'monthly':
 			return createMonthSequence(pattern, getMonthIndex(startDate), interval);
 		case 'yearly':
-			return createMonthSequence(pattern, Number(startDate.slice(0, 4)) * 12, 12 * interval);
+			return createMonthSequence(pattern, getYear(startDate) * 12, 12 * interval);
 		case 'lunarYearly':
 			return createLunarSequence(pattern);
 	}

@@ -1,8 +1,9 @@
 import { WORKDAYS } from '@/config/weekdays';
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import { getDayOfMonth, getMonthNumber } from '@/lib/dates/localMonth';
 import { toLunarDate } from '@/lib/lunar/lunarDate';
 import type { Instant } from '@/types/dates';
-import type { RecurrencePattern, RecurrenceRule } from '@/types/recurrence';
+import type { Frequency, RecurrencePattern, RecurrenceRule } from '@/types/recurrence';
 
 type Selectors = Pick<
 	RecurrencePattern,
@@ -15,7 +16,7 @@ function getWeekdays({ byWeekday, startDate }: RecurrencePattern): number[] {
 
 /** `bySetPos` takes precedence over `byMonthDay`, and `byMonthDay` over `byWeekday`. */
 function getMonthDaySelectors(pattern: RecurrencePattern): Selectors {
-	const startDay = Number(pattern.startDate.slice(8));
+	const startDay = getDayOfMonth(pattern.startDate);
 	const isByWeekday = pattern.bySetPos || (!pattern.byMonthDay && pattern.byWeekday?.length);
 	if (!isByWeekday) return { byMonthDay: pattern.byMonthDay ?? startDay };
 	return { byWeekday: getWeekdays(pattern), bySetPos: pattern.bySetPos ?? Math.ceil(startDay / 7) };
@@ -38,7 +39,7 @@ function getSelectors(pattern: RecurrencePattern): Selectors {
 		case 'monthly':
 			return getMonthDaySelectors(pattern);
 		case 'yearly':
-			return { ...getMonthDaySelectors(pattern), byMonth: pattern.byMonth ?? Number(pattern.startDate.slice(5, 7)) };
+			return { ...getMonthDaySelectors(pattern), byMonth: pattern.byMonth ?? getMonthNumber(pattern.startDate) };
 		case 'lunarYearly':
 			return getLunarSelectors(pattern);
 	}
@@ -85,4 +86,14 @@ export function isWorkweek(weekdays: readonly number[]): boolean {
 /** Returns whether `pattern` is on Monday to Friday, and so can follow the holiday calendar. */
 export function isWorkweekPattern({ freq, interval = 1, byWeekday = [] }: RecurrencePattern): boolean {
 	return (freq === 'weekly' || (freq === 'daily' && interval === 1)) && isWorkweek([...byWeekday].sort());
+}
+
+/** Returns whether a series with `frequency` is a daily or weekly one. A one-off card has no frequency. */
+export function isFrequent(frequency: Frequency | undefined): boolean {
+	return frequency === 'daily' || frequency === 'weekly';
+}
+
+/** Returns whether a series with `frequency` is a monthly or yearly one. */
+export function isInfrequent(frequency: Frequency | undefined): boolean {
+	return frequency !== undefined && !isFrequent(frequency);
 }

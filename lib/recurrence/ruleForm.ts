@@ -1,7 +1,7 @@
 import { DEFAULT_LEAD_DAYS } from '@/config/defaults';
 import { MAX_LEAD_DAYS } from '@/config/limits';
 import { addDays, getIsoWeekday, getLaterDate } from '@/lib/dates/localDate';
-import { addMonths } from '@/lib/dates/localMonth';
+import { addMonths, getDayOfMonth, getMonthNumber } from '@/lib/dates/localMonth';
 import { findLunarDate } from '@/lib/lunar/lunarDate';
 import type { LocalDate } from '@/types/dates';
 import type { Frequency, RecurrencePattern } from '@/types/recurrence';
@@ -74,14 +74,14 @@ function getEndMode({ count, until }: RecurrencePattern): RuleForm['endMode'] {
 
 /** Returns the choices under which every frequency falls on `date`. */
 function getDayFields(date: LocalDate): DayFields {
-	const monthDay = Number(date.slice(8));
+	const monthDay = getDayOfMonth(date);
 	const lunarDate = findLunarDate(date);
 	return {
 		weekdays: [getIsoWeekday(date)],
 		monthDay,
 		position: Math.ceil(monthDay / 7),
 		positionWeekdays: [getIsoWeekday(date)],
-		month: Number(date.slice(5, 7)),
+		month: getMonthNumber(date),
 		lunarMonth: lunarDate?.month ?? 1,
 		lunarDay: lunarDate?.day ?? 1,
 		lunarLeap: lunarDate?.isLeapMonth ?? false,
@@ -150,7 +150,7 @@ export function updateRuleForm(form: RuleForm, changes: Partial<RuleForm>, today
 	return { ...nextForm, startDate: findPreviousOccurrence(everyPeriod, form.latestStartDate) ?? today };
 }
 
-/** Returns the run-up in effect. Until the user chooses one, only a rule that starts on the deadline has it. */
+/** Returns the lead time in effect. Until the user chooses one, only a rule that starts on the deadline has it. */
 export function getFormLeadDays(form: RuleForm): number {
 	const defaultLeadDays = form.startDate === form.latestStartDate ? DEFAULT_LEAD_DAYS : 0;
 	return form.isCompletionBased ? 0 : Math.min(form.leadDays ?? defaultLeadDays, MAX_LEAD_DAYS[form.freq]);

@@ -3,18 +3,13 @@ import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { DEFAULT_DEADLINE_OFFSETS_MIN, REPEAT_DELAYS_MIN, UNTIMED_REMINDER_TIME } from '@/config/reminders';
 import { getDueDate, getDueTime } from '@/lib/cards/deadline';
 import { addDays, toLocalDate } from '@/lib/dates/localDate';
+import { toEpochMs } from '@/lib/dates/localTime';
+import { isInfrequent } from '@/lib/recurrence/fillPatternDefaults';
 import type { Card, CardFields } from '@/types/card';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Frequency } from '@/types/recurrence';
 
-import {
-	type ClosingHistory,
-	findClosedPeriod,
-	findDeadlineSummaryMs,
-	findDeferral,
-	isExemptAt,
-	toEpochMs,
-} from './closingTime';
+import { type ClosingHistory, findClosedPeriod, findDeadlineSummaryMs, findDeferral, isExemptAt } from './closingTime';
 
 /** The fields with which the user chooses a card's reminders. */
 export type ReminderOptions = Pick<CardFields, 'reminderOffsets' | 'repeatsReminder' | 'ignoresClosingTime'>;
@@ -43,11 +38,6 @@ export interface Reminder {
 	fireAtMs: number;
 	/** The time in the closed period from which the reminder was moved, or null. */
 	deferredFromMs: number | null;
-}
-
-/** Returns whether a series with `frequency` is a daily or weekly one. A one-off card has no frequency. */
-export function isFrequent(frequency: Frequency | undefined): boolean {
-	return frequency === 'daily' || frequency === 'weekly';
 }
 
 function buildSubject(kind: ReminderSubject['kind'], date: LocalDate, time: LocalTime | null): ReminderSubject {
@@ -84,8 +74,7 @@ function listOffsetReminders(
 	const deadlineOffsets = subject.time === null ? [0] : DEFAULT_DEADLINE_OFFSETS_MIN;
 	const reminders = subject.kind === 'due' ? deadlineOffsets.map(offset => buildOffsetReminder(subject, offset)) : [];
 	const plan = subject.kind === 'planned' ? subject : findPlan(schedule);
-	const remindsWithoutTime = frequency !== undefined && !isFrequent(frequency);
-	if (plan && (plan.time !== null || remindsWithoutTime)) reminders.push(buildOffsetReminder(plan, 0));
+	if (plan && (plan.time !== null || isInfrequent(frequency))) reminders.push(buildOffsetReminder(plan, 0));
 	return reminders;
 }
 
@@ -99,13 +88,13 @@ function buildSummaryLine(subject: ReminderSubject | null, fireAtMs: number): Re
 
 /** Returns `reminder`, or its replacements when it falls in the closed period. */
 function applyClosingTime(reminder: Reminder, history: ClosingHistory): Reminder[] {
-	const night = findDeferral(reminder.fireAtMs, history);
-	if (!night) return [reminder];
+	const deferral = findDeferral(reminder.fireAtMs, history);
+	if (!deferral) return [reminder];
 	const { type, subject, offsetMin, fireAtMs } = reminder;
-	const deferred = { ...reminder, fireAtMs: night.morningAtMs, deferredFromMs: fireAtMs };
+	const deferred = { ...reminder, fireAtMs: deferral.morningAtMs, deferredFromMs: fireAtMs };
 	if (type === 'repeat') return [deferred];
-	const summaryLine = buildSummaryLine(subject, night.summaryAtMs);
-	const isTooLate = subject !== null && offsetMin > 0 && night.morningAtMs >= subject.timeMs;
+	const summaryLine = buildSummaryLine(subject, deferral.summaryAtMs);
+	const isTooLate = subject !== null && offsetMin > 0 && deferral.morningAtMs >= subject.timeMs;
 	return isTooLate ? [summaryLine] : [summaryLine, deferred];
 }
 

@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { MAX_CLOSING_TIME } from '@/config/limits';
 import { CLOSING_SUMMARY_LEAD_MIN, DEFERRED_REMINDER_TIME } from '@/config/reminders';
 import { addDays, toLocalDate } from '@/lib/dates/localDate';
-import { createLocalDateTime, isClosedAt, toLocalTime } from '@/lib/dates/localTime';
+import { isClosedAt, toEpochMs, toLocalTime } from '@/lib/dates/localTime';
 import type { Card } from '@/types/card';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Settings } from '@/types/settings';
@@ -38,11 +38,6 @@ export interface ClosingHistory {
 export interface Deferral {
 	summaryAtMs: number;
 	morningAtMs: number;
-}
-
-/** A time that DST skips becomes the instant one hour later; a repeated time is its first instance. */
-export function toEpochMs(date: LocalDate, time: LocalTime): number {
-	return new Date(createLocalDateTime(date, time)).getTime();
 }
 
 /** Returns the closed period that applied, or will apply, at `timeMs`. */

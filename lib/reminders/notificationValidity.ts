@@ -1,7 +1,8 @@
 import { DEFERRED_REMINDER_TIME, MAX_DELIVERY_DELAY_MS } from '@/config/reminders';
-import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
+import { isDeferred } from '@/lib/cards/cardState';
 import { findCard, findLocationReminder } from '@/lib/cards/findCard';
 import { addDays, toLocalDate } from '@/lib/dates/localDate';
+import { toEpochMs } from '@/lib/dates/localTime';
 import { indexSeries } from '@/lib/series/listSeries';
 import { createOccurrenceId, parseOccurrenceId } from '@/lib/series/occurrenceId';
 import type { CardNotification } from '@/types/adapters/reminders';
@@ -9,7 +10,6 @@ import type { LocalDate, Moment } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
 import { getScheduleKey, isLocationAlert } from './buildNotifications';
-import { toEpochMs } from './closingTime';
 
 /** Returns the id of the occurrence that has replaced the lapsed occurrence `cardId`, or null for any other card. */
 export function findSupersedingCardId(tables: Tables, today: LocalDate, cardId: string): string | null {
@@ -79,6 +79,6 @@ export function shouldKeepPending(tables: Tables, now: Moment, notification: Car
 	const fireDate = toLocalDate(new Date(notification.fireAt));
 	if (fireDate <= now.calendarDate && findSupersedingCardId(tables, planningDate, cardId) !== null) return true;
 	const card = isLocationAlert(notification) ? findCard(tables, planningDate, cardId) : undefined;
-	if (card?.status !== 'open' || isSnoozed(card, fireDate) || isPlannedLater(card, fireDate)) return false;
+	if (card?.status !== 'open' || isDeferred(card, fireDate)) return false;
 	return findLocationReminder(tables, planningDate, card) !== undefined;
 }

@@ -3,7 +3,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { RESERVED_SLOT_DAY_COUNT, RESERVED_SLOT_RATIO } from '@/config/reminders';
 import { findRule } from '@/lib/cards/findCard';
 import { addDays } from '@/lib/dates/localDate';
+import { getUtcOffsetMin, toEpochMs } from '@/lib/dates/localTime';
 import { listStoredOpenCards } from '@/lib/deck/listOpenCards';
+import { isFrequent } from '@/lib/recurrence/fillPatternDefaults';
 import { findNextOccurrence, listOccurrences } from '@/lib/recurrence/occurrenceDates';
 import { getLeadDays, listSeries, type Series } from '@/lib/series/listSeries';
 import { getOccurrence, isVirtualDate } from '@/lib/series/virtualOccurrences';
@@ -12,8 +14,8 @@ import type { LocalDate, Moment } from '@/types/dates';
 import type { RecurrenceRule } from '@/types/recurrence';
 import type { Tables } from '@/types/tables';
 
-import { isFrequent, listReminders, type Reminder } from './cardReminders';
-import { type ClosingHistory, toEpochMs } from './closingTime';
+import { listReminders, type Reminder } from './cardReminders';
+import { type ClosingHistory } from './closingTime';
 
 /** Series are expanded over each of these spans in turn, until their reminders fill the slots. */
 const EXPANSION_DAY_COUNTS = [15, 30, 60, 120, 240, 480, 730];
@@ -83,7 +85,7 @@ function findReminderLeadDayCount(input: PlanInput, series: Series): number | nu
 	if (date === null) return null;
 	const [first] = listCardReminders(input, getOccurrence(series, date), series.rule);
 	if (!first) return null;
-	// This occurrence's run-up may be cut short, and DST can add a day.
+	// This occurrence's lead time may be cut short, and DST can add a day.
 	const leadMs = toEpochMs(date, '00:00') - first.reminder.fireAtMs;
 	return Math.max(0, Math.ceil(leadMs / millisecondsInDay)) + getLeadDays(series) + 1;
 }
@@ -121,17 +123,17 @@ function listSeriesReminders(input: PlanInput, series: Series, spanIndex: number
 function listCandidates(input: PlanInput, slotCount: number): CardReminder[] {
 	const { tables, today, nowMs } = input;
 	const candidates: CardReminder[] = [];
-	function addUpcoming(entries: CardReminder[]): void {
+	function addUpcomingReminders(entries: CardReminder[]): void {
 		for (const entry of entries) if (entry.reminder.fireAtMs > nowMs) candidates.push(entry);
 	}
 
 	for (const card of listStoredOpenCards(tables, today)) {
 		if (card.plannedDate === null && card.dueAt === null && card.extraReminderAt === null) continue;
-		addUpcoming(listCardReminders(input, card, findRule(tables, card)));
+		addUpcomingReminders(listCardReminders(input, card, findRule(tables, card)));
 	}
 	for (const [spanIndex, dayCount] of EXPANSION_DAY_COUNTS.entries()) {
 		for (const series of listSeries(tables, today))
-			addUpcoming(listSeriesReminders(input, series, spanIndex, dayCount));
+			addUpcomingReminders(listSeriesReminders(input, series, spanIndex, dayCount));
 		const endMs = nowMs + dayCount * millisecondsInDay;
 		const expanded = candidates.filter(({ reminder }) => reminder.fireAtMs <= endMs && reminder.type !== 'summary');
 		if (expanded.length > slotCount) break;
@@ -158,7 +160,7 @@ function groupNotifications(candidates: CardReminder[]): PlannedNotification[] {
 }
 
 /** Returns those of the sorted `notifications` that may take a reserved slot, each deadline's first alert first. */
-function listReservable(notifications: PlannedNotification[], nowMs: number): PlannedNotification[] {
+function listReservableNotifications(notifications: PlannedNotification[], nowMs: number): PlannedNotification[] {
 	const endMs = nowMs + RESERVED_SLOT_DAY_COUNT * millisecondsInDay;
 	const alertedCards = new Set<Card>();
 	const firstAlerts: PlannedNotification[] = [];
@@ -179,7 +181,9 @@ function listReservable(notifications: PlannedNotification[], nowMs: number): Pl
 /** Fills the reserved slots first, and all other slots with the earliest of the remaining `notifications`. */
 function allocateSlots(notifications: PlannedNotification[], slotCount: number, nowMs: number): PlannedNotification[] {
 	if (notifications.length <= slotCount) return notifications;
-	const selected = new Set(listReservable(notifications, nowMs).slice(0, Math.floor(slotCount * RESERVED_SLOT_RATIO)));
+	const selected = new Set(
+		listReservableNotifications(notifications, nowMs).slice(0, Math.floor(slotCount * RESERVED_SLOT_RATIO)),
+	);
 	for (const notification of notifications) {
 		if (selected.size === slotCount) break;
 		if (selected.has(notification)) continue;
@@ -193,7 +197,7 @@ function allocateSlots(notifications: PlannedNotification[], slotCount: number, 
 export function planReminders(tables: Tables, now: Moment, options: PlanOptions): PlannedNotification[] {
 	const { slotCount, history = { current: tables.settings } } = options;
 	const nowMs = Date.parse(now.instant);
-	const cacheKey = JSON.stringify([history, new Date(nowMs).getTimezoneOffset()]);
+	const cacheKey = JSON.stringify([history, getUtcOffsetMin(new Date(nowMs))]);
 	const input = { tables, today: now.planningDate, nowMs, history, cacheKey };
 	return allocateSlots(groupNotifications(listCandidates(input, slotCount)), slotCount, nowMs);
 }

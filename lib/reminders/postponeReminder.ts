@@ -7,12 +7,12 @@ import { findRule } from '@/lib/cards/findCard';
 import { markUnsnoozed, planForTomorrow } from '@/lib/cards/transitions';
 import { touchCard } from '@/lib/cards/writeCard';
 import { addDays } from '@/lib/dates/localDate';
+import { toEpochMs } from '@/lib/dates/localTime';
 import type { Draft } from '@/lib/tables/Draft';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 
 import { listReminders, type Reminder } from './cardReminders';
-import { toEpochMs } from './closingTime';
 
 /** Writes the card's extra reminder and returns its time. The same time is not written twice. */
 function setExtraReminder(draft: Draft, card: Card, fireAtMs: number): number {
@@ -42,8 +42,8 @@ function findReminderOn({ tables }: Draft, card: Card, date: LocalDate): Reminde
 export function postponeReminder(draft: Draft, card: Card): number {
 	const today = draft.now.planningDate;
 	const tomorrow = addDays(today, 1);
-	const awakeCard = isSnoozed(card, tomorrow) ? markUnsnoozed(draft, card) : card;
-	const plannedCard = isPlannedLater(awakeCard, today) ? awakeCard : planForTomorrow(draft, awakeCard);
+	const unsnoozedCard = isSnoozed(card, tomorrow) ? markUnsnoozed(draft, card) : card;
+	const plannedCard = isPlannedLater(unsnoozedCard, today) ? unsnoozedCard : planForTomorrow(draft, unsnoozedCard);
 	const ownReminder = findReminderOn(draft, plannedCard, tomorrow);
 	return ownReminder?.fireAtMs ?? setExtraReminder(draft, plannedCard, toEpochMs(tomorrow, UNTIMED_REMINDER_TIME));
 }

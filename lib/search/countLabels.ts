@@ -1,3 +1,4 @@
+import { toLabelKey } from '@/lib/cards/normalizeCardFields';
 import type { Card } from '@/types/card';
 
 import { foldText } from './foldText';
@@ -17,7 +18,7 @@ export interface LabelCount extends CardLabel {
 const labelsByCard = new WeakMap<Card, readonly CardLabel[]>();
 
 export function createLabel(label: string): CardLabel {
-	return { label, key: label.toLowerCase() };
+	return { label, key: toLabelKey(label) };
 }
 
 /** Returns the tags and people of a card, including the person to whom it is delegated. */

@@ -76,9 +76,9 @@ export function createMasks(texts: readonly string[]): number[] {
 
 /** `LIKE` ignores the case of ASCII letters and nothing else. */
 function listTokensChangedByFolding(notes: string, foldedNotes: string): string[] {
-	const notesAsLikeSees = notes.replace(/[A-Z]+/g, letters => letters.toLowerCase());
-	if (notesAsLikeSees === foldedNotes) return [];
-	const unchangedTokens = new Set(listTokens(notesAsLikeSees));
+	const asciiLowerCaseNotes = notes.replace(/[A-Z]+/g, letters => letters.toLowerCase());
+	if (asciiLowerCaseNotes === foldedNotes) return [];
+	const unchangedTokens = new Set(listTokens(asciiLowerCaseNotes));
 	return [...new Set(listTokens(foldedNotes))].filter(token => !unchangedTokens.has(token));
 }
 

@@ -48,7 +48,7 @@ export function advanceCompletionRule(draft: Draft, card: Occurrence, handledDat
 	ensureOpenOccurrence(draft, rule.id);
 }
 
-/** Takes back the occurrence that followed `card`. Call it before `card` is open again. */
+/** Removes the occurrence that followed `card`. Call it before `card` is open again. */
 export function rewindCompletionRule(draft: Draft, card: Occurrence): void {
 	const series = findCompletionSeries(draft, card.ruleId);
 	if (!series) return;

@@ -23,7 +23,7 @@ export interface Series extends SeriesDefinition {
 	openOccurrences: Occurrence[];
 }
 
-/** Returns the days by which each occurrence arrives ahead of its date. Only a deadline has a run-up. */
+/** Returns the days by which each occurrence arrives ahead of its date. Only a deadline has a lead time. */
 export function getLeadDays({ rule, template }: SeriesDefinition): number {
 	return template.dueAt === null || rule.isCompletionBased ? 0 : Math.min(rule.leadDays, MAX_LEAD_DAYS[rule.freq]);
 }

@@ -2,7 +2,7 @@ import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
 import { type Deadline, getDueDate, shiftDeadline } from '@/lib/cards/deadline';
 import { listSteps } from '@/lib/cards/findCard';
 import { saveCard, saveRule, saveSteps, touchCard } from '@/lib/cards/writeCard';
-import { countDaysBetween, getLaterDate } from '@/lib/dates/localDate';
+import { countDaysBetween, getEarlierDate, getLaterDate } from '@/lib/dates/localDate';
 import { getHandCardIds, removeFromHand, setHandCardIds } from '@/lib/deal/hand';
 import { ValidationError } from '@/lib/errors';
 import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
@@ -22,7 +22,7 @@ export function getFirstDate(pattern: RecurrencePattern): LocalDate {
 }
 
 /** Returns `pattern` as a new rule stores it: without an occurrence before `today`. */
-export function getPatternFromToday(pattern: RecurrencePattern, today: LocalDate): RecurrencePattern {
+function getPatternFromToday(pattern: RecurrencePattern, today: LocalDate): RecurrencePattern {
 	const startDate = pattern.isCompletionBased ? getLaterDate(pattern.startDate, today) : pattern.startDate;
 	return { ...pattern, startDate, effectiveDate: today };
 }
@@ -31,7 +31,7 @@ export function getPatternFromToday(pattern: RecurrencePattern, today: LocalDate
 export function getFirstDeadline(card: Deadline & Pick<Card, 'plannedDate'>, firstDate: LocalDate): Deadline {
 	const dueDate = getDueDate(card);
 	if (dueDate === null || dueDate >= firstDate) return shiftDeadline(card, 0);
-	const plannedDate = card.plannedDate !== null && card.plannedDate < dueDate ? card.plannedDate : dueDate;
+	const plannedDate = getEarlierDate(card.plannedDate ?? dueDate, dueDate);
 	return shiftDeadline(card, countDaysBetween(plannedDate, firstDate));
 }
 
@@ -43,11 +43,11 @@ function transferProgress(draft: Draft, card: Card, occurrence: Card, checkedInd
 	const { snoozeUntil, delegatedTo, lastDealtDate, pinnedDate } = card;
 	const staysInHand = handCardIds.includes(card.id) && !isPlannedLater(occurrence, today);
 	if (!staysInHand) removeFromHand(draft, card.id);
-	const isDeferred = isSnoozed(card, today) || delegatedTo !== null;
+	const isSnoozedOrDelegated = isSnoozed(card, today) || delegatedTo !== null;
 	const hasProgress = checkedIndexes.length > 0 || sessions.length > 0 || (pinnedDate ?? today) > today;
-	if (!staysInHand && !isDeferred && !hasProgress) return;
+	if (!staysInHand && !isSnoozedOrDelegated && !hasProgress) return;
 
-	const customizedFields: CustomizableField[] = isDeferred ? ['plannedDate'] : [];
+	const customizedFields: CustomizableField[] = isSnoozedOrDelegated ? ['plannedDate'] : [];
 	saveCard(draft, occurrence, { snoozeUntil, delegatedTo, lastDealtDate, pinnedDate, customizedFields });
 	const steps = draft.tables.steps.get(occurrence.id) ?? [];
 	saveSteps(

@@ -17,7 +17,7 @@ export function getAnchorDate(card: Card, rule: RecurrenceRule): LocalDate {
 	return rule.isCompletionBased && rule.pausedUntil === null ? rule.startDate : card.occurrenceDate;
 }
 
-/** A run-up starts no earlier than the rule, or a new card would arrive as a missed plan. */
+/** A lead time starts no earlier than the rule, or a new card would arrive as a missed plan. */
 function getPlannedDate(series: SeriesDefinition, date: LocalDate): LocalDate {
 	const leadDays = getLeadDays(series);
 	if (leadDays === 0) return date;

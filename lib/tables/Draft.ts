@@ -17,7 +17,7 @@ export class Draft {
 		readonly createId: () => string,
 	) {}
 
-	/** A null `value` deletes the key. For a card, prefer `saveCard` and `deleteCard`, which keep related rows right. */
+	/** A null `value` deletes the key. For a card, prefer `saveCard` and `deleteCard`, which keep related rows consistent. */
 	set<Name extends TableName>(name: Name, key: string, value: TableValues[Name] | null): void {
 		const tableMaps: TableMaps = this.tables;
 		const changes: TableChanges = this.changes;

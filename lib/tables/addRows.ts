@@ -1,4 +1,4 @@
-import { createOccurrenceId } from '@/lib/series/occurrenceId';
+import { getExceptionKey } from '@/lib/series/occurrenceId';
 import type { Settings } from '@/types/settings';
 import type { RowSet, Tables } from '@/types/tables';
 
@@ -35,10 +35,7 @@ export function addRows(tables: Tables, rows: Partial<RowSet>): Tables {
 		cards: addEntries(tables.cards, indexRows(cards, getId)),
 		steps: addEntries(tables.steps, [...groupRows(steps, step => step.cardId)]),
 		rules: addEntries(tables.rules, indexRows(rules, getId)),
-		exceptions: addEntries(
-			tables.exceptions,
-			indexRows(exceptions, row => createOccurrenceId(row.ruleId, row.occurrenceDate)),
-		),
+		exceptions: addEntries(tables.exceptions, indexRows(exceptions, getExceptionKey)),
 		hands: addEntries(
 			tables.hands,
 			indexRows(hands, row => row.date),

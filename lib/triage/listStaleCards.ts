@@ -1,7 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { STALE_DAY_COUNT } from '@/config/triage';
-import { isPlannedLater, isSnoozed } from '@/lib/cards/cardState';
+import { isDeferred } from '@/lib/cards/cardState';
 import { compareNullLast } from '@/lib/compare';
 import { addDays, parseLocalDate } from '@/lib/dates/localDate';
 import { listMissedPlans } from '@/lib/deal/undealtCards';
@@ -14,14 +14,14 @@ import type { TriageSource } from '@/types/triage';
 
 /** Returns whether `card` is open, and neither snoozed, planned after `today` nor part of a series. */
 export function isTriageCandidate(card: Card, today: LocalDate): boolean {
-	return card.status === 'open' && card.ruleId === null && !isSnoozed(card, today) && !isPlannedLater(card, today);
+	return card.status === 'open' && card.ruleId === null && !isDeferred(card, today);
 }
 
 /** Returns the triage candidates that are untouched for `STALE_DAY_COUNT` calendar days or more. */
 export const listStaleCards = memoizeSelector((tables, today): readonly Card[] => {
-	const firstFreshInstant = startOfDay(parseLocalDate(addDays(today, 1 - STALE_DAY_COUNT))).toISOString();
+	const staleCutoff = startOfDay(parseLocalDate(addDays(today, 1 - STALE_DAY_COUNT))).toISOString();
 	return listDeckCards(tables, today).filter(
-		card => card.lastTouchedAt < firstFreshInstant && isTriageCandidate(card, today),
+		card => card.lastTouchedAt < staleCutoff && isTriageCandidate(card, today),
 	);
 });
 

@@ -1,7 +1,7 @@
 import { WIDGET_URL } from '@/config/focus';
 import { MAX_CLOSING_TIME } from '@/config/limits';
 import { addDays, listDates } from '@/lib/dates/localDate';
-import { createLocalDateTime, isClosedAt } from '@/lib/dates/localTime';
+import { isClosedAt, toEpochMs } from '@/lib/dates/localTime';
 import { listDealtCards, summarizeHand } from '@/lib/deal/hand';
 import { listUndealtTodayCards } from '@/lib/deal/undealtCards';
 import type { Formatter } from '@/lib/format/createFormatter';
@@ -88,7 +88,7 @@ export function buildUndatedContent(): WidgetContent {
 }
 
 function buildEntry(date: LocalDate, time: LocalTime, content: WidgetContent): WidgetEntry {
-	return { startsAt: new Date(createLocalDateTime(date, time)).toISOString(), content };
+	return { startsAt: new Date(toEpochMs(date, time)).toISOString(), content };
 }
 
 /** Returns what the widget shows from `now` on if the app stays closed. No entry of a later date has a card. */

@@ -7,7 +7,7 @@ import type { SqlExecutor } from '@/types/adapters/database';
 import type { SnapshotReason } from '@/types/backup';
 
 export interface BulkWriteOptions {
-	/** Takes a restore point first, which is kept only if the write commits. */
+	/** Takes a snapshot first, which is kept only if the write commits. */
 	snapshotReason?: SnapshotReason;
 }
 
@@ -31,9 +31,9 @@ export async function runBulkWrite(
 	{ snapshotReason }: BulkWriteOptions = {},
 ): Promise<void> {
 	const { database, databaseQueue, store } = context;
-	const commit = () => database.runTransaction(() => write(database));
+	const commitWrite = () => database.runTransaction(() => write(database));
 	await databaseQueue.enqueue(async () => {
-		await (snapshotReason ? runWithSnapshot(context, snapshotReason, commit) : commit());
+		await (snapshotReason ? runWithSnapshot(context, snapshotReason, commitWrite) : commitWrite());
 		await reloadStore(context);
 	});
 	if (store.getState().databaseFailure !== null) return;

@@ -34,7 +34,8 @@ function addRowsToStore({ store }: AppContext, rows: Partial<RowSet>): void {
 	store.setState(state => ({ tables: addRows(state.tables, rows) }));
 }
 
-async function loadCardRows(context: AppContext, cardIds: readonly string[]): Promise<void> {
+/** Adds the rows of the `cardIds` that the store lacks. Call it inside the queue. */
+export async function loadCardRows(context: AppContext, cardIds: readonly string[]): Promise<void> {
 	const { cards } = context.store.getState().tables;
 	const missingIds = cardIds.filter(cardId => !cards.has(cardId));
 	if (missingIds.length === 0) return;
@@ -82,7 +83,7 @@ export async function runCardAction<Value = void>(
 	const [firstOutcome] = result.value;
 	if (firstOutcome) return { status: result.status, value: firstOutcome.value };
 
-	// The message must not cost the user a pending undo.
+	// The message must not replace a toast that offers undo.
 	if (!context.store.getState().toast?.undoChanges) {
 		showToast(context, { tone: 'info', message: i18n.t('errors.cardNotFound') });
 	}

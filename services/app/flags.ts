@@ -11,7 +11,7 @@ import { startReconciler } from './backgroundTasks';
 import { ERROR_LOG_FLAG, recordError } from './errorLog';
 import { LAUNCH_READ_TIMEOUT_MS, withTimeout } from './withTimeout';
 
-export const FLAG_WRITE_TIMEOUT_MS = 2000;
+const FLAG_WRITE_TIMEOUT_MS = 2000;
 
 /** Drafts are written on every keystroke, so a failure is shown once per launch. */
 const contextsWithReportedFailure = new WeakSet<AppContext>();
@@ -21,9 +21,14 @@ function isTruncated(name: string, value: string): boolean {
 	return /^[[{]/.test(value) && parseJsonFlag(value, v.unknown()) === undefined;
 }
 
+/** Resolves to every stored entry, the error log and truncated values included. */
+export function readRawFlags({ flagStorage }: Adapters): Promise<Record<string, string>> {
+	return withTimeout(flagStorage.readAll(), LAUNCH_READ_TIMEOUT_MS, 'flagStorage.readAll');
+}
+
 /** Resolves to the stored flags, without those that were truncated. It rejects if the storage fails or hangs. */
-export async function readFlags({ flagStorage }: Adapters): Promise<Record<string, string>> {
-	const flags = await withTimeout(flagStorage.readAll(), LAUNCH_READ_TIMEOUT_MS, 'flagStorage.readAll');
+export async function readFlags(adapters: Adapters): Promise<Record<string, string>> {
+	const flags = await readRawFlags(adapters);
 	return Object.fromEntries(
 		Object.entries(flags).filter(([name, value]) => name !== ERROR_LOG_FLAG && !isTruncated(name, value)),
 	);

@@ -24,13 +24,13 @@ function prepareStoredDatabase(adapters: Adapters, database: Database): Promise<
 	return prepareDatabase(database, {
 		async runMigration(migrate) {
 			await runWithSnapshot({ adapters, database }, 'migration', migrate);
-			// Without it, the pages that a migration frees would stay in the file and in every restore point.
+			// Without it, the pages that a migration frees would stay in the file and in every snapshot.
 			await compactDatabase(database).catch((error: unknown) => recordError(adapters, 'compactDatabase', error));
 		},
 	});
 }
 
-/** Stands in for flags that cannot be read. Someone who has stored anything has finished onboarding. */
+/** Returns the fallback for flags that cannot be read. Someone who has stored anything has finished onboarding. */
 async function inferFlags(database: Database): Promise<Record<string, string>> {
 	return (await hasUserData(database)) ? { [ONBOARDED_FLAG]: 'true' } : {};
 }

@@ -1,7 +1,7 @@
 /** How long the launch waits for a native read that it can do without. */
 export const LAUNCH_READ_TIMEOUT_MS = 2000;
 
-export class TimeoutError extends Error {
+class TimeoutError extends Error {
 	constructor(operationName: string, timeoutMs: number) {
 		super(`${operationName} did not finish within ${timeoutMs} ms.`);
 		this.name = 'TimeoutError';

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { AUTOMATIC_BACKUP_FLAG, LAST_BACKUP_FLAG, MAX_AUTOMATIC_BACKUP_COUNT } from '@/config/backup';
 import { checkDatabaseIntegrity } from '@/db/integrity';
-import { countCards } from '@/db/maintenance';
+import { selectCardCount } from '@/db/maintenance';
 import { getAutomaticBackup, type AutomaticBackup } from '@/lib/backup/backupFlags';
 import { runQuery } from '@/services/actions/runQuery';
 import { readMoment } from '@/services/actions/syncClock';
@@ -32,8 +32,12 @@ async function updateBackupState(context: AppContext, changes: Partial<Automatic
 	if (state) await setFlag(context, AUTOMATIC_BACKUP_FLAG, JSON.stringify({ ...state, ...changes }));
 }
 
-/** Writes a new file before it deletes any, so a failure never costs a backup. */
-async function writeAndRotate(context: AppContext, directory: OpenDirectory, oldFiles: AutomaticBackup['files']) {
+/** Writes a new file before it deletes any, so a failure never loses a backup. */
+async function writeAndRotateBackups(
+	context: AppContext,
+	directory: OpenDirectory,
+	oldFiles: AutomaticBackup['files'],
+) {
 	const { tables } = context.store.getState();
 	const now = readMoment(context);
 	await runQuery(context, checkDatabaseIntegrity);
@@ -66,8 +70,8 @@ async function attemptBackup(context: AppContext): Promise<void> {
 		directory = await context.adapters.externalStorage.openDirectory(state.directory.reference);
 		await updateBackupState(context, { directory: { reference: directory.reference, name: directory.name } });
 		// An empty deck must not displace the backups of a full one.
-		if ((await runQuery(context, countCards)) === 0) await updateBackupState(context, { failure: null });
-		else await writeAndRotate(context, directory, state.files);
+		if ((await runQuery(context, selectCardCount)) === 0) await updateBackupState(context, { failure: null });
+		else await writeAndRotateBackups(context, directory, state.files);
 	} catch (error) {
 		recordError(context.adapters, 'automaticBackup', error);
 		await updateBackupState(context, { failure: directory ? 'writeFailed' : 'directoryMissing' });
@@ -120,20 +124,20 @@ function isBackupNeeded(context: AppContext): boolean {
 
 /** While a directory is chosen, backs up on each day with changes: after opening the app, and on leaving it. */
 export function startAutomaticBackups(context: AppContext): void {
-	function backUpIfNeeded() {
+	function enqueueBackupIfNeeded() {
 		if (!getBackupState(context)) return;
 		void enqueueBackupTask(context, async () => {
 			if (isBackupNeeded(context)) await attemptBackup(context);
 		});
 	}
 
-	subscribeToDailyUse(context, backUpIfNeeded);
+	subscribeToDailyUse(context, enqueueBackupIfNeeded);
 	context.subscriptions.push(
 		context.store.subscribe((state, previousState) => {
 			if (state.tables !== previousState.tables && getBackupState(context)?.hasPendingChanges === false) {
 				void updateBackupState(context, { hasPendingChanges: true });
 			}
-			if (previousState.isForeground && !state.isForeground) backUpIfNeeded();
+			if (previousState.isForeground && !state.isForeground) enqueueBackupIfNeeded();
 		}),
 	);
 }

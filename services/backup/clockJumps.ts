@@ -62,7 +62,7 @@ async function readRowsBeforeJump(context: AppContext, wrongJump: ClockJump): Pr
 	});
 }
 
-/** Brings back what expired while the clock was ahead, and removes what was dealt then. */
+/** Restores what expired while the clock was ahead, and removes what was dealt then. */
 async function undoForwardJump(context: AppContext, wrongJump: ClockJump, today: LocalDate): Promise<void> {
 	const { database } = context;
 	const earlierRows = await readRowsBeforeJump(context, wrongJump);
@@ -90,7 +90,11 @@ async function hasExpiringCards(context: AppContext): Promise<boolean> {
 }
 
 /** Resolves to the history as it stands on `today`. */
-async function followClock(context: AppContext, history: ClockHistory, today: LocalDate): Promise<ClockHistory> {
+async function advanceClockHistory(
+	context: AppContext,
+	history: ClockHistory,
+	today: LocalDate,
+): Promise<ClockHistory> {
 	const dayCount = countDaysBetween(history.lastDate, today);
 	if (Math.abs(dayCount) <= MAX_CLOCK_STEP_DAYS) return { ...history, lastDate: today };
 
@@ -102,7 +106,7 @@ async function followClock(context: AppContext, history: ClockHistory, today: Lo
 }
 
 /**
- * Takes a restore point if cards can expire and the date has moved ahead by more than a week, as after a wrong clock
+ * Takes a snapshot if cards can expire and the date has moved ahead by more than a week, as after a wrong clock
  * or a long absence. Call it inside the queue before anything expires. If it resolves to false, nothing may expire yet.
  */
 export async function guardAgainstClockJump(context: AppContext): Promise<boolean> {
@@ -110,7 +114,11 @@ export async function guardAgainstClockJump(context: AppContext): Promise<boolea
 	const storedHistory = parseJsonFlag(context.store.getState().flags[CLOCK_HISTORY_FLAG], clockHistorySchema);
 	if (storedHistory?.lastDate === today) return true;
 	try {
-		const history = await followClock(context, storedHistory ?? (await inferClockHistory(context, today)), today);
+		const history = await advanceClockHistory(
+			context,
+			storedHistory ?? (await inferClockHistory(context, today)),
+			today,
+		);
 		// The store has the flag at once. The queue must not wait for a storage that hangs.
 		void setFlag(context, CLOCK_HISTORY_FLAG, JSON.stringify(history));
 		return true;

@@ -1,12 +1,11 @@
 import { ONBOARDED_FLAG } from '@/config/onboarding';
-import { compactDatabase, countCards } from '@/db/maintenance';
+import { compactDatabase, selectCardCount } from '@/db/maintenance';
 import { deleteAllRows } from '@/db/rowSet';
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
 import { clearErrorLog, recordError } from '@/services/app/errorLog';
-import { setFlag, writeFlag } from '@/services/app/flags';
-import { LAUNCH_READ_TIMEOUT_MS, withTimeout } from '@/services/app/withTimeout';
+import { readRawFlags, setFlag, writeFlag } from '@/services/app/flags';
 
 /** Set from before the rows are deleted until their copies are gone too. */
 const DELETION_FLAG = 'isDeletionPending';
@@ -17,7 +16,7 @@ async function deleteFlags({ adapters, store }: AppContext): Promise<void> {
 	const keptEntries = Object.entries(store.getState().flags).filter(([name]) => KEPT_FLAGS.includes(name));
 	store.setState({ flags: Object.fromEntries(keptEntries) });
 	clearErrorLog(adapters);
-	const storedFlags = await withTimeout(adapters.flagStorage.readAll(), LAUNCH_READ_TIMEOUT_MS, 'flagStorage.readAll');
+	const storedFlags = await readRawFlags(adapters);
 	for (const name of Object.keys(storedFlags)) {
 		if (!KEPT_FLAGS.includes(name)) await writeFlag(adapters, name, null);
 	}
@@ -34,7 +33,7 @@ async function deleteCopies(context: AppContext): Promise<void> {
 }
 
 /**
- * Erases the rows, the settings, the restore points, the last exported file, the error log and the flags.
+ * Erases the rows, the settings, the snapshots, the last exported file, the error log and the flags.
  * The rows go first, so a failed write leaves everything whole. After any other failure it can be called again.
  */
 export async function deleteAllData(context: AppContext): Promise<void> {
@@ -51,7 +50,7 @@ export async function deleteAllData(context: AppContext): Promise<void> {
 export async function finishInterruptedDeletion(context: AppContext): Promise<void> {
 	if (!(DELETION_FLAG in context.store.getState().flags)) return;
 	try {
-		if ((await runQuery(context, countCards)) === 0) await deleteCopies(context);
+		if ((await runQuery(context, selectCardCount)) === 0) await deleteCopies(context);
 		await setFlag(context, DELETION_FLAG, null);
 	} catch (error) {
 		recordError(context.adapters, 'finishInterruptedDeletion', error);

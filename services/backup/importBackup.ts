@@ -38,7 +38,7 @@ export async function writeBackup(
 	await replaceContents(sql, { ...backup, focusSessions }, createBatchListener(backup, onProgress));
 }
 
-/** Replaces all data and settings with `backup`, after taking a restore point. It rejects with nothing changed. */
+/** Replaces all data and settings with `backup`, after taking a snapshot. It rejects with nothing changed. */
 export async function replaceWithBackup(
 	context: AppContext,
 	backup: Backup,
@@ -49,7 +49,7 @@ export async function replaceWithBackup(
 	});
 }
 
-/** Merges `backup` by id and keeps the settings, after taking a restore point. It rejects with nothing changed. */
+/** Merges `backup` by id and keeps the settings, after taking a snapshot. It rejects with nothing changed. */
 export async function mergeBackup(context: AppContext, backup: Backup, onProgress?: ProgressListener): Promise<void> {
 	async function writeMergedRows(sql: SqlExecutor) {
 		const contents = await readContents(sql);

@@ -64,7 +64,7 @@ function buildDatabaseFile(adapters: Adapters, backup: Backup | null): Promise<U
 
 /**
  * Stops the app and replaces the database file with one that holds `backup`, or nothing if it is null. What can still
- * be read becomes a restore point, and the old file stays beside the restore points until the next recovery.
+ * be read becomes a snapshot, and the old file stays beside the snapshots until the next recovery.
  */
 export async function recoverDatabase(adapters: Adapters, backup: Backup | null): Promise<void> {
 	const { clock, snapshotStorage } = adapters;

@@ -1,6 +1,6 @@
 import { readContents } from '@/db/contents';
 import { checkDatabaseIntegrity } from '@/db/integrity';
-import { countCards } from '@/db/maintenance';
+import { selectCardCount } from '@/db/maintenance';
 import { prepareDatabase } from '@/db/prepareDatabase';
 import { createSnapshotFileName, listExpiredSnapshots, parseSnapshotFileNames } from '@/lib/backup/snapshotFiles';
 import { createMoment } from '@/lib/dates/localTime';
@@ -13,7 +13,7 @@ import type { Backup, DatabaseSnapshot, SnapshotReason } from '@/types/backup';
 /** The running app, or what exists of it during a launch or a recovery. */
 type SnapshotSource = { adapters: Adapters; database: Database };
 
-/** Returns the restore points, the last one made first. It works while the database does not open. */
+/** Returns the snapshots, the last one made first. It works while the database does not open. */
 export async function listSnapshots({ snapshotStorage }: Adapters): Promise<DatabaseSnapshot[]> {
 	return parseSnapshotFileNames(await snapshotStorage.listFileNames());
 }
@@ -50,7 +50,7 @@ export async function writeSnapshot(
 	reason: SnapshotReason,
 ): Promise<string | null> {
 	await checkDatabaseIntegrity(database);
-	const cardCount = await countCards(database);
+	const cardCount = await selectCardCount(database);
 	if (cardCount === 0) return null;
 
 	const [lastSnapshot] = await listSnapshots(adapters);
@@ -76,13 +76,13 @@ async function deleteExpiredSnapshots(adapters: Adapters): Promise<void> {
 	}
 }
 
-/** Takes a restore point and rotates the earlier ones. In the running app, call it inside the queue. */
+/** Takes a snapshot and rotates the earlier ones. In the running app, call it inside the queue. */
 export async function saveSnapshot(source: SnapshotSource, reason: SnapshotReason): Promise<void> {
 	await writeSnapshot(source, reason);
 	await deleteExpiredSnapshots(source.adapters);
 }
 
-/** Runs `transaction` after taking a restore point. If either rejects, the restore points stay as they were. */
+/** Runs `transaction` after taking a snapshot. If either rejects, the snapshots stay as they were. */
 export async function runWithSnapshot(
 	source: SnapshotSource,
 	reason: SnapshotReason,
@@ -98,7 +98,7 @@ export async function runWithSnapshot(
 	await deleteExpiredSnapshots(source.adapters);
 }
 
-/** Takes a restore point after every earlier action has been committed. */
+/** Takes a snapshot after every earlier action has been committed. */
 export function createSnapshot(context: AppContext, reason: SnapshotReason): Promise<void> {
 	return context.databaseQueue.enqueue(() => saveSnapshot(context, reason));
 }

@@ -1,5 +1,5 @@
 import { DECK_SUMMARY_FLAG } from '@/config/backup';
-import { countCards, selectFirstCreationInstant } from '@/db/maintenance';
+import { selectCardCount, selectFirstCreationInstant } from '@/db/maintenance';
 import type { DeckSummary } from '@/lib/backup/backupFlags';
 import { i18n } from '@/locales/i18n';
 import { runQuery } from '@/services/actions/runQuery';
@@ -10,7 +10,7 @@ import { setFlag } from '@/services/app/flags';
 
 import { createSnapshot, listSnapshots } from './snapshots';
 
-/** Keeps a copy clear of the launch and of the first screen's queries. */
+/** Delays a snapshot until after the launch and the first screen's queries. */
 export const DAILY_SNAPSHOT_DELAY_MS = 3000;
 /** A check and a copy of the largest deck, on a slow phone. */
 export const COPY_TIMEOUT_MS = 120_000;
@@ -35,7 +35,7 @@ export function subscribeToDailyUse({ store, subscriptions }: AppContext, listen
 
 async function updateDeckSummary(context: AppContext): Promise<void> {
 	const summary = await runQuery<DeckSummary>(context, async sql => ({
-		cardCount: await countCards(sql),
+		cardCount: await selectCardCount(sql),
 		firstCreatedAt: await selectFirstCreationInstant(sql),
 	}));
 	await setFlag(context, DECK_SUMMARY_FLAG, JSON.stringify(summary));
@@ -49,7 +49,7 @@ async function createDailySnapshot(context: AppContext): Promise<void> {
 	await createSnapshot(context, 'daily');
 }
 
-/** Checks the database and takes one restore point on each date on which the app is in the foreground. */
+/** Checks the database and takes one snapshot on each date on which the app is in the foreground. */
 export function startDailySnapshots(context: AppContext): void {
 	const onFailure = () => showToast(context, { tone: 'error', message: i18n.t('backup.snapshots.dailyFailed') });
 	const options = { name: 'createDailySnapshot', timeoutMs: COPY_TIMEOUT_MS, onFailure };

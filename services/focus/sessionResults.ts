@@ -1,4 +1,4 @@
-import { selectFocusMinutes } from '@/db/cards';
+import { selectFocusMinutes } from '@/db/focusSessions';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
 import { setFlag } from '@/services/app/flags';

@@ -1,12 +1,11 @@
 import { buildAlertRequest, buildCountdownContent } from '@/lib/focus/describeSession';
 import { findActiveSession, findLatestSession, findSessionCard, resolveSession } from '@/lib/focus/sessionState';
-import { createFormatter } from '@/lib/format/createFormatter';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
 import type { AppContext } from '@/services/app/AppContext';
 import { startReconciler } from '@/services/app/backgroundTasks';
 import type { AppState } from '@/store/appStore';
-import { selectLocale } from '@/store/selectors';
+import { selectFormatter, selectLocale } from '@/store/selectors';
 
 function selectInputs(state: AppState): unknown[] {
 	const session = findActiveSession(state.tables);
@@ -42,9 +41,7 @@ async function updateLockScreen(context: AppContext): Promise<void> {
 	const hasAlert = session.pausedAt === null && state.permissions.notifications === 'granted';
 	const results = await Promise.allSettled([
 		hasAlert ? focusAlert.schedule(buildAlertRequest(session, card.title)) : focusAlert.cancel(),
-		focusCountdown.show(
-			buildCountdownContent(session, card.title, createFormatter(selectLocale(state), state.planningDate)),
-		),
+		focusCountdown.show(buildCountdownContent(session, card.title, selectFormatter(state))),
 	]);
 	// iOS refuses to start a live activity in the background; the next foreground tries again.
 	const failure = results.find(result => result.status === 'rejected');

@@ -6,7 +6,7 @@ import type { AppContext } from '@/services/app/AppContext';
 import { createBatchListener, type ProgressListener } from '@/services/backup/importBackup';
 import type { CardImport } from '@/types/import';
 
-/** Inserts the rows that the database lacks, after taking a restore point. It rejects with nothing changed. */
+/** Inserts the rows that the database lacks, after taking a snapshot. It rejects with nothing changed. */
 export async function importCards(context: AppContext, rows: CardImport, onProgress?: ProgressListener): Promise<void> {
 	await runBulkWrite(
 		context,

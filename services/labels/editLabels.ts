@@ -1,4 +1,3 @@
-import { selectCardRowsById } from '@/db/cards';
 import { selectLabelCombinations, selectLabeledCardIds } from '@/db/labels';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
 import { getFilterMode, replaceFilterLabel } from '@/lib/deck/cardFilter';
@@ -14,10 +13,10 @@ import {
 	withLabelName,
 } from '@/lib/labels/editLabels';
 import { buildLabels, createLabel, type LabelCount } from '@/lib/search/countLabels';
-import { addRows } from '@/lib/tables/addRows';
 import type { Draft } from '@/lib/tables/Draft';
 import { i18n } from '@/locales/i18n';
 import { type ActionResult, isSuccess, runAction } from '@/services/actions/runAction';
+import { loadCardRows } from '@/services/actions/runCardAction';
 import { runQuery } from '@/services/actions/runQuery';
 import type { AppContext } from '@/services/app/AppContext';
 import type { ToastContent } from '@/types/toast';
@@ -44,16 +43,6 @@ async function listStoredSpellings({ database }: AppContext): Promise<string[]> 
 	return [...new Set(combinations.flatMap(buildLabels).map(({ label }) => label))];
 }
 
-/** Puts the finished cards that have one of `labels` into the store, and returns the ids of all cards that have one. */
-async function loadLabeledCards({ database, store }: AppContext, labels: string[]): Promise<string[]> {
-	const cardIds = await selectLabeledCardIds(database, labels);
-	const { cards } = store.getState().tables;
-	const missingIds = cardIds.filter(cardId => !cards.has(cardId));
-	const rows = await selectCardRowsById(database, missingIds);
-	store.setState(state => ({ tables: addRows(state.tables, rows) }));
-	return cardIds;
-}
-
 function replaceOnCards(draft: Draft, cardIds: string[], label: string, newName: string | null): void {
 	for (const cardId of cardIds) {
 		const card = draft.tables.cards.get(cardId);
@@ -64,7 +53,7 @@ function replaceOnCards(draft: Draft, cardIds: string[], label: string, newName:
 }
 
 /** Replaces `label` on every card and template, in its schedule and in the filter. A null `newName` removes it. */
-async function replaceEverywhere(context: AppContext, label: string, newName: string | null): Promise<ActionResult> {
+async function replaceAllLabelUses(context: AppContext, label: string, newName: string | null): Promise<ActionResult> {
 	const newLabel = newName && withLabelName(label, newName);
 	const filter = readCardFilter(context);
 	const isInFilter = getFilterMode(filter, createLabel(label).key) !== null;
@@ -76,7 +65,8 @@ async function replaceEverywhere(context: AppContext, label: string, newName: st
 		const spellings = await listStoredSpellings(context);
 		mergeTarget = spellings.find(other => newLabel && isSameName(other, newLabel) && !isSameName(other, label));
 		const ownSpellings = spellings.filter(other => isSameName(other, label));
-		cardIds = await loadLabeledCards(context, ownSpellings);
+		cardIds = await selectLabeledCardIds(context.database, ownSpellings);
+		await loadCardRows(context, cardIds);
 	}
 
 	function replaceInDraft(draft: Draft) {
@@ -103,12 +93,12 @@ async function replaceEverywhere(context: AppContext, label: string, newName: st
 /** Renames `label`, which starts with its `#` or `@`. If another label has the name `typedName`, the two merge. */
 export function renameLabel(context: AppContext, label: string, typedName: string): Promise<ActionResult> {
 	const [newName = ''] = normalizeLabels([typedName]);
-	return replaceEverywhere(context, label, newName);
+	return replaceAllLabelUses(context, label, newName);
 }
 
 /** Removes `label` from all cards. Removing a person also ends the wait for that person. */
 export function removeLabel(context: AppContext, label: string): Promise<ActionResult> {
-	return replaceEverywhere(context, label, null);
+	return replaceAllLabelUses(context, label, null);
 }
 
 /** Adds or removes one ISO weekday of `tag`. The last one cannot be removed. */

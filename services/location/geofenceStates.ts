@@ -7,7 +7,7 @@ import type { Instant } from '@/types/dates';
 
 export const GEOFENCE_STATES_FLAG = 'geofenceStates';
 
-/** All that the app stores about the user's whereabouts. It holds no position and no history. */
+/** All that the app stores about the user's location. It holds no position and no history. */
 export interface GeofenceState {
 	/** The location reminder that `isInside` refers to. Moving the pin or changing the radius yields a new id. */
 	regionId: string;

@@ -1,12 +1,11 @@
 import { LOCATION_ALERT_COOLDOWN_MS } from '@/config/reminders';
-import { createFormatter } from '@/lib/format/createFormatter';
 import { findAlertCard, listActiveLocations } from '@/lib/location/activeLocations';
 import { buildLocationAlertBody, getLocationAlertId } from '@/lib/reminders/buildNotifications';
 import { findDeferral } from '@/lib/reminders/closingTime';
 import type { AppContext } from '@/services/app/AppContext';
 import { runInBackground } from '@/services/app/backgroundTasks';
 import { refreshDay } from '@/services/hand/refreshDay';
-import { selectLocale } from '@/store/selectors';
+import { selectFormatter } from '@/store/selectors';
 import type { GeofenceEvent } from '@/types/adapters/reminders';
 import type { Card } from '@/types/card';
 import type { LocationReminder } from '@/types/location';
@@ -28,7 +27,7 @@ function sendAlert({ adapters, store }: AppContext, card: Card, location: Locati
 	const state = store.getState();
 	const history = { current: state.tables.settings };
 	const deferral = card.ignoresClosingTime ? null : findDeferral(clock.getNow().getTime(), history);
-	const formatter = createFormatter(selectLocale(state), state.planningDate);
+	const formatter = selectFormatter(state);
 	const body = buildLocationAlertBody(card, location, deferral !== null, formatter);
 	const id = getLocationAlertId(card.id);
 	return deferral

@@ -16,8 +16,8 @@ function replacePinnedCards(draft: Draft, date: LocalDate, cardIds: readonly str
 		const card = resolveCard(draft.tables, draft.now.planningDate, cardId);
 		if (card?.status !== 'open') continue;
 		// The deal skips a card that is planned for a later day, even a pinned one.
-		const readyCard = isPlannedLater(card, date) ? planCard(draft, card, date, card.plannedTime) : card;
-		if (readyCard.pinnedDate !== date) touchCard(draft, readyCard, { pinnedDate: date });
+		const plannedCard = isPlannedLater(card, date) ? planCard(draft, card, date, card.plannedTime) : card;
+		if (plannedCard.pinnedDate !== date) touchCard(draft, plannedCard, { pinnedDate: date });
 	}
 }
 

@@ -1,4 +1,3 @@
-import { createFormatter } from '@/lib/format/createFormatter';
 import { getScheduleKey } from '@/lib/reminders/buildNotifications';
 import { findSupersedingCardId } from '@/lib/reminders/notificationValidity';
 import { delayReminder, postponeReminder } from '@/lib/reminders/postponeReminder';
@@ -7,14 +6,13 @@ import type { AppContext } from '@/services/app/AppContext';
 import { runInBackground } from '@/services/app/backgroundTasks';
 import { completeCard } from '@/services/cards/completeCard';
 import { refreshDay } from '@/services/hand/refreshDay';
-import { selectLocale } from '@/store/selectors';
+import { selectFormatter } from '@/store/selectors';
 import type { NotificationActionEvent } from '@/types/adapters/reminders';
 import type { Card } from '@/types/card';
 import type { ToastContent } from '@/types/toast';
 
 function describeNextReminder({ store }: AppContext, { title }: Card, fireAtMs: number): ToastContent {
-	const state = store.getState();
-	const { t, formatInstant } = createFormatter(selectLocale(state), state.planningDate);
+	const { t, formatInstant } = selectFormatter(store.getState());
 	const time = formatInstant(new Date(fireAtMs).toISOString());
 	return { tone: 'schedule', message: t('reminders.nextReminderSet', { title, time }) };
 }

@@ -1,13 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { PENDING_NOTIFICATION_MARGIN } from '@/config/reminders';
-import { createFormatter } from '@/lib/format/createFormatter';
 import { buildNotifications } from '@/lib/reminders/buildNotifications';
 import { listDismissibleNotifications, shouldKeepPending } from '@/lib/reminders/notificationValidity';
 import { type PlannedNotification, planReminders } from '@/lib/reminders/planReminders';
 import { readMoment } from '@/services/actions/syncClock';
 import type { AppContext } from '@/services/app/AppContext';
-import { selectLocale } from '@/store/selectors';
+import { selectFormatter } from '@/store/selectors';
 import type { CardNotification, NotificationBody, Notifier } from '@/types/adapters/reminders';
 
 import { CLOSING_HISTORY_FLAG, parseClosingHistory } from './closingHistory';
@@ -26,8 +25,7 @@ export function createPlan(context: AppContext, retainedCount: number): PlannedN
 }
 
 export function translatePlan({ store }: AppContext, plan: PlannedNotification[]): CardNotification[] {
-	const state = store.getState();
-	return buildNotifications(plan, createFormatter(selectLocale(state), state.planningDate));
+	return buildNotifications(plan, selectFormatter(store.getState()));
 }
 
 function isSameBody(first: NotificationBody, second: NotificationBody): boolean {

@@ -1,5 +1,4 @@
 import { REMIND_LATER_DELAY_MIN } from '@/config/reminders';
-import { createFormatter } from '@/lib/format/createFormatter';
 import { buildDailyHandNotification } from '@/lib/reminders/buildNotifications';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
@@ -9,7 +8,7 @@ import { requestPermission } from '@/services/app/permissions';
 import { GEOFENCE_STATES_FLAG } from '@/services/location/geofenceStates';
 import { startGeofences } from '@/services/location/startGeofences';
 import type { AppState } from '@/store/appStore';
-import { selectLocale } from '@/store/selectors';
+import { selectFormatter } from '@/store/selectors';
 
 import { CLOSING_HISTORY_FLAG, startClosingHistory } from './closingHistory';
 import { handleNotificationAction } from './handleNotificationAction';
@@ -46,7 +45,7 @@ function startNotifications(context: AppContext): void {
 
 	async function reconcileDailyNotification(configurationKey: string): Promise<void> {
 		const state = context.store.getState();
-		const formatter = createFormatter(selectLocale(state), state.planningDate);
+		const formatter = selectFormatter(state);
 		const notification = buildDailyHandNotification(state.tables.settings, formatter);
 		const dailyKey = [configurationKey, notification?.time].join();
 		if (dailyKey === appliedDailyKey || (notification && state.permissions.notifications !== 'granted')) return;

@@ -1,6 +1,7 @@
 import { selectActivity, selectDoneCards, selectFirstActivityDate, selectStreaks } from '@/db/review';
 import { createLocalDate } from '@/lib/dates/localDate';
 import { getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
+import { getUtcOffsetMin } from '@/lib/dates/localTime';
 import { NO_ACTIVITY } from '@/lib/review/activity';
 import { getCurrentStreakLength, getLongestStreakLength, mergeTravelStreaks } from '@/lib/review/streaks';
 import { runQuery } from '@/services/actions/runQuery';
@@ -18,7 +19,7 @@ export function readDayReview(context: AppContext, date: LocalDate, cardLimit?: 
 export function readYearReview(context: AppContext, year: number, today: LocalDate): Promise<YearReview> {
 	const start = createLocalDate(year, 1, 1);
 	const end = createLocalDate(year, 12, 31);
-	const utcOffsetMin = -context.adapters.clock.getNow().getTimezoneOffset();
+	const utcOffsetMin = getUtcOffsetMin(context.adapters.clock.getNow());
 	return runQuery(context, async sql => {
 		const streaks = mergeTravelStreaks(await selectStreaks(sql));
 		return {

@@ -70,7 +70,7 @@ describe('Delete all data', () => {
 	});
 });
 
-describe('restore points', () => {
+describe('snapshots', () => {
 	async function selectDailySnapshot() {
 		const app = await renderApp({ path: '/settings', rows });
 		await createSnapshot(app.context, 'daily');
@@ -84,7 +84,7 @@ describe('restore points', () => {
 		expect(await screen.findByRole('heading', { name: 'None yet' })).toBeOnTheScreen();
 	});
 
-	test('after a restore, the replaced data is listed as a restore point', async () => {
+	test('after a restore, the replaced data is listed as a snapshot', async () => {
 		await selectDailySnapshot();
 		await pressButton('Restore');
 		expect(await screen.findByRole('button', { name: /Before a restore · 3 cards/ })).toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe('automatic backup', () => {
 		return app;
 	}
 
-	test('choosing a folder writes the first backup', async () => {
+	test('choosing a directory writes the first backup', async () => {
 		const app = await chooseDirectory();
 		expect(app.fakes.externalStorage.files.size).toBe(1);
 	});
@@ -121,7 +121,7 @@ describe('automatic backup', () => {
 		expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 	});
 
-	test('turning it off offers a folder again', async () => {
+	test('turning it off offers a directory again', async () => {
 		await chooseDirectory();
 		await pressButton('Turn off');
 		expect(await screen.findByRole('button', { name: 'Choose folder' })).toBeOnTheScreen();

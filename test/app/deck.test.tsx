@@ -1,31 +1,31 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
-import { doubleTap, replaceText } from '@/test/support/interactions';
+import { doubleTap, pressControl, replaceText } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const ROW_ACTION_WAIT_MS = 400;
 const BURNED_CARD = buildTestCard('Ukulele', { status: 'burned', burnedAt: '2027-01-11T12:00:00.000Z' });
 
-async function pressControl(app, role, name) {
-	await userEvent.press(await screen.findByRole(role, { name }));
+async function pressControlAndWait(app, role, name) {
+	await pressControl(role, name);
 	await app.advanceTimers(ROW_ACTION_WAIT_MS);
 }
 
 describe('Deck', () => {
 	test('a new card shows behind the open quick add sheet', async () => {
 		const app = await renderApp({ path: '/deck', rows: { cards: [buildTestCard('Old')] } });
-		await pressControl(app, 'button', 'Add a card');
+		await pressControlAndWait(app, 'button', 'Add a card');
 		await replaceText('New card', 'Buy stamps');
-		await pressControl(app, 'button', 'Add to deck');
+		await pressControlAndWait(app, 'button', 'Add to deck');
 		expect(screen.getByText('2 cards', { includeHiddenElements: true })).toBeOnTheScreen();
 	});
 
 	test('a card added on another tab shows on the return', async () => {
 		const app = await renderApp({ path: '/deck' });
-		await pressControl(app, 'tab', 'Review');
+		await pressControlAndWait(app, 'tab', 'Review');
 		await act(() => app.addCard({ title: 'Buy stamps' }));
-		await pressControl(app, 'tab', 'Deck');
+		await pressControlAndWait(app, 'tab', 'Deck');
 		expect(screen.getByRole('button', { name: 'Buy stamps' })).toBeOnTheScreen();
 	});
 
@@ -67,16 +67,16 @@ describe('Deck', () => {
 	test('a failed write leaves the row unchecked', async () => {
 		const app = await renderApp({ path: '/deck', rows: { cards: [buildTestCard('Call')] } });
 		app.fakes.databaseFaults.isNextWriteFailing = true;
-		await pressControl(app, 'checkbox', 'Complete Call');
+		await pressControlAndWait(app, 'checkbox', 'Complete Call');
 		expect(screen.getByRole('checkbox', { name: 'Complete Call' })).not.toBeChecked();
 	});
 });
 
 describe('Snoozed', () => {
-	test('waking a card ends its snooze', async () => {
+	test('unsnoozing a card ends its snooze', async () => {
 		const cards = [buildTestCard('Napkins', { snoozeUntil: '2027-02-01' })];
 		const app = await renderApp({ path: '/snoozed', rows: { cards } });
-		await pressControl(app, 'button', 'Wake Napkins');
+		await pressControlAndWait(app, 'button', 'Wake Napkins');
 		expect((await app.getCard('Napkins')).snoozeUntil).toBeNull();
 	});
 });
@@ -94,10 +94,10 @@ describe('Waiting', () => {
 
 	test('the follow-up date can be changed', async () => {
 		const app = await renderApp({ path: '/waiting', rows: { cards } });
-		await pressControl(app, 'button', 'Change the follow-up of Roof');
-		await pressControl(app, 'button', 'Follow up, Wed 20 Jan');
-		await pressControl(app, 'button', 'Weekend');
-		await pressControl(app, 'button', 'Hand it over');
+		await pressControlAndWait(app, 'button', 'Change the follow-up of Roof');
+		await pressControlAndWait(app, 'button', 'Follow up, Wed 20 Jan');
+		await pressControlAndWait(app, 'button', 'Weekend');
+		await pressControlAndWait(app, 'button', 'Hand it over');
 		expect(await app.getCard('Roof')).toMatchObject({ delegatedTo: 'Sam', snoozeUntil: '2027-01-16' });
 	});
 });
@@ -113,8 +113,8 @@ describe('Ash heap', () => {
 		['Cancel', 1],
 	])('answering "Delete forever?" with %s leaves %i cards', async (answer, expectedCount) => {
 		const app = await renderApp({ path: '/deleted', rows: { cards: [BURNED_CARD] } });
-		await pressControl(app, 'button', 'Delete Ukulele forever');
-		await pressControl(app, 'button', answer);
+		await pressControlAndWait(app, 'button', 'Delete Ukulele forever');
+		await pressControlAndWait(app, 'button', answer);
 		expect((await app.readRows()).cards).toHaveLength(expectedCount);
 	});
 });
@@ -147,7 +147,7 @@ describe('Search', () => {
 
 	test('a tag chip completes the word being typed', async () => {
 		const app = await renderSearch('des');
-		await pressControl(app, 'button', '#design · 1');
+		await pressControlAndWait(app, 'button', '#design · 1');
 		expect(screen.getByLabelText('Search cards')).toHaveDisplayValue(/^#design/);
 	});
 

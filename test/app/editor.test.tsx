@@ -142,7 +142,7 @@ test('a typed name is added when its sheet closes', async () => {
 	expect((await readSavedCard(app)).people).toEqual(['Lin']);
 });
 
-test('a snoozed card can be woken', async () => {
+test('a snoozed card can be unsnoozed', async () => {
 	const app = await renderEditor({ snoozeUntil: '2027-02-01' });
 	await pressButton('Wake');
 	expect((await readSavedCard(app)).snoozeUntil).toBeNull();

@@ -1,17 +1,17 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { completeCard } from '@/services/cards/completeCard';
 import { softDeleteCard } from '@/services/cards/softDeleteCard';
 import { buildTestCard, buildTestSteps } from '@/test/support/builders';
-import { doubleTap } from '@/test/support/interactions';
+import { doubleTap, pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const rows = { cards: [buildTestCard('Write'), buildTestCard('Read')], steps: buildTestSteps('Write', ['Outline']) };
 let app;
 
-async function pressControl(name, role = 'button') {
-	await userEvent.press(screen.getByRole(role, { name }));
+async function pressControlAndWait(name, role = 'button') {
+	await pressControl(role, name);
 	await app.waitUntilIdle();
 }
 
@@ -21,7 +21,7 @@ async function openSetup(options = {}) {
 
 async function startSession(options = {}) {
 	await openSetup(options);
-	await pressControl('Start');
+	await pressControlAndWait('Start');
 }
 
 const getTimer = name => screen.getByRole('timer', { name });
@@ -34,8 +34,8 @@ describe('before the start', () => {
 
 	test('a changed length applies to this session only', async () => {
 		await openSetup();
-		await pressControl('Longer');
-		await pressControl('Start');
+		await pressControlAndWait('Longer');
+		await pressControlAndWait('Start');
 		expect((await app.readRows()).focusSessions).toMatchObject([{ plannedMin: 30 }]);
 		expect(app.state.tables.settings.focusMin).toBe(25);
 	});
@@ -51,7 +51,7 @@ describe('before the start', () => {
 	test('a failed start stays ready to start', async () => {
 		await openSetup();
 		app.fakes.databaseFaults.isNextWriteFailing = true;
-		await pressControl('Start');
+		await pressControlAndWait('Start');
 		expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 	});
 
@@ -71,16 +71,16 @@ describe('during a session', () => {
 
 	test('pausing and resuming moves the end', async () => {
 		await startSession();
-		await pressControl('Pause');
+		await pressControlAndWait('Pause');
 		await app.setClock('2027-01-13T10:10');
-		await pressControl('Resume');
+		await pressControlAndWait('Resume');
 		expect(getTimer('25:00, Ends at 10:35')).toBeOnTheScreen();
 	});
 
 	test('stopping shows the logged minutes', async () => {
 		await startSession();
 		await app.setClock('2027-01-13T10:12');
-		await pressControl('Stop');
+		await pressControlAndWait('Stop');
 		expect(getTimer('12, Minutes logged')).toBeOnTheScreen();
 	});
 
@@ -95,21 +95,21 @@ describe('during a session', () => {
 	test('Done completes the card and shows the minutes so far', async () => {
 		await startSession();
 		await app.setClock('2027-01-13T10:12');
-		await pressControl('Done');
+		await pressControlAndWait('Done');
 		expect(app.state.tables.cards.get('Write').status).toBe('done');
 		expect(getTimer('12, Minutes logged')).toBeOnTheScreen();
 	});
 
 	test('undoing Done continues the session', async () => {
 		await startSession();
-		await pressControl('Done');
-		await pressControl('Undo');
+		await pressControlAndWait('Done');
+		await pressControlAndWait('Undo');
 		expect(getTimer('25:00, Ends at 10:25')).toBeOnTheScreen();
 	});
 
 	test('checking the last step ends the session', async () => {
 		await startSession();
-		await pressControl('Outline', 'checkbox');
+		await pressControlAndWait('Outline', 'checkbox');
 		expect(screen.getByText('This card is done.')).toBeOnTheScreen();
 		expect(screen.queryByRole('button', { name: 'Another round' })).toBeNull();
 	});
@@ -133,14 +133,14 @@ describe('focusing on a second card', () => {
 	});
 
 	test('can be cancelled', async () => {
-		await pressControl('Cancel');
+		await pressControlAndWait('Cancel');
 		expect((await app.readRows()).focusSessions).toMatchObject([{ cardId: 'Write', endedAt: null }]);
 	});
 
 	test('logs the first session and starts another', async () => {
 		await app.setClock('2027-01-13T10:05');
-		await pressControl('Switch');
-		await pressControl('Start');
+		await pressControlAndWait('Switch');
+		await pressControlAndWait('Start');
 		expect((await app.readRows()).focusSessions).toMatchObject([
 			{ cardId: 'Write', minutes: 5 },
 			{ cardId: 'Read', endedAt: null },
@@ -155,18 +155,18 @@ describe('when the time is up', () => {
 	});
 
 	test('Done completes the card and leaves the screen', async () => {
-		await pressControl('Done');
+		await pressControlAndWait('Done');
 		expect(app.state.tables.cards.get('Write').status).toBe('done');
 		expect(app.router.getPathname()).toBe('/');
 	});
 
 	test('Another round starts a session of the same length', async () => {
-		await pressControl('Another round');
+		await pressControlAndWait('Another round');
 		expect(getTimer('25:00, Ends at 10:50')).toBeOnTheScreen();
 	});
 
 	test('no bar follows a result that was seen', async () => {
-		await pressControl('Close');
+		await pressControlAndWait('Close');
 		expect(screen.queryByRole('button', { name: /^Open focus/ })).toBeNull();
 	});
 });
@@ -174,34 +174,34 @@ describe('when the time is up', () => {
 describe('the bar', () => {
 	beforeEach(async () => {
 		await startSession();
-		await pressControl('Minimise');
+		await pressControlAndWait('Minimise');
 	});
 
 	test('opens the session', async () => {
-		await pressControl('Open focus: Write, 25:00');
+		await pressControlAndWait('Open focus: Write, 25:00');
 		expect(app.router.getPathname()).toBe('/focus');
 	});
 
-	test('goes once the time is up and the card is done', async () => {
+	test('is hidden once the time is up and the card is done', async () => {
 		await app.setClock('2027-01-13T10:25');
 		await act(() => completeCard(app.context, 'Write'));
 		expect(screen.queryByRole('button', { name: /^Open focus/ })).toBeNull();
 	});
 
-	test('goes on the day after the time was up', async () => {
+	test('is hidden on the day after the time was up', async () => {
 		await app.setClock('2027-01-14T08:00');
 		expect(screen.queryByRole('button', { name: /^Open focus/ })).toBeNull();
 	});
 
 	test('pauses the session', async () => {
-		await pressControl('Pause');
+		await pressControlAndWait('Pause');
 		expect(app.fakes.focusCountdown.content.timer.isPaused).toBe(true);
 	});
 
 	test('shows the end until it is dismissed', async () => {
 		await app.setClock('2027-01-13T10:25');
 		expect(screen.getByRole('button', { name: 'Open focus: Write, Time is up' })).toBeOnTheScreen();
-		await pressControl('Dismiss');
+		await pressControlAndWait('Dismiss');
 		expect(screen.queryByRole('button', { name: /^Open focus/ })).toBeNull();
 	});
 });

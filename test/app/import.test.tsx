@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { readErrorLog } from '@/services/app/errorLog';
 import { buildSystemReminder } from '@/test/fakes/import/FakeSystemReminderStore';
 import { buildRowSet, buildTestCard } from '@/test/support/builders';
 import { readImportFixture, serializeAsBackup } from '@/test/support/importFiles';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const REMINDER_LISTS = [
@@ -13,15 +14,15 @@ const REMINDER_LISTS = [
 const BACKUP_TEXT = serializeAsBackup(buildRowSet({ cards: [buildTestCard('From the backup')] }));
 const LOCAL_ROWS = { cards: [buildTestCard('On this phone')] };
 
-async function pressControl(app, name, role = 'button') {
-	await userEvent.press(await screen.findByRole(role, { name }));
+async function pressControlAndWait(app, name, role = 'button') {
+	await pressControl(role, name);
 	await app.advanceTimers(100);
 }
 
 async function openFile(contents, options = {}) {
 	const app = await renderApp({ path: '/import', ...options });
 	app.fakes.filePicker.selectFile('Home.csv', contents);
-	await pressControl(app, 'Choose a file');
+	await pressControlAndWait(app, 'Choose a file');
 	return app;
 }
 
@@ -29,7 +30,7 @@ async function openReminders(prepareFakes = () => {}) {
 	const app = await renderApp({ path: '/import' });
 	app.fakes.systemReminderStore.lists = REMINDER_LISTS;
 	prepareFakes(app.fakes);
-	await pressControl(app, /^Apple Reminders/);
+	await pressControlAndWait(app, /^Apple Reminders/);
 	return app;
 }
 
@@ -67,13 +68,13 @@ describe('a CSV file', () => {
 
 	test('adds nothing when the preview is cancelled', async () => {
 		const app = await openFile('title\nCall Mum');
-		await pressControl(app, 'Cancel');
+		await pressControlAndWait(app, 'Cancel');
 		expect(await listTitles(app)).toEqual([]);
 	});
 
 	test('is added on confirmation', async () => {
 		const app = await openFile('title\nCall Mum');
-		await pressControl(app, 'Import');
+		await pressControlAndWait(app, 'Import');
 		expect(await screen.findByText('1 card added')).toBeOnTheScreen();
 		expect(await listTitles(app)).toEqual(['Call Mum']);
 	});
@@ -81,9 +82,9 @@ describe('a CSV file', () => {
 	test('can be written again after a failed write', async () => {
 		const app = await openFile('title\nCall Mum');
 		app.fakes.databaseFaults.isNextWriteFailing = true;
-		await pressControl(app, 'Import');
+		await pressControlAndWait(app, 'Import');
 		expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t be saved/);
-		await pressControl(app, 'Try again');
+		await pressControlAndWait(app, 'Try again');
 		expect(await listTitles(app)).toEqual(['Call Mum']);
 	});
 
@@ -103,13 +104,13 @@ describe('a spreadsheet with its own column names', () => {
 
 	async function openColumnMatch(text = SHEET) {
 		const app = await openFile(text);
-		await pressControl(app, 'Match columns');
+		await pressControlAndWait(app, 'Match columns');
 		return app;
 	}
 
 	async function chooseField(app, columnName, fieldName) {
-		await pressControl(app, new RegExp(`^${columnName} becomes`));
-		await pressControl(app, fieldName, 'radio');
+		await pressControlAndWait(app, new RegExp(`^${columnName} becomes`));
+		await pressControlAndWait(app, fieldName, 'radio');
 	}
 
 	test('shows each column with its suggested field and its values', async () => {
@@ -120,8 +121,8 @@ describe('a spreadsheet with its own column names', () => {
 	test('is imported with the chosen fields', async () => {
 		const app = await openColumnMatch();
 		await chooseField(app, 'Colour', 'Tag');
-		await pressControl(app, 'Preview');
-		await pressControl(app, 'Import');
+		await pressControlAndWait(app, 'Preview');
+		await pressControlAndWait(app, 'Import');
 		expect((await app.readRows()).cards).toMatchObject([{ title: 'Paint', tags: ['Red'], dueAt: '2027-01-20T23:59' }]);
 	});
 
@@ -133,16 +134,16 @@ describe('a spreadsheet with its own column names', () => {
 	test('keeps the chosen fields when the user goes back from the preview', async () => {
 		const app = await openColumnMatch();
 		await chooseField(app, 'Colour', 'Skip');
-		await pressControl(app, 'Preview');
-		await pressControl(app, 'Back');
+		await pressControlAndWait(app, 'Preview');
+		await pressControlAndWait(app, 'Back');
 		expect(await screen.findByRole('button', { name: /^Colour becomes Skip/ })).toBeOnTheScreen();
 	});
 
 	test('asks which date an ambiguous one is', async () => {
 		const app = await openColumnMatch('Task,Due Date\nPaint,02/03/2027');
-		await pressControl(app, 'Preview');
-		await pressControl(app, /day first$/);
-		await pressControl(app, 'Import');
+		await pressControlAndWait(app, 'Preview');
+		await pressControlAndWait(app, /day first$/);
+		await pressControlAndWait(app, 'Import');
 		expect((await app.readRows()).cards).toMatchObject([{ dueAt: '2027-03-02T23:59' }]);
 	});
 });
@@ -155,43 +156,43 @@ test('a file that is not a table offers no columns to match', async () => {
 
 test("the picker's copy is deleted when the preview is cancelled", async () => {
 	const app = await openFile('title\nCall Mum');
-	await pressControl(app, 'Cancel');
+	await pressControlAndWait(app, 'Cancel');
 	expect(app.fakes.filePicker.releaseCount).toBe(1);
 });
 
 test('a failed write is recorded in the error log', async () => {
 	const app = await openFile('title\nCall Mum');
 	app.fakes.databaseFaults.isNextWriteFailing = true;
-	await pressControl(app, 'Import');
+	await pressControlAndWait(app, 'Import');
 	expect(await readErrorLog(app.context.adapters)).toContainEqual(expect.objectContaining({ source: 'import' }));
 });
 
 test('cancelling the file picker stays on the sources', async () => {
 	const app = await renderApp({ path: '/import' });
-	await pressControl(app, 'Choose a file');
+	await pressControlAndWait(app, 'Choose a file');
 	expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });
 
 test('a file that cannot be read is reported', async () => {
 	const app = await renderApp({ path: '/import' });
 	app.fakes.filePicker.selectFile('Home.csv', '', { readBytes: () => Promise.reject(new Error('ENOENT')) });
-	await pressControl(app, 'Choose a file');
+	await pressControlAndWait(app, 'Choose a file');
 	expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t be opened/);
 });
 
 describe('a backup', () => {
 	test('is merged by default', async () => {
 		const app = await openFile(BACKUP_TEXT, { rows: LOCAL_ROWS });
-		await pressControl(app, 'Import');
+		await pressControlAndWait(app, 'Import');
 		expect(await listTitles(app)).toEqual(['From the backup', 'On this phone']);
 	});
 
 	test('replaces the cards only after a second confirmation', async () => {
 		const app = await openFile(BACKUP_TEXT, { rows: LOCAL_ROWS });
-		await pressControl(app, /^Replace,/, 'radio');
-		await pressControl(app, 'Import');
+		await pressControlAndWait(app, /^Replace,/, 'radio');
+		await pressControlAndWait(app, 'Import');
 		expect(await listTitles(app)).toEqual(['On this phone']);
-		await pressControl(app, 'Replace');
+		await pressControlAndWait(app, 'Replace');
 		expect(await listTitles(app)).toEqual(['From the backup']);
 	});
 
@@ -209,22 +210,22 @@ describe('system reminders', () => {
 
 	test('are imported from the selected lists only', async () => {
 		const app = await openReminders();
-		await pressControl(app, /^Work/, 'checkbox');
-		await pressControl(app, 'Preview');
-		await pressControl(app, 'Import');
+		await pressControlAndWait(app, /^Work/, 'checkbox');
+		await pressControlAndWait(app, 'Preview');
+		await pressControlAndWait(app, 'Import');
 		expect(await listTitles(app)).toEqual(['Descale the kettle']);
 	});
 
 	test('need at least one list', async () => {
 		const app = await openReminders();
-		await pressControl(app, /^Work/, 'checkbox');
-		await pressControl(app, /^Home/, 'checkbox');
+		await pressControlAndWait(app, /^Work/, 'checkbox');
+		await pressControlAndWait(app, /^Home/, 'checkbox');
 		expect(screen.getByRole('button', { name: 'Choose a list' })).toBeDisabled();
 	});
 
 	test('lead to the phone settings when access is denied', async () => {
 		const app = await openReminders(fakes => (fakes.permissions.promptAnswers.systemReminders = 'denied'));
-		await pressControl(app, 'Open phone settings');
+		await pressControlAndWait(app, 'Open phone settings');
 		expect(app.fakes.permissions.openedSettings).toEqual(['systemReminders']);
 	});
 

@@ -1,16 +1,15 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { ONBOARDED_FLAG } from '@/config/onboarding';
 import { setFlag } from '@/services/app/flags';
 import { buildTestCard } from '@/test/support/builders';
+import { pressButton } from '@/test/support/interactions';
 import { listStackRoutes } from '@/test/support/listStackRoutes';
 import { renderApp } from '@/test/support/renderApp';
 
 const HAND_ROWS = { cards: [buildTestCard('first', { priority: 3 }), buildTestCard('second')] };
-
-const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
 
 function launchByLink(url, options = {}) {
 	return renderApp({ path: redirectSystemPath({ path: url, initial: true }), ...options });
@@ -75,7 +74,7 @@ test('a later finish link is handled while the screen of the first is open', asy
 	expect(app.listHandTitles()).toEqual([]);
 });
 
-test('a finish can be undone after its toast has gone', async () => {
+test('a finish can be undone after its toast has expired', async () => {
 	const app = await launchByLink('handful://finish', { rows: HAND_ROWS });
 	await app.advanceTimers(6000);
 	await pressButton('Not done');

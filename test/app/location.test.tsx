@@ -104,7 +104,7 @@ test('a denied background permission links to the settings', async () => {
 	expect(app.fakes.permissions.openedSettings).toEqual(['backgroundLocation']);
 });
 
-test('with 20 other places, saving is disabled and says why', async () => {
+test('with 20 other locations, saving is disabled and says why', async () => {
 	const cards = Array.from({ length: 20 }, (_, index) => buildTestCard(`Card ${index}`));
 	const locationReminders = cards.map(({ id }) => buildTestLocation(id));
 	await renderPicker({ rows: { cards: [...cards, buildTestCard('Parcel')], locationReminders } });
@@ -112,7 +112,7 @@ test('with 20 other places, saving is disabled and says why', async () => {
 	expect(screen.getByText(/Up to 20 places/)).toBeOnTheScreen();
 });
 
-test('removing a place can be undone', async () => {
+test('removing a location can be undone', async () => {
 	const app = await renderPicker({
 		rows: { locationReminders: [buildTestLocation('Parcel')] },
 		prepare: fakes => Object.assign(fakes.permissions.statuses, ALERT_PERMISSIONS),

@@ -48,14 +48,14 @@ test('Back keeps the earlier choice', async () => {
 	expect(screen.getByRole('radio', { name: '5' })).toBeChecked();
 });
 
-test('the morning hand is off until it is chosen', async () => {
+test('the daily notification is off until it is chosen', async () => {
 	const app = await renderLastStep();
 	await pressButton('Start');
 	await screen.findByRole('tab', { name: 'Today' });
 	expect(app.state.tables.settings.dailyHandNotificationTime).toBeNull();
 });
 
-test('turns the morning hand on', async () => {
+test('turns the daily notification on', async () => {
 	const app = await renderLastStep();
 	await pressControl('switch', 'Morning hand');
 	await app.waitUntilIdle();

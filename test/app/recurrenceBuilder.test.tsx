@@ -1,11 +1,9 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { listOpenCards } from '@/lib/deck/listOpenCards';
 import { buildTestCard } from '@/test/support/builders';
-import { adjustWheel } from '@/test/support/interactions';
+import { adjustWheel, pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
-
-const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
 
 async function openBuilder(plannedDate = '2027-01-13') {
 	const app = await renderApp({ path: '/card/Rent', rows: { cards: [buildTestCard('Rent', { plannedDate })] } });

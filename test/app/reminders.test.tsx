@@ -108,7 +108,7 @@ describe('the Remind sheet', () => {
 		expect(await confirmSheet(app)).toEqual([]);
 	});
 
-	test('Default brings the reminder back', async () => {
+	test('Default restores the reminder', async () => {
 		const app = await openSheet({ reminderOffsets: [] });
 		await pressControl('radio', 'Default');
 		expect(await confirmSheet(app)).toEqual(['2027-01-25T10:00']);

@@ -14,7 +14,7 @@ function buildStaleRows(cardCount) {
 	return { cards: Array.from({ length: cardCount }, buildStaleCard) };
 }
 
-async function sendToBox(app, name) {
+async function chooseTriageAction(app, name) {
 	await pressButton(name);
 	await app.advanceTimers(ANIMATION_MS);
 }
@@ -48,27 +48,27 @@ test.each([
 	['Delegate', 'Who has it?'],
 ])('the sheet of %s names the card that it is about', async (boxName, sheetTitle) => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
-	await sendToBox(app, boxName);
+	await chooseTriageAction(app, boxName);
 	expect(within(screen.getByLabelText(sheetTitle)).getByText('Card 1')).toBeOnTheScreen();
 });
 
 test('opening a picker dismisses the undo of the previous card', async () => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
-	await sendToBox(app, 'Burn');
-	await sendToBox(app, 'Schedule');
+	await chooseTriageAction(app, 'Burn');
+	await chooseTriageAction(app, 'Schedule');
 	expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 test('undo returns the card and the progress', async () => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(3) });
-	await sendToBox(app, 'Do now');
+	await chooseTriageAction(app, 'Do now');
 	await pressButton('Undo');
 	expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
 });
 
 test('after ten cards the summary offers ten more', async () => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(21) });
-	for (let count = 0; count < 10; count += 1) await sendToBox(app, 'Do now');
+	for (let count = 0; count < 10; count += 1) await chooseTriageAction(app, 'Do now');
 	await pressButton('Ten more');
 	expect(screen.getByRole('heading', { name: 'Card 11' })).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test.each([
 	['Done', { status: 'done' }],
 ])('%s sorts the top card', async (name, expectedFields) => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2) });
-	await sendToBox(app, name);
+	await chooseTriageAction(app, name);
 	expect(await app.getCard('Card 1')).toMatchObject(expectedFields);
 });
 
@@ -95,9 +95,9 @@ test('an edited card stays on the stack', async () => {
 
 test('a sheet keeps its card when the midnight deal takes that card', async () => {
 	const app = await renderApp({ path: '/triage', rows: buildStaleRows(2), now: '2027-01-17T23:58' });
-	await sendToBox(app, 'Schedule');
+	await chooseTriageAction(app, 'Schedule');
 	await app.setClock('2027-01-18T00:01');
-	await sendToBox(app, 'Tomorrow');
+	await chooseTriageAction(app, 'Tomorrow');
 	expect((await app.getCard('Card 1')).plannedDate).toBe('2027-01-19');
 });
 
@@ -111,7 +111,7 @@ test('a deadline that passed earlier today reads as late', async () => {
 test('delegating past the deadline shows a note', async () => {
 	const [card] = buildStaleRows(1).cards;
 	const app = await renderApp({ path: '/triage', rows: { cards: [{ ...card, dueAt: '2027-01-15T18:00' }] } });
-	await sendToBox(app, 'Delegate');
+	await chooseTriageAction(app, 'Delegate');
 	expect(screen.getByText('That is after its deadline (Fri 15 Jan, 18:00).')).toBeOnTheScreen();
 });
 
@@ -126,14 +126,14 @@ describe('missed plans', () => {
 
 	test('Keep clears the earliest plan first', async () => {
 		const app = await renderMissedPlans();
-		await sendToBox(app, 'Keep');
+		await chooseTriageAction(app, 'Keep');
 		expect((await app.getCard('Earliest')).plannedDate).toBeNull();
 	});
 
 	test('the summary says when none is left', async () => {
 		const app = await renderMissedPlans();
-		await sendToBox(app, 'Keep');
-		await sendToBox(app, 'Do now');
+		await chooseTriageAction(app, 'Keep');
+		await chooseTriageAction(app, 'Do now');
 		expect(screen.getByText('No earlier plan is left.')).toBeOnTheScreen();
 	});
 });

@@ -59,7 +59,7 @@ for (const [formatName, buttonName, expectedText] of [
 	});
 }
 
-test('a daily restore point brings back a card that was finished by mistake', async ({ app, page }) => {
+test('a daily snapshot restores a card that was finished by mistake', async ({ app, page }) => {
 	await app.open({ rows: { cards: [buildTestCard('Book the dentist')] } });
 	await waitForSnapshot(app);
 	await page.getByRole('button', { name: 'Done', exact: true }).click();

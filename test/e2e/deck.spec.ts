@@ -57,7 +57,7 @@ test('the Deck scrolls 10,000 cards with a bounded number of mounted rows', asyn
 	await expect(page.getByRole('button', { name: 'Ash heap' })).toBeInViewport();
 });
 
-test('the pinned header stays right after the editor moves a card to another bucket', async ({ app, page }) => {
+test('the pinned header stays correct after the editor moves a card to another bucket', async ({ app, page }) => {
 	const cards = [
 		buildTestCard('Call Mum'),
 		buildTestCard('Pay rent'),
@@ -74,7 +74,7 @@ test('the pinned header stays right after the editor moves a card to another buc
 	await expectTopHeader(page, 'Today, 2 cards');
 });
 
-test('the pinned header stays right after a card is restored', async ({ app, page }) => {
+test('the pinned header stays correct after a card is restored', async ({ app, page }) => {
 	const burnedFields = { status: 'burned', burnedAt: '2027-01-11T12:00:00.000Z', plannedDate: '2027-03-01' } as const;
 	await app.open({ path: '/deck', rows: { cards: [buildTestCard('Call Mum'), buildTestCard('Trip', burnedFields)] } });
 

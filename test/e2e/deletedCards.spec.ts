@@ -10,7 +10,7 @@ async function softDeleteCardFromDeck(page) {
 	await expect(page.getByRole('heading', { name: 'Deck empty' })).toBeVisible();
 }
 
-test('acceptance 11: a burned card is restored from the ash heap to its bucket', async ({ app, page }) => {
+test('acceptance 11: a burned card is restored to its bucket', async ({ app, page }) => {
 	await app.open({ path: '/deck', rows: ROWS });
 	await softDeleteCardFromDeck(page);
 

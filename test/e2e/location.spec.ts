@@ -13,7 +13,7 @@ async function movePhone(app, position) {
 	return app.evaluate(({ fakes }) => fakes.notifier.delivered.map(({ body }) => body.text));
 }
 
-test('a place set with "I am here" alerts on returning to it', async ({ app, page }) => {
+test('a location set with "I am here" alerts on returning to it', async ({ app, page }) => {
 	const postOffice = await app.evaluate(({ fakes }) => fakes.locationMonitor.position);
 	await page.getByRole('button', { name: 'I am here' }).tap();
 	await page.getByRole('textbox', { name: 'Name' }).fill('Post office');
@@ -34,12 +34,15 @@ test('a tap on the map drops the pin', async ({ page }) => {
 	await expect(page.getByRole('textbox', { name: 'Longitude' })).toHaveValue(/^121\.4/);
 });
 
-test('leaving with typed text asks first', async ({ page }) => {
+test('cancelling the discard question keeps the typed text', async ({ page }) => {
 	await page.getByRole('textbox', { name: 'Name' }).fill('Depot');
 	await page.getByRole('button', { name: 'Back', exact: true }).tap();
 	await page.getByRole('button', { name: 'Cancel' }).tap();
 	await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Depot');
+});
 
+test('confirming the discard question saves no location', async ({ page }) => {
+	await page.getByRole('textbox', { name: 'Name' }).fill('Depot');
 	await page.getByRole('button', { name: 'Back', exact: true }).tap();
 	await page.getByRole('button', { name: 'Discard' }).tap();
 	await expect(page.getByRole('button', { name: 'Place, None' })).toBeVisible();

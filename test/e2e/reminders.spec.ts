@@ -76,7 +76,7 @@ test('reminders chosen in the editor are scheduled', async ({ app, page }) => {
 	await expect.poll(() => listPending(app)).toEqual(['Call 2027-01-14 10:00:00']);
 });
 
-test('In 15 min on a reminder outlives the app', async ({ app }) => {
+test('In 15 min on a reminder persists across a relaunch', async ({ app }) => {
 	await app.open({ rows: { cards: [CALL] }, permissions: { notifications: 'granted' } });
 	await app.setClock('2027-01-13T10:00');
 	await app.evaluate(({ fakes }) => fakes.notifier.pressAction('planned:Call', 'remindLater'));

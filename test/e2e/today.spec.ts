@@ -52,7 +52,7 @@ test('a double tap on Done completes one card', async ({ app, page }) => {
 	await expect(page.getByRole('button', { name: '2 cards left' })).toBeVisible();
 });
 
-test('the card takes on the word of its action at the threshold', async ({ app, page }) => {
+test('the card shows the label of its action at the threshold', async ({ app, page }) => {
 	await app.open({ rows });
 	const { x, y } = await app.touch.pressDown(getTopCard(page));
 	await app.touch.moveTo({ x: x + 160, y });
@@ -82,7 +82,7 @@ test('a drag down scrolls a long back instead of moving the card', async ({ app,
 	await expect(page.getByRole('group', { name: 'Source, Typed' })).toBeInViewport();
 });
 
-test('a short drag springs back and changes nothing', async ({ app, page }) => {
+test('a short drag resets the card and changes nothing', async ({ app, page }) => {
 	await app.open({ rows });
 	const expectedRows = await app.readRows();
 	const { x, y } = await app.touch.pressDown(getTopCard(page));
@@ -93,7 +93,7 @@ test('a short drag springs back and changes nothing', async ({ app, page }) => {
 	expect(await app.readRows()).toEqual(expectedRows);
 });
 
-test('a swipe whose write fails brings the card back with a toast', async ({ app, page }) => {
+test('a swipe whose write fails restores the card with a toast', async ({ app, page }) => {
 	await app.open({ rows });
 	await app.failNextWrite();
 	await app.swipe(getTopCard(page), 'right');

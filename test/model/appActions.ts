@@ -105,7 +105,7 @@ export const APP_ACTIONS = {
 	},
 
 	async restoreSnapshot({ context, rows }) {
-		// A database without cards gets no restore point.
+		// A database without cards gets no snapshot.
 		if (rows.cards.length === 0) return;
 		await createSnapshot(context, 'daily');
 		const snapshots = await listSnapshots(context.adapters);

@@ -33,7 +33,7 @@ export async function runSeriesAction({ app, context, model }, card, runAction) 
 	return result;
 }
 
-/** Wraps an action that edits or places one card. */
+/** Wraps an action that edits or plans one card. */
 function trackUserChange(runAction) {
 	return async (world, card) => {
 		const { status } = await runAction(world, card);

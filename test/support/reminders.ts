@@ -25,7 +25,7 @@ export function buildTestLocation(cardId, fields = {}) {
 	};
 }
 
-/** Returns fakes on which every permission of reminders and places is granted, unless `permissions` overrides it. */
+/** Returns fakes on which every permission of reminders and locations is granted, unless `permissions` overrides it. */
 export async function createPermittedAdapters({ permissions = {}, pendingLimit = 64, ...options } = {}) {
 	const fakes = await createTestAdapters(options);
 	Object.assign(fakes.permissions.statuses, ALERT_PERMISSIONS, permissions);

@@ -1,9 +1,9 @@
-import { getOriginalRuleId } from '@/lib/backup/upgradeSeries';
+import { coversDate, getOriginalRuleId } from '@/lib/backup/upgradeSeries';
 import { isOccurrence, isPristine, isTemplate, type Occurrence } from '@/lib/cards/cardState';
 import { getLaterDate } from '@/lib/dates/localDate';
 import { findPreviousOccurrence } from '@/lib/recurrence/occurrenceDates';
 import type { SeriesDefinition } from '@/lib/series/listSeries';
-import { createOccurrenceId, parseOccurrenceId } from '@/lib/series/occurrenceId';
+import { createOccurrenceId, getExceptionKey, parseOccurrenceId } from '@/lib/series/occurrenceId';
 import { getOccurrence } from '@/lib/series/virtualOccurrences';
 import { groupRows } from '@/lib/tables/groupRows';
 import { CUSTOMIZABLE_FIELDS, type Card, type CustomizableField } from '@/types/card';
@@ -14,12 +14,8 @@ import type { RecurrenceException, RecurrenceRule } from '@/types/recurrence';
 // Version 1.0 could split a series into parts, the rules `series` and `series~suffix`, and gave the occurrences of
 // every part the id `series_date`. Each part is now a series of its own, as after `upgradeSeries`.
 
-function coversDate({ startDate, until }: RecurrenceRule, date: LocalDate): boolean {
-	return startDate <= date && date <= (until ?? date);
-}
-
 /** The last occurrence of a part that has ended had lapsed once a later part began. */
-function retireEndedPart(rule: RecurrenceRule, parts: RecurrenceRule[], today: LocalDate): RecurrenceRule {
+function expireEndedPart(rule: RecurrenceRule, parts: RecurrenceRule[], today: LocalDate): RecurrenceRule {
 	const { until, effectiveDate } = rule;
 	if (until === null || effectiveDate !== null) return rule;
 	const laterPart = parts.find(part => part.startDate > until && findPreviousOccurrence(part, today) !== null);
@@ -36,10 +32,10 @@ function listCustomizedFields(card: Occurrence, series: SeriesDefinition, getSte
 }
 
 /**
- * The CSV does not say why an open occurrence outlasted a later date of its series: it was edited, or that date was
+ * The CSV does not say why an occurrence is still open after a later date of its series: it was edited, or that date was
  * deleted in advance. It counts as planned by the user, because it would otherwise lapse as soon as it is imported.
  */
-function keepOutlastingOccurrences(cards: Card[], exceptions: RecurrenceException[], today: LocalDate): Card[] {
+function preserveSupersededOccurrences(cards: Card[], exceptions: RecurrenceException[], today: LocalDate): Card[] {
 	const arrivedRows = [...cards.filter(isOccurrence), ...exceptions].filter(row => row.occurrenceDate <= today);
 	const lastDates = new Map<string, LocalDate>();
 	for (const { ruleId, occurrenceDate } of arrivedRows) {
@@ -97,10 +93,10 @@ export function linkOccurrences(rows: CardImport, today: LocalDate): CardImport 
 	const exceptions = moveExceptionsToParts(rows, findRule);
 	return {
 		...rows,
-		cards: keepOutlastingOccurrences(cards, exceptions, today),
+		cards: preserveSupersededOccurrences(cards, exceptions, today),
 		steps: rows.steps.map(relinkRow),
 		warnings: rows.warnings.map(relinkRow),
-		rules: rows.rules.map(rule => retireEndedPart(rule, partsBySeriesId.get(getOriginalRuleId(rule.id)) ?? [], today)),
+		rules: rows.rules.map(rule => expireEndedPart(rule, partsBySeriesId.get(getOriginalRuleId(rule.id)) ?? [], today)),
 		exceptions,
 	};
 }
@@ -113,5 +109,5 @@ function moveExceptionsToParts(
 		...row,
 		ruleId: findRule(row.ruleId, row.occurrenceDate)?.id ?? row.ruleId,
 	}));
-	return [...new Map(exceptions.map(row => [createOccurrenceId(row.ruleId, row.occurrenceDate), row])).values()];
+	return [...new Map(exceptions.map(row => [getExceptionKey(row), row])).values()];
 }

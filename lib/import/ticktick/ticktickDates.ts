@@ -1,12 +1,12 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { createLocalDate } from '@/lib/dates/localDate';
+import { createLocalDate, toUtcDate } from '@/lib/dates/localDate';
 import { createLocalTime } from '@/lib/dates/localTime';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 
 import type { DateCell } from '../csv/parseDateCell';
 
-export interface WallClock {
+export interface TickTickDate {
 	date: LocalDate;
 	time: LocalTime | null;
 }
@@ -23,8 +23,8 @@ const MAX_ZONE_OFFSET_MS = 13 * millisecondsInHour;
 /** At these UTC hours it is midnight in two zones whose dates differ, such as UTC-11 and UTC+13. */
 const DATE_LINE_MIDNIGHT_PATTERN = /T1[0-2]/;
 
-function getDateOfMidnight(instant: Instant): WallClock {
-	return { date: new Date(Date.parse(instant) + MAX_ZONE_OFFSET_MS).toISOString().slice(0, 10), time: null };
+function getDateOfMidnight(instant: Instant): TickTickDate {
+	return { date: toUtcDate(new Date(Date.parse(instant) + MAX_ZONE_OFFSET_MS)), time: null };
 }
 
 /** Returns null for a `timeZone` that the phone does not know. */
@@ -38,7 +38,7 @@ function createZoneFormat(timeZone: string): Intl.DateTimeFormat | null {
 	}
 }
 
-function formatInZone(format: Intl.DateTimeFormat, instant: Instant): WallClock {
+function formatInZone(format: Intl.DateTimeFormat, instant: Instant): TickTickDate {
 	const numbers = (format.format(new Date(instant)).match(/\d+/g) ?? []).map(Number);
 	const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = numbers;
 	// Some engines write midnight as 24:00.
@@ -49,7 +49,7 @@ function formatInZone(format: Intl.DateTimeFormat, instant: Instant): WallClock 
  * Returns a function that converts TickTick's instants to wall-clock values. An all-day date is midnight in the
  * row's zone, a floating time is read in the row's zone, and any other time is shown in the phone's zone.
  */
-export function createDateReader(): (cell: DateCell | null, settings: DateSettings) => WallClock | null {
+export function createDateReader(): (cell: DateCell | null, settings: DateSettings) => TickTickDate | null {
 	const formatsByZone = new Map<string, Intl.DateTimeFormat | null>([['', null]]);
 	return (cell, { timeZone, isAllDay, isFloating }) => {
 		if (cell === null) return null;

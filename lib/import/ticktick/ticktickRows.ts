@@ -4,7 +4,7 @@ import { addDays } from '@/lib/dates/localDate';
 import type { Instant, LocalDate } from '@/types/dates';
 import type { DateOrder } from '@/types/import';
 
-import { createDateReader, type WallClock } from './ticktickDates';
+import { createDateReader, type TickTickDate } from './ticktickDates';
 import { booleanCell, createDateCell, createKeywordCell, textCell } from '../csv/cellSchemas';
 import type { CsvTable } from '../csv/csvTable';
 import { detectDateOrder } from '../csv/detectDateOrder';
@@ -63,15 +63,15 @@ export interface TickTickRow {
 	status: ParsedCells['Status'];
 	createdAt: Instant | undefined;
 	completedAt: Instant | undefined;
-	start: WallClock | null;
+	start: TickTickDate | null;
 	/** For a range of whole days, the last of them. */
-	due: WallClock | null;
+	due: TickTickDate | null;
 }
 
 export const TICKTICK_COLUMNS = Object.keys(createRowSchema(null).entries);
 
 /** TickTick ends a range of whole days at the midnight after its last day. */
-function getInclusiveEnd(start: WallClock | null, end: WallClock | null, isAllDay: boolean): WallClock | null {
+function getInclusiveEnd(start: TickTickDate | null, end: TickTickDate | null, isAllDay: boolean): TickTickDate | null {
 	const isDayRange = isAllDay && start !== null && end !== null && end.time === null && end.date > start.date;
 	return isDayRange ? { date: addDays(end.date, -1), time: null } : end;
 }

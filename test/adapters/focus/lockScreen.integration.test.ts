@@ -60,7 +60,7 @@ describe.each([
 		await runAction(context => startFocus(context, 'Write', 25));
 	});
 
-	test('counts down to an alert that the reminders leave alone', () => {
+	test('counts down to an alert that reminder reconciliation keeps', () => {
 		expect([mockCountdowns, listAlertDates()]).toEqual([[{ endsAtMs: END_DATE.getTime() }], [END_DATE]]);
 	});
 

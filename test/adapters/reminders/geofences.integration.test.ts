@@ -26,7 +26,7 @@ describe.each(['android', 'ios'])('with the app killed on %s', platform => {
 		await phone.killApp();
 	});
 
-	test('the system watches the place', () => {
+	test('the system monitors the location', () => {
 		expect(librarySystem.regions).toMatchObject([
 			{ latitude: POST_OFFICE.lat, longitude: POST_OFFICE.lng, radius: 200 },
 		]);
@@ -70,7 +70,7 @@ describe.each(['android', 'ios'])('with the app killed on %s', platform => {
 		expect(hands.map(({ date }) => date)).not.toContain('2027-01-14');
 	});
 
-	test('completing the last card with a place ends the monitoring', async () => {
+	test('completing the last card with a location ends the monitoring', async () => {
 		const app = await phone.openApp();
 		await completeCard(app.context, 'Parcel');
 		await app.waitUntilIdle();

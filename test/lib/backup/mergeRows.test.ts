@@ -67,7 +67,7 @@ describe('steps and location reminders follow the newer card', () => {
 	});
 });
 
-test('exceptions are united', () => {
+test('exceptions are merged as a union', () => {
 	const [first, second] = ['2027-01-05', '2027-01-06'].map(createDeletedException);
 	const merged = mergePartialRows(
 		{ rules: [rule], exceptions: [first] },
@@ -83,7 +83,7 @@ test('a deletion replaces a move that was recorded on the same date', () => {
 	expect(merged.exceptions).toEqual([deletion]);
 });
 
-test('sessions are united', () => {
+test('sessions are merged as a union', () => {
 	const [first, second] = [buildSession('first'), buildSession('second')];
 	const merged = mergePartialRows({ focusSessions: [first] }, { focusSessions: [second, first] });
 	expect(merged.focusSessions).toEqual([first, second]);
@@ -127,7 +127,7 @@ test('a purged occurrence does not reappear, and nothing refers to it', () => {
 	});
 });
 
-test('the counts tell added, updated and unchanged cards apart', () => {
+test('the counts distinguish added, updated and unchanged cards', () => {
 	const local = buildRowSet({ cards: [olderCard, buildTestCard('same'), buildTestCard('local')] });
 	const incoming = buildRowSet({
 		cards: [newerCard, buildTestCard('same'), buildTestCard('new-1'), buildTestCard('new-2')],

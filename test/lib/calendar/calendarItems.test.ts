@@ -89,7 +89,7 @@ test('a paused series is absent until the pause ends', async () => {
 	expect(await listItems(rows)).toMatchObject([{ date: '2027-01-17' }]);
 });
 
-test('a series with a run-up is planned ahead of its deadline', async () => {
+test('a series with a lead time is planned ahead of its deadline', async () => {
 	const pattern = { freq: 'monthly', startDate: '2027-01-17', leadDays: 3 };
 	expect(await listItems(buildTestSeries('Rent', pattern, buildDeadline('2027-01-17', null)))).toMatchObject([
 		{ kind: 'plan', date: '2027-01-14' },

@@ -19,7 +19,7 @@ describe('the remaining time', () => {
 		expect(getRemainingText(session, '10:07:18')).toBe('17:42');
 	});
 
-	test('stands still during a pause', () => {
+	test('does not change during a pause', () => {
 		expect(getRemainingText(pauseSession(session, toInstant('10:10')), '15:00')).toBe('15:00');
 	});
 

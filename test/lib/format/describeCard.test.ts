@@ -20,7 +20,7 @@ test.each([
 	expect(describeDetail(fields)).toBe(expected);
 });
 
-test('the detail line names the rule, the place and the steps', () => {
+test('the detail line names the rule, the location and the steps', () => {
 	const [rule] = buildTestSeries('Bins', { freq: 'weekly', startDate: '2027-01-13' }).rules;
 	const relations = { rule, locationLabel: 'Home', stepCount: 3, doneStepCount: 1 };
 	expect(describeDetail({}, relations)).toBe('Every Wednesday · Home · 1/3 steps');

@@ -8,15 +8,15 @@ test('a short title is set at the largest size', () => {
 	expect(getFontSize('Call Mum')).toBe(50);
 });
 
-test('a long title steps down in size', () => {
+test('a long title gets a smaller font', () => {
 	expect(getFontSize('Review the layout '.repeat(11))).toBe(22);
 });
 
-test('a long word steps down until it fits one line', () => {
+test('a long word shrinks until it fits one line', () => {
 	expect(getFontSize('Internationalisation')).toBe(30);
 });
 
-test('a title steps down rather than leave one character on its last line', () => {
+test('a title shrinks rather than leave one character on its last line', () => {
 	expect(getFontSize('评'.repeat(7))).toBe(42);
 });
 

@@ -28,11 +28,11 @@ test('the occurrence on that date makes a valid backup', async () => {
 	expect(() => validateAsBackup(rows)).not.toThrow();
 });
 
-test("a spreadsheet's year of birth does not bring last year's birthday", async () => {
+test("a spreadsheet's year of birth does not show last year's birthday", async () => {
 	expect(listPlannedDates(await parseRepeat('1990-03-20', 'FREQ=YEARLY'))).toEqual(['2027-03-20']);
 });
 
-test('a TickTick repeat that is overdue by years stays in sight', async () => {
+test('a TickTick repeat that is overdue by years stays visible', async () => {
 	const rows = await parseLines('List Name,Title,Status,Start Date,Repeat', 'Inbox,Pay,0,2024-03-20,FREQ=YEARLY');
 	expect(listPlannedDates(rows)).toEqual(['2026-03-20']);
 });

@@ -82,7 +82,7 @@ describe('Pick', () => {
 		expect(joinIds(listCards())).toBe('ABE');
 	});
 
-	test('spares an earlier pick', () => {
+	test('keeps an earlier pick', () => {
 		const { pickCard, listCards } = setUpPreview();
 		pickCard('E');
 		pickCard('D');

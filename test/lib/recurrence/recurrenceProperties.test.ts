@@ -15,19 +15,19 @@ const RUN_OPTIONS = { seed: 5545, numRuns: 300 };
 const FIRST_DATE = '2023-01-01';
 const LAST_DATE = '2030-12-31';
 
-const integerBetween = (min, max) => fc.integer({ min, max });
-const anyDate = integerBetween(0, 2000).map(dayCount => addDays(FIRST_DATE, dayCount));
+const createIntegerArbitrary = (min, max) => fc.integer({ min, max });
+const anyDate = createIntegerArbitrary(0, 2000).map(dayCount => addDays(FIRST_DATE, dayCount));
 const anyWeekdays = fc.shuffledSubarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 });
 const anyPosition = fc.constantFrom(-1, 1, 2, 3, 4, 5);
 // Above 28 the product falls back to the month's last day, where the RFC skips the month.
-const anyMonthDay = fc.oneof(integerBetween(1, 28), fc.constant(-1));
+const anyMonthDay = fc.oneof(createIntegerArbitrary(1, 28), fc.constant(-1));
 
 function createPatternArbitrary(freq, selectors = {}) {
 	return fc.record({
 		freq: fc.constant(freq),
 		startDate: anyDate,
-		interval: integerBetween(1, 5),
-		count: fc.option(integerBetween(1, 40), { freq: 2 }),
+		interval: createIntegerArbitrary(1, 5),
+		count: fc.option(createIntegerArbitrary(1, 40), { freq: 2 }),
 		until: fc.option(anyDate, { freq: 2 }),
 		...selectors,
 	});
@@ -40,8 +40,12 @@ const anyRfcPattern = fc.oneof(
 	createPatternArbitrary('weekly', { byWeekday: anyWeekdays }),
 	createPatternArbitrary('monthly', { byMonthDay: anyMonthDay }),
 	createPatternArbitrary('monthly', { byWeekday: anyWeekdays, bySetPos: anyPosition }),
-	createPatternArbitrary('yearly', { byMonth: integerBetween(1, 12), byMonthDay: anyMonthDay }),
-	createPatternArbitrary('yearly', { byMonth: integerBetween(3, 12), byWeekday: anyWeekdays, bySetPos: anyPosition }),
+	createPatternArbitrary('yearly', { byMonth: createIntegerArbitrary(1, 12), byMonthDay: anyMonthDay }),
+	createPatternArbitrary('yearly', {
+		byMonth: createIntegerArbitrary(3, 12),
+		byWeekday: anyWeekdays,
+		bySetPos: anyPosition,
+	}),
 );
 
 const anyPattern = fc.oneof(

@@ -65,11 +65,11 @@ describe('a card with only a deadline', () => {
 		});
 	});
 
-	test('gets a run-up of 7 days when the rule falls on it', () => {
+	test('gets a lead time of 7 days when the rule falls on it', () => {
 		expect(editForm(DUE, { freq: 'monthly' })).toMatchObject({ startDate: '2027-01-25', leadDays: 7 });
 	});
 
-	test('gets no run-up from a weekly rule', () => {
+	test('gets no lead time from a weekly rule', () => {
 		expect(editForm(DUE).leadDays).toBe(0);
 	});
 });

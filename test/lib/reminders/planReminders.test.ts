@@ -79,7 +79,7 @@ describe('series', () => {
 		expect(listFireTimes({ ...rows, rules })[0]).toBe('2027-02-01T10:00');
 	});
 
-	test('a series with a run-up reminds when the card arrives and when it is due', () => {
+	test('a series with a lead time reminds when the card arrives and when it is due', () => {
 		const rows = buildTestSeries(
 			'Rent',
 			{ freq: 'monthly', startDate: '2027-02-05' },

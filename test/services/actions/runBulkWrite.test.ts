@@ -32,7 +32,7 @@ test('a deal that fails after the commit does not say that nothing was changed',
 	expect(app.state.toast).toBeNull();
 });
 
-test('nothing is written if the restore point fails', async () => {
+test('nothing is written if the snapshot fails', async () => {
 	app.fakes.snapshotStorage.isWriteFailing = true;
 	await expect(runBulkWrite(app.context, deleteAllRows, { snapshotReason: 'import' })).rejects.toThrow('no space');
 	expect((await app.readRows()).cards).toHaveLength(1);

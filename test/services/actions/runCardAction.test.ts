@@ -68,7 +68,7 @@ describe('planning a snoozed card', () => {
 		['a drag', context => rescheduleCard(context, 'a', '2027-01-18', null)],
 		['the editor', context => updateCard(context, 'a', { plannedDate: '2027-01-18' })],
 		['Tomorrow', context => postponeCard(context, 'a')],
-	])('for an earlier date by %s wakes it', async (_, runAction) => {
+	])('for an earlier date by %s unsnoozes it', async (_, runAction) => {
 		const app = await startTestApp({ rows: snoozedRows });
 		await runAction(app.context);
 		await app.setClock('2027-01-18T09:00');

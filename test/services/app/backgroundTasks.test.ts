@@ -16,7 +16,7 @@ function makeCallHang(adapter, methodName) {
 
 /** Lets everything that can finish do so, without reaching a timeout. */
 const flushTasks = () => jest.advanceTimersByTimeAsync(100);
-const reachTimeout = () => jest.advanceTimersByTimeAsync(BACKGROUND_TASK_TIMEOUT_MS);
+const advanceToTimeout = () => jest.advanceTimersByTimeAsync(BACKGROUND_TASK_TIMEOUT_MS);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -55,17 +55,17 @@ describe('while a notification call hangs', () => {
 	});
 
 	test('the timeout is shown', async () => {
-		await reachTimeout();
+		await advanceToTimeout();
 		expect(app.state.toast.message).toMatch(/Couldn’t schedule reminders/);
 	});
 
 	test('the timeout is logged', async () => {
-		await reachTimeout();
+		await advanceToTimeout();
 		expect(await readErrorLog(app.fakes)).toMatchObject([{ source: 'Reminders' }]);
 	});
 
 	test('the next minute retries', async () => {
-		await reachTimeout();
+		await advanceToTimeout();
 		listPending.mockRestore();
 		await app.setClock(`${TODAY}T09:01`);
 		expect(listPendingTimes(app.fakes)).toEqual([`${TODAY}T10:00`, `${TODAY}T11:00`]);

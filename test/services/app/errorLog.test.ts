@@ -34,7 +34,7 @@ test.each([
 	expect(await readSharedText()).not.toContain('oncologist');
 });
 
-test('the oldest entry makes room for a new one', async () => {
+test('a new entry evicts the oldest', async () => {
 	for (let index = 0; index <= MAX_ERROR_ENTRY_COUNT; index++) recordError(fakes, `source${index}`, new Error());
 	const entries = await readErrorLog(fakes);
 	expect([entries.length, entries.at(-1).source]).toEqual([MAX_ERROR_ENTRY_COUNT, 'source1']);

@@ -3,12 +3,8 @@ import { isSuccess } from '@/services/actions/runAction';
 import { initializeApp } from '@/services/app/initializeApp';
 import { updateSettings } from '@/services/settings/updateSettings';
 import { buildTestCard } from '@/test/support/builders';
+import { returnToForeground } from '@/test/support/reminders';
 import { createTestAdapters, startTestApp } from '@/test/support/startTestApp';
-
-async function returnToForeground(app) {
-	app.fakes.lifecycle.setForeground(true);
-	await app.waitUntilIdle();
-}
 
 test('the interface and a headless task share one app', async () => {
 	const fakes = await createTestAdapters();

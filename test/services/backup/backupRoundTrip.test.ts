@@ -50,7 +50,7 @@ const cardFields = fc.record({
 	dueAt: fc.option(fc.constant('2027-01-20T17:30')),
 });
 
-async function burnAndPurge({ context }, cardId, deleteScope) {
+async function deleteAndPurgeCard({ context }, cardId, deleteScope) {
 	await softDeleteCard(context, cardId, deleteScope);
 	await purgeCard(context, cardId);
 }
@@ -72,7 +72,7 @@ const ACTIONS = {
 	burn: (app, cardId, input) => softDeleteCard(app.context, cardId, input.scope),
 	burnSeries: (app, cardId) => softDeleteCard(app.context, cardId, 'series'),
 	restore: (app, cardId) => restoreCard(app.context, cardId),
-	purge: (app, cardId, input) => burnAndPurge(app, cardId, input.scope),
+	purge: (app, cardId, input) => deleteAndPurgeCard(app, cardId, input.scope),
 	changeSettings: (app, _, { fields }) => updateSettings(app.context, { dealSize: fields.priority + 1 }),
 	advanceOneDay: app => app.setClock(`${addDays(app.state.planningDate, 1)}T09:00`),
 	expireBurnedCards: app => app.relaunch(`${addDays(app.state.planningDate, 91)}T09:00`),

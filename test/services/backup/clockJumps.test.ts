@@ -35,7 +35,7 @@ describe('with the clock a year ahead', () => {
 	test.each([
 		['at a launch', () => app.relaunch(YEAR_AHEAD)],
 		['while the app runs', () => app.setClock(YEAR_AHEAD)],
-	])('%s, a restore point brings back everything that expired', async (_, jumpAhead) => {
+	])('%s, a snapshot restores everything that expired', async (_, jumpAhead) => {
 		const expected = await app.readRows();
 		await jumpAhead();
 		await app.relaunch(CORRECT_TIME);
@@ -43,13 +43,13 @@ describe('with the clock a year ahead', () => {
 		expect(await app.readRows()).toEqual(expected);
 	});
 
-	test('the restore point outlives the daily rotation', async () => {
+	test('the snapshot is kept by the daily rotation', async () => {
 		await app.relaunch(YEAR_AHEAD);
 		for (let index = 0; index <= MAX_DAILY_SNAPSHOT_COUNT; index++) await createSnapshot(app.context, 'daily');
 		expect(await listSnapshotReasons()).toContain('clock');
 	});
 
-	test('a second launch takes no further restore point', async () => {
+	test('a second launch takes no further snapshot', async () => {
 		await app.relaunch(YEAR_AHEAD);
 		await app.relaunch();
 		expect(await listSnapshotReasons()).toEqual(['clock']);
@@ -61,7 +61,7 @@ describe('with the clock a year ahead', () => {
 		expect(await listSnapshotReasons()).toEqual(['clock']);
 	});
 
-	test.each(['Burned', 'daily_2027-01-13'])('%s does not expire while the restore point fails', async cardId => {
+	test.each(['Burned', 'daily_2027-01-13'])('%s does not expire while the snapshot fails', async cardId => {
 		app.fakes.snapshotStorage.isWriteFailing = true;
 		await app.relaunch(YEAR_AHEAD);
 		expect((await app.readRows()).cards.map(card => card.id)).toContain(cardId);
@@ -77,7 +77,7 @@ describe('with the clock a year ahead', () => {
 		expect(await app.readRows()).toEqual(expected);
 	});
 
-	test('the correction brings back a burned series with its history', async () => {
+	test('the correction restores a burned series with its history', async () => {
 		await completeCard(app.context, 'daily_2027-01-13');
 		await softDeleteCard(app.context, 'daily_2027-01-14', 'series');
 		const expected = await app.readRows();
@@ -109,14 +109,14 @@ describe('with the clock a year ahead', () => {
 		expect((await app.getCard('Report')).burnedAt).toMatch(/^2027-01-13/);
 	});
 
-	test('the correction brings nothing back into a deck that was replaced meanwhile', async () => {
+	test('the correction restores nothing into a deck that was replaced meanwhile', async () => {
 		await app.relaunch(YEAR_AHEAD);
 		await replaceWithBackup(app.context, buildBackup({ cards: [buildTestCard('Other')] }));
 		await app.relaunch(CORRECT_TIME);
 		expect((await app.readRows()).cards.map(card => card.id)).toEqual(['Other']);
 	});
 
-	test('a damaged restore point is not taken for a damaged deck', async () => {
+	test('a damaged snapshot is not taken for a damaged deck', async () => {
 		await app.relaunch(YEAR_AHEAD);
 		for (const bytes of app.fakes.snapshotStorage.files.values()) bytes.fill(0, 4096);
 		await app.relaunch(CORRECT_TIME);
@@ -158,7 +158,7 @@ test('a week without use is no jump', async () => {
 	expect(await listSnapshotReasons()).toEqual([]);
 });
 
-test('a jump after which nothing can expire takes no restore point', async () => {
+test('a jump after which nothing can expire takes no snapshot', async () => {
 	app = await startTestApp({ rows: { cards: [buildTestCard('Report')] } });
 	await app.relaunch(YEAR_AHEAD);
 	expect(await listSnapshotReasons()).toEqual([]);

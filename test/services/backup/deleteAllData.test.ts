@@ -29,7 +29,7 @@ test('the settings return to their defaults', async () => {
 	expect(app.state.tables.settings).toEqual(DEFAULT_SETTINGS);
 });
 
-test('the restore points and an archived database file are deleted', async () => {
+test('the snapshots and an archived database file are deleted', async () => {
 	await app.fakes.snapshotStorage.writeFile('unreadable_1.db', new Uint8Array(1));
 	await deleteAllData(app.context);
 	expect(await app.fakes.snapshotStorage.listFileNames()).toEqual([]);
@@ -51,7 +51,7 @@ test('deleted text does not remain in the database file', async () => {
 	expect(Buffer.from(await app.context.database.serialize()).includes('Pay the rent')).toBe(false);
 });
 
-test('a failed write leaves the cards and the restore points', async () => {
+test('a failed write leaves the cards and the snapshots', async () => {
 	app.fakes.databaseFaults.isNextWriteFailing = true;
 	await expect(deleteAllData(app.context)).rejects.toThrow('disk is full');
 	expect((await app.readRows()).cards).toHaveLength(3);
@@ -72,7 +72,7 @@ test('a truncated draft is deleted too', async () => {
 
 describe('after a kill', () => {
 	/** Runs the deletion until it calls `method`, which never returns, and launches the app again. */
-	async function killAt(target, method) {
+	async function killAppAtCall(target, method) {
 		await new Promise(resolve => {
 			jest.spyOn(target, method).mockImplementationOnce(() => new Promise(() => resolve(undefined)));
 			void deleteAllData(app.context);
@@ -81,13 +81,13 @@ describe('after a kill', () => {
 		await app.launch();
 	}
 
-	test('that follows the commit, the next launch deletes the restore points', async () => {
-		await killAt(app.fakes.snapshotStorage, 'deleteFile');
+	test('that follows the commit, the next launch deletes the snapshots', async () => {
+		await killAppAtCall(app.fakes.snapshotStorage, 'deleteFile');
 		expect(await app.fakes.snapshotStorage.listFileNames()).toEqual([]);
 	});
 
-	test('that precedes the commit, the restore points stay', async () => {
-		await killAt(app.context.database, 'runTransaction');
+	test('that precedes the commit, the snapshots stay', async () => {
+		await killAppAtCall(app.context.database, 'runTransaction');
 		expect(await app.fakes.snapshotStorage.listFileNames()).toHaveLength(1);
 	});
 });

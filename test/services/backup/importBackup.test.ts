@@ -65,7 +65,7 @@ describe.each([
 	['replace', replaceWithBackup],
 	['merge', mergeBackup],
 ])('a %s', (_, importBackup) => {
-	test('takes a restore point of the old data first', async () => {
+	test('takes a snapshot of the old data first', async () => {
 		const app = await startPopulatedApp();
 		await importBackup(app.context, backup);
 		expect(await listSnapshots(app.fakes)).toContainEqual(expect.objectContaining({ reason: 'import', cardCount: 3 }));
@@ -84,7 +84,7 @@ describe.each([
 		expect(app.state.tables).toBe(expectedTables);
 	});
 
-	test('does not start without its restore point', async () => {
+	test('does not start without its snapshot', async () => {
 		const app = await startPopulatedApp();
 		app.fakes.snapshotStorage.isWriteFailing = true;
 		await expect(importBackup(app.context, backup)).rejects.toThrow('no space left');

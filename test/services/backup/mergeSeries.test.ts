@@ -105,7 +105,7 @@ describe.each(['earlier', 'later'])('two phones changed one series, and the %s o
 	});
 
 	test.each([completeCard, softDeleteCard])(
-		'a completion-based series goes on after %p on one phone',
+		'a completion-based series continues after %p on one phone',
 		async handleCard => {
 			const pattern = { freq: 'daily', interval: 3, isCompletionBased: true, startDate: '2027-01-14' };
 			await startPhones(buildTestSeries('Water', pattern));

@@ -34,7 +34,7 @@ async function listSnapshotFields(field) {
 	return (await listSnapshots(app.fakes)).map(snapshot => snapshot[field]);
 }
 
-describe('daily restore points', () => {
+describe('daily snapshots', () => {
 	test('the launch does not wait for one', async () => {
 		expect(await listSnapshots(app.fakes)).toEqual([]);
 	});
@@ -75,26 +75,26 @@ describe('daily restore points', () => {
 	});
 });
 
-test('a database without cards gets no restore point', async () => {
+test('a database without cards gets no snapshot', async () => {
 	const emptyApp = await startTestApp();
 	await createSnapshot(emptyApp.context, 'import');
 	expect(await listSnapshots(emptyApp.fakes)).toEqual([]);
 });
 
-test('many imports do not evict a daily restore point', async () => {
+test('many imports do not evict a daily snapshot', async () => {
 	await takeSnapshot('daily');
 	for (let index = 0; index < MAX_EVENT_SNAPSHOT_COUNT + 2; index++) await takeSnapshot();
 	expect(await listSnapshotFields('reason')).toEqual([...Array(MAX_EVENT_SNAPSHOT_COUNT).fill('import'), 'daily']);
 });
 
-test('a new restore point is kept after the clock is set back', async () => {
+test('a new snapshot is kept after the clock is set back', async () => {
 	for (let index = 0; index < MAX_EVENT_SNAPSHOT_COUNT; index++) await takeSnapshot();
 	await app.setClock('2026-01-01T09:00');
 	await takeSnapshot();
 	expect(await listSnapshotFields('localDate')).toContain('2026-01-01');
 });
 
-test('restore points from a clock that was ahead rotate out before later ones', async () => {
+test('snapshots from a clock that was ahead rotate out before later ones', async () => {
 	await app.setClock('2027-01-19T09:00');
 	for (let index = 0; index < MAX_EVENT_SNAPSHOT_COUNT; index++) await takeSnapshot();
 	await app.setClock('2027-01-13T09:00');
@@ -107,7 +107,7 @@ describe('the size limit', () => {
 		app.fakes.snapshotStorage.getFileSize = async () => fractionOfLimit * MAX_SNAPSHOT_TOTAL_BYTES;
 	}
 
-	test('removes the oldest restore points', async () => {
+	test('removes the oldest snapshots', async () => {
 		setSnapshotSize(0.3);
 		for (const reason of ['migration', 'daily', 'import', 'restore']) await takeSnapshot(reason);
 		expect(await listSnapshotFields('reason')).toEqual(['restore', 'import', 'daily']);
@@ -119,14 +119,14 @@ describe('the size limit', () => {
 		expect(await listSnapshotFields('reason')).toEqual(['restore', 'import']);
 	});
 
-	test('spares a recent restore point from a clock jump', async () => {
+	test('keeps a recent snapshot from a clock jump', async () => {
 		setSnapshotSize(0.5);
 		for (const reason of ['clock', 'import', 'daily']) await takeSnapshot(reason);
 		expect(await listSnapshotFields('reason')).toEqual(['daily', 'clock']);
 	});
 });
 
-describe('a restore point of release 1.0.0', () => {
+describe('a snapshot of release 1.0.0', () => {
 	const fileName = `${Date.parse('2028-01-10T14:00:00.000Z')}_2028-01-10_daily_3.db`;
 	beforeEach(async () => app.fakes.snapshotStorage.writeFile(fileName, await createDatabaseFile(buildLinkedRows(), 2)));
 
@@ -146,20 +146,20 @@ describe('with a newer schema', () => {
 	const addMigration = () => MIGRATIONS.push('ALTER TABLE cards ADD COLUMN color TEXT');
 	afterEach(() => MIGRATIONS.pop());
 
-	test('a restore point is taken before the migration', async () => {
+	test('a snapshot is taken before the migration', async () => {
 		addMigration();
 		await app.relaunch();
 		expect(await listSnapshotFields('reason')).toEqual(['migration']);
 	});
 
-	test('a failed migration leaves no restore point', async () => {
+	test('a failed migration leaves no snapshot', async () => {
 		await stopApp(app.context);
 		MIGRATIONS.push('NOT SQL');
 		await expect(initializeApp(app.fakes)).rejects.toThrow('syntax error');
 		expect(await listSnapshots(app.fakes)).toEqual([]);
 	});
 
-	test('a restore point of the earlier schema restores', async () => {
+	test('a snapshot of the earlier schema restores', async () => {
 		const expected = await app.readRows();
 		addMigration();
 		await app.relaunch();
@@ -170,28 +170,28 @@ describe('with a newer schema', () => {
 });
 
 describe('restoring', () => {
-	test('brings back the rows', async () => {
+	test('restores the rows', async () => {
 		const [expected, snapshot] = [await app.readRows(), await takeSnapshot()];
 		await app.addCard({ title: 'Later' });
 		await restoreSnapshot(app.context, snapshot);
 		expect(await app.readRows()).toEqual(expected);
 	});
 
-	test('brings back the settings', async () => {
+	test('restores the settings', async () => {
 		const snapshot = await takeSnapshot();
 		await updateSettings(app.context, { dealSize: 9 });
 		await restoreSnapshot(app.context, snapshot);
 		expect(app.state.tables.settings.dealSize).toBe(3);
 	});
 
-	test('first takes a restore point of the current data', async () => {
+	test('first takes a snapshot of the current data', async () => {
 		const snapshot = await takeSnapshot();
 		await app.addCard({ title: 'Later' });
 		await restoreSnapshot(app.context, snapshot);
 		expect(await listSnapshots(app.fakes)).toContainEqual(expect.objectContaining({ reason: 'restore', cardCount: 4 }));
 	});
 
-	test('works for the oldest restore point at the retention limit', async () => {
+	test('works for the oldest snapshot at the retention limit', async () => {
 		const oldestSnapshot = await takeSnapshot();
 		await app.addCard({ title: 'Later' });
 		for (let index = 1; index < MAX_EVENT_SNAPSHOT_COUNT; index++) await takeSnapshot();
@@ -199,7 +199,7 @@ describe('restoring', () => {
 		expect((await app.readRows()).cards).toHaveLength(3);
 	});
 
-	test('a failure leaves the restore points as they were', async () => {
+	test('a failure leaves the snapshots as they were', async () => {
 		for (let index = 0; index < MAX_EVENT_SNAPSHOT_COUNT; index++) await takeSnapshot();
 		const expected = await listSnapshots(app.fakes);
 		app.fakes.databaseFaults.isNextWriteFailing = true;
@@ -207,7 +207,7 @@ describe('restoring', () => {
 		expect(await listSnapshots(app.fakes)).toEqual(expected);
 	});
 
-	test.each([0, 50, 9000])('a restore point truncated to %i bytes changes nothing', async length => {
+	test.each([0, 50, 9000])('a snapshot truncated to %i bytes changes nothing', async length => {
 		const [expected, snapshot] = [await app.readRows(), await takeSnapshot()];
 		const { files } = app.fakes.snapshotStorage;
 		files.set(snapshot.fileName, files.get(snapshot.fileName).slice(0, length));

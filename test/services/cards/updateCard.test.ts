@@ -82,7 +82,7 @@ test('one invalid card stops a whole batch', async () => {
 	expect((await app.readRows()).cards).toEqual([]);
 });
 
-test('giving a snoozed card a time on its earlier planned date wakes it', async () => {
+test('giving a snoozed card a time on its earlier planned date unsnoozes it', async () => {
 	const card = buildTestCard('Taxes', { plannedDate: '2027-01-18', snoozeUntil: '2027-01-28' });
 	const app = await startTestApp({ rows: { cards: [card] } });
 	await updateCard(app.context, 'Taxes', { plannedTime: '10:00' });

@@ -6,7 +6,7 @@ import { stopFocus } from '@/services/focus/sessionActions';
 
 import { readSessions, runAt, startFocusedApp, toInstant } from './startFocusedApp';
 
-test('restoring a restore point from during a session keeps its 8 minutes and its one event', async () => {
+test('restoring a snapshot from during a session keeps its 8 minutes and its one event', async () => {
 	const prepare = fakes => (fakes.permissions.statuses.calendar = 'granted');
 	const app = await startFocusedApp({ settings: { focusCalendarOn: true }, prepare });
 	await runAt(app, '10:05', context => createSnapshot(context, 'daily'));

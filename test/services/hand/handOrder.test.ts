@@ -91,7 +91,7 @@ test('a card that was never dealt does not join the hand when it is planned for 
 	expect(app.listHandTitles()).toEqual(['a', 'night']);
 });
 
-test('an older untimed routine takes turns with undated cards', async () => {
+test('an older untimed routine alternates with undated cards', async () => {
 	const createdAt = '2020-01-01T00:00:00.000Z';
 	const rows = buildTestSeries('routine', { freq: 'daily', startDate: TODAY }, { createdAt });
 	rows.cards.push(buildTestCard('undated'));

@@ -43,18 +43,18 @@ test('being dealt does not touch a card', async () => {
 });
 
 describe('open from 23:58 until 00:02', () => {
-	async function passMidnight() {
+	async function advancePastMidnight() {
 		const app = await startTestApp({ rows, settings, now: '2027-01-13T23:58' });
 		for (const time of ['00:00', '00:01', '00:02']) await app.setClock(`2027-01-14T${time}`);
 		return app;
 	}
 
 	test('exactly one hand is dealt', async () => {
-		expect(await listHandDates(await passMidnight())).toEqual(['2027-01-14']);
+		expect(await listHandDates(await advancePastMidnight())).toEqual(['2027-01-14']);
 	});
 
 	test('the closed period ends', async () => {
-		expect(selectIsClosed((await passMidnight()).state)).toBe(false);
+		expect(selectIsClosed((await advancePastMidnight()).state)).toBe(false);
 	});
 });
 
@@ -92,7 +92,7 @@ describe('launched in the background', () => {
 	});
 });
 
-test('flying west into a date that has a hand reuses that hand', async () => {
+test('a westward time zone change into a date that has a hand reuses that hand', async () => {
 	setTimeZone('Asia/Shanghai');
 	const app = await startTestApp({ rows, settings });
 	await completeCard(app.context, 'a');

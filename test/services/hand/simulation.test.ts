@@ -40,7 +40,7 @@ function buildRandomCard(random, date) {
 	};
 }
 
-async function actOnHand(app, random, date) {
+async function applyRandomHandActions(app, random, date) {
 	for (const { id } of app.select(summarizeHand).openCards) {
 		const actions = [
 			() => completeCard(app.context, id),
@@ -86,7 +86,7 @@ async function runSimulation(seed) {
 		const hiddenIds = await listHiddenCardIds(app, date);
 
 		for (let count = random.getInteger(1, 4); count > 0; count--) await app.addCard(buildRandomCard(random, date));
-		await actOnHand(app, random, date);
+		await applyRandomHandActions(app, random, date);
 		if (random.getBoolean(0.05)) await distributeMissedPlans(app.context);
 		hiddenIds.push(...(await listHiddenCardIds(app, date)));
 		days.push({ date, previewIds, dealtIds, missedPlanCount, hiddenIds });

@@ -80,7 +80,7 @@ describe('an exported series', () => {
 		expect(await destination.getCard('Run_2027-01-13')).toMatchObject({ status: 'done', ruleId: 'Run' });
 	});
 
-	test('does not bring back an occurrence that has since lapsed', async () => {
+	test('does not restore an occurrence that has since lapsed', async () => {
 		const app = await startTestApp({ rows: DAILY_SERIES });
 		const text = exportCsv(await app.readRows());
 		await app.setClock('2027-01-15T09:00');
@@ -109,7 +109,7 @@ test('a failed write leaves the database as it was', async () => {
 	expect(await app.readRows()).toEqual(rowsBefore);
 });
 
-test('a restore point is taken first', async () => {
+test('a snapshot is taken first', async () => {
 	const app = await startTestApp({ rows: { cards: [buildTestCard('Call')] } });
 	await importText(app, readImportFixture('todoist.csv'));
 	expect(await listSnapshots(app.fakes)).toContainEqual(expect.objectContaining({ reason: 'import', cardCount: 1 }));

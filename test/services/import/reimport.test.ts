@@ -46,7 +46,7 @@ describe('a newer TickTick backup', () => {
 		expect((await previewFile(app, file)).rows.cards).toMatchObject([{ status: 'open' }]);
 	});
 
-	test('tells apart tasks that were created in the same second', async () => {
+	test('distinguishes tasks that were created in the same second', async () => {
 		const app = await startAppWithImport(createBackup({}));
 		expect(await listNewTitles(app, createBackup({ Title: 'Sand' }, COMPLETION))).toEqual(['Sand']);
 	});

@@ -34,14 +34,14 @@ function countAlerts(app) {
 }
 
 describe('registration', () => {
-	test('setting a place monitors it', async () => {
+	test('setting a location monitors it', async () => {
 		const app = await startPermittedApp({ rows: { cards: [buildTestCard('Parcel')] } });
 		await setLocationReminder(app.context, 'Parcel', FIELDS);
 		await app.waitUntilIdle();
 		expect(app.fakes.locationMonitor.regions).toMatchObject([{ ...POST_OFFICE, radiusM: 200 }]);
 	});
 
-	test.each([completeCard, removeLocationReminder])('%p stops monitoring and forgets the state', async action => {
+	test.each([completeCard, removeLocationReminder])('%p stops monitoring and deletes the state', async action => {
 		const app = await startWithLocation();
 		await action(app.context, 'Parcel');
 		await app.waitUntilIdle();
@@ -69,25 +69,25 @@ describe('registration', () => {
 		expect(app.fakes.locationMonitor.regions).toEqual([]);
 	});
 
-	test('a 21st place is refused with the limit', async () => {
+	test('a 21st location is refused with the limit', async () => {
 		const app = await startPermittedApp({ rows: buildLocationRows(20) });
 		expect(await setLocationReminder(app.context, 'Extra', FIELDS)).toEqual({ status: 'failed' });
 		expect(app.state.toast.message).toMatch(/20 places/);
 	});
 
-	test('one of 20 places can still be edited', async () => {
+	test('one of 20 locations can still be edited', async () => {
 		const app = await startPermittedApp({ rows: buildLocationRows(20) });
 		expect(isSuccess(await setLocationReminder(app.context, 'Card 0', { ...FIELDS, radiusM: 500 }))).toBe(true);
 	});
 
-	test('of 25 restored places 20 are monitored', async () => {
+	test('of 25 restored locations 20 are monitored', async () => {
 		const app = await startPermittedApp({ rows: buildLocationRows(25) });
 		expect(app.fakes.locationMonitor.regions).toHaveLength(20);
 	});
 });
 
 describe('alerts', () => {
-	test('arriving alerts with the card and the place', async () => {
+	test('arriving alerts with the card and the location', async () => {
 		const app = await startWithLocation();
 		await movePhone(app, POST_OFFICE);
 		expect(app.fakes.notifier.delivered).toMatchObject([
@@ -178,31 +178,31 @@ describe('alerts', () => {
 });
 
 describe('after closing time', () => {
-	async function arriveAtNight(options) {
+	async function enterRegionAfterClosing(options) {
 		const app = await startWithLocation({ now: '2027-01-13T22:30', ...options });
 		await movePhone(app, POST_OFFICE);
 		return app;
 	}
 
 	test('the alert moves to 08:00 and survives a launch', async () => {
-		const app = await arriveAtNight();
+		const app = await enterRegionAfterClosing();
 		await app.relaunch('2027-01-14T00:30');
 		expect(listPendingTimes(app.fakes)).toEqual(['2027-01-14T08:00']);
 		expect(countAlerts(app)).toBe(0);
 	});
 
 	test('before the day starts, the alert moves to 08:00 of the same date', async () => {
-		const app = await arriveAtNight({ now: '2027-01-14T01:00', settings: { dayStartTime: '04:00' } });
+		const app = await enterRegionAfterClosing({ now: '2027-01-14T01:00', settings: { dayStartTime: '04:00' } });
 		expect(listPendingTimes(app.fakes)).toEqual(['2027-01-14T08:00']);
 	});
 
 	test('a card that ignores the closing time alerts at once', async () => {
-		const app = await arriveAtNight({ fields: { ignoresClosingTime: true } });
+		const app = await enterRegionAfterClosing({ fields: { ignoresClosingTime: true } });
 		expect(countAlerts(app)).toBe(1);
 	});
 
 	test.each([completeCard, removeLocationReminder])('%p cancels the deferred alert', async action => {
-		const app = await arriveAtNight();
+		const app = await enterRegionAfterClosing();
 		await action(app.context, 'Parcel');
 		await app.waitUntilIdle();
 		expect(app.fakes.notifier.pending).toEqual([]);
@@ -211,7 +211,9 @@ describe('after closing time', () => {
 	test('deferred alerts displace the latest reminders, within the limit of iOS', async () => {
 		const { cards, locationReminders } = buildLocationRows(10);
 		const series = buildTestSeries('Pills', { freq: 'daily', startDate: '2027-01-14' }, { plannedTime: '10:00' });
-		const app = await arriveAtNight({ rows: { ...series, cards: [...cards, ...series.cards], locationReminders } });
+		const app = await enterRegionAfterClosing({
+			rows: { ...series, cards: [...cards, ...series.cards], locationReminders },
+		});
 		expect(app.fakes.notifier.pending).toHaveLength(60);
 		expect(listPendingTimes(app.fakes).filter(time => time === '2027-01-14T08:00')).toHaveLength(10);
 	});
@@ -235,7 +237,7 @@ describe('a series', () => {
 		expect(countAlerts(app)).toBe(0);
 	});
 
-	test('a place set on an occurrence belongs to the template', async () => {
+	test('a location set on an occurrence belongs to the template', async () => {
 		const app = await startWithSeries('2027-01-20');
 		await setLocationReminder(app.context, 'Parcel_2027-01-27', { ...FIELDS, label: 'Depot' });
 		expect((await app.readRows()).locationReminders).toMatchObject([{ cardId: 'Parcel', label: 'Depot' }]);

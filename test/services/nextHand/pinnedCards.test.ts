@@ -54,7 +54,7 @@ test('an empty list leaves the hand to the deal', async () => {
 	expect(await listNextHandTitles(app)).toEqual(['High']);
 });
 
-test('a pick that is finished in the evening gives way to the deal', async () => {
+test('a pick that is finished in the evening is replaced by the deal', async () => {
 	const app = await startApp();
 	await setPinnedCards(app.context, TOMORROW, ['Low']);
 	await completeCard(app.context, 'Low');

@@ -40,7 +40,7 @@ describe('only this', () => {
 test.each([
 	['single', ['s_2027-01-14']],
 	['following', []],
-])('deleting today’s occurrence with scope %s does not bring back yesterday’s', async (scope, expectedIds) => {
+])('deleting today’s occurrence with scope %s does not restore yesterday’s', async (scope, expectedIds) => {
 	const app = await startSeriesApp({ ...DAILY, startDate: '2027-01-01' });
 	await softDeleteCard(app.context, 's_2027-01-13', scope);
 	await app.relaunch();
@@ -61,7 +61,7 @@ describe('this and following', () => {
 		expect(listCalendarDates(app)).toEqual(['01-20', '01-27']);
 	});
 
-	test('does not bring back a lapsed occurrence after the purge', async () => {
+	test('does not restore a lapsed occurrence after the purge', async () => {
 		const app = await startSeriesApp({ ...DAILY, startDate: '2027-01-01' });
 		await softDeleteCard(app.context, 's_2027-01-13', 'following');
 		await purgeCard(app.context, 's_2027-01-13');

@@ -233,13 +233,13 @@ describe('a completion-based rule', () => {
 		expect(listCalendarDates(app)).toEqual(['01-24']);
 	});
 
-	test('goes on after an occurrence is skipped', async () => {
+	test('continues after an occurrence is skipped', async () => {
 		const app = await startSeriesApp(EVERY_THREE_DAYS);
 		await softDeleteCard(app.context, TODAY_ID);
 		expect(listCalendarDates(app)).toEqual(['01-16']);
 	});
 
-	test('goes on after a completion one whole interval early', async () => {
+	test('continues after a completion one whole interval early', async () => {
 		const app = await startSeriesApp({ ...EVERY_THREE_DAYS, startDate: '2027-01-16' });
 		await completeCard(app.context, 's_2027-01-16');
 		expect(listCalendarDates(app)).toEqual(['01-16']);
@@ -255,7 +255,7 @@ describe('a completion-based rule', () => {
 	test.each([
 		['reopening', completeCard, reopenCard],
 		['restoring', softDeleteCard, restoreCard],
-	])('%s an occurrence takes back the next', async (_, handleCard, reverse) => {
+	])('%s an occurrence removes the next', async (_, handleCard, reverse) => {
 		const app = await startSeriesApp(EVERY_THREE_DAYS);
 		await handleCard(app.context, TODAY_ID);
 		await app.relaunch('2027-01-17T09:00');

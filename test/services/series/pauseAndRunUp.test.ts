@@ -58,7 +58,7 @@ describe('a pause', () => {
 
 	test.each([
 		['a completion-based rule', { ...DAILY, isCompletionBased: true }, {}],
-		['a run-up', { freq: 'monthly', startDate: '2027-01-19', leadDays: 7 }, buildDeadline('2027-01-19', null)],
+		['a lead time', { freq: 'monthly', startDate: '2027-01-19', leadDays: 7 }, buildDeadline('2027-01-19', null)],
 	])('keeps the checked steps of a card that it only delays, under %s', async (_, pattern, fields) => {
 		const app = await startSeriesApp(pattern, { fields, stepTexts: ['one', 'two'] });
 		const [cardId] = listOpenIds(app);
@@ -100,7 +100,7 @@ describe('a pause', () => {
 	});
 });
 
-describe('a run-up', () => {
+describe('a lead time', () => {
 	const BY_THE_FIFTH = { freq: 'monthly', startDate: '2027-02-05', leadDays: 7 };
 	const DEADLINE = { dueAt: '2027-02-05T23:59', isDueAllDay: true };
 
@@ -117,14 +117,14 @@ describe('a run-up', () => {
 		expect(await app.getCard('s_2027-03-05')).toMatchObject({ plannedDate: '2027-02-26', dueAt: '2027-03-05T23:59' });
 	});
 
-	test('does not bring back a card that was finished ahead of its deadline', async () => {
+	test('does not restore a card that was finished ahead of its deadline', async () => {
 		const app = await startSeriesApp(BY_THE_FIFTH, { fields: DEADLINE, now: '2027-01-30T09:00' });
 		await completeCard(app.context, 's_2027-02-05');
 		await app.relaunch('2027-02-06T09:00');
 		expect(listOpenIds(app)).toEqual(['s_2027-03-05']);
 	});
 
-	test('does not bring back the previous card when the arrived one is deleted', async () => {
+	test('does not restore the previous card when the arrived one is deleted', async () => {
 		const app = await startSeriesApp(BY_THE_FIFTH, { fields: DEADLINE, now: '2027-02-27T09:00' });
 		await softDeleteCard(app.context, 's_2027-03-05');
 		expect(listOpenIds(app)).toEqual(['s_2027-04-05']);

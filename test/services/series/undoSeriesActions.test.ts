@@ -43,7 +43,7 @@ test.each([
 	expect(await app.readRows()).toEqual(expectedRows);
 });
 
-test('undoing a reopen restores the hands of the occurrence that it took back', async () => {
+test('undoing a reopen restores the hands of the occurrence that it removed', async () => {
 	const app = await startSeriesApp({ ...DAILY, isCompletionBased: true });
 	await completeCard(app.context, CARD_ID);
 	await app.relaunch('2027-01-14T09:00');

@@ -18,7 +18,7 @@ test('Do now adds the card to the hand', async () => {
 	expect(app.listHandTitles()).toEqual(['top', 'stale']);
 });
 
-test('Do now after closing time leaves the hand alone', async () => {
+test('Do now after closing time leaves the hand unchanged', async () => {
 	const app = await startTriage();
 	await app.setClock('2027-01-13T22:30');
 	await planCardForToday(app.context, 'stale');
@@ -41,7 +41,7 @@ test.each([
 	expect(app.select(listDeckCards).flatMap(card => card.delegatedTo ?? [])).toEqual(expectedPeople);
 });
 
-test('delegating to nobody is refused', async () => {
+test('delegating to an empty name is refused', async () => {
 	const app = await startTriage();
 	expect(isSuccess(await delegateCard(app.context, 'stale', '@'))).toBe(false);
 });

@@ -33,7 +33,7 @@ function openDatabase() {
 	return new TestApp(fakes).launch();
 }
 
-async function restoreRestorePoint() {
+async function restoreReleasedSnapshot() {
 	const app = await startTestApp({ now: NOW });
 	app.fakes.snapshotStorage.files.set('1799850000000_2027-01-13_daily_30.db', databaseBytes);
 	await restoreSnapshot(app.context, (await listSnapshots(app.fakes))[0]);
@@ -48,7 +48,7 @@ async function importBackup() {
 
 describe.each([
 	['database version 2', openDatabase],
-	['a restore point of database version 2', restoreRestorePoint],
+	['a snapshot of database version 2', restoreReleasedSnapshot],
 	['backup version 1', importBackup],
 ])('%s', (_, openApp) => {
 	test('shows the same hand, calendar, snoozed, done and burned cards', async () => {

@@ -1,14 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync } from 'expo-haptics';
 import { AppState } from 'react-native';
 
-import { asyncFlagStorage } from '@/adapters/core/asyncFlagStorage';
 import { appLifecycle, expoClipboard, expoDevice, expoHaptics, systemClock } from '@/adapters/core/systemAdapters';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-	jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({
@@ -41,22 +36,6 @@ test('appLifecycle reports only the active state as the foreground', () => {
 	const [, emitChange] = AppState.addEventListener.mock.lastCall;
 	['inactive', 'background', 'active'].forEach(state => emitChange(state));
 	expect(listener.mock.calls.flat()).toEqual([false, false, true]);
-});
-
-test('asyncFlagStorage reads what was written and not removed', async () => {
-	await asyncFlagStorage.write('kept', 'a');
-	await asyncFlagStorage.write('removed', 'b');
-	await asyncFlagStorage.write('removed', null);
-	expect(await asyncFlagStorage.readAll()).toEqual({ kept: 'a' });
-});
-
-test('asyncFlagStorage reads the other flags when one value cannot be read', async () => {
-	await AsyncStorage.clear();
-	await asyncFlagStorage.write('oversized', 'a');
-	await asyncFlagStorage.write('kept', 'b');
-	AsyncStorage.multiGet.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
-	AsyncStorage.getItem.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
-	expect(await asyncFlagStorage.readAll()).toEqual({ kept: 'b' });
 });
 
 test('expoDevice reports the phone’s languages, clock and first weekday', () => {

@@ -36,7 +36,7 @@ beforeAll(async () => {
 	intact = { snapshotName, bytes, rows: await app.readRows() };
 });
 
-/** Returns a phone whose database file is `bytes`, and which has one restore point from before the damage. */
+/** Returns a phone whose database file is `bytes`, and which has one snapshot from before the damage. */
 function createPhone(bytes) {
 	const fakes = createFakeAdapters(new FakeDatabaseProvider(bytes), new FakeClock(new Date(TEST_NOW)));
 	fakes.snapshotStorage.files.set(intact.snapshotName, intact.bytes);
@@ -56,7 +56,7 @@ function createPhoneWithDamagedHistory() {
 	return createPhone(fillPage(intact.bytes, findPageIndex(intact.bytes, 'done-25done')));
 }
 
-/** Launches the app and takes the day's restore point. Resolves to whether that leads to the recovery screen. */
+/** Launches the app and takes the day's snapshot. Resolves to whether that leads to the recovery screen. */
 async function isDamageFound(fakes) {
 	const context = await initializeApp(fakes).catch(error => (isDamageError(error) ? null : Promise.reject(error)));
 	if (context === null) return true;
@@ -78,7 +78,7 @@ describe.each([
 			createPhone(fillPage(intact.bytes, index, value)),
 		);
 
-	test('the data is unchanged, or the damage is found and a restore point brings everything back', async () => {
+	test('the data is unchanged, or the damage is found and a snapshot restores everything', async () => {
 		for (const fakes of listPhones()) {
 			if (await isDamageFound(fakes))
 				await recoverDatabase(fakes, await readSnapshot(fakes, (await listSnapshots(fakes))[0]));
@@ -108,7 +108,7 @@ describe.each([
 	});
 });
 
-test('a damaged database does not become a restore point', async () => {
+test('a damaged database does not become a snapshot', async () => {
 	const fakes = createPhoneWithDamagedHistory();
 	await isDamageFound(fakes);
 	expect([...fakes.snapshotStorage.files.keys()]).toEqual([intact.snapshotName]);
@@ -135,7 +135,7 @@ test('a backup file replaces a damaged database', async () => {
 	expect((await app.readRows()).cards.map(card => card.id)).toEqual(['invoice', 'rent', 'review']);
 });
 
-test('starting with an empty deck keeps what could be read as a restore point', async () => {
+test('starting with an empty deck keeps what could be read as a snapshot', async () => {
 	const app = await recoverAndLaunch(createPhoneWithDamagedHistory(), null);
 	expect((await app.readRows()).cards).toEqual([]);
 	expect(await listSnapshots(app.fakes)).toMatchObject([{ reason: 'salvage' }, { reason: 'daily' }]);
@@ -155,7 +155,7 @@ test('a damaged file of the previous release is salvaged without being migrated 
 	);
 });
 
-test('a restore point that copied damage is refused', async () => {
+test('a snapshot that copied damage is refused', async () => {
 	const fakes = createPhone(intact.bytes);
 	fakes.snapshotStorage.files.set(
 		intact.snapshotName,

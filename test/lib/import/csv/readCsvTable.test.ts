@@ -95,12 +95,12 @@ test('the line number of a bad value counts blank lines and the line breaks insi
 	await expect(parsing).rejects.toMatchObject({ code: 'invalidValue', lineNumber: 6, column: 'priority', value: '9' });
 });
 
-test('an export of another app is told which of its columns it lacks', async () => {
+test('an export of another app is rejected with the column that it lacks', async () => {
 	const parsing = parseLines(readImportFixture('todoist.csv').replace('TYPE,', 'KIND,'));
 	await expect(parsing).rejects.toMatchObject({ code: 'missingColumn', column: 'TYPE' });
 });
 
-test('a header with too many columns is not blamed for their names', async () => {
+test('a header with too many columns is rejected for their count, not their names', async () => {
 	const parsing = parseLines('day,'.repeat(MAX_CSV_COLUMN_COUNT + 1));
 	await expect(parsing).rejects.toMatchObject({ code: 'tooManyColumns', lineNumber: 1 });
 });
@@ -150,12 +150,12 @@ describe('a file that is truncated in its last row', () => {
 		expect(warnings).toMatchObject([{ code: 'incompleteRow', title: 'A10 pa', lineNumber: 3 }]);
 	});
 
-	test('is not blamed for half of a date', async () => {
+	test('is not rejected for its truncated date', async () => {
 		const parsing = parseLines('title,due,notes', 'A9 sand,2027-01-20,', 'A10 paint,2027-0');
 		await expect(parsing).rejects.toMatchObject({ code: 'truncatedFile', lineNumber: 3 });
 	});
 
-	test('is not suspected when other rows also omit their last cells and a line break ends it', async () => {
+	test('is not reported when other rows also omit their last cells and a line break ends it', async () => {
 		expect((await parseLines('title,due', 'Sand', 'Paint', '')).warnings).toEqual([]);
 	});
 });

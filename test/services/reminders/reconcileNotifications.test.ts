@@ -63,7 +63,7 @@ test('postponing replaces the reminder with one call', async () => {
 	]);
 });
 
-test('a change that affects no reminder makes no call', async () => {
+test('a change that affects no reminder makes no notifier call', async () => {
 	const app = await startWithCard();
 	app.fakes.notifier.calls.length = 0;
 	await updateCard(app.context, 'Call', { notes: 'About Sunday' });
