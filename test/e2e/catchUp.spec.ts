@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { buildTestCard } from '@/test/support/builders';
 
 import type { AppDriver } from './support/AppDriver';
+import { tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const RETURN_TIME = '2027-01-25T09:00';
@@ -19,10 +18,6 @@ async function returnAfterAbsence(app: AppDriver) {
 	await app.relaunch({ now: RETURN_TIME });
 }
 
-function tapButton(page: Page, name: string) {
-	return page.getByRole('button', { name, exact: true }).tap();
-}
-
 /** Returns the number of errands by planned date. */
 async function countPlans(app: AppDriver) {
 	const counts: Record<string, number> = {};
@@ -34,7 +29,7 @@ async function countPlans(app: AppDriver) {
 
 const EXPECTED_COUNTS = Object.fromEntries([26, 27, 28, 29, 30, 31].map(day => [`2027-01-${day}`, 3]));
 
-test('catch-up: 18 missed plans are spread in 3 taps from Today', async ({ app, page }) => {
+test('catch-up: 18 missed plans are distributed in 3 taps from Today', async ({ app, page }) => {
 	await returnAfterAbsence(app);
 
 	for (const name of ['Also today, 2 late', 'Catch up', 'Spread them out']) await tapButton(page, name);
@@ -42,7 +37,7 @@ test('catch-up: 18 missed plans are spread in 3 taps from Today', async ({ app, 
 	await expect.poll(() => countPlans(app)).toEqual(EXPECTED_COUNTS);
 });
 
-test('catch-up: Welcome back spreads them in 2 taps', async ({ app, page }) => {
+test('catch-up: Welcome back distributes them in 2 taps', async ({ app, page }) => {
 	await returnAfterAbsence(app);
 
 	for (const name of ['Welcome back, Catch up', 'Spread them out']) await tapButton(page, name);
@@ -75,7 +70,7 @@ test('catch-up: the plans can be sorted in triage', async ({ app, page }) => {
 	await expect(page.getByTestId('top-card').getByRole('heading', { name: /^Errand/ })).toBeVisible();
 });
 
-test('catch-up: a dismissed Welcome back stays away after a relaunch', async ({ app, page }) => {
+test('catch-up: a dismissed Welcome back stays hidden after a relaunch', async ({ app, page }) => {
 	await returnAfterAbsence(app);
 	await tapButton(page, 'Not today: Welcome back');
 

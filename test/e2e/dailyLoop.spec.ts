@@ -2,15 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { buildTestCard } from '@/test/support/builders';
 
+import { tapButton } from './support/controls';
 import { finishOnboarding } from './support/finishOnboarding';
 import { expect, test } from './support/fixtures';
 
 const NEXT_MORNING = '2027-01-14T08:00';
 const TITLES = ['Call the bank', 'Post the letter', 'Water the plants'];
-
-function tapButton(page: Page, name: string | RegExp) {
-	return page.getByRole('button', { name, exact: true }).tap();
-}
 
 function getTopTitle(page: Page) {
 	return page.getByTestId('top-card').getByRole('heading');
@@ -36,7 +33,7 @@ async function expectHand(page: Page, titles: string[]) {
 	}
 }
 
-test('a newcomer adds cards and deals the first hand', async ({ app, page }) => {
+test('a new user adds cards and deals the first hand', async ({ app, page }) => {
 	await app.open();
 	await addCards(page, TITLES);
 	await expect(page.getByText('3 cards are waiting in the deck.')).toBeVisible();

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { buildTestCard } from '@/test/support/builders';
 
 import type { AppDriver } from './support/AppDriver';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const TOMORROW = '2027-01-14';
@@ -12,10 +11,6 @@ const MAX_TOUCH_COUNT = 12;
 function buildRows(cardCount: number, fields = {}) {
 	const buildCard = (_, index) => buildTestCard(`Card ${index}`, { plannedDate: '2027-03-01', ...fields });
 	return { cards: Array.from({ length: cardCount }, buildCard) };
-}
-
-function getButton(page: Page, name: string) {
-	return page.getByRole('button', { name, exact: true });
 }
 
 async function readField(app: AppDriver, name: string) {
@@ -73,7 +68,7 @@ test('selection: search results get a tag together', async ({ app, page }) => {
 	await expect.poll(() => readField(app, 'tags')).toEqual([['trip'], ['trip']]);
 });
 
-test('selection: snoozed cards wake together', async ({ app, page }) => {
+test('selection: snoozed cards are unsnoozed together', async ({ app, page }) => {
 	await app.open({ path: '/snoozed', rows: buildRows(2, { snoozeUntil: '2027-02-01' }) });
 	await app.longPress(getButton(page, 'Card 0'));
 	await getButton(page, 'Select all').tap();

@@ -1,9 +1,9 @@
-import { expect, test } from '@/test/e2e/support/fixtures';
 import { buildTestCard } from '@/test/support/builders';
 
-const options = { now: '2027-01-13T10:00', rows: { cards: [buildTestCard('Write the report')] } };
+import { getButton } from './support/controls';
+import { expect, test } from './support/fixtures';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const options = { now: '2027-01-13T10:00', rows: { cards: [buildTestCard('Write the report')] } };
 
 async function startFromToday(page) {
 	await getButton(page, 'Focus').click();

@@ -1,5 +1,7 @@
-import { expect, test } from '@/test/e2e/support/fixtures';
 import { buildTestCard } from '@/test/support/builders';
+
+import { tapButton } from './support/controls';
+import { expect, test } from './support/fixtures';
 
 const EVENING = '2027-01-13T20:45';
 const NEXT_MORNING = '2027-01-14T07:00';
@@ -11,8 +13,6 @@ const cards = [
 	buildTestCard('Garage'),
 ];
 const options = { rows: { cards }, now: EVENING, settings: { dealSize: 2 } };
-
-const tapButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' }).tap();
 
 async function expectPreview(page, titles) {
 	const swapButtons = page.getByRole('button', { name: /^Swap / });
@@ -96,7 +96,7 @@ test("tomorrow's hand: it can be kept after closing time", async ({ app, page })
 	expect(await listMorningHand(app)).toContain('Notes');
 });
 
-test("tomorrow's hand: a kept hand can be given back to the deal", async ({ app, page }) => {
+test("tomorrow's hand: a kept hand can be cleared", async ({ app, page }) => {
 	const pinnedCard = buildTestCard('Shed', { pinnedDate: '2027-01-14' });
 	await app.open({ ...options, path: '/tomorrow', rows: { cards: [...cards, pinnedCard] } });
 	await expectPreview(page, ['Taxes', 'Shed']);

@@ -1,7 +1,8 @@
-import { expect, test } from '@/test/e2e/support/fixtures';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';
 
-const tapControl = (page, role, name) => page.getByRole(role, { name, exact: true }).tap();
+import { tapControl } from './support/controls';
+import { expect, test } from './support/fixtures';
+
 const getOccurrences = (page, title) => page.getByRole('button', { name: `${title}, repeats,` });
 
 async function openBuilder(app, page, title, now) {
@@ -44,7 +45,10 @@ async function collectDashedDates(page, title, monthCount) {
 	return dates;
 }
 
-test('acceptance 6: the second Tuesday monthly, 3 times, shows exactly three dashed shadows', async ({ app, page }) => {
+test('acceptance 6: the second Tuesday monthly, 3 times, shows exactly three virtual occurrences', async ({
+	app,
+	page,
+}) => {
 	await openBuilder(app, page, 'Board');
 	await tapControl(page, 'radio', 'Month');
 	await tapControl(page, 'radio', 'Weekday');
@@ -116,7 +120,7 @@ test('a paused series has no dates before the pause ends', async ({ app, page })
 	expect(await collectDashedDates(page, 'Gym', 1)).toEqual(['Wed 20 Jan', 'Wed 27 Jan']);
 });
 
-test('Undo brings back a repeat that was ended', async ({ app, page }) => {
+test('Undo restores a repeat that was ended', async ({ app, page }) => {
 	await app.open({ path: '/card/Gym_2027-01-13', rows: GYM_ROWS });
 	await page.getByRole('button', { name: /^Repeat, / }).tap();
 	await tapControl(page, 'button', 'Don’t repeat');

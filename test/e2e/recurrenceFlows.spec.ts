@@ -1,12 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, test } from '@/test/e2e/support/fixtures';
+import { getButton, tapButton, tapControl } from './support/controls';
+import { expect, test } from './support/fixtures';
 
 // Each series is made through the screens, on Wednesday 13 January 2027.
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const tapButton = (page, name) => getButton(page, name).tap();
-const tapControl = (page, role, name) => page.getByRole(role, { name, exact: true }).tap();
 const getField = (page, name) => page.getByRole('textbox', { name });
 const readLastHandIds = async app => (await app.readRows()).hands.at(-1).cardIds;
 
@@ -151,7 +149,7 @@ test('changing Starts carries to the day of the rule', async ({ app, page }) => 
 	await expect(getButton(page, /^Planned, .*Dec/)).toBeVisible();
 });
 
-test('reopening a completion-based card takes back the next one', async ({ app, page }) => {
+test('reopening a completion-based card removes the next one', async ({ app, page }) => {
 	await addCard(app, page, 'Water every! 7 days');
 	await tapButton(page, 'Water');
 	const editorUrl = new URL(page.url());
@@ -232,7 +230,7 @@ test('the editor follows a completion-based card to today when its pause is ende
 	await expect(getButton(page, 'Planned, Today')).toBeVisible();
 });
 
-test('a run-up deals the card seven days before its deadline', async ({ app, page }) => {
+test('a lead time deals the card seven days before its deadline', async ({ app, page }) => {
 	await addCard(app, page, 'Rent due Jan 25');
 	await openBuilder(page, 'Rent');
 	await tapControl(page, 'radio', 'Month');

@@ -1,7 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/config/defaults';
 import { buildDeadline } from '@/lib/cards/deadline';
-import { escapeMarkdown } from '@/lib/export/escapeMarkdown';
-import { exportMarkdown } from '@/lib/export/exportMarkdown';
+import { escapeMarkdown, exportMarkdown } from '@/lib/export/exportMarkdown';
 import { addRows, createEmptyTables } from '@/lib/tables/addRows';
 import { buildDoneCard, buildStep, EARLIER_INSTANT } from '@/test/support/backupBuilders';
 import { buildTestCard, buildTestSeries, buildTestSteps } from '@/test/support/builders';

@@ -31,7 +31,7 @@ test('a paused series has no deadline until its pause ends', () => {
 	expect(listCards(buildTestSeries('Rent', pattern, deadline)).map(getDueDate)).toEqual(['2027-12-31']);
 });
 
-test('a run-up does not move a deadline', () => {
+test('a lead time does not move a deadline', () => {
 	const pattern = { freq: 'monthly', startDate: '2027-01-31', count: 2, leadDays: 20 };
 	expect(listCards(buildTestSeries('Rent', pattern, deadline)).map(getDueDate)).toEqual(['2027-01-31', '2027-02-28']);
 });
