@@ -52,6 +52,9 @@ test('quick add', async ({ app, page, t, capture, variant }) => {
 	await capture('quick-add-card-per-line');
 	await page.getByRole('button', { name: t('capture.addMany', { count: 5 }) }).click();
 	await capture('quick-add-added');
+	await page.getByRole('button', { name: t('common.undo'), exact: true }).click();
+	await capture('quick-add-undone');
+	await input.fill('');
 
 	await page.getByRole('button', { name: t('capture.dictate') }).click();
 	await page.getByRole('status', { name: t('capture.listening') }).waitFor();

@@ -51,7 +51,7 @@ export const CHINESE_UNREAD_WORD_RULES: UnreadWordRules = {
 		`(?!${ORDINARY_WORD})(?:${AFTER_CHARACTER})`,
 		`(?!一[起定直])${NUMBER}${CHINESE_VERB}(?<![包下])`,
 		`[日天早晚朝夜午](?=[ ,黑些点间啲${PHRASE_MASK}]|$)`,
-		'往后|不到|[上下]半天|还有|下班[之以]?前|过后|左右|为止|除外|[上中下]旬|第[一二三四五1-5][个周天]',
+		'往[前后]|不到|[上下]半天|还有|下班[之以]?前|过后|左右|为止|除外|[上中下]旬|第[一二三四五1-5][个周天]',
 		` (?:[之以][前后内]|${NUMBER}次)`,
 		// A word between two phrases belongs to one of them, unless it is the whole title.
 		`[${HAN}]{1,2}(?<!${CHINESE_VERB}|我们?)${PHRASE_MASK}+[${HAN}]`,

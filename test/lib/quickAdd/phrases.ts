@@ -64,7 +64,7 @@ const SCHEDULE_FIELDS = ['plannedDate', 'plannedTime', 'dueDate', 'dueTime', 'ru
 
 function isSubsequence(part, whole) {
 	let index = 0;
-	for (const character of whole) if (character === part[index]) index += character.length;
+	for (const character of whole) if (part.startsWith(character, index)) index += character.length;
 	return index >= part.length;
 }
 
