@@ -1,7 +1,9 @@
 import type { SqlExecutor } from '@/types/adapters/database';
+import type { DatabaseContents } from '@/types/backup';
 import type { RowSet } from '@/types/tables';
 
 import { selectHands, upsertHands } from './hands';
+import { readSettings, writeSettings } from './settings';
 import {
 	cardsTable,
 	exceptionsTable,
@@ -42,4 +44,19 @@ export function deleteAllRows(sql: SqlExecutor): Promise<void> {
 		DELETE FROM handCards; DELETE FROM hands; DELETE FROM focusSessions; DELETE FROM locationReminders;
 		DELETE FROM steps; DELETE FROM cards; DELETE FROM exceptions; DELETE FROM rules; DELETE FROM settings;
 	`);
+}
+
+export async function readContents(sql: SqlExecutor): Promise<DatabaseContents> {
+	return { ...(await readAllRows(sql)), settings: await readSettings(sql) };
+}
+
+/** Call it inside a transaction. `onBatch` receives the row count of each finished batch. */
+export async function replaceContents(
+	sql: SqlExecutor,
+	contents: DatabaseContents,
+	onBatch?: (rowCount: number) => void,
+): Promise<void> {
+	await deleteAllRows(sql);
+	await upsertRows(sql, contents, onBatch);
+	await writeSettings(sql, contents.settings);
 }

@@ -30,6 +30,6 @@ export function useAppStartup(): { startup: StartupState; retry: () => void } {
 		);
 	}, [adapters, attemptCount]);
 
-	const restart = () => setAttemptCount(count => count + 1);
-	return { startup, retry: () => void stopRunningApp(adapters).then(restart, restart) };
+	const restartApp = () => setAttemptCount(count => count + 1);
+	return { startup, retry: () => void stopRunningApp(adapters).then(restartApp, restartApp) };
 }

@@ -40,7 +40,7 @@ export function useCalendarNavigation() {
 	const goToToday = () =>
 		setPosition(({ resetCount }) => ({ selectedDate: null, scrolledDate: null, resetCount: resetCount + 1 }));
 
-	const turnPage = (direction: PageDirection) =>
+	const changePage = (direction: PageDirection) =>
 		setPosition(({ selectedDate, scrolledDate, resetCount }) => ({
 			selectedDate: getAdjacentPageDate(mode, scrolledDate ?? selectedDate ?? today, direction, today),
 			scrolledDate: null,
@@ -64,7 +64,7 @@ export function useCalendarNavigation() {
 		visibleDate: position.scrolledDate ?? selectedDate,
 		resetCount: position.resetCount,
 		changeMode,
-		turnPage,
+		changePage,
 		goToToday,
 		selectDate,
 		setScrolledDate,

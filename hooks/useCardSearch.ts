@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { listOpenCards } from '@/lib/deck/listOpenCards';
-import { countLabels } from '@/lib/search/countLabels';
-import { filterCards, rankCards } from '@/lib/search/filterCards';
+import { countLabels } from '@/lib/labels/cardLabels';
+import { filterCards, rankByTitleMatch } from '@/lib/search/filterCards';
 import { parseSearchWords } from '@/lib/search/matchText';
 import type { AppContext } from '@/services/app/AppContext';
 import { searchDoneCards } from '@/services/search/searchDoneCards';
@@ -16,7 +16,7 @@ const DONE_PAGE_SIZE = 30;
 export function useCardSearch(query: string) {
 	const words = useMemo(() => parseSearchWords(query), [query]);
 	const allOpenCards = useTables(listOpenCards);
-	const openCards = rankCards(filterCards(allOpenCards, words), words);
+	const openCards = rankByTitleMatch(filterCards(allOpenCards, words), words);
 	const labelCounts = countLabels(openCards, words.at(-1));
 
 	const [page, setPage] = useState({ query, limit: DONE_PAGE_SIZE });

@@ -1,5 +1,5 @@
 import { type Deadline, getDueDate, getDueTime } from '@/lib/cards/deadline';
-import { isPastDeadline } from '@/lib/editor/isPastDeadline';
+import { isPastDeadline } from '@/lib/cards/deadline';
 import type { LocalDate, LocalTime } from '@/types/dates';
 
 import { useFormatter } from './useFormatter';

@@ -30,11 +30,11 @@ export interface DragEdgeOptions {
 	geometry: DragGeometry;
 	motion: SharedValue<DragMotion>;
 	timeline?: TimelineScroll;
-	onTurnPage: (direction: PageDirection) => void;
+	onChangePage: (direction: PageDirection) => void;
 }
 
 /** While mounted, scrolls the timeline when the drag is at its top or bottom, and turns the page at either side. */
-export function useDragEdges({ geometry, motion, timeline, onTurnPage }: DragEdgeOptions): void {
+export function useDragEdges({ geometry, motion, timeline, onChangePage }: DragEdgeOptions): void {
 	const pageDelayMs = useSharedValue(FIRST_PAGE_DELAY_MS);
 
 	useFrameCallback(({ timeSincePreviousFrame }) => {
@@ -46,7 +46,7 @@ export function useDragEdges({ geometry, motion, timeline, onTurnPage }: DragEdg
 		pageDelayMs.set(direction === 0 ? FIRST_PAGE_DELAY_MS : pageDelayMs.get() - elapsedMs);
 		if (direction !== 0 && pageDelayMs.get() <= 0) {
 			pageDelayMs.set(NEXT_PAGE_DELAY_MS);
-			scheduleOnRN(onTurnPage, direction);
+			scheduleOnRN(onChangePage, direction);
 		}
 
 		if (!timeline) return;

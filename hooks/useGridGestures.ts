@@ -18,11 +18,11 @@ interface GridGestureOptions {
 	geometry: DragGeometry;
 	/** The timeline's offset, for a geometry that has one. */
 	scrollOffset?: SharedValue<number>;
-	onTurnPage: (direction: PageDirection) => void;
+	onChangePage: (direction: PageDirection) => void;
 }
 
 /** Handles dragging and swipe paging in the week and the month. */
-export function useGridGestures({ page, geometry, scrollOffset, onTurnPage }: GridGestureOptions) {
+export function useGridGestures({ page, geometry, scrollOffset, onChangePage }: GridGestureOptions) {
 	const [originPage, setOriginPage] = useState(page);
 
 	const drag = useItemDrag({
@@ -42,7 +42,7 @@ export function useGridGestures({ page, geometry, scrollOffset, onTurnPage }: Gr
 		failOffsetY: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
 		onDeactivate: ({ canceled, translationX }) => {
 			if (!canceled && Math.abs(translationX) >= MIN_SWIPE_DISTANCE)
-				scheduleOnRN(onTurnPage, translationX < 0 ? 1 : -1);
+				scheduleOnRN(onChangePage, translationX < 0 ? 1 : -1);
 		},
 	});
 

@@ -1,4 +1,4 @@
-import { isLate } from '@/lib/deal/lateness';
+import { isLate } from '@/lib/cards/deadline';
 import type { Card } from '@/types/card';
 
 import { useAppStore } from './useAppStore';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { QUICK_ADD_DRAFT_FLAG } from '@/config/capture';
-import { listKnownLabels } from '@/lib/deck/listKnownLabels';
+import { listKnownLabels } from '@/lib/labels/cardLabels';
 import { listAcceptedOffers, listLines, readDraft, readLine } from '@/lib/quickAdd/draft';
 import { parseQuickAddText, WARM_UP_TEXTS } from '@/lib/quickAdd/parseQuickAddText';
 import { isDayFirstLocale } from '@/lib/resolveDisplayLocale';

@@ -13,7 +13,7 @@ function joinTitleAndText({ text, meta }: ShareIntent): string {
 }
 
 /** The iOS extension stores its payload and opens a URL that names it. */
-function followShareExtensionUrls() {
+function subscribeToShareExtensionUrls() {
 	const requestPayload = (url: string | null) => {
 		if (url && isShareExtensionUrl(url)) ShareIntentModule?.getShareIntent(url);
 	};
@@ -22,7 +22,7 @@ function followShareExtensionUrls() {
 }
 
 /** Android emits an intent for a running activity by itself, but holds one that created the activity. */
-function followLaunchIntents() {
+function subscribeToLaunchIntents() {
 	ShareIntentModule?.getShareIntent('');
 	return AppState.addEventListener('change', state => {
 		if (state === 'active') ShareIntentModule?.getShareIntent('');
@@ -38,7 +38,7 @@ export function createSharedTextReceiver(): SharedTextReceiver {
 				void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
 				if (text) listener(text);
 			});
-			const launchSubscription = Platform.OS === 'ios' ? followShareExtensionUrls() : followLaunchIntents();
+			const launchSubscription = Platform.OS === 'ios' ? subscribeToShareExtensionUrls() : subscribeToLaunchIntents();
 			return () => {
 				payloadSubscription?.remove();
 				launchSubscription.remove();

@@ -37,8 +37,8 @@ export function AutomaticBackupScreen() {
 	function renderActions() {
 		if (isRunning) return <BusyIndicator label={t('backup.automatic.backingUp')} />;
 		if (backup && backup.failure !== 'directoryMissing') {
-			const backUpNow = () => runTask(() => runAutomaticBackup(context));
-			return <ActionButton icon="shield-halved" label={t('backup.automatic.backUpNow')} onPress={backUpNow} />;
+			const runBackup = () => runTask(() => runAutomaticBackup(context));
+			return <ActionButton icon="shield-halved" label={t('backup.automatic.backUpNow')} onPress={runBackup} />;
 		}
 		return [
 			<ActionButton

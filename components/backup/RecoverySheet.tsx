@@ -87,7 +87,7 @@ export function RecoverySheet({ onRecovered, onClose }: RecoverySheetProps) {
 		setChoice({ ...texts, readBackup: null });
 	}
 
-	async function recoverFrom({ readBackup }: RecoveryChoice) {
+	async function recoverFromChoice({ readBackup }: RecoveryChoice) {
 		await recoverDatabase(adapters, readBackup && (await readBackup()));
 		onRecovered();
 	}
@@ -160,7 +160,7 @@ export function RecoverySheet({ onRecovered, onClose }: RecoverySheetProps) {
 					busyLabel={t('backup.snapshots.restoring')}
 					errorMessage={t('backup.recovery.failed')}
 					taskName="recoverDatabase"
-					task={() => recoverFrom(choice)}
+					task={() => recoverFromChoice(choice)}
 					onClose={() => setChoice(null)}
 				/>
 			)}

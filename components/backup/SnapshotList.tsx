@@ -12,7 +12,7 @@ import { useSnapshots } from '@/hooks/useSnapshots';
 import { useTranslator } from '@/hooks/useTranslator';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/services/actions/toasts';
-import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
+import { restoreSnapshot } from '@/services/backup/importBackup';
 import { SPACING } from '@/styles/tokens';
 import type { DatabaseSnapshot } from '@/types/backup';
 

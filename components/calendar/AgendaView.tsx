@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/Section';
 import { SegmentButton } from '@/components/ui/Segment';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useOpenItemsSelector } from '@/hooks/useCalendarItems';
 import { useCardFilter } from '@/hooks/useCardFilter';
@@ -106,7 +107,11 @@ export function AgendaView({ startDate, holidays, onScrollToDate }: AgendaViewPr
 	);
 
 	// The list reports only changes of the visible indexes, and a write or a filter changes the rows at them.
-	useEffect(() => listRef.current?.recomputeViewableItems(), [rows]);
+	useEffect(() => {
+		// `VirtualList` has the new rows by the next frame.
+		const frameId = requestAnimationFrame(() => listRef.current?.recomputeViewableItems());
+		return () => cancelAnimationFrame(frameId);
+	}, [rows]);
 
 	const { gesture, handle, motion, source } = useItemDrag({
 		onStart: () => {
@@ -164,7 +169,7 @@ export function AgendaView({ startDate, holidays, onScrollToDate }: AgendaViewPr
 				style={styles.view}
 			>
 				<DragHandleContext value={handle}>
-					<FlashList
+					<VirtualList
 						ref={listRef}
 						data={rows}
 						keyExtractor={row => row.key}

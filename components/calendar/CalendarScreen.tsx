@@ -41,7 +41,7 @@ function CalendarHeader({ mode, date }: { mode: CalendarMode; date: LocalDate })
 export function CalendarScreen() {
 	const router = useRouter();
 	const navigation = useCalendarNavigation();
-	const { mode, selectedDate, resetCount, selectDate, turnPage } = navigation;
+	const { mode, selectedDate, resetCount, selectDate, changePage } = navigation;
 	const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
 	const [cardToMove, setCardToMove] = useState<Card | null>(null);
 	const holidaysOn = useAppStore(state => state.tables.settings.holidaysOn);
@@ -62,7 +62,7 @@ export function CalendarScreen() {
 			<CalendarToolbar
 				mode={mode}
 				onChangeMode={navigation.changeMode}
-				onTurnPage={turnPage}
+				onChangePage={changePage}
 				onGoToToday={navigation.goToToday}
 			/>
 			{FILTER_BAR}
@@ -78,10 +78,10 @@ export function CalendarScreen() {
 					/>
 				)}
 				{mode === 'week' && (
-					<WeekView key={resetCount} selectedDate={selectedDate} holidays={holidays} onTurnPage={turnPage} />
+					<WeekView key={resetCount} selectedDate={selectedDate} holidays={holidays} onChangePage={changePage} />
 				)}
 				{mode === 'month' && (
-					<MonthView key={resetCount} selectedDate={selectedDate} holidays={holidays} onTurnPage={turnPage} />
+					<MonthView key={resetCount} selectedDate={selectedDate} holidays={holidays} onChangePage={changePage} />
 				)}
 			</CalendarActionsContext>
 			{sheetDate && (

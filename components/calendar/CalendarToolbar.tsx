@@ -28,12 +28,12 @@ function TodayButton({ onPress }: { onPress: () => void }) {
 interface CalendarToolbarProps {
 	mode: CalendarMode;
 	onChangeMode: (mode: CalendarMode) => void;
-	onTurnPage: (direction: PageDirection) => void;
+	onChangePage: (direction: PageDirection) => void;
 	onGoToToday: () => void;
 }
 
 export function CalendarToolbar(props: CalendarToolbarProps) {
-	const { mode, onChangeMode, onTurnPage, onGoToToday } = props;
+	const { mode, onChangeMode, onChangePage, onGoToToday } = props;
 	const { t } = useFormatter();
 	return (
 		<SegmentBar>
@@ -42,7 +42,7 @@ export function CalendarToolbar(props: CalendarToolbarProps) {
 				isRepeatable
 				fill="surfaceLow"
 				label={t(`calendar.previous.${mode}`)}
-				onPress={() => onTurnPage(-1)}
+				onPress={() => onChangePage(-1)}
 				style={styles.square}
 			/>
 			{CALENDAR_MODES.map(value => (
@@ -63,7 +63,7 @@ export function CalendarToolbar(props: CalendarToolbarProps) {
 				isRepeatable
 				fill="surfaceLow"
 				label={t(`calendar.next.${mode}`)}
-				onPress={() => onTurnPage(1)}
+				onPress={() => onChangePage(1)}
 				style={styles.square}
 			/>
 		</SegmentBar>

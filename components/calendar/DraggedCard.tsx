@@ -8,7 +8,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { DragMotion } from '@/hooks/useItemDrag';
 import { useTheme } from '@/hooks/useTheme';
 import type { DragSource, DropPlan } from '@/lib/calendar/dragSource';
-import { isPastDeadline } from '@/lib/editor/isPastDeadline';
+import { isPastDeadline } from '@/lib/cards/deadline';
 import { SHAPES } from '@/styles/shapes';
 import { RADII } from '@/styles/tokens';
 

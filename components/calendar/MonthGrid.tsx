@@ -11,7 +11,7 @@ import type { CalendarPage } from '@/lib/calendar/calendarItems';
 import type { PageDirection } from '@/lib/calendar/calendarRange';
 import { type DragGeometry, listColumnEdges } from '@/lib/calendar/dragGeometry';
 import type { HolidaysByDate } from '@/lib/calendar/holidays';
-import { getGridColumnIndex, listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
+import { getGridColumnIndex, getMonthNumber, listGridWeekdays, listMonthWeeks } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
 import { useHasLunarLabels } from './DayLabels';
@@ -78,20 +78,20 @@ function MonthWeeks(props: MonthWeeksProps) {
 
 /** Consecutive months have different slots. */
 function getMonthSlot({ start }: CalendarPage): number {
-	return Number(start.slice(5, 7)) % 3;
+	return getMonthNumber(start) % 3;
 }
 
 interface MonthGridProps extends MonthWeeksProps {
 	preloadedPages: CalendarPage[];
-	onTurnPage: (direction: PageDirection) => void;
+	onChangePage: (direction: PageDirection) => void;
 }
 
-export function MonthGrid({ preloadedPages, onTurnPage, ...props }: MonthGridProps) {
+export function MonthGrid({ preloadedPages, onChangePage, ...props }: MonthGridProps) {
 	const { page } = props;
 	const { formatWeekdayName } = useFormatter();
 	const weekdays = listGridWeekdays(useFirstWeekday());
 	const geometry = useMonthGeometry(props);
-	const { gesture, handle, motion, source, originPage } = useGridGestures({ page, geometry, onTurnPage });
+	const { gesture, handle, motion, source, originPage } = useGridGestures({ page, geometry, onChangePage });
 
 	return (
 		<GestureDetector gesture={gesture}>
@@ -121,7 +121,7 @@ export function MonthGrid({ preloadedPages, onTurnPage, ...props }: MonthGridPro
 						pageStart={page.start}
 						geometry={geometry}
 						motion={motion}
-						onTurnPage={onTurnPage}
+						onChangePage={onChangePage}
 					/>
 				)}
 			</View>

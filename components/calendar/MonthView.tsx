@@ -27,7 +27,7 @@ function countRowsUnderGrid(viewHeight: number): number {
 interface MonthViewProps {
 	selectedDate: LocalDate;
 	holidays: HolidaysByDate;
-	onTurnPage: (direction: PageDirection) => void;
+	onChangePage: (direction: PageDirection) => void;
 }
 
 /** The grid scrolls away with the list under it, so that a full day can use the whole screen. */
@@ -36,7 +36,7 @@ const MonthPage = memo(function MonthPage({
 	preloadedPages,
 	selectedDate,
 	holidays,
-	onTurnPage,
+	onChangePage,
 }: MonthViewProps & { page: CalendarPage; preloadedPages: CalendarPage[] }) {
 	const t = useTranslator();
 	const { formatDate } = useFormatter();
@@ -54,7 +54,7 @@ const MonthPage = memo(function MonthPage({
 				width={size.width}
 				preferredHeight={size.height * GRID_HEIGHT_RATIO}
 				maxHeight={size.height}
-				onTurnPage={onTurnPage}
+				onChangePage={onChangePage}
 			/>
 			<View style={styles.dayHeading}>
 				<Text role="heading" variant="labelSmall" color="textMuted" numberOfLines={2} style={styles.fill}>

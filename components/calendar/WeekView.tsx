@@ -26,11 +26,11 @@ const TWELVE_HOUR_GUTTER_WIDTHS = { en: 32, 'zh-Hans': 44 };
 interface WeekViewProps {
 	selectedDate: LocalDate;
 	holidays: HolidaysByDate;
-	onTurnPage: (direction: PageDirection) => void;
+	onChangePage: (direction: PageDirection) => void;
 }
 
 /** Seven days on a timeline. The selected one is wide enough to read, and the others show blocks without text. */
-export function WeekView({ selectedDate, holidays, onTurnPage }: WeekViewProps) {
+export function WeekView({ selectedDate, holidays, onChangePage }: WeekViewProps) {
 	const { locale } = useFormatter();
 	const page = useWeekPage(selectedDate);
 	const width = useWindowDimensions().width - 2 * SPACING.screenMargin;
@@ -53,7 +53,12 @@ export function WeekView({ selectedDate, holidays, onTurnPage }: WeekViewProps) 
 		dayCount: 7,
 		hasTimeline: true,
 	};
-	const { gesture, handle, motion, source, originPage } = useGridGestures({ page, geometry, scrollOffset, onTurnPage });
+	const { gesture, handle, motion, source, originPage } = useGridGestures({
+		page,
+		geometry,
+		scrollOffset,
+		onChangePage,
+	});
 
 	return (
 		<GestureDetector gesture={gesture}>
@@ -80,7 +85,7 @@ export function WeekView({ selectedDate, holidays, onTurnPage }: WeekViewProps) 
 						geometry={geometry}
 						motion={motion}
 						timeline={{ scrollRef, scrollOffset }}
-						onTurnPage={onTurnPage}
+						onChangePage={onChangePage}
 					/>
 				)}
 			</View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Note } from '@/components/ui/Note';
 import { MAX_NOTES_LENGTH } from '@/config/limits';
 import { useTranslator } from '@/hooks/useTranslator';
-import { isPastDeadline } from '@/lib/editor/isPastDeadline';
+import { isPastDeadline } from '@/lib/cards/deadline';
 import { getCardFields } from '@/lib/quickAdd/draft';
 import { splitHeadline } from '@/lib/quickAdd/title';
 import { SPACING } from '@/styles/tokens';

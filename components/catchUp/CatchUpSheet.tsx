@@ -9,8 +9,8 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useTables';
+import { isLate } from '@/lib/cards/deadline';
 import { distributePlannedDates } from '@/lib/deal/distributePlannedDates';
-import { isLate } from '@/lib/deal/lateness';
 import { isReturnAfterAbsence } from '@/lib/deal/todayBanner';
 import { listUndealtTodayCards } from '@/lib/deal/undealtCards';
 import { clearMissedPlans, distributeMissedPlans } from '@/services/hand/catchUp';
@@ -29,7 +29,7 @@ export function CatchUpSheet({ onClose }: { onClose: () => void }) {
 	const lastDate = assignments.reduce((latest, { date }) => (date > latest ? date : latest), today);
 	const summary = t(isReturn ? 'today.catchUp.returnMessage' : 'today.catchUp.message', { count: assignments.length });
 
-	function closeAndRun(action: () => unknown) {
+	function closeAndRunAction(action: () => unknown) {
 		onClose();
 		void action();
 	}
@@ -47,21 +47,23 @@ export function CatchUpSheet({ onClose }: { onClose: () => void }) {
 					color="actionSchedule"
 					title={t('today.catchUp.distribute')}
 					description={t('today.catchUp.distributeDescription', { dealSize, date: formatDate(lastDate) })}
-					onPress={() => closeAndRun(() => distributeMissedPlans(context))}
+					onPress={() => closeAndRunAction(() => distributeMissedPlans(context))}
 				/>
 				<ChoiceRow
 					icon="layer-group"
 					color="actionPrimary"
 					title={t('today.catchUp.clear')}
 					description={t('today.catchUp.clearDescription')}
-					onPress={() => closeAndRun(() => clearMissedPlans(context))}
+					onPress={() => closeAndRunAction(() => clearMissedPlans(context))}
 				/>
 				<ChoiceRow
 					icon="inbox"
 					color="actionSnooze"
 					title={t('today.catchUp.triage')}
 					description={t('today.catchUp.triageDescription', { batchSize: TRIAGE_BATCH_SIZE })}
-					onPress={() => closeAndRun(() => router.navigate({ pathname: '/triage', params: { source: 'missedPlans' } }))}
+					onPress={() =>
+						closeAndRunAction(() => router.navigate({ pathname: '/triage', params: { source: 'missedPlans' } }))
+					}
 				/>
 			</Section>
 		</Sheet>

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VirtualList, type VirtualListProps } from '@/components/ui/VirtualList';
 import { SPACING } from '@/styles/tokens';
 
 function RowSeparator() {
@@ -9,9 +8,9 @@ function RowSeparator() {
 }
 
 /** A recycling list of rows that fills the remaining height. */
-export function CardList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function CardList<Item>(props: VirtualListProps<Item>) {
 	return (
-		<FlashList
+		<VirtualList
 			ItemSeparatorComponent={RowSeparator}
 			indicatorStyle="white"
 			keyboardDismissMode="on-drag"

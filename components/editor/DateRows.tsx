@@ -9,8 +9,7 @@ import type { FieldProps } from '@/hooks/useCardForm';
 import { useDeadlineNote } from '@/hooks/useDeadlineNote';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
-import { buildDeadline, getDueDate, getDueTime } from '@/lib/cards/deadline';
-import { isPastDeadline } from '@/lib/editor/isPastDeadline';
+import { buildDeadline, getDueDate, getDueTime, isPastDeadline } from '@/lib/cards/deadline';
 import type { ColorName } from '@/styles/palettes';
 import type { LocalDate, LocalTime } from '@/types/dates';
 

@@ -12,8 +12,8 @@ import { TextInput, type TextInputHandle } from '@/components/ui/TextInput';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
-import { listKnownLabels } from '@/lib/deck/listKnownLabels';
 import { addTypedLabels, suggestLabels } from '@/lib/editor/labels';
+import { listKnownLabels } from '@/lib/labels/cardLabels';
 import { SIZES, SPACING } from '@/styles/tokens';
 
 export const LABEL_KINDS = {

@@ -27,7 +27,7 @@ export function FocusSummary({ session, card }: FocusSessionView) {
 		if (session.completed) void acknowledgeSession(context, session.id);
 	}, [context, session.id, session.completed]);
 
-	async function completeAndClose(cardId: string) {
+	async function completeCardAndClose(cardId: string) {
 		if (isSuccess(await completeCard(context, cardId))) goBack();
 	}
 
@@ -53,7 +53,7 @@ export function FocusSummary({ session, card }: FocusSessionView) {
 						label={t('common.done')}
 						icon="check"
 						color="actionComplete"
-						onPress={() => void completeAndClose(card.id)}
+						onPress={() => void completeCardAndClose(card.id)}
 					/>
 				</SegmentBar>
 			) : (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Section } from '@/components/ui/Section';
 import { SegmentButton } from '@/components/ui/Segment';
 import { Sheet } from '@/components/ui/Sheet';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
@@ -46,7 +46,7 @@ export function ExpandableList<Item>({ title, items, renderRow }: ExpandableList
 					onClose={closeSheet}
 				>
 					<View style={[styles.list, { height: height * SHEET_LIST_HEIGHT_FRACTION }]}>
-						<FlashList
+						<VirtualList
 							data={items}
 							renderItem={({ item }) => <View style={styles.item}>{renderRow(item, 'surface')}</View>}
 						/>

@@ -18,7 +18,7 @@ import {
 	listFilterKeys,
 	setFilterMode,
 } from '@/lib/deck/cardFilter';
-import type { LabelCount } from '@/lib/search/countLabels';
+import type { LabelCount } from '@/lib/labels/cardLabels';
 import { saveCardFilter } from '@/services/labels/cardFilter';
 import { SPACING } from '@/styles/tokens';
 

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/hooks/useTranslator';
 import { type CardFilter, type FilterMode, getFilterMode, setFilterMode } from '@/lib/deck/cardFilter';
-import type { LabelCount } from '@/lib/search/countLabels';
+import type { LabelCount } from '@/lib/labels/cardLabels';
 import type { ColorName } from '@/styles/palettes';
 import { SPACING } from '@/styles/tokens';
 

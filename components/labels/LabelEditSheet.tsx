@@ -16,8 +16,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslator } from '@/hooks/useTranslator';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
 import { suggestLabels } from '@/lib/editor/labels';
+import type { LabelCount } from '@/lib/labels/cardLabels';
 import { getLabelName, getTagWeekdays, isSameName, isTag, withLabelName } from '@/lib/labels/editLabels';
-import type { LabelCount } from '@/lib/search/countLabels';
 import { removeLabel, renameLabel, toggleTagWeekday } from '@/services/labels/editLabels';
 import { SPACING } from '@/styles/tokens';
 

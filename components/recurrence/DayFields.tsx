@@ -10,7 +10,7 @@ import { listNumbers } from '@/lib/format/wheelValues';
 import { formatLunarDay, formatLunarMonth } from '@/lib/lunar/lunarLabels';
 import { getPositionKey } from '@/lib/recurrence/describeRule';
 import { isWorkweek } from '@/lib/recurrence/fillPatternDefaults';
-import { DAY_MODES, followsHolidayCalendar, toggleWeekday } from '@/lib/recurrence/ruleForm';
+import { DAY_MODES, isUsingHolidayCalendar, toggleWeekday } from '@/lib/recurrence/ruleForm';
 import { requestRuleHolidays } from '@/services/calendar/holidays';
 
 import { FieldGroup, NumberRow, type FieldsProps } from './FormRows';
@@ -38,7 +38,7 @@ function WeekdayChoice({ value, onSelect }: { value: number | number[] | null; o
 function WeekFields({ form, onChange }: FieldsProps) {
 	const t = useTranslator();
 	const context = useAppContext();
-	const isFollowingHolidays = followsHolidayCalendar(form);
+	const usesHolidays = isUsingHolidayCalendar(form);
 
 	async function setHolidayCalendarUse(usesHolidayCalendar: boolean) {
 		onChange({ usesHolidayCalendar, weekdays: WORKDAYS });
@@ -54,8 +54,8 @@ function WeekFields({ form, onChange }: FieldsProps) {
 			<SwitchRow
 				icon="briefcase"
 				label={t('recurrence.chinaWorkdays')}
-				note={isFollowingHolidays && <HolidayDataNote holidays={form.holidays} />}
-				value={isFollowingHolidays}
+				note={usesHolidays && <HolidayDataNote holidays={form.holidays} />}
+				value={usesHolidays}
 				onChange={isOn => void setHolidayCalendarUse(isOn)}
 			/>
 		</>

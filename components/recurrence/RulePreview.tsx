@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getDueDate } from '@/lib/cards/deadline';
 import { getIsoWeekday } from '@/lib/dates/localDate';
+import { getDayOfMonth, getMonthNumber, getYear } from '@/lib/dates/localMonth';
 import type { DeadlinePreview } from '@/lib/editor/previewDeadline';
 import { describeRule } from '@/lib/recurrence/describeRule';
 import { SHAPES } from '@/styles/shapes';
@@ -18,7 +19,7 @@ import type { RecurrencePattern } from '@/types/recurrence';
 function DateCard({ date }: { date: LocalDate }) {
 	const { colors, isCompact } = useTheme();
 	const { today, formatLongDate, formatMonthName, formatMonthYear, formatWeekdayName } = useFormatter();
-	const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+	const isThisYear = getYear(date) === getYear(today);
 	return (
 		<View
 			accessible
@@ -28,7 +29,7 @@ function DateCard({ date }: { date: LocalDate }) {
 		>
 			<View style={styles.dayRow}>
 				<Text variant="action" size={isCompact ? 19 : 26} maxFontSizeMultiplier={1}>
-					{Number(date.slice(8))}
+					{getDayOfMonth(date)}
 				</Text>
 				<Text variant="labelTiny" color="textMuted" maxFontSizeMultiplier={1}>
 					{formatWeekdayName(getIsoWeekday(date))}
@@ -42,7 +43,7 @@ function DateCard({ date }: { date: LocalDate }) {
 				maxFontSizeMultiplier={1}
 				adjustsFontSizeToFit
 			>
-				{isThisYear ? formatMonthName(Number(date.slice(5, 7)), 'short') : formatMonthYear(date, 'short')}
+				{isThisYear ? formatMonthName(getMonthNumber(date), 'short') : formatMonthYear(date, 'short')}
 			</Text>
 		</View>
 	);

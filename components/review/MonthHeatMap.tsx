@@ -8,7 +8,7 @@ import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { getMonthEnd, listMonthWeeks } from '@/lib/dates/localMonth';
+import { getMonthEnd, getMonthNumber, listMonthWeeks } from '@/lib/dates/localMonth';
 import { getHeatLevel, HEAT_LEVEL_THRESHOLDS, summarizeActivity } from '@/lib/review/activity';
 import { SPACING } from '@/styles/tokens';
 import type { LocalDate } from '@/types/dates';
@@ -62,7 +62,7 @@ export const MonthHeatMap = memo(function MonthHeatMap({ month, activity, onOpen
 	return (
 		<Touchable label={label} onPress={() => onOpen(month)} style={styles.month}>
 			<Text variant="labelSmall" size={13} color={todayPath ? 'actionPrimary' : 'textMuted'} style={styles.name}>
-				{formatMonthName(Number(month.slice(5, 7)), 'short')}
+				{formatMonthName(getMonthNumber(month), 'short')}
 			</Text>
 			<View style={styles.grid}>
 				<Svg width="100%" height="100%" viewBox={`-1 -1 ${GRID_WIDTH + 2} ${GRID_HEIGHT + 2}`}>

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '@/components/ui/Header';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -67,7 +67,7 @@ export function MonthHistory({ initialDate = '' }: { initialDate?: string }) {
 			<BackHeader title={t('review.title')} detail={value ? formatShortDate(value.day.date) : undefined} />
 			{hasFailed && <ReviewError onRetry={reload} />}
 			{value && (
-				<FlashList
+				<VirtualList
 					data={value.day.cards}
 					keyExtractor={card => card.id}
 					renderItem={({ item }) => (

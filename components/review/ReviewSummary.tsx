@@ -8,6 +8,7 @@ import { SegmentButton } from '@/components/ui/Segment';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { useTranslator } from '@/hooks/useTranslator';
+import { getYear } from '@/lib/dates/localMonth';
 import type { AppContext } from '@/services/app/AppContext';
 import { readDayReview, readYearReview } from '@/services/review/readReview';
 
@@ -25,7 +26,7 @@ export function ReviewSummary() {
 	const router = useRouter();
 	// Null follows the current year across New Year.
 	const [selectedYear, setSelectedYear] = useState<number | null>(null);
-	const year = selectedYear ?? Number(today.slice(0, 4));
+	const year = selectedYear ?? getYear(today);
 
 	const { value, hasFailed, reload } = useReviewQuery(
 		useCallback(

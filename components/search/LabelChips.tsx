@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { getLabelColor } from '@/components/labels/FilterChip';
 import { Chip } from '@/components/ui/Chip';
-import type { LabelCount } from '@/lib/search/countLabels';
+import type { LabelCount } from '@/lib/labels/cardLabels';
 import { SPACING } from '@/styles/tokens';
 
 const MAX_CHIP_COUNT = 30;

@@ -11,10 +11,9 @@ import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useTables } from '@/hooks/useTables';
 import { useTranslator } from '@/hooks/useTranslator';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
-import { listKnownLabels } from '@/lib/deck/listKnownLabels';
 import { addTypedLabels, suggestLabels } from '@/lib/editor/labels';
+import { listKnownLabels, countLabels } from '@/lib/labels/cardLabels';
 import { isTag } from '@/lib/labels/editLabels';
-import { countLabels } from '@/lib/search/countLabels';
 import type { TagChanges } from '@/services/labels/changeTags';
 import type { Card } from '@/types/card';
 

@@ -20,13 +20,13 @@ interface ActionOverlayProps {
 	word: string;
 	color: ColorName;
 	/** From 0, hidden, to 1, at the action's threshold. */
-	strength: DerivedValue<number>;
+	progress: DerivedValue<number>;
 	/** The edge of the card that stays on the screen during the swipe. */
 	edge: 'left' | 'right' | 'top';
 }
 
 /** The color and word that the top card takes on as it nears an action. */
-export function ActionOverlay({ word, color, strength, edge }: ActionOverlayProps) {
+export function ActionOverlay({ word, color, progress: strength, edge }: ActionOverlayProps) {
 	const { colors, isCompact } = useTheme();
 	const animatedStyle = useAnimatedStyle(() => ({ opacity: strength.get() * MAX_OPACITY }));
 	return (

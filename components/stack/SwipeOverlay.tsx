@@ -21,10 +21,10 @@ interface SwipeOverlayProps {
 function DirectionOverlay({ cardId, motion, direction, name }: SwipeOverlayProps & { name: SwipeDirection }) {
 	const t = useTranslator();
 	const { wordKey, color, edge } = OVERLAYS[name];
-	const strength = useDerivedValue(() =>
+	const overlayProgress = useDerivedValue(() =>
 		motion.cardId.get() === cardId && direction.get() === name ? motion.progress.get() : 0,
 	);
-	return <ActionOverlay word={t(wordKey)} color={color} strength={strength} edge={edge} />;
+	return <ActionOverlay word={t(wordKey)} color={color} progress={overlayProgress} edge={edge} />;
 }
 
 /** The color and word of the action that the top card is nearing. */

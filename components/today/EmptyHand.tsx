@@ -14,7 +14,7 @@ import { summarizeHand } from '@/lib/deal/hand';
 import { groupUndealtCards, listUndealtTodayCards } from '@/lib/deal/undealtCards';
 import { listStoredOpenCards } from '@/lib/deck/listOpenCards';
 import type { AppContext } from '@/services/app/AppContext';
-import { readDoneCount } from '@/services/hand/readDoneCount';
+import { readDoneCount } from '@/services/review/readReview';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 

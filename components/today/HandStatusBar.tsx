@@ -15,7 +15,7 @@ import type { TodaySectionProps } from './TodaySheets';
 
 const MAX_PIP_COUNT = 9;
 /** In a compact window with all three segments, more pips than this would shrink to lines. */
-const MAX_CROWDED_PIP_COUNT = 3;
+const MAX_COMPACT_PIP_COUNT = 3;
 
 interface CardCounts {
 	openCount: number;
@@ -48,7 +48,9 @@ interface BudgetSegmentProps {
 
 function BudgetSegment({ usedMin, budgetMin, isNarrow }: BudgetSegmentProps) {
 	const t = useTranslator();
-	const { colors } = useTheme();
+	const { colors, isCompact } = useTheme();
+	// Beside both counters, a compact window has no room for the unit after two three-digit numbers.
+	const hasUnit = !(isCompact && isNarrow && usedMin >= 100 && budgetMin !== null);
 	const label = t(budgetMin === null ? 'today.status.minutesLabel' : 'today.status.budgetLabel', {
 		usedMin,
 		budgetMin,
@@ -57,7 +59,10 @@ function BudgetSegment({ usedMin, budgetMin, isNarrow }: BudgetSegmentProps) {
 		<Segment accessible role="group" aria-label={label} style={[styles.segment, isNarrow && styles.narrow]}>
 			<Text variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1}>
 				{usedMin}
-				<TextSpan color="textMuted">{`${budgetMin === null ? '' : ` / ${budgetMin}`} ${t('today.minuteUnit')}`}</TextSpan>
+				<TextSpan color="textMuted">
+					{budgetMin !== null && ` / ${budgetMin}`}
+					{hasUnit && ` ${t('today.minuteUnit')}`}
+				</TextSpan>
 			</Text>
 			{budgetMin !== null && (
 				<View
@@ -79,7 +84,7 @@ interface OpenCountSegmentProps extends CardCounts {
 function OpenCountSegment({ openCount, doneCount, isNarrow, onPress }: OpenCountSegmentProps) {
 	const t = useTranslator();
 	const { isCompact } = useTheme();
-	const hasPips = !(isCompact && isNarrow) || openCount + doneCount <= MAX_CROWDED_PIP_COUNT;
+	const hasPips = !(isCompact && isNarrow) || openCount + doneCount <= MAX_COMPACT_PIP_COUNT;
 	return (
 		<SegmentButton
 			label={t('today.status.leftLabel', { count: openCount })}

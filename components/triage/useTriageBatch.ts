@@ -17,8 +17,8 @@ export function useTriageBatch(source: TriageSource) {
 	const tables = useAppStore(state => state.tables);
 	const today = useAppStore(state => state.planningDate);
 	const sourceCards = listTriageCards(tables, today, source);
-	const takeBatchIds = () => listOldestCards(sourceCards, TRIAGE_BATCH_SIZE, source).map(card => card.id);
-	const [batchIds, setBatchIds] = useState(takeBatchIds);
+	const selectBatchIds = () => listOldestCards(sourceCards, TRIAGE_BATCH_SIZE, source).map(card => card.id);
+	const [batchIds, setBatchIds] = useState(selectBatchIds);
 	const [choicesById, setChoicesById] = useState<Record<string, TriageChoice | undefined>>({});
 
 	const pendingCards: Card[] = [];
@@ -41,7 +41,7 @@ export function useTriageBatch(source: TriageSource) {
 			setChoicesById(choices => ({ ...choices, [card.id]: choice }));
 		},
 		startNextBatch() {
-			setBatchIds(takeBatchIds());
+			setBatchIds(selectBatchIds());
 			setChoicesById({});
 		},
 	};

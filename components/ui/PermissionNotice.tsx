@@ -23,13 +23,13 @@ export function PermissionNotice({ permission, explanation }: PermissionNoticePr
 	const canPrompt = useAppStore(state => state.permissions[permission] === 'undetermined');
 	const actionLabel = t(canPrompt ? 'common.allow' : 'common.openPhoneSettings');
 
-	function askForPermission() {
+	function handlePermissionPress() {
 		if (canPrompt) void requestPermission(context, permission);
 		else void context.adapters.permissions.openSettings(permission);
 	}
 
 	return (
-		<Touchable label={`${explanation} ${actionLabel}`} onPress={askForPermission} style={styles.notice}>
+		<Touchable label={`${explanation} ${actionLabel}`} onPress={handlePermissionPress} style={styles.notice}>
 			<Text variant="caption" color="textMuted">
 				{explanation}
 			</Text>

@@ -1,6 +1,6 @@
 import { compareNullLast } from '@/lib/compare';
+import { countLabels } from '@/lib/labels/cardLabels';
 import { getLabelName, isSameName, isTag } from '@/lib/labels/editLabels';
-import { countLabels } from '@/lib/search/countLabels';
 import type { Card } from '@/types/card';
 import type { LocalDate } from '@/types/dates';
 import type { Tables } from '@/types/tables';

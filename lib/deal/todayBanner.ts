@@ -9,6 +9,7 @@ import {
 } from '@/config/today';
 import { TRIAGE_WEEKDAY } from '@/config/triage';
 import { isSnoozed } from '@/lib/cards/cardState';
+import type { WallClock } from '@/lib/cards/deadline';
 import { addDays, countDaysBetween, getIsoWeekday } from '@/lib/dates/localDate';
 import { toMinuteOfDay } from '@/lib/dates/localTime';
 import { listDeckCards, listStoredOpenCards } from '@/lib/deck/listOpenCards';
@@ -21,7 +22,6 @@ import type { LocalTime } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
 import { getTimeOn, summarizeHand } from './hand';
-import type { WallClock } from './lateness';
 import { listMissedPlans, listUndealtTodayCards } from './undealtCards';
 
 export interface TimedCardBanner {

@@ -1,3 +1,4 @@
+import { isLate, type WallClock } from '@/lib/cards/deadline';
 import { compareNullLast } from '@/lib/compare';
 import { addDays } from '@/lib/dates/localDate';
 import { createLocalDateTime } from '@/lib/dates/localTime';
@@ -7,7 +8,6 @@ import type { LocalDate, LocalDateTime } from '@/types/dates';
 import type { Tables } from '@/types/tables';
 
 import { listCardsOutsideHand } from './candidates';
-import { isLate, type WallClock } from './lateness';
 import { calculateScore } from './score';
 
 /** The groups of "Also today". */

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
+import { countLabels, createLabel, type LabelCount, listCardLabels } from '@/lib/labels/cardLabels';
 import { parseJsonFlag } from '@/lib/parseJsonFlag';
-import { countLabels, createLabel, type LabelCount, listCardLabels } from '@/lib/search/countLabels';
 import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 

@@ -1,9 +1,14 @@
-import { ICalCalendar, ICalCalendarMethod, ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import { ICalCalendar, ICalCalendarMethod, type ICalEventData, ICalEventTransparency } from 'ical-generator';
 
 import { addDays } from '@/lib/dates/localDate';
+import { addMonths } from '@/lib/dates/localMonth';
 import { getDatePart } from '@/lib/dates/localTime';
+import { listOpenCards } from '@/lib/deck/listOpenCards';
+import { listSeries } from '@/lib/series/listSeries';
+import { listVirtualOccurrences } from '@/lib/series/virtualOccurrences';
 import type { Card } from '@/types/card';
-import type { LocalDateTime } from '@/types/dates';
+import type { LocalDate, LocalDateTime } from '@/types/dates';
+import type { Tables } from '@/types/tables';
 
 /** Control characters other than tab and line breaks, which RFC 5545 forbids in text. */
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\r\n]/gu;
@@ -43,4 +48,17 @@ function buildEventTime(dueAt: LocalDateTime, isAllDay: boolean) {
 
 function removeControlCharacters(text: string): string {
 	return text.replace(CONTROL_CHARACTER_PATTERN, '');
+}
+
+/** Occurrences are listed one by one, because RRULE cannot express lunar dates or the end-of-month fallback. */
+const OCCURRENCE_HORIZON_MONTHS = 12;
+
+/** Returns the open cards that have a deadline, with the occurrences of the coming year. */
+export function listDeadlineCards(tables: Tables, today: LocalDate): Card[] {
+	const end = addMonths(today, OCCURRENCE_HORIZON_MONTHS);
+	const occurrences = listSeries(tables, today)
+		.filter(series => series.template.dueAt !== null)
+		.flatMap(series => listVirtualOccurrences(tables, series, today, end));
+	const cardsById = new Map([...listOpenCards(tables, today), ...occurrences].map(card => [card.id, card]));
+	return [...cardsById.values()].filter(card => card.dueAt !== null);
 }

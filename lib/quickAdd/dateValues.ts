@@ -80,13 +80,13 @@ export function listWeekdayRange(first: number, last: number): number[] {
 	return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, index) => ((first + index - 1) % 7) + 1);
 }
 
-function getDayOfMonth(monthStart: LocalDate, day: number): string {
+function getDateInMonth(monthStart: LocalDate, day: number): string {
 	return day === LAST ? getMonthEnd(monthStart) : `${monthStart.slice(0, 8)}${String(day).padStart(2, '0')}`;
 }
 
 /** `day` may be `LAST`. Without `monthOffset` the date is the next such day, today included. */
 export function selectMonthDay(today: LocalDate, day: number, monthOffset?: number): ScheduleValue | null {
-	const findDate = createPeriodFinder((date, index) => getDayOfMonth(addMonths(getMonthStart(date), index), day));
+	const findDate = createPeriodFinder((date, index) => getDateInMonth(addMonths(getMonthStart(date), index), day));
 	const value = selectNextDate(today, findDate, { freq: 'monthly', byMonthDay: day });
 	return monthOffset === undefined ? value : selectInScope(value, createScope(today, 'month', monthOffset));
 }
@@ -96,7 +96,7 @@ export function selectQuarterBoundary(today: LocalDate, day: 1 | typeof LAST, qu
 	const getQuarterStart = (date: LocalDate, offset: number) =>
 		addMonths(getMonthStart(date), offset * 3 - ((Number(date.slice(5, 7)) - 1) % 3));
 	const findDate = createPeriodFinder((date, index) =>
-		getDayOfMonth(addMonths(getQuarterStart(date, index), day === LAST ? 2 : 0), day),
+		getDateInMonth(addMonths(getQuarterStart(date, index), day === LAST ? 2 : 0), day),
 	);
 	const startDate = quarterOffset === 0 ? today : getQuarterStart(today, quarterOffset);
 	return selectNextDate(startDate, findDate, { freq: 'monthly', interval: 3, byMonthDay: day });
@@ -114,7 +114,7 @@ export function selectInYear(value: ScheduleValue | null, year: number | undefin
 export function selectYearDay(today: LocalDate, month: number, day: number, year?: number): ScheduleValue | null {
 	if (month < 1 || month > 12) return null;
 	const findDate = createPeriodFinder((date, index) =>
-		getDayOfMonth(createLocalDate(getYear(date) + index, month, 1), day),
+		getDateInMonth(createLocalDate(getYear(date) + index, month, 1), day),
 	);
 	return selectInYear(selectNextDate(today, findDate, { freq: 'yearly', byMonth: month, byMonthDay: day }), year);
 }

@@ -156,7 +156,7 @@ export function getFormLeadDays(form: RuleForm): number {
 	return form.isCompletionBased ? 0 : Math.min(form.leadDays ?? defaultLeadDays, MAX_LEAD_DAYS[form.freq]);
 }
 
-export function followsHolidayCalendar(form: RuleForm): boolean {
+export function isUsingHolidayCalendar(form: RuleForm): boolean {
 	const isWeekly = form.freq === 'weekly' && !form.isCompletionBased;
 	return form.usesHolidayCalendar && isWeekly && isWorkweek([...form.weekdays].sort());
 }
@@ -191,7 +191,7 @@ export function buildPattern(form: RuleForm): Required<RecurrencePattern> {
 		until: form.endMode === 'until' ? form.until : null,
 		pausedUntil: form.pausedUntil,
 		leadDays: getFormLeadDays(form),
-		usesHolidayCalendar: followsHolidayCalendar(form),
+		usesHolidayCalendar: isUsingHolidayCalendar(form),
 		holidays: form.holidays,
 		...getSelectors(form),
 	});

@@ -73,7 +73,7 @@ export function listWordsOutsideTitle(card: Card, words: readonly string[]): str
 }
 
 /** Moves the cards that match by title alone to the front. */
-export function rankCards(cards: readonly Card[], words: readonly string[]): Card[] {
+export function rankByTitleMatch(cards: readonly Card[], words: readonly string[]): Card[] {
 	const titleMatches: Card[] = [];
 	const otherMatches: Card[] = [];
 	for (const card of cards) (containsAll(foldCard(card).title, words) ? titleMatches : otherMatches).push(card);

@@ -1,6 +1,6 @@
 import { LAST_BACKUP_FLAG } from '@/config/backup';
 import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
-import { readContents } from '@/db/contents';
+import { readContents } from '@/db/rowSet';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { ImportError } from '@/lib/import/ImportError';
 import { runQuery } from '@/services/actions/runQuery';

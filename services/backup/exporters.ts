@@ -1,9 +1,7 @@
-import { readContents } from '@/db/contents';
-import { readAllRows } from '@/db/rowSet';
+import { readContents, readAllRows } from '@/db/rowSet';
 import { exportCsv } from '@/lib/export/exportCsv';
-import { exportIcal } from '@/lib/export/exportIcal';
+import { exportIcal, listDeadlineCards } from '@/lib/export/exportIcal';
 import { exportMarkdown } from '@/lib/export/exportMarkdown';
-import { listDeadlineCards } from '@/lib/export/listDeadlineCards';
 import { checkCsvSize } from '@/lib/import/checkCsvSize';
 import { addRows, createEmptyTables } from '@/lib/tables/addRows';
 import { i18n } from '@/locales/i18n';

@@ -1,6 +1,5 @@
-import { readContents, replaceContents } from '@/db/contents';
-import { readAllRows } from '@/db/rowSet';
-import { mergeRows, type MergeCounts } from '@/lib/backup/mergeRows';
+import { readAllRows, readContents, replaceContents } from '@/db/rowSet';
+import { type MergeCounts, mergeRows } from '@/lib/backup/mergeRows';
 import { TABLE_NAMES } from '@/lib/tables/changeSet';
 import { runBulkWrite } from '@/services/actions/runBulkWrite';
 import { runQuery } from '@/services/actions/runQuery';
@@ -8,8 +7,10 @@ import type { AppContext } from '@/services/app/AppContext';
 import { resolveRestoredSessions } from '@/services/focus/restoredSessions';
 import type { Adapters } from '@/types/adapters';
 import type { SqlExecutor } from '@/types/adapters/database';
-import type { Backup } from '@/types/backup';
+import type { Backup, DatabaseSnapshot } from '@/types/backup';
 import type { RowSet } from '@/types/tables';
+
+import { readSnapshot } from './snapshots';
 
 export type ProgressListener = (fraction: number) => void;
 
@@ -62,4 +63,10 @@ export async function mergeBackup(context: AppContext, backup: Backup, onProgres
 /** Returns what `mergeBackup` would do to the cards, and changes nothing. */
 export async function previewBackupMerge(context: AppContext, backup: Backup): Promise<MergeCounts> {
 	return mergeRows(await runQuery(context, readAllRows), backup).counts;
+}
+
+/** Replaces all data with `snapshot`, after taking a snapshot. It rejects with nothing changed. */
+export async function restoreSnapshot(context: AppContext, snapshot: DatabaseSnapshot): Promise<void> {
+	const backup = await readSnapshot(context.adapters, snapshot);
+	await runBulkWrite(context, sql => writeBackup(context.adapters, sql, backup), { snapshotReason: 'restore' });
 }

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_FILE_BYTES } from '@/config/limits';
-import { readContents } from '@/db/contents';
 import { prepareDatabase } from '@/db/prepareDatabase';
+import { readContents } from '@/db/rowSet';
 import { salvageDatabase } from '@/db/salvage';
 import { ImportError } from '@/lib/import/ImportError';
 import { readBackupFile } from '@/lib/import/readBackupFile';

@@ -1,7 +1,7 @@
-import { readContents } from '@/db/contents';
 import { checkDatabaseIntegrity } from '@/db/integrity';
 import { selectCardCount } from '@/db/maintenance';
 import { prepareDatabase } from '@/db/prepareDatabase';
+import { readContents } from '@/db/rowSet';
 import { createSnapshotFileName, listExpiredSnapshots, parseSnapshotFileNames } from '@/lib/backup/snapshotFiles';
 import { createMoment } from '@/lib/dates/localTime';
 import type { AppContext } from '@/services/app/AppContext';

@@ -96,5 +96,5 @@ export function startHolidaySync(context: AppContext): void {
 		planningDate,
 		isForeground,
 	];
-	startReconciler(context, selectInputs, () => reconcileRuleHolidays(context));
+	startReconciler(context, selectInputs, () => reconcileRuleHolidays(context), { name: 'reconcileRuleHolidays' });
 }

@@ -1,7 +1,7 @@
+import { isPastDeadline } from '@/lib/cards/deadline';
 import { planCard } from '@/lib/cards/transitions';
 import { distributePlannedDates } from '@/lib/deal/distributePlannedDates';
 import { listMissedPlans } from '@/lib/deal/undealtCards';
-import { isPastDeadline } from '@/lib/editor/isPastDeadline';
 import type { Draft } from '@/lib/tables/Draft';
 import { i18n } from '@/locales/i18n';
 import { runAction } from '@/services/actions/runAction';

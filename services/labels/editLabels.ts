@@ -2,6 +2,7 @@ import { selectLabelCombinations, selectLabeledCardIds } from '@/db/labels';
 import { normalizeLabels } from '@/lib/cards/normalizeCardFields';
 import { getFilterMode, replaceFilterLabel } from '@/lib/deck/cardFilter';
 import { ValidationError } from '@/lib/errors';
+import { buildLabels, createLabel, type LabelCount } from '@/lib/labels/cardLabels';
 import {
 	getLabelName,
 	getTagWeekdays,
@@ -12,7 +13,6 @@ import {
 	setTagWeekdays,
 	withLabelName,
 } from '@/lib/labels/editLabels';
-import { buildLabels, createLabel, type LabelCount } from '@/lib/search/countLabels';
 import type { Draft } from '@/lib/tables/Draft';
 import { i18n } from '@/locales/i18n';
 import { type ActionResult, isSuccess, runAction } from '@/services/actions/runAction';

@@ -41,3 +41,9 @@ export async function readMonthReview(context: AppContext, date: LocalDate): Pro
 		firstDate: await selectFirstActivityDate(sql),
 	}));
 }
+
+/** Counts the cards done on `date` with the query that Review uses, whether or not they were in the hand. */
+export async function readDoneCount(context: AppContext, date: LocalDate): Promise<number> {
+	const activity = await runQuery(context, sql => selectActivity(sql, date, date));
+	return activity.get(date)?.doneCount ?? 0;
+}

@@ -15,11 +15,16 @@ function selectInputs(state: AppState): unknown[] {
 
 /** Keeps the home-screen widget equal to today's hand. */
 export function startWidgetSync(context: AppContext): void {
-	startReconciler(context, selectInputs, async () => {
-		const now = await context.databaseQueue.enqueue(() => syncClock(context));
-		const state = context.store.getState();
-		const hand = getWidgetHand(state.tables, now.planningDate);
-		const formatter = createFormatter(selectLocale(state), now.planningDate);
-		context.adapters.homeWidget.update(buildWidgetTimeline(hand, state.tables.settings, now, formatter));
-	});
+	startReconciler(
+		context,
+		selectInputs,
+		async () => {
+			const now = await context.databaseQueue.enqueue(() => syncClock(context));
+			const state = context.store.getState();
+			const hand = getWidgetHand(state.tables, now.planningDate);
+			const formatter = createFormatter(selectLocale(state), now.planningDate);
+			context.adapters.homeWidget.update(buildWidgetTimeline(hand, state.tables.settings, now, formatter));
+		},
+		{ name: 'updateWidget' },
+	);
 }

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { createSampleDeck } from '@/dev/sample/createSampleDeck';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { buildTestCard } from '@/test/support/builders';
+import { DATASET_DATE } from '@/test/support/createDataset';
 
 const HAND_ROWS = { cards: [buildTestCard('Book the dentist', { priority: 3 }), buildTestCard('Water the plants')] };
 
@@ -143,4 +145,16 @@ test('the count link shows the cards left and leads to Today', async ({ app, pag
 	await page.getByRole('button', { name: 'Open Today' }).click();
 
 	await expect(page).toHaveURL('/');
+});
+
+test('adding and undoing a list leaves the Deck under the sheet intact', async ({ app, page }) => {
+	await app.open({ path: '/deck', rows: createSampleDeck('en', DATASET_DATE) });
+	await app.navigate('/add');
+	await page.getByRole('textbox', { name: 'New card' }).fill('Stamps today\nVet tomorrow\nPassport by March 1\nGate');
+	await page.getByRole('radio', { name: /per line/i }).tap();
+	await page.getByRole('button', { name: /^Add 4/ }).tap();
+
+	await page.getByRole('button', { name: 'Undo', exact: true }).tap();
+
+	await expect(page.getByText('Book the dentist').last()).toBeAttached();
 });

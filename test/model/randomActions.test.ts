@@ -1,4 +1,4 @@
-import { readContents } from '@/db/contents';
+import { readContents } from '@/db/rowSet';
 import { runQuery } from '@/services/actions/runQuery';
 import { buildTestSeries, buildTestSteps } from '@/test/support/builders';
 import { createRandom } from '@/test/support/createRandom';

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/config/defaults';
 import { buildDeadline, getDueDate } from '@/lib/cards/deadline';
-import { listDeadlineCards } from '@/lib/export/listDeadlineCards';
+import { listDeadlineCards } from '@/lib/export/exportIcal';
 import { addRows, createEmptyTables } from '@/lib/tables/addRows';
 import { buildDoneCard } from '@/test/support/backupBuilders';
 import { buildTestCard, buildTestSeries } from '@/test/support/builders';

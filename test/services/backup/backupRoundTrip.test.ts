@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { readContents } from '@/db/contents';
+import { readContents } from '@/db/rowSet';
 import { checkIntegrity } from '@/lib/backup/checkIntegrity';
 import { addDays } from '@/lib/dates/localDate';
 import { listOpenCards } from '@/lib/deck/listOpenCards';

@@ -1,7 +1,6 @@
 import { MAX_DAILY_SNAPSHOT_COUNT } from '@/config/backup';
 import { buildRule } from '@/lib/recurrence/fillPatternDefaults';
-import { replaceWithBackup } from '@/services/backup/importBackup';
-import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
+import { replaceWithBackup, restoreSnapshot } from '@/services/backup/importBackup';
 import { createSnapshot, listSnapshots } from '@/services/backup/snapshots';
 import { completeCard } from '@/services/cards/completeCard';
 import { purgeCard } from '@/services/cards/purgeCards';

@@ -1,5 +1,5 @@
-import { readContents } from '@/db/contents';
 import { checkDatabaseIntegrity, isDamageError } from '@/db/integrity';
+import { readContents } from '@/db/rowSet';
 import { parseBackupDocument } from '@/lib/backup/parseBackup';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { runQuery } from '@/services/actions/runQuery';

@@ -2,7 +2,7 @@ import { MAX_EVENT_SNAPSHOT_COUNT, MAX_SNAPSHOT_TOTAL_BYTES } from '@/config/bac
 import { MIGRATIONS } from '@/db/migrations';
 import { listDates } from '@/lib/dates/localDate';
 import { initializeApp, stopApp } from '@/services/app/initializeApp';
-import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
+import { restoreSnapshot } from '@/services/backup/importBackup';
 import { createSnapshot, listSnapshots } from '@/services/backup/snapshots';
 import { DAILY_SNAPSHOT_DELAY_MS } from '@/services/backup/startDailySnapshots';
 import { updateSettings } from '@/services/settings/updateSettings';

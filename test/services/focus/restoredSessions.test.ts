@@ -1,5 +1,5 @@
 import { runQuery } from '@/services/actions/runQuery';
-import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
+import { restoreSnapshot } from '@/services/backup/importBackup';
 import { createSnapshot, listSnapshots } from '@/services/backup/snapshots';
 import { resolveRestoredSessions } from '@/services/focus/restoredSessions';
 import { stopFocus } from '@/services/focus/sessionActions';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { filterCards, rankCards } from '@/lib/search/filterCards';
+import { filterCards, rankByTitleMatch } from '@/lib/search/filterCards';
 import { parseSearchWords } from '@/lib/search/matchText';
 import { updateCard } from '@/services/cards/updateCard';
 import { searchDoneCards } from '@/services/search/searchDoneCards';
@@ -65,7 +65,7 @@ describe.each([
 
 test('a match in the title ranks before a match in the notes', () => {
 	const cards = [buildTestCard('Shed', { notes: 'roof' }), buildTestCard('Roof')];
-	expect(rankCards(cards, ['roof']).map(card => card.title)).toEqual(['Roof', 'Shed']);
+	expect(rankByTitleMatch(cards, ['roof']).map(card => card.title)).toEqual(['Roof', 'Shed']);
 });
 
 test('the most recently done cards fill the limit', async () => {

@@ -3,8 +3,7 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { listOpenCards } from '@/lib/deck/listOpenCards';
-import { mergeBackup, replaceWithBackup } from '@/services/backup/importBackup';
-import { restoreSnapshot } from '@/services/backup/restoreSnapshot';
+import { mergeBackup, replaceWithBackup, restoreSnapshot } from '@/services/backup/importBackup';
 import { listSnapshots } from '@/services/backup/snapshots';
 import { listDeletedCards, restoreCard } from '@/services/cards/softDeleteCard';
 import { FakeClock } from '@/test/fakes/core/FakeClock';

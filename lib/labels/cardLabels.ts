@@ -1,7 +1,9 @@
 import { toLabelKey } from '@/lib/cards/normalizeCardFields';
+import { foldText } from '@/lib/search/foldText';
+import { memoizeSelector } from '@/lib/tables/memoizeSelector';
 import type { Card } from '@/types/card';
 
-import { foldText } from './foldText';
+import { getLabelName, isTag } from './editLabels';
 
 export interface CardLabel {
 	/** A tag with its `#`, or a person with its `@`. */
@@ -53,3 +55,13 @@ export function countLabels(cards: readonly Card[], word = ''): LabelCount[] {
 		.filter(({ key }) => foldText(key).includes(word))
 		.sort((first, second) => second.cardCount - first.cardCount);
 }
+
+/** Returns the tags and people of the cards in the store, most used first. */
+export const listKnownLabels = memoizeSelector((tables): { tags: string[]; people: string[] } => {
+	const cards = [...tables.cards.values()].filter(card => card.status !== 'burned');
+	const labels = countLabels(cards).map(({ label }) => label);
+	return {
+		tags: labels.filter(isTag).map(getLabelName),
+		people: labels.filter(label => !isTag(label)).map(getLabelName),
+	};
+});

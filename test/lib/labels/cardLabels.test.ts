@@ -1,4 +1,4 @@
-import { countLabels } from '@/lib/search/countLabels';
+import { countLabels } from '@/lib/labels/cardLabels';
 import { buildTestCard } from '@/test/support/builders';
 
 const CARDS = [
