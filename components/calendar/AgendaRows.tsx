@@ -210,7 +210,7 @@ export function EmptyDatesRow({ row, holidays, dropDate }: EmptyDatesRowProps) {
 	return (
 		<View testID="agenda-row" style={styles.firstRow}>
 			<View style={[styles.gutter, styles.emptyLabel]}>
-				<Text variant="labelTiny" size={10} color="textMuted" maxFontSizeMultiplier={1}>
+				<Text variant="labelTiny" size={10} color="textMuted" maxFontSizeMultiplier={1} style={styles.centeredText}>
 					{t(isFiltered ? 'calendar.agenda.noMatches' : 'calendar.agenda.free')}
 				</Text>
 			</View>
@@ -248,6 +248,7 @@ const styles = StyleSheet.create({
 	dashed: { borderStyle: 'dashed' },
 	title: { flex: 1 },
 	emptyLabel: { alignItems: 'center', justifyContent: 'center' },
+	centeredText: { textAlign: 'center' },
 	emptyDates: { ...SHAPES.segment, flex: 1, flexDirection: 'row', borderWidth: 1 },
 	emptyDate: {
 		...SHAPES.segment,
