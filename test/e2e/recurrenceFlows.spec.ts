@@ -152,9 +152,11 @@ test('changing Starts carries to the day of the rule', async ({ app, page }) => 
 test('reopening a completion-based card removes the next one', async ({ app, page }) => {
 	await addCard(app, page, 'Water every! 7 days');
 	await tapButton(page, 'Water');
+	await page.waitForURL(/\/card\//);
 	const editorUrl = new URL(page.url());
 	await tapButton(page, 'Complete');
-	await expect(page.getByText('Done: Water')).toBeVisible();
+	// The message shows before the commit, and the editor closes after it.
+	await page.waitForURL(/\/deck/);
 	await app.navigate(editorUrl.pathname);
 	await tapButton(page, 'Reopen');
 	await expect(getButton(page, 'Complete')).toBeVisible();
