@@ -1,5 +1,5 @@
 import { addDays, createLocalDate, getIsoWeekday, getWeekStart, isValidLocalDate } from '@/lib/dates/localDate';
-import { addMonths, getMonthEnd, getMonthStart } from '@/lib/dates/localMonth';
+import { addMonths, getMonthEnd, getMonthNumber, getMonthStart, getYear } from '@/lib/dates/localMonth';
 import { findLunarDate, isLunarYearInRange } from '@/lib/lunar/lunarDate';
 import { findNextOccurrence } from '@/lib/recurrence/occurrenceDates';
 import type { LocalDate } from '@/types/dates';
@@ -23,10 +23,6 @@ export function createSchedule(parts: Omit<ScheduleValue, 'kind'>): ScheduleValu
 /** Returns `value` with `overrides`, or null when `value` is null. */
 export function extendSchedule(value: ScheduleValue | null, overrides: Omit<ScheduleValue, 'kind'>) {
 	return value && { ...value, ...overrides };
-}
-
-export function getYear(date: LocalDate): number {
-	return Number(date.slice(0, 4));
 }
 
 /** Returns the next day that `findDate` finds, today included, or null when it finds none. */
@@ -94,7 +90,7 @@ export function selectMonthDay(today: LocalDate, day: number, monthOffset?: numb
 /** Returns the first or last day of the next calendar quarter that still has it ahead, plus `quarterOffset` quarters. */
 export function selectQuarterBoundary(today: LocalDate, day: 1 | typeof LAST, quarterOffset = 0) {
 	const getQuarterStart = (date: LocalDate, offset: number) =>
-		addMonths(getMonthStart(date), offset * 3 - ((Number(date.slice(5, 7)) - 1) % 3));
+		addMonths(getMonthStart(date), offset * 3 - ((getMonthNumber(date) - 1) % 3));
 	const findDate = createPeriodFinder((date, index) =>
 		getDateInMonth(addMonths(getQuarterStart(date, index), day === LAST ? 2 : 0), day),
 	);

@@ -1,4 +1,5 @@
 import { addDays, getIsoWeekday } from '@/lib/dates/localDate';
+import { getDayOfMonth, getMonthNumber } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
 import { createSchedule, selectInScope, selectMonthDay, selectWeekdays, selectYearDay } from './dateValues';
@@ -33,8 +34,8 @@ export function toMonthDay(parts: ScheduleParts, today: LocalDate): SchedulePart
 /** 下周的今天 is today's weekday in the next week, and 明年今天 today's date in the next year. */
 function selectSameDay(date: LocalDate, unit: keyof typeof FREQUENCIES_BY_SCOPE): ScheduleParts | null {
 	if (unit === 'week') return selectWeekdays(date, [getIsoWeekday(date)]);
-	const day = Number(date.slice(8));
-	return unit === 'month' ? selectMonthDay(date, day) : selectYearDay(date, Number(date.slice(5, 7)), day);
+	const day = getDayOfMonth(date);
+	return unit === 'month' ? selectMonthDay(date, day) : selectYearDay(date, getMonthNumber(date), day);
 }
 
 /** "Next week" + "Tuesday", "the 3rd" + "next month", "Easter" + "2028". */

@@ -1,5 +1,6 @@
 import { WORKDAYS } from '@/config/weekdays';
 import { addDays } from '@/lib/dates/localDate';
+import { getYear } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
 import { createMatcher, createWordTable, HAN, type MatchGroups } from '../createMatcher';
@@ -8,7 +9,6 @@ import {
 	createSchedule,
 	createScope,
 	extendSchedule,
-	getYear,
 	LAST,
 	selectByRule,
 	selectInScope,

@@ -1,10 +1,10 @@
 import { addDays, createLocalDate } from '@/lib/dates/localDate';
+import { getYear } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
 import {
 	createNthWeekdaySelector,
 	createPeriodFinder,
-	getYear,
 	LAST,
 	type ScheduleValue,
 	selectByRule,

@@ -1,4 +1,5 @@
 import { addDays } from '@/lib/dates/localDate';
+import { getYear } from '@/lib/dates/localMonth';
 import type { LocalDate } from '@/types/dates';
 
 import { createWordTable, PHRASE_MASK } from '../createMatcher';
@@ -6,7 +7,6 @@ import {
 	createSchedule,
 	createScope,
 	extendSchedule,
-	getYear,
 	LAST,
 	selectMonthDay,
 	selectQuarterBoundary,
