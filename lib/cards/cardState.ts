@@ -19,8 +19,8 @@ export function isPristine(card: Occurrence): boolean {
 	return card.customizedFields.length === 0;
 }
 
-/** Returns the date on which `card` now stands. */
-export function getStandingDate(card: Occurrence): LocalDate {
+/** Returns the planned date of `card`. An occurrence whose plan was cleared still belongs to its own date. */
+export function getCommittedDate<Row extends Card>(card: Row): LocalDate | Row['occurrenceDate'] {
 	return card.plannedDate ?? card.occurrenceDate;
 }
 

@@ -1,3 +1,4 @@
+import { getCommittedDate } from '@/lib/cards/cardState';
 import { isLate, type WallClock } from '@/lib/cards/deadline';
 import { compareNullLast } from '@/lib/compare';
 import { addDays } from '@/lib/dates/localDate';
@@ -27,11 +28,6 @@ export function getDayEnd(tables: Tables, today: LocalDate): LocalDateTime {
 
 export function isDueBefore(card: Card, dateTime: LocalDateTime): boolean {
 	return card.dueAt !== null && card.dueAt < dateTime;
-}
-
-/** An occurrence whose plan was cleared still belongs to its own date. */
-function getCommittedDate(card: Card): LocalDate | null {
-	return card.plannedDate ?? card.occurrenceDate;
 }
 
 /** Returns every open, unsnoozed card outside the hand that is due or planned today or earlier, in no order. */

@@ -1,4 +1,4 @@
-import { getStandingDate, isPristine, isSnoozed, type Occurrence } from '@/lib/cards/cardState';
+import { getCommittedDate, isPristine, isSnoozed, type Occurrence } from '@/lib/cards/cardState';
 import { markSnoozed, markUnsnoozed } from '@/lib/cards/transitions';
 import { deleteCard, hasCheckedStep, saveCard, saveRule, touchCard } from '@/lib/cards/writeCard';
 import { getLaterDate } from '@/lib/dates/localDate';
@@ -70,7 +70,7 @@ export function pauseSeries(draft: Draft, series: Series, until: LocalDate): voi
 	// Without a later occurrence, no card would remain through which to end the pause.
 	if (findNextOccurrence(pausedRule, until) === null) throw new ValidationError('pauseAfterEnd');
 	for (const card of series.openOccurrences) {
-		if (getStandingDate(card) >= until) continue;
+		if (getCommittedDate(card) >= until) continue;
 		const isSkipped = !pausedRule.isCompletionBased && card.occurrenceDate < until;
 		if (isPristine(card) && (isSkipped || !hasCheckedStep(draft, card))) {
 			deleteCard(draft, card.id);

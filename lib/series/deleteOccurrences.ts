@@ -1,4 +1,4 @@
-import { getStandingDate, isPristine, isTemplate, type Occurrence } from '@/lib/cards/cardState';
+import { getCommittedDate, isPristine, isTemplate, type Occurrence } from '@/lib/cards/cardState';
 import { markDeleted } from '@/lib/cards/transitions';
 import { deleteCard, detachOccurrence, saveRule, touchCard } from '@/lib/cards/writeCard';
 import { addDays, getLaterDate } from '@/lib/dates/localDate';
@@ -14,13 +14,13 @@ import { findSeries, type Series } from './listSeries';
 
 /** Ends the rule before the date on which `card` stands, and returns the other stored occurrences from that date on. */
 function endSeriesAt(draft: Draft, { rule, currentDate, openOccurrences }: Series, card: Occurrence): Occurrence[] {
-	const endDate = rule.isCompletionBased ? rule.startDate : getStandingDate(card);
+	const endDate = rule.isCompletionBased ? rule.startDate : getCommittedDate(card);
 	if (findNextOccurrence(rule, endDate) !== null) {
 		// Without the current date, the rule's last occurrence would come back although it has lapsed.
 		const effectiveDate = currentDate !== null && currentDate >= endDate ? endDate : rule.effectiveDate;
 		saveRule(draft, { ...rule, count: null, until: addDays(endDate, -1), effectiveDate });
 	}
-	return openOccurrences.filter(other => other.id !== card.id && getStandingDate(other) >= endDate);
+	return openOccurrences.filter(other => other.id !== card.id && getCommittedDate(other) >= endDate);
 }
 
 function softDeleteSeries(draft: Draft, { template, openOccurrences }: Series): void {
@@ -34,7 +34,7 @@ export function softDeleteOccurrences(draft: Draft, card: Occurrence, scope: Del
 	const series = findSeries(draft.tables, today, card);
 	if (!series || scope === 'single') {
 		markDeleted(draft, card);
-		if (card.status === 'open') advanceCompletionRule(draft, card, getLaterDate(getStandingDate(card), today));
+		if (card.status === 'open') advanceCompletionRule(draft, card, getLaterDate(getCommittedDate(card), today));
 	} else if (scope === 'following') {
 		for (const occurrence of [card, ...endSeriesAt(draft, series, card)]) markDeleted(draft, occurrence);
 	} else {
