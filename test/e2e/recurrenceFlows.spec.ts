@@ -38,6 +38,8 @@ async function saveRuleAndLeave(page) {
 	await tapButton(page, 'Set repeat');
 	await expect(getButton(page, /^Repeat, (?!Never)/)).toBeVisible();
 	await tapButton(page, 'Back');
+	// Back changes the browser's history asynchronously, which would interrupt a relaunch.
+	await expect(page).toHaveURL('/deck');
 }
 
 async function pickDate(page, rowName, dateName) {
